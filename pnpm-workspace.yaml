@@ -1,0 +1,8 @@
+packages:
+  - apps/*
+  - packages/*
+  - bench
+
+allowBuilds:
+  "@parcel/watcher": false
+  unrs-resolver: false
