@@ -1,0 +1,69 @@
+import type { DiaryRecords, FriendFace } from "@meetup/model";
+import { OpenError, openRepository, type Repository } from "@meetup/storage";
+import type { Context } from "./context.ts";
+import { createDrafts, createMeetups, type Drafts, type Meetups } from "./meetups.ts";
+import { removeFiles, sweepPhotos } from "./photo-cleanup.ts";
+import type { Device } from "./ports.ts";
+import { createReminderKeeper, type ReminderKeeper } from "./reminder-keeper.ts";
+
+/** Everything a user can read or do. A write that fails throws a `WriteError` and changes nothing. */
+export interface Diary {
+  profile: Repository["profile"];
+  friends: Omit<Repository["friends"], "save"> & { save(friend: FriendFace): Promise<void> };
+  purposes: Repository["purposes"];
+  meetups: Meetups;
+  drafts: Drafts;
+  reminders: Pick<ReminderKeeper, "permission" | "requestPermission" | "settle">;
+  newId(): string;
+  addRecords(records: DiaryRecords): Promise<void>;
+  /** Removes stray photo files. It can wait until the first screen is up. */
+  sweepPhotos(): Promise<void>;
+  /** Leaves exactly a first launch. */
+  erase(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Throws an `OpenError` if the database can't be used. */
+export async function openDiary({ connect, ...device }: Device): Promise<Diary> {
+  const launchedAt = device.clock();
+  const timestamp = (): string => new Date(device.clock()).toISOString();
+  const connection = await connect().catch((error: unknown) => {
+    throw error instanceof OpenError ? error : new OpenError("unreadable", error);
+  });
+  const repository = await openRepository(connection, timestamp());
+  const context: Context = { ...device, repository, timestamp };
+  const reminders = createReminderKeeper(context);
+
+  return {
+    profile: {
+      get: repository.profile.get,
+      save: async (changes) => {
+        await repository.profile.save(changes);
+        void reminders.settle();
+      },
+    },
+    friends: {
+      ...repository.friends,
+      save: (friend) =>
+        repository.friends.save({ ...friend, createdAt: timestamp(), updatedAt: timestamp() }),
+    },
+    purposes: repository.purposes,
+    meetups: createMeetups(context, reminders),
+    drafts: createDrafts(context),
+    reminders,
+    newId: device.newId,
+    addRecords: repository.addRecords,
+    sweepPhotos: () => sweepPhotos(context, launchedAt),
+    erase: async () => {
+      // The first date is kept, so that a sweep still takes any file that is missed below.
+      await repository.erase((await repository.milestones.get("created")) ?? timestamp());
+      await reminders.clear();
+      const files = await device.photoFiles.list().catch(() => []);
+      await removeFiles(
+        context,
+        files.map((file) => file.fileUri),
+      );
+    },
+    close: repository.close,
+  };
+}

@@ -1,0 +1,47 @@
+import type { MeetupDraft, ValidMeetup } from "@meetup/model";
+import type { MeetupReads } from "@meetup/storage";
+import type { Context } from "./context.ts";
+import { removeFiles } from "./photo-cleanup.ts";
+import type { ReminderKeeper } from "./reminder-keeper.ts";
+
+// Rows commit first. Only then do files and reminders go.
+
+export interface Meetups extends MeetupReads {
+  /** Its photo files must already be written. */
+  save(meetup: ValidMeetup): Promise<void>;
+  delete(id: string): Promise<void>;
+}
+
+export interface Drafts {
+  get(meetupId: string): Promise<MeetupDraft | null>;
+  latestId(): Promise<string | null>;
+  save(draft: MeetupDraft): Promise<void>;
+  discard(meetupId: string): Promise<void>;
+}
+
+export function createMeetups(context: Context, reminders: ReminderKeeper): Meetups {
+  const { meetups } = context.repository;
+  return {
+    ...meetups,
+    save: async (meetup) => {
+      const released = await meetups.save(meetup, context.timestamp());
+      void reminders.settleAfterSaving(meetup);
+      await removeFiles(context, released);
+    },
+    delete: async (id) => {
+      const released = await meetups.delete(id);
+      void reminders.settle();
+      await removeFiles(context, released);
+    },
+  };
+}
+
+export function createDrafts(context: Context): Drafts {
+  const { drafts } = context.repository;
+  return {
+    get: drafts.get,
+    latestId: drafts.latestId,
+    save: async (draft) => removeFiles(context, await drafts.save(draft)),
+    discard: async (meetupId) => removeFiles(context, await drafts.delete(meetupId)),
+  };
+}

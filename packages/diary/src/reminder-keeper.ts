@@ -1,0 +1,45 @@
+import { createQueue, reminderTime, type Meetup } from "@meetup/model";
+import type { Context } from "./context.ts";
+import type { Permission } from "./ports.ts";
+import { settleReminders } from "./settle-reminders.ts";
+
+/** Nothing here throws or holds up a save: a reminder that fails is tried again at the next turn. */
+export interface ReminderKeeper {
+  permission(): Promise<Permission>;
+  /** Asks the user, unless they have already answered. */
+  requestPermission(): Promise<void>;
+  /** For launch, the foreground and after every write that bears on a reminder. */
+  settle(): Promise<void>;
+  /** Also asks for permission, if this meetup is the first to need it. */
+  settleAfterSaving(meetup: Pick<Meetup, "startAt" | "memo">): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export function createReminderKeeper(context: Context): ReminderKeeper {
+  const { reminders, repository, clock } = context;
+  const queue = createQueue();
+  const inTurn = (task: () => Promise<void>): Promise<void> => queue(task).catch(() => undefined);
+  const settle = (): Promise<void> => inTurn(() => settleReminders(context));
+
+  // Outside the queue, as the question can stay on screen for any length of time.
+  async function ask(): Promise<void> {
+    if ((await reminders.permission()) === "undetermined") await reminders.requestPermission();
+    await settle();
+  }
+
+  async function askIfNeededBy({ startAt, memo }: Pick<Meetup, "startAt" | "memo">): Promise<void> {
+    const { reminderEnabled, reminderDelayHours } = await repository.profile.get();
+    if (reminderEnabled && memo === "" && reminderTime(startAt, reminderDelayHours) > clock())
+      await ask();
+  }
+
+  return {
+    permission: reminders.permission,
+    requestPermission: () => ask().catch(() => undefined),
+    settle,
+    settleAfterSaving: async (meetup) => {
+      await Promise.allSettled([settle(), askIfNeededBy(meetup)]);
+    },
+    clear: () => inTurn(reminders.cancelAll),
+  };
+}

@@ -1,0 +1,68 @@
+// Named one by one, so that the app evaluates a module only when it first uses it.
+
+export {
+  BUILT_IN_PURPOSES,
+  DEFAULT_PREFERENCES,
+  OTHER_PURPOSE_ID,
+  PROFILE_ID,
+} from "./first-launch.ts";
+export { checkCharacter, newCharacter, type CharacterDraft } from "./forms/character-form.ts";
+export type { Checked, Problem, Problems } from "./forms/check.ts";
+export {
+  blankMeetupDraft,
+  checkMeetup,
+  draftOfMeetup,
+  meetupDraftSchema,
+  sameMeetupDraft,
+  type MeetupDraft,
+  type ValidMeetup,
+} from "./forms/meetup-form.ts";
+export { checkPurpose, labelTwin, type PurposeDraft } from "./forms/purpose-form.ts";
+export { greetingFor, recentSpan, type Activity, type Greeting } from "./greeting.ts";
+export { COLOR_COUNT, FACE_COUNT, PHOTO_LIMIT, REMINDER_DELAYS, TEXT_LIMITS } from "./limits.ts";
+export { byName, compareKeys, compareNames } from "./names.ts";
+export { PHOTO_FOLDER, photoFileUri, type PhotoFormat } from "./photo-names.ts";
+export { createQueue, type Queue } from "./queue.ts";
+export { friendSchema, type Friend } from "./records/friend.ts";
+export {
+  meetupFriendSchema,
+  meetupSchema,
+  type Meetup,
+  type MeetupFriend,
+} from "./records/meetup.ts";
+export { photoSchema, type Photo, type PhotoFile } from "./records/photo.ts";
+export { profileSchema, type Preferences, type Profile } from "./records/profile.ts";
+export { purposeSchema, type Purpose } from "./records/purpose.ts";
+export {
+  hasFired,
+  PENDING_REMINDER_LIMIT,
+  reminderTime,
+  wantedReminders,
+  type ReminderRecord,
+  type ReminderState,
+} from "./reminders.ts";
+export { foldText, matchesSearch, searchWords } from "./search.ts";
+export { caseless, cleanLine, countCharacters, firstLineOf } from "./text.ts";
+export type * from "./views.ts";
+export {
+  addDays,
+  addMonths,
+  dateKeyOf,
+  daysBetween,
+  daysInMonth,
+  FIRST_YEAR,
+  fromUtcDate,
+  isPlanned,
+  LAST_YEAR,
+  monthKeyOf,
+  spanOfDays,
+  spanOfMonths,
+  timeOfDayOf,
+  toUtcDate,
+  wallTimeAt,
+  yearOf,
+  type DateKey,
+  type MonthKey,
+  type WallSpan,
+  type WallTime,
+} from "./wall-time.ts";

@@ -1,0 +1,17 @@
+import { z } from "zod";
+import { REMINDER_DELAYS } from "../limits.ts";
+import { colorField, faceField, nameField, timestampField } from "./fields.ts";
+
+export const profileSchema = z.object({
+  id: z.string().min(1),
+  name: nameField,
+  colorIndex: colorField,
+  faceIndex: faceField,
+  reminderEnabled: z.boolean(),
+  reminderDelayHours: z.literal(REMINDER_DELAYS),
+  createdAt: timestampField,
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+/** The part of the profile that its owner chooses. */
+export type Preferences = Omit<Profile, "id" | "createdAt">;

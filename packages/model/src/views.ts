@@ -1,0 +1,64 @@
+// The shapes that screens read.
+
+import type { Friend } from "./records/friend.ts";
+import type { Meetup, MeetupFriend } from "./records/meetup.ts";
+import type { Photo, PhotoFile } from "./records/photo.ts";
+import type { Purpose } from "./records/purpose.ts";
+import type { WallTime } from "./wall-time.ts";
+
+/** Which character to draw. */
+export type Look = Pick<Friend, "colorIndex" | "faceIndex">;
+
+export type FriendFace = Pick<Friend, "id" | "name" | "colorIndex" | "faceIndex">;
+
+export interface RecentFriend extends FriendFace {
+  lastMetAt: WallTime | null;
+}
+
+export interface FriendOverview extends RecentFriend {
+  meetupCount: number;
+}
+
+/** What the calendar needs of a meetup. Here and below, friends are in name order. */
+export interface MeetupMark {
+  startAt: WallTime;
+  hasPhotos: boolean;
+  friends: FriendFace[];
+}
+
+/** A card or a list row. */
+export interface MeetupSummary {
+  id: string;
+  startAt: WallTime;
+  place: string;
+  purposeLabel: string;
+  memoLine: string;
+  coverUri: string | null;
+  friends: FriendFace[];
+}
+
+export interface MeetupDetail extends Meetup {
+  purposeLabel: string;
+  friends: FriendFace[];
+  photos: PhotoFile[];
+}
+
+export type ListOrder = "newest" | "oldest";
+
+export interface MeetupFilter {
+  order: ListOrder;
+  search?: string;
+  friendId?: string;
+}
+
+/** The last row of the page before. */
+export type MeetupCursor = Pick<Meetup, "startAt" | "id">;
+
+/** Records in bulk, as a backup or the sample diary holds them. */
+export interface DiaryRecords {
+  friends: readonly Friend[];
+  purposes: readonly Purpose[];
+  meetups: readonly Meetup[];
+  meetupFriends: readonly MeetupFriend[];
+  photos: readonly Photo[];
+}

@@ -1,0 +1,3 @@
+export { createRandom, type Random } from "./random.ts";
+export { sampleDiary, type SampleOptions } from "./sample-diary.ts";
+export { paintScenes } from "./scenes.ts";

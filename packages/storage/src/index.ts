@@ -1,0 +1,5 @@
+export { OpenError, WriteError, type OpenFailure } from "./errors.ts";
+export { PAGE_SIZE } from "./meetup-pages.ts";
+export type { MeetupReads } from "./meetup-reads.ts";
+export { openRepository, type Repository } from "./repository.ts";
+export type { SqlConnection, SqlValue } from "./sql.ts";

@@ -1,0 +1,102 @@
+import {
+  cleanLine,
+  foldText,
+  recentSpan,
+  spanOfDays,
+  type Activity,
+  type DateKey,
+  type MeetupCursor,
+  type MeetupDetail,
+  type MeetupFilter,
+  type MeetupMark,
+  type MeetupSummary,
+  type WallSpan,
+  type WallTime,
+} from "@meetup/model";
+import type { Database } from "./database.ts";
+import {
+  FRIENDS_JSON,
+  MEETUP_COLUMNS,
+  parseFriends,
+  PURPOSE_LABEL,
+  SUMMARY_COLUMNS,
+  toSummary,
+  type SummaryRow,
+} from "./meetup-columns.ts";
+import { readMeetupPage } from "./meetup-pages.ts";
+import { onlyRow } from "./sql.ts";
+
+/** Each of these is one query. */
+export interface MeetupReads {
+  list(filter: MeetupFilter, after: MeetupCursor | null): Promise<MeetupSummary[]>;
+  get(id: string): Promise<MeetupDetail | null>;
+  onDay(day: DateKey): Promise<MeetupSummary[]>;
+  /** In time order, for a month or a year of the calendar. */
+  marks(span: WallSpan): Promise<MeetupMark[]>;
+  activity(now: WallTime): Promise<Activity>;
+  /** Places used before that contain `typed`: those that start with it first, then the latest. */
+  places(typed: string): Promise<string[]>;
+}
+
+const IN_SPAN = "FROM meetups m WHERE m.startAt BETWEEN ? AND ? ORDER BY m.startAt, m.id";
+
+const DETAIL = `
+  SELECT ${MEETUP_COLUMNS}, ${PURPOSE_LABEL}, ${FRIENDS_JSON}, (
+    SELECT json_group_array(
+      json_object('id', id, 'fileUri', fileUri, 'width', width, 'height', height) ORDER BY "order")
+    FROM photos WHERE meetupId = m.id
+  ) AS photos FROM meetups m WHERE m.id = ?`;
+
+const MARKS = `
+  SELECT m.startAt, EXISTS (SELECT 1 FROM photos WHERE meetupId = m.id) AS hasPhotos,
+    ${FRIENDS_JSON} ${IN_SPAN}`;
+
+const ACTIVITY = `
+  SELECT (SELECT count(*) FROM meetups WHERE startAt BETWEEN ?1 AND ?2) AS recentCount,
+    EXISTS (SELECT 1 FROM meetups WHERE startAt <= ?2) AS metBefore`;
+
+// Beside max(), SQLite takes `place` from the same row: the latest spelling.
+const PLACES = `
+  SELECT place, max(startAt) AS usedAt FROM meetups
+  WHERE foldedPlace > '' AND instr(foldedPlace, ?1) GROUP BY foldedPlace
+  ORDER BY instr(foldedPlace, ?1) > 1, usedAt DESC LIMIT 6`;
+
+type DetailRow = Omit<MeetupDetail, "friends" | "photos"> & { friends: string; photos: string };
+type MarkRow = { startAt: WallTime; hasPhotos: number; friends: string };
+
+export function createMeetupReads(db: Database): MeetupReads {
+  return {
+    list: (filter, after) => db.read((sql) => readMeetupPage(sql, filter, after)),
+    get: async (id) => {
+      const [row] = await db.read((sql) => sql.all<DetailRow>(DETAIL, [id]));
+      if (!row) return null;
+      return { ...row, friends: parseFriends(row.friends), photos: JSON.parse(row.photos) };
+    },
+    onDay: async (day) => {
+      const { from, to } = spanOfDays(day, day);
+      const query = `SELECT ${SUMMARY_COLUMNS} ${IN_SPAN}`;
+      return (await db.read((sql) => sql.all<SummaryRow>(query, [from, to]))).map(toSummary);
+    },
+    marks: async ({ from, to }) => {
+      const rows = await db.read((sql) => sql.all<MarkRow>(MARKS, [from, to]));
+      return rows.map(({ startAt, hasPhotos, friends }) => ({
+        startAt,
+        hasPhotos: hasPhotos === 1,
+        friends: parseFriends(friends),
+      }));
+    },
+    activity: async (now) => {
+      const { from, to } = recentSpan(now);
+      const row = await db.read((sql) =>
+        onlyRow<Record<keyof Activity, number>>(sql, ACTIVITY, [from, to]),
+      );
+      return { recentCount: row.recentCount, metBefore: row.metBefore === 1 };
+    },
+    places: async (typed) => {
+      const rows = await db.read((sql) =>
+        sql.all<{ place: string }>(PLACES, [foldText(cleanLine(typed))]),
+      );
+      return rows.map((row) => row.place);
+    },
+  };
+}

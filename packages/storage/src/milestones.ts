@@ -1,0 +1,27 @@
+import type { Database } from "./database.ts";
+import type { Sql } from "./sql.ts";
+
+/** Moments in the life of this database, as ISO timestamps. They stay out of backups. */
+export type Milestone = "created" | "lastBackup";
+
+export interface MilestoneStore {
+  get(name: Milestone): Promise<string | null>;
+  save(name: Milestone, at: string): Promise<void>;
+}
+
+export function putMilestone(sql: Sql, name: Milestone, at: string): Promise<void> {
+  return sql.run("INSERT OR REPLACE INTO milestones (name, at) VALUES (?, ?)", [name, at]);
+}
+
+export function createMilestoneStore(db: Database): MilestoneStore {
+  return {
+    get: (name) =>
+      db.read(async (sql) => {
+        const [row] = await sql.all<{ at: string }>("SELECT at FROM milestones WHERE name = ?", [
+          name,
+        ]);
+        return row?.at ?? null;
+      }),
+    save: (name, at) => db.write((sql) => putMilestone(sql, name, at)),
+  };
+}

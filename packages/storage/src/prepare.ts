@@ -1,0 +1,39 @@
+import type { Database } from "./database.ts";
+import { OpenError } from "./errors.ts";
+import { seed } from "./seed.ts";
+import { onlyRow } from "./sql.ts";
+
+// All off by default. FULL syncs every commit, so an acknowledged save survives a power cut.
+const SETTINGS = `
+  PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000;`;
+
+const INSPECT = `
+  SELECT user_version AS format, (SELECT count(*) FROM sqlite_schema) AS objects
+  FROM pragma_user_version`;
+
+/** Brings a database to the last format in `migrations`. One that it refuses is not written to. */
+export async function prepareDatabase(
+  db: Database,
+  migrations: readonly string[],
+  openedAt: string,
+): Promise<void> {
+  const { format, objects } = await db.read((sql) =>
+    onlyRow<{ format: number; objects: number }>(sql, INSPECT),
+  );
+  if (format > migrations.length) throw new OpenError("newer");
+  const isBlank = objects === 0;
+  if (format < 0 || isBlank !== (format === 0)) throw new OpenError("unreadable");
+
+  await db.read((sql) => sql.exec(SETTINGS));
+  const steps = migrations.map((script, done) => `${script}; PRAGMA user_version = ${done + 1};`);
+  if (isBlank) {
+    // One transaction, so that no database ever has tables but no profile.
+    await db.write(async (sql) => {
+      await sql.exec(steps.join(""));
+      await seed(sql, openedAt);
+    });
+    return;
+  }
+  for (const step of steps.slice(format)) await db.write((sql) => sql.exec(step));
+}

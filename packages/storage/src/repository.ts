@@ -1,0 +1,64 @@
+import type { DiaryRecords } from "@meetup/model";
+import { createDatabase } from "./database.ts";
+import { createDraftStore, type DraftStore } from "./drafts.ts";
+import { eraseDatabase } from "./erase.ts";
+import { OpenError } from "./errors.ts";
+import { createFriendStore, type FriendStore } from "./friends.ts";
+import { addRecords } from "./insert.ts";
+import { createMeetupReads, type MeetupReads } from "./meetup-reads.ts";
+import { createMeetupWrites, type MeetupWrites } from "./meetup-writes.ts";
+import { MIGRATIONS } from "./migrations.ts";
+import { createMilestoneStore, type MilestoneStore } from "./milestones.ts";
+import { createPhotoStore, type PhotoStore } from "./photos.ts";
+import { prepareDatabase } from "./prepare.ts";
+import { createProfileStore, type ProfileStore } from "./profile.ts";
+import { createPurposeStore, type PurposeStore } from "./purposes.ts";
+import { createReminderStore, type ReminderStore } from "./reminders.ts";
+import type { SqlConnection } from "./sql.ts";
+
+/** Every write is one transaction, and throws a `WriteError` if it fails. */
+export interface Repository {
+  profile: ProfileStore;
+  friends: FriendStore;
+  purposes: PurposeStore;
+  meetups: MeetupReads & MeetupWrites;
+  drafts: DraftStore;
+  photos: PhotoStore;
+  reminders: ReminderStore;
+  milestones: MilestoneStore;
+  addRecords(records: DiaryRecords): Promise<void>;
+  erase(erasedAt: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Takes over the connection. If the database can't be used, closes it and throws an `OpenError`. */
+export async function openRepository(
+  connection: SqlConnection,
+  openedAt: string,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<Repository> {
+  const db = createDatabase(connection);
+  const profile = createProfileStore(db);
+  try {
+    await prepareDatabase(db, migrations, openedAt);
+    // A file with a sound header can still hold damaged tables, or somebody else's.
+    await profile.get();
+  } catch (error) {
+    await db.close().catch(() => undefined);
+    throw error instanceof OpenError ? error : new OpenError("unreadable", error);
+  }
+
+  return {
+    profile,
+    friends: createFriendStore(db),
+    purposes: createPurposeStore(db),
+    meetups: { ...createMeetupReads(db), ...createMeetupWrites(db) },
+    drafts: createDraftStore(db),
+    photos: createPhotoStore(db),
+    reminders: createReminderStore(db),
+    milestones: createMilestoneStore(db),
+    addRecords: (records) => db.write((sql) => addRecords(sql, records)),
+    erase: (erasedAt) => eraseDatabase(db, erasedAt),
+    close: db.close,
+  };
+}

@@ -1,0 +1,69 @@
+import { DatabaseSync } from "node:sqlite";
+import {
+  openRepository,
+  type Repository,
+  type SqlConnection,
+  type SqlValue,
+} from "../src/index.ts";
+
+export interface TestConnection extends SqlConnection {
+  /** Every statement so far, with its parameters. */
+  log: { statement: string; params: SqlValue[] }[];
+  /** Runs before each statement; what it throws, the statement throws. */
+  beforeStatement: (statement: string) => void;
+  /** The next transaction fails at its very end, with all its work to undo. */
+  failNextWrite(): void;
+}
+
+/** Real SQLite, set up as expo-sqlite hands it over: foreign keys off. */
+export function connectToSqlite(path = ":memory:"): TestConnection {
+  const sqlite = new DatabaseSync(path, { enableForeignKeyConstraints: false });
+  let commitFails = false;
+
+  function announce(statement: string, params: SqlValue[] = []): void {
+    connection.log.push({ statement, params });
+    connection.beforeStatement(statement);
+    if (commitFails && statement === "COMMIT") {
+      commitFails = false;
+      throw new Error("database or disk is full");
+    }
+  }
+
+  const connection: TestConnection = {
+    log: [],
+    beforeStatement: () => undefined,
+    failNextWrite: () => {
+      commitFails = true;
+    },
+    exec: async (script) => {
+      announce(script);
+      sqlite.exec(script);
+    },
+    run: async (statement, params = []) => {
+      announce(statement, params);
+      sqlite.prepare(statement).run(...params);
+    },
+    all: async <Row>(statement: string, params: SqlValue[] = []) => {
+      announce(statement, params);
+      // As with any driver, the query's author vouches for the shape of its rows.
+      return sqlite
+        .prepare(statement)
+        .all(...params)
+        .map((row) => ({ ...row }) as Row);
+    },
+    close: async () => sqlite.close(),
+  };
+  return connection;
+}
+
+export interface MemoryRepository extends Repository {
+  connection: TestConnection;
+  failNextWrite(): void;
+}
+
+/** The in-memory stand-in: the real repository, on a database that lives in memory. */
+export async function openMemoryRepository(): Promise<MemoryRepository> {
+  const connection = connectToSqlite();
+  const repository = await openRepository(connection, "2027-01-01T00:00:00.000Z");
+  return { ...repository, connection, failNextWrite: connection.failNextWrite };
+}
