@@ -1,0 +1,62 @@
+import { existsSync } from "node:fs";
+import { mkdir, readFile, rm } from "node:fs/promises";
+import { join } from "node:path";
+import { checkExport } from "./check-export.ts";
+import { webBuildDirs } from "./expo.ts";
+import { appDir, cacheDir } from "./paths.ts";
+import { runProgram } from "./run-program.ts";
+import type { RunOptions } from "./run-program.ts";
+import { sumTallies, tallyCheck, tallyRun } from "./tally.ts";
+import type { Tally } from "./tally.ts";
+
+export type TestStep = (args: string[]) => Promise<Tally>;
+
+const reportFile = join(cacheDir, `test-report-${process.pid}.json`);
+
+async function check(program: string, args: string[]): Promise<Tally> {
+  return tallyCheck(await runProgram(program, args));
+}
+
+/** Runs a test runner that has been told to write its JSON report to `reportFile`. */
+async function runTests(program: string, args: string[], options?: RunOptions): Promise<Tally> {
+  await mkdir(cacheDir, { recursive: true });
+  const succeeded = await runProgram(program, args, options);
+  const report = existsSync(reportFile) ? await readFile(reportFile, "utf8") : undefined;
+  await rm(reportFile, { force: true });
+  return tallyRun(succeeded, report && JSON.parse(report));
+}
+
+/** The steps of `npm test`, quickest first. Arguments go to the step's tool. */
+export const testSteps: Record<string, TestStep> = {
+  format: (args) => check("oxfmt", ["--check", ...args]),
+
+  lint: (args) => check("oxlint", ["--deny-warnings", ...args]),
+
+  types: async () =>
+    sumTallies([await check("tsc", ["-p", "."]), await check("tsc", ["-p", appDir])]),
+
+  unit: (args) =>
+    runTests("vitest", [
+      "run",
+      "--reporter=default",
+      "--reporter=json",
+      `--outputFile=${reportFile}`,
+      ...args,
+    ]),
+
+  native: (args) =>
+    runTests("jest", ["--json", `--outputFile=${reportFile}`, ...args], { cwd: appDir }),
+
+  web: async (args) =>
+    sumTallies([
+      await checkExport("web", "release", webBuildDirs.release),
+      await checkExport("web", "demo", webBuildDirs.demo),
+      await runTests("playwright", ["test", "--reporter=list,json", ...args], {
+        env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile },
+      }),
+    ]),
+
+  ios: () => checkExport("ios", "release", join(cacheDir, "export-ios")),
+
+  android: () => checkExport("android", "release", join(cacheDir, "export-android")),
+};
