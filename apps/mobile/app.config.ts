@@ -1,0 +1,67 @@
+import type { ExpoConfig } from "expo/config";
+
+const APP_ID = "app.friendmeetuplog.diary";
+const PAPER = { light: "#FBF7F0", dark: "#1C1916" };
+const ACCENT = "#1B62D1";
+
+const config: ExpoConfig = {
+  name: "Friend Meetup Log",
+  slug: "friend-meetup-log",
+  version: "1.0.0",
+  platforms: ["ios", "android", "web"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  updates: { enabled: false },
+  experiments: { reactCompiler: true, baseUrl: process.env.DIARY_BASE_URL },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    // Plain HTTP is for Metro on the local network, in a debug build.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    // Keeps the diary out of Google's cloud backup. Android 12 and later still copy it straight
+    // to a new phone when the owner asks; no data-extraction rule forbids that, on purpose.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon-monochrome.png",
+      backgroundColor: PAPER.light,
+    },
+  },
+  web: { output: "single", favicon: "./assets/favicon.png" },
+  plugins: [
+    "./plugins/with-least-access.ts",
+    "@react-native-community/datetimepicker",
+    "expo-localization",
+    [
+      "expo-image-picker",
+      {
+        photosPermission:
+          "Photos you choose are copied into your diary on this device. The app never uploads them.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-notifications",
+      { icon: "./assets/notification-icon.png", color: ACCENT, enableRemoteNotifications: false },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 180,
+        backgroundColor: PAPER.light,
+        dark: { image: "./assets/splash.png", backgroundColor: PAPER.dark },
+      },
+    ],
+  ],
+};
+
+export default config;

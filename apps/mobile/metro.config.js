@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// The browser build runs SQLite as WebAssembly.
+config.resolver.assetExts.push("wasm");
+
+// In the demo edition, an import of "./x" finds x.demo.ts before x.ts.
+if (process.env.DIARY_EDITION === "demo") config.resolver.sourceExts.unshift("demo.ts", "demo.tsx");
+
+module.exports = config;

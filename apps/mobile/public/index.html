@@ -1,0 +1,50 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <!-- The page can reach only its own server. SQLite's WebAssembly and Fast Refresh need eval. -->
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'self' blob: data:; script-src 'self' 'unsafe-eval'; worker-src 'self' blob:; style-src 'self' 'unsafe-inline'; object-src 'none'; base-uri 'none'; form-action 'none'"
+    />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#F4EDE1" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#26221E" media="(prefers-color-scheme: dark)" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #fbf7f0;
+        -webkit-tap-highlight-color: transparent;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #1c1916;
+        }
+      }
+      #root {
+        display: flex;
+      }
+      /* Gesture Handler claims every touch on a swipeable row, which stops its list scrolling. */
+      [data-swipe-row],
+      [data-swipe-row] * {
+        touch-action: pan-y !important;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Friend Meetup Log needs JavaScript. Turn it on and reload this page.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
