@@ -1,0 +1,31 @@
+import { screen } from "@testing-library/react-native";
+import { BackHandler, DeviceEventEmitter, Platform } from "react-native";
+import { settle } from "../support/settle";
+import { alerts } from "./alert";
+
+let leftApp = false;
+
+Object.assign(BackHandler, { exitApp: () => void (leftApp = true) });
+
+function swipeFromEdge() {
+  const screens = screen.container.queryAll(({ props }) => "onNativeDismissCancelled" in props);
+  const { props } = screens.at(-1) ?? {};
+  if (!props || screens.length < 2 || props.gestureEnabled === false) return;
+  const event = { nativeEvent: { dismissCount: 1 } };
+  if (props.preventNativeDismiss) props.onNativeDismissCancelled(event);
+  else props.onDismissed(event);
+}
+
+export const back = {
+  /** The system's way back: the Back button on Android, the swipe from the edge on iOS. */
+  async go() {
+    if (alerts.current()) await alerts.dismiss();
+    else if (Platform.OS === "ios") await settle(swipeFromEdge);
+    else await settle(() => DeviceEventEmitter.emit("hardwareBackPress"));
+  },
+
+  /** Whether a press of Back went unhandled, so that Android left the app. */
+  leftApp: () => leftApp,
+};
+
+beforeEach(() => void (leftApp = false));

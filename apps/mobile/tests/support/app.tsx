@@ -1,0 +1,22 @@
+import { cleanup, render } from "@testing-library/react-native";
+import { App } from "../../src/app/App";
+import { endAppProcess } from "./native";
+import { settle } from "./settle";
+
+/** Starts the app on whatever the test's disk holds. Every test begins as a fresh install. */
+export async function launchApp() {
+  await render(<App />);
+  await settle();
+}
+
+/** Ends the app without warning: what it hasn't stored by now is lost. */
+export async function killApp() {
+  endAppProcess();
+  await cleanup();
+  jest.clearAllTimers();
+}
+
+export async function restartApp() {
+  await killApp();
+  await launchApp();
+}

@@ -1,0 +1,4 @@
+export * from "../doubles";
+export { killApp, launchApp, restartApp } from "./app";
+export { settle } from "./settle";
+export { fillIn, press } from "./user";

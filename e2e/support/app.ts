@@ -1,0 +1,49 @@
+import type { Page } from "@playwright/test";
+
+/** A Wednesday. Times here are wall-clock times in the browser's zone. */
+export const START_TIME = "2027-01-20T10:00";
+
+const MINUTE = 60_000;
+
+interface OpenOptions {
+  now?: string;
+  /** The number of meetups in the demo edition's diary, and the seed that it grows from. */
+  size?: number;
+  seed?: number;
+}
+
+function toInstant(page: Page, time: string): Promise<number> {
+  return page.evaluate((text) => new Date(text).getTime(), time);
+}
+
+async function waitUntilOpen(page: Page): Promise<void> {
+  await page.getByRole("button").first().waitFor({ timeout: 60_000 });
+}
+
+/** Opens the app at a known time. The clock runs on from there, since animations need it to. */
+export async function openApp(
+  page: Page,
+  { now = START_TIME, ...sample }: OpenOptions = {},
+): Promise<void> {
+  await page.clock.install({ time: await toInstant(page, now) });
+  const query = new URLSearchParams(Object.entries(sample).map(([key, n]) => [key, String(n)]));
+  await page.goto(`./?${query}`);
+  await waitUntilOpen(page);
+}
+
+/** Kills the app and opens it again on what it had stored. */
+export async function restartApp(page: Page): Promise<void> {
+  await page.reload();
+  await waitUntilOpen(page);
+}
+
+/** Jumps ahead; timers that came due meanwhile fire once. */
+export async function advanceClock(page: Page, minutes: number): Promise<void> {
+  await page.clock.fastForward(minutes * MINUTE);
+}
+
+/** Jumps to a time, earlier or later, and lets the app's minute timer notice. */
+export async function setClock(page: Page, time: string): Promise<void> {
+  await page.clock.setSystemTime((await toInstant(page, time)) - MINUTE);
+  await advanceClock(page, 1);
+}

@@ -1,0 +1,5 @@
+export { expect } from "@playwright/test";
+export { expectAccessible } from "./accessibility.ts";
+export { advanceClock, openApp, restartApp, setClock, START_TIME } from "./app.ts";
+export { test } from "./fixtures.ts";
+export { drag, longPress, pinch, swipe } from "./touch.ts";
