@@ -1,7 +1,7 @@
 // Every npm script starts here, on whichever Node the machine has (20 or later). It puts the Node
 // and pnpm that the project needs in .cache/, installs the dependencies, and hands over to
 // scripts/commands/<name>.ts. Once everything is in place it uses no network.
-import { spawnSync } from "node:child_process";
+import { spawn, spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { delimiter, dirname, join } from "node:path";
@@ -72,5 +72,8 @@ if (command === "pnpm") {
   pnpm(args);
 } else {
   installDependencies();
-  run(node, [join(root, "scripts", "commands", `${command}.ts`), ...args]);
+  const script = join(root, "scripts", "commands", `${command}.ts`);
+  const child = spawn(node, [script, ...args], { cwd: root, stdio: "inherit" });
+  process.on("SIGTERM", () => child.kill());
+  child.on("exit", (status) => process.exit(status ?? 1));
 }

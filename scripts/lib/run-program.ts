@@ -20,6 +20,12 @@ export async function runProgram(
     env: { ...process.env, ...env, PATH: PATH.join(delimiter) },
     stdio: "inherit",
   });
-  const [status] = await once(child, "exit");
+  // Otherwise a command that is told to stop would leave Metro running on its port.
+  const stop = (): never => {
+    child.kill();
+    process.exit(1);
+  };
+  process.once("SIGTERM", stop);
+  const [status] = await once(child, "exit").finally(() => process.off("SIGTERM", stop));
   return status === 0;
 }
