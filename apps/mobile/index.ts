@@ -1,0 +1,6 @@
+import { registerRootComponent } from "expo";
+import { App } from "./src/app/App";
+import { prepareHost } from "./src/device/host";
+
+prepareHost();
+registerRootComponent(App);

@@ -1,0 +1,30 @@
+import { StatusBar } from "expo-status-bar";
+import { useState, type ReactNode } from "react";
+import { useColorScheme } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { KeyboardProvider } from "../device/keyboard";
+import { readLocale } from "../device/locale";
+import { createFormats, FormatsContext } from "../text/formats";
+import { SchemeContext } from "../theme/theme";
+import { DiaryGate } from "./DiaryGate";
+
+export function App(): ReactNode {
+  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  const [formats] = useState(() => createFormats(readLocale()));
+  const [attempt, setAttempt] = useState(0);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <SchemeContext value={scheme}>
+            <FormatsContext value={formats}>
+              <StatusBar style="auto" />
+              <DiaryGate key={attempt} onRelaunch={() => setAttempt(attempt + 1)} />
+            </FormatsContext>
+          </SchemeContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

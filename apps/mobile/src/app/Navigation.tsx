@@ -1,0 +1,47 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { revealApp } from "../device/host";
+import { FriendEditorScreen } from "../screens/friends/FriendEditorScreen";
+import { MyCharacterScreen } from "../screens/friends/MyCharacterScreen";
+import { MeetupScreen } from "../screens/meetups/detail/MeetupScreen";
+import { MeetupEditorScreen } from "../screens/meetups/editor/MeetupEditorScreen";
+import { FriendMeetupsScreen } from "../screens/meetups/list/FriendMeetupsScreen";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { usePalette, useScheme } from "../theme/theme";
+import type { StackRoutes } from "./routes";
+import { Tabs } from "./Tabs";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** Opens on the calendar, under the editor of an unfinished draft if there is one. */
+export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
+  const base = useScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const { page } = usePalette();
+  const reopened =
+    draftId === null ? [] : [{ name: "MeetupEditor", params: { meetupId: draftId } }];
+
+  // `getComponent` leaves a screen's code unevaluated until it is first shown.
+  return (
+    <NavigationContainer
+      theme={{ ...base, colors: { ...base.colors, background: page } }}
+      initialState={{ routes: [{ name: "Tabs" }, ...reopened] }}
+      documentTitle={{ enabled: false }}
+      onReady={revealApp}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Meetup" getComponent={() => MeetupScreen} />
+        <Stack.Screen
+          name="MeetupEditor"
+          getComponent={() => MeetupEditorScreen}
+          getId={({ params }) => params.meetupId}
+        />
+        <Stack.Screen name="FriendEditor" getComponent={() => FriendEditorScreen} />
+        <Stack.Screen name="FriendMeetups" getComponent={() => FriendMeetupsScreen} />
+        <Stack.Screen name="MyCharacter" getComponent={() => MyCharacterScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

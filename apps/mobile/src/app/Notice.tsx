@@ -1,0 +1,49 @@
+import { useEffect, type ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Announcement } from "../components/Announcement";
+import { useAppDispatch, useAppSelector } from "../state/hooks";
+import { hideNotice } from "../state/notice";
+import { themedStyles } from "../theme/theme";
+import { RADIUS, SPACE, TOUCH } from "../theme/tokens";
+
+const SHOWN_MS = 6000;
+
+/** Just under the header, where no keyboard can cover it. */
+export function Notice(): ReactNode {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { top } = useSafeAreaInsets();
+  const notice = useAppSelector((state) => state.notice);
+
+  useEffect(() => {
+    if (notice.message === null) return undefined;
+    const timer = setTimeout(() => dispatch(hideNotice()), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, notice]);
+
+  if (notice.message === null) return null;
+  return (
+    <View style={[styles.place, { top: top + TOUCH + SPACE.l }]}>
+      <View style={styles.notice}>
+        <Announcement key={notice.serial} message={notice.message} tone="onAccent" />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  place: {
+    position: "absolute",
+    left: SPACE.l,
+    right: SPACE.l,
+    alignItems: "center",
+    pointerEvents: "none",
+  },
+  notice: {
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.text,
+  },
+}));

@@ -1,0 +1,49 @@
+import { openDiary, type Diary } from "@meetup/diary";
+import type { Store } from "@reduxjs/toolkit";
+import { createDevice } from "../device/device";
+import { onForeground } from "../device/foreground";
+import { cache } from "../state/cache";
+import { runClock } from "../state/clock";
+import { createStore, type AppState } from "../state/store";
+import { loadFonts } from "../theme/fonts";
+import { edition } from "./edition";
+
+/** An open diary and everything that runs beside it. */
+export interface Launch {
+  diary: Diary;
+  store: Store<AppState>;
+  draftId: string | null;
+  close(): Promise<void>;
+}
+
+// By then the calendar is on screen.
+const HOUSEKEEPING_DELAY_MS = 1000;
+
+/** Throws an `OpenError` if the database can't be used. */
+export async function launch(): Promise<Launch> {
+  const device = createDevice(edition.storage);
+  const [diary] = await Promise.all([openDiary(device), loadFonts()]);
+  await edition.prepare?.(diary, device);
+  const draftId = await diary.drafts.latestId().catch(() => null);
+
+  const store = createStore(diary);
+  const stopClock = runClock(store.dispatch, device.clock);
+  const stopSettling = onForeground(() => void diary.reminders.settle());
+  const housekeeping = setTimeout(() => {
+    void diary.reminders.settle();
+    diary.sweepPhotos().catch(() => undefined);
+  }, HOUSEKEEPING_DELAY_MS);
+
+  return {
+    diary,
+    store,
+    draftId,
+    close: () => {
+      stopClock();
+      stopSettling();
+      clearTimeout(housekeeping);
+      store.dispatch(cache.util.resetApiState());
+      return diary.close();
+    },
+  };
+}

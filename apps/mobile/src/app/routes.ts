@@ -1,0 +1,30 @@
+import type { DateKey } from "@meetup/model";
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+  Calendar: undefined;
+  Meetups: undefined;
+  Stats: undefined;
+  Friends: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Meetup: { meetupId: string };
+  /** With `newOn`, a blank meetup on that day; without, its draft or what is stored. */
+  MeetupEditor: { meetupId: string; newOn?: DateKey; focus?: "memo" };
+  /** A new friend, if nobody has the id yet. */
+  FriendEditor: { friendId: string; name?: string };
+  FriendMeetups: { friendId: string; name: string };
+  MyCharacter: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,28 @@
+import { OpenError, type OpenFailure } from "@meetup/diary";
+import { useEffect, useState } from "react";
+import { launch, type Launch } from "./launch";
+
+export type LaunchState =
+  | { phase: "opening" }
+  | { phase: "open"; launch: Launch }
+  | { phase: "failed"; reason: OpenFailure };
+
+/** Opens the diary for as long as the calling component is mounted. */
+export function useLaunch(): LaunchState {
+  const [state, setState] = useState<LaunchState>({ phase: "opening" });
+  useEffect(() => {
+    const launching = launch();
+    launching.then(
+      (opened) => setState({ phase: "open", launch: opened }),
+      (error: unknown) =>
+        setState({
+          phase: "failed",
+          reason: error instanceof OpenError ? error.reason : "unreadable",
+        }),
+    );
+    return () => {
+      launching.then((opened) => opened.close()).catch(() => undefined);
+    };
+  }, []);
+  return state;
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { themedStyles } from "../theme/theme";
+import { RADIUS, SPACE } from "../theme/tokens";
+import { Icon } from "./Icon";
+import { Touch } from "./Touch";
+
+const SIZE = 56;
+
+/** The room that a list leaves at its end, so that its last row clears the button. */
+export const ADD_BUTTON_CLEARANCE = SIZE + SPACE.l * 2;
+
+/** The floating "+". */
+export function AddButton({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touch label={label} onPress={onPress} style={styles.button}>
+      <Icon name="plus" tone="onAccent" size={30} />
+    </Touch>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: {
+    position: "absolute",
+    right: SPACE.l,
+    bottom: SPACE.l,
+    width: SIZE,
+    height: SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.accent,
+    boxShadow: "0 3px 8px rgba(0, 0, 0, 0.22)",
+  },
+}));

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { themedStyles } from "../theme/theme";
+import { RADIUS, SPACE } from "../theme/tokens";
+import { Text } from "./Text";
+import { Touch } from "./Touch";
+
+interface Props {
+  label: string;
+  onPress(): void;
+  /** Makes it one of a group of radio buttons. */
+  isChosen?: boolean;
+}
+
+export function Chip({ label, onPress, isChosen }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touch
+      label={label}
+      role={isChosen === undefined ? "button" : "radio"}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={[styles.chip, isChosen && styles.chosen]}
+    >
+      <Text kind="caption" tone={isChosen ? "accent" : "text"} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  chip: {
+    maxWidth: "100%",
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACE.l - 2,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADIUS.round,
+  },
+  chosen: { borderColor: palette.accent, backgroundColor: palette.selection },
+}));

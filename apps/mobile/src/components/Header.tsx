@@ -1,0 +1,97 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { commonText } from "../text/common";
+import { themedStyles } from "../theme/theme";
+import { SPACE, TOUCH } from "../theme/tokens";
+import { Button } from "./Button";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+/** A bar has one line for a title and two actions, so its text grows less than the page's. */
+export const BAR_TEXT_SCALE = 1.3;
+
+interface Props {
+  /** Text, or a control that stands in for it. */
+  title: ReactNode;
+  /** With a leading control the title is small and centred; without, large and at the edge. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The one header, for tabs and pushed screens alike. */
+export function Header({ title, leading, trailing }: Props): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const isCentred = leading !== undefined;
+  return (
+    <View role="banner" style={[styles.bar, { paddingTop: top + SPACE.xs }]}>
+      {isCentred && <View style={styles.side}>{leading}</View>}
+      <View style={[styles.title, !isCentred && styles.edgeTitle]}>
+        {typeof title === "string" ? (
+          <Text
+            role="heading"
+            kind={isCentred ? "section" : "title"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </View>
+      <View style={[styles.side, styles.end, !isCentred && styles.snug]}>{trailing}</View>
+    </View>
+  );
+}
+
+interface ActionProps {
+  label: string;
+  onPress(): void;
+  isMain?: boolean;
+}
+
+export function HeaderAction({ label, onPress, isMain = false }: ActionProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.action}>
+      <Button
+        label={label}
+        onPress={onPress}
+        look={isMain ? "strong" : "plain"}
+        maxTextScale={BAR_TEXT_SCALE}
+      />
+    </View>
+  );
+}
+
+export function BackButton(): ReactNode {
+  const navigation = useNavigation();
+  return <IconButton label={commonText.back} icon="left" onPress={() => navigation.goBack()} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: SPACE.xs,
+    paddingBottom: SPACE.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.outline,
+    backgroundColor: palette.bar,
+  },
+  side: {
+    flexDirection: "row",
+    alignItems: "center",
+    flexGrow: 1,
+    flexBasis: 84,
+    minHeight: TOUCH,
+  },
+  end: { justifyContent: "flex-end" },
+  snug: { flexGrow: 0, flexBasis: "auto" },
+  title: { flexShrink: 1 },
+  edgeTitle: { flexGrow: 1, paddingLeft: SPACE.m },
+  action: { paddingHorizontal: SPACE.m },
+}));

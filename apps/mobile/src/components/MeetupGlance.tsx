@@ -1,0 +1,83 @@
+import { isPlanned, type MeetupSummary } from "@meetup/model";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useAppSelector } from "../state/hooks";
+import { useFormats } from "../text/formats";
+import { meetupText } from "../text/meetups";
+import { SPACE } from "../theme/tokens";
+import { Character } from "./Character";
+import { Text } from "./Text";
+
+const MOST_FACES = 4;
+
+export function useIsPlanned(startAt: string): boolean {
+  return useAppSelector((state) => isPlanned(startAt, state.now));
+}
+
+/** What a screen reader says for a meetup's card or row. */
+export function useMeetupLabel({ startAt, place, purposeLabel, friends }: MeetupSummary): string {
+  const parts = [
+    useFormats().time(startAt),
+    meetupText.place(place),
+    purposeLabel,
+    meetupText.friends(friends),
+  ];
+  return (useIsPlanned(startAt) ? [...parts, meetupText.planned] : parts).join(", ");
+}
+
+/** The inside of a Day sheet card or a list row. */
+export function MeetupGlance({ meetup }: { meetup: MeetupSummary }): ReactNode {
+  const { startAt, place, purposeLabel, friends, memoLine } = meetup;
+  const time = useFormats().time(startAt);
+  const planned = useIsPlanned(startAt);
+  const faces = friends.length > 0 ? friends.slice(0, MOST_FACES) : [null];
+  return (
+    <View style={styles.glance}>
+      <View style={styles.lines}>
+        <Text kind="small" tone="secondary">
+          {`${time} · ${purposeLabel}`}
+          {planned && (
+            <Text kind="label" tone="accent">
+              {` · ${meetupText.planned}`}
+            </Text>
+          )}
+        </Text>
+        <Text
+          kind="section"
+          tone={place ? "text" : "secondary"}
+          numberOfLines={2}
+          style={styles.written}
+        >
+          {meetupText.place(place)}
+        </Text>
+        <View style={styles.friends}>
+          {faces.map((friend) => (
+            <Character key={friend?.id ?? "removed"} look={friend} size={26} />
+          ))}
+          <Text
+            kind="small"
+            tone="secondary"
+            numberOfLines={1}
+            style={[styles.names, styles.written]}
+          >
+            {meetupText.friends(friends)}
+          </Text>
+        </View>
+        {memoLine !== "" && (
+          <Text kind="excerpt" numberOfLines={1} style={styles.written}>
+            {memoLine}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  glance: { flex: 1, flexDirection: "row", gap: SPACE.m },
+  lines: { flex: 1, gap: 2 },
+  friends: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, paddingVertical: SPACE.xs },
+  names: { flex: 1, paddingLeft: SPACE.xs },
+  // Right-to-left text would otherwise drift away from the lines around it.
+  written: { textAlign: "left" },
+});

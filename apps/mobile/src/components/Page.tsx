@@ -1,0 +1,32 @@
+import type { ReactNode, Ref } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardScroll, type ScrollHandle } from "../device/keyboard";
+import { READING_WIDTH, SPACE } from "../theme/tokens";
+
+interface Props {
+  children: ReactNode;
+  /** Drawn from edge to edge, above the padded content. */
+  cover?: ReactNode;
+  ref?: Ref<ScrollHandle>;
+}
+
+/** A padded, scrolling column that clears the keyboard and the home bar. */
+export function Page({ children, cover, ref }: Props): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardScroll
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.column}
+    >
+      {cover}
+      <View style={[styles.content, { paddingBottom: bottom + SPACE.l }]}>{children}</View>
+    </KeyboardScroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, width: "100%", maxWidth: READING_WIDTH, alignSelf: "center" },
+  content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l },
+});

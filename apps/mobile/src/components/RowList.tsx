@@ -1,0 +1,49 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { READING_WIDTH } from "../theme/tokens";
+import { ADD_BUTTON_CLEARANCE } from "./AddButton";
+
+interface Props<Item> {
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  renderItem(item: Item): ReactElement;
+  /** The list goes back to its top whenever this changes. */
+  startsOverOn?: string;
+  onNearEnd?(): void;
+}
+
+/** A long list that keeps only the rows near the screen. */
+export function RowList<Item>({
+  items,
+  keyOf,
+  renderItem,
+  startsOverOn,
+  onNearEnd,
+}: Props<Item>): ReactNode {
+  const list = useRef<FlatList<Item>>(null);
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [startsOverOn]);
+  return (
+    <FlatList
+      ref={list}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => renderItem(item)}
+      onEndReached={() => onNearEnd?.()}
+      onEndReachedThreshold={2}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.rows}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: {
+    width: "100%",
+    maxWidth: READING_WIDTH,
+    alignSelf: "center",
+    paddingBottom: ADD_BUTTON_CLEARANCE,
+  },
+});

@@ -1,0 +1,83 @@
+import { useRef, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { Pressable } from "react-native-gesture-handler";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { commonText } from "../text/common";
+import { themedStyles } from "../theme/theme";
+import { SPACE } from "../theme/tokens";
+import { Text } from "./Text";
+
+interface Props {
+  label: string;
+  onPress(): void;
+  onDelete(): void;
+  children: ReactNode;
+}
+
+// public/index.html lets a finger scroll the page from inside an element with this mark.
+const WEB_MARK = { dataSet: { swipeRow: "" } };
+
+/** A list row that slides left to show Delete, which a screen reader offers as an action. */
+export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNode {
+  const styles = useStyles();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function askToDelete(): void {
+    swipeable.current?.close();
+    onDelete();
+  }
+
+  return (
+    <View {...WEB_MARK}>
+      <Swipeable
+        ref={swipeable}
+        overshootRight={false}
+        onSwipeableOpenStartDrag={() => setIsOpen(true)}
+        onSwipeableClose={() => setIsOpen(false)}
+        renderRightActions={() => (
+          <View style={styles.action}>
+            {isOpen && (
+              <Pressable
+                role="button"
+                aria-label={commonText.delete}
+                onPress={askToDelete}
+                style={styles.delete}
+              >
+                <Text kind="strong" tone="onAccent" numberOfLines={1} adjustsFontSizeToFit>
+                  {commonText.delete}
+                </Text>
+              </Pressable>
+            )}
+          </View>
+        )}
+      >
+        <Pressable
+          role="button"
+          aria-label={label}
+          accessibilityActions={[{ name: "delete", label: commonText.delete }]}
+          onAccessibilityAction={onDelete}
+          onPress={isOpen ? () => swipeable.current?.close() : onPress}
+          style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+        >
+          <View style={styles.content}>{children}</View>
+        </Pressable>
+      </Swipeable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { paddingHorizontal: SPACE.l, backgroundColor: palette.page },
+  pressed: { backgroundColor: palette.bar },
+  content: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.m,
+    paddingVertical: SPACE.m,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.divider,
+  },
+  action: { width: 96, backgroundColor: palette.danger },
+  delete: { flex: 1, alignItems: "center", justifyContent: "center" },
+}));

@@ -1,0 +1,47 @@
+import { countCharacters, type Problem } from "@meetup/model";
+import type { ReactNode } from "react";
+import { TextInput, type TextInputProps } from "react-native";
+import { commonText, problemText } from "../text/common";
+import { useInputBox } from "../theme/input-box";
+import { themedStyles } from "../theme/theme";
+import { SERIF, TYPE } from "../theme/tokens";
+import { Field } from "./Field";
+
+// `maxLength` would cut text, and break a syllable that an input method is still composing.
+interface Props extends Omit<TextInputProps, "maxLength" | "style"> {
+  label: string;
+  value: string;
+  limit: number;
+  problem?: Problem;
+}
+
+const COUNTER_FROM = 0.8;
+
+export function TextField({ label, limit, problem, ...input }: Props): ReactNode {
+  const styles = useStyles();
+  const box = useInputBox(problem !== undefined);
+  const { value, multiline } = input;
+  // A text has no more characters than code units, so a short one needs no counting.
+  const count = value.length < limit * COUNTER_FROM ? 0 : countCharacters(value.trim());
+  return (
+    <Field
+      label={label}
+      aside={count >= limit * COUNTER_FROM ? commonText.counter(count, limit) : undefined}
+      error={problemText(problem, label, limit)}
+    >
+      <TextInput
+        autoComplete="off"
+        {...input}
+        aria-label={label}
+        // The page scrolls instead, which is how the caret is kept above the keyboard.
+        scrollEnabled={!multiline}
+        style={[box, styles.input, multiline && styles.lines]}
+      />
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  input: { fontFamily: SERIF, fontSize: TYPE.body.fontSize, color: palette.text },
+  lines: { minHeight: 104, lineHeight: TYPE.body.lineHeight, textAlignVertical: "top" },
+}));

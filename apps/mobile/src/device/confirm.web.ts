@@ -1,0 +1,58 @@
+import { Appearance } from "react-native";
+import { commonText } from "../text/common";
+import { PALETTES, RADIUS, SERIF_BOLD, TOUCH } from "../theme/tokens";
+import type { Question } from "./question";
+
+function element<Tag extends keyof HTMLElementTagNameMap>(
+  tag: Tag,
+  css: string,
+  ...children: (string | Node)[]
+): HTMLElementTagNameMap[Tag] {
+  const node = document.createElement(tag);
+  node.style.cssText = css;
+  node.append(...children);
+  return node;
+}
+
+/** `Alert` does nothing in a browser. A `<dialog>` brings the focus trap and Escape with it. */
+export function confirm({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = commonText.cancel,
+}: Question): Promise<boolean> {
+  const palette = PALETTES[Appearance.getColorScheme() === "dark" ? "dark" : "light"];
+  const buttonCss = `min-height: ${TOUCH}px; padding: 0 12px; border: 0; border-radius: ${RADIUS.control}px;
+    background: none; font: inherit; font-size: 16px; font-weight: 600; cursor: pointer`;
+  const no = element("button", `${buttonCss}; color: ${palette.accent}`, cancelLabel);
+  const yes = element("button", `${buttonCss}; color: ${palette.danger}`, confirmLabel);
+  const dialog = element(
+    "dialog",
+    `box-sizing: border-box; width: 320px; padding: 20px 20px 8px; border: 0; overflow-wrap: anywhere;
+     border-radius: ${RADIUS.card}px; background: ${palette.card}; color: ${palette.text};
+     font: 15px/21px system-ui, sans-serif; box-shadow: 0 0 0 100vmax ${palette.scrim}`,
+    element("h2", `margin: 0 0 8px; font: 19px/26px ${SERIF_BOLD}, serif`, title),
+    element("p", `margin: 0 0 12px; color: ${palette.secondary}`, message),
+    element(
+      "div",
+      "display: flex; flex-wrap: wrap; justify-content: end; margin-right: -12px",
+      no,
+      yes,
+    ),
+  );
+  dialog.role = "alertdialog";
+  dialog.ariaLabel = title;
+  document.body.append(dialog);
+  dialog.showModal();
+
+  return new Promise((resolve) => {
+    function answer(isConfirmed: boolean): void {
+      dialog.close();
+      dialog.remove();
+      resolve(isConfirmed);
+    }
+    no.addEventListener("click", () => answer(false));
+    yes.addEventListener("click", () => answer(true));
+    dialog.addEventListener("close", () => answer(false));
+  });
+}

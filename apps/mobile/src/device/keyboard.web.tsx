@@ -1,0 +1,3 @@
+// A browser keeps the caret in view by itself.
+export { Fragment as KeyboardProvider } from "react";
+export { ScrollView as KeyboardScroll } from "react-native";

@@ -1,0 +1,36 @@
+import type { PhotoFiles } from "@meetup/diary";
+import { PHOTO_FOLDER } from "@meetup/model";
+import { Directory, File, Paths } from "expo-file-system";
+
+/** `root` is the folder, inside the document directory, that each `fileUri` starts from. */
+export function createPhotoFiles(root: readonly string[]): PhotoFiles {
+  const folder = (): Directory => new Directory(Paths.document, ...root, PHOTO_FOLDER);
+  const fileAt = (fileUri: string): File => new File(Paths.document, ...root, fileUri);
+
+  return {
+    list: async () => {
+      if (!folder().exists) return [];
+      return folder()
+        .list()
+        .filter((entry) => entry instanceof File)
+        .map((file) => ({
+          fileUri: `${PHOTO_FOLDER}/${file.name}`,
+          writtenAt: file.lastModified ?? 0,
+        }));
+    },
+    read: async (fileUri) => {
+      const file = fileAt(fileUri);
+      return file.exists ? file.bytes() : null;
+    },
+    write: async (fileUri, bytes) => {
+      folder().create({ intermediates: true, idempotent: true });
+      const partial = fileAt(`${fileUri}.part`);
+      await partial.write(bytes);
+      await partial.move(fileAt(fileUri), { overwrite: true });
+    },
+    remove: async (fileUri) => {
+      const file = fileAt(fileUri);
+      if (file.exists) file.delete();
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import type { FriendOverview } from "@meetup/model";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Character } from "../../components/Character";
+import { SwipeRow } from "../../components/SwipeRow";
+import { Text } from "../../components/Text";
+import { useAppDispatch } from "../../state/hooks";
+import { useFormats } from "../../text/formats";
+import { friendText } from "../../text/friends";
+import { askToDeleteFriend } from "./ask-to-delete-friend";
+
+export function FriendRow({ friend }: { friend: FriendOverview }): ReactNode {
+  const { id, name, meetupCount, lastMetAt } = friend;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { shortDate } = useFormats();
+  const history =
+    lastMetAt === null
+      ? friendText.notMetYet
+      : friendText.history(meetupCount, shortDate(lastMetAt));
+  return (
+    <SwipeRow
+      label={`${name}, ${history}`}
+      onPress={() => navigation.navigate("FriendEditor", { friendId: id })}
+      onDelete={() => void dispatch(askToDeleteFriend(friend))}
+    >
+      <Character look={friend} size={44} />
+      <View style={styles.lines}>
+        <Text kind="body" style={styles.name}>
+          {name}
+        </Text>
+        <Text kind="small" tone="secondary">
+          {history}
+        </Text>
+      </View>
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { flex: 1 }, name: { textAlign: "left" } });

@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import { View, type PressableProps } from "react-native";
+import { Icon } from "../../components/Icon";
+import { Text, type Tone } from "../../components/Text";
+import { Touch } from "../../components/Touch";
+import { themedStyles } from "../../theme/theme";
+import { RADIUS, SPACE } from "../../theme/tokens";
+
+interface Props extends Pick<PressableProps, "onPress"> {
+  name: string;
+  /** For a screen reader, where the name alone would not say what a tap does. */
+  label?: string;
+  tone?: Tone;
+  width: number;
+  /** Makes it a checkbox. */
+  isChecked?: boolean;
+  children: ReactNode;
+}
+
+/** A picture over a name. */
+export function FriendTile({
+  name,
+  label = name,
+  tone,
+  width,
+  isChecked,
+  onPress,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touch
+      label={label}
+      role={isChecked === undefined ? "button" : "checkbox"}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[styles.tile, isChecked && styles.checked, { width }]}
+    >
+      {children}
+      <Text kind="small" tone={tone} numberOfLines={2} style={styles.name}>
+        {name}
+      </Text>
+      {isChecked && (
+        <View style={styles.tick}>
+          <Icon name="check" tone="onAccent" size={13} />
+        </View>
+      )}
+    </Touch>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  tile: {
+    alignItems: "center",
+    gap: 2,
+    paddingTop: SPACE.s - 2,
+    paddingBottom: SPACE.xs,
+    borderWidth: 1,
+    borderColor: "transparent",
+    borderRadius: RADIUS.control + 4,
+  },
+  checked: { borderColor: palette.accent, backgroundColor: palette.selection },
+  name: { maxWidth: "100%", textAlign: "center" },
+  tick: {
+    position: "absolute",
+    top: 2,
+    right: 2,
+    padding: 2,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.accent,
+  },
+}));

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ScreenProps } from "../../../app/routes";
+import { Button } from "../../../components/Button";
+import { EmptyNote } from "../../../components/EmptyNote";
+import { BackButton, Header, HeaderAction } from "../../../components/Header";
+import { Page } from "../../../components/Page";
+import { Screen } from "../../../components/Screen";
+import { useAppDispatch } from "../../../state/hooks";
+import { useMeetupQuery } from "../../../state/reads";
+import { commonText } from "../../../text/common";
+import { meetupText } from "../../../text/meetups";
+import { askToDeleteMeetup } from "../ask-to-delete-meetup";
+import { MeetupStory } from "./MeetupStory";
+
+export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): ReactNode {
+  const { meetupId } = route.params;
+  const dispatch = useAppDispatch();
+  const { currentData: meetup } = useMeetupQuery(meetupId);
+
+  async function askToDelete(): Promise<void> {
+    if (await dispatch(askToDeleteMeetup(meetupId))) navigation.goBack();
+  }
+
+  const edit = meetup && (
+    <HeaderAction
+      label={commonText.edit}
+      onPress={() => navigation.navigate("MeetupEditor", { meetupId })}
+    />
+  );
+  return (
+    <Screen header={<Header title={meetupText.title} leading={<BackButton />} trailing={edit} />}>
+      {meetup === null && <EmptyNote message={meetupText.gone} />}
+      {meetup && (
+        <Page>
+          <MeetupStory meetup={meetup} />
+          <View style={styles.foot}>
+            <Button
+              look="danger"
+              icon="trash"
+              label={commonText.delete}
+              onPress={() => void askToDelete()}
+            />
+          </View>
+        </Page>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { flexGrow: 1, alignItems: "flex-start", justifyContent: "flex-end" },
+});

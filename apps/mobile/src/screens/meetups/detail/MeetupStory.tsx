@@ -1,0 +1,100 @@
+import type { FriendFace, MeetupDetail } from "@meetup/model";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Character } from "../../../components/Character";
+import { useIsPlanned } from "../../../components/MeetupGlance";
+import { Text } from "../../../components/Text";
+import { useFormats } from "../../../text/formats";
+import { listText, meetupText } from "../../../text/meetups";
+import { themedStyles } from "../../../theme/theme";
+import { RADIUS, SPACE } from "../../../theme/tokens";
+import { FriendTile } from "../FriendTile";
+import { FRIEND_TILE_GAP, useFriendColumns } from "../use-friend-columns";
+
+const FACE_SIZE = 54;
+
+/** When, where, why, who, and what was written down. */
+export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
+  const { startAt, place, purposeLabel, friends, memo } = meetup;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { fullDate, time } = useFormats();
+  const { width } = useFriendColumns();
+  const isPlanned = useIsPlanned(startAt);
+
+  function showMeetupsWith({ id, name }: FriendFace): void {
+    if (navigation.isFocused())
+      navigation.dispatch(StackActions.push("FriendMeetups", { friendId: id, name }));
+  }
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <Text kind="caption" tone="secondary">{`${fullDate(startAt)} · ${time(startAt)}`}</Text>
+        <Text
+          role="heading"
+          aria-level={2}
+          kind="title"
+          tone={place ? "text" : "secondary"}
+          selectable
+        >
+          {meetupText.place(place)}
+        </Text>
+        <View style={styles.tags}>
+          <View style={styles.tag}>
+            <Text kind="caption">{purposeLabel}</Text>
+          </View>
+          {isPlanned && (
+            <View style={[styles.tag, styles.planned]}>
+              <Text kind="caption" tone="accent">
+                {meetupText.planned}
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+      <View style={styles.friends}>
+        {friends.map((friend) => (
+          <FriendTile
+            key={friend.id}
+            name={friend.name}
+            label={listText.withFriend(friend.name)}
+            width={width}
+            onPress={() => showMeetupsWith(friend)}
+          >
+            <Character look={friend} size={FACE_SIZE} />
+          </FriendTile>
+        ))}
+        {friends.length === 0 && (
+          <View style={styles.removed}>
+            <Character look={null} size={FACE_SIZE} />
+            <Text kind="caption" tone="secondary">
+              {meetupText.friendRemoved}
+            </Text>
+          </View>
+        )}
+      </View>
+      {memo !== "" && (
+        <Text kind="body" selectable>
+          {memo}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  heading: { gap: SPACE.xs },
+  tags: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s, paddingTop: SPACE.xs },
+  tag: {
+    paddingHorizontal: SPACE.l - 2,
+    paddingVertical: SPACE.s,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADIUS.round,
+  },
+  planned: { borderStyle: "dashed", borderColor: palette.accent },
+  friends: { flexDirection: "row", flexWrap: "wrap", gap: FRIEND_TILE_GAP, marginLeft: -SPACE.xs },
+  removed: { flexDirection: "row", alignItems: "center", gap: SPACE.m },
+}));

@@ -1,0 +1,116 @@
+import type { RecentFriend } from "@meetup/model";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { Button } from "../../../components/Button";
+import { Character } from "../../../components/Character";
+import { Field } from "../../../components/Field";
+import { Icon } from "../../../components/Icon";
+import { SearchBox } from "../../../components/SearchBox";
+import { Text } from "../../../components/Text";
+import { useNow } from "../../../state/clock";
+import { useDiary } from "../../../state/hooks";
+import { useRecentFriendsQuery } from "../../../state/reads";
+import { editorText } from "../../../text/meetups";
+import { themedStyles } from "../../../theme/theme";
+import { RADIUS } from "../../../theme/tokens";
+import { FriendTile } from "../FriendTile";
+import { FRIEND_TILE_GAP, useFriendColumns } from "../use-friend-columns";
+import { useFriendChoices } from "./use-friend-choices";
+import type { Change } from "./use-meetup-form";
+
+interface Props {
+  chosenIds: readonly string[];
+  isMissing: boolean;
+  change: Change;
+}
+
+const FACE_SIZE = 42;
+const NO_FRIENDS: readonly RecentFriend[] = [];
+
+export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const diary = useDiary();
+  // The order is that of the moment the editor opened, so that tiles never trade places.
+  const [openedAt] = useState(useNow());
+  const { data: friends = NO_FRIENDS } = useRecentFriendsQuery(openedAt);
+  const { columns, width } = useFriendColumns();
+  const { shown, hiddenCount, needsFilter, filter, setFilter, showMore } = useFriendChoices(
+    friends,
+    chosenIds,
+    columns,
+  );
+
+  // The friend being made through "New friend", who is ticked as soon as they exist.
+  const awaitedId = useRef<string>(null);
+  useEffect(() => {
+    const made = friends.find(({ id }) => id === awaitedId.current);
+    if (!made) return;
+    awaitedId.current = null;
+    change(({ friendIds }) => ({ friendIds: [...friendIds, made.id] }));
+  }, [friends, change]);
+
+  function makeFriend(): void {
+    if (!navigation.isFocused()) return;
+    const friendId = diary.newId();
+    awaitedId.current = friendId;
+    navigation.navigate("FriendEditor", { friendId, name: shown.length === 0 ? filter : "" });
+    setFilter("");
+  }
+
+  function toggle(id: string): void {
+    change(({ friendIds }) => ({
+      friendIds: friendIds.includes(id)
+        ? friendIds.filter((other) => other !== id)
+        : [...friendIds, id],
+    }));
+    setFilter("");
+  }
+
+  return (
+    <Field label={editorText.friends} error={isMissing ? editorText.friendRequired : undefined}>
+      {needsFilter && (
+        <SearchBox hint={editorText.findFriend} value={filter} onChange={setFilter} />
+      )}
+      {filter !== "" && shown.length === 0 && (
+        <Text kind="caption" tone="secondary">
+          {editorText.noFriendFound}
+        </Text>
+      )}
+      <View role="group" aria-label={editorText.friends} style={styles.tiles}>
+        {shown.map((friend) => (
+          <FriendTile
+            key={friend.id}
+            name={friend.name}
+            width={width}
+            isChecked={chosenIds.includes(friend.id)}
+            onPress={() => toggle(friend.id)}
+          >
+            <Character look={friend} size={FACE_SIZE} />
+          </FriendTile>
+        ))}
+        <FriendTile name={editorText.newFriend} tone="accent" width={width} onPress={makeFriend}>
+          <View style={styles.plus}>
+            <Icon name="plus" size={20} />
+          </View>
+        </FriendTile>
+      </View>
+      {hiddenCount > 0 && <Button label={editorText.showMore(hiddenCount)} onPress={showMore} />}
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: FRIEND_TILE_GAP },
+  plus: {
+    width: FACE_SIZE,
+    height: FACE_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: palette.accent,
+    borderRadius: RADIUS.round,
+  },
+}));

@@ -1,0 +1,71 @@
+import { TEXT_LIMITS } from "@meetup/model";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { EditorHeader } from "../../../components/EditorHeader";
+import { Page } from "../../../components/Page";
+import { Screen } from "../../../components/Screen";
+import { TextField } from "../../../components/TextField";
+import { useLeaveGuard } from "../../../components/use-leave-guard";
+import { editorText } from "../../../text/meetups";
+import { FriendsField } from "./FriendsField";
+import { PlaceField } from "./PlaceField";
+import { PurposeField } from "./PurposeField";
+import type { EditorStart } from "./use-editor-start";
+import { useFieldScroll } from "./use-field-scroll";
+import { useMeetupForm } from "./use-meetup-form";
+import { WhenFields } from "./WhenFields";
+
+interface Props {
+  start: EditorStart;
+  isMemoWanted: boolean;
+}
+
+/** Each field gets only its own part of the draft, so a keystroke redraws only that field. */
+export function MeetupForm({ start, isMemoWanted }: Props): ReactNode {
+  const { draft, problems, isChanged, change, save, discard } = useMeetupForm(start);
+  const { finish } = useLeaveGuard(isChanged, discard);
+  const { page, anchor, showFirst } = useFieldScroll();
+  const title = start.isNew ? editorText.newTitle : editorText.editTitle;
+
+  return (
+    <Screen
+      header={<EditorHeader title={title} onSave={() => void finish(() => save(showFirst))} />}
+    >
+      <Page ref={page}>
+        <View ref={anchor("friendIds")}>
+          <FriendsField
+            chosenIds={draft.friendIds}
+            isMissing={problems.friendIds !== undefined}
+            change={change}
+          />
+        </View>
+        <View ref={anchor("purposeId")}>
+          <PurposeField chosenId={draft.purposeId} problem={problems.purposeId} change={change} />
+        </View>
+        <View ref={anchor("date", "time")}>
+          <WhenFields
+            date={draft.date}
+            time={draft.time}
+            dateProblem={problems.date}
+            timeProblem={problems.time}
+            change={change}
+          />
+        </View>
+        <View ref={anchor("place")}>
+          <PlaceField place={draft.place} problem={problems.place} change={change} />
+        </View>
+        <View ref={anchor("memo")}>
+          <TextField
+            label={editorText.memo}
+            value={draft.memo}
+            limit={TEXT_LIMITS.memo}
+            problem={problems.memo}
+            onChangeText={(memo) => change({ memo })}
+            autoFocus={isMemoWanted}
+            multiline
+          />
+        </View>
+      </Page>
+    </Screen>
+  );
+}

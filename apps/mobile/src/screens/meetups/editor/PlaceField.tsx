@@ -1,0 +1,60 @@
+import { TEXT_LIMITS, type Problem } from "@meetup/model";
+import { useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Chip } from "../../../components/Chip";
+import { TextField } from "../../../components/TextField";
+import { usePlacesQuery } from "../../../state/reads";
+import { editorText } from "../../../text/meetups";
+import { SPACE } from "../../../theme/tokens";
+import type { Change } from "./use-meetup-form";
+
+interface Props {
+  place: string;
+  problem: Problem | undefined;
+  change: Change;
+}
+
+export function PlaceField({ place, problem, change }: Props): ReactNode {
+  // Suggestions outlast the focus, or the tap that takes one would first make them vanish.
+  const [isSuggesting, setIsSuggesting] = useState(false);
+  const { data: places } = usePlacesQuery(place, { skip: !isSuggesting });
+  const suggestions = isSuggesting ? places?.filter((known) => known !== place) : [];
+
+  function enter(text: string, isTyped: boolean): void {
+    change({ place: text });
+    setIsSuggesting(isTyped);
+  }
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        label={editorText.place}
+        value={place}
+        limit={TEXT_LIMITS.place}
+        problem={problem}
+        onFocus={() => setIsSuggesting(true)}
+        onChangeText={(text) => enter(text, true)}
+        enterKeyHint="done"
+      />
+      {suggestions && suggestions.length > 0 && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.chips}
+        >
+          {suggestions.map((known) => (
+            <Chip key={known} label={known} onPress={() => enter(known, false)} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.s },
+  strip: { marginHorizontal: -SPACE.l },
+  chips: { gap: SPACE.s, paddingHorizontal: SPACE.l },
+});

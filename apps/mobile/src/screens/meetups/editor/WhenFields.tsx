@@ -1,0 +1,47 @@
+import type { Problem } from "@meetup/model";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Field } from "../../../components/Field";
+import { DateTimeInput } from "../../../device/DateTimeInput";
+import { problemText } from "../../../text/common";
+import { editorText } from "../../../text/meetups";
+import { SPACE } from "../../../theme/tokens";
+import type { Change } from "./use-meetup-form";
+
+interface Props {
+  date: string;
+  time: string;
+  dateProblem: Problem | undefined;
+  timeProblem: Problem | undefined;
+  change: Change;
+}
+
+/** Side by side, or one above the other once large text needs the width. */
+export function WhenFields({ date, time, dateProblem, timeProblem, change }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const parts = [
+    { mode: "date", value: date, problem: dateProblem, least: 150 },
+    { mode: "time", value: time, problem: timeProblem, least: 130 },
+  ] as const;
+  return (
+    <View style={styles.pair}>
+      {parts.map(({ mode, value, problem, least }) => (
+        <View key={mode} style={{ flexGrow: least, flexShrink: 1, flexBasis: least * fontScale }}>
+          <Field label={editorText[mode]} error={problemText(problem, editorText[mode])}>
+            <DateTimeInput
+              mode={mode}
+              label={editorText[mode]}
+              value={value}
+              isInvalid={problem !== undefined}
+              onChange={(picked) => change({ [mode]: picked })}
+            />
+          </Field>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.s, rowGap: SPACE.l },
+});

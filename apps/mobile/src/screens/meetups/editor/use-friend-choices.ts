@@ -1,0 +1,45 @@
+import { matchesSearch, searchWords, type RecentFriend } from "@meetup/model";
+import { useState } from "react";
+
+const MORE_ROWS = 6;
+
+export interface FriendChoices {
+  shown: RecentFriend[];
+  hiddenCount: number;
+  /** Whether there are too many friends to show them all. */
+  needsFilter: boolean;
+  filter: string;
+  setFilter(filter: string): void;
+  showMore(): void;
+}
+
+/** The most recently met friends, or those that match the filter, and always the chosen ones. */
+export function useFriendChoices(
+  friends: readonly RecentFriend[],
+  chosenIds: readonly string[],
+  columns: number,
+): FriendChoices {
+  const [filter, setFilter] = useState("");
+  const [rows, setRows] = useState(2);
+  // A tile stays after it is unticked, so that nothing moves under the finger.
+  const [everChosen, setEverChosen] = useState(chosenIds);
+  if (chosenIds.some((id) => !everChosen.includes(id)))
+    setEverChosen([...new Set([...everChosen, ...chosenIds])]);
+
+  // The last tile is "New friend".
+  const needsFilter = friends.length >= columns * 3;
+  const room = needsFilter ? rows * columns - 1 : friends.length;
+  const words = searchWords(filter);
+  const matches =
+    words.length === 0 ? friends : friends.filter(({ name }) => matchesSearch(name, words));
+  const shown = matches.filter(({ id }, rank) => rank < room || everChosen.includes(id));
+
+  return {
+    shown,
+    hiddenCount: matches.length - shown.length,
+    needsFilter,
+    filter,
+    setFilter,
+    showMore: () => setRows(rows + MORE_ROWS),
+  };
+}

@@ -1,0 +1,56 @@
+import { monthKeyOf, type MeetupFilter, type MeetupSummary, type MonthKey } from "@meetup/model";
+import type { ReactNode } from "react";
+import { RowList } from "../../../components/RowList";
+import { Text } from "../../../components/Text";
+import { useMeetupPagesInfiniteQuery } from "../../../state/reads";
+import { useFormats } from "../../../text/formats";
+import { themedStyles } from "../../../theme/theme";
+import { SPACE } from "../../../theme/tokens";
+import { MeetupRow } from "./MeetupRow";
+
+type Item = MeetupSummary | MonthKey;
+
+function withMonthHeadings(meetups: readonly MeetupSummary[]): Item[] {
+  return meetups.flatMap((meetup, index) => {
+    const month = monthKeyOf(meetup.startAt);
+    return meetups[index - 1]?.startAt.startsWith(month) ? [meetup] : [month, meetup];
+  });
+}
+
+function MonthHeading({ month }: { month: MonthKey }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Text role="heading" aria-level={2} kind="label" tone="secondary" style={styles.month}>
+      {useFormats().monthTitle(month)}
+    </Text>
+  );
+}
+
+/** Meetups grouped by month, read a page at a time. */
+export function MeetupList({
+  filter,
+  whenEmpty,
+}: {
+  filter: MeetupFilter;
+  whenEmpty: ReactNode;
+}): ReactNode {
+  const { data, hasNextPage, fetchNextPage } = useMeetupPagesInfiniteQuery(filter);
+  if (!data) return null;
+  const items = withMonthHeadings(data.pages.flat());
+  if (items.length === 0) return whenEmpty;
+  return (
+    <RowList
+      items={items}
+      startsOverOn={`${filter.order} ${filter.search}`}
+      keyOf={(item) => (typeof item === "string" ? item : item.id)}
+      renderItem={(item) =>
+        typeof item === "string" ? <MonthHeading month={item} /> : <MeetupRow meetup={item} />
+      }
+      onNearEnd={hasNextPage ? fetchNextPage : undefined}
+    />
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  month: { paddingHorizontal: SPACE.l, paddingTop: SPACE.l, paddingBottom: SPACE.xs },
+}));

@@ -1,0 +1,42 @@
+import type { MeetupSummary } from "@meetup/model";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { MeetupGlance, useMeetupLabel } from "../../../components/MeetupGlance";
+import { SwipeRow } from "../../../components/SwipeRow";
+import { Text } from "../../../components/Text";
+import { useAppDispatch } from "../../../state/hooks";
+import { useFormats } from "../../../text/formats";
+import { askToDeleteMeetup } from "../ask-to-delete-meetup";
+
+export function MeetupRow({ meetup }: { meetup: MeetupSummary }): ReactNode {
+  const { id, startAt } = meetup;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { fullDate, shortWeekday } = useFormats();
+  const label = useMeetupLabel(meetup);
+
+  function open(): void {
+    if (navigation.isFocused()) navigation.dispatch(StackActions.push("Meetup", { meetupId: id }));
+  }
+
+  return (
+    <SwipeRow
+      label={`${fullDate(startAt)}, ${label}`}
+      onPress={open}
+      onDelete={() => void dispatch(askToDeleteMeetup(id))}
+    >
+      <View style={styles.day}>
+        <Text kind="small" tone="secondary">
+          {shortWeekday(startAt)}
+        </Text>
+        <Text kind="title">{Number(startAt.slice(8, 10))}</Text>
+      </View>
+      <MeetupGlance meetup={meetup} />
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { minWidth: 36, alignSelf: "flex-start", alignItems: "center" },
+});

@@ -1,0 +1,77 @@
+import { countCharacters, TEXT_LIMITS, type ListOrder } from "@meetup/model";
+import { useDeferredValue, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AddButton } from "../../../components/AddButton";
+import { EmptyNote } from "../../../components/EmptyNote";
+import { Header } from "../../../components/Header";
+import { Screen } from "../../../components/Screen";
+import { SearchBox } from "../../../components/SearchBox";
+import { useToday } from "../../../state/clock";
+import { useMeetupPagesInfiniteQuery } from "../../../state/reads";
+import { commonText, problemText } from "../../../text/common";
+import { listText, meetupText } from "../../../text/meetups";
+import { READING_WIDTH, SPACE } from "../../../theme/tokens";
+import { useAddMeetup } from "../use-add-meetup";
+import { MeetupList } from "./MeetupList";
+import { OrderButton } from "./OrderButton";
+
+export function MeetupsScreen(): ReactNode {
+  const [order, setOrder] = useState<ListOrder>("newest");
+  const [typed, setTyped] = useState("");
+  // Typing stays ahead of drawing the results.
+  const search = useDeferredValue(typed.trim());
+  const today = useToday();
+  const addMeetup = useAddMeetup();
+  const add = { label: meetupText.add, onPress: () => addMeetup(today) };
+
+  // This also keeps the unfiltered list in the cache, for when the search is cleared.
+  const { data: everything } = useMeetupPagesInfiniteQuery({ order, search: "" });
+  if (everything?.pages[0]?.length === 0) {
+    return (
+      <Screen header={<Header title={commonText.tabs.Meetups} />}>
+        <EmptyNote message={listText.empty} action={add} />
+      </Screen>
+    );
+  }
+
+  const isTooLong = countCharacters(search) > TEXT_LIMITS.search;
+  const refusal = problemText(
+    isTooLong ? "tooLong" : undefined,
+    commonText.search,
+    TEXT_LIMITS.search,
+  );
+  return (
+    <Screen
+      header={
+        <Header
+          title={commonText.tabs.Meetups}
+          trailing={<OrderButton order={order} onChange={setOrder} />}
+        />
+      }
+    >
+      <View style={styles.search}>
+        <SearchBox hint={listText.searchHint} value={typed} onChange={setTyped} />
+      </View>
+      {refusal ? (
+        <EmptyNote message={refusal} />
+      ) : (
+        <MeetupList
+          filter={{ order, search }}
+          whenEmpty={<EmptyNote message={listText.noMatch} />}
+        />
+      )}
+      <AddButton {...add} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {
+    width: "100%",
+    maxWidth: READING_WIDTH,
+    alignSelf: "center",
+    paddingHorizontal: SPACE.l,
+    paddingTop: SPACE.m,
+    paddingBottom: SPACE.xs,
+  },
+});

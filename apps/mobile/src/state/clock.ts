@@ -1,0 +1,34 @@
+import { dateKeyOf, wallTimeAt, type DateKey, type WallTime } from "@meetup/model";
+import { createSlice, type Dispatch, type PayloadAction } from "@reduxjs/toolkit";
+import { onForeground } from "../device/foreground";
+import { useAppSelector } from "./hooks";
+
+const MINUTE_MS = 60_000;
+
+export const clockSlice = createSlice({
+  name: "now",
+  initialState: (): WallTime => "",
+  reducers: { ticked: (_now, { payload }: PayloadAction<WallTime>) => payload },
+});
+
+export const { ticked } = clockSlice.actions;
+
+/** The one clock that screens follow: it ticks on each minute and on return to the foreground. */
+export function runClock(dispatch: Dispatch, clock: () => number): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function tick(): void {
+    const instant = clock();
+    dispatch(ticked(wallTimeAt(instant)));
+    clearTimeout(timer);
+    timer = setTimeout(tick, MINUTE_MS - (instant % MINUTE_MS));
+  }
+  tick();
+  const stopListening = onForeground(tick);
+  return () => {
+    clearTimeout(timer);
+    stopListening();
+  };
+}
+
+export const useNow = (): WallTime => useAppSelector((state) => state.now);
+export const useToday = (): DateKey => useAppSelector((state) => dateKeyOf(state.now));

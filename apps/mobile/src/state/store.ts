@@ -1,0 +1,35 @@
+import type { Diary } from "@meetup/diary";
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
+import { cache } from "./cache";
+import { calendarSlice } from "./calendar";
+import { clockSlice } from "./clock";
+import { noticeSlice } from "./notice";
+
+const reducer = combineSlices(cache, clockSlice, noticeSlice, calendarSlice);
+
+export type AppState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<AppState, Diary, UnknownAction>;
+export type AppThunk<Result> = ThunkAction<Result, AppState, Diary, UnknownAction>;
+
+export function createStore(diary: Diary): Store<AppState> {
+  return configureStore({
+    reducer,
+    // The development checks walk the whole cache on every action.
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: diary },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(cache.middleware),
+    // By default a finished read waits for the next frame before it reaches the screen.
+    enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),
+    devTools: false,
+  });
+}
