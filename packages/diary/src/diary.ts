@@ -1,5 +1,6 @@
-import type { DiaryRecords, FriendFace } from "@meetup/model";
+import { createQueue, type DiaryRecords, type FriendFace } from "@meetup/model";
 import { OpenError, openRepository, type Repository } from "@meetup/storage";
+import { createBackups, type Backups } from "./backup/backups.ts";
 import type { Context } from "./context.ts";
 import { createDrafts, createMeetups, type Drafts, type Meetups } from "./meetups.ts";
 import { removeFiles, sweepPhotos } from "./photo-cleanup.ts";
@@ -14,6 +15,7 @@ export interface Diary {
   meetups: Meetups;
   drafts: Drafts;
   reminders: Pick<ReminderKeeper, "permission" | "requestPermission" | "settle">;
+  backups: Backups;
   newId(): string;
   addRecords(records: DiaryRecords): Promise<void>;
   /** Removes stray photo files. It can wait until the first screen is up. */
@@ -33,6 +35,7 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
   const repository = await openRepository(connection, timestamp());
   const context: Context = { ...device, repository, timestamp };
   const reminders = createReminderKeeper(context);
+  const withPhotos = createQueue();
 
   return {
     profile: {
@@ -51,9 +54,10 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
     meetups: createMeetups(context, reminders),
     drafts: createDrafts(context),
     reminders,
+    backups: createBackups(context, reminders, withPhotos),
     newId: device.newId,
     addRecords: repository.addRecords,
-    sweepPhotos: () => sweepPhotos(context, launchedAt),
+    sweepPhotos: () => withPhotos(() => sweepPhotos(context, launchedAt)),
     erase: async () => {
       // The first date is kept, so that a sweep still takes any file that is missed below.
       await repository.erase((await repository.milestones.get("created")) ?? timestamp());

@@ -5,8 +5,14 @@ export {
   type OpenFailure,
   type SqlConnection,
 } from "@meetup/storage";
+export type { BackupReport } from "./backup/back-up.ts";
+export { BackupError, type BackupProblem, type RecordPlace } from "./backup/problems.ts";
+export type { CheckedBackup, RestoreSummary } from "./backup/restore.ts";
+export type { Task } from "./backup/task.ts";
 export { openDiary, type Diary } from "./diary.ts";
 export type {
+  BackupSink,
+  BackupSource,
   Device,
   Permission,
   PhotoFiles,

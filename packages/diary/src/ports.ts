@@ -19,6 +19,22 @@ export interface PhotoFiles {
   remove(fileUri: string): Promise<void>;
 }
 
+/** A new backup file, written from front to back. */
+export interface BackupSink {
+  write(bytes: Uint8Array): Promise<void>;
+  /** Only now may the file look complete. */
+  finish(): Promise<void>;
+  /** Removes what was written. */
+  discard(): Promise<void>;
+}
+
+/** A file that the user picked to restore. It gets one read at a time, never past its end. */
+export interface BackupSource {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
 export type Permission = "granted" | "denied" | "undetermined";
 
 export interface SystemReminder {

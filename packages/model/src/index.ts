@@ -1,5 +1,6 @@
 // Named one by one, so that the app evaluates a module only when it first uses it.
 
+export type { DiaryContents } from "./contents.ts";
 export {
   BUILT_IN_PURPOSES,
   DEFAULT_PREFERENCES,
@@ -20,6 +21,7 @@ export {
 export { checkPurpose, labelTwin, type PurposeDraft } from "./forms/purpose-form.ts";
 export { greetingFor, recentSpan, type Activity, type Greeting } from "./greeting.ts";
 export { COLOR_COUNT, FACE_COUNT, PHOTO_LIMIT, REMINDER_DELAYS, TEXT_LIMITS } from "./limits.ts";
+export { planMerge, type Merge } from "./merge.ts";
 export { byName, compareKeys, compareNames } from "./names.ts";
 export { PHOTO_FOLDER, photoFileUri, type PhotoFormat } from "./photo-names.ts";
 export { createQueue, type Queue } from "./queue.ts";

@@ -24,6 +24,14 @@ export async function prepareDatabase(
   if (format > migrations.length) throw new OpenError("newer");
   const isBlank = objects === 0;
   if (format < 0 || isBlank !== (format === 0)) throw new OpenError("unreadable");
+  if (!isBlank) await db.read((sql) => onlyRow(sql, "SELECT id FROM profile"));
+  if (!isBlank && format < migrations.length) {
+    // Reading the whole file is too slow for every launch, but an upgrade must not rewrite damage.
+    const { quick_check } = await db.read((sql) =>
+      onlyRow<{ quick_check: string }>(sql, "PRAGMA quick_check(1)"),
+    );
+    if (quick_check !== "ok") throw new OpenError("unreadable", quick_check);
+  }
 
   await db.read((sql) => sql.exec(SETTINGS));
   const steps = migrations.map((script, done) => `${script}; PRAGMA user_version = ${done + 1};`);

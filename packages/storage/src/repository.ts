@@ -1,4 +1,5 @@
 import type { DiaryRecords } from "@meetup/model";
+import { createContentsStore, type ContentsStore } from "./contents.ts";
 import { createDatabase } from "./database.ts";
 import { createDraftStore, type DraftStore } from "./drafts.ts";
 import { eraseDatabase } from "./erase.ts";
@@ -26,6 +27,7 @@ export interface Repository {
   photos: PhotoStore;
   reminders: ReminderStore;
   milestones: MilestoneStore;
+  contents: ContentsStore;
   addRecords(records: DiaryRecords): Promise<void>;
   erase(erasedAt: string): Promise<void>;
   close(): Promise<void>;
@@ -57,6 +59,7 @@ export async function openRepository(
     photos: createPhotoStore(db),
     reminders: createReminderStore(db),
     milestones: createMilestoneStore(db),
+    contents: createContentsStore(db),
     addRecords: (records) => db.write((sql) => addRecords(sql, records)),
     erase: (erasedAt) => eraseDatabase(db, erasedAt),
     close: db.close,

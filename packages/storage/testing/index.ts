@@ -6,6 +6,8 @@ import {
   type SqlValue,
 } from "../src/index.ts";
 
+export { MIGRATIONS } from "../src/migrations.ts";
+
 export interface TestConnection extends SqlConnection {
   /** Every statement so far, with its parameters. */
   log: { statement: string; params: SqlValue[] }[];

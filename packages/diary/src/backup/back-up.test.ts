@@ -1,0 +1,110 @@
+import { strFromU8, unzipSync } from "fflate";
+import { expect, test } from "vitest";
+import { smallDiaryWithBackup } from "../../testing/backup-helpers.ts";
+import { backupOf, createMemorySink, openTestDiary } from "../../testing/index.ts";
+import {
+  bytesOf,
+  CLIMB,
+  fillSmallDiary,
+  LUNCH,
+  MINA,
+  photoFile,
+} from "../../testing/small-diary.ts";
+
+async function filledDiary() {
+  const phone = await openTestDiary({ now: "2027-01-21T09:05" });
+  await fillSmallDiary(phone);
+  return phone;
+}
+
+test("another ZIP tool reads the diary and the unchanged photos out of a backup", async () => {
+  const { backup, clock } = await smallDiaryWithBackup();
+  const { "diary.json": text, ...photos } = unzipSync(backup);
+  const json = JSON.parse(strFromU8(text));
+  const now = new Date(clock.now()).toISOString();
+
+  expect(Object.keys(json)).toEqual([
+    "format",
+    "exportedAt",
+    "profile",
+    "friends",
+    "purposes",
+    "meetups",
+    "meetupFriends",
+    "photos",
+  ]);
+  expect(json).toMatchObject({ format: 1, exportedAt: now, profile: { name: "Sol" } });
+  expect(json.friends[0]).toEqual({ ...MINA, createdAt: now, updatedAt: now });
+  // This one has a reminder scheduled, which stays on the device.
+  expect(json.meetups[1]).toEqual({
+    id: CLIMB.id,
+    startAt: "2027-02-01T19:00",
+    dateKey: "2027-02-01",
+    place: "",
+    purposeId: CLIMB.purposeId,
+    memo: "",
+    createdAt: now,
+    updatedAt: now,
+  });
+  expect(json.photos[1]).toEqual({ ...photoFile(10, "png"), meetupId: LUNCH.id, order: 1 });
+  expect(photos).toEqual(
+    Object.fromEntries([...LUNCH.photos, ...CLIMB.photos].map((p) => [p.fileUri, bytesOf(p)])),
+  );
+});
+
+test("a backup is named for the local time, shows progress and is remembered", async () => {
+  const { diary, clock } = await filledDiary();
+  expect(await diary.backups.lastMadeAt()).toBeNull();
+  const sink = createMemorySink();
+  const progress = [];
+
+  const report = await diary.backups.backUp(sink, { onProgress: (done) => progress.push(done) });
+
+  expect(diary.backups.fileName()).toBe("friend-meetup-log-2027-01-21-0905.zip");
+  expect(report).toEqual({ friends: 2, meetups: 2, photos: 3, missingPhotos: 0 });
+  expect(progress).toEqual([0.25, 0.5, 0.75, 1]);
+  expect(sink.state).toBe("finished");
+  expect(await diary.backups.lastMadeAt()).toBe(new Date(clock.now()).toISOString());
+});
+
+test("a missing or unreadable photo is reported and does not stop the backup", async () => {
+  const { diary, photoFiles } = await filledDiary();
+  await photoFiles.remove(LUNCH.photos[0].fileUri);
+  const { read } = photoFiles;
+  photoFiles.read = (uri) => (uri.endsWith(".png") ? Promise.reject(new Error("I/O")) : read(uri));
+  const sink = createMemorySink();
+
+  expect(await diary.backups.backUp(sink)).toMatchObject({ photos: 1, missingPhotos: 2 });
+  const files = unzipSync(sink.bytes());
+  expect(Object.keys(files)).toEqual(["diary.json", CLIMB.photos[0].fileUri]);
+  expect(JSON.parse(strFromU8(files["diary.json"])).photos).toHaveLength(3);
+});
+
+test("a cancelled backup is discarded, and is no ZIP even if it can't be removed", async () => {
+  const { diary } = await filledDiary();
+  const sink = createMemorySink();
+  const cancel = new AbortController();
+  const task = { signal: cancel.signal, onProgress: (done) => done >= 0.5 && cancel.abort() };
+
+  await expect(diary.backups.backUp(sink, task)).rejects.toMatchObject({ name: "AbortError" });
+  expect(sink.state).toBe("discarded");
+  expect(() => unzipSync(sink.bytes())).toThrow("invalid zip data");
+  expect(await diary.backups.lastMadeAt()).toBeNull();
+});
+
+test("a disk that fills up at any write fails the backup and leaves no file", async () => {
+  const { diary } = await filledDiary();
+  const { length } = await backupOf((await filledDiary()).diary);
+
+  for (let room = 0; room < length; room += 40) {
+    const sink = createMemorySink();
+    const { write } = sink;
+    sink.write = async (bytes) => {
+      if (sink.bytes().length + bytes.length > room) throw new Error("No space left");
+      await write(bytes);
+    };
+    await expect(diary.backups.backUp(sink)).rejects.toThrow("No space left");
+    expect(sink.state).toBe("discarded");
+  }
+  expect(await diary.backups.lastMadeAt()).toBeNull();
+});

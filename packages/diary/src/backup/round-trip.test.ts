@@ -1,0 +1,199 @@
+import { checkCharacter, checkMeetup, checkPurpose } from "@meetup/model";
+import * as fc from "fast-check";
+import { unzipSync, zipSync } from "fflate";
+import { expect, test } from "vitest";
+import {
+  rezip,
+  smallDiaryWithBackup,
+  stateOf,
+  withJsonText,
+} from "../../testing/backup-helpers.ts";
+import { backupOf, openTestDiary, restoreInto } from "../../testing/index.ts";
+import { fixedId, LUNCH, MINA, photoFile, saveWithFiles } from "../../testing/small-diary.ts";
+
+async function expectRoundTrip(phone, backup) {
+  const next = await openTestDiary({ now: "2029-06-01T08:00" });
+  const summary = await restoreInto(next.diary, backup ?? (await backupOf(phone.diary)));
+  expect(await stateOf(next)).toEqual(await stateOf(phone));
+  return { ...next, summary };
+}
+
+const text = (maxLength) =>
+  fc.oneof(fc.string({ unit: "binary", maxLength }), fc.string({ unit: "grapheme", maxLength }));
+const character = fc.record({ name: text(20), colorIndex: fc.nat(11), faceIndex: fc.nat(9) });
+const anyDiary = fc.record({
+  me: character,
+  reminders: fc.record({
+    reminderEnabled: fc.boolean(),
+    reminderDelayHours: fc.constantFrom(1, 3, 6),
+  }),
+  friends: fc.array(character, { maxLength: 5 }),
+  labels: fc.array(text(15), { maxLength: 4 }),
+  meetups: fc.array(
+    fc.record({
+      at: fc.date({
+        min: new Date("1900-01-01"),
+        max: new Date("2100-12-31"),
+        noInvalidDate: true,
+      }),
+      place: text(50),
+      memo: text(200),
+      purpose: fc.nat(),
+      friends: fc.array(fc.nat(), { minLength: 1, maxLength: 4 }),
+      photos: fc.array(
+        fc.record({
+          format: fc.constantFrom("jpg", "png"),
+          bytes: fc.option(fc.uint8Array({ minLength: 1, maxLength: 200 })),
+        }),
+        { maxLength: 10, size: "xsmall" },
+      ),
+    }),
+    { maxLength: 6 },
+  ),
+  deletesFriend: fc.boolean(),
+  deletesPurpose: fc.boolean(),
+});
+
+/** Enters a diary through the forms, as its owner would. */
+async function enter(phone, wish) {
+  const { diary, photoFiles, clock } = phone;
+  let ids = 100;
+  await diary.profile.save({ ...checkCharacter(wish.me).value, ...wish.reminders });
+  const friendIds = [];
+  for (const form of [MINA, ...wish.friends].map(checkCharacter).filter(({ ok }) => ok)) {
+    friendIds.push(fixedId(++ids));
+    await diary.friends.save({ ...form.value, id: friendIds.at(-1) });
+    clock.advanceMinutes(1);
+  }
+  for (const label of wish.labels) {
+    const form = checkPurpose({ id: fixedId(++ids), label }, await diary.purposes.list());
+    if (form.ok) await diary.purposes.save(form.value);
+  }
+  const purposes = await diary.purposes.list();
+  for (const meetup of wish.meetups) {
+    const photos = meetup.photos.map(({ format }) => photoFile(++ids, format));
+    for (const [index, { bytes }] of meetup.photos.entries()) {
+      if (bytes) await photoFiles.write(photos[index].fileUri, bytes);
+    }
+    const form = checkMeetup({
+      ...meetup,
+      id: fixedId(++ids),
+      date: meetup.at.toISOString().slice(0, 10),
+      time: meetup.at.toISOString().slice(11, 16),
+      purposeId: purposes[meetup.purpose % purposes.length].id,
+      friendIds: meetup.friends.map((n) => friendIds[n % friendIds.length]),
+      photos,
+    });
+    await diary.meetups.save(form.value);
+    clock.advanceMinutes(1);
+  }
+  if (wish.deletesFriend) await diary.friends.delete(friendIds[0]);
+  if (wish.deletesPurpose && purposes[8]) await diary.purposes.delete(purposes[8].id);
+}
+
+test("any diary, backed up and restored into an empty app, is the same diary", async () => {
+  const property = fc.asyncProperty(anyDiary, async (wish) => {
+    const phone = await openTestDiary();
+    await enter(phone, wish);
+    const backup = await backupOf(phone.diary);
+    const next = await expectRoundTrip(phone, backup);
+
+    const again = await restoreInto(next.diary, backup);
+    expect(again).toMatchObject({ friends: 0, meetups: 0, refilledPhotos: 0, differing: 0 });
+    expect(await stateOf(next)).toEqual(await stateOf(phone));
+  });
+  await fc.assert(property, { seed: 6, numRuns: 60 });
+});
+
+test.each([0, 1200])("a diary with %i photos restores whole", async (count) => {
+  const phone = await openTestDiary();
+  await phone.diary.friends.save(MINA);
+  for (let n = 0; n < 120; n += 1) {
+    const photos = Array.from({ length: count / 120 }, (_, i) => photoFile(1000 + n * 10 + i));
+    await saveWithFiles(phone, { ...LUNCH, id: fixedId(100 + n), friendIds: [MINA.id], photos });
+  }
+  const { summary } = await expectRoundTrip(phone);
+  expect(summary).toMatchObject({ meetups: 120, photos: count, photosWithoutFile: 0 });
+});
+
+test("a photo whose bytes contain ZIP signatures is restored byte for byte", async () => {
+  const phone = await smallDiaryWithBackup();
+  const signatures = [
+    [7, 8],
+    [3, 4],
+    [1, 2],
+    [6, 6],
+    [6, 7],
+    [5, 6],
+  ];
+  const noise = new Uint8Array(300_000).map((_, at) => (at * 7919) % 251);
+  signatures.forEach((pair, n) => noise.set([0x50, 0x4b, ...pair], 1000 + n * 59_000));
+  await phone.photoFiles.write(LUNCH.photos[0].fileUri, noise);
+  // The last photo lies right before the table of contents, and is a whole backup itself.
+  await phone.photoFiles.write(photoFile(12).fileUri, phone.backup);
+  const { summary } = await expectRoundTrip(phone);
+  expect(summary.photos).toBe(3);
+});
+
+test("a restored diary is searchable, and its planned meetups get their reminders", async () => {
+  const { backup } = await smallDiaryWithBackup();
+  const { diary, reminders } = await openTestDiary();
+  await restoreInto(diary, backup);
+
+  const found = await diary.meetups.list({ order: "newest", search: "cafe unye" }, null);
+  expect(found.map(({ id }) => id)).toEqual([LUNCH.id]);
+  await expect
+    .poll(reminders.pending)
+    .toMatchObject([{ fireAt: new Date("2027-02-01T20:00").getTime() }]);
+});
+
+const junk = new Uint8Array([0, 5, 22, 7]);
+const renamed = (files, rename) =>
+  Object.fromEntries(Object.entries(files).map(([name, bytes]) => [rename(name), bytes]));
+
+test.each([
+  ["zipped again by another tool", (backup) => rezip(backup, (files) => files)],
+  ["zipped without compression", (backup) => zipSync(unzipSync(backup), { level: 0 })],
+  [
+    "zipped again by macOS",
+    (backup) =>
+      rezip(backup, (files) => ({
+        "Mein Tagebuch ü/": new Uint8Array(),
+        "Mein Tagebuch ü/.DS_Store": junk,
+        "__MACOSX/Mein Tagebuch ü/._diary.json": junk,
+        [`__MACOSX/Mein Tagebuch ü/photos/._${fixedId(11)}.jpg`]: junk,
+        ...renamed(files, (name) => `Mein Tagebuch ü/${name}`),
+      })),
+  ],
+  [
+    "zipped again by Windows, twice enclosed",
+    (backup) =>
+      rezip(backup, (files) => ({
+        ...renamed(files, (name) => `Backup\\Backup (1)\\${name.replace("/", "\\")}`),
+        "Backup\\Backup (1)\\photos\\Thumbs.db": junk,
+      })),
+  ],
+  [
+    "with an older copy in a folder inside",
+    (backup) => rezip(backup, (files) => ({ "old/diary.json": junk, ...files })),
+  ],
+  [
+    "with names that point outside it",
+    (backup) => rezip(backup, (files) => ({ ...files, "../../evil.jpg": junk, "/etc/evil": junk })),
+  ],
+  ["with a byte-order mark", (backup) => withJsonText(backup, (json) => `\ufeff${json}`)],
+  ["with Windows line ends", (b) => withJsonText(b, (json) => json.replaceAll("\n", "\r\n"))],
+  [
+    "with its JSON on one line, reordered and with a field of somebody's own",
+    (backup) =>
+      withJsonText(backup, (json) => {
+        const sections = Object.entries(JSON.parse(json)).reverse();
+        const reversed = sections.map(([key, v]) => [key, Array.isArray(v) ? v.reverse() : v]);
+        return JSON.stringify({ note: "mine", ...Object.fromEntries(reversed) });
+      }),
+  ],
+])("a backup %s restores like a clean one", async (_, change) => {
+  const phone = await smallDiaryWithBackup();
+  const { summary } = await expectRoundTrip(phone, change(phone.backup));
+  expect(summary).toMatchObject({ friends: 2, meetups: 2, photos: 3, photosWithoutFile: 0 });
+});

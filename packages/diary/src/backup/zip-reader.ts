@@ -1,0 +1,92 @@
+import { createQueue } from "@meetup/model";
+import type { BackupSource } from "../ports.ts";
+import { BACKUP_LIMITS } from "./limits.ts";
+import { BackupError, type BackupProblem } from "./problems.ts";
+import { PORTABLE, zip, type FileEntry } from "./zip-library.ts";
+
+export interface ArchiveFile {
+  /** With forward slashes. It is only ever compared, never used as a path. */
+  name: string;
+  /** Unpacked, as the archive declares it. Reading fails at the first byte too many. */
+  size: number;
+  /** Checks the checksum. */
+  read(): Promise<Uint8Array<ArrayBuffer>>;
+  /** Checks only that the entry's own header agrees with the table of contents. */
+  checkName(): Promise<void>;
+}
+
+const ZIP_START = [0x50, 0x4b, 0x03, 0x04];
+
+function readerOf(source: BackupSource): zip.Reader<BackupSource> {
+  const inTurn = createQueue();
+  const reader = new zip.Reader(source);
+  reader.size = source.size;
+  reader.readUint8Array = async (offset, wanted) => {
+    const length = Math.min(wanted, source.size - offset);
+    if (length <= 0) return new Uint8Array();
+    if (length > BACKUP_LIMITS.directoryBytes) throw new BackupError({ cause: "archiveTooLarge" });
+    return inTurn(() => source.read(offset, length)).catch((error: unknown) => {
+      throw new BackupError({ cause: "unreadable" }, error);
+    });
+  };
+  return reader;
+}
+
+function entryProblem({ encrypted }: FileEntry, entry: string, error: unknown): BackupProblem {
+  if (encrypted) return { cause: "locked" };
+  const isUnsupported = error instanceof Error && error.message === zip.ERR_UNSUPPORTED_COMPRESSION;
+  return { cause: isUnsupported ? "unsupportedMethod" : "damaged", entry };
+}
+
+function fileOf(entry: FileEntry): ArchiveFile {
+  // Some Windows tools write backslashes.
+  const name = entry.filename.replaceAll("\\", "/");
+  function refuse(error: unknown): never {
+    throw error instanceof BackupError
+      ? error
+      : new BackupError(entryProblem(entry, name, error), error);
+  }
+  return {
+    name,
+    size: entry.uncompressedSize,
+    read: () => entry.getData(new zip.Uint8ArrayWriter()).catch(refuse),
+    checkName: async () => {
+      await entry.getData(new WritableStream(), { checkOverlappingEntryOnly: true }).catch(refuse);
+    },
+  };
+}
+
+/**
+ * The files of a ZIP, by its table of contents: searching the data for signatures would misread
+ * photos that contain one. They come one at a time, so that their number costs no memory.
+ */
+export async function* filesIn(source: BackupSource): AsyncGenerator<ArchiveFile> {
+  const reader = readerOf(source);
+  const archive = new zip.ZipReader(reader, {
+    ...PORTABLE,
+    checkCrc32: true,
+    checkLocalFilename: true,
+    filenameValidation: "tolerant",
+  });
+  let count = 0;
+  try {
+    for await (const entry of archive.getEntriesGenerator()) {
+      count += 1;
+      if (count > BACKUP_LIMITS.entries) throw new BackupError({ cause: "archiveTooLarge" });
+      if (!entry.directory) yield fileOf(entry);
+      else if (entry.uncompressedSize > 0) {
+        throw new BackupError({ cause: "damaged", entry: entry.filename });
+      }
+    }
+  } catch (error) {
+    if (error instanceof BackupError) throw error;
+    const start = await reader.readUint8Array(0, ZIP_START.length);
+    const startsAsZip = start.every((byte, index) => byte === ZIP_START[index]);
+    throw new BackupError({ cause: startsAsZip ? "cutShort" : "notZip" }, error);
+  }
+  // The table lists more files than it counts, so some went unseen.
+  if (
+    archive.warnings?.some(({ reason }) => reason === zip.WARNING_TRAILING_CENTRAL_DIRECTORY_DATA)
+  )
+    throw new BackupError({ cause: "cutShort" });
+}

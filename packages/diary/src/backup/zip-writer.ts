@@ -1,0 +1,27 @@
+import type { BackupSink } from "../ports.ts";
+import { PORTABLE, zip } from "./zip-library.ts";
+
+export interface ArchiveWriter {
+  add(name: string, bytes: Uint8Array, method: "stored" | "deflated"): Promise<void>;
+  /** Writes the table of contents, without which no tool takes the file for a ZIP. */
+  finish(): Promise<void>;
+}
+
+/** Writes front to back, as a picked Android folder may not allow seeking. ZIP64 where needed. */
+export function createArchiveWriter(sink: BackupSink, modifiedAt: Date): ArchiveWriter {
+  const writer = new zip.ZipWriter(new WritableStream<Uint8Array>({ write: sink.write }), {
+    ...PORTABLE,
+    lastModDate: modifiedAt,
+    // With sizes ahead of the data, even tools that read from the front find each entry's end.
+    dataDescriptor: false,
+  });
+  return {
+    add: async (name, bytes, method) => {
+      const level = method === "stored" ? 0 : 6;
+      await writer.add(name, new zip.Uint8ArrayReader(bytes), { level });
+    },
+    finish: async () => {
+      await writer.close();
+    },
+  };
+}

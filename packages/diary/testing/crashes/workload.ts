@@ -1,0 +1,115 @@
+import { openRepository } from "@meetup/storage";
+import { connectToSqlite, MIGRATIONS } from "@meetup/storage/testing";
+import { openDiary, type Diary, type PhotoFiles, type SqlConnection } from "../../src/index.ts";
+import { databaseIn, diskDevice } from "../disk-diary.ts";
+import { backupOf, openTestDiary, restoreInto } from "../index.ts";
+import {
+  CLIMB,
+  CLIMBING,
+  DRAFT,
+  fillSmallDiary,
+  fixedId,
+  JOON,
+  LUNCH,
+  MINA,
+  photoFile,
+  saveWithFiles,
+} from "../small-diary.ts";
+
+export const KINDS = ["save", "delete", "restore", "migration"] as const;
+
+export interface Observer {
+  /** Before and after each statement, and each write or removal of a photo. */
+  onMoment(): void;
+  /** Once the step's caller has been told that it succeeded. */
+  onDone(kind: (typeof KINDS)[number]): void;
+}
+
+// Stand-ins for later formats: one rewrites every meetup, one rebuilds a table.
+export const FUTURE_MIGRATIONS = [
+  ...MIGRATIONS,
+  "ALTER TABLE meetups ADD COLUMN mood TEXT; UPDATE meetups SET mood = substr(memo, 1, 500)",
+  `CREATE TABLE pictures AS SELECT * FROM photos; DELETE FROM photos;
+   INSERT INTO photos SELECT * FROM pictures; DROP TABLE pictures;
+   CREATE INDEX meetupsByMood ON meetups (mood)`,
+];
+
+/** Enough rows that restoring them takes several statements and many pages. */
+export async function makeBackup(): Promise<Uint8Array> {
+  const phone = await openTestDiary();
+  await fillSmallDiary(phone);
+  for (let n = 0; n < 600; n += 1) {
+    const photos = n % 100 === 0 ? [photoFile(5000 + n)] : [];
+    await saveWithFiles(phone, {
+      ...LUNCH,
+      id: fixedId(1000 + n),
+      memo: "memo ".repeat(80),
+      photos,
+    });
+  }
+  return backupOf(phone.diary);
+}
+
+/** One diary's life, from its first launch to two upgrades. Each step is one transaction. */
+export async function runWorkload(
+  folder: string,
+  backup: Uint8Array,
+  observer: Observer,
+): Promise<void> {
+  function watched<Args extends unknown[]>(effect: (...args: Args) => Promise<void>) {
+    return async (...args: Args): Promise<void> => {
+      observer.onMoment();
+      await effect(...args);
+      observer.onMoment();
+    };
+  }
+  function connect(): SqlConnection {
+    const sql = connectToSqlite(databaseIn(folder));
+    return { ...sql, exec: watched(sql.exec), run: watched(sql.run), close: watched(sql.close) };
+  }
+
+  const device = diskDevice(folder);
+  const { write, remove } = device.photoFiles;
+  const photoFiles: PhotoFiles = {
+    ...device.photoFiles,
+    write: watched(write),
+    remove: watched(remove),
+  };
+  // Reminders are recorded in transactions of their own, after a save is acknowledged.
+  device.reminders.permission = async () => "denied";
+  const diary: Diary = await openDiary({ ...device, photoFiles, connect: async () => connect() });
+  observer.onDone("migration");
+
+  async function step(kind: (typeof KINDS)[number], work: Promise<unknown>): Promise<void> {
+    await work;
+    observer.onDone(kind);
+    await diary.reminders.settle();
+  }
+  const target = { diary, photoFiles };
+  await step("save", diary.friends.save(MINA));
+  await step("save", diary.friends.save(JOON));
+  await step("save", diary.purposes.save(CLIMBING));
+  await step("save", saveWithFiles(target, LUNCH));
+  await step("save", saveWithFiles(target, CLIMB));
+  await step("save", diary.drafts.save({ ...DRAFT, id: CLIMB.id, photos: CLIMB.photos }));
+  const moved = { ...CLIMB, startAt: "2026-05-05T10:00", photos: [photoFile(20), photoFile(21)] };
+  await step("save", saveWithFiles(target, moved));
+  await step("delete", diary.meetups.delete(LUNCH.id));
+  await step("restore", restoreInto(diary, backup));
+  await step("delete", diary.friends.delete(JOON.id));
+  await step("delete", diary.purposes.delete(CLIMBING.id));
+  await step("delete", diary.meetups.delete(fixedId(1000)));
+  await step("restore", restoreInto(diary, backup));
+  await diary.close();
+
+  for (let format = MIGRATIONS.length + 1; format <= FUTURE_MIGRATIONS.length; format += 1) {
+    const openedAt = new Date(device.clock()).toISOString();
+    const repository = await openRepository(
+      connect(),
+      openedAt,
+      FUTURE_MIGRATIONS.slice(0, format),
+    );
+    observer.onDone("migration");
+    await repository.close();
+  }
+}

@@ -1,0 +1,36 @@
+import type { BackupSink, BackupSource, Diary, RestoreSummary } from "../src/index.ts";
+
+export interface MemorySink extends BackupSink {
+  state: "open" | "finished" | "discarded";
+  bytes(): Uint8Array<ArrayBuffer>;
+}
+
+export function createMemorySink(): MemorySink {
+  const chunks: Uint8Array[] = [];
+  const sink: MemorySink = {
+    state: "open",
+    bytes: () => new Uint8Array(Buffer.concat(chunks)),
+    write: async (bytes) => void chunks.push(bytes.slice()),
+    finish: async () => void (sink.state = "finished"),
+    discard: async () => void (sink.state = "discarded"),
+  };
+  return sink;
+}
+
+export function memorySource(bytes: Uint8Array): BackupSource {
+  return {
+    size: bytes.length,
+    read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
+    close: async () => undefined,
+  };
+}
+
+export async function backupOf(diary: Diary): Promise<Uint8Array<ArrayBuffer>> {
+  const sink = createMemorySink();
+  await diary.backups.backUp(sink);
+  return sink.bytes();
+}
+
+export async function restoreInto(diary: Diary, backup: Uint8Array): Promise<RestoreSummary> {
+  return (await diary.backups.check(memorySource(backup))).restore();
+}
