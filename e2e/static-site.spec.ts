@@ -18,6 +18,7 @@ test("the site runs when it is copied into a sub-folder of a server", async ({ p
   page.on("response", (response) => response.ok() || missing.push(response.url()));
 
   await openApp(page);
+  await expect(page.getByRole("tab", { name: "Calendar" })).toBeVisible();
 
   expect(missing).toEqual([]);
 });
