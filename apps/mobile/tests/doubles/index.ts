@@ -12,4 +12,6 @@ export * from "./haptics";
 export * from "./layout";
 export * from "./linking";
 export * from "./localization";
+export * from "./photos/library";
+export * from "./photos/resizer";
 export * from "./sqlite";
