@@ -7,6 +7,7 @@ import { MyCharacterScreen } from "../screens/friends/MyCharacterScreen";
 import { MeetupScreen } from "../screens/meetups/detail/MeetupScreen";
 import { MeetupEditorScreen } from "../screens/meetups/editor/MeetupEditorScreen";
 import { FriendMeetupsScreen } from "../screens/meetups/list/FriendMeetupsScreen";
+import { PurposeEditorScreen } from "../screens/settings/PurposeEditorScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { usePalette, useScheme } from "../theme/theme";
 import type { StackRoutes } from "./routes";
@@ -41,6 +42,7 @@ export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
         <Stack.Screen name="FriendMeetups" getComponent={() => FriendMeetupsScreen} />
         <Stack.Screen name="MyCharacter" getComponent={() => MyCharacterScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="PurposeEditor" getComponent={() => PurposeEditorScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -19,6 +19,8 @@ export type StackRoutes = {
   FriendMeetups: { friendId: string; name: string };
   MyCharacter: undefined;
   Settings: undefined;
+  /** Without a label, a new purpose. */
+  PurposeEditor: { purposeId: string; label?: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -1,4 +1,4 @@
-const PRESSED_BY_SPACE = "[role=checkbox], [role=radio], [role=tab]";
+const PRESSED_BY_SPACE = "[role=checkbox], [role=radio], [role=switch], [role=tab]";
 
 export function prepareHost(): void {
   // React Native Web lets Space press buttons only.

@@ -1,18 +1,39 @@
 import type { ReactNode } from "react";
 import type { ScreenProps } from "../../app/routes";
-import { Button } from "../../components/Button";
+import { Character } from "../../components/Character";
 import { BackButton, Header } from "../../components/Header";
+import { Icon } from "../../components/Icon";
 import { Page } from "../../components/Page";
 import { Screen } from "../../components/Screen";
+import { useProfileQuery, usePurposesQuery } from "../../state/reads";
 import { commonText } from "../../text/common";
 import { friendText } from "../../text/friends";
+import { EraseSection } from "./EraseSection";
+import { PurposeSection } from "./PurposeSection";
+import { ReminderSection } from "./ReminderSection";
+import { SettingsRow } from "./SettingsRow";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
+  const { data: profile, refetch } = useProfileQuery();
+  const { data: purposes } = usePurposesQuery();
   return (
     <Screen header={<Header title={commonText.settings} leading={<BackButton />} />}>
-      <Page>
-        <Button label={friendText.myCharacter} onPress={() => navigation.navigate("MyCharacter")} />
-      </Page>
+      {profile && purposes && (
+        <Page>
+          <SettingsRow
+            label={friendText.myCharacter}
+            title={profile.name}
+            detail={friendText.myCharacter}
+            isWritten
+            leading={<Character look={profile} size={52} />}
+            trailing={<Icon name="right" tone="secondary" size={18} />}
+            onPress={() => navigation.navigate("MyCharacter")}
+          />
+          <ReminderSection stored={profile} reread={refetch} />
+          <PurposeSection purposes={purposes} />
+          <EraseSection />
+        </Page>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Text, type Tone } from "../../components/Text";
+import { Touch } from "../../components/Touch";
+import { themedStyles } from "../../theme/theme";
+import { SPACE, TOUCH } from "../../theme/tokens";
+
+interface Props {
+  title: string;
+  /** A grey second line. */
+  detail?: string;
+  tone?: Tone;
+  /** Sets the title in the serif, as something that the user wrote. */
+  isWritten?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Makes the row a button. */
+  onPress?(): void;
+  /** The button's name, where the title is not enough. */
+  label?: string;
+}
+
+export function SettingsRow({
+  title,
+  detail,
+  tone,
+  isWritten = false,
+  leading,
+  trailing,
+  onPress,
+  label,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.lines}>
+        <Text kind={isWritten ? "body" : "control"} tone={tone} style={styles.title}>
+          {title}
+        </Text>
+        {detail !== undefined && (
+          <Text kind="small" tone="secondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touch label={label ?? title} accessibilityHint={detail} onPress={onPress} style={styles.row}>
+      {content}
+    </Touch>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.m,
+    minHeight: TOUCH + SPACE.s,
+    paddingVertical: SPACE.s + 2,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.divider,
+  },
+  lines: { flex: 1 },
+  title: { textAlign: "left" },
+}));
