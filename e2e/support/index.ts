@@ -3,3 +3,4 @@ export { expectAccessible } from "./accessibility.ts";
 export { advanceClock, openApp, restartApp, setClock, START_TIME } from "./app.ts";
 export { test } from "./fixtures.ts";
 export { drag, longPress, pinch, swipe } from "./touch.ts";
+export { addFriend, answer, control, fillMeetup, logMeetup, save, tap } from "./flows.ts";

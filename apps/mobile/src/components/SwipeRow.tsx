@@ -1,11 +1,11 @@
 import { useRef, useState, type ReactNode } from "react";
-import { View } from "react-native";
-import { Pressable } from "react-native-gesture-handler";
+import { Pressable, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { commonText } from "../text/common";
 import { themedStyles } from "../theme/theme";
 import { SPACE } from "../theme/tokens";
 import { Text } from "./Text";
+import { Touch } from "./Touch";
 
 interface Props {
   label: string;
@@ -21,7 +21,14 @@ const WEB_MARK = { dataSet: { swipeRow: "" } };
 export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNode {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const [position, setPosition] = useState<"closed" | "moving" | "open">("closed");
+
+  // A mouse drag ends in a click, which is ignored here. Gesture Handler's own Pressable would
+  // ignore it too, but fires early, and the browser's click then lands on the next screen.
+  function press(): void {
+    if (position === "closed") onPress();
+    if (position === "open") swipeable.current?.close();
+  }
 
   function askToDelete(): void {
     swipeable.current?.close();
@@ -33,21 +40,18 @@ export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNo
       <Swipeable
         ref={swipeable}
         overshootRight={false}
-        onSwipeableOpenStartDrag={() => setIsOpen(true)}
-        onSwipeableClose={() => setIsOpen(false)}
+        onSwipeableOpenStartDrag={() => setPosition("moving")}
+        onSwipeableCloseStartDrag={() => setPosition("moving")}
+        onSwipeableOpen={() => setPosition("open")}
+        onSwipeableClose={() => setPosition("closed")}
         renderRightActions={() => (
           <View style={styles.action}>
-            {isOpen && (
-              <Pressable
-                role="button"
-                aria-label={commonText.delete}
-                onPress={askToDelete}
-                style={styles.delete}
-              >
+            {position !== "closed" && (
+              <Touch label={commonText.delete} onPress={askToDelete} style={styles.delete}>
                 <Text kind="strong" tone="onAccent" numberOfLines={1} adjustsFontSizeToFit>
                   {commonText.delete}
                 </Text>
-              </Pressable>
+              </Touch>
             )}
           </View>
         )}
@@ -57,7 +61,7 @@ export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNo
           aria-label={label}
           accessibilityActions={[{ name: "delete", label: commonText.delete }]}
           onAccessibilityAction={onDelete}
-          onPress={isOpen ? () => swipeable.current?.close() : onPress}
+          onPress={press}
           style={({ pressed }) => [styles.row, pressed && styles.pressed]}
         >
           <View style={styles.content}>{children}</View>

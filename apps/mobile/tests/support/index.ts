@@ -2,3 +2,4 @@ export * from "../doubles";
 export { killApp, launchApp, restartApp } from "./app";
 export { settle } from "./settle";
 export { fillIn, press } from "./user";
+export { addFriend, buttonNames, fillMeetup, logMeetup, pick } from "./flows";
