@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { revealApp } from "../device/host";
 import { FriendEditorScreen } from "../screens/friends/FriendEditorScreen";
 import { MyCharacterScreen } from "../screens/friends/MyCharacterScreen";
@@ -10,6 +10,7 @@ import { FriendMeetupsScreen } from "../screens/meetups/list/FriendMeetupsScreen
 import { PurposeEditorScreen } from "../screens/settings/PurposeEditorScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { usePalette, useScheme } from "../theme/theme";
+import { ReminderTaps } from "./ReminderTaps";
 import type { StackRoutes } from "./routes";
 import { Tabs } from "./Tabs";
 
@@ -19,6 +20,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
   const base = useScheme() === "dark" ? DarkTheme : DefaultTheme;
   const { page } = usePalette();
+  const [isReady, setIsReady] = useState(false);
   const reopened =
     draftId === null ? [] : [{ name: "MeetupEditor", params: { meetupId: draftId } }];
 
@@ -28,7 +30,10 @@ export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
       theme={{ ...base, colors: { ...base.colors, background: page } }}
       initialState={{ routes: [{ name: "Tabs" }, ...reopened] }}
       documentTitle={{ enabled: false }}
-      onReady={revealApp}
+      onReady={() => {
+        revealApp();
+        setIsReady(true);
+      }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
@@ -44,6 +49,7 @@ export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="PurposeEditor" getComponent={() => PurposeEditorScreen} />
       </Stack.Navigator>
+      {isReady && <ReminderTaps />}
     </NavigationContainer>
   );
 }

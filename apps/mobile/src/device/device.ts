@@ -1,7 +1,9 @@
 import type { Device } from "@meetup/diary";
 import { randomUUID } from "expo-crypto";
+import { reminderText } from "../text/reminders";
 import { connectToDatabase } from "./database";
 import { createPhotoFiles } from "./photo-files";
+import { createReminders } from "./reminders";
 
 /** Where one diary keeps its things. Two diaries with different values never meet. */
 export interface StoragePlace {
@@ -13,16 +15,8 @@ export function createDevice({ name, photoRoot }: StoragePlace): Device {
   return {
     connect: () => connectToDatabase(name),
     photoFiles: createPhotoFiles(photoRoot),
-    reminders: {
-      schedule: async () => null,
-      cancel: async () => undefined,
-      cancelAll: async () => undefined,
-      permission: async () => "denied",
-      requestPermission: async () => "denied",
-      pending: async () => [],
-      showing: async () => [],
-    },
-    reminderText: (place) => place,
+    reminders: createReminders(name),
+    reminderText: reminderText.body,
     clock: () => Date.now(),
     newId: () => randomUUID(),
   };

@@ -7,6 +7,7 @@ export const settingsText = {
   reminderHint: "A nudge after a meetup that has no memo yet.",
   delay: "How long after the meetup's time",
   hours: (hours: number): string => countOf(hours, "hour"),
+  needsOpenPage: "In a browser, reminders arrive only while this page is open.",
   remindersBlocked: "No reminder can arrive until you allow notifications, under Permissions.",
 } as const;
 
@@ -27,7 +28,7 @@ export const purposeText = {
 const STATUS: Record<Permission, string> = {
   granted: "Allowed",
   denied: "Not allowed",
-  undetermined: "Not asked yet",
+  undetermined: "Not allowed yet",
 };
 
 export const permissionText = {
@@ -37,6 +38,7 @@ export const permissionText = {
   status: STATUS,
   allow: "Allow",
   openSettings: "Open settings",
+  inBrowser: "In a browser, change these in the site settings beside the address.",
 } as const;
 
 export const eraseText = {

@@ -12,6 +12,7 @@ export * from "./haptics";
 export * from "./layout";
 export * from "./linking";
 export * from "./localization";
+export * from "./notifications";
 export * from "./photos/library";
 export * from "./photos/resizer";
 export * from "./sqlite";

@@ -3,6 +3,8 @@ import { startTransition, useOptimistic, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Field } from "../../components/Field";
 import { Segments } from "../../components/Segments";
+import { Text } from "../../components/Text";
+import { abilities } from "../../device/abilities";
 import { useAppDispatch } from "../../state/hooks";
 import { savePreferences } from "../../state/writes";
 import { settingsText } from "../../text/settings";
@@ -14,9 +16,11 @@ import { Toggle } from "./Toggle";
 interface Props {
   stored: Preferences;
   reread(): Promise<unknown>;
+  /** The user has refused notifications. */
+  isBlocked: boolean;
 }
 
-export function ReminderSection({ stored, reread }: Props): ReactNode {
+export function ReminderSection({ stored, reread, isBlocked }: Props): ReactNode {
   const dispatch = useAppDispatch();
   // A switch that waited for the database would spring back first.
   const [shown, show] = useOptimistic(stored);
@@ -29,7 +33,10 @@ export function ReminderSection({ stored, reread }: Props): ReactNode {
   }
 
   return (
-    <SettingsSection title={settingsText.reminders}>
+    <SettingsSection
+      title={settingsText.reminders}
+      note={abilities.remindsWhileClosed ? undefined : settingsText.needsOpenPage}
+    >
       <SettingsRow
         title={settingsText.reminderToggle}
         detail={settingsText.reminderHint}
@@ -52,10 +59,15 @@ export function ReminderSection({ stored, reread }: Props): ReactNode {
               onChoose={(reminderDelayHours) => change({ reminderDelayHours })}
             />
           </Field>
+          {isBlocked && (
+            <Text kind="small" tone="danger">
+              {settingsText.remindersBlocked}
+            </Text>
+          )}
         </View>
       )}
     </SettingsSection>
   );
 }
 
-const styles = StyleSheet.create({ delay: { paddingTop: SPACE.m } });
+const styles = StyleSheet.create({ delay: { gap: SPACE.s, paddingTop: SPACE.m } });

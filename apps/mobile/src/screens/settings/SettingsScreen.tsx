@@ -9,13 +9,16 @@ import { useProfileQuery, usePurposesQuery } from "../../state/reads";
 import { commonText } from "../../text/common";
 import { friendText } from "../../text/friends";
 import { EraseSection } from "./EraseSection";
+import { PermissionSection } from "./PermissionSection";
 import { PurposeSection } from "./PurposeSection";
 import { ReminderSection } from "./ReminderSection";
 import { SettingsRow } from "./SettingsRow";
+import { usePermissions } from "./use-permissions";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
   const { data: profile, refetch } = useProfileQuery();
   const { data: purposes } = usePurposesQuery();
+  const permissions = usePermissions();
   return (
     <Screen header={<Header title={commonText.settings} leading={<BackButton />} />}>
       {profile && purposes && (
@@ -29,8 +32,13 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
             trailing={<Icon name="right" tone="secondary" size={18} />}
             onPress={() => navigation.navigate("MyCharacter")}
           />
-          <ReminderSection stored={profile} reread={refetch} />
+          <ReminderSection
+            stored={profile}
+            reread={refetch}
+            isBlocked={permissions.notifications === "denied"}
+          />
           <PurposeSection purposes={purposes} />
+          <PermissionSection permissions={permissions} />
           <EraseSection />
         </Page>
       )}

@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { onReminderTap } from "../device/reminders";
+import { useAppDispatch, useDiary } from "../state/hooks";
+import { showNotice } from "../state/notice";
+import { meetupText } from "../text/meetups";
+import { edition } from "./edition";
+
+/** Opens the meetup of a tapped reminder. To be mounted once navigation is ready. */
+export function ReminderTaps(): null {
+  const navigation = useNavigation();
+  const diary = useDiary();
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    async function open(meetupId: string): Promise<void> {
+      // If the read fails, the editor says so.
+      const isGone = (await diary.meetups.get(meetupId).catch(() => undefined)) === null;
+      if (!isGone) {
+        // Any other editor stays underneath. If this one is already open, it is returned to.
+        navigation.navigate("MeetupEditor", { meetupId, focus: "memo" }, { pop: true });
+        return;
+      }
+      dispatch(showNotice(meetupText.gone));
+      if (navigation.getState()?.routes.length === 1)
+        navigation.navigate("Tabs", { screen: "Calendar" });
+    }
+    return onReminderTap(edition.storage.name, (meetupId) => void open(meetupId));
+  }, [diary, dispatch, navigation]);
+
+  return null;
+}

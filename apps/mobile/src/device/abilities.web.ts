@@ -1,0 +1,1 @@
+export const abilities = { remindsWhileClosed: false, opensSystemSettings: false };

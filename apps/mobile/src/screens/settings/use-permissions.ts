@@ -1,0 +1,36 @@
+import type { Permission } from "@meetup/diary";
+import { useEffect, useState } from "react";
+import { onForeground } from "../../device/foreground";
+import { photoPermission } from "../../device/photo-permission";
+import { useDiary } from "../../state/hooks";
+
+/** Each is undefined until the system has answered. */
+export interface Permissions {
+  notifications: Permission | undefined;
+  photos: Permission | undefined;
+  askForNotifications(): void;
+}
+
+/** Read again whenever the user comes back, perhaps from the system's settings. */
+export function usePermissions(): Permissions {
+  const { reminders } = useDiary();
+  const [notifications, setNotifications] = useState<Permission>();
+  const [photos, setPhotos] = useState<Permission>();
+
+  useEffect(() => {
+    function read(): void {
+      reminders.permission().then(setNotifications, () => undefined);
+      photoPermission().then(setPhotos, () => undefined);
+    }
+    read();
+    return onForeground(read);
+  }, [reminders]);
+
+  function askForNotifications(): void {
+    reminders
+      .requestPermission()
+      .then(reminders.permission)
+      .then(setNotifications, () => undefined);
+  }
+  return { notifications, photos, askForNotifications };
+}
