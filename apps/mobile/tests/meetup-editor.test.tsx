@@ -1,0 +1,141 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import {
+  addFriend,
+  alerts,
+  back,
+  buttonNames,
+  database,
+  fillIn,
+  fillMeetup,
+  haptics,
+  launchApp,
+  logMeetup,
+  press,
+  restartApp,
+  settle,
+} from "./support";
+
+const memo = () => screen.getByLabelText("Memo").props.value;
+const isEditorOpen = () => screen.queryByRole("button", { name: "Save" }) !== null;
+const checked = (role) =>
+  screen.queryAllByRole(role, { checked: true }).map(({ props }) => props.accessibilityLabel);
+
+async function openEditor() {
+  await launchApp();
+  await addFriend("Mina");
+  await press("Meetups", "tab");
+  await press("Add meetup");
+}
+
+test("acceptance 2: a meetup without a friend is refused, and nothing is saved", async () => {
+  await launchApp();
+  await press("Add meetup");
+  await fillMeetup({ date: "2027-01-12", purpose: "Coffee" });
+  await press("Save");
+  expect(screen.getByRole("alert", { name: "At least one friend is required" })).toBeVisible();
+  expect(database.query("SELECT * FROM meetups")).toEqual([]);
+});
+
+test("four taps log a meetup, and a second tap on Save adds no other", async () => {
+  await openEditor();
+  await fillMeetup({ friends: ["Mina"], purpose: "Coffee" });
+  haptics.played.length = 0;
+  const save = screen.getByRole("button", { name: "Save" });
+  await fireEvent.press(save);
+  await fireEvent.press(save);
+  await settle();
+  expect(buttonNames(/Coffee/)).toEqual([
+    expect.stringMatching(/January 20, 2027, 10:00\sAM, Place not set, Coffee, Mina$/),
+  ]);
+  expect(haptics.played).toHaveLength(1);
+});
+
+test("a failed write says so and keeps the form, and Save then works", async () => {
+  await openEditor();
+  await fillMeetup({ friends: ["Mina"], purpose: "Coffee", memo: "Worth keeping" });
+  database.failNextWrite(/INSERT INTO meetupFriends/);
+  await press("Save");
+  expect(screen.getByText("Couldn't save, try again")).toBeVisible();
+  expect([memo(), checked("checkbox")]).toEqual(["Worth keeping", ["Mina"]]);
+  expect(database.query("SELECT * FROM meetups")).toEqual([]);
+  await press("Save");
+  expect(database.query("SELECT memo FROM meetups")).toEqual([{ memo: "Worth keeping" }]);
+});
+
+test("text past its limit is counted and refused, never cut", async () => {
+  await openEditor();
+  await fillMeetup({ friends: ["Mina"], purpose: "Coffee", place: "p".repeat(51) });
+  expect(screen.getByText("51 of 50")).toBeVisible();
+  await press("Save");
+  expect(screen.getByText("Place can have at most 50 characters")).toBeVisible();
+  expect(screen.getByLabelText("Place").props.value).toHaveLength(51);
+  await fillIn("Place", "Park");
+  expect(screen.queryByRole("alert")).toBeNull();
+});
+
+test("Back and Cancel ask before discarding changes, and only then", async () => {
+  await openEditor();
+  await back.go();
+  expect(isEditorOpen()).toBe(false);
+
+  await press("Add meetup");
+  await fillIn("Memo", "Half a thought");
+  await back.go();
+  await alerts.press("Keep editing");
+  expect(memo()).toBe("Half a thought");
+  await press("Cancel");
+  await alerts.press("Discard");
+  expect(isEditorOpen()).toBe(false);
+  await restartApp();
+  expect(isEditorOpen()).toBe(false);
+});
+
+test("a killed app reopens the form as it was, until it is saved", async () => {
+  await openEditor();
+  await fillMeetup({
+    friends: ["Mina"],
+    purpose: "Study",
+    date: "2027-01-12",
+    memo: "Line one\nLine two",
+  });
+  await restartApp();
+  expect([memo(), checked("checkbox"), checked("radio")]).toEqual([
+    "Line one\nLine two",
+    ["Mina"],
+    ["Study"],
+  ]);
+  await press("Save");
+  await restartApp();
+  expect(isEditorOpen()).toBe(false);
+  expect(database.query("SELECT startAt FROM meetups")).toEqual([{ startAt: "2027-01-12T10:00" }]);
+});
+
+test("New friend keeps the form and ticks the friend", async () => {
+  await openEditor();
+  await fillMeetup({ friends: ["Mina"], memo: "Met someone new" });
+  await press("New friend");
+  await fillIn("Name", "Joon");
+  await press("Save");
+  expect([memo(), checked("checkbox")]).toEqual(["Met someone new", ["Joon", "Mina"]]);
+});
+
+test("a place used before is one tap away", async () => {
+  await launchApp();
+  await addFriend("Mina");
+  await logMeetup({ friends: ["Mina"], place: "Café Lumière" });
+  await press("Add meetup");
+  await fillIn("Place", "cafe");
+  await press("Café Lumière");
+  expect(screen.getByLabelText("Place").props.value).toBe("Café Lumière");
+});
+
+test("the pickers keep the date and time that were chosen, at either end of a day", async () => {
+  await launchApp();
+  await addFriend("Mina");
+  for (const time of ["00:15", "23:45"])
+    await logMeetup({ friends: ["Mina"], date: "2027-03-14", time });
+  await logMeetup({ friends: ["Mina"], date: "2027-03-14", time: "02:30" });
+  expect(
+    database.query("SELECT startAt FROM meetups ORDER BY 1").map((row) => row.startAt),
+  ).toEqual(["2027-03-14T00:15", "2027-03-14T02:30", "2027-03-14T23:45"]);
+});

@@ -1,0 +1,32 @@
+import { friendSchema, meetupSchema, photoSchema } from "@meetup/model";
+import { expect, test } from "vitest";
+import { sampleDiary } from "./index.ts";
+
+const options = { seed: 7, size: 300, today: "2027-01-21" };
+
+test("a seed decides the diary, and a larger size only adds older meetups", () => {
+  expect(sampleDiary(options)).toEqual(sampleDiary(options));
+  expect(sampleDiary({ ...options, seed: 8 }).meetups).not.toEqual(sampleDiary(options).meetups);
+  expect(sampleDiary({ ...options, size: 900 }).meetups.slice(0, 300)).toEqual(
+    sampleDiary(options).meetups,
+  );
+});
+
+test("the extreme shapes are valid diaries", () => {
+  const { friends, meetups, meetupFriends, photos } = sampleDiary({
+    ...options,
+    friendCount: 1000,
+    crowdedDay: 30,
+    crowdedMeetup: 50,
+    memoLength: 2000,
+  });
+  expect(friendSchema.array().parse(friends)).toHaveLength(1000);
+  expect(meetupSchema.array().parse(meetups)[0].memo).toHaveLength(2000);
+  expect(photoSchema.array().parse(photos).length).toBeGreaterThan(0);
+  expect(meetups.filter(({ dateKey }) => dateKey === "2027-01-20").length).toBeGreaterThanOrEqual(
+    30,
+  );
+  expect(
+    meetupFriends.filter(({ meetupId }) => meetupId === meetups[0].id).length,
+  ).toBeGreaterThanOrEqual(50);
+});
