@@ -85,7 +85,7 @@ for (const timezoneId of ["America/Los_Angeles", "Pacific/Auckland"]) {
 }
 
 test.describe("travelling", () => {
-  test.use({ timezoneId: undefined });
+  test.use({ timezoneId: "" });
   test("08:00 in Seoul is still 08:00 after a memo is added in Honolulu", async ({ page }) => {
     const browser = await page.context().newCDPSession(page);
     await browser.send("Emulation.setTimezoneOverride", { timezoneId: "Asia/Seoul" });

@@ -5,6 +5,11 @@ const config = getDefaultConfig(__dirname);
 // The browser build runs SQLite as WebAssembly.
 config.resolver.assetExts.push("wasm");
 
+// A module is evaluated at its first use, so a launch pays only for the calendar.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // In the demo edition, an import of "./x" finds x.demo.ts before x.ts.
 if (process.env.DIARY_EDITION === "demo") config.resolver.sourceExts.unshift("demo.ts", "demo.tsx");
 

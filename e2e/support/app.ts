@@ -1,3 +1,4 @@
+import type { SampleOptions } from "@meetup/sample";
 import type { Page } from "@playwright/test";
 
 /** A Wednesday. Times here are wall-clock times in the browser's zone. */
@@ -5,11 +6,9 @@ export const START_TIME = "2027-01-20T10:00";
 
 const MINUTE = 60_000;
 
-interface OpenOptions {
+/** The sample's options count in the demo edition only. */
+interface OpenOptions extends Partial<Omit<SampleOptions, "today">> {
   now?: string;
-  /** The number of meetups in the demo edition's diary, and the seed that it grows from. */
-  size?: number;
-  seed?: number;
 }
 
 function toInstant(page: Page, time: string): Promise<number> {

@@ -36,6 +36,15 @@
       #root {
         display: flex;
       }
+      /* A memo grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: 2px solid light-dark(#1b62d1, #8db8ff);
+        outline-offset: -1px;
+      }
       /* Gesture Handler claims every touch on a swipeable row, which stops its list scrolling. */
       [data-swipe-row],
       [data-swipe-row] * {

@@ -1,14 +1,38 @@
-const PRESSED_BY_SPACE = "[role=checkbox], [role=radio], [role=switch], [role=tab]";
+const PRESSED_BY_SPACE = "[role=checkbox], [role=radio], [role=tab]";
+
+/** React Native Web lets Space press buttons only. */
+function pressOnSpace(event: KeyboardEvent): void {
+  const { key, target } = event;
+  if (key !== " " || !(target instanceof HTMLElement) || !target.matches(PRESSED_BY_SPACE)) return;
+  event.preventDefault();
+  target.click();
+}
+
+// Gesture Handler marks the views that it listens on with this style.
+const SWIPEABLE = '[style*="touch-action"]';
+const SWIPE_SLOP = 8;
+
+/** Unless a sideways swipe is claimed, Chromium runs an unseen fling that swallows the next tap. */
+function keepTapsAfterSwipes(): void {
+  let start: Touch | undefined;
+  document.addEventListener("touchstart", (event) => (start = event.touches[0]), true);
+  document.addEventListener(
+    "touchmove",
+    (event) => {
+      const [touch] = event.touches;
+      const { cancelable, target } = event;
+      if (!cancelable || !start || !touch || !(target instanceof Element)) return;
+      const across = Math.abs(touch.clientX - start.clientX);
+      const isSideways = across > Math.max(SWIPE_SLOP, Math.abs(touch.clientY - start.clientY));
+      if (isSideways && target.closest(SWIPEABLE)) event.preventDefault();
+    },
+    { passive: false, capture: true },
+  );
+}
 
 export function prepareHost(): void {
-  // React Native Web lets Space press buttons only.
-  document.addEventListener("keydown", (event) => {
-    const { key, target } = event;
-    if (key !== " " || !(target instanceof HTMLElement) || !target.matches(PRESSED_BY_SPACE))
-      return;
-    event.preventDefault();
-    target.click();
-  });
+  document.addEventListener("keydown", pressOnSpace);
+  keepTapsAfterSwipes();
 }
 
 /** A page has no splash screen to take down. */
