@@ -1,5 +1,28 @@
 // Named one by one, so that the app evaluates a module only when it first uses it.
 
+export { castLedBy, castOf, type CastMember } from "./calendar/cast.ts";
+export {
+  isDimmed,
+  lastStart,
+  metDays,
+  shownFaces,
+  type DayFace,
+  type MetDay,
+  type MetDays,
+} from "./calendar/met-days.ts";
+export {
+  columnDates,
+  FIRST_MONTH,
+  GRID_COLUMNS,
+  GRID_ROWS,
+  isDiaryMonth,
+  LAST_MONTH,
+  monthAt,
+  monthGrid,
+  monthNumber,
+  type GridDay,
+} from "./calendar/month-grid.ts";
+export { monthsOfYear, type YearMonth } from "./calendar/year.ts";
 export type { DiaryContents } from "./contents.ts";
 export {
   BUILT_IN_PURPOSES,

@@ -2,6 +2,8 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState, type ReactNode } from "react";
 import { revealApp } from "../device/host";
+import { UnderDaySheet } from "../screens/calendar/day/UnderDaySheet";
+import { YearScreen } from "../screens/calendar/year/YearScreen";
 import { FriendEditorScreen } from "../screens/friends/FriendEditorScreen";
 import { MyCharacterScreen } from "../screens/friends/MyCharacterScreen";
 import { MeetupScreen } from "../screens/meetups/detail/MeetupScreen";
@@ -36,7 +38,16 @@ export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
       }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen
+          name="Tabs"
+          component={Tabs}
+          layout={({ children }) => <UnderDaySheet>{children}</UnderDaySheet>}
+        />
+        <Stack.Screen
+          name="Year"
+          getComponent={() => YearScreen}
+          options={{ animation: "fade", animationDuration: 180 }}
+        />
         <Stack.Screen name="Meetup" getComponent={() => MeetupScreen} />
         <Stack.Screen
           name="MeetupEditor"

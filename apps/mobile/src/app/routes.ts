@@ -11,6 +11,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Year: undefined;
   Meetup: { meetupId: string };
   /** With `newOn`, a blank meetup on that day; without, its draft or what is stored. */
   MeetupEditor: { meetupId: string; newOn?: DateKey; focus?: "memo" };

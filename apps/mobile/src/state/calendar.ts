@@ -1,36 +1,109 @@
-import { dateKeyOf, monthKeyOf, type DateKey, type MonthKey } from "@meetup/model";
+import {
+  addMonths,
+  dateKeyOf,
+  isDiaryMonth,
+  monthKeyOf,
+  type DateKey,
+  type MonthKey,
+} from "@meetup/model";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { ticked } from "./clock";
 import { meetupSaved } from "./writes";
+
+/** The faces of a meetup that was just saved, which have yet to pop in. */
+export interface Arrival {
+  day: DateKey;
+  friendIds: readonly string[];
+}
 
 interface CalendarState {
   today: DateKey;
   month: MonthKey;
   selectedDay: DateKey;
+  /** The day whose sheet is open. */
+  openDay: DateKey | null;
+  spotlightId: string | null;
+  /** A chip stays where it was tapped until the month changes, and then leads the cast. */
+  spotlightLeads: boolean;
+  arrival: Arrival | null;
 }
 
-const initialState: CalendarState = { today: "", month: "", selectedDay: "" };
+const initialState: CalendarState = {
+  today: "",
+  month: "",
+  selectedDay: "",
+  openDay: null,
+  spotlightId: null,
+  spotlightLeads: false,
+  arrival: null,
+};
+
+function turnTo(state: CalendarState, month: MonthKey): void {
+  if (month === state.month || !isDiaryMonth(month)) return;
+  state.month = month;
+  state.selectedDay = state.today;
+  state.openDay = null;
+  state.spotlightLeads = true;
+  state.arrival = null;
+}
 
 export const calendarSlice = createSlice({
   name: "calendar",
   initialState,
   reducers: {
-    daySelected: (state, { payload }: PayloadAction<DateKey>) => ({
-      ...state,
-      selectedDay: payload,
-    }),
+    showMonth: (state, { payload }: PayloadAction<MonthKey>) => turnTo(state, payload),
+    stepMonth: (state, { payload }: PayloadAction<1 | -1>) =>
+      turnTo(state, addMonths(state.month, payload)),
+    showToday: (state) => {
+      turnTo(state, monthKeyOf(state.today));
+      state.selectedDay = state.today;
+    },
+    selectDay: (state, { payload }: PayloadAction<DateKey>) => {
+      state.selectedDay = payload;
+    },
+    openDay: (state, { payload }: PayloadAction<DateKey>) => {
+      state.selectedDay = payload;
+      state.openDay = payload;
+    },
+    closeDay: (state) => {
+      state.openDay = null;
+    },
+    toggleSpotlight: (state, { payload }: PayloadAction<string>) => {
+      state.spotlightId = state.spotlightId === payload ? null : payload;
+      state.spotlightLeads = false;
+    },
+    endArrival: (state) => {
+      state.arrival = null;
+    },
   },
   extraReducers: (builder) => {
     builder
       .addCase(ticked, (state, { payload }) => {
         const today = dateKeyOf(payload);
-        return today === state.today
-          ? state
-          : { today, month: monthKeyOf(today), selectedDay: today };
+        if (today === state.today) return;
+        // Somebody who is reading another month, or a day's sheet, keeps their page.
+        const follows = state.month === monthKeyOf(state.today) && state.openDay === null;
+        state.today = today;
+        state.selectedDay = today;
+        if (follows) {
+          state.month = monthKeyOf(today);
+          state.spotlightLeads = true;
+        }
       })
-      .addCase(meetupSaved, (state, { payload }) => ({
-        ...state,
-        month: monthKeyOf(payload.startAt),
-      }));
+      .addCase(meetupSaved, (state, { payload: { startAt, friendIds } }) => {
+        turnTo(state, monthKeyOf(startAt));
+        state.arrival = { day: dateKeyOf(startAt), friendIds: [...friendIds] };
+      });
   },
 });
+
+export const {
+  showMonth,
+  stepMonth,
+  showToday,
+  selectDay,
+  openDay,
+  closeDay,
+  toggleSpotlight,
+  endArrival,
+} = calendarSlice.actions;

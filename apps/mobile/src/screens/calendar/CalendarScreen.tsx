@@ -1,30 +1,46 @@
-import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
-import { AddButton } from "../../components/AddButton";
-import { Header } from "../../components/Header";
-import { IconButton } from "../../components/IconButton";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useEffect, type ReactNode } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import type { TabRoutes } from "../../app/routes";
 import { Screen } from "../../components/Screen";
-import { useAppSelector } from "../../state/hooks";
-import { commonText } from "../../text/common";
-import { useFormats } from "../../text/formats";
-import { meetupText } from "../../text/meetups";
-import { useAddMeetup } from "../meetups/use-add-meetup";
+import { showToday } from "../../state/calendar";
+import { useAppDispatch } from "../../state/hooks";
+import { CalendarHeader } from "./CalendarHeader";
+import { Cast } from "./Cast";
+import { FloatingActions } from "./FloatingActions";
+import { Greeting } from "./Greeting";
+import { GridFrame } from "./grid/GridFrame";
+import { MonthReader } from "./MonthReader";
+import { Months } from "./Months";
 
-export function CalendarScreen(): ReactNode {
-  const navigation = useNavigation();
-  const { month, selectedDay } = useAppSelector((state) => state.calendar);
-  const title = useFormats().monthTitle(month);
-  const addMeetup = useAddMeetup();
-  const settings = (
-    <IconButton
-      label={commonText.settings}
-      icon="gear"
-      onPress={() => navigation.navigate("Settings")}
-    />
+/** On a shorter screen, everything around the grid gives it room. */
+const ROOMY_HEIGHT = 700;
+
+export function CalendarScreen({
+  navigation,
+}: BottomTabScreenProps<TabRoutes, "Calendar">): ReactNode {
+  const dispatch = useAppDispatch();
+  const isCompact = useWindowDimensions().height < ROOMY_HEIGHT;
+
+  useEffect(
+    () =>
+      navigation.addListener("tabPress", () => {
+        if (navigation.isFocused()) dispatch(showToday());
+      }),
+    [dispatch, navigation],
   );
+
   return (
-    <Screen header={<Header title={title} trailing={settings} />}>
-      <AddButton label={meetupText.add} onPress={() => addMeetup(selectedDay)} />
+    <Screen header={<CalendarHeader />}>
+      <MonthReader />
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
+        <Greeting isCompact={isCompact} />
+        <Cast isCompact={isCompact} />
+        <GridFrame>{(geometry) => <Months geometry={geometry} />}</GridFrame>
+      </ScrollView>
+      <FloatingActions isCompact={isCompact} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ page: { flexGrow: 1 } });

@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+import { Header } from "../../components/Header";
+import { IconButton } from "../../components/IconButton";
+import { stepMonth } from "../../state/calendar";
+import { useAppDispatch, useAppSelector } from "../../state/hooks";
+import { calendarText } from "../../text/calendar";
+import { commonText } from "../../text/common";
+import { useFormats } from "../../text/formats";
+import { TYPE } from "../../theme/tokens";
+import { TitleButton } from "./TitleButton";
+
+// The three buttons and the margins, and the width of a letter as a share of its size.
+const CONTROLS_WIDTH = 176;
+const LETTER_WIDTH = 0.56;
+const LONGEST_ENGLISH_TITLE = 14;
+
+function MonthTitle(): ReactNode {
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const month = useAppSelector(({ calendar }) => calendar.month);
+  const title = useFormats().monthTitle(month);
+  const letters = Math.max(title.length, LONGEST_ENGLISH_TITLE);
+  const fitting = Math.floor((width - CONTROLS_WIDTH) / (letters * LETTER_WIDTH));
+  return (
+    <TitleButton
+      title={title}
+      label={calendarText.showYear(title)}
+      fontSize={Math.min(TYPE.title.fontSize, fitting)}
+      onPress={() => navigation.navigate("Year")}
+    />
+  );
+}
+
+export function CalendarHeader(): ReactNode {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const controls = (
+    <>
+      <IconButton
+        label={calendarText.previousMonth}
+        icon="left"
+        onPress={() => dispatch(stepMonth(-1))}
+      />
+      <IconButton
+        label={calendarText.nextMonth}
+        icon="right"
+        onPress={() => dispatch(stepMonth(1))}
+      />
+      <IconButton
+        label={commonText.settings}
+        icon="gear"
+        onPress={() => navigation.navigate("Settings")}
+      />
+    </>
+  );
+  return <Header title={<MonthTitle />} trailing={controls} />;
+}

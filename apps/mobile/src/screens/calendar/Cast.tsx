@@ -1,0 +1,76 @@
+import { castLedBy, castOf, type MonthKey } from "@meetup/model";
+import { useDeferredValue, useEffect, useRef, type ReactNode } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { Text } from "../../components/Text";
+import {
+  useMonthMarks,
+  useSpotlightId,
+  useSpotlitFriend,
+  useSteadyNow,
+} from "../../state/calendar-reads";
+import { useAppSelector } from "../../state/hooks";
+import { calendarText } from "../../text/calendar";
+import { SPACE, TOUCH } from "../../theme/tokens";
+import { CastChip, CHIP_TEXT_SCALE } from "./CastChip";
+
+function Chips({ month }: { month: MonthKey }): ReactNode {
+  const list = useRef<FlatList>(null);
+  const marks = useMonthMarks(month);
+  const now = useSteadyNow(marks);
+  const spotlightId = useSpotlightId();
+  const spotlit = useSpotlitFriend();
+  const leads = useAppSelector(({ calendar }) => calendar.spotlightLeads);
+  const met = castOf(marks ?? [], now);
+  const isMoved = spotlit && (leads || !met.some(({ friend }) => friend.id === spotlit.id));
+  const cast = isMoved ? castLedBy(met, spotlit) : met;
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [month]);
+
+  if (cast.length === 0) {
+    return (
+      marks && (
+        <Text
+          kind="small"
+          tone="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={CHIP_TEXT_SCALE}
+          style={styles.chips}
+        >
+          {calendarText.noCast}
+        </Text>
+      )
+    );
+  }
+  return (
+    <FlatList
+      ref={list}
+      horizontal
+      data={cast}
+      extraData={spotlightId}
+      keyExtractor={({ friend }) => friend.id}
+      renderItem={({ item }) => <CastChip member={item} isOn={item.friend.id === spotlightId} />}
+      initialNumToRender={6}
+      windowSize={3}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+    />
+  );
+}
+
+/** The month's friends. Its height is fixed, so that the grid beneath never moves. */
+export function Cast({ isCompact }: { isCompact: boolean }): ReactNode {
+  const shown = useAppSelector(({ calendar }) => calendar.month);
+  // The grid goes first, at launch and on every turn of the page.
+  const month = useDeferredValue(shown, "");
+  return (
+    <View style={[styles.row, !isCompact && styles.roomy]}>
+      {month !== "" && <Chips month={month} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { height: TOUCH, justifyContent: "center" },
+  roomy: { marginBottom: SPACE.s - 2 },
+  chips: { gap: SPACE.s - 2, paddingHorizontal: SPACE.l },
+});

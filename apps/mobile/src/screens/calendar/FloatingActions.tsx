@@ -1,0 +1,61 @@
+import { monthKeyOf } from "@meetup/model";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AddButton } from "../../components/AddButton";
+import { BAR_TEXT_SCALE } from "../../components/Header";
+import { Text } from "../../components/Text";
+import { Touch } from "../../components/Touch";
+import { showToday } from "../../state/calendar";
+import { useAppDispatch, useAppSelector } from "../../state/hooks";
+import { calendarText } from "../../text/calendar";
+import { meetupText } from "../../text/meetups";
+import { themedStyles } from "../../theme/theme";
+import { RADIUS, SPACE } from "../../theme/tokens";
+import { useAddMeetup } from "../meetups/use-add-meetup";
+
+/** "Today" and "+". They sit over the end of the sixth row, which no month reaches. */
+export function FloatingActions({ isCompact }: { isCompact: boolean }): ReactNode {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const addMeetup = useAddMeetup();
+  const selectedDay = useAppSelector(({ calendar }) => calendar.selectedDay);
+  const isAway = useAppSelector(({ calendar }) => calendar.month !== monthKeyOf(calendar.today));
+  return (
+    <View style={[styles.corner, isCompact && styles.lower]}>
+      {isAway && (
+        <Touch
+          label={calendarText.today}
+          onPress={() => dispatch(showToday())}
+          style={styles.today}
+        >
+          <Text kind="strong" tone="accent" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            {calendarText.today}
+          </Text>
+        </Touch>
+      )}
+      <AddButton label={meetupText.add} onPress={() => addMeetup(selectedDay)} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  corner: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    justifyContent: "center",
+    height: 88,
+    paddingRight: 84,
+    pointerEvents: "box-none",
+  },
+  lower: { bottom: -SPACE.m },
+  today: {
+    justifyContent: "center",
+    paddingHorizontal: SPACE.l + 2,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.card,
+    boxShadow: "0 2px 6px rgba(0, 0, 0, 0.1)",
+  },
+}));

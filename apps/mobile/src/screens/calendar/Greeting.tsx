@@ -1,0 +1,111 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect, useRef, type ReactNode } from "react";
+import { View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSequence,
+  withSpring,
+  withTiming,
+} from "react-native-reanimated";
+import { Character } from "../../components/Character";
+import { Text } from "../../components/Text";
+import { Touch } from "../../components/Touch";
+import { useGreetingQuery } from "../../state/calendar-reads";
+import { useNow } from "../../state/clock";
+import { useProfileQuery } from "../../state/reads";
+import { calendarText, greetingText } from "../../text/calendar";
+import { themedStyles } from "../../theme/theme";
+import { RADIUS, SPACE, TOUCH } from "../../theme/tokens";
+
+/** Hops when the message changes, once there is somebody to see it. */
+function Hop({ message, children }: { message?: string; children: ReactNode }): ReactNode {
+  const isInView = useIsFocused();
+  const seen = useRef(message);
+  const lift = useSharedValue(0);
+  const motion = useAnimatedStyle(() => ({
+    transform: [{ translateY: lift.get() * -7 }, { rotate: `${lift.get() * -9}deg` }],
+  }));
+  useEffect(() => {
+    if (!isInView) return;
+    if (seen.current !== undefined && seen.current !== message) {
+      const landing = withSpring(0, { duration: 500, dampingRatio: 0.35 });
+      lift.set(withDelay(200, withSequence(withTiming(1, { duration: 140 }), landing)));
+    }
+    seen.current = message;
+  }, [isInView, lift, message]);
+  return (
+    <Animated.View testID="my-character" style={motion}>
+      {children}
+    </Animated.View>
+  );
+}
+
+/** My character, and what it makes of the last thirty days. */
+export function Greeting({ isCompact }: { isCompact: boolean }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { data: profile } = useProfileQuery();
+  const { data: greeting } = useGreetingQuery(useNow());
+  const message = greeting && greetingText[greeting];
+  const size = isCompact ? TOUCH : 52;
+
+  return (
+    <View style={[styles.row, isCompact && styles.compact]}>
+      <Touch
+        label={calendarText.editMyCharacter}
+        onPress={() => navigation.navigate("MyCharacter")}
+        style={{ width: size, height: size }}
+      >
+        <Hop message={message}>{profile && <Character look={profile} size={size} />}</Hop>
+      </Touch>
+      {message && (
+        <View style={[styles.bubble, isCompact && styles.compactBubble]}>
+          <View style={styles.tail} />
+          <Text kind="excerpt" aria-live="polite" style={isCompact ? styles.small : styles.large}>
+            {message}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.m + 2,
+    minHeight: 72,
+    paddingHorizontal: SPACE.l,
+    paddingTop: SPACE.s + 2,
+  },
+  compact: { minHeight: 54, paddingTop: SPACE.s - 2 },
+  bubble: {
+    flexShrink: 1,
+    justifyContent: "center",
+    minHeight: TOUCH + 2,
+    paddingHorizontal: SPACE.l - 2,
+    paddingVertical: SPACE.s,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.card,
+  },
+  compactBubble: { minHeight: 40, paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs },
+  tail: {
+    position: "absolute",
+    top: "50%",
+    left: -6,
+    width: 10,
+    height: 10,
+    borderLeftWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+    transform: [{ translateY: -5 }, { rotate: "45deg" }],
+  },
+  large: { fontSize: 16 },
+  small: { fontSize: 14, lineHeight: 19 },
+}));

@@ -1,0 +1,21 @@
+import { addMonths, monthKeyOf, type MonthKey } from "@meetup/model";
+import type { ReactNode } from "react";
+import { useKeptMonth, useMonthMarks } from "../../state/calendar-reads";
+import { useAppSelector } from "../../state/hooks";
+
+// One further than is drawn, so that the next neighbour has its faces as soon as it is needed.
+const AROUND = [1, -1, 2, -2];
+
+function Kept({ month }: { month: MonthKey }): null {
+  useKeptMonth(month);
+  return null;
+}
+
+/** Keeps the month in view read, then those around it and today's. It draws nothing. */
+export function MonthReader(): ReactNode {
+  const month = useAppSelector(({ calendar }) => calendar.month);
+  const home = useAppSelector(({ calendar }) => monthKeyOf(calendar.today));
+  const isRead = useMonthMarks(month) !== undefined;
+  const others = isRead ? [...AROUND.map((step) => addMonths(month, step)), home] : [];
+  return [...new Set([month, ...others])].map((kept) => <Kept key={kept} month={kept} />);
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { BAR_TEXT_SCALE } from "../../components/Header";
+import { Icon } from "../../components/Icon";
+import { Text } from "../../components/Text";
+import { Touch } from "../../components/Touch";
+import { SPACE } from "../../theme/tokens";
+
+interface Props {
+  title: string;
+  label: string;
+  fontSize: number;
+  onPress(): void;
+}
+
+/** A header's title that opens a wider view of time. */
+export function TitleButton({ title, label, fontSize, onPress }: Props): ReactNode {
+  return (
+    <View role="heading" aria-live="polite" style={styles.heading}>
+      <Touch label={label} onPress={onPress} style={styles.button}>
+        <Text
+          kind="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={[styles.title, { fontSize }]}
+        >
+          {title}
+        </Text>
+        <Icon name="down" size={18} />
+      </Touch>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", flexShrink: 1 },
+  button: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: SPACE.xs },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,23 @@
+import { useBottomSheet, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { usePalette } from "../../../theme/theme";
+
+/** Darkens as the sheet rises, and closes it when tapped. A screen reader has the Close button. */
+export function Scrim({ animatedIndex, style }: BottomSheetBackdropProps): ReactNode {
+  const { close } = useBottomSheet();
+  const { scrim } = usePalette();
+  const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
+  return (
+    <Animated.View aria-hidden style={[style, { backgroundColor: scrim }, fade]}>
+      <Pressable
+        testID="scrim"
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => close()}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}
