@@ -25,7 +25,7 @@ import { Scrim } from "./Scrim";
 const SLIDE = { duration: 240 };
 
 /** A day's meetups. It is as tall as they need, and scrolls when they need more than there is. */
-export function DaySheet({ day }: { day: DateKey }): ReactNode {
+export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const addMeetup = useAddMeetup();
@@ -37,18 +37,23 @@ export function DaySheet({ day }: { day: DateKey }): ReactNode {
   const { data: meetups, isError, refetch } = useDayMeetupsQuery(day);
   const sheet = useRef<BottomSheet>(null);
 
-  useEffect(() => (isInView ? onDismissKey(() => sheet.current?.close()) : undefined), [isInView]);
+  const close = (): void => void dispatch(closeDay());
+
+  useEffect(() => (isOpen ? sheet.current?.expand() : sheet.current?.close()), [isOpen]);
+  useEffect(
+    () => (isOpen && isInView ? onDismissKey(() => dispatch(closeDay())) : undefined),
+    [dispatch, isOpen, isInView],
+  );
 
   // It waits for the read, so as to rise straight to its height.
   if (!meetups && !isError) return null;
-  const close = (): void => sheet.current?.close();
   return (
     <BottomSheet
       ref={sheet}
       enablePanDownToClose
       maxDynamicContentSize={height - top - TOUCH - SPACE.xl}
       animationConfigs={SLIDE}
-      onClose={() => dispatch(closeDay())}
+      onClose={close}
       backdropComponent={Scrim}
       backgroundComponent={null}
       handleComponent={Handle}

@@ -1,12 +1,14 @@
-import { useBottomSheet, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
+import type { BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { closeDay } from "../../../state/calendar";
+import { useAppDispatch } from "../../../state/hooks";
 import { usePalette } from "../../../theme/theme";
 
 /** Darkens as the sheet rises, and closes it when tapped. A screen reader has the Close button. */
 export function Scrim({ animatedIndex, style }: BottomSheetBackdropProps): ReactNode {
-  const { close } = useBottomSheet();
+  const dispatch = useAppDispatch();
   const { scrim } = usePalette();
   const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
   return (
@@ -15,7 +17,7 @@ export function Scrim({ animatedIndex, style }: BottomSheetBackdropProps): React
         testID="scrim"
         accessible={false}
         tabIndex={-1}
-        onPress={() => close()}
+        onPress={() => dispatch(closeDay())}
         style={StyleSheet.absoluteFill}
       />
     </Animated.View>

@@ -1,22 +1,43 @@
-import type { ReactNode } from "react";
+import type { DateKey } from "@meetup/model";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAppSelector } from "../../../state/hooks";
 import { DaySheet } from "./DaySheet";
 
+// Time enough for the sheet to slide away.
+const LINGER_MS = 400;
+
+// Only a browser knows `inert`, which also keeps its keyboard out.
+const reach = (isReachable: boolean): object => ({
+  "aria-hidden": !isReachable,
+  inert: !isReachable,
+});
+
 /** Lets the Day sheet cover its children, header and tab bar included, and puts them out of reach. */
 export function UnderDaySheet({ children }: { children: ReactNode }): ReactNode {
-  const day = useAppSelector(({ calendar }) => calendar.openDay);
-  const isCovered = day !== null;
-  // Only a browser knows `inert`, which also keeps its keyboard out.
-  const reach = { "aria-hidden": isCovered, inert: isCovered };
+  const openDay = useAppSelector(({ calendar }) => calendar.openDay);
+  const isOpen = openDay !== null;
+  // A closed sheet stays while it slides, but the calendar takes touches again at once.
+  const [day, setDay] = useState<DateKey | null>(null);
+  if (isOpen && openDay !== day) setDay(openDay);
+  useEffect(() => {
+    if (isOpen) return undefined;
+    const timer = setTimeout(() => setDay(null), LINGER_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
+
   return (
     <>
-      <View {...reach} collapsable={false} style={styles.fill}>
+      <View {...reach(!isOpen)} collapsable={false} style={styles.fill}>
         {children}
       </View>
-      {isCovered && <DaySheet key={day} day={day} />}
+      {day !== null && (
+        <View {...reach(isOpen)} style={[StyleSheet.absoluteFill, !isOpen && styles.leaving]}>
+          <DaySheet key={day} day={day} isOpen={isOpen} />
+        </View>
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, leaving: { pointerEvents: "none" } });
