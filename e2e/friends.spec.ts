@@ -79,6 +79,8 @@ test.describe("a full list", () => {
     await page.mouse.down();
     await page.mouse.move(150, y + height / 2, { steps: 10 });
     await page.mouse.up();
+    // Until the row has slid clear of it, a click there would only close the row.
+    await control(page, "Delete").hover();
     await control(page, "Delete").click();
     await expect(page.getByRole("alertdialog")).toContainText("Delete Ava?");
     await expect(control(page, "Save")).toBeHidden();

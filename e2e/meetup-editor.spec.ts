@@ -55,7 +55,7 @@ test("a double tap on Save logs one meetup", async ({ page }) => {
   await tap(page, "Add meetup");
   await fillMeetup(page, { friends: ["Mina"], purpose: "Coffee" });
   await control(page, "Save").evaluate((button) => [button.click(), button.click()]);
-  await expect(control(page, /Coffee, Mina/)).toHaveCount(1);
+  await expect(control(page, /Coffee, .*Mina/)).toHaveCount(1);
 });
 
 test("the form works from a keyboard", async ({ page }) => {
@@ -66,7 +66,7 @@ test("the form works from a keyboard", async ({ page }) => {
   await control(page, "Mina", "checkbox").press("Space");
   await control(page, "Meal", "radio").press("Space");
   await control(page, "Save").press("Enter");
-  await expect(control(page, /Meal, Mina/)).toBeVisible();
+  await expect(control(page, /Meal, .*Mina/)).toBeVisible();
 });
 
 for (const timezoneId of ["America/Los_Angeles", "Pacific/Auckland"]) {
@@ -77,9 +77,7 @@ for (const timezoneId of ["America/Los_Angeles", "Pacific/Auckland"]) {
       await addFriend(page, "Mina");
       for (const time of ["00:15", "23:45"])
         await logMeetup(page, { friends: ["Mina"], date: "2027-01-12", time });
-      await expect(control(page, /^Tuesday, January 12, 2027, (12:15\sAM|11:45\sPM)/)).toHaveCount(
-        2,
-      );
+      await expect(control(page, /^Tue 12, (12:15\sAM|11:45\sPM)/)).toHaveCount(2);
     });
   });
 }
@@ -96,7 +94,7 @@ test.describe("travelling", () => {
     await browser.send("Emulation.setTimezoneOverride", { timezoneId: "Pacific/Honolulu" });
     await restartApp(page);
     await tap(page, "Meetups", "tab");
-    await tap(page, /Coffee, Mina/);
+    await tap(page, /Coffee, .*Mina/);
     await tap(page, "Edit");
     await fillMeetup(page, { memo: "Aloha" });
     await save(page);

@@ -38,8 +38,8 @@ test("acceptance 12: with no network, an added, an edited and a deleted meetup s
   await context.setOffline(false);
   await restartApp(page);
   await tap(page, "Meetups", "tab");
-  await expect(control(page, /Coffee, Mina/)).toHaveCount(2);
-  await expect(control(page, /(Bakery|Park), Coffee/)).toHaveCount(2);
+  await expect(control(page, /Coffee, .*Mina/)).toHaveCount(2);
+  await expect(control(page, /Coffee, (Bakery|Park)/)).toHaveCount(2);
   await expectAccessible(page);
 });
 
@@ -70,7 +70,7 @@ test.describe("a long list", () => {
   test("a finger scrolls it, page after page, to its oldest meetup", async ({ page }) => {
     await openApp(page, { size: 70 });
     await tap(page, "Meetups", "tab");
-    const rows = control(page, /20\d\d, \d+:\d\d/);
+    const rows = control(page, /^\w+ \d+, \d+:\d\d/);
     const newest = await rows.first().getAttribute("aria-label");
     await tap(page, "Oldest first");
     await expect(rows.first()).not.toHaveAttribute("aria-label", newest);

@@ -45,7 +45,7 @@ test("four taps log a meetup, and a second tap on Save adds no other", async () 
   await fireEvent.press(save);
   await settle();
   expect(buttonNames(/Coffee/)).toEqual([
-    expect.stringMatching(/January 20, 2027, 10:00\sAM, Place not set, Coffee, Mina$/),
+    expect.stringMatching(/^Wed 20, 10:00\sAM, Coffee, Place not set, Mina$/),
   ]);
   expect(haptics.played).toHaveLength(1);
 });

@@ -11,7 +11,8 @@ import {
   restartApp,
 } from "./support";
 
-const places = () => buttonNames(/, Coffee, /).map((name) => name.split(", ")[4]);
+const places = () =>
+  buttonNames(/, Coffee, /).map((name) => name.replace("Planned, ", "").split(", ")[3]);
 
 async function launchWithThreeMeetups() {
   await launchApp();
@@ -63,7 +64,7 @@ test("a friend on a meetup leads to all the meetups with them", async () => {
 
 test("a planned meetup loses its mark when its time comes", async () => {
   await launchWithThreeMeetups();
-  expect(buttonNames(/Planned$/)).toHaveLength(1);
+  expect(buttonNames(/Planned/)).toHaveLength(1);
   await clock.advance(30);
-  expect(buttonNames(/Planned$/)).toHaveLength(0);
+  expect(buttonNames(/Planned/)).toHaveLength(0);
 });

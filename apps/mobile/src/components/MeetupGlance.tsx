@@ -14,15 +14,21 @@ export function useIsPlanned(startAt: string): boolean {
   return useAppSelector((state) => isPlanned(startAt, state.now));
 }
 
-/** What a screen reader says for a meetup's card or row. */
-export function useMeetupLabel({ startAt, place, purposeLabel, friends }: MeetupSummary): string {
-  const parts = [
-    useFormats().time(startAt),
-    meetupText.place(place),
+/** The name of a card or row: its words in the order shown, so that voice control finds it. */
+export function useMeetupLabel(meetup: MeetupSummary): string {
+  const { startAt, purposeLabel, place, friends, memoLine } = meetup;
+  const time = useFormats().time(startAt);
+  const planned = useIsPlanned(startAt) ? meetupText.planned : "";
+  return [
+    time,
     purposeLabel,
+    planned,
+    meetupText.place(place),
     meetupText.friends(friends),
-  ];
-  return (useIsPlanned(startAt) ? [...parts, meetupText.planned] : parts).join(", ");
+    memoLine,
+  ]
+    .filter(Boolean)
+    .join(", ");
 }
 
 /** The inside of a Day sheet card or a list row. */

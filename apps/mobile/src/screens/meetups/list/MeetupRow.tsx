@@ -13,7 +13,8 @@ export function MeetupRow({ meetup }: { meetup: MeetupSummary }): ReactNode {
   const { id, startAt } = meetup;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { fullDate, shortWeekday } = useFormats();
+  const weekday = useFormats().shortWeekday(startAt);
+  const day = Number(startAt.slice(8, 10));
   const label = useMeetupLabel(meetup);
 
   function open(): void {
@@ -22,15 +23,15 @@ export function MeetupRow({ meetup }: { meetup: MeetupSummary }): ReactNode {
 
   return (
     <SwipeRow
-      label={`${fullDate(startAt)}, ${label}`}
+      label={`${weekday} ${day}, ${label}`}
       onPress={open}
       onDelete={() => void dispatch(askToDeleteMeetup(id))}
     >
       <View style={styles.day}>
         <Text kind="small" tone="secondary">
-          {shortWeekday(startAt)}
+          {weekday}
         </Text>
-        <Text kind="title">{Number(startAt.slice(8, 10))}</Text>
+        <Text kind="title">{day}</Text>
       </View>
       <MeetupGlance meetup={meetup} />
     </SwipeRow>
