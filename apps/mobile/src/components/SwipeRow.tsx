@@ -14,6 +14,9 @@ interface Props {
   children: ReactNode;
 }
 
+// public/index.html lets a finger scroll the page from inside an element with this mark.
+const WEB_MARK = { dataSet: { swipeRow: "" } };
+
 /** A list row that slides left to show Delete, which a screen reader offers as an action. */
 export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNode {
   const styles = useStyles();
@@ -26,36 +29,38 @@ export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNo
   }
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsClosed(false)}
-      onSwipeableClose={() => setIsClosed(true)}
-      renderRightActions={() => (
-        <View style={styles.action}>
-          {!isClosed && (
-            <Touch label={commonText.delete} onPress={askToDelete} style={styles.delete}>
-              <Text kind="strong" tone="onAccent" numberOfLines={1} adjustsFontSizeToFit>
-                {commonText.delete}
-              </Text>
-            </Touch>
-          )}
-        </View>
-      )}
-    >
-      <Pressable
-        role="button"
-        aria-label={label}
-        accessibilityActions={[{ name: "delete", label: commonText.delete }]}
-        onAccessibilityAction={onDelete}
-        // A mouse drag ends in a click, which must not open the row. Gesture Handler's Pressable
-        // knows that, but fires so early that the browser's click lands on the next screen.
-        onPress={() => isClosed && onPress()}
-        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    <View {...WEB_MARK}>
+      <Swipeable
+        ref={swipeable}
+        overshootRight={false}
+        onSwipeableOpenStartDrag={() => setIsClosed(false)}
+        onSwipeableClose={() => setIsClosed(true)}
+        renderRightActions={() => (
+          <View style={styles.action}>
+            {!isClosed && (
+              <Touch label={commonText.delete} onPress={askToDelete} style={styles.delete}>
+                <Text kind="strong" tone="onAccent" numberOfLines={1} adjustsFontSizeToFit>
+                  {commonText.delete}
+                </Text>
+              </Touch>
+            )}
+          </View>
+        )}
       >
-        <View style={styles.content}>{children}</View>
-      </Pressable>
-    </Swipeable>
+        <Pressable
+          role="button"
+          aria-label={label}
+          accessibilityActions={[{ name: "delete", label: commonText.delete }]}
+          onAccessibilityAction={onDelete}
+          // A mouse drag ends in a click, which must not open the row. Gesture Handler's Pressable
+          // knows that, but fires so early that the browser's click lands on the next screen.
+          onPress={() => isClosed && onPress()}
+          style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+        >
+          <View style={styles.content}>{children}</View>
+        </Pressable>
+      </Swipeable>
+    </View>
   );
 }
 
