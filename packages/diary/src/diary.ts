@@ -14,6 +14,7 @@ export interface Diary {
   purposes: Repository["purposes"];
   meetups: Meetups;
   drafts: Drafts;
+  stats: Repository["stats"];
   reminders: Pick<ReminderKeeper, "permission" | "requestPermission" | "settle">;
   backups: Backups;
   newId(): string;
@@ -53,6 +54,7 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
     purposes: repository.purposes,
     meetups: createMeetups(context, reminders),
     drafts: createDrafts(context),
+    stats: repository.stats,
     reminders,
     backups: createBackups(context, reminders, withPhotos),
     newId: device.newId,

@@ -23,6 +23,7 @@ export {
   type GridDay,
 } from "./calendar/month-grid.ts";
 export { monthsOfYear, type YearMonth } from "./calendar/year.ts";
+export { packBubbles, type Bubble } from "./bubbles.ts";
 export type { DiaryContents } from "./contents.ts";
 export {
   BUILT_IN_PURPOSES,
@@ -67,6 +68,18 @@ export {
   type ReminderState,
 } from "./reminders.ts";
 export { foldText, matchesSearch, searchWords } from "./search.ts";
+export {
+  countByYear,
+  periodMonths,
+  periodSpan,
+  rankTallies,
+  STATS_PERIODS,
+  type MetFriend,
+  type MonthCount,
+  type PurposeCount,
+  type Stats,
+  type StatsPeriod,
+} from "./stats.ts";
 export { caseless, cleanLine, countCharacters, firstLineOf } from "./text.ts";
 export type * from "./views.ts";
 export {

@@ -1,4 +1,4 @@
-import type { DiaryRecords } from "@meetup/model";
+import type { DiaryRecords, Stats, StatsPeriod, WallTime } from "@meetup/model";
 import { createContentsStore, type ContentsStore } from "./contents.ts";
 import { createDatabase } from "./database.ts";
 import { createDraftStore, type DraftStore } from "./drafts.ts";
@@ -16,6 +16,7 @@ import { createProfileStore, type ProfileStore } from "./profile.ts";
 import { createPurposeStore, type PurposeStore } from "./purposes.ts";
 import { createReminderStore, type ReminderStore } from "./reminders.ts";
 import type { SqlConnection } from "./sql.ts";
+import { readStats } from "./stats.ts";
 
 /** Every write is one transaction, and throws a `WriteError` if it fails. */
 export interface Repository {
@@ -28,6 +29,7 @@ export interface Repository {
   reminders: ReminderStore;
   milestones: MilestoneStore;
   contents: ContentsStore;
+  stats(period: StatsPeriod, now: WallTime): Promise<Stats>;
   addRecords(records: DiaryRecords): Promise<void>;
   erase(erasedAt: string): Promise<void>;
   close(): Promise<void>;
@@ -60,6 +62,7 @@ export async function openRepository(
     reminders: createReminderStore(db),
     milestones: createMilestoneStore(db),
     contents: createContentsStore(db),
+    stats: (period, now) => readStats(db, period, now),
     addRecords: (records) => db.write((sql) => addRecords(sql, records)),
     erase: (erasedAt) => eraseDatabase(db, erasedAt),
     close: db.close,

@@ -11,8 +11,9 @@ import { cache } from "./cache";
 import { calendarSlice } from "./calendar";
 import { clockSlice } from "./clock";
 import { noticeSlice } from "./notice";
+import { statsPeriodSlice } from "./stats";
 
-const reducer = combineSlices(cache, clockSlice, noticeSlice, calendarSlice);
+const reducer = combineSlices(cache, statsPeriodSlice, clockSlice, noticeSlice, calendarSlice);
 
 export type AppState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<AppState, Diary, UnknownAction>;

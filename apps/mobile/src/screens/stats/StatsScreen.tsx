@@ -1,8 +1,75 @@
-import type { ReactNode } from "react";
+import { dateKeyOf, STATS_PERIODS } from "@meetup/model";
+import { useIsFocused, useScrollToTop } from "@react-navigation/native";
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useRef, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View, type ScrollViewInstance } from "react-native";
+import { EmptyNote } from "../../components/EmptyNote";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
+import { Segments } from "../../components/Segments";
+import { useNow } from "../../state/clock";
+import { useAppDispatch, useAppSelector } from "../../state/hooks";
+import { periodChosen, useStatsQuery } from "../../state/stats";
 import { commonText } from "../../text/common";
+import { meetupText } from "../../text/meetups";
+import { statsText } from "../../text/stats";
+import { READING_WIDTH, SPACE } from "../../theme/tokens";
+import { useAddMeetup } from "../meetups/use-add-meetup";
+import { BubblesCard } from "./BubblesCard";
+import { LastMetCards } from "./LastMetCards";
+import { PurposesCard } from "./PurposesCard";
+import { TotalCard } from "./TotalCard";
 
 export function StatsScreen(): ReactNode {
-  return <Screen header={<Header title={commonText.tabs.Stats} />} />;
+  const dispatch = useAppDispatch();
+  const addMeetup = useAddMeetup();
+  const period = useAppSelector((state) => state.statsPeriod);
+  const now = useNow();
+  // Out of sight it keeps its last numbers, and makes no save or passing minute count again.
+  const { data: stats } = useStatsQuery(useIsFocused() ? { period, now } : skipToken);
+  const page = useRef<ScrollViewInstance>(null);
+  useScrollToTop(page);
+
+  return (
+    <Screen header={<Header title={commonText.tabs.Stats} />}>
+      <ScrollView ref={page} contentContainerStyle={styles.page}>
+        <Segments
+          label={statsText.period}
+          options={STATS_PERIODS}
+          chosen={period}
+          labelOf={(option) => statsText.periods[option]}
+          onChoose={(option) => dispatch(periodChosen(option))}
+        />
+        {stats && (
+          <View key={stats.period} style={styles.cards}>
+            {stats.total === 0 ? (
+              <EmptyNote
+                message={statsText.empty(stats.period)}
+                action={{ label: meetupText.add, onPress: () => addMeetup(dateKeyOf(now)) }}
+              />
+            ) : (
+              <>
+                <TotalCard stats={stats} />
+                {stats.topFriends.length > 0 && <BubblesCard friends={stats.topFriends} />}
+                <PurposesCard purposes={stats.purposes} />
+              </>
+            )}
+            <LastMetCards stats={stats} />
+          </View>
+        )}
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    width: "100%",
+    maxWidth: READING_WIDTH,
+    alignSelf: "center",
+    gap: SPACE.m,
+    padding: SPACE.l,
+  },
+  cards: { flexGrow: 1, gap: SPACE.m },
+});
