@@ -31,6 +31,7 @@ test("days unseen are calendar days", async () => {
 test("any diary takes four queries, and each reads meetups through an index alone", async () => {
   const { diary, connection, addFriend, addMeetup } = await openTestDiary();
   await addMeetup("2017-03-01T10:00", [await addFriend("Mina"), await addFriend("Joon")]);
+  await diary.reminders.settle();
   connection.log.length = 0;
   await diary.stats("allTime", NOW);
 
