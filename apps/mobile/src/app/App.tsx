@@ -12,7 +12,7 @@ import { DiaryGate } from "./DiaryGate";
 export function App(): ReactNode {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const [formats] = useState(() => createFormats(readLocale()));
-  const [attempt, setAttempt] = useState(0);
+  const [attempt, setAttempt] = useState({ count: 0, followsSetAside: false });
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -20,7 +20,13 @@ export function App(): ReactNode {
           <SchemeContext value={scheme}>
             <FormatsContext value={formats}>
               <StatusBar style="auto" />
-              <DiaryGate key={attempt} onRelaunch={() => setAttempt(attempt + 1)} />
+              <DiaryGate
+                key={attempt.count}
+                followsSetAside={attempt.followsSetAside}
+                onRelaunch={(followsSetAside) =>
+                  setAttempt({ count: attempt.count + 1, followsSetAside })
+                }
+              />
             </FormatsContext>
           </SchemeContext>
         </KeyboardProvider>

@@ -2,18 +2,34 @@ import { useState, type ReactNode } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { Provider } from "react-redux";
 import { DiaryContext } from "../state/hooks";
-import { FailureScreen } from "./failure/FailureScreen";
+import { CrashScreen } from "./failure/CrashScreen";
+import { NewDiaryScreen } from "./failure/NewDiaryScreen";
+import { OpenFailureScreen } from "./failure/OpenFailureScreen";
 import { Navigation } from "./Navigation";
 import { Notice } from "./Notice";
 import { useLaunch } from "./use-launch";
 
+interface Props {
+  followsSetAside: boolean;
+  onRelaunch(followsSetAside: boolean): void;
+}
+
 /** The app once its diary is open, or the reason why it is not. */
-export function DiaryGate({ onRelaunch }: { onRelaunch(): void }): ReactNode {
+export function DiaryGate({ followsSetAside, onRelaunch }: Props): ReactNode {
   const state = useLaunch();
   // After a crash the app starts on the calendar, in case the reopened draft was the cause.
   const [hasCrashed, setHasCrashed] = useState(false);
+  const [offersRestore, setOffersRestore] = useState(followsSetAside);
   if (state.phase === "opening") return null;
-  if (state.phase === "failed") return <FailureScreen reason={state.reason} onRetry={onRelaunch} />;
+  if (state.phase === "failed") {
+    return (
+      <OpenFailureScreen
+        reason={state.reason}
+        onRetry={() => onRelaunch(false)}
+        onSetAside={() => onRelaunch(true)}
+      />
+    );
+  }
 
   const { diary, store, draftId } = state.launch;
   return (
@@ -21,11 +37,13 @@ export function DiaryGate({ onRelaunch }: { onRelaunch(): void }): ReactNode {
       <Provider store={store}>
         <ErrorBoundary
           onError={() => setHasCrashed(true)}
-          fallbackRender={({ resetErrorBoundary }) => (
-            <FailureScreen reason="crash" onRetry={resetErrorBoundary} />
-          )}
+          fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRetry={resetErrorBoundary} />}
         >
-          <Navigation draftId={hasCrashed ? null : draftId} />
+          {offersRestore ? (
+            <NewDiaryScreen onDone={() => setOffersRestore(false)} />
+          ) : (
+            <Navigation draftId={hasCrashed ? null : draftId} />
+          )}
         </ErrorBoundary>
         <Notice />
       </Provider>

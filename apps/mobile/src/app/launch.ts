@@ -2,6 +2,7 @@ import { openDiary, type Diary } from "@meetup/diary";
 import type { Store } from "@reduxjs/toolkit";
 import { createDevice } from "../device/device";
 import { onForeground } from "../device/foreground";
+import { tidyBackups } from "../state/backup-jobs";
 import { cache } from "../state/cache";
 import { runClock } from "../state/clock";
 import { createStore, type AppState } from "../state/store";
@@ -32,6 +33,7 @@ export async function launch(): Promise<Launch> {
   const housekeeping = setTimeout(() => {
     void diary.reminders.settle();
     diary.sweepPhotos().catch(() => undefined);
+    tidyBackups(diary);
   }, HOUSEKEEPING_DELAY_MS);
 
   return {

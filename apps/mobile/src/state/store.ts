@@ -7,13 +7,21 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from "@reduxjs/toolkit";
+import { backupSlice } from "./backup";
 import { cache } from "./cache";
 import { calendarSlice } from "./calendar";
 import { clockSlice } from "./clock";
 import { noticeSlice } from "./notice";
 import { statsPeriodSlice } from "./stats";
 
-const reducer = combineSlices(cache, statsPeriodSlice, clockSlice, noticeSlice, calendarSlice);
+const reducer = combineSlices(
+  cache,
+  backupSlice,
+  statsPeriodSlice,
+  clockSlice,
+  noticeSlice,
+  calendarSlice,
+);
 
 export type AppState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<AppState, Diary, UnknownAction>;

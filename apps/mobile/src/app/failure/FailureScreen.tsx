@@ -1,39 +1,39 @@
+import type { Look } from "@meetup/model";
 import { useEffect, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { Button } from "../../components/Button";
 import { Character } from "../../components/Character";
 import { Text } from "../../components/Text";
 import { revealApp } from "../../device/host";
-import { commonText } from "../../text/common";
-import { failureText } from "../../text/failure";
+import type { Situation } from "../../text/failure";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 
 interface Props {
-  reason: keyof typeof failureText;
-  onRetry(): void;
-  /** Further ways out. */
-  children?: ReactNode;
+  situation: Situation;
+  look?: Look;
+  /** The ways out. */
+  children: ReactNode;
 }
 
-const STARTLED = { colorIndex: 6, faceIndex: 7 };
+const STARTLED: Look = { colorIndex: 6, faceIndex: 7 };
 
-export function FailureScreen({ reason, onRetry, children }: Props): ReactNode {
+export function FailureScreen({ situation, look = STARTLED, children }: Props): ReactNode {
   const styles = useStyles();
   useEffect(revealApp, []);
   return (
     <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.content}>
-      <Character look={STARTLED} size={88} />
-      <View role="alert" style={styles.words}>
-        <Text role="heading" kind="title" style={styles.centred}>
-          {failureText[reason].title}
-        </Text>
-        <Text kind="body" tone="secondary" style={styles.centred}>
-          {failureText[reason].message}
-        </Text>
+      <View style={styles.column}>
+        <Character look={look} size={88} />
+        <View role="alert" style={styles.words}>
+          <Text role="heading" kind="title" style={styles.centred}>
+            {situation.title}
+          </Text>
+          <Text kind="body" tone="secondary" style={styles.centred}>
+            {situation.message}
+          </Text>
+        </View>
+        {children}
       </View>
-      <Button look="filled" label={commonText.tryAgain} onPress={onRetry} />
-      {children}
     </ScrollView>
   );
 }
@@ -44,10 +44,10 @@ const useStyles = themedStyles((palette) => ({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    gap: SPACE.l,
     paddingHorizontal: SPACE.xl,
     paddingVertical: SPACE.xl * 3,
   },
-  words: { maxWidth: 420, gap: SPACE.s },
+  column: { width: "100%", maxWidth: 420, alignItems: "center", gap: SPACE.l },
+  words: { gap: SPACE.s },
   centred: { textAlign: "center" },
 }));

@@ -8,6 +8,7 @@ import { Screen } from "../../components/Screen";
 import { useProfileQuery, usePurposesQuery } from "../../state/reads";
 import { commonText } from "../../text/common";
 import { friendText } from "../../text/friends";
+import { BackupSection } from "./BackupSection";
 import { EraseSection } from "./EraseSection";
 import { PermissionSection } from "./PermissionSection";
 import { PurposeSection } from "./PurposeSection";
@@ -39,6 +40,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
           />
           <PurposeSection purposes={purposes} />
           <PermissionSection permissions={permissions} />
+          <BackupSection />
           <EraseSection />
         </Page>
       )}

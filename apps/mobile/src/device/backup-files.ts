@@ -1,0 +1,30 @@
+// iOS. Android and the web have their own.
+import type { BackupSink, BackupSource } from "@meetup/diary";
+import { File, type Directory } from "expo-file-system";
+import { deleteIfThere, pickFile, pickFolder, sinkOf, sourceOf, ZIP_TYPE } from "./backup-handles";
+
+const UNFINISHED = ".unfinished";
+
+function unusedName(folder: Directory, wanted: string): string {
+  let name = wanted;
+  for (let n = 2; new File(folder, name).exists; n += 1) name = wanted.replace(".zip", ` ${n}.zip`);
+  return name;
+}
+
+/** Asks where. Null if the user cancels. The file gets its name only when it is complete. */
+export async function createBackupFile(name: string): Promise<BackupSink | null> {
+  const folder = await pickFolder();
+  if (!folder) return null;
+  deleteIfThere(new File(folder, name + UNFINISHED));
+  const file = folder.createFile(name + UNFINISHED, ZIP_TYPE);
+  return sinkOf(file, () => file.rename(unusedName(folder, name)));
+}
+
+/** Null if the user cancels. The picker hands over a copy, never the user's own file. */
+export async function pickBackupFile(): Promise<BackupSource | null> {
+  const copy = await pickFile();
+  return copy && sourceOf(copy, () => deleteIfThere(copy));
+}
+
+/** Runs once after launch. An unfinished backup says so in its name, so there is nothing to do. */
+export async function removeBackupLeftovers(): Promise<void> {}

@@ -1,0 +1,47 @@
+import type { BackupSink, BackupSource } from "@meetup/diary";
+
+// The browser gives no sign of when a download has been saved.
+const DOWNLOAD_LIFETIME_MS = 10 * 60_000;
+
+/** A download, which starts only when the backup is complete. */
+export async function createBackupFile(name: string): Promise<BackupSink | null> {
+  // A browser keeps blobs outside the page's memory, and on disk when they are many.
+  let parts: Blob[] = [];
+  return {
+    write: async (bytes) => void parts.push(new Blob([bytes.slice()])),
+    finish: async () => {
+      const link = document.createElement("a");
+      link.download = name;
+      link.href = URL.createObjectURL(new Blob(parts, { type: "application/zip" }));
+      link.click();
+      setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFETIME_MS);
+    },
+    discard: async () => {
+      parts = [];
+    },
+  };
+}
+
+export async function pickBackupFile(): Promise<BackupSource | null> {
+  const input = Object.assign(document.createElement("input"), { type: "file", hidden: true });
+  // Safari sends no events to an input outside the page.
+  document.body.append(input);
+  await new Promise((resolve) => {
+    input.addEventListener("change", resolve);
+    input.addEventListener("cancel", resolve);
+    input.click();
+  });
+  input.remove();
+
+  const file = input.files?.[0];
+  if (!file) return null;
+  return {
+    size: file.size,
+    read: async (offset, length) =>
+      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+    close: async () => undefined,
+  };
+}
+
+/** An unfinished download dies with its page. */
+export async function removeBackupLeftovers(): Promise<void> {}

@@ -1,0 +1,182 @@
+import { readFileSync, rmSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { screen } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { Platform } from "react-native";
+import { alerts, back, database, disk, killApp, launchApp, press, settle } from "./support";
+import {
+  backUp,
+  chooseBackup,
+  copyFixtureBackup,
+  filesIn,
+  restoreFrom,
+  sharedFiles,
+} from "./support/backups";
+
+const NAME = "friend-meetup-log-2027-01-20-1000.zip";
+const photos = () => filesIn(join(disk.documents(), "photos"));
+const meetups = () => database.query("SELECT id, place, memo FROM meetups ORDER BY id");
+
+async function openSettings() {
+  await launchApp();
+  await press("Settings");
+}
+
+async function openSettingsWithDiary() {
+  await openSettings();
+  await restoreFrom(copyFixtureBackup());
+  rmSync(join(disk.shared(), "old phone.zip"));
+}
+
+/** Holds a backup at its second photo, until the result is called. */
+function holdSecondPhoto() {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const { bytesSync } = File.prototype;
+  // The double defines `bytes` on each instance, over this.
+  jest
+    .spyOn(File.prototype, "bytesSync")
+    .mockImplementationOnce(bytesSync)
+    .mockImplementationOnce(function () {
+      return held.then(() => bytesSync.call(this));
+    });
+  return () => settle(release);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test("a restore says what it will add, waits, and then shows the diary", async () => {
+  await openSettings();
+  // Renamed, as files get on their way.
+  await chooseBackup(copyFixtureBackup("attachment"));
+  expect(screen.getByText("Backup of Jan 21, 2027")).toBeVisible();
+  expect(screen.getByText("Adds 2 meetups, 2 friends, 3 photos and 1 purpose.")).toBeVisible();
+  await press("Cancel");
+  expect(meetups()).toEqual([]);
+
+  await restoreFrom("attachment");
+  expect(screen.getByText("Diary restored")).toBeVisible();
+  expect(screen.getByText("Added 2 meetups, 2 friends, 3 photos and 1 purpose.")).toBeVisible();
+  expect(screen.getByText("Sol")).toBeVisible();
+  expect(screen.getByText("Climbing")).toBeVisible();
+  // The user's file stays, and no copy of it does.
+  expect(sharedFiles()).toEqual(["attachment"]);
+  expect(disk.list(disk.cache())).toEqual([]);
+});
+
+test("a diary comes back whole from its backup after Delete all data", async () => {
+  await openSettingsWithDiary();
+  const before = { photos: photos(), meetups: meetups() };
+  expect(screen.getByText("No backup yet")).toBeVisible();
+
+  await backUp();
+  expect(screen.getByText(/It holds 2 meetups, 2 friends and 3 photos/)).toBeVisible();
+  expect(screen.getByText(/^Jan 20, 2027, 10:00\sAM/)).toBeVisible();
+  expect(sharedFiles()).toEqual([NAME]);
+
+  await press("Delete all data");
+  await alerts.press(alerts.current().buttons.at(-1));
+  await alerts.press(alerts.current().buttons.at(-1));
+  expect(photos()).toEqual({});
+  await press("Settings");
+  expect(screen.getByText("No backup yet")).toBeVisible();
+  await restoreFrom(NAME);
+  expect({ photos: photos(), meetups: meetups() }).toEqual(before);
+});
+
+test("a backup never replaces a file, and reports a missing photo", async () => {
+  await openSettingsWithDiary();
+  writeFileSync(join(disk.shared(), NAME), "earlier");
+  rmSync(join(disk.documents(), "photos", Object.keys(photos())[0]));
+
+  await backUp();
+  expect(screen.getByText(/1 photo is missing from this device/)).toBeVisible();
+  expect(sharedFiles()).toHaveLength(2);
+  expect(readFileSync(join(disk.shared(), NAME), "utf8")).toBe("earlier");
+});
+
+test("closing either picker does nothing", async () => {
+  await openSettings();
+  await press("Back up diary");
+  await press("Restore from backup");
+  expect(screen.queryByText(/Couldn't/)).toBeNull();
+  await backUp();
+  expect(screen.getByText("Backup saved")).toBeVisible();
+});
+
+test("a backup shows its progress, and leaves no file when cancelled", async () => {
+  await openSettingsWithDiary();
+  const release = holdSecondPhoto();
+  await backUp();
+  expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 50 });
+
+  await press("Cancel");
+  await release();
+  expect(sharedFiles()).toEqual([]);
+  expect(screen.getByText("No backup yet")).toBeVisible();
+  expect(screen.queryByText(/Couldn't/)).toBeNull();
+});
+
+test("a backup that runs out of space says so, and leaves no file", async () => {
+  await openSettingsWithDiary();
+  const release = holdSecondPhoto();
+  await backUp();
+  disk.full = true;
+  await release();
+  expect(screen.getByText("Couldn't back up")).toBeVisible();
+  expect(sharedFiles()).toEqual([]);
+});
+
+test("a backup cut off by the app's death leaves no file that looks complete", async () => {
+  await openSettingsWithDiary();
+  await backUp();
+  holdSecondPhoto();
+  await backUp();
+  expect(sharedFiles()).toHaveLength(2);
+
+  await killApp();
+  await openSettings();
+  await settle();
+  expect(sharedFiles()).toEqual(Platform.OS === "ios" ? [NAME, `${NAME}.unfinished`] : [NAME]);
+});
+
+test("a backup carries on after leaving Settings, and says when it is done", async () => {
+  await openSettingsWithDiary();
+  const release = holdSecondPhoto();
+  await backUp();
+  await back.go();
+  await release();
+  expect(screen.getByText("Backup saved")).toBeVisible();
+  expect(sharedFiles()).toEqual([NAME]);
+});
+
+test("leaving Settings drops a restore that was not confirmed", async () => {
+  await openSettings();
+  await chooseBackup(copyFixtureBackup());
+  await back.go();
+  await press("Settings");
+  expect(screen.getByRole("button", { name: "Restore from backup" })).toBeVisible();
+  expect(meetups()).toEqual([]);
+  expect(disk.list(disk.cache())).toEqual([]);
+});
+
+test("a bad file, or a failed write, is explained and changes nothing", async () => {
+  await openSettings();
+  const backup = readFileSync(join(disk.shared(), copyFixtureBackup()));
+  for (const [bytes, cause] of [
+    ["Dear diary, today I tried to restore my shopping list.", /not a ZIP file/],
+    [backup.subarray(0, 2000), /cut short/],
+    ["", /cut short/],
+  ]) {
+    writeFileSync(join(disk.shared(), "bad.zip"), bytes);
+    await chooseBackup("bad.zip");
+    expect(screen.getByText(cause)).toBeVisible();
+  }
+
+  database.failNextWrite(/INTO photos/);
+  await restoreFrom("old phone.zip");
+  expect(screen.getByText("Couldn't restore")).toBeVisible();
+  expect(screen.getByText("Your diary has not changed.")).toBeVisible();
+  expect({ photos: photos(), meetups: meetups() }).toEqual({ photos: {}, meetups: [] });
+  expect(disk.list(disk.cache())).toEqual([]);
+});

@@ -1,0 +1,170 @@
+import { readFile } from "node:fs/promises";
+import type { Page } from "@playwright/test";
+import { strFromU8, unzipSync } from "fflate";
+import { expect, expectAccessible, openApp, restartApp, tap, test } from "./support/index.ts";
+
+const FIXTURE = "packages/diary/testing/upgrades/fixtures/format-1/backup.zip";
+
+async function backUp(page: Page) {
+  const [download] = await Promise.all([page.waitForEvent("download"), tap(page, "Back up diary")]);
+  await expect(page.getByText("Backup saved")).toBeVisible();
+  return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+}
+
+async function choose(page: Page, buffer: Buffer) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    tap(page, "Restore from backup"),
+  ]);
+  await chooser.setFiles({ name: "renamed", mimeType: "application/octet-stream", buffer });
+}
+
+async function restore(page: Page, buffer: Buffer) {
+  await choose(page, buffer);
+  await tap(page, "Restore");
+  await expect(page.getByText("Diary restored")).toBeVisible();
+}
+
+/** What a backup holds, apart from when it was made. */
+function contentsOf(buffer: Buffer) {
+  const { "diary.json": json, ...photos } = unzipSync(buffer);
+  const hex = Object.entries(photos).map(([name, bytes]) => [
+    name,
+    Buffer.from(bytes).toString("hex"),
+  ]);
+  return { ...JSON.parse(strFromU8(json)), exportedAt: null, files: Object.fromEntries(hex) };
+}
+
+test.describe("with a diary", () => {
+  test.use({ edition: "demo" });
+
+  test("a diary with photos moves whole to another browser", async ({ page, browser, baseURL }) => {
+    await openApp(page, { size: 30 });
+    await tap(page, "Settings");
+    const backup = await backUp(page);
+    expect(backup.name).toMatch(/^friend-meetup-log-2027-01-20-10\d\d\.zip$/);
+    await expect(page.getByText(/^Jan 20, 2027, 10:/)).toBeVisible();
+    const before = contentsOf(backup.buffer);
+    expect(before.meetups).toHaveLength(30);
+    expect(Object.keys(before.files).length).toBeGreaterThan(3);
+
+    const other = await (await browser.newContext({ baseURL })).newPage();
+    await openApp(other, { size: 0 });
+    await tap(other, "Settings");
+    await choose(other, backup.buffer);
+    await expect(other.getByText(/^Adds 30 meetups.* photos/)).toBeVisible();
+    await tap(other, "Restore");
+    await expect(other.getByText("Diary restored")).toBeVisible();
+    expect(contentsOf((await backUp(other)).buffer)).toEqual(before);
+
+    await restore(other, backup.buffer);
+    await expect(other.getByText(/nothing to add/)).toBeVisible();
+    await other.context().close();
+  });
+});
+
+test("offline, a bad file is explained and a good one restores for good", async ({
+  page,
+  context,
+}) => {
+  const backup = await readFile(FIXTURE);
+  await openApp(page);
+  await context.setOffline(true);
+  await tap(page, "Settings");
+
+  await choose(page, backup.subarray(0, 2000));
+  await expect(page.getByText(/cut short/)).toBeVisible();
+  await restore(page, backup);
+
+  await context.setOffline(false);
+  await restartApp(page);
+  await tap(page, "Meetups", "tab");
+  await expect(page.getByRole("button", { name: /Café Ünye/ })).toBeVisible();
+});
+
+test("a render error offers a backup, and Try again", async ({ page }) => {
+  await openApp(page);
+  await tap(page, "Settings");
+  await restore(page, await readFile(FIXTURE));
+  await tap(page, "Back");
+  const format = await page.evaluateHandle(() => {
+    const { prototype } = Intl.DateTimeFormat;
+    const original = Object.getOwnPropertyDescriptor(prototype, "format");
+    Object.defineProperty(prototype, "format", { get: () => undefined });
+    return { mend: () => void Object.defineProperty(prototype, "format", original) };
+  });
+  await tap(page, "Meetups", "tab");
+  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await format.evaluate(({ mend }) => mend());
+  await expectAccessible(page);
+
+  expect(contentsOf((await backUp(page)).buffer).meetups).toHaveLength(2);
+  await tap(page, "Try again");
+  await expect(page.getByRole("tab", { name: "Calendar" })).toBeVisible();
+});
+
+/** Overwrites SQLite's header, from a page of the same site that has no database open. */
+async function damageDatabase(page: Page) {
+  await page.route("**/blank", (route) => route.fulfill({ contentType: "text/html", body: "" }));
+  await page.goto("./blank");
+  await expect(() =>
+    page.evaluate(async () => {
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
+      for await (const handle of pool.values()) {
+        const position = (await (await handle.getFile()).slice(0, 4112).text()).indexOf(
+          "SQLite format",
+        );
+        if (position < 0) continue;
+        const file = await handle.createWritable({ keepExistingData: true });
+        await file.write({ type: "write", position: 4096, data: "Damaged".repeat(9) });
+        await file.close();
+      }
+    }),
+  ).toPass();
+}
+
+function storedFiles(page: Page, database: string) {
+  return page.evaluate(async (name) => {
+    const done = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const store = (await done(indexedDB.open(name))).transaction("files").objectStore("files");
+    const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
+    return Promise.all(
+      keys.map(async (key, n) => ({ key, text: await new Blob([values[n]]).text() })),
+    );
+  }, database);
+}
+
+test("a diary that won't open is set aside with its photos, and a backup restores", async ({
+  page,
+}) => {
+  const backup = await readFile(FIXTURE);
+  await openApp(page);
+  await tap(page, "Settings");
+  await restore(page, backup);
+  await damageDatabase(page);
+
+  await page.goto("./");
+  await expect(page.getByText("Your diary couldn't be opened")).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, "Set it aside and start again");
+  await tap(page, "Set aside");
+  await choose(page, backup);
+  await expect(page.getByText(/^Adds 2 meetups/)).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, "Restore");
+  await expect(page.getByText("Added 2 meetups, 2 friends, 3 photos and 1 purpose.")).toBeVisible();
+
+  const kept = await storedFiles(page, "set-aside");
+  expect(kept.filter(({ text }) => text.startsWith("The picture"))).toHaveLength(3);
+  expect(kept.some(({ text }) => text.includes("Damaged") && text.includes("Café Ünye"))).toBe(
+    true,
+  );
+
+  await tap(page, "Open diary");
+  await tap(page, "Settings");
+  await tap(page, "Delete the diary set aside");
+  await tap(page, "Delete");
+  await expect(page.getByText("Delete the diary set aside")).toBeHidden();
+  expect(await storedFiles(page, "set-aside")).toEqual([]);
+});
