@@ -25,6 +25,7 @@ function project(platform) {
   const [babelJest, babelOptions] = preset.transform[SCRIPTS];
   // Components go through React Compiler here as they do in a build.
   const caller = { ...babelOptions.caller, supportsReactCompiler: true };
+  const transformer = [babelJest, { ...babelOptions, caller }];
 
   return {
     preset: `jest-expo/${platform}`,
@@ -32,7 +33,7 @@ function project(platform) {
     roots: ["<rootDir>/tests"],
     testMatch: ["<rootDir>/tests/*.test.{ts,tsx}"],
     resolver: "react-native-reanimated/jest/resolver",
-    transform: { [SCRIPTS]: [babelJest, { ...babelOptions, caller }] },
+    transform: { [SCRIPTS]: transformer, "\\.mjs$": transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${NEED_BABEL.join("|")})`,
       ...preset.transformIgnorePatterns.slice(1),
