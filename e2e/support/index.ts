@@ -2,5 +2,6 @@ export { expect } from "@playwright/test";
 export { expectAccessible } from "./accessibility.ts";
 export { advanceClock, openApp, restartApp, setClock, START_TIME } from "./app.ts";
 export { test } from "./fixtures.ts";
+export { choosePhotos, paint, PRIVATE_NOTE, type PickedFile } from "./pictures.ts";
 export { drag, longPress, pinch, swipe } from "./touch.ts";
 export { addFriend, answer, control, fillMeetup, logMeetup, save, tap } from "./flows.ts";

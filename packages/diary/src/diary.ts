@@ -1,9 +1,11 @@
-import { createQueue, type DiaryRecords, type FriendFace } from "@meetup/model";
+import { createQueue, type DiaryRecords, type FriendFace, type PhotoFile } from "@meetup/model";
 import { OpenError, openRepository, type Repository } from "@meetup/storage";
 import { createBackups, type Backups } from "./backup/backups.ts";
 import type { Context } from "./context.ts";
 import { createDrafts, createMeetups, type Drafts, type Meetups } from "./meetups.ts";
 import { removeFiles, sweepPhotos } from "./photo-cleanup.ts";
+import { createPhotoImporter } from "./photo-import.ts";
+import { createPhotoTray, type PhotoTray } from "./photo-tray.ts";
 import type { Device } from "./ports.ts";
 import { createReminderKeeper, type ReminderKeeper } from "./reminder-keeper.ts";
 
@@ -19,6 +21,8 @@ export interface Diary {
   backups: Backups;
   newId(): string;
   addRecords(records: DiaryRecords): Promise<void>;
+  /** For an editor that starts with these photos. */
+  photoTray(photos: readonly PhotoFile[]): PhotoTray;
   /** Removes stray photo files. It can wait until the first screen is up. */
   sweepPhotos(): Promise<void>;
   /** Leaves exactly a first launch. */
@@ -37,6 +41,7 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
   const context: Context = { ...device, repository, timestamp };
   const reminders = createReminderKeeper(context);
   const withPhotos = createQueue();
+  const importer = createPhotoImporter(context);
 
   return {
     profile: {
@@ -59,6 +64,7 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
     backups: createBackups(context, reminders, withPhotos),
     newId: device.newId,
     addRecords: repository.addRecords,
+    photoTray: (photos) => createPhotoTray(importer, device.newId, photos),
     sweepPhotos: () => withPhotos(() => sweepPhotos(context, launchedAt)),
     erase: async () => {
       // The first date is kept, so that a sweep still takes any file that is missed below.

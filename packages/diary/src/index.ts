@@ -10,6 +10,8 @@ export { BackupError, type BackupProblem, type RecordPlace } from "./backup/prob
 export type { CheckedBackup, RestoreSummary } from "./backup/restore.ts";
 export type { Task } from "./backup/task.ts";
 export { openDiary, type Diary } from "./diary.ts";
+export type { PickedPhoto, ShrunkPhoto } from "./photo-import.ts";
+export type { PhotoTray, TrayProblems, TrayState, TrayTile } from "./photo-tray.ts";
 export type {
   BackupSink,
   BackupSource,

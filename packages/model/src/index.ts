@@ -47,6 +47,7 @@ export { greetingFor, recentSpan, type Activity, type Greeting } from "./greetin
 export { COLOR_COUNT, FACE_COUNT, PHOTO_LIMIT, REMINDER_DELAYS, TEXT_LIMITS } from "./limits.ts";
 export { planMerge, type Merge } from "./merge.ts";
 export { byName, compareKeys, compareNames } from "./names.ts";
+export { PHOTO_LONG_EDGE, wallTimeOfExif, withItemAt } from "./photo-intake.ts";
 export { PHOTO_FOLDER, photoFileUri, type PhotoFormat } from "./photo-names.ts";
 export { createQueue, type Queue } from "./queue.ts";
 export { friendSchema, type Friend } from "./records/friend.ts";

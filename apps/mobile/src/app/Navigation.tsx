@@ -10,6 +10,7 @@ import { MeetupScreen } from "../screens/meetups/detail/MeetupScreen";
 import { MeetupEditorScreen } from "../screens/meetups/editor/MeetupEditorScreen";
 import { FriendMeetupsScreen } from "../screens/meetups/list/FriendMeetupsScreen";
 import { PurposeEditorScreen } from "../screens/settings/PurposeEditorScreen";
+import { PhotosScreen } from "../screens/meetups/photos/PhotosScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { usePalette, useScheme } from "../theme/theme";
 import { ReminderTaps } from "./ReminderTaps";
@@ -24,7 +25,9 @@ export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
   const { page } = usePalette();
   const [isReady, setIsReady] = useState(false);
   const reopened =
-    draftId === null ? [] : [{ name: "MeetupEditor", params: { meetupId: draftId } }];
+    draftId === null
+      ? []
+      : [{ name: "MeetupEditor", params: { meetupId: draftId, isReopened: true } }];
 
   // `getComponent` leaves a screen's code unevaluated until it is first shown.
   return (
@@ -53,6 +56,11 @@ export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
           name="MeetupEditor"
           getComponent={() => MeetupEditorScreen}
           getId={({ params }) => params.meetupId}
+        />
+        <Stack.Screen
+          name="Photos"
+          getComponent={() => PhotosScreen}
+          options={{ presentation: "transparentModal", animation: "fade" }}
         />
         <Stack.Screen name="FriendEditor" getComponent={() => FriendEditorScreen} />
         <Stack.Screen name="FriendMeetups" getComponent={() => FriendMeetupsScreen} />

@@ -2,6 +2,7 @@ import { openDiary, type Diary } from "@meetup/diary";
 import type { Store } from "@reduxjs/toolkit";
 import { createDevice } from "../device/device";
 import { onForeground } from "../device/foreground";
+import { clearPhotoCache } from "../device/photo-cache";
 import { tidyBackups } from "../state/backup-jobs";
 import { cache } from "../state/cache";
 import { runClock } from "../state/clock";
@@ -23,6 +24,7 @@ const HOUSEKEEPING_DELAY_MS = 1000;
 /** Throws an `OpenError` if the database can't be used. */
 export async function launch(): Promise<Launch> {
   const device = createDevice(edition.storage);
+  clearPhotoCache();
   const [diary] = await Promise.all([openDiary(device), loadFonts()]);
   await edition.prepare?.(diary, device);
   const draftId = await diary.drafts.latestId().catch(() => null);

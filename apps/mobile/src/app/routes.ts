@@ -12,9 +12,11 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Year: undefined;
-  Meetup: { meetupId: string };
+  Meetup: { meetupId: string; photoIndex?: number };
+  /** Full screen. It keeps the `Meetup` screen whose key is `openerKey` on the same photo. */
+  Photos: { meetupId: string; photoIndex: number; openerKey: string };
   /** With `newOn`, a blank meetup on that day; without, its draft or what is stored. */
-  MeetupEditor: { meetupId: string; newOn?: DateKey; focus?: "memo" };
+  MeetupEditor: { meetupId: string; newOn?: DateKey; focus?: "memo"; isReopened?: boolean };
   /** A new friend, if nobody has the id yet. */
   FriendEditor: { friendId: string; name?: string };
   FriendMeetups: { friendId: string; name: string };

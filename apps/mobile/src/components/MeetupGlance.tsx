@@ -4,8 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { useAppSelector } from "../state/hooks";
 import { useFormats } from "../text/formats";
 import { meetupText } from "../text/meetups";
-import { SPACE } from "../theme/tokens";
+import { RADIUS, SPACE } from "../theme/tokens";
 import { Character } from "./Character";
+import { Photo } from "./Photo";
 import { Text } from "./Text";
 
 const MOST_FACES = 4;
@@ -33,7 +34,7 @@ export function useMeetupLabel(meetup: MeetupSummary): string {
 
 /** The inside of a Day sheet card or a list row. */
 export function MeetupGlance({ meetup }: { meetup: MeetupSummary }): ReactNode {
-  const { startAt, place, purposeLabel, friends, memoLine } = meetup;
+  const { startAt, place, purposeLabel, friends, memoLine, coverUri } = meetup;
   const time = useFormats().time(startAt);
   const planned = useIsPlanned(startAt);
   const faces = friends.length > 0 ? friends.slice(0, MOST_FACES) : [null];
@@ -75,6 +76,7 @@ export function MeetupGlance({ meetup }: { meetup: MeetupSummary }): ReactNode {
           </Text>
         )}
       </View>
+      {coverUri !== null && <Photo fileUri={coverUri} use="thumbnail" style={styles.cover} />}
     </View>
   );
 }
@@ -82,6 +84,7 @@ export function MeetupGlance({ meetup }: { meetup: MeetupSummary }): ReactNode {
 const styles = StyleSheet.create({
   glance: { flex: 1, flexDirection: "row", gap: SPACE.m },
   lines: { flex: 1, gap: 2 },
+  cover: { width: 76, height: 76, borderRadius: RADIUS.control },
   friends: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, paddingVertical: SPACE.xs },
   names: { flex: 1, paddingLeft: SPACE.xs },
   // Right-to-left text would otherwise drift away from the lines around it.

@@ -1,11 +1,21 @@
 import type { PhotoFiles } from "@meetup/diary";
 import { PHOTO_FOLDER } from "@meetup/model";
 import { Directory, File, Paths } from "expo-file-system";
+import { announcePhoto } from "./photo-arrivals";
+
+export function storedFile(root: readonly string[], fileUri: string): File {
+  return new File(Paths.document, ...root, fileUri);
+}
+
+/** Deleting a file that is not there would throw. */
+function removeFile(file: File): void {
+  if (file.exists) file.delete();
+}
 
 /** `root` is the folder, inside the document directory, that each `fileUri` starts from. */
 export function createPhotoFiles(root: readonly string[]): PhotoFiles {
   const folder = (): Directory => new Directory(Paths.document, ...root, PHOTO_FOLDER);
-  const fileAt = (fileUri: string): File => new File(Paths.document, ...root, fileUri);
+  const fileAt = (fileUri: string): File => storedFile(root, fileUri);
 
   return {
     list: async () => {
@@ -24,13 +34,15 @@ export function createPhotoFiles(root: readonly string[]): PhotoFiles {
     },
     write: async (fileUri, bytes) => {
       folder().create({ intermediates: true, idempotent: true });
-      const partial = fileAt(`${fileUri}.part`);
-      await partial.write(bytes);
-      await partial.move(fileAt(fileUri), { overwrite: true });
+      const partialUri = `${fileUri}.part`;
+      try {
+        await fileAt(partialUri).write(bytes);
+        await fileAt(partialUri).move(fileAt(fileUri), { overwrite: true });
+      } finally {
+        removeFile(fileAt(partialUri));
+      }
+      announcePhoto(fileUri);
     },
-    remove: async (fileUri) => {
-      const file = fileAt(fileUri);
-      if (file.exists) file.delete();
-    },
+    remove: async (fileUri) => removeFile(fileAt(fileUri)),
   };
 }

@@ -11,10 +11,11 @@ import { useMeetupQuery } from "../../../state/reads";
 import { commonText } from "../../../text/common";
 import { meetupText } from "../../../text/meetups";
 import { askToDeleteMeetup } from "../ask-to-delete-meetup";
+import { PhotoCarousel } from "../photos/PhotoCarousel";
 import { MeetupStory } from "./MeetupStory";
 
 export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): ReactNode {
-  const { meetupId } = route.params;
+  const { meetupId, photoIndex = 0 } = route.params;
   const dispatch = useAppDispatch();
   const { currentData: meetup } = useMeetupQuery(meetupId);
 
@@ -28,11 +29,23 @@ export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): Reac
       onPress={() => navigation.navigate("MeetupEditor", { meetupId })}
     />
   );
+  const cover = meetup && meetup.photos.length > 0 && (
+    <PhotoCarousel
+      // An edit that changes the photos starts the carousel afresh.
+      key={meetup.photos.map((photo) => photo.id).join()}
+      photos={meetup.photos}
+      index={Math.min(photoIndex, meetup.photos.length - 1)}
+      onTurn={(index) => navigation.setParams({ photoIndex: index })}
+      onOpen={(index) =>
+        navigation.navigate("Photos", { meetupId, photoIndex: index, openerKey: route.key })
+      }
+    />
+  );
   return (
     <Screen header={<Header title={meetupText.title} leading={<BackButton />} trailing={edit} />}>
       {meetup === null && <EmptyNote message={meetupText.gone} />}
       {meetup && (
-        <Page>
+        <Page cover={cover}>
           <MeetupStory meetup={meetup} />
           <View style={styles.foot}>
             <Button

@@ -7,6 +7,10 @@ import { Screen } from "../../../components/Screen";
 import { TextField } from "../../../components/TextField";
 import { useLeaveGuard } from "../../../components/use-leave-guard";
 import { editorText } from "../../../text/meetups";
+import { PhotosField } from "../photos/PhotosField";
+import { usePhotoWait } from "../photos/use-photo-wait";
+import { useRecoveredPick } from "../photos/use-recovered-pick";
+import { WaitingBar } from "../photos/WaitingBar";
 import { FriendsField } from "./FriendsField";
 import { PlaceField } from "./PlaceField";
 import { PurposeField } from "./PurposeField";
@@ -22,15 +26,20 @@ interface Props {
 
 /** Each field gets only its own part of the draft, so a keystroke redraws only that field. */
 export function MeetupForm({ start, isMemoWanted }: Props): ReactNode {
-  const { draft, problems, isChanged, change, save, discard } = useMeetupForm(start);
+  const { draft, problems, isChanged, change, tray, check, save, discard } = useMeetupForm(start);
   const { finish } = useLeaveGuard(isChanged, discard);
   const { page, anchor, showFirst } = useFieldScroll();
   const title = start.isNew ? editorText.newTitle : editorText.editTitle;
+  const { isWaiting, afterPhotos } = usePhotoWait(tray);
+  useRecoveredPick(tray);
+
+  function askToSave(): void {
+    if (check(showFirst)) afterPhotos(() => void finish(() => save(showFirst)));
+  }
 
   return (
-    <Screen
-      header={<EditorHeader title={title} onSave={() => void finish(() => save(showFirst))} />}
-    >
+    <Screen header={<EditorHeader title={title} onSave={askToSave} />}>
+      {isWaiting && <WaitingBar />}
       <Page ref={page}>
         <View ref={anchor("friendIds")}>
           <FriendsField
@@ -53,6 +62,13 @@ export function MeetupForm({ start, isMemoWanted }: Props): ReactNode {
         </View>
         <View ref={anchor("place")}>
           <PlaceField place={draft.place} problem={problems.place} change={change} />
+        </View>
+        <View ref={anchor("photos")}>
+          <PhotosField
+            tray={tray}
+            newMeetupDate={start.isNew ? draft.date : null}
+            change={change}
+          />
         </View>
         <View ref={anchor("memo")}>
           <TextField

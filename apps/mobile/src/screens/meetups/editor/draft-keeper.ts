@@ -8,6 +8,8 @@ export interface DraftKeeper {
   flush(): Promise<void>;
   /** Forgets what is waiting, so that no late write brings a finished draft back. */
   drop(): void;
+  /** After a failed save, whose message a warning about the draft would replace. */
+  stopWarning(): void;
 }
 
 const PAUSE_MS = 250;
@@ -48,5 +50,6 @@ export function createDraftKeeper(
     },
     flush,
     drop,
+    stopWarning: () => void (hasWarned = true),
   };
 }

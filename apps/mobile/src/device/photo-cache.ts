@@ -1,0 +1,48 @@
+// The picker and the resizer each leave their files in a cache folder of their own.
+import { Directory, File, Paths } from "expo-file-system";
+
+const pickerFolder = (): Directory => new Directory(Paths.cache, "ImagePicker");
+const resizerFolder = (): Directory => new Directory(Paths.cache, "ImageManipulator");
+
+function tryToDelete(entry: File | Directory): void {
+  try {
+    if (entry.exists) entry.delete();
+  } catch {
+    // The next launch tries again.
+  }
+}
+
+/** At launch, before any editor can pick: removes what a killed app left behind. */
+export function clearPhotoCache(): void {
+  tryToDelete(pickerFolder());
+  tryToDelete(resizerFolder());
+}
+
+/** Only ever inside the picker's folder: Android can also hand over the user's own file. */
+export function deletePickedCopy(uri: string): void {
+  tryToDelete(new File(pickerFolder(), Paths.basename(uri)));
+}
+
+function pickedCopies(): string[] {
+  const folder = pickerFolder();
+  return folder.exists ? folder.list().map((entry) => entry.uri) : [];
+}
+
+/** A picker that fails on one item doesn't say which copies it had made by then. */
+export async function leavingNoCopiesOnFailure<Result>(
+  pick: () => Promise<Result>,
+): Promise<Result> {
+  const earlier = new Set(pickedCopies());
+  try {
+    return await pick();
+  } catch (error) {
+    for (const uri of pickedCopies()) if (!earlier.has(uri)) deletePickedCopy(uri);
+    throw error;
+  }
+}
+
+/** Reads what the resizer saved, and deletes it. */
+export function takeResized(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+  const file = new File(uri);
+  return file.bytes().finally(() => tryToDelete(file));
+}

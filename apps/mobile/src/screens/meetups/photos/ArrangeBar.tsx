@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../../components/Button";
+import { Text } from "../../../components/Text";
+import { photoText } from "../../../text/photos";
+import { SPACE } from "../../../theme/tokens";
+
+interface Props {
+  /** Moves the chosen photo. Null while none is chosen. */
+  onStep: ((step: -1 | 1) => void) | null;
+}
+
+/** Reordering for a keyboard, a switch, or a hand that would rather not drag. */
+export function ArrangeBar({ onStep }: Props): ReactNode {
+  if (!onStep) {
+    return (
+      <Text kind="small" tone="secondary" style={styles.hint}>
+        {photoText.arrangeHint}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.steps}>
+      <Button icon="left" label={photoText.moveEarlier} onPress={() => onStep(-1)} />
+      <Button icon="right" label={photoText.moveLater} onPress={() => onStep(1)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingTop: SPACE.s - 2 },
+  steps: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xl },
+});

@@ -1,0 +1,98 @@
+import type { PhotoFile } from "@meetup/model";
+import { useEffect, useRef, type ReactNode } from "react";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Easing } from "react-native-reanimated";
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from "react-native-reanimated-carousel";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Photo } from "../../../components/Photo";
+import { photoText } from "../../../text/photos";
+import { READING_WIDTH, SPACE } from "../../../theme/tokens";
+import { frameFor, losesLittleIn } from "./frame";
+import { Position } from "./Position";
+
+interface Props {
+  photos: PhotoFile[];
+  index: number;
+  onTurn(index: number): void;
+  onOpen(index: number): void;
+}
+
+const TURN = { type: "timing", duration: 260, easing: Easing.out(Easing.cubic) } as const;
+
+/** Leaves a finger that sets off up or down to the page. */
+function sidewaysOnly(gesture: CarouselPanGesture): void {
+  gesture.activeOffsetX([-10, 10]);
+  gesture.config.touchAction = "pan-y";
+}
+
+export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNode {
+  const window = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const width = Math.min(window.width - left - right, READING_WIDTH);
+  const frame = frameFor(photos, { width, height: window.height / 2 });
+  const carousel = useRef<CarouselRef>(null);
+  // A mouse that lets go after a swipe also clicks.
+  const isSwiping = useRef(false);
+
+  useEffect(() => {
+    if (carousel.current?.getCurrentIndex() !== index)
+      carousel.current?.scrollTo({ index, animated: false });
+  }, [index]);
+
+  function open(): void {
+    if (!isSwiping.current) onOpen(index);
+  }
+
+  function settleOn(at: number): void {
+    isSwiping.current = false;
+    onTurn(at);
+  }
+
+  // One control names the photo on show: in a browser the library keeps exposing its first page.
+  return (
+    <Pressable
+      role="button"
+      aria-label={photoText.open(index, photos.length)}
+      onPress={open}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <View accessible role="img" aria-label={photoText.name(index, photos.length)}>
+        <Carousel
+          ref={carousel}
+          data={photos}
+          style={frame}
+          itemSize={width}
+          defaultIndex={index}
+          // The photo on show and one to either side, however many there are.
+          renderWindowSize={2}
+          animation={TURN}
+          scrollEnabled={photos.length > 1}
+          onConfigurePanGesture={sidewaysOnly}
+          onScrollStart={() => (isSwiping.current = true)}
+          onSnapToItem={settleOn}
+          renderItem={({ item }) => (
+            <Photo
+              fileUri={item.fileUri}
+              use={losesLittleIn(frame, item) ? "cropped" : "whole"}
+              style={frame}
+            />
+          )}
+        />
+      </View>
+      {photos.length > 1 && (
+        <View style={styles.position}>
+          <Position index={index} count={photos.length} />
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.88 },
+  position: { position: "absolute", right: SPACE.m, bottom: SPACE.m, pointerEvents: "none" },
+});

@@ -1,0 +1,91 @@
+import type { PhotoTray, TrayTile } from "@meetup/diary";
+import { PHOTO_LIMIT, withItemAt } from "@meetup/model";
+import { useState, type ReactNode } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useColumns } from "../../../components/use-columns";
+import { tapLightly } from "../../../device/haptics";
+import { useStillPage } from "../../../device/photo-drag";
+import { photoText } from "../../../text/photos";
+import { AddTile } from "./AddTile";
+import { ArrangeBar } from "./ArrangeBar";
+import { Draggable } from "./Draggable";
+import { cornerOf, TILE_GAP } from "./grid";
+import { PhotoTile } from "./PhotoTile";
+
+interface Props {
+  tray: PhotoTray;
+  tiles: readonly TrayTile[];
+  isPicking: boolean;
+  onAdd(): void;
+}
+
+const LEAST_TILE = 78;
+
+export function PhotoGrid({ tray, tiles, isPicking, onAdd }: Props): ReactNode {
+  const { columns, width: size } = useColumns(LEAST_TILE, TILE_GAP);
+  const count = tiles.length;
+  const grid = { columns, size, count };
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  // The others make room while a tile is dragged, but the order changes only when it is dropped.
+  const [lifted, setLifted] = useState<{ id: string; place: number } | null>(null);
+  useStillPage(lifted !== null);
+
+  const shown = lifted ? withItemAt(tiles, lifted.id, lifted.place) : tiles;
+  const chosenIndex = tiles.findIndex((tile) => tile.id === chosenId);
+  const lastPlace = Math.min(count, PHOTO_LIMIT - 1);
+
+  function move(id: string, place: number): void {
+    if (place < 0 || place >= count) return;
+    tray.move(id, place);
+    AccessibilityInfo.announceForAccessibility(photoText.moved(place, count));
+  }
+
+  function hover(id: string, place: number): void {
+    tapLightly();
+    setLifted({ id, place });
+  }
+
+  function drop(id: string, place: number): void {
+    setLifted(null);
+    move(id, place);
+  }
+
+  return (
+    <View>
+      <View style={{ height: cornerOf(lastPlace, grid).y + size }}>
+        {tiles.map((tile, index) => (
+          <Draggable
+            key={tile.id}
+            grid={grid}
+            index={index}
+            place={shown.indexOf(tile)}
+            onHover={(place) => hover(tile.id, place)}
+            onDrop={(place) => drop(tile.id, place)}
+          >
+            <PhotoTile
+              photo={tile.photo}
+              index={shown.indexOf(tile)}
+              count={count}
+              isChosen={count > 1 && index === chosenIndex}
+              onPress={() => setChosenId(count > 1 && tile.id !== chosenId ? tile.id : null)}
+              onStep={(step) => move(tile.id, index + step)}
+              onRemove={() => tray.remove(tile.id)}
+            />
+          </Draggable>
+        ))}
+        {count < PHOTO_LIMIT && (
+          <AddTile corner={cornerOf(count, grid)} size={size} isBusy={isPicking} onPress={onAdd} />
+        )}
+      </View>
+      {count > 1 && (
+        <ArrangeBar
+          onStep={
+            chosenId !== null && chosenIndex >= 0
+              ? (step) => move(chosenId, chosenIndex + step)
+              : null
+          }
+        />
+      )}
+    </View>
+  );
+}

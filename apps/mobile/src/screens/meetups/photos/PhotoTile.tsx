@@ -1,0 +1,106 @@
+import type { TrayTile } from "@meetup/diary";
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { BAR_TEXT_SCALE } from "../../../components/Header";
+import { Icon } from "../../../components/Icon";
+import { Photo } from "../../../components/Photo";
+import { Text } from "../../../components/Text";
+import { Touch } from "../../../components/Touch";
+import { photoText } from "../../../text/photos";
+import { themedStyles, usePalette } from "../../../theme/theme";
+import { RADIUS, SPACE } from "../../../theme/tokens";
+import { Badge } from "./Badge";
+import { BadgeButton } from "./BadgeButton";
+
+interface Props {
+  photo: TrayTile["photo"];
+  index: number;
+  count: number;
+  isChosen: boolean;
+  onPress(): void;
+  onStep(step: -1 | 1): void;
+  onRemove(): void;
+}
+
+export function PhotoTile(props: Props): ReactNode {
+  const { photo, index, count, isChosen, onPress, onStep, onRemove } = props;
+  const styles = useStyles();
+  const { accent } = usePalette();
+  const actions = [
+    ...(index > 0 ? [{ name: "moveEarlier", label: photoText.moveEarlier }] : []),
+    ...(index < count - 1 ? [{ name: "moveLater", label: photoText.moveLater }] : []),
+  ];
+
+  return (
+    <>
+      {typeof photo === "string" ? (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={photoText[photo](index)}
+          style={[styles.tile, styles.pending]}
+        >
+          {photo === "working" ? (
+            <ActivityIndicator aria-hidden color={accent} />
+          ) : (
+            <Icon name="photo" tone="secondary" />
+          )}
+        </View>
+      ) : (
+        <Touch
+          label={photoText.arrange(index, count)}
+          aria-expanded={count > 1 ? isChosen : undefined}
+          accessibilityActions={actions}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onStep(nativeEvent.actionName === "moveEarlier" ? -1 : 1)
+          }
+          onPress={onPress}
+          style={styles.tile}
+        >
+          <Photo
+            fileUri={photo.fileUri}
+            use="thumbnail"
+            label={photoText.name(index, count)}
+            style={styles.tile}
+          />
+        </Touch>
+      )}
+      {isChosen && <View style={[StyleSheet.absoluteFill, styles.ring]} />}
+      {index === 0 && count > 1 && (
+        <Badge style={styles.cover}>
+          <Text kind="tab" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            {photoText.cover}
+          </Text>
+        </Badge>
+      )}
+      <BadgeButton
+        label={photoText.remove(index)}
+        icon="close"
+        size={24}
+        onPress={onRemove}
+        style={styles.remove}
+      />
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  tile: { flex: 1, borderRadius: RADIUS.control },
+  pending: { alignItems: "center", justifyContent: "center", backgroundColor: palette.divider },
+  ring: {
+    margin: -4,
+    borderWidth: 2,
+    borderColor: palette.accent,
+    borderRadius: RADIUS.control + 4,
+    pointerEvents: "none",
+  },
+  cover: {
+    position: "absolute",
+    left: SPACE.xs,
+    bottom: SPACE.xs,
+    paddingHorizontal: SPACE.s - 1,
+    paddingVertical: 2,
+  },
+  // Overhangs the corner, so that a tap in the middle of the tile can't remove it.
+  remove: { position: "absolute", top: -6, right: -6 },
+}));

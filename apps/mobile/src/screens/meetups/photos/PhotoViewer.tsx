@@ -1,0 +1,112 @@
+import type { PhotoFile } from "@meetup/model";
+import { useRef, useState, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import {
+  fitContainer,
+  Gallery,
+  type GalleryRefType,
+  type GalleryTransitionState,
+  type PanGestureEvent,
+  type VerticalPullOptions,
+} from "react-native-zoom-toolkit";
+import { Photo } from "../../../components/Photo";
+import { photoText } from "../../../text/photos";
+import { SPACE } from "../../../theme/tokens";
+import { ViewerControls } from "./ViewerControls";
+
+interface Props {
+  photos: PhotoFile[];
+  firstIndex: number;
+  onTurn(index: number): void;
+  onClose(): void;
+}
+
+const MOST_ZOOM = 4;
+const PULL_TO_CLOSE = 100;
+const PULL_TO_CLEAR = 400;
+const PULL_TO_TURN = 70;
+
+/** Side by side. A page that `setIndex` takes over from a finger glides the rest of the way. */
+function slide(state: GalleryTransitionState): ViewStyle {
+  "worklet";
+  const { index, activeIndex, scroll, gap, gallerySize, isScrolling } = state;
+  const step = gallerySize.width + gap;
+  const x = index * step - scroll;
+  const isTakenOver = isScrolling && scroll === activeIndex * step;
+  return {
+    opacity: gallerySize.width > 0 || index === activeIndex ? 1 : 0,
+    transform: [{ translateX: isTakenOver ? withTiming(x, { duration: 180 }) : x }],
+  };
+}
+
+export function PhotoViewer({ photos, firstIndex, onTurn, onClose }: Props): ReactNode {
+  const window = useWindowDimensions();
+  const gallery = useRef<GalleryRefType>(null);
+  const [index, setIndex] = useState(firstIndex);
+  const pulled = useSharedValue(0);
+  const fading = useAnimatedStyle(() => ({
+    opacity: 1 - Math.min(pulled.get() / PULL_TO_CLEAR, 1),
+  }));
+
+  function turn(to: number): void {
+    setIndex(to);
+    onTurn(to);
+  }
+
+  // By itself the gallery turns only for a very quick flick, or a pull over half its width.
+  function finishPull({ translationX }: PanGestureEvent): void {
+    if (Math.abs(translationX) > PULL_TO_TURN && gallery.current?.getState().scale === 1)
+      gallery.current.setIndex(index - Math.sign(translationX));
+  }
+
+  function pull({ translateY, released }: VerticalPullOptions): void {
+    "worklet";
+    if (released && translateY > PULL_TO_CLOSE) scheduleOnRN(onClose);
+    else pulled.set(Math.max(translateY, 0));
+  }
+
+  return (
+    <View role="main" onAccessibilityEscape={onClose} style={styles.viewer}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.night, fading]} />
+      <View style={styles.gallery}>
+        <Gallery
+          ref={gallery}
+          data={photos}
+          keyExtractor={(photo) => photo.id}
+          initialIndex={firstIndex}
+          windowSize={3}
+          gap={SPACE.l}
+          maxScale={MOST_ZOOM}
+          tapOnEdgeToItem={false}
+          onIndexChange={turn}
+          customTransition={slide}
+          onPanEnd={finishPull}
+          onVerticalPull={pull}
+          renderItem={({ fileUri, width, height }, at) => (
+            <Photo
+              fileUri={fileUri}
+              use="zoomable"
+              label={at === index ? photoText.name(at, photos.length) : undefined}
+              style={fitContainer(width / height, window)}
+            />
+          )}
+        />
+      </View>
+      <ViewerControls
+        index={index}
+        count={photos.length}
+        onGoTo={(to) => gallery.current?.setIndex(to)}
+        onClose={onClose}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, overflow: "hidden" },
+  night: { backgroundColor: "#000000" },
+  // The gallery lays its touch surface above everything in its own stack.
+  gallery: { flex: 1, zIndex: 0 },
+});

@@ -1,0 +1,34 @@
+import { CommonActions } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import type { ScreenProps } from "../../../app/routes";
+import { useMeetupQuery } from "../../../state/reads";
+import { SchemeContext } from "../../../theme/theme";
+import { PhotoViewer } from "./PhotoViewer";
+
+export function PhotosScreen({ navigation, route }: ScreenProps<"Photos">): ReactNode {
+  const { meetupId, photoIndex, openerKey } = route.params;
+  const { currentData: meetup } = useMeetupQuery(meetupId);
+  const photos = meetup?.photos ?? [];
+
+  function turnOpener(index: number): void {
+    navigation.dispatch({ ...CommonActions.setParams({ photoIndex: index }), source: openerKey });
+  }
+
+  function close(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <SchemeContext value="dark">
+      <StatusBar style="light" />
+      <PhotoViewer
+        key={photos.length}
+        photos={photos}
+        firstIndex={Math.max(0, Math.min(photoIndex, photos.length - 1))}
+        onTurn={turnOpener}
+        onClose={close}
+      />
+    </SchemeContext>
+  );
+}

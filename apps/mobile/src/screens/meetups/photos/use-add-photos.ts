@@ -1,0 +1,41 @@
+import type { PhotoTray, PickedPhoto } from "@meetup/diary";
+import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
+import { onForeground } from "../../../device/foreground";
+import { photoPermission, requestPhotoPermission } from "../../../device/photo-permission";
+import { pickPhotos } from "../../../device/photo-picker";
+
+interface AddPhotos {
+  /** From a refused "Add photo" until the user comes back with access granted. */
+  isDenied: boolean;
+  addPhotos(): void;
+}
+
+export function useAddPhotos(tray: PhotoTray): AddPhotos {
+  const [isDenied, setIsDenied] = useState(false);
+
+  useEffect(() => {
+    if (!isDenied) return undefined;
+    return onForeground(() => {
+      photoPermission().then(
+        (permission) => setIsDenied(permission !== "granted"),
+        () => undefined,
+      );
+    });
+  }, [isDenied]);
+
+  async function askAndPick(room: number): Promise<PickedPhoto[]> {
+    const isGranted = (await requestPhotoPermission()) === "granted";
+    setIsDenied(!isGranted);
+    return isGranted ? pickPhotos(room) : [];
+  }
+
+  return {
+    isDenied,
+    addPhotos: () => {
+      // The keyboard would cover the new tiles, or the banner.
+      Keyboard.dismiss();
+      void tray.addFrom(askAndPick);
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import {
+  createQueue,
+  photoFileUri,
+  type PhotoFile,
+  type PhotoFormat,
+  type WallTime,
+} from "@meetup/model";
+import type { Context } from "./context.ts";
+import { removeFiles } from "./photo-cleanup.ts";
+
+export interface ShrunkPhoto {
+  bytes: Uint8Array<ArrayBuffer>;
+  width: number;
+  height: number;
+}
+
+/** A file that the user picked, of which the device holds a copy. */
+export interface PickedPhoto {
+  name: string;
+  /** What it will be stored as. */
+  format: PhotoFormat;
+  takenAt: WallTime | null;
+  /** Upright, within the size limit and without metadata. */
+  shrink(): Promise<ShrunkPhoto>;
+  /** Deletes the copy, which still says where it was taken. It never throws. */
+  release(): void;
+}
+
+/** `unreadable`: it is no image that the device can open. `unstored`: its file can't be written. */
+export type ImportFailure = "unreadable" | "unstored";
+
+export interface ImportJob {
+  id: string;
+  picked: PickedPhoto;
+  /** Asked between the steps. A photo that is no longer wanted leaves nothing behind. */
+  isWanted(): boolean;
+  onStart(): void;
+  onEnd(outcome: PhotoFile | ImportFailure): void;
+}
+
+export interface PhotoImporter {
+  /** Waits its turn, so that only one photo is decoded at a time. */
+  enqueue(job: ImportJob): void;
+  /** Removes those of these files that no meetup or draft refers to. */
+  removeUnowned(fileUris: readonly string[]): Promise<void>;
+}
+
+export function createPhotoImporter(context: Context): PhotoImporter {
+  const inTurn = createQueue();
+
+  async function run({ id, picked, isWanted, onStart, onEnd }: ImportJob): Promise<void> {
+    if (!isWanted()) return;
+    onStart();
+    const shrunk = await picked.shrink().catch(() => null);
+    if (!isWanted()) return;
+    if (!shrunk) return onEnd("unreadable");
+
+    const { bytes, width, height } = shrunk;
+    const fileUri = photoFileUri(id, picked.format);
+    const outcome = await context.photoFiles.write(fileUri, bytes).then(
+      () => ({ id, fileUri, width, height }),
+      () => "unstored" as const,
+    );
+    if (isWanted()) onEnd(outcome);
+    else await removeFiles(context, [fileUri]);
+  }
+
+  return {
+    enqueue: (job) => void inTurn(() => run(job).finally(job.picked.release)),
+    removeUnowned: async (fileUris) => {
+      if (fileUris.length === 0) return;
+      // If the database can't say, the files stay for a later sweep.
+      const owned = new Set(await context.repository.photos.listFiles().catch(() => fileUris));
+      await removeFiles(
+        context,
+        fileUris.filter((fileUri) => !owned.has(fileUri)),
+      );
+    },
+  };
+}

@@ -1,0 +1,146 @@
+import { PHOTO_LIMIT, withItemAt, type PhotoFile, type WallTime } from "@meetup/model";
+import type { ImportFailure, PhotoImporter, PickedPhoto } from "./photo-import.ts";
+
+export interface TrayTile {
+  id: string;
+  /** Its file once that is written; until then, how far it has come. */
+  photo: PhotoFile | "waiting" | "working";
+  takenAt: WallTime | null;
+}
+
+/** What went wrong with the latest pick. A failure lists the files that met it, by name. */
+export interface TrayProblems extends Record<ImportFailure, readonly string[]> {
+  leftOut: number;
+  hasPickerFailed: boolean;
+}
+
+export interface TrayState {
+  tiles: readonly TrayTile[];
+  /** From before the picker opens until it has handed over its files, which can take a while. */
+  isPicking: boolean;
+  /** Whether more photos may be on their way. */
+  isBusy: boolean;
+  problems: TrayProblems;
+}
+
+/** Stores the draft with these photos. It never rejects. */
+export type KeepPhotos = (photos: PhotoFile[]) => Promise<void>;
+
+/** The photos of one open editor. Each has its place from the moment that it is picked. */
+export interface PhotoTray {
+  state(): TrayState;
+  subscribe(listener: () => void): () => void;
+  /** Returns the function that closes it, which drops whatever no meetup or draft has taken. */
+  open(keep: KeepPhotos): () => Promise<void>;
+  /** `pick` is told how many photos still fit, which is never none. */
+  addFrom(pick: (room: number) => Promise<PickedPhoto[]>): Promise<void>;
+  remove(id: string): void;
+  move(id: string, place: number): void;
+  /** Resolves once it is not busy. */
+  ready(): Promise<void>;
+}
+
+const NO_PROBLEMS: TrayProblems = {
+  unreadable: [],
+  unstored: [],
+  leftOut: 0,
+  hasPickerFailed: false,
+};
+
+const filesOf = (tiles: readonly TrayTile[]): PhotoFile[] =>
+  tiles.flatMap(({ photo }) => (typeof photo === "string" ? [] : [photo]));
+
+export function createPhotoTray(
+  importer: PhotoImporter,
+  newId: () => string,
+  photos: readonly PhotoFile[],
+): PhotoTray {
+  let state: TrayState = {
+    tiles: photos.map((photo) => ({ id: photo.id, photo, takenAt: null })),
+    isPicking: false,
+    isBusy: false,
+    problems: NO_PROBLEMS,
+  };
+  let keep: KeepPhotos | null = null;
+  const listeners = new Set<() => void>();
+  const written: string[] = [];
+
+  function show(changes: Partial<TrayState>): void {
+    const { tiles, isPicking, problems } = { ...state, ...changes };
+    const isBusy = isPicking || filesOf(tiles).length < tiles.length;
+    state = { tiles, isPicking, isBusy, problems };
+    for (const listener of listeners) listener();
+  }
+
+  async function showAndKeep(changes: Partial<TrayState>): Promise<void> {
+    show(changes);
+    await keep?.(filesOf(state.tiles));
+  }
+
+  function subscribe(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  }
+
+  const without = (id: string): TrayTile[] => state.tiles.filter((tile) => tile.id !== id);
+  const withPhoto = (id: string, photo: TrayTile["photo"]): TrayTile[] =>
+    state.tiles.map((tile) => (tile.id === id ? { ...tile, photo } : tile));
+
+  function begin(picked: PickedPhoto): TrayTile {
+    const id = newId();
+    importer.enqueue({
+      id,
+      picked,
+      isWanted: () => state.tiles.some((tile) => tile.id === id),
+      onStart: () => show({ tiles: withPhoto(id, "working") }),
+      onEnd: (outcome) => {
+        if (typeof outcome === "string") {
+          const names = [...state.problems[outcome], picked.name];
+          return show({ tiles: without(id), problems: { ...state.problems, [outcome]: names } });
+        }
+        written.push(outcome.fileUri);
+        void showAndKeep({ tiles: withPhoto(id, outcome) });
+      },
+    });
+    return { id, photo: "waiting", takenAt: picked.takenAt };
+  }
+
+  const room = (): number => (keep ? Math.max(0, PHOTO_LIMIT - state.tiles.length) : 0);
+
+  return {
+    state: () => state,
+    subscribe,
+    open: (keepPhotos) => {
+      keep = keepPhotos;
+      return () => {
+        keep = null;
+        show({ tiles: state.tiles.filter(({ photo }) => typeof photo !== "string") });
+        return importer.removeUnowned(written.splice(0));
+      };
+    },
+    addFrom: async (pick) => {
+      const offered = room();
+      if (state.isPicking || offered === 0) return;
+      // The draft is stored first, because Android may end the app behind the picker.
+      await showAndKeep({ isPicking: true, problems: NO_PROBLEMS });
+      const picked = await pick(offered).catch(() => null);
+      const fitting = picked?.slice(0, room()) ?? [];
+      const surplus = picked?.slice(fitting.length) ?? [];
+      for (const photo of surplus) photo.release();
+      await showAndKeep({
+        isPicking: false,
+        tiles: [...state.tiles, ...fitting.map(begin)],
+        problems: { ...state.problems, leftOut: surplus.length, hasPickerFailed: !picked },
+      });
+    },
+    remove: (id) => void showAndKeep({ tiles: without(id) }),
+    move: (id, place) => void showAndKeep({ tiles: withItemAt(state.tiles, id, place) }),
+    ready: async () => {
+      while (state.isBusy) {
+        await new Promise<void>((resolve) => {
+          const stop = subscribe(() => resolve(stop()));
+        });
+      }
+    },
+  };
+}
