@@ -54,41 +54,43 @@ export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNo
 
   // One control names the photo on show: in a browser the library keeps exposing its first page.
   return (
-    <Pressable
-      role="button"
-      aria-label={photoText.open(index, photos.length)}
-      onPress={open}
-      style={({ pressed }) => pressed && styles.pressed}
-    >
-      <View accessible role="img" aria-label={photoText.name(index, photos.length)}>
-        <Carousel
-          ref={carousel}
-          data={photos}
-          style={frame}
-          itemSize={width}
-          defaultIndex={index}
-          // The photo on show and one to either side, however many there are.
-          renderWindowSize={2}
-          animation={TURN}
-          scrollEnabled={photos.length > 1}
-          onConfigurePanGesture={sidewaysOnly}
-          onScrollStart={() => (isSwiping.current = true)}
-          onSnapToItem={settleOn}
-          renderItem={({ item }) => (
-            <Photo
-              fileUri={item.fileUri}
-              use={losesLittleIn(frame, item) ? "cropped" : "whole"}
-              style={frame}
-            />
-          )}
-        />
-      </View>
+    <View>
+      <Pressable
+        role="button"
+        aria-label={photoText.open(index, photos.length)}
+        onPress={open}
+        style={({ pressed }) => pressed && styles.pressed}
+      >
+        <View accessible role="img" aria-label={photoText.name(index, photos.length)}>
+          <Carousel
+            ref={carousel}
+            data={photos}
+            style={frame}
+            itemSize={width}
+            defaultIndex={index}
+            // The photo on show and one to either side, however many there are.
+            renderWindowSize={2}
+            animation={TURN}
+            scrollEnabled={photos.length > 1}
+            onConfigurePanGesture={sidewaysOnly}
+            onScrollStart={() => (isSwiping.current = true)}
+            onSnapToItem={settleOn}
+            renderItem={({ item }) => (
+              <Photo
+                fileUri={item.fileUri}
+                use={losesLittleIn(frame, item) ? "cropped" : "whole"}
+                style={frame}
+              />
+            )}
+          />
+        </View>
+      </Pressable>
       {photos.length > 1 && (
         <View style={styles.position}>
           <Position index={index} count={photos.length} />
         </View>
       )}
-    </Pressable>
+    </View>
   );
 }
 
