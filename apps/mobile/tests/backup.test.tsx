@@ -2,6 +2,7 @@ import { readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
+import { unzipSync, zipSync } from "fflate";
 import { Platform } from "react-native";
 import { alerts, back, database, disk, killApp, launchApp, press, settle } from "./support";
 import {
@@ -163,7 +164,13 @@ test("leaving Settings drops a restore that was not confirmed", async () => {
 test("a bad file, or a failed write, is explained and changes nothing", async () => {
   await openSettings();
   const backup = readFileSync(join(disk.shared(), copyFixtureBackup()));
+  const json = Buffer.from(unzipSync(new Uint8Array(backup))["diary.json"]).toString();
+  const edited = new Uint8Array(Buffer.from(json.replace('"colorIndex": 3', '"colorIndex": 30')));
   for (const [bytes, cause] of [
+    [
+      zipSync({ "diary.json": edited }),
+      "Friend 1 (Mina) in diary.json has an invalid “colorIndex”.",
+    ],
     ["Dear diary, today I tried to restore my shopping list.", /not a ZIP file/],
     [backup.subarray(0, 2000), /cut short/],
     ["", /cut short/],

@@ -50,6 +50,7 @@ export { byName, compareKeys, compareNames } from "./names.ts";
 export { PHOTO_LONG_EDGE, wallTimeOfExif, withItemAt } from "./photo-intake.ts";
 export { PHOTO_FOLDER, photoFileUri, type PhotoFormat } from "./photo-names.ts";
 export { createQueue, type Queue } from "./queue.ts";
+export { timestampField } from "./records/fields.ts";
 export { friendSchema, type Friend } from "./records/friend.ts";
 export {
   meetupFriendSchema,

@@ -129,6 +129,8 @@ test.each([
     (j) => (j.profile.reminderDelayHours = 2),
     invalid(record("profile", 1, "Sol"), "reminderDelayHours"),
   ],
+  ["its format as text", (j) => (j.format = "1"), { cause: "missingSection", section: "format" }],
+  ["a timestamp in words", (j) => (j.friends[0].createdAt = "today"), invalid(mina, "createdAt")],
   ["no meetups list", (j) => delete j.meetups, { cause: "missingSection", section: "meetups" }],
   [
     "an id used twice",

@@ -9,6 +9,7 @@ import {
   photoSchema,
   profileSchema,
   purposeSchema,
+  timestampField,
   type DiaryContents,
   type DiaryRecords,
   type Photo,
@@ -34,8 +35,7 @@ export function encodeDiary(contents: DiaryContents, exportedAt: string): Uint8A
   return new TextEncoder().encode(`${JSON.stringify(json, null, 2)}\n`);
 }
 
-const envelopeSchema = z.looseObject({ format: z.int().min(1) });
-const exportedAtSchema = z.iso.datetime({ offset: true });
+const formatSchema = z.int().min(1);
 const fieldsSchema = z.record(z.string(), z.unknown()).catch({});
 const datedMeetupSchema = meetupSchema.refine((m) => m.dateKey === dateKeyOf(m.startAt), {
   path: ["dateKey"],
@@ -129,10 +129,15 @@ function parseJson(bytes: Uint8Array): unknown {
 
 /** Throws a `BackupError` unless every record is valid and every link leads somewhere. */
 export function decodeDiary(bytes: Uint8Array): DiaryJson {
-  const { data: json } = envelopeSchema.safeParse(parseJson(bytes));
-  if (!json) throw new BackupError({ cause: "notDiary" });
-  if (json.format > FORMAT) throw new BackupError({ cause: "newer" });
-  const { data: exportedAt } = exportedAtSchema.safeParse(json.exportedAt);
+  const json = fieldsSchema.parse(parseJson(bytes));
+  const { data: format } = formatSchema.safeParse(json.format);
+  if (!format) {
+    throw new BackupError(
+      "meetups" in json ? { cause: "missingSection", section: "format" } : { cause: "notDiary" },
+    );
+  }
+  if (format > FORMAT) throw new BackupError({ cause: "newer" });
+  const { data: exportedAt } = timestampField.safeParse(json.exportedAt);
   if (!exportedAt) throw new BackupError({ cause: "missingSection", section: "exportedAt" });
 
   const diary: DiaryJson = {

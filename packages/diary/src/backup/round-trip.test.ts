@@ -182,6 +182,10 @@ test.each([
     (backup) => rezip(backup, (files) => ({ ...files, "../../evil.jpg": junk, "/etc/evil": junk })),
   ],
   ["with a byte-order mark", (backup) => withJsonText(backup, (json) => `\ufeff${json}`)],
+  [
+    "with its timestamps given an offset",
+    (b) => withJsonText(b, (json) => json.replaceAll('.000Z"', '+00:00"')),
+  ],
   ["with Windows line ends", (b) => withJsonText(b, (json) => json.replaceAll("\n", "\r\n"))],
   [
     "with its JSON on one line, reordered and with a field of somebody's own",

@@ -14,7 +14,9 @@ function line(limit: number): z.ZodString {
 }
 
 export const idField = z.guid();
-export const timestampField = z.iso.datetime({ offset: true });
+export const timestampField = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((time) => new Date(time).toISOString());
 
 export const nameField = line(TEXT_LIMITS.name).min(1, "required");
 export const labelField = line(TEXT_LIMITS.label).min(1, "required");
