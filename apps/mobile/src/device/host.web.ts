@@ -1,4 +1,4 @@
-const PRESSED_BY_SPACE = "[role=checkbox], [role=radio], [role=tab]";
+const PRESSED_BY_SPACE = "[role=checkbox], [role=radio], [role=switch], [role=tab]";
 
 /** React Native Web lets Space press buttons only. */
 function pressOnSpace(event: KeyboardEvent): void {

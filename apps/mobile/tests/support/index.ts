@@ -3,3 +3,4 @@ export { killApp, launchApp, restartApp } from "./app";
 export { settle } from "./settle";
 export { fillIn, press } from "./user";
 export { addFriend, buttonNames, fillMeetup, logMeetup, pick } from "./flows";
+export { flip } from "./switches";

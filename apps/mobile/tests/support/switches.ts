@@ -1,0 +1,8 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { settle } from "./settle";
+
+export async function flip(name: string) {
+  const control = await screen.findByRole("switch", { name });
+  await fireEvent(control, "valueChange", !control.props.value);
+  await settle();
+}
