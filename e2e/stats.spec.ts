@@ -14,13 +14,21 @@ const card = (page: Page, title: string) => control(page, title, "region");
 const widthOf = async (page: Page, name: string) =>
   (await control(page, name, "img").boundingBox())?.width ?? 0;
 
+async function logEach(page: Page, meetups: Parameters<typeof logMeetup>[1][]) {
+  for (const [index, meetup] of meetups.entries()) {
+    await logMeetup(page, meetup);
+    await expect(control(page, /Place not set/)).toHaveCount(index + 1);
+  }
+}
+
 test("acceptance 9: the friend met most has the first and larger bubble", async ({ page }) => {
   await openApp(page);
   await addFriend(page, "Joon");
   await addFriend(page, "Mina");
-  await logMeetup(page, { friends: ["Joon"], date: "2026-12-21" });
-  for (const day of ["05", "09", "19"])
-    await logMeetup(page, { friends: ["Mina"], date: `2027-01-${day}` });
+  await logEach(page, [
+    { friends: ["Joon"], date: "2026-12-21" },
+    ...["05", "09", "19"].map((day) => ({ friends: ["Mina"], date: `2027-01-${day}` })),
+  ]);
   await tap(page, "Stats", "tab");
   await tap(page, "All time", "radio");
 
@@ -41,8 +49,10 @@ test("acceptance 9: the friend met most has the first and larger bubble", async 
 test("acceptance 10: purposes are ranked, with their percentages", async ({ page }) => {
   await openApp(page);
   await addFriend(page, "Mina");
-  for (const purpose of ["Meal", "Coffee", "Coffee"])
-    await logMeetup(page, { friends: ["Mina"], purpose });
+  await logEach(
+    page,
+    ["Meal", "Coffee", "Coffee"].map((purpose) => ({ friends: ["Mina"], purpose })),
+  );
   await tap(page, "Stats", "tab");
   await expect(card(page, "Purposes").getByRole("listitem")).toHaveText(["Coffee267%", "Meal133%"]);
 });

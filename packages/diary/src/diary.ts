@@ -66,16 +66,18 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
     addRecords: repository.addRecords,
     photoTray: (photos) => createPhotoTray(importer, device.newId, photos),
     sweepPhotos: () => withPhotos(() => sweepPhotos(context, launchedAt)),
-    erase: async () => {
-      // The first date is kept, so that a sweep still takes any file that is missed below.
-      await repository.erase((await repository.milestones.get("created")) ?? timestamp());
-      await reminders.clear();
-      const files = await device.photoFiles.list().catch(() => []);
-      await removeFiles(
-        context,
-        files.map((file) => file.fileUri),
-      );
-    },
+    // It waits for a restore that is under way.
+    erase: () =>
+      withPhotos(async () => {
+        // The first date is kept, so that a sweep still takes any file that is missed below.
+        await repository.erase((await repository.milestones.get("created")) ?? timestamp());
+        await reminders.clear();
+        const files = await device.photoFiles.list().catch(() => []);
+        await removeFiles(
+          context,
+          files.map((file) => file.fileUri),
+        );
+      }),
     close: repository.close,
   };
 }

@@ -7,7 +7,7 @@ export const settingsText = {
   reminderHint: "A nudge after a meetup that has no memo yet.",
   delay: "How long after the meetup's time",
   hours: (hours: number): string => countOf(hours, "hour"),
-  needsOpenPage: "In a browser, reminders arrive only while this page is open.",
+  needsOpenPage: "In a browser, reminders arrive only while this page is open on a computer.",
   remindersBlocked: "No reminder can arrive until you allow notifications, under Permissions.",
 } as const;
 

@@ -9,13 +9,21 @@ import { eraseText } from "../../text/settings";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
 
+// So that a double tap can't answer both questions.
+const PAUSE_MS = 400;
+
+async function confirmTwice(): Promise<boolean> {
+  if (!(await confirm(eraseText.first))) return false;
+  await new Promise<void>((resolve) => setTimeout(resolve, PAUSE_MS));
+  return confirm(eraseText.second);
+}
+
 export function EraseSection(): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
 
   async function erase(): Promise<void> {
-    const isAgreed = (await confirm(eraseText.first)) && (await confirm(eraseText.second));
-    if (!isAgreed || !(await dispatch(eraseDiary()))) return;
+    if (!(await confirmTwice()) || !(await dispatch(eraseDiary()))) return;
     // New tabs, which remember no search, scroll position or open sheet.
     navigation.reset({ routes: [{ name: "Tabs" }] });
     dispatch(showNotice(eraseText.done));
