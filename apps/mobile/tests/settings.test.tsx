@@ -29,7 +29,7 @@ async function addPurpose(label: string) {
 test("my name and my reminder choices outlast a restart", async () => {
   await launchApp();
   await openSettings();
-  await press("My character");
+  await press("Me, My character");
   await fillIn("Name", "Ren");
   await press("Save");
   await press("6 hours", "radio");
@@ -100,13 +100,13 @@ test("a permission row asks, links to the system's settings, and refreshes on re
   notifications.answer = "denied";
   await launchApp();
   await openSettings();
-  await press("Notifications, Allow");
-  const row = () => screen.getByRole("button", { name: "Notifications, Open settings" });
+  await press("Notifications, Not allowed yet, Allow");
+  const row = () => screen.getByRole("button", { name: /^Notifications, .*Open settings/ });
   expect(row()).toHaveTextContent(/Not allowed/);
   expect(screen.getByText(/No reminder can arrive/)).toBeVisible();
 
-  await press("Notifications, Open settings");
-  await press("Photo library, Open settings");
+  await press("Notifications, Not allowed, Open settings");
+  await press(/^Photo library, .*Open settings/);
   expect(linking.settingsOpened).toBe(2);
   await appState.background();
   notifications.permission = "granted";

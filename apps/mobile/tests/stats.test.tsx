@@ -36,8 +36,10 @@ test("acceptance 9: the friend met most has the first and larger bubble", async 
   );
   await openStats("All time");
   expect((widthOf("1. Mina, 3 meetups") / widthOf("2. Joon, 1 meetup")) ** 2).toBeCloseTo(3);
-  expect(card("Longest unseen").getByRole("button", { name: /^Joon, 18 days/ })).toBeVisible();
-  expect(card("Most recently met").getByRole("button", { name: /^Mina, 1 day ago/ })).toBeVisible();
+  expect(card("Longest unseen").getByRole("button", { name: /^Joon, .*, 18 days/ })).toBeVisible();
+  expect(
+    card("Most recently met").getByRole("button", { name: /^Mina, .*, 1 day ago/ }),
+  ).toBeVisible();
 });
 
 test("acceptance 10: purposes are ranked, with their percentages", async () => {
@@ -62,7 +64,7 @@ test("an empty period still lists who is neglected, and a plan counts once its t
   );
   await openStats();
   expect(screen.getByText("No meetups this month")).toBeVisible();
-  expect(card("Longest unseen").getByRole("button", { name: /^Joon, 60 days/ })).toBeVisible();
+  expect(card("Longest unseen").getByRole("button", { name: /^Joon, .*, 60 days/ })).toBeVisible();
   expect(card("Not met yet").getByText("Mina")).toBeVisible();
 
   await clock.advance(30);

@@ -1,7 +1,16 @@
-import type { PurposeDraft } from "@meetup/model";
+import type { Preferences, PurposeDraft } from "@meetup/model";
 import { createAction } from "@reduxjs/toolkit";
 import { cache } from "./cache";
-import { write, type Write } from "./writes";
+import type { AppThunk } from "./store";
+import { savePreferences, write, type Write } from "./writes";
+
+/** Resolves once the cache holds what is stored, whether or not the write went through. */
+export function savePreferencesAndReread(changes: Partial<Preferences>): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(savePreferences(changes));
+    await Promise.all(dispatch(cache.util.getRunningQueriesThunk()));
+  };
+}
 
 export const savePurpose = (purpose: PurposeDraft): Write =>
   write(["purposes"], (diary) => diary.purposes.save(purpose));

@@ -3,6 +3,6 @@ import { settle } from "./settle";
 
 export async function flip(name: string) {
   const control = await screen.findByRole("switch", { name });
-  await fireEvent(control, "valueChange", !control.props.value);
+  await fireEvent(control, "valueChange", !control.props.accessibilityState.checked);
   await settle();
 }

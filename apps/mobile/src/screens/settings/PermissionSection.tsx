@@ -25,7 +25,7 @@ function PermissionRow({ title, permission, onAsk }: RowProps): ReactNode {
     <SettingsRow
       title={title}
       detail={status}
-      label={action && `${title}, ${action.name}`}
+      label={action && [title, status, action.name].filter(Boolean).join(", ")}
       onPress={action?.run}
       trailing={
         action && (

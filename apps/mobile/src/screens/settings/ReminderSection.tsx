@@ -6,7 +6,7 @@ import { Segments } from "../../components/Segments";
 import { Text } from "../../components/Text";
 import { abilities } from "../../device/abilities";
 import { useAppDispatch } from "../../state/hooks";
-import { savePreferences } from "../../state/writes";
+import { savePreferencesAndReread } from "../../state/settings";
 import { settingsText } from "../../text/settings";
 import { SPACE } from "../../theme/tokens";
 import { SettingsRow } from "./SettingsRow";
@@ -15,12 +15,11 @@ import { Toggle } from "./Toggle";
 
 interface Props {
   stored: Preferences;
-  reread(): Promise<unknown>;
   /** The user has refused notifications. */
   isBlocked: boolean;
 }
 
-export function ReminderSection({ stored, reread, isBlocked }: Props): ReactNode {
+export function ReminderSection({ stored, isBlocked }: Props): ReactNode {
   const dispatch = useAppDispatch();
   // A switch that waited for the database would spring back first.
   const [shown, show] = useOptimistic(stored);
@@ -28,7 +27,7 @@ export function ReminderSection({ stored, reread, isBlocked }: Props): ReactNode
   function change(changes: Partial<Preferences>): void {
     startTransition(async () => {
       show((before) => ({ ...before, ...changes }));
-      if (await dispatch(savePreferences(changes))) await reread();
+      await dispatch(savePreferencesAndReread(changes));
     });
   }
 

@@ -16,7 +16,7 @@ interface Props {
   trailing?: ReactNode;
   /** Makes the row a button. */
   onPress?(): void;
-  /** The button's name, where the title is not enough. */
+  /** The button's name, where it should be more than the title. */
   label?: string;
 }
 
@@ -49,7 +49,12 @@ export function SettingsRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touch label={label ?? title} accessibilityHint={detail} onPress={onPress} style={styles.row}>
+    <Touch
+      label={label ?? title}
+      accessibilityHint={label === undefined ? detail : undefined}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
     </Touch>
   );

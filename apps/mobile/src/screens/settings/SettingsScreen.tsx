@@ -17,7 +17,7 @@ import { SettingsRow } from "./SettingsRow";
 import { usePermissions } from "./use-permissions";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
-  const { data: profile, refetch } = useProfileQuery();
+  const { data: profile } = useProfileQuery();
   const { data: purposes } = usePurposesQuery();
   const permissions = usePermissions();
   return (
@@ -25,7 +25,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
       {profile && purposes && (
         <Page>
           <SettingsRow
-            label={friendText.myCharacter}
+            label={`${profile.name}, ${friendText.myCharacter}`}
             title={profile.name}
             detail={friendText.myCharacter}
             isWritten
@@ -35,7 +35,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
           />
           <ReminderSection
             stored={profile}
-            reread={refetch}
+
             isBlocked={permissions.notifications === "denied"}
           />
           <PurposeSection purposes={purposes} />

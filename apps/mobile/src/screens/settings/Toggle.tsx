@@ -14,7 +14,9 @@ export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
   const { accent, secondary } = usePalette();
   return (
     <Switch
-      aria-label={label}
+      accessible
+      accessibilityLabel={label}
+      accessibilityState={{ checked: isOn }}
       value={isOn}
       onValueChange={onChange}
       thumbColor={PALETTES.light.card}

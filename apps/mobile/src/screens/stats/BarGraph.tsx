@@ -27,6 +27,7 @@ const TALLEST = 84;
 const BASE = TEXT_ROW + TALLEST;
 const WIDEST = 48;
 const LETTER = 6.6;
+const LABEL_GAP = 2;
 const LABEL = {
   fontSize: TYPE.tab.fontSize,
   fontFamily: "system-ui",
@@ -55,22 +56,18 @@ export function BarGraph({ title, bars, chosen }: Props): ReactNode {
   /** Every bar if the longest text fits, else every second or third, counted from the last. */
   function withRoomFor(letters: number): typeof placed {
     const room = letters * LETTER;
-    const step = Math.ceil(room / slot);
+    const step = Math.ceil((room + LABEL_GAP) / slot);
     return placed.filter(
       ({ centre }, index) =>
         (placed.length - 1 - index) % step === 0 && Math.min(centre, width - centre) >= room * 0.4,
     );
   }
 
+  const numbered = withRoomFor(`${most}`.length).filter(({ height }) => height > 0);
+  const spoken = bars.filter(({ count }) => count !== null);
+
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={statsText.graph(
-        title,
-        bars.filter(({ count }) => count !== null),
-      )}
-    >
+    <View accessible role="img" aria-label={statsText.graph(title, spoken)}>
       <Svg width={width} height={BASE + TEXT_ROW} aria-hidden>
         <Path d={`M0 ${BASE + 0.5}H${width}`} stroke={line} />
         <Path
@@ -79,7 +76,7 @@ export function BarGraph({ title, bars, chosen }: Props): ReactNode {
           fillOpacity={chosen === undefined ? 1 : 0.4}
         />
         {chosen !== undefined && <Path d={placed[chosen]?.path} fill={accent} />}
-        {withRoomFor(`${most}`.length).map(({ name, centre, height, count }) => (
+        {numbered.map(({ name, centre, height, count }) => (
           <SvgText key={name} {...LABEL} x={centre} y={BASE - height - 5} fill={text}>
             {count}
           </SvgText>

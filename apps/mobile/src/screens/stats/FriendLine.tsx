@@ -18,7 +18,7 @@ export function MetFriendLine({ friend, days }: { friend: MetFriend; days: strin
   const lastMet = statsText.lastMet(useFormats().shortDate(lastMetAt));
   return (
     <Touch
-      label={`${name}, ${days}, ${lastMet}`}
+      label={`${name}, ${lastMet}, ${days}`}
       onPress={() => navigation.navigate("FriendMeetups", { friendId, name })}
       style={styles.line}
     >
