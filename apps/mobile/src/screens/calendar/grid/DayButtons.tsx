@@ -7,12 +7,13 @@ import {
   type MonthKey,
 } from "@meetup/model";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, type PressableProps } from "react-native";
 import { calendarText } from "../../../text/calendar";
 import { useFormats } from "../../../text/formats";
 import { meetupText } from "../../../text/meetups";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS } from "../../../theme/tokens";
+import { COLUMN_WIDTH, DayFlow } from "./DayFlow";
 import type { Geometry } from "./geometry";
 
 interface Actions {
@@ -27,6 +28,18 @@ interface ButtonProps extends Actions {
   isSelected: boolean;
 }
 
+// A browser reads the aria names, and a phone the others. Most days need none of them.
+function notesOn(isToday: boolean, isSelected: boolean, isPlanned: boolean): PressableProps | null {
+  if (!isToday && !isSelected && !isPlanned) return null;
+  const hints = [isToday && calendarText.today, isPlanned && meetupText.planned];
+  const aria = { "aria-current": isToday && "date", "aria-pressed": isSelected || undefined };
+  return {
+    ...aria,
+    accessibilityHint: hints.filter(Boolean).join(", "),
+    accessibilityState: { selected: isSelected },
+  };
+}
+
 function DayButton({
   day,
   met,
@@ -37,16 +50,11 @@ function DayButton({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { fullDate } = useFormats();
-  const notes = [isToday && calendarText.today, met?.isPlanned && meetupText.planned];
   return (
     <Pressable
       role="button"
       aria-label={calendarText.day(fullDate(day), met)}
-      // A browser reads the first two of these, and a phone the other two.
-      aria-current={isToday ? "date" : undefined}
-      aria-pressed={isSelected || undefined}
-      accessibilityHint={notes.filter(Boolean).join(", ") || undefined}
-      accessibilityState={{ selected: isSelected }}
+      {...notesOn(isToday, isSelected, met?.isPlanned ?? false)}
       onPress={() => onPress(day)}
       onLongPress={() => onLongPress(day)}
       style={({ pressed }) => (pressed ? [styles.day, styles.pressed] : styles.day)}
@@ -65,12 +73,9 @@ interface Props extends Actions {
 /** One clear button over each day. Only the month in view has them, and paging reuses them. */
 export function DayButtons(props: Props): ReactNode {
   const { month, days, geometry, today, selectedDay, onPress, onLongPress } = props;
-  const styles = useStyles();
   const grid = monthGrid(month, useFormats().locale.firstWeekday);
-  const { inset, rowHeight } = geometry;
   return (
-    <View style={[styles.days, { left: inset, right: inset, height: rowHeight * GRID_ROWS }]}>
-      <View style={{ width: `${(grid[0]?.column ?? 0) * COLUMN_PERCENT}%` }} />
+    <DayFlow grid={grid} geometry={geometry}>
       {grid.map(({ day, number }) => (
         <DayButton
           key={number}
@@ -82,20 +87,11 @@ export function DayButtons(props: Props): ReactNode {
           onLongPress={onLongPress}
         />
       ))}
-    </View>
+    </DayFlow>
   );
 }
 
-// Just short of a seventh, so that rounding never wraps a row early.
-const COLUMN_PERCENT = 14.28;
-
 const useStyles = themedStyles((palette) => ({
-  days: {
-    position: "absolute",
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignContent: "flex-start",
-  },
-  day: { width: `${COLUMN_PERCENT}%`, height: `${100 / GRID_ROWS}%`, borderRadius: RADIUS.control },
+  day: { width: COLUMN_WIDTH, height: `${100 / GRID_ROWS}%`, borderRadius: RADIUS.control },
   pressed: { backgroundColor: palette.accent, opacity: 0.16 },
 }));

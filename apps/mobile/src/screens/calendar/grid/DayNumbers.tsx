@@ -1,40 +1,56 @@
 import { GRID_COLUMNS, type GridDay } from "@meetup/model";
 import type { ReactNode } from "react";
-import { Text, View } from "react-native";
+import { Text } from "react-native";
 import { themedStyles } from "../../../theme/theme";
+import { COLUMN_WIDTH, DayFlow } from "./DayFlow";
 import { numberMiddle, type Geometry } from "./geometry";
 
-interface Props {
+const MOST_LINES = 5;
+
+/** Takes the place of one day, and hangs down over the weeks below it. */
+function Column({ numbers, geometry }: { numbers: string; geometry: Geometry }): ReactNode {
+  const styles = useStyles();
+  const { rowHeight, numberSize } = geometry;
+  const measures = {
+    fontSize: numberSize,
+    lineHeight: rowHeight,
+    height: rowHeight * (MOST_LINES + 0.5),
+    marginBottom: -rowHeight * (MOST_LINES - 0.5),
+  };
+  // The geometry has already scaled the size.
+  return (
+    <Text allowFontScaling={false} style={[styles.column, measures]}>
+      {numbers}
+    </Text>
+  );
+}
+
+/** The 1st, 8th, 15th, 22nd and 29th; then the 2nd, 9th, and so on. */
+function columnsOf(grid: readonly GridDay[]): string[] {
+  return grid
+    .slice(0, GRID_COLUMNS)
+    .map(({ column }) =>
+      grid.flatMap((day) => (day.column === column ? [day.number] : [])).join("\n"),
+    );
+}
+
+/** Seven texts in place of thirty-one, each with lines as high as a row. Most suit every month. */
+export function DayNumbers({
+  grid,
+  geometry,
+}: {
   grid: readonly GridDay[];
   geometry: Geometry;
-}
-
-function columnsOf(grid: readonly GridDay[]): string[] {
-  const columns = Array.from({ length: GRID_COLUMNS }, () => "");
-  for (const { number, row, column } of grid)
-    columns[column] = row === 0 ? `${number}` : `${columns[column]}\n${number}`;
-  return columns;
-}
-
-/** Seven texts in place of thirty-one: each is a column, whose lines are as high as a row. */
-export function DayNumbers({ grid, geometry }: Props): ReactNode {
-  const styles = useStyles();
-  const { inset, rowHeight, numberSize } = geometry;
-  const top = numberMiddle(geometry) - rowHeight / 2;
-  // The geometry has already scaled the size.
-  const style = [styles.column, { fontSize: numberSize, lineHeight: rowHeight }];
+}): ReactNode {
   return (
-    <View style={[styles.columns, { top, left: inset, right: inset }]}>
-      {columnsOf(grid).map((numbers, column) => (
-        <Text key={column} allowFontScaling={false} style={style}>
-          {numbers}
-        </Text>
+    <DayFlow grid={grid} geometry={geometry} top={numberMiddle(geometry) - geometry.rowHeight / 2}>
+      {columnsOf(grid).map((numbers, index) => (
+        <Column key={index} numbers={numbers} geometry={geometry} />
       ))}
-    </View>
+    </DayFlow>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  columns: { position: "absolute", flexDirection: "row", alignItems: "flex-start" },
-  column: { flex: 1, textAlign: "center", color: palette.text },
+  column: { width: COLUMN_WIDTH, textAlign: "center", color: palette.text },
 }));
