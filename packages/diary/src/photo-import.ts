@@ -39,7 +39,7 @@ export interface ImportJob {
 }
 
 export interface PhotoImporter {
-  /** Waits its turn, so that only one photo is decoded at a time. */
+  /** One photo is decoded at a time, in the order queued. */
   enqueue(job: ImportJob): void;
   /** Removes those of these files that no meetup or draft refers to. */
   removeUnowned(fileUris: readonly string[]): Promise<void>;
@@ -49,9 +49,13 @@ export function createPhotoImporter(context: Context): PhotoImporter {
   const inTurn = createQueue();
 
   async function run({ id, picked, isWanted, onStart, onEnd }: ImportJob): Promise<void> {
-    if (!isWanted()) return;
-    onStart();
-    const shrunk = await picked.shrink().catch(() => null);
+    // Only this waits its turn: the next photo is decoded while this one is written.
+    const shrunk = await inTurn(async () => {
+      if (!isWanted()) return null;
+      onStart();
+      return picked.shrink();
+    }).catch(() => null);
+    picked.release();
     if (!isWanted()) return;
     if (!shrunk) return onEnd("unreadable");
 
@@ -66,7 +70,7 @@ export function createPhotoImporter(context: Context): PhotoImporter {
   }
 
   return {
-    enqueue: (job) => void inTurn(() => run(job).finally(job.picked.release)),
+    enqueue: (job) => void run(job),
     removeUnowned: async (fileUris) => {
       if (fileUris.length === 0) return;
       // If the database can't say, the files stay for a later sweep.

@@ -1,5 +1,5 @@
 import type { PhotoFile } from "@meetup/model";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Easing } from "react-native-reanimated";
 import {
@@ -21,6 +21,7 @@ interface Props {
   onOpen(index: number): void;
 }
 
+const NEIGHBOURS_AFTER_MS = 300;
 const TURN = { type: "timing", duration: 260, easing: Easing.out(Easing.cubic) } as const;
 
 /** Leaves a finger that sets off up or down to the page. */
@@ -37,6 +38,13 @@ export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNo
   const carousel = useRef<CarouselRef>(null);
   // A mouse that lets go after a swipe also clicks.
   const isSwiping = useRef(false);
+
+  // The screen opens with one photo decoded, however many there are. Its neighbours follow.
+  const [hasNeighbours, setHasNeighbours] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasNeighbours(true), NEIGHBOURS_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     if (carousel.current?.getCurrentIndex() !== index)
@@ -68,8 +76,7 @@ export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNo
             style={frame}
             itemSize={width}
             defaultIndex={index}
-            // The photo on show and one to either side, however many there are.
-            renderWindowSize={2}
+            renderWindowSize={hasNeighbours ? 2 : 1}
             animation={TURN}
             scrollEnabled={photos.length > 1}
             onConfigurePanGesture={sidewaysOnly}

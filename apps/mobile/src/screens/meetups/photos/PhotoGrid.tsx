@@ -28,11 +28,11 @@ export function PhotoGrid({ tray, tiles, isPicking, onAdd }: Props): ReactNode {
   const [chosenId, setChosenId] = useState<string | null>(null);
   // The others make room while a tile is dragged, but the order changes only when it is dropped.
   const [lifted, setLifted] = useState<{ id: string; place: number } | null>(null);
-  useStillPage(lifted !== null);
+  useStillPage(tiles.some((tile) => tile.id === lifted?.id));
 
   const shown = lifted ? withItemAt(tiles, lifted.id, lifted.place) : tiles;
   const chosenIndex = tiles.findIndex((tile) => tile.id === chosenId);
-  const lastPlace = Math.min(count, PHOTO_LIMIT - 1);
+  const hasRoom = count < PHOTO_LIMIT;
 
   function move(id: string, place: number): void {
     if (place < 0 || place >= count) return;
@@ -52,7 +52,7 @@ export function PhotoGrid({ tray, tiles, isPicking, onAdd }: Props): ReactNode {
 
   return (
     <View>
-      <View style={{ height: cornerOf(lastPlace, grid).y + size }}>
+      <View style={{ height: cornerOf(hasRoom ? count : count - 1, grid).y + size }}>
         {tiles.map((tile, index) => (
           <Draggable
             key={tile.id}
@@ -73,7 +73,7 @@ export function PhotoGrid({ tray, tiles, isPicking, onAdd }: Props): ReactNode {
             />
           </Draggable>
         ))}
-        {count < PHOTO_LIMIT && (
+        {hasRoom && (
           <AddTile corner={cornerOf(count, grid)} size={size} isBusy={isPicking} onPress={onAdd} />
         )}
       </View>

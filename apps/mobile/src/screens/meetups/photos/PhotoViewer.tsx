@@ -55,10 +55,14 @@ export function PhotoViewer({ photos, firstIndex, onTurn, onClose }: Props): Rea
     onTurn(to);
   }
 
-  // By itself the gallery turns only for a very quick flick, or a pull over half its width.
-  function finishPull({ translationX }: PanGestureEvent): void {
-    if (Math.abs(translationX) > PULL_TO_TURN && gallery.current?.getState().scale === 1)
-      gallery.current.setIndex(index - Math.sign(translationX));
+  const isZoomed = (): boolean => gallery.current?.getState().scale !== 1;
+
+  // By itself the gallery turns only for a very quick flick or a pull over half its width, and it
+  // misses a pull down that starts too suddenly to have a measured speed.
+  function finishPan({ translationX: x, translationY: y }: PanGestureEvent): void {
+    if (isZoomed()) return;
+    if (y > Math.max(PULL_TO_CLOSE, Math.abs(x))) onClose();
+    else if (Math.abs(x) > PULL_TO_TURN) gallery.current?.setIndex(index - Math.sign(x));
   }
 
   function pull({ translateY, released }: VerticalPullOptions): void {
@@ -82,7 +86,8 @@ export function PhotoViewer({ photos, firstIndex, onTurn, onClose }: Props): Rea
           tapOnEdgeToItem={false}
           onIndexChange={turn}
           customTransition={slide}
-          onPanEnd={finishPull}
+          onPanEnd={finishPan}
+          onSwipe={(direction) => direction === "down" && !isZoomed() && onClose()}
           onVerticalPull={pull}
           renderItem={({ fileUri, width, height }, at) => (
             <Photo
