@@ -30,7 +30,7 @@ const useStyles = themedStyles((palette) => ({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: SPACE.m,
-    marginTop: SPACE.xs,
+    marginVertical: 2,
     paddingHorizontal: SPACE.m,
     borderRadius: RADIUS.control,
     backgroundColor: palette.selection,

@@ -23,14 +23,13 @@ export function PhotosField({ tray, newMeetupDate, change }: Props): ReactNode {
   const { tiles, isPicking, problems } = useSyncExternalStore(tray.subscribe, tray.state);
   const { isDenied, addPhotos } = useAddPhotos(tray);
   const { fieldDate, time } = useFormats();
-  const takenAt = newMeetupDate === null ? null : tiles[0]?.takenAt;
+  const takenAt = tiles[0]?.takenAt ?? null;
+  const isOffered =
+    takenAt !== null && newMeetupDate !== null && dateKeyOf(takenAt) !== newMeetupDate;
 
   return (
     <Field label={photoText.field} aside={commonText.counter(tiles.length, PHOTO_LIMIT)}>
-      <PhotoGrid tray={tray} tiles={tiles} isPicking={isPicking} onAdd={addPhotos} />
-      {photoProblemTexts(problems).map((message) => (
-        <Announcement key={message} message={message} />
-      ))}
+      {/* Where the finger just was: below the grid it could be off the screen. */}
       {isDenied && (
         <Banner
           message={photoText.denied}
@@ -38,7 +37,11 @@ export function PhotosField({ tray, newMeetupDate, change }: Props): ReactNode {
           onPress={openSystemSettings}
         />
       )}
-      {takenAt && dateKeyOf(takenAt) !== newMeetupDate && (
+      <PhotoGrid tray={tray} tiles={tiles} isPicking={isPicking} onAdd={addPhotos} />
+      {photoProblemTexts(problems).map((message) => (
+        <Announcement key={message} message={message} />
+      ))}
+      {isOffered && (
         <Banner
           message={photoText.takenOn(fieldDate(takenAt), time(takenAt))}
           action={photoText.useDate}
