@@ -121,6 +121,11 @@ test("photos are reordered by dragging or with the keyboard, and the first is th
   await drag(tile(page, "2 of 5"), tile(page, "4 of 5"));
   await expectTiles(page, [405, 402, 403, 401, 404]);
 
+  await expect(tile(page, "1 of 5").locator(".."), "the page scrolls from a tile").toHaveCSS(
+    "touch-action",
+    "pan-y",
+  );
+
   await tile(page, "3 of 5").press("Enter");
   for (let step = 0; step < 3; step++) await control(page, "Move earlier").press("Enter");
   await expectTiles(page, [403, 405, 402, 401, 404]);

@@ -27,7 +27,7 @@ export const photoText = {
   denied: "Photo access is off. You can still save this meetup without photos.",
   openSettings: "Open settings",
   takenOn: (date: string, time: string): string => `Taken ${date}\nat ${time}`,
-  useDate: "Use this date",
+  takeDate: "Use this date",
 
   open: (index: number, count: number): string => `Open photo ${index + 1} of ${count}`,
   close: "Close",

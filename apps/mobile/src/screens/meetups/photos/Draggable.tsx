@@ -25,10 +25,12 @@ interface Props {
 const HOLD_MS = 250;
 const SIDEWAYS = 10;
 const GLIDE = { duration: 180 };
+/** For a browser. The gestures need it too: each change to one resets the detector's value. */
+const SCROLLABLE = { touchAction: "pan-y" } as const;
 
 // The worklets plugin refuses a spread in an object that is written straight into the hook's call.
 function useDrag(drag: PanGestureConfig, trigger: PanGestureConfig): PanGesture {
-  return usePanGesture(Object.assign({}, drag, trigger));
+  return usePanGesture(Object.assign({}, SCROLLABLE, drag, trigger));
 }
 
 /** Lifts when held, or when pulled sideways. A finger that sets off up or down scrolls the page. */
@@ -79,7 +81,7 @@ export function Draggable({ grid, index, place, onHover, onDrop, children }: Pro
   });
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture} {...SCROLLABLE}>
       <Animated.View style={[styles.tile, { width: grid.size, height: grid.size }, motion]}>
         {children}
       </Animated.View>

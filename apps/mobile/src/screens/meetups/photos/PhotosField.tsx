@@ -44,7 +44,7 @@ export function PhotosField({ tray, newMeetupDate, change }: Props): ReactNode {
       {isOffered && (
         <Banner
           message={photoText.takenOn(fieldDate(takenAt), time(takenAt))}
-          action={photoText.useDate}
+          action={photoText.takeDate}
           onPress={() => change({ date: dateKeyOf(takenAt), time: timeOfDayOf(takenAt) })}
         />
       )}
