@@ -10,6 +10,7 @@ import {
   type MonthKey,
   type WallTime,
 } from "@meetup/model";
+import type { UnknownAction } from "@reduxjs/toolkit";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { cache, fromDiary } from "./cache";
 import { useAppSelector } from "./hooks";
@@ -59,6 +60,13 @@ export function useMonthMarks(month: MonthKey): MeetupMark[] | undefined {
   const select = monthMarks.select(month);
   return useAppSelector((state) => select(state).data);
 }
+
+export function useMonthFailed(month: MonthKey): boolean {
+  const select = monthMarks.select(month);
+  return useAppSelector((state) => select(state).isError);
+}
+
+export const readMonthsAgain = (): UnknownAction => cache.util.invalidateTags(["meetups"]);
 
 /** "Now" as far as these marks can tell, so that the minute's tick redraws nothing. */
 export function useSteadyNow(marks: readonly MeetupMark[] | undefined): WallTime {

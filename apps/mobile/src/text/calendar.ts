@@ -22,7 +22,7 @@ export const calendarText = {
     return met.faces[0] ? `${date}, with ${names}` : `${date}, ${names}`;
   },
   more: (count: number): string => `+${count}`,
-  noCast: "No friends on this month's page yet",
+  noCast: "Friends you meet this month gather here",
   planned: "planned",
   castMember: ({ friend, count, hasPlanned }: CastMember): string =>
     `${friend.name}, ${count === 0 && hasPlanned ? "planned" : commonText.meetupCount(count)}`,
@@ -36,5 +36,6 @@ export const yearText = {
   previous: "Previous year",
   next: "Next year",
   choose: (year: number): string => `${year}, choose a year`,
-  month: (title: string, count: number): string => `${title}, ${commonText.meetupCount(count)}`,
+  month: (name: string, year: number, count: number): string =>
+    `${name}, ${commonText.meetupCount(count)} in ${year}`,
 } as const;

@@ -1,15 +1,19 @@
 import { castLedBy, castOf, type MonthKey } from "@meetup/model";
 import { useDeferredValue, useEffect, useRef, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { Button } from "../../components/Button";
 import { Text } from "../../components/Text";
 import {
+  readMonthsAgain,
+  useMonthFailed,
   useMonthMarks,
   useSpotlightId,
   useSpotlitFriend,
   useSteadyNow,
 } from "../../state/calendar-reads";
-import { useAppSelector } from "../../state/hooks";
+import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import { calendarText } from "../../text/calendar";
+import { commonText } from "../../text/common";
 import { SPACE, TOUCH } from "../../theme/tokens";
 import { CastChip, CHIP_TEXT_SCALE } from "./CastChip";
 
@@ -62,9 +66,15 @@ export function Cast({ isCompact }: { isCompact: boolean }): ReactNode {
   const shown = useAppSelector(({ calendar }) => calendar.month);
   // The grid goes first, at launch and on every turn of the page.
   const month = useDeferredValue(shown, "");
+  const dispatch = useAppDispatch();
+  const hasFailed = useMonthFailed(shown);
   return (
     <View style={[styles.row, !isCompact && styles.roomy]}>
-      {month !== "" && <Chips month={month} />}
+      {hasFailed ? (
+        <Button label={commonText.tryAgain} onPress={() => dispatch(readMonthsAgain())} />
+      ) : (
+        month !== "" && <Chips month={month} />
+      )}
     </View>
   );
 }

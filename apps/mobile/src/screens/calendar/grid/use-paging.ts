@@ -9,6 +9,7 @@ import {
   type SharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { dropClickAfterDrag } from "./drag-click";
 
 const FIRST = monthNumber(FIRST_MONTH);
 const LAST = monthNumber(LAST_MONTH);
@@ -59,6 +60,7 @@ export function usePaging(page: number, width: number, onTurn: (page: number) =>
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       "worklet";
+      scheduleOnRN(dropClickAfterDrag);
       const pull = -(translationX + velocityX * COAST_SECONDS) / width;
       // A flick back takes a drag back; it never turns the other way.
       const turns = !canceled && Math.abs(pull) > TURN_SHARE && pull * translationX < 0;

@@ -1,4 +1,11 @@
-import { GRID_COLUMNS, GRID_ROWS, monthGrid, monthKeyOf, type YearMonth } from "@meetup/model";
+import {
+  GRID_COLUMNS,
+  GRID_ROWS,
+  monthGrid,
+  monthKeyOf,
+  yearOf,
+  type YearMonth,
+} from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../../components/Text";
@@ -18,14 +25,18 @@ interface Props extends YearMonth {
 }
 
 export function SmallMonth({ month, count, days, width, spotlightId, onPress }: Props): ReactNode {
-  const { locale, monthTitle, shortMonth } = useFormats();
+  const { locale, shortMonth } = useFormats();
   const palette = usePalette();
   const today = useToday();
   const pitch = width / GRID_COLUMNS;
   const grid = monthGrid(month, locale.firstWeekday);
   const layers = drawDots(grid, { days, today, spotlightId, pitch }, palette);
   return (
-    <Touch label={yearText.month(monthTitle(month), count)} onPress={onPress} style={{ width }}>
+    <Touch
+      label={yearText.month(shortMonth(month), yearOf(month), count)}
+      onPress={onPress}
+      style={{ width }}
+    >
       <View style={styles.heading}>
         <Text
           kind="section"

@@ -1,0 +1,2 @@
+/** On a phone, a swipe cancels the press that it began as. */
+export function dropClickAfterDrag(): void {}

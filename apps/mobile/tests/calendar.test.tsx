@@ -1,0 +1,329 @@
+import { DatabaseSync } from "node:sqlite";
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { Platform, processColor } from "react-native";
+import { COLORS } from "../src/components/character-art";
+import {
+  addFriend,
+  alerts,
+  appState,
+  back,
+  buttonNames,
+  clock,
+  database,
+  fillMeetup,
+  launchApp,
+  localization,
+  logMeetup,
+  press,
+  restartApp,
+  settle,
+} from "./support";
+import { launchWithMeetups } from "./support/seed";
+
+const HIDDEN = { includeHiddenElements: true };
+const DAY = /^\w+day,? .*\d{4}/;
+const CHIP = /^(Mina|Joon|Ava|Theo), /;
+const CARD = /^\d+:\d\d/;
+
+const button = (name) => screen.queryByRole("button", { name });
+const page = (month = "2027-01") => screen.getByTestId(`page-${month}`, HIDDEN);
+const shownMonth = () => buttonNames(/show the year$/)[0].split(",")[0];
+const selectedDay = () =>
+  screen.queryByRole("button", { name: DAY, selected: true })?.props.accessibilityLabel;
+
+/** The colours of the faces that a month draws, with how strongly. */
+function faces(month?: string) {
+  const drawn = {};
+  for (const { props } of page(month).queryAll(({ type }) => type === "RNSVGPath")) {
+    const color = [...COLORS, { name: "Grey", hex: "#BDB5AA" }].find(
+      ({ hex }) => processColor(hex) === props.fill?.payload,
+    );
+    if (color) (drawn[color.name] ??= []).push(props.fillOpacity);
+  }
+  return drawn;
+}
+
+/** The day that the open editor will save, found by saving it. */
+async function savedDay() {
+  await fillMeetup({ friends: ["Mina"], purpose: "Coffee" });
+  await press("Save");
+  return database.query("SELECT dateKey FROM meetups ORDER BY rowid DESC")[0].dateKey;
+}
+
+describe("cells", () => {
+  test("acceptance 4: a meetup with Mina on the 12th shows her face there, and tapping lists it", async () => {
+    await launchApp();
+    await addFriend("Mina", ["Lime", "Flower"]);
+    await logMeetup({ friends: ["Mina"], date: "2027-01-12", time: "18:00", place: "The pier" });
+    await press("Calendar", "tab");
+    expect(page()).toContainElement(screen.getByTestId("arriving-face", HIDDEN));
+    await settle();
+    await settle();
+    expect(faces()).toEqual({ Lime: [1] });
+    expect(screen.queryByTestId("arriving-face", HIDDEN)).toBeNull();
+
+    await press("Tuesday, January 12, 2027, with Mina");
+    expect(buttonNames(CARD)).toEqual([
+      expect.stringMatching(/^6:00\sPM, Coffee, The pier, Mina$/),
+    ]);
+  });
+
+  test("acceptance 5: four friends on one day show three faces and +1", async () => {
+    await launchWithMeetups([
+      ["2027-01-12T12:00", "Mina", "Joon"],
+      ["2027-01-12T18:00", "Ava", "Mina", "Theo"],
+    ]);
+    expect(faces()).toEqual({ Coral: [1], Orange: [1], Yellow: [1] });
+    expect(within(page()).getByText("+1", HIDDEN)).toBeOnTheScreen();
+    expect(button("Tuesday, January 12, 2027, with Joon, Mina, Ava, Theo")).toBeOnTheScreen();
+  });
+
+  test("a meetup whose friends were all removed shows one grey face", async () => {
+    await launchWithMeetups([["2027-01-12T12:00"]]);
+    expect(faces()).toEqual({ Grey: [1] });
+    expect(button("Tuesday, January 12, 2027, Friend removed")).toBeOnTheScreen();
+  });
+
+  test("a planned meetup is lighter and uncounted until the minute it begins", async () => {
+    await launchWithMeetups([["2027-01-20T10:30", "Mina"]]);
+    expect(faces()).toEqual({ Coral: [0.6] });
+    expect(screen.getByHintText("Today, Planned")).toBeOnTheScreen();
+    expect(buttonNames(CHIP)).toEqual(["Mina, planned"]);
+    expect(screen.getByText("Log your first meetup!")).toBeOnTheScreen();
+
+    await clock.advance(30);
+    expect(faces()).toEqual({ Coral: [1] });
+    expect(buttonNames(CHIP)).toEqual(["Mina, 1 meetup"]);
+    expect(screen.getByText("Nice catch-ups this month.")).toBeOnTheScreen();
+  });
+
+  test("weeks and dates follow the device, and only the month in view can be reached", async () => {
+    localization.set({ languageTag: "de-DE", firstWeekday: 2 });
+    await clock.set("2026-11-10T10:00");
+    await launchApp();
+    expect(
+      screen
+        .getAllByText(/^[MDFS]$/, HIDDEN)
+        .map(({ props }) => props.children)
+        .join(""),
+    ).toBe("MDMDFSS");
+    const days = buttonNames(/\d\. \w+ 20\d\d$/);
+    expect(days).toHaveLength(30);
+    expect([days[0], days[29]]).toEqual(["Sonntag, 1. November 2026", "Montag, 30. November 2026"]);
+  });
+});
+
+describe("my character", () => {
+  const inJanuary = (count) =>
+    Array.from({ length: count }, (_, n) => [`2027-01-0${n + 1}T12:00`, "Mina"]);
+
+  test.each([
+    ["Log your first meetup!", [["2027-01-21T12:00", "Mina"]]],
+    ["It's been quiet — time to see a friend?", [["2026-12-21T23:59", "Mina"]]],
+    ["Nice catch-ups this month.", inJanuary(3)],
+    ["You've been social lately!", [["2026-12-22T00:00", "Mina"], ...inJanuary(3)]],
+    ["Busy month! Don't forget to rest.", inJanuary(8)],
+  ])("says: %s", async (message, meetups) => {
+    await launchWithMeetups(meetups);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  test("opens its editor when tapped", async () => {
+    await launchApp();
+    await press("Edit my character");
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Me");
+  });
+});
+
+describe("moving", () => {
+  test("from the 31st of January the next month is February, and + is for today again", async () => {
+    await launchWithMeetups([["2027-01-02T12:00", "Mina"]]);
+    await press("Sunday, January 31, 2027");
+    await press("Close");
+    await press("Add meetup");
+    expect(await savedDay()).toBe("2027-01-31");
+
+    await press("Next month");
+    expect(shownMonth()).toBe("February 2027");
+    await press("Add meetup");
+    expect(await savedDay()).toBe("2027-01-20");
+    expect(shownMonth()).toBe("January 2027");
+  });
+
+  test("Today shows only on other months, and it or the active tab goes back", async () => {
+    await launchApp();
+    expect(button("Today")).toBeNull();
+    await press("Previous month");
+    await press("Today");
+    expect(shownMonth()).toBe("January 2027");
+
+    await press("Next month");
+    await press("Friends", "tab");
+    await press("Calendar", "tab");
+    expect(shownMonth()).toBe("February 2027");
+    await press("Calendar", "tab");
+    expect(shownMonth()).toBe("January 2027");
+  });
+
+  test("the selected day goes back to today on the active tab, and at launch", async () => {
+    await launchApp();
+    for (const reset of [() => press("Calendar", "tab"), restartApp]) {
+      await press("Tuesday, January 5, 2027");
+      await press("Close");
+      expect(selectedDay()).toBe("Tuesday, January 5, 2027");
+      await reset();
+      expect(selectedDay()).toBe("Wednesday, January 20, 2027");
+    }
+  });
+
+  test("over midnight, today, the selected day, the month and the bubble move on", async () => {
+    await clock.set("2027-01-31T23:58");
+    await launchWithMeetups([["2027-01-02T12:00", "Mina"]]);
+    await press("Tuesday, January 5, 2027");
+    await press("Close");
+    expect(screen.getByText("Nice catch-ups this month.")).toBeOnTheScreen();
+
+    await clock.advance(5);
+    expect(selectedDay()).toBe("Monday, February 1, 2027");
+    expect(within(page("2027-02")).getByTestId("today-mark", HIDDEN)).toHaveTextContent("1");
+    expect(screen.getByText("It's been quiet — time to see a friend?")).toBeOnTheScreen();
+  });
+
+  test("a new day leaves somebody who is reading another month on their page", async () => {
+    await launchApp();
+    await press("Previous month");
+    await appState.background();
+    await clock.set("2027-01-22T09:00");
+    await appState.foreground();
+    expect(shownMonth()).toBe("December 2026");
+    await press("Today");
+    expect(selectedDay()).toBe("Friday, January 22, 2027");
+  });
+
+  test("after a save the calendar shows that meetup's month", async () => {
+    await launchWithMeetups([["2027-01-02T12:00", "Mina"]]);
+    await press("Tuesday, January 5, 2027");
+    await press("Add meetup here");
+    await fillMeetup({ date: "2025-06-07" });
+    await savedDay();
+    expect(button("Saturday, June 7, 2025, with Mina")).toBeOnTheScreen();
+  });
+
+  test("the neighbouring months are drawn, and each turn of the page is one query", async () => {
+    await launchWithMeetups([
+      ["2026-12-02T12:00", "Mina"],
+      ["2027-02-02T12:00", "Joon"],
+    ]);
+    expect([faces("2026-12"), faces("2027-02")]).toEqual([{ Coral: [1] }, { Orange: [0.6] }]);
+    const prepare = jest.spyOn(DatabaseSync.prototype, "prepare");
+    await press("Next month");
+    expect(prepare.mock.calls.filter(([sql]) => sql.includes("meetupFriends"))).toHaveLength(1);
+    prepare.mockRestore();
+  });
+
+  test("a month that can't be read says so, and can be tried again", async () => {
+    await launchWithMeetups([["2025-01-02T12:00", "Mina"]]);
+    await press(/show the year$/);
+    await press("Previous year");
+    await press("Previous year");
+    database.query("ALTER TABLE photos RENAME TO mislaid");
+    await press("Jan, 1 meetup in 2025");
+    expect(screen.getByText("Couldn't read the diary, try again")).toBeOnTheScreen();
+    database.query("ALTER TABLE mislaid RENAME TO photos");
+    await press("Try again");
+    expect(buttonNames(CHIP)).toEqual(["Mina, 1 meetup"]);
+  });
+
+  test.each([
+    ["1900", "January", "Previous month"],
+    ["2100", "December", "Next month"],
+  ])("%s is four taps away, and the calendar ends there", async (year, month, beyond) => {
+    await launchApp();
+    await press(/show the year$/);
+    await press("2027, choose a year");
+    await press(year);
+    await press(`${month.slice(0, 3)}, 0 meetups in ${year}`);
+    await press(beyond);
+    expect(shownMonth()).toBe(`${month} ${year}`);
+  });
+});
+
+describe("the spotlight", () => {
+  const MEETUPS = [
+    ["2026-12-05T12:00", "Mina"],
+    ["2027-01-05T12:00", "Mina"],
+    ["2027-01-12T12:00", "Ava", "Joon", "Mina", "Theo"],
+  ];
+
+  test("dims other days, brings its friend out from behind +n, and lasts until tapped again", async () => {
+    await launchWithMeetups(MEETUPS);
+    const cast = ["Mina, 2 meetups", "Ava, 1 meetup", "Joon, 1 meetup", "Theo, 1 meetup"];
+    await press("Theo, 1 meetup");
+    expect(faces()).toEqual({ Coral: [0.16], Orange: [1], Yellow: [1], Lime: [1] });
+    expect(buttonNames(CHIP)).toEqual(cast);
+
+    await press("Previous month");
+    expect(buttonNames(CHIP)).toEqual(["Theo, 0 meetups", "Mina, 1 meetup"]);
+    await press(/show the year$/);
+    expect(button("Dec, 0 meetups in 2026")).toBeOnTheScreen();
+    await press("Theo, 0 meetups");
+    await press("Dec, 1 meetup in 2026");
+    expect(faces("2026-12")).toEqual({ Coral: [1] });
+    expect(buttonNames(CHIP)).toEqual(["Mina, 1 meetup"]);
+  });
+
+  test("goes out when its friend is deleted", async () => {
+    await launchWithMeetups(MEETUPS);
+    await press("Theo, 1 meetup");
+    await press("Friends", "tab");
+    await press(/^Theo/);
+    await press("Delete");
+    await alerts.press("Delete");
+    await press("Calendar", "tab");
+    expect(faces()).toEqual({ Coral: [1], Orange: [1], Yellow: [1] });
+    expect(buttonNames(CHIP)).toHaveLength(3);
+  });
+});
+
+describe("the Day sheet", () => {
+  test("lists in time order, hides the calendar, and is up to date on return", async () => {
+    await launchWithMeetups([
+      ["2027-01-12T18:00", "Mina"],
+      ["2027-01-12T09:00", "Joon"],
+    ]);
+    await press(/^Tuesday, January 12/);
+    expect(buttonNames(CARD)).toEqual([
+      expect.stringMatching(/Joon$/),
+      expect.stringMatching(/Mina$/),
+    ]);
+    expect(button("Next month")).toBeNull();
+
+    for (const card of [/Joon$/, /Mina$/]) {
+      await press(card);
+      await press("Delete");
+      await alerts.press("Delete");
+    }
+    expect(screen.getByText("No meetups this day")).toBeOnTheScreen();
+  });
+
+  test("closes on Android's Back or VoiceOver's escape, but not from under another screen", async () => {
+    await launchWithMeetups([["2027-01-12T18:00", "Mina"]]);
+    await press(/^Tuesday, January 12/);
+    await press(CARD);
+    await back.go();
+    expect(button("Add meetup here")).toBeOnTheScreen();
+
+    if (Platform.OS === "android") await back.go();
+    else await fireEvent(button("Close"), "accessibilityEscape");
+    expect(button("Add meetup here")).toBeNull();
+    expect(button("Next month")).toBeOnTheScreen();
+    expect(back.leftApp()).toBe(false);
+  });
+
+  test("a long press skips it and opens the editor on that day", async () => {
+    await launchWithMeetups([["2027-01-02T12:00", "Mina"]]);
+    await fireEvent(button("Friday, January 8, 2027"), "longPress");
+    expect(await savedDay()).toBe("2027-01-08");
+    expect(button("Add meetup here")).toBeNull();
+  });
+});

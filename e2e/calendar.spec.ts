@@ -1,0 +1,284 @@
+import type { Locator, Page } from "@playwright/test";
+import {
+  addFriend,
+  advanceClock,
+  answer,
+  control,
+  drag,
+  expect,
+  expectAccessible,
+  fillMeetup,
+  logMeetup,
+  longPress,
+  openApp,
+  save,
+  swipe,
+  tap,
+  test,
+} from "./support/index.ts";
+
+const day = (page: Page, date: string) => control(page, new RegExp(`^\\w+day, ${date}, 20\\d\\d`));
+const title = (page: Page) => control(page, /show the year$/);
+const pager = (page: Page) => page.getByTestId("month-pager");
+const month = (page: Page, key = "2027-01") => page.getByTestId(`page-${key}`);
+const sheet = (page: Page) => page.getByRole("dialog");
+const cards = (page: Page) => sheet(page).getByRole("button", { name: /^\d+:\d\d/ });
+const leftEdge = async (element: Locator) => (await element.boundingBox()).x;
+
+async function expectWithin(inner: Locator, outer: Locator) {
+  const [a, b] = [await inner.boundingBox(), await outer.boundingBox()];
+  const [x, y] = [a.x + a.width / 2 - b.x, a.y + a.height / 2 - b.y];
+  expect([x > 0, x < b.width, y > 0, y < b.height]).toEqual([true, true, true, true]);
+}
+
+/** Gives a function that lists the elements of the grid that have changed since. */
+async function watchGrid(page: Page) {
+  const changed = await pager(page).evaluateHandle((grid) => {
+    const names = new Set();
+    new MutationObserver((records) => {
+      for (const { target } of records)
+        names.add(target.ariaLabel ?? target.dataset?.testid ?? target.nodeName);
+    }).observe(grid, { subtree: true, attributes: true, childList: true, characterData: true });
+    return names;
+  });
+  return () => changed.evaluate((names) => [...names].sort());
+}
+
+test("acceptance 4: Mina's face shows in the 12th's cell, and tapping it lists the meetup", async ({
+  page,
+}) => {
+  await openApp(page);
+  await addFriend(page, "Mina", ["Lime", "Flower"]);
+  await logMeetup(page, { friends: ["Mina"], date: "2027-01-12", place: "The pier" });
+  await tap(page, "Calendar", "tab");
+  const face = month(page).locator('> svg path[fill="#B9D65C"]');
+  await expect(face).toBeVisible();
+  await expectWithin(face, day(page, "January 12"));
+
+  await tap(page, "Tuesday, January 12, 2027, with Mina");
+  await expect(cards(page)).toHaveAccessibleName(/Coffee, The pier, Mina$/);
+});
+
+test("acceptance 5: four friends on one day show three faces and +1", async ({ page }) => {
+  const friends = { Ava: "Coral", Joon: "Orange", Mina: "Yellow", Theo: "Lime" };
+  await openApp(page);
+  for (const [name, color] of Object.entries(friends)) await addFriend(page, name, [color]);
+  await logMeetup(page, { friends: Object.keys(friends), date: "2027-01-12" });
+  await tap(page, "Calendar", "tab");
+
+  const cell = control(page, "Tuesday, January 12, 2027, with Ava, Joon, Mina, Theo");
+  for (const hex of ["#F4796B", "#F8A055", "#F6CF4F"])
+    await expectWithin(month(page).locator(`> svg path[fill="${hex}"]`), cell);
+  await expect(month(page).locator('path[fill="#B9D65C"]')).toHaveCount(0);
+  await expectWithin(month(page).getByText("+1", { exact: true }), cell);
+});
+
+test.describe("in London, where weeks start on Monday", () => {
+  test.use({ locale: "en-GB", timezoneId: "Europe/London" });
+
+  test("every date appears once across the clock changes, and November takes six rows", async ({
+    page,
+  }) => {
+    await openApp(page, { now: "2026-10-25T00:30" });
+    const days = control(page, /^\w+day,? \d/);
+    for (const length of [31, 30, 31, 31, 28, 31]) {
+      await expect(days).toHaveCount(length);
+      const numbers = await days.evaluateAll((all) =>
+        all.map((one) => Number(/\d+/.exec(one.ariaLabel))),
+      );
+      expect(numbers).toEqual(Array.from({ length }, (_, index) => index + 1));
+      if (length === 30) {
+        const [first, last] = [await days.first().boundingBox(), await days.last().boundingBox()];
+        expect((last.y - first.y) / first.height).toBeCloseTo(5);
+        expect((first.x - last.x) / first.width).toBeCloseTo(6);
+        await expect(days.last()).toBeInViewport({ ratio: 1 });
+      }
+      await tap(page, "Next month");
+    }
+  });
+});
+
+test.describe("on the sample diary", () => {
+  test.use({ edition: "demo" });
+
+  test("the months follow a finger, already drawn, and spring back from a short drag", async ({
+    page,
+  }) => {
+    await openApp(page, { size: 60 });
+    await expect(month(page, "2026-12").locator("svg")).toBeAttached();
+    const touch = await page.context().newCDPSession(page);
+    const send = (type, ...xs) =>
+      touch.send("Input.dispatchTouchEvent", { type, touchPoints: xs.map((x) => ({ x, y: 400 })) });
+    await send("touchStart", 100);
+    for (const x of [115, 130, 150]) await send("touchMove", x);
+    await expect.poll(() => leftEdge(month(page))).toBeGreaterThan(0);
+    const [before, held] = [await leftEdge(month(page)), 150];
+    await send("touchMove", held + 100);
+    await expect.poll(() => leftEdge(month(page))).toBeGreaterThan(before + 99);
+    expect(await leftEdge(month(page, "2026-12"))).toBeCloseTo((await leftEdge(month(page))) - 390);
+
+    for (const x of [200, 160, 130, 125]) await send("touchMove", x);
+    await send("touchEnd");
+    await expect.poll(() => leftEdge(month(page))).toBe(0);
+    await expect(title(page)).toHaveText("January 2027");
+    await expect(sheet(page)).toBeHidden();
+  });
+
+  test("swipes and taps in quick succession lose no step, and the grid keeps its size", async ({
+    page,
+  }) => {
+    await openApp(page, { size: 60 });
+    const size = await pager(page).boundingBox();
+    for (let n = 0; n < 4; n += 1) await swipe(pager(page), "left");
+    await expect(title(page)).toHaveText("May 2027");
+    expect(await pager(page).boundingBox()).toEqual(size);
+
+    await control(page, "Previous month").evaluate((button) => {
+      for (let n = 0; n < 7; n += 1) button.click();
+    });
+    await swipe(pager(page), "right");
+    await expect(title(page)).toHaveText("September 2026");
+    await expect.poll(() => leftEdge(month(page, "2026-09"))).toBe(0);
+    await tap(page, "Today");
+    await expect.poll(() => leftEdge(month(page))).toBe(0);
+  });
+
+  test("selecting a day changes two cells, and the minute's tick changes none", async ({
+    page,
+  }) => {
+    await openApp(page, { size: 60 });
+    await day(page, "January 6").tap();
+    await tap(page, "Close");
+    await expect(sheet(page)).toBeHidden();
+    const changes = await watchGrid(page);
+    await advanceClock(page, 1);
+    await day(page, "January 7").tap();
+    await expect(sheet(page)).toBeVisible();
+    expect(await changes()).toEqual([
+      expect.stringMatching(/^Thursday, January 7/),
+      expect.stringMatching(/^Wednesday, January 6/),
+      "selected-mark",
+    ]);
+  });
+
+  test("the sheet fits its cards, follows changes, and closes by drag, scrim or Escape", async ({
+    page,
+  }) => {
+    await openApp(page, { size: 0 });
+    const heading = sheet(page).getByRole("heading");
+    const add = control(page, "Add meetup here");
+    await day(page, "January 12").tap();
+    await expect(sheet(page).getByText("No meetups this day")).toBeInViewport();
+    for (const time of ["19:00", "12:30"]) {
+      await add.tap();
+      await fillMeetup(page, { friends: ["Mina"], purpose: "Meal", time });
+      await save(page);
+    }
+    await expect(cards(page)).toHaveText([/^12:30/, /^7:00/]);
+    await expect(cards(page).last()).toBeInViewport({ ratio: 1 });
+    await cards(page).first().tap();
+    await tap(page, "Delete");
+    await answer(page, "Delete");
+    await expect(cards(page)).toHaveText([/^7:00/]);
+    await expect.poll(async () => (await heading.boundingBox()).y).toBeGreaterThan(590);
+    await expect(add).toBeInViewport({ ratio: 1 });
+
+    for (const close of [
+      () => drag(heading, { dx: 0, dy: 190 }),
+      () => page.touchscreen.tap(100, 25),
+      () => page.keyboard.press("Escape"),
+    ]) {
+      await close();
+      await expect(sheet(page)).toBeHidden();
+      await day(page, "January 12").tap();
+      await expect(add).toBeInViewport({ ratio: 1 });
+    }
+  });
+
+  test("the sheet scrolls through 20 meetups, with its title and button in place", async ({
+    page,
+  }) => {
+    await openApp(page, { size: 20, crowdedDay: 20 });
+    await day(page, "January 19").tap();
+    await expect(cards(page)).toHaveCount(20);
+    await expect(cards(page).nth(2)).toBeInViewport();
+    await swipe(cards(page).nth(2), "up", 300);
+    await expect(cards(page).first()).not.toBeInViewport();
+    await expect(sheet(page).getByRole("heading")).toBeInViewport();
+    await expect(control(page, "Add meetup here")).toBeInViewport();
+    await cards(page).last().tap();
+    await expect(control(page, "Edit")).toBeVisible();
+  });
+
+  test("a long press opens the editor on that day, and touches nothing in it", async ({ page }) => {
+    await openApp(page, { size: 60 });
+    await longPress(day(page, "January 8"));
+    await expect(control(page, "Date", "textbox")).toHaveValue("2027-01-08");
+    await tap(page, "Cancel");
+    await expect(title(page)).toBeVisible();
+  });
+
+  test("my character hops and a face pops in, unless motion is reduced", async ({ page }) => {
+    for (const [reducedMotion, seed, moves] of [
+      ["no-preference", 1, true],
+      ["reduce", 2, false],
+    ]) {
+      await page.emulateMedia({ reducedMotion });
+      await openApp(page, { size: 0, seed });
+      await tap(page, "Add meetup");
+      await fillMeetup(page, { friends: ["Mina"], purpose: "Meal" });
+      const poses = await page.evaluateHandle(() => {
+        const seen = { "my-character": new Set(), "arriving-face": new Set() };
+        new MutationObserver((records) => {
+          for (const { target } of records)
+            seen[target.dataset.testid]?.add(target.style.transform);
+        }).observe(document.body, { subtree: true, attributeFilter: ["style"] });
+        return seen;
+      });
+      await save(page);
+      await expect(month(page).locator("> svg")).toBeVisible();
+      const counts = await poses.evaluate((seen) => Object.values(seen).map(({ size }) => size));
+      expect(counts.map((count) => count > 2)).toEqual([moves, moves]);
+    }
+  });
+
+  for (const [colorScheme, viewport] of [
+    ["light", { width: 320, height: 568 }],
+    ["dark", { width: 820, height: 1180 }],
+  ]) {
+    test(`it fits ${viewport.width} points and passes axe in ${colorScheme} mode`, async ({
+      page,
+    }) => {
+      await page.setViewportSize(viewport);
+      await page.emulateMedia({ colorScheme });
+      await openApp(page, { size: 200 });
+      await tap(page, /^Mina, /);
+      await expect(day(page, "January 31")).toBeInViewport({ ratio: 0.99 });
+      const { width, height } = await day(page, "January 31").boundingBox();
+      expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+      await expectAccessible(page);
+
+      for (const next of [day(page, "January 12"), control(page, "Close"), title(page)]) {
+        await next.tap();
+        await expectAccessible(page);
+      }
+    });
+  }
+
+  test.describe("with a mouse", () => {
+    test.use({ hasTouch: false, isMobile: false });
+
+    test("a drag turns the page without opening the day that it began on", async ({ page }) => {
+      await openApp(page, { size: 60 });
+      await day(page, "January 15").hover();
+      await page.mouse.down();
+      await page.mouse.move(40, 480, { steps: 10 });
+      await page.mouse.up();
+      await expect.poll(() => leftEdge(month(page, "2027-02"))).toBe(0);
+      await expect(sheet(page)).toBeHidden();
+
+      await day(page, "February 12").click();
+      await expect(sheet(page)).toBeVisible();
+    });
+  });
+});

@@ -1,0 +1,91 @@
+import { expect, test } from "vitest";
+import {
+  castLedBy,
+  castOf,
+  isDimmed,
+  lastStart,
+  metDays,
+  monthsOfYear,
+  shownFaces,
+} from "../index.ts";
+
+const NOW = "2027-01-20T10:00";
+
+const friend = (name: string) => ({ id: name, name, colorIndex: 0, faceIndex: 0 });
+const mark = (startAt: string, names: string[], hasPhotos = false) => ({
+  startAt,
+  hasPhotos,
+  friends: names.map(friend),
+});
+const dayOf = (...marks) => [...metDays(marks, NOW).values()][0];
+const namesOf = (faces) => faces.map((face) => face?.name ?? null);
+const countsOf = (cast) => cast.map(({ friend: { name }, count }) => `${name} ${count}`);
+
+test("a day shows each friend once, by their first meetup and then by name", () => {
+  const day = dayOf(
+    mark("2027-01-12T09:00", ["Mina", "Zoe"]),
+    mark("2027-01-12T18:00", ["Ava", "Mina"]),
+  );
+  expect(namesOf(day.faces)).toEqual(["Mina", "Zoe", "Ava"]);
+});
+
+test("meetups whose friends were removed share one face, behind the friends who remain", () => {
+  const day = dayOf(
+    mark("2027-01-12T09:00", []),
+    mark("2027-01-12T10:00", []),
+    mark("2027-01-12T18:00", ["Ava"]),
+  );
+  expect(namesOf(day.faces)).toEqual(["Ava", null]);
+});
+
+test("a day is planned only when all of its meetups are", () => {
+  const later = mark("2027-01-20T10:01", ["Ava"]);
+  expect(dayOf(later).isPlanned).toBe(true);
+  expect(dayOf(mark(NOW, ["Mina"]), later).isPlanned).toBe(false);
+});
+
+test("a day has photos if any of its meetups has", () => {
+  const plain = mark("2027-01-12T09:00", ["Ava"]);
+  expect(dayOf(plain).hasPhotos).toBe(false);
+  expect(dayOf(plain, mark("2027-01-12T10:00", ["Ava"], true), plain).hasPhotos).toBe(true);
+});
+
+test("three faces fit, and the friend in the spotlight is always one of them", () => {
+  const day = dayOf(mark("2027-01-12T09:00", ["A", "B", "C", "D", "E"]));
+  expect(namesOf(shownFaces(day, null))).toEqual(["A", "B", "C"]);
+  expect(namesOf(shownFaces(day, "B"))).toEqual(["A", "B", "C"]);
+  expect(namesOf(shownFaces(day, "E"))).toEqual(["A", "B", "E"]);
+  expect([null, "E", "Z"].map((id) => isDimmed(day, id))).toEqual([false, false, true]);
+});
+
+const MONTH = [
+  mark("2027-01-02T12:00", ["Émile", "Zoe"]),
+  mark("2027-01-02T18:00", ["Eva", "Zoe"]),
+  mark("2027-01-25T12:00", ["Ava", "Eva"]),
+];
+
+test("the cast is ordered by meetups that have begun, then by name", () => {
+  const cast = castOf(MONTH, NOW);
+  expect(countsOf(cast)).toEqual(["Zoe 2", "Émile 1", "Eva 1", "Ava 0"]);
+  expect(cast.map(({ hasPlanned }) => hasPlanned)).toEqual([false, false, true, true]);
+});
+
+test("a friend can lead the cast, whether or not they are in it", () => {
+  const cast = castOf(MONTH, NOW);
+  expect(countsOf(castLedBy(cast, friend("Eva")))).toEqual(["Eva 1", "Zoe 2", "Émile 1", "Ava 0"]);
+  expect(countsOf(castLedBy(cast, friend("Leo")))).toEqual(["Leo 0", ...countsOf(cast)]);
+});
+
+test("the last start tells past from planned as now does, and moves only when a meetup begins", () => {
+  for (const now of ["2027-01-01T00:00", "2027-01-02T12:00", NOW, "2027-02-01T00:00"])
+    expect(castOf(MONTH, lastStart(MONTH, now))).toEqual(castOf(MONTH, now));
+  expect(lastStart(MONTH, "2027-01-25T11:59")).toBe(lastStart(MONTH, NOW));
+});
+
+test("a year counts each month's past meetups, or only those of the friend in the spotlight", () => {
+  const marks = [...MONTH, mark("2027-12-31T23:59", ["Eva"])];
+  const months = monthsOfYear(2027, marks, NOW, null);
+  expect(months.map(({ count }) => count)).toEqual([2, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0]);
+  expect([...months[11].days.keys()]).toEqual(["2027-12-31"]);
+  expect(monthsOfYear(2027, marks, NOW, "Eva")[0].count).toBe(1);
+});
