@@ -14,6 +14,7 @@ import type { UnknownAction } from "@reduxjs/toolkit";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { cache, fromDiary } from "./cache";
 import { useAppSelector } from "./hooks";
+import type { AppThunk } from "./store";
 
 // Long enough to page back and forth, short enough that a long browse holds few months.
 const KEEP_SECONDS = 5;
@@ -50,7 +51,22 @@ const calendarReads = cache.injectEndpoints({
 });
 
 export const { useYearMarksQuery, useDayMeetupsQuery, useGreetingQuery } = calendarReads;
-const { monthMarks, spotlitFriend } = calendarReads.endpoints;
+const { monthMarks, greeting, spotlitFriend } = calendarReads.endpoints;
+
+/**
+ * Reads the first screen before it renders, so that the grid is drawn once, with its faces. A read
+ * takes several turns of the event loop, and would otherwise queue behind the first render.
+ */
+export function readCalendarAhead(): AppThunk<Promise<unknown>> {
+  return (dispatch, getState) => {
+    const { calendar, now } = getState();
+    const once = { subscribe: false };
+    return Promise.all([
+      dispatch(monthMarks.initiate(calendar.month, once)),
+      dispatch(greeting.initiate(now, once)),
+    ]);
+  };
+}
 
 /** Has a month read, and kept up to date, for as long as the caller is mounted. */
 export const useKeptMonth = monthMarks.useQuerySubscription;

@@ -27,7 +27,8 @@ function MonthTitle(): ReactNode {
     <TitleButton
       title={title}
       label={calendarText.showYear(title)}
-      fontSize={Math.min(TYPE.title.fontSize, fitting)}
+      fontSize={TYPE.title.fontSize}
+      mostSize={fitting}
       onPress={() => navigation.navigate("Year")}
     />
   );

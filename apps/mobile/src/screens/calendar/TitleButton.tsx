@@ -1,29 +1,32 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BAR_TEXT_SCALE } from "../../components/Header";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
-import { SPACE } from "../../theme/tokens";
+import { SPACE, TOUCH } from "../../theme/tokens";
 
 interface Props {
   title: string;
   label: string;
   fontSize: number;
+  /** The size past which large text would no longer fit the bar. */
+  mostSize: number;
   onPress(): void;
 }
 
 /** A header's title that opens a wider view of time. */
-export function TitleButton({ title, label, fontSize, onPress }: Props): ReactNode {
+export function TitleButton({ title, label, fontSize, mostSize, onPress }: Props): ReactNode {
+  const scale = Math.min(useWindowDimensions().fontScale, BAR_TEXT_SCALE);
+  const size = Math.min(fontSize * scale, mostSize);
   return (
     <View role="heading" aria-live="polite" style={styles.heading}>
       <Touch label={label} onPress={onPress} style={styles.button}>
         <Text
           kind="title"
           numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={BAR_TEXT_SCALE}
-          style={[styles.title, { fontSize }]}
+          allowFontScaling={false}
+          style={[styles.title, { fontSize: size, lineHeight: TOUCH }]}
         >
           {title}
         </Text>

@@ -59,6 +59,7 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
       role="dialog"
       aria-label={title}
       onAccessibilityEscape={close}
+      collapsable={false}
       style={StyleSheet.absoluteFill}
     >
       <BottomSheet

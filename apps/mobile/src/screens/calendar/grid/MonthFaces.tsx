@@ -8,7 +8,9 @@ import { drawMonth, type Overflow, type Scene } from "./draw-month";
 import { Drawing } from "./Drawing";
 
 function overflowStyle({ x, y, size, count }: Overflow): TextStyle {
-  const fontSize = size * (count < 10 ? 0.56 : count < 100 ? 0.46 : 0.38);
+  const share = count < 10 ? 0.56 : count < 100 ? 0.46 : 0.38;
+  // On the smallest phones, being legible matters more than staying inside the disc.
+  const fontSize = Math.max(size, 17) * share;
   // Wider than its disc, so that no font makes it wrap.
   return { left: x - size / 2, top: y, width: size * 2, lineHeight: size, fontSize };
 }

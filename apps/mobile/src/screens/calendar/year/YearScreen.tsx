@@ -9,6 +9,7 @@ import { Screen } from "../../../components/Screen";
 import { showMonth, showToday } from "../../../state/calendar";
 import { useAppDispatch, useAppSelector } from "../../../state/hooks";
 import { calendarText, yearText } from "../../../text/calendar";
+import { SPACE } from "../../../theme/tokens";
 import { TitleButton } from "../TitleButton";
 import { YearChoices } from "./YearChoices";
 import { YearMonths } from "./YearMonths";
@@ -36,6 +37,7 @@ export function YearScreen({ navigation }: ScreenProps<"Year">): ReactNode {
         title={String(year)}
         label={yearText.choose(year)}
         fontSize={19}
+        mostSize={22}
         onPress={() => setIsChoosing(!isChoosing)}
       />
       <IconButton label={yearText.next} icon="right" onPress={() => show(year + 1)} />
@@ -59,4 +61,7 @@ export function YearScreen({ navigation }: ScreenProps<"Year">): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ title: { flexDirection: "row", alignItems: "center" } });
+const styles = StyleSheet.create({
+  // On a narrow phone it needs some of the room that the header keeps for its sides.
+  title: { flexDirection: "row", alignItems: "center", marginHorizontal: -SPACE.m },
+});
