@@ -177,8 +177,8 @@ describe("moving", () => {
   });
 
   test("over midnight, today, the selected day, the month and the bubble move on", async () => {
-    await clock.set("2027-01-31T23:58");
     await launchWithMeetups([["2027-01-02T12:00", "Mina"]]);
+    await clock.set("2027-01-31T23:58");
     await press("Tuesday, January 5, 2027");
     await press("Close");
     expect(screen.getByText("Nice catch-ups this month.")).toBeOnTheScreen();
@@ -314,7 +314,7 @@ describe("the Day sheet", () => {
     expect(button("Add meetup here")).toBeOnTheScreen();
 
     if (Platform.OS === "android") await back.go();
-    else await fireEvent(button("Close"), "accessibilityEscape");
+    else await fireEvent(screen.getByLabelText("Tuesday, January 12"), "accessibilityEscape");
     expect(button("Add meetup here")).toBeNull();
     expect(button("Next month")).toBeOnTheScreen();
     expect(back.leftApp()).toBe(false);
