@@ -11,6 +11,7 @@ import {
   type Meetup,
   type MeetupFriend,
   type Photo,
+  type Purpose,
 } from "@meetup/model";
 import { createRandom, type Random } from "./random.ts";
 import { SCENE_SIZE } from "./scenes.ts";
@@ -23,6 +24,8 @@ export interface SampleOptions {
   today: DateKey;
   friendCount?: number;
   meetupsPerYear?: number;
+  /** Between them, these take a tenth of the meetups. */
+  customPurposes?: number;
   /** Extremes: so many meetups on the day before today, so many friends in the first of them. */
   crowdedDay?: number;
   crowdedMeetup?: number;
@@ -69,6 +72,11 @@ function sampleMeetup(
   };
 }
 
+function samplePurpose(random: Random, index: number): Purpose {
+  const sortOrder = BUILT_IN_PURPOSES.length + index;
+  return { id: random.id(), label: `Club ${index + 1}`, builtIn: false, sortOrder };
+}
+
 function samplePhoto(random: Random, meetupId: string, order: number): Photo {
   const id = random.id();
   return { id, meetupId, fileUri: photoFileUri(id, "png"), order, ...SCENE_SIZE };
@@ -80,11 +88,12 @@ function samplePhoto(random: Random, meetupId: string, order: number): Photo {
  */
 export function sampleDiary(options: SampleOptions): DiaryRecords {
   const { seed, size, today, friendCount = 14, meetupsPerYear = 260 } = options;
-  const { crowdedDay = 0, crowdedMeetup = 0 } = options;
+  const { crowdedDay = 0, crowdedMeetup = 0, customPurposes = 0 } = options;
   const random = createRandom(seed);
   const friends = Array.from({ length: friendCount }, (_, index) =>
     sampleFriend(random, index, `${today}T00:00:00.000Z`),
   );
+  const purposes = Array.from({ length: customPurposes }, (_, index) => samplePurpose(random, index));
   const meetups: Meetup[] = [];
   const meetupFriends: MeetupFriend[] = [];
   const photos: Photo[] = [];
@@ -95,6 +104,7 @@ export function sampleDiary(options: SampleOptions): DiaryRecords {
     const daysBack = Math.floor(Math.max(0, index - crowdedDay) * daysPerMeetup) + random.below(3);
     const day = addDays(today, index < crowdedDay ? -1 : plannedDays - daysBack);
     const meetup = sampleMeetup(random, day, options);
+    if (purposes.length > 0 && random.chance(0.1)) meetup.purposeId = random.pick(purposes).id;
     meetups.push(meetup);
 
     const party = new Set(index === 0 ? friends.slice(0, crowdedMeetup) : []);
@@ -106,5 +116,5 @@ export function sampleDiary(options: SampleOptions): DiaryRecords {
     for (let order = 0; order < photoCount; order += 1)
       photos.push(samplePhoto(random, meetup.id, order));
   }
-  return { friends, purposes: [], meetups, meetupFriends, photos };
+  return { friends, purposes, meetups, meetupFriends, photos };
 }
