@@ -4,6 +4,7 @@ export {
   WriteError,
   type OpenFailure,
   type SqlConnection,
+  type SqlValue,
 } from "@meetup/storage";
 export type { BackupReport } from "./backup/back-up.ts";
 export { BackupError, type BackupProblem, type RecordPlace } from "./backup/problems.ts";

@@ -33,12 +33,10 @@ export {
 } from "./first-launch.ts";
 export { checkCharacter, newCharacter, type CharacterDraft } from "./forms/character-form.ts";
 export type { Checked, Problem, Problems } from "./forms/check.ts";
+export { blankMeetupDraft, draftOfMeetup, sameMeetupDraft } from "./forms/meetup-draft.ts";
 export {
-  blankMeetupDraft,
   checkMeetup,
-  draftOfMeetup,
   meetupDraftSchema,
-  sameMeetupDraft,
   type MeetupDraft,
   type ValidMeetup,
 } from "./forms/meetup-form.ts";

@@ -93,7 +93,9 @@ export function sampleDiary(options: SampleOptions): DiaryRecords {
   const friends = Array.from({ length: friendCount }, (_, index) =>
     sampleFriend(random, index, `${today}T00:00:00.000Z`),
   );
-  const purposes = Array.from({ length: customPurposes }, (_, index) => samplePurpose(random, index));
+  const purposes = Array.from({ length: customPurposes }, (_, index) =>
+    samplePurpose(random, index),
+  );
   const meetups: Meetup[] = [];
   const meetupFriends: MeetupFriend[] = [];
   const photos: Photo[] = [];

@@ -24,6 +24,7 @@ export async function prepareDatabase(
   if (format > migrations.length) throw new OpenError("newer");
   const isBlank = objects === 0;
   if (format < 0 || isBlank !== (format === 0)) throw new OpenError("unreadable");
+  // A file with a sound header can still hold damaged tables, or somebody else's.
   if (!isBlank) await db.read((sql) => onlyRow(sql, "SELECT id FROM profile"));
   if (!isBlank && format < migrations.length) {
     // Reading the whole file is too slow for every launch, but an upgrade must not rewrite damage.

@@ -42,18 +42,15 @@ export async function openRepository(
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<Repository> {
   const db = createDatabase(connection);
-  const profile = createProfileStore(db);
   try {
     await prepareDatabase(db, migrations, openedAt);
-    // A file with a sound header can still hold damaged tables, or somebody else's.
-    await profile.get();
   } catch (error) {
     await db.close().catch(() => undefined);
     throw error instanceof OpenError ? error : new OpenError("unreadable", error);
   }
 
   return {
-    profile,
+    profile: createProfileStore(db),
     friends: createFriendStore(db),
     purposes: createPurposeStore(db),
     meetups: { ...createMeetupReads(db), ...createMeetupWrites(db) },
