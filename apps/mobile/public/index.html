@@ -45,11 +45,6 @@
         outline: 2px solid light-dark(#1b62d1, #8db8ff);
         outline-offset: -1px;
       }
-      /* Gesture Handler claims every touch on a swipeable row, which stops its list scrolling. */
-      [data-swipe-row],
-      [data-swipe-row] * {
-        touch-action: pan-y !important;
-      }
     </style>
   </head>
   <body>

@@ -1,11 +1,13 @@
-import { useRef, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { commonText } from "../text/common";
 import { themedStyles } from "../theme/theme";
 import { SPACE } from "../theme/tokens";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
+import { useRowSwipe } from "./use-row-swipe";
 
 interface Props {
   label: string;
@@ -14,57 +16,49 @@ interface Props {
   children: ReactNode;
 }
 
-// public/index.html lets a finger scroll the page from inside an element with this mark.
-const WEB_MARK = { dataSet: { swipeRow: "" } };
+const ACTION_WIDTH = 96;
 
 /** A list row that slides left to show Delete, which a screen reader offers as an action. */
 export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNode {
   const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const [isClosed, setIsClosed] = useState(true);
+  const { offset, swipe, isAside, close } = useRowSwipe(ACTION_WIDTH);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   function askToDelete(): void {
-    swipeable.current?.close();
+    close();
     onDelete();
   }
 
   return (
-    <View {...WEB_MARK}>
-      <Swipeable
-        ref={swipeable}
-        overshootRight={false}
-        onSwipeableOpenStartDrag={() => setIsClosed(false)}
-        onSwipeableClose={() => setIsClosed(true)}
-        renderRightActions={() => (
-          <View style={styles.action}>
-            {!isClosed && (
-              <Touch label={commonText.delete} onPress={askToDelete} style={styles.delete}>
-                <Text kind="strong" tone="onAccent" numberOfLines={1} adjustsFontSizeToFit>
-                  {commonText.delete}
-                </Text>
-              </Touch>
-            )}
-          </View>
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false} style={styles.window}>
+        {isAside && (
+          <Touch label={commonText.delete} onPress={askToDelete} style={styles.delete}>
+            <Text kind="strong" tone="onAccent" numberOfLines={1} adjustsFontSizeToFit>
+              {commonText.delete}
+            </Text>
+          </Touch>
         )}
-      >
-        <Pressable
-          role="button"
-          aria-label={label}
-          accessibilityActions={[{ name: "delete", label: commonText.delete }]}
-          onAccessibilityAction={onDelete}
-          // A mouse drag ends in a click, which must not open the row. Gesture Handler's Pressable
-          // knows that, but fires so early that the browser's click lands on the next screen.
-          onPress={() => isClosed && onPress()}
-          style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-        >
-          <View style={styles.content}>{children}</View>
-        </Pressable>
-      </Swipeable>
-    </View>
+        <Animated.View style={slide}>
+          {/* Gesture Handler's Pressable fires so early that a browser's click hits the next screen. */}
+          <Pressable
+            role="button"
+            aria-label={label}
+            accessibilityActions={[{ name: "delete", label: commonText.delete }]}
+            onAccessibilityAction={onDelete}
+            onPress={isAside ? close : onPress}
+            style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+          >
+            <View style={styles.content}>{children}</View>
+          </Pressable>
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
+  window: { overflow: "hidden" },
   row: { paddingHorizontal: SPACE.l, backgroundColor: palette.page },
   pressed: { backgroundColor: palette.bar },
   content: {
@@ -75,6 +69,14 @@ const useStyles = themedStyles((palette) => ({
     borderBottomWidth: 1,
     borderBottomColor: palette.divider,
   },
-  action: { width: 96, backgroundColor: palette.danger },
-  delete: { flex: 1, alignItems: "center", justifyContent: "center" },
+  delete: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: ACTION_WIDTH,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: palette.danger,
+  },
 }));

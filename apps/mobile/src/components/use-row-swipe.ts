@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { usePanGesture, type PanGesture } from "react-native-gesture-handler";
+import { clamp, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+const SLIDE = { duration: 160 };
+/** The row settles on the side that the finger would reach if it carried on for this long. */
+const COAST_SECONDS = 0.1;
+
+interface RowSwipe {
+  /** From 0, closed, to minus the width of what is behind the row. */
+  offset: SharedValue<number>;
+  swipe: PanGesture;
+  /** From the start of a swipe until the row is back in its place. */
+  isAside: boolean;
+  close(): void;
+}
+
+/** One gesture and one value a row. Gesture Handler's Swipeable made a list far slower to draw. */
+export function useRowSwipe(width: number): RowSwipe {
+  const offset = useSharedValue(0);
+  const [isAside, setIsAside] = useState(false);
+
+  function slide(to: number): void {
+    "worklet";
+    offset.set(
+      withTiming(to, SLIDE, (isFinished) => {
+        if (isFinished && to === 0) scheduleOnRN(setIsAside, false);
+      }),
+    );
+  }
+
+  const swipe = usePanGesture({
+    // A closed row leaves a swipe to the right alone, for the iPhone's way back.
+    activeOffsetX: isAside ? [-10, 10] : -10,
+    failOffsetY: [-16, 16],
+    onActivate: () => {
+      "worklet";
+      scheduleOnRN(setIsAside, true);
+    },
+    onUpdate: ({ changeX }) => {
+      "worklet";
+      offset.set(clamp(offset.get() + changeX, -width, 0));
+    },
+    onDeactivate: ({ velocityX }) => {
+      "worklet";
+      slide(offset.get() + velocityX * COAST_SECONDS < -width / 2 ? -width : 0);
+    },
+  });
+
+  return { offset, swipe, isAside, close: () => slide(0) };
+}
