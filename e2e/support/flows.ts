@@ -30,6 +30,7 @@ export async function addFriend(page: Page, name: string, look: string[] = []): 
   await control(page, "Name", "textbox").fill(name);
   for (const choice of look) await tap(page, choice, "radio");
   await save(page);
+  await expect(page.getByText("Create your first friend")).toBeHidden();
 }
 
 export interface MeetupFields {
@@ -59,4 +60,5 @@ export async function logMeetup(page: Page, fields: MeetupFields): Promise<void>
   await tap(page, "Add meetup");
   await fillMeetup(page, { purpose: "Coffee", ...fields });
   await save(page);
+  await expect(page.getByText("No meetups yet")).toBeHidden();
 }

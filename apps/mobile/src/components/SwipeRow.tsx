@@ -21,7 +21,7 @@ const ACTION_WIDTH = 96;
 /** A list row that slides left to show Delete, which a screen reader offers as an action. */
 export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNode {
   const styles = useStyles();
-  const { offset, swipe, isAside, close } = useRowSwipe(ACTION_WIDTH);
+  const { offset, swipe, isAside, close, press } = useRowSwipe(ACTION_WIDTH);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   function askToDelete(): void {
@@ -30,7 +30,7 @@ export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNo
   }
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe}>
       <View collapsable={false} style={styles.window}>
         {isAside && (
           <Touch label={commonText.delete} onPress={askToDelete} style={styles.delete}>
@@ -46,7 +46,7 @@ export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNo
             aria-label={label}
             accessibilityActions={[{ name: "delete", label: commonText.delete }]}
             onAccessibilityAction={onDelete}
-            onPress={isAside ? close : onPress}
+            onPress={() => press(onPress)}
             style={({ pressed }) => [styles.row, pressed && styles.pressed]}
           >
             <View style={styles.content}>{children}</View>

@@ -14,11 +14,14 @@ interface RowSwipe {
   /** From the start of a swipe until the row is back in its place. */
   isAside: boolean;
   close(): void;
+  /** A press closes a row that is aside, and otherwise does `act`. */
+  press(act: () => void): void;
 }
 
 /** One gesture and one value a row. Gesture Handler's Swipeable made a list far slower to draw. */
 export function useRowSwipe(width: number): RowSwipe {
   const offset = useSharedValue(0);
+  const wasDragged = useSharedValue(false);
   const [isAside, setIsAside] = useState(false);
 
   function slide(to: number): void {
@@ -34,8 +37,15 @@ export function useRowSwipe(width: number): RowSwipe {
     // A closed row leaves a swipe to the right alone, for the iPhone's way back.
     activeOffsetX: isAside ? [-10, 10] : -10,
     failOffsetY: [-16, 16],
+    // Here, because the detector's prop of the same name is lost when the gesture is configured.
+    touchAction: "pan-y",
+    onBegin: () => {
+      "worklet";
+      wasDragged.set(false);
+    },
     onActivate: () => {
       "worklet";
+      wasDragged.set(true);
       scheduleOnRN(setIsAside, true);
     },
     onUpdate: ({ changeX }) => {
@@ -48,5 +58,12 @@ export function useRowSwipe(width: number): RowSwipe {
     },
   });
 
-  return { offset, swipe, isAside, close: () => slide(0) };
+  function press(act: () => void): void {
+    // A mouse drag ends in a click, which is no press.
+    if (wasDragged.get()) wasDragged.set(false);
+    else if (isAside) slide(0);
+    else act();
+  }
+
+  return { offset, swipe, isAside, close: () => slide(0), press };
 }

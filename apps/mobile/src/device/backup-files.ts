@@ -1,7 +1,8 @@
 // iOS. Android and the web have their own.
 import type { BackupSink, BackupSource } from "@meetup/diary";
 import { File, type Directory } from "expo-file-system";
-import { deleteIfThere, pickFile, pickFolder, sinkOf, sourceOf, ZIP_TYPE } from "./backup-handles";
+import { pickFile, pickFolder, sinkOf, sourceOf, ZIP_TYPE } from "./backup-handles";
+import { deleteIfThere } from "./files";
 
 const UNFINISHED = ".unfinished";
 

@@ -1,6 +1,7 @@
 // What iOS and Android share in reading and writing a backup.
 import type { BackupSink, BackupSource } from "@meetup/diary";
 import { Directory, File, FileMode } from "expo-file-system";
+import { deleteIfThere } from "./files";
 
 export const ZIP_TYPE = "application/zip";
 const CANCELLED: unknown[] = ["ERR_FILE_PICKING_CANCELLED", "ERR_PICKER_CANCELLED"];
@@ -15,10 +16,6 @@ export function pickFolder(): Promise<Directory | null> {
 /** Of any type, since a backup may have lost its extension on the way. */
 export async function pickFile(): Promise<File | null> {
   return (await File.pickFileAsync({ mimeTypes: "*/*" })).result;
-}
-
-export function deleteIfThere(file: File): void {
-  if (file.exists) file.delete();
 }
 
 /** Writes a new, empty file from front to back. `markComplete` runs once it is closed. */

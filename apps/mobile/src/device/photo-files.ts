@@ -1,15 +1,11 @@
 import type { PhotoFiles } from "@meetup/diary";
 import { PHOTO_FOLDER } from "@meetup/model";
 import { Directory, File, Paths } from "expo-file-system";
+import { deleteIfThere } from "./files";
 import { announcePhoto } from "./photo-arrivals";
 
 export function storedFile(root: readonly string[], fileUri: string): File {
   return new File(Paths.document, ...root, fileUri);
-}
-
-/** Deleting a file that is not there would throw. */
-function removeFile(file: File): void {
-  if (file.exists) file.delete();
 }
 
 /** `root` is the folder, inside the document directory, that each `fileUri` starts from. */
@@ -39,10 +35,10 @@ export function createPhotoFiles(root: readonly string[]): PhotoFiles {
         await fileAt(partialUri).write(bytes);
         await fileAt(partialUri).move(fileAt(fileUri), { overwrite: true });
       } finally {
-        removeFile(fileAt(partialUri));
+        deleteIfThere(fileAt(partialUri));
       }
       announcePhoto(fileUri);
     },
-    remove: async (fileUri) => removeFile(fileAt(fileUri)),
+    remove: async (fileUri) => deleteIfThere(fileAt(fileUri)),
   };
 }

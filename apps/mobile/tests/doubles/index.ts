@@ -8,7 +8,6 @@ export * from "./crypto";
 export * from "./date-picker";
 export * from "./disk";
 export * from "./file-system";
-export * from "./file-system/timestamps";
 export * from "./haptics";
 export * from "./layout";
 export * from "./linking";

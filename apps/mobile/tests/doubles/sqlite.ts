@@ -12,6 +12,7 @@ const WRITE = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|VACUUM)\b/im;
 const connections = new Set<DatabaseSync>();
 let failingWrite: RegExp | undefined;
 let failingOpen = false;
+let statementsRun = 0;
 
 const directory = () => join(disk.documents(), "SQLite");
 
@@ -60,6 +61,7 @@ class NativeStatement {
     ]);
     const params = positional ? bound.map(([, value]) => value) : [Object.fromEntries(bound)];
     return owner.use((connection) => {
+      statementsRun += 1;
       failIfDue(this.statement.sourceSQL);
       this.rows = Array.from(this.statement.all(...params), (row) => Array.from(row, fromSqlValue));
       const counts = connection.prepare(
@@ -141,6 +143,8 @@ export const database = {
   /** Fails the next statement that writes, or the next such that matches. */
   failNextWrite: (matching = WRITE) => void (failingWrite = matching),
   failNextOpen: () => void (failingOpen = true),
+
+  statementCount: () => statementsRun,
 
   /** The file that the app has made. */
   path() {

@@ -104,6 +104,10 @@ export class FileSystemFile extends Entry {
     return stat(this.path)?.size ?? null;
   }
 
+  get lastModified() {
+    return this.modificationTime;
+  }
+
   create(options?: Options) {
     this.requireCreatable(options);
     fs.writeFileSync(this.path, "");
@@ -124,6 +128,8 @@ export class FileSystemFile extends Entry {
       encoding: options.encoding,
       flag: options.append ? "a" : "w",
     });
+    // A file is stamped by the phone's clock, which here is the test's.
+    fs.utimesSync(this.path, new Date(), new Date());
   }
 
   bytesSync() {

@@ -72,6 +72,8 @@ export function MeetupForm({ start, isMemoWanted }: Props): ReactNode {
         </View>
         <View ref={anchor("memo")}>
           <TextField
+            // A reminder can be tapped while this editor is open, and only a new input takes focus.
+            key={String(isMemoWanted)}
             label={editorText.memo}
             value={draft.memo}
             limit={TEXT_LIMITS.memo}
