@@ -2,6 +2,7 @@ import { useState } from "react";
 import { usePanGesture, type PanGesture } from "react-native-gesture-handler";
 import { clamp, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { LETS_PAGE_SCROLL } from "./lets-page-scroll";
 
 const SLIDE = { duration: 160 };
 /** The row settles on the side that the finger would reach if it carried on for this long. */
@@ -37,8 +38,7 @@ export function useRowSwipe(width: number): RowSwipe {
     // A closed row leaves a swipe to the right alone, for the iPhone's way back.
     activeOffsetX: isAside ? [-10, 10] : -10,
     failOffsetY: [-16, 16],
-    // Here, because the detector's prop of the same name is lost when the gesture is configured.
-    touchAction: "pan-y",
+    ...LETS_PAGE_SCROLL,
     onBegin: () => {
       "worklet";
       wasDragged.set(false);

@@ -9,6 +9,7 @@ import {
 } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { LETS_PAGE_SCROLL } from "../../../components/lets-page-scroll";
 import { cornerOf, placeAt, type Grid, type Point } from "./grid";
 
 interface Props {
@@ -25,12 +26,10 @@ interface Props {
 const HOLD_MS = 250;
 const SIDEWAYS = 10;
 const GLIDE = { duration: 180 };
-/** For a browser. The gestures need it too: each change to one resets the detector's value. */
-const SCROLLABLE = { touchAction: "pan-y" } as const;
 
 // The worklets plugin refuses a spread in an object that is written straight into the hook's call.
 function useDrag(drag: PanGestureConfig, trigger: PanGestureConfig): PanGesture {
-  return usePanGesture(Object.assign({}, SCROLLABLE, drag, trigger));
+  return usePanGesture(Object.assign({}, LETS_PAGE_SCROLL, drag, trigger));
 }
 
 /** Lifts when held, or when pulled sideways. A finger that sets off up or down scrolls the page. */
@@ -81,7 +80,7 @@ export function Draggable({ grid, index, place, onHover, onDrop, children }: Pro
   });
 
   return (
-    <GestureDetector gesture={gesture} {...SCROLLABLE}>
+    <GestureDetector gesture={gesture} {...LETS_PAGE_SCROLL}>
       <Animated.View style={[styles.tile, { width: grid.size, height: grid.size }, motion]}>
         {children}
       </Animated.View>
