@@ -1,6 +1,8 @@
 import { DatabaseSync } from "node:sqlite";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Platform, processColor } from "react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { COLORS } from "../src/components/character-art";
 import {
   addFriend,
@@ -148,6 +150,29 @@ describe("moving", () => {
     await press("Add meetup");
     expect(await savedDay()).toBe("2027-01-20");
     expect(shownMonth()).toBe("January 2027");
+  });
+
+  test.each([
+    ["a long drag turns the page", { translationX: -150 }, "February 2027"],
+    ["a short flick turns the page", { translationX: 30, velocityX: 900 }, "December 2026"],
+    ["a short drag springs back", { translationX: -60 }, "January 2027"],
+    ["a flick back undoes a drag", { translationX: -150, velocityX: 2000 }, "January 2027"],
+    [
+      "an interrupted drag springs back",
+      { translationX: -150, state: State.CANCELLED },
+      "January 2027",
+    ],
+  ])("%s", async (_name, release, month) => {
+    await launchApp();
+    await settle(() =>
+      fireGestureHandler(getByGestureTestId("month-swipe"), [
+        { state: State.BEGAN },
+        { state: State.ACTIVE },
+        { translationX: release.translationX },
+        { state: State.END, velocityX: 0, ...release },
+      ]),
+    );
+    expect(shownMonth()).toBe(month);
   });
 
   test("Today shows only on other months, and it or the active tab goes back", async () => {

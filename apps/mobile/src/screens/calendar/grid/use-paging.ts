@@ -47,6 +47,7 @@ export function usePaging(page: number, width: number, onTurn: (page: number) =>
   }
 
   const swipe = usePanGesture({
+    testID: "month-swipe",
     activeOffsetX: [-10, 10],
     failOffsetY: [-24, 24],
     onActivate: () => {
