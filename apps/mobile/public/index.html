@@ -36,6 +36,10 @@
       #root {
         display: flex;
       }
+      /* Each line of a memo takes its own direction, as it does on a phone. */
+      [dir="auto"] {
+        unicode-bidi: plaintext;
+      }
       /* A memo grows with its text, as it does on a phone. */
       textarea {
         field-sizing: content;

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { usePanGesture, type PanGesture } from "react-native-gesture-handler";
+import type { PanGesture } from "react-native-gesture-handler";
 import { clamp, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { LETS_PAGE_SCROLL } from "./lets-page-scroll";
+import { usePanInPage } from "./use-pan-in-page";
 
 const SLIDE = { duration: 160 };
 /** The row settles on the side that the finger would reach if it carried on for this long. */
@@ -34,11 +34,10 @@ export function useRowSwipe(width: number): RowSwipe {
     );
   }
 
-  const swipe = usePanGesture({
+  const swipe = usePanInPage({
     // A closed row leaves a swipe to the right alone, for the iPhone's way back.
     activeOffsetX: isAside ? [-10, 10] : -10,
     failOffsetY: [-16, 16],
-    ...LETS_PAGE_SCROLL,
     onBegin: () => {
       "worklet";
       wasDragged.set(false);

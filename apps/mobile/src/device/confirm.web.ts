@@ -3,6 +3,9 @@ import { commonText } from "../text/common";
 import { PALETTES, RADIUS, SERIF_BOLD, TOUCH } from "../theme/tokens";
 import type { Question } from "./question";
 
+// What React Native Web gives the rest of the app.
+const SANS = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 function element<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
   css: string,
@@ -30,7 +33,7 @@ export function confirm({
     "dialog",
     `box-sizing: border-box; width: 320px; padding: 20px 20px 8px; border: 0; overflow-wrap: anywhere;
      border-radius: ${RADIUS.card}px; background: ${palette.card}; color: ${palette.text};
-     font: 15px/21px system-ui, sans-serif; box-shadow: 0 0 0 100vmax ${palette.scrim}`,
+     font: 15px/21px ${SANS}; box-shadow: 0 0 0 100vmax ${palette.scrim}`,
     element("h2", `margin: 0 0 8px; font: 19px/26px ${SERIF_BOLD}, serif`, title),
     element("p", `margin: 0 0 12px; color: ${palette.secondary}`, message),
     element(

@@ -3,13 +3,11 @@ import { StyleSheet } from "react-native";
 import {
   GestureDetector,
   useCompetingGestures,
-  usePanGesture,
-  type PanGesture,
   type PanGestureConfig,
 } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { LETS_PAGE_SCROLL } from "../../../components/lets-page-scroll";
+import { usePanInPage } from "../../../components/use-pan-in-page";
 import { cornerOf, placeAt, type Grid, type Point } from "./grid";
 
 interface Props {
@@ -26,11 +24,6 @@ interface Props {
 const HOLD_MS = 250;
 const SIDEWAYS = 10;
 const GLIDE = { duration: 180 };
-
-// The worklets plugin refuses a spread in an object that is written straight into the hook's call.
-function useDrag(drag: PanGestureConfig, trigger: PanGestureConfig): PanGesture {
-  return usePanGesture(Object.assign({}, LETS_PAGE_SCROLL, drag, trigger));
-}
 
 /** Lifts when held, or when pulled sideways. A finger that sets off up or down scrolls the page. */
 export function Draggable({ grid, index, place, onHover, onDrop, children }: Props): ReactNode {
@@ -63,8 +56,8 @@ export function Draggable({ grid, index, place, onHover, onDrop, children }: Pro
     },
   };
   const gesture = useCompetingGestures(
-    useDrag(drag, { activateAfterLongPress: HOLD_MS }),
-    useDrag(drag, { activeOffsetX: [-SIDEWAYS, SIDEWAYS] }),
+    usePanInPage({ ...drag, activateAfterLongPress: HOLD_MS }),
+    usePanInPage({ ...drag, activeOffsetX: [-SIDEWAYS, SIDEWAYS] }),
   );
 
   const motion = useAnimatedStyle(() => {
@@ -80,7 +73,7 @@ export function Draggable({ grid, index, place, onHover, onDrop, children }: Pro
   });
 
   return (
-    <GestureDetector gesture={gesture} {...LETS_PAGE_SCROLL}>
+    <GestureDetector gesture={gesture}>
       <Animated.View style={[styles.tile, { width: grid.size, height: grid.size }, motion]}>
         {children}
       </Animated.View>
