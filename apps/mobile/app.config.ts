@@ -38,7 +38,8 @@ const config: ExpoConfig = {
   plugins: [
     "./plugins/with-least-access.ts",
     "@react-native-community/datetimepicker",
-    "expo-localization",
+    // The words are English, and a mirrored grid would part the numbers from the faces.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-image-picker",
       {

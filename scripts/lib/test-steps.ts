@@ -32,8 +32,10 @@ export const testSteps: Record<string, TestStep> = {
 
   lint: (args) => check("oxlint", ["--deny-warnings", ...args]),
 
-  types: async () =>
-    sumTallies([await check("tsc", ["-p", "."]), await check("tsc", ["-p", appDir])]),
+  types: async () => {
+    const projects = [".", appDir, "bench/calendar/page", "bench/diary/bare"];
+    return sumTallies(await Promise.all(projects.map((project) => check("tsc", ["-p", project]))));
+  },
 
   unit: (args) =>
     runTests("vitest", [

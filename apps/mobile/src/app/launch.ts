@@ -1,19 +1,19 @@
 import { openDiary, type Diary } from "@meetup/diary";
-import type { Store } from "@reduxjs/toolkit";
 import { createDevice } from "../device/device";
 import { onForeground } from "../device/foreground";
 import { clearPhotoCache } from "../device/photo-cache";
 import { tidyBackups } from "../state/backup-jobs";
 import { cache } from "../state/cache";
+import { readCalendarAhead } from "../state/calendar-reads";
 import { runClock } from "../state/clock";
-import { createStore, type AppState } from "../state/store";
+import { createStore, type AppStore } from "../state/store";
 import { loadFonts } from "../theme/fonts";
 import { edition } from "./edition";
 
 /** An open diary and everything that runs beside it. */
 export interface Launch {
   diary: Diary;
-  store: Store<AppState>;
+  store: AppStore;
   draftId: string | null;
   close(): Promise<void>;
 }
@@ -27,10 +27,13 @@ export async function launch(): Promise<Launch> {
   clearPhotoCache();
   const [diary] = await Promise.all([openDiary(device), loadFonts()]);
   await edition.prepare?.(diary, device);
-  const draftId = await diary.drafts.latestId().catch(() => null);
 
   const store = createStore(diary);
   const stopClock = runClock(store.dispatch, device.clock);
+  const [draftId] = await Promise.all([
+    diary.drafts.latestId().catch(() => null),
+    store.dispatch(readCalendarAhead()),
+  ]);
   const stopSettling = onForeground(() => void diary.reminders.settle());
   const housekeeping = setTimeout(() => {
     void diary.reminders.settle();

@@ -8,6 +8,7 @@ import {
 } from "@meetup/model";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { ticked } from "./clock";
+import { diaryErased } from "./settings";
 import { meetupSaved } from "./writes";
 
 /** The faces of a meetup that was just saved, which have yet to pop in. */
@@ -90,6 +91,12 @@ export const calendarSlice = createSlice({
           state.spotlightLeads = true;
         }
       })
+      .addCase(diaryErased, ({ today }) => ({
+        ...initialState,
+        today,
+        month: monthKeyOf(today),
+        selectedDay: today,
+      }))
       .addCase(meetupSaved, (state, { payload: { startAt, friendIds } }) => {
         turnTo(state, monthKeyOf(startAt));
         state.arrival = { day: dateKeyOf(startAt), friendIds: [...friendIds] };

@@ -25,9 +25,10 @@ const reducer = combineSlices(
 
 export type AppState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<AppState, Diary, UnknownAction>;
+export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 export type AppThunk<Result> = ThunkAction<Result, AppState, Diary, UnknownAction>;
 
-export function createStore(diary: Diary): Store<AppState> {
+export function createStore(diary: Diary): AppStore {
   return configureStore({
     reducer,
     // The development checks walk the whole cache on every action.

@@ -13,7 +13,10 @@ export async function launchApp() {
 export async function killApp() {
   endAppProcess();
   await cleanup();
+  // Clearing the timers also winds the clock back to its start.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
 }
 
 export async function restartApp() {

@@ -48,7 +48,7 @@ export function MonthPager({ month, geometry, Page, onTurn, children }: Props): 
   const hasNeighbours = useDeferredValue(true, false);
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe}>
       <View testID="month-pager" collapsable={false} style={styles.window}>
         {SLOTS.map((slot) => {
           const shown = page + 1 - ((page + 1 - slot) % 3);

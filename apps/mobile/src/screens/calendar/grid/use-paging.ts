@@ -1,6 +1,6 @@
 import { FIRST_MONTH, LAST_MONTH, monthNumber } from "@meetup/model";
 import { useLayoutEffect, useRef } from "react";
-import { usePanGesture, type PanGesture } from "react-native-gesture-handler";
+import type { PanGesture } from "react-native-gesture-handler";
 import {
   clamp,
   Easing,
@@ -9,6 +9,7 @@ import {
   type SharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { usePanInPage } from "../../../components/use-pan-in-page";
 import { dropClickAfterDrag } from "./drag-click";
 
 const FIRST = monthNumber(FIRST_MONTH);
@@ -46,7 +47,7 @@ export function usePaging(page: number, width: number, onTurn: (page: number) =>
     onTurn(turnedTo);
   }
 
-  const swipe = usePanGesture({
+  const swipe = usePanInPage({
     testID: "month-swipe",
     activeOffsetX: [-10, 10],
     failOffsetY: [-24, 24],
