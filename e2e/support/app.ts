@@ -2,7 +2,7 @@ import type { SampleOptions } from "@meetup/sample";
 import type { Page } from "@playwright/test";
 
 /** A Wednesday. Times here are wall-clock times in the browser's zone. */
-export const START_TIME = "2027-01-20T10:00";
+const START_TIME = "2027-01-20T10:00";
 
 const MINUTE = 60_000;
 
@@ -39,10 +39,4 @@ export async function restartApp(page: Page): Promise<void> {
 /** Jumps ahead; timers that came due meanwhile fire once. */
 export async function advanceClock(page: Page, minutes: number): Promise<void> {
   await page.clock.fastForward(minutes * MINUTE);
-}
-
-/** Jumps to a time, earlier or later, and lets the app's minute timer notice. */
-export async function setClock(page: Page, time: string): Promise<void> {
-  await page.clock.setSystemTime((await toInstant(page, time)) - MINUTE);
-  await advanceClock(page, 1);
 }

@@ -1,6 +1,6 @@
 export { expect } from "@playwright/test";
 export { expectAccessible } from "./accessibility.ts";
-export { advanceClock, openApp, restartApp, setClock, START_TIME } from "./app.ts";
+export { advanceClock, openApp, restartApp } from "./app.ts";
 export { test } from "./fixtures.ts";
 export { choosePhotos, paint, PRIVATE_NOTE, type PickedFile } from "./pictures.ts";
 export { drag, longPress, pinch, swipe } from "./touch.ts";

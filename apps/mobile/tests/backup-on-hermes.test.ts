@@ -2,7 +2,7 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { runInNewContext } from "node:vm";
-import { createBackupFile, pickBackupFile } from "../src/device/backup-files";
+import { createBackupFile, pickBackupFile } from "../src/device/backup/backup-files";
 import { disk, filePicker } from "./doubles";
 import { copyFixtureBackup, filesIn } from "./support/backups";
 

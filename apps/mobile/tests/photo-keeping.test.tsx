@@ -2,7 +2,7 @@ import { readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { createPhotoFiles } from "../src/device/photo-files";
+import { createPhotoFiles } from "../src/device/photos/photo-files";
 import {
   alerts,
   back,

@@ -61,7 +61,6 @@ export { profileSchema, type Preferences, type Profile } from "./records/profile
 export { purposeSchema, type Purpose } from "./records/purpose.ts";
 export {
   hasFired,
-  PENDING_REMINDER_LIMIT,
   reminderTime,
   wantedReminders,
   type ReminderRecord,
@@ -80,7 +79,7 @@ export {
   type Stats,
   type StatsPeriod,
 } from "./stats.ts";
-export { caseless, cleanLine, countCharacters, firstLineOf } from "./text.ts";
+export { cleanLine, countCharacters, firstLineOf } from "./text.ts";
 export type * from "./views.ts";
 export {
   addDays,

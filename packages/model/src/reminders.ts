@@ -18,7 +18,7 @@ export interface WantedReminder {
 }
 
 /** iOS keeps only 64 pending notifications; the rest are scheduled as room appears. */
-export const PENDING_REMINDER_LIMIT = 60;
+const PENDING_REMINDER_LIMIT = 60;
 
 /** The one place where a wall time becomes an instant, in the device's present zone. */
 export function reminderTime(startAt: WallTime, delayHours: number): number {

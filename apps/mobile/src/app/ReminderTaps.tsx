@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { onReminderTap } from "../device/reminders";
+import { onReminderTap } from "../device/reminders/reminders";
 import { useAppDispatch, useDiary } from "../state/hooks";
 import { showNotice } from "../state/notice";
 import { meetupText } from "../text/meetups";

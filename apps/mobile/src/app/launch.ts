@@ -1,7 +1,7 @@
 import { openDiary, type Diary } from "@meetup/diary";
 import { createDevice } from "../device/device";
 import { onForeground } from "../device/foreground";
-import { clearPhotoCache } from "../device/photo-cache";
+import { clearPhotoCache } from "../device/photos/photo-cache";
 import { tidyBackups } from "../state/backup-jobs";
 import { cache } from "../state/cache";
 import { readCalendarAhead } from "../state/calendar-reads";

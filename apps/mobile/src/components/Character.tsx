@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
 import { artOf, INK, LINE_WIDTH, VIEW_BOX } from "./character-art";
 
-/** A character's paths on its 48-point grid, for use inside a larger drawing. */
-export function CharacterPaths({ look }: { look: Look | null }): ReactNode {
+/** Decorative: the control or text beside it carries the name. */
+export function Character({ look, size }: { look: Look | null; size: number }): ReactNode {
   const { color, face } = artOf(look);
   return (
-    <>
+    <Svg width={size} height={size} viewBox={VIEW_BOX} aria-hidden>
       <Path d={face.body} fill={color.hex} />
       {face.fill !== "" && <Path d={face.fill} fill={INK} />}
       {face.line !== "" && (
@@ -20,15 +20,6 @@ export function CharacterPaths({ look }: { look: Look | null }): ReactNode {
           strokeLinejoin="round"
         />
       )}
-    </>
-  );
-}
-
-/** Decorative: the control or text beside it carries the name. */
-export function Character({ look, size }: { look: Look | null; size: number }): ReactNode {
-  return (
-    <Svg width={size} height={size} viewBox={VIEW_BOX} aria-hidden>
-      <CharacterPaths look={look} />
     </Svg>
   );
 }

@@ -2,8 +2,8 @@ import type { Device } from "@meetup/diary";
 import { randomUUID } from "expo-crypto";
 import { reminderText } from "../text/reminders";
 import { connectToDatabase } from "./database";
-import { createPhotoFiles } from "./photo-files";
-import { createReminders } from "./reminders";
+import { createPhotoFiles } from "./photos/photo-files";
+import { createReminders } from "./reminders/reminders";
 
 /** Where one diary keeps its things. Two diaries with different values never meet. */
 export interface StoragePlace {

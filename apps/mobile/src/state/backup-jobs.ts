@@ -1,5 +1,9 @@
 import { BackupError, type Diary, type Task } from "@meetup/diary";
-import { createBackupFile, pickBackupFile, removeBackupLeftovers } from "../device/backup-files";
+import {
+  createBackupFile,
+  pickBackupFile,
+  removeBackupLeftovers,
+} from "../device/backup/backup-files";
 import { tapLightly } from "../device/haptics";
 import {
   backedUpText,

@@ -1,5 +1,5 @@
 import { edition } from "../app/edition";
-import { deleteDiariesSetAside, hasDiarySetAside } from "../device/set-aside";
+import { deleteDiariesSetAside, hasDiarySetAside } from "../device/backup/set-aside";
 import { cache, fromDiary } from "./cache";
 import { write, type Write } from "./writes";
 

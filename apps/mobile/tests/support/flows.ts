@@ -14,7 +14,7 @@ export async function addFriend(name: string, look: string[] = []) {
 }
 
 /** `2027-01-12` or `18:30`. Android opens a dialog first; iOS has its picker in place. */
-export async function pick(value: string) {
+async function pick(value: string) {
   const name = value.includes("-") ? "Date" : "Time";
   if (screen.queryByRole("button", { name })) await press(name);
   await datePicker.choose(value);

@@ -2,5 +2,5 @@ export * from "../doubles";
 export { killApp, launchApp, restartApp } from "./app";
 export { settle } from "./settle";
 export { fillIn, press } from "./user";
-export { addFriend, buttonNames, fillMeetup, logMeetup, pick } from "./flows";
+export { addFriend, buttonNames, fillMeetup, logMeetup } from "./flows";
 export { flip } from "./switches";

@@ -4,7 +4,7 @@ import { ActivityIndicator } from "react-native";
 import { Announcement } from "../../components/Announcement";
 import { Button } from "../../components/Button";
 import { confirm } from "../../device/confirm";
-import { setDiaryAside } from "../../device/set-aside";
+import { setDiaryAside } from "../../device/backup/set-aside";
 import { commonText } from "../../text/common";
 import { failureText, setAsideText } from "../../text/failure";
 import { usePalette } from "../../theme/theme";

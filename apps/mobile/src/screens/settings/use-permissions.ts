@@ -1,7 +1,7 @@
 import type { Permission } from "@meetup/diary";
 import { useEffect, useState } from "react";
 import { onForeground } from "../../device/foreground";
-import { photoPermission } from "../../device/photo-permission";
+import { photoPermission } from "../../device/photos/photo-permission";
 import { useDiary } from "../../state/hooks";
 
 /** Each is undefined until the system has answered. */

@@ -2,7 +2,7 @@ import type { Problem } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Field } from "../../../components/Field";
-import { DateTimeInput } from "../../../device/DateTimeInput";
+import { DateTimeInput } from "../../../device/date-time/DateTimeInput";
 import { problemText } from "../../../text/common";
 import { editorText } from "../../../text/meetups";
 import { SPACE } from "../../../theme/tokens";

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useColumns } from "../../../components/use-columns";
 import { tapLightly } from "../../../device/haptics";
-import { useStillPage } from "../../../device/photo-drag";
+import { useStillPage } from "../../../device/photos/photo-drag";
 import { photoText } from "../../../text/photos";
 import { AddTile } from "./AddTile";
 import { ArrangeBar } from "./ArrangeBar";

@@ -2,8 +2,8 @@ import type { PhotoTray, PickedPhoto } from "@meetup/diary";
 import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 import { onForeground } from "../../../device/foreground";
-import { photoPermission, requestPhotoPermission } from "../../../device/photo-permission";
-import { pickPhotos } from "../../../device/photo-picker";
+import { photoPermission, requestPhotoPermission } from "../../../device/photos/photo-permission";
+import { pickPhotos } from "../../../device/photos/photo-picker";
 
 interface AddPhotos {
   /** From a refused "Add photo" until the user comes back with access granted. */

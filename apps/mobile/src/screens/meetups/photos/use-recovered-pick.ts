@@ -2,7 +2,7 @@ import type { PhotoTray } from "@meetup/diary";
 import { useRoute } from "@react-navigation/native";
 import { useEffect } from "react";
 import type { ScreenProps } from "../../../app/routes";
-import { recoverPickedPhotos } from "../../../device/photo-picker";
+import { recoverPickedPhotos } from "../../../device/photos/photo-picker";
 
 /**
  * Takes in the photos that were chosen while the app was dead. Opening the picker makes an

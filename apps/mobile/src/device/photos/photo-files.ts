@@ -1,7 +1,7 @@
 import type { PhotoFiles } from "@meetup/diary";
 import { PHOTO_FOLDER } from "@meetup/model";
 import { Directory, File, Paths } from "expo-file-system";
-import { deleteIfThere } from "./files";
+import { deleteIfThere } from "../files";
 import { announcePhoto } from "./photo-arrivals";
 
 export function storedFile(root: readonly string[], fileUri: string): File {

@@ -1,8 +1,8 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { usePalette } from "../theme/theme";
-import { TOUCH } from "../theme/tokens";
+import { usePalette } from "../../theme/theme";
+import { TOUCH } from "../../theme/tokens";
 import { pickerOptions, type DateTimeInputProps } from "./wall-picker";
 
 /** iOS draws its own compact control in place, and opens a popover from it. */

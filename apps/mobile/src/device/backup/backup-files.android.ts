@@ -1,7 +1,7 @@
 import type { BackupSink, BackupSource } from "@meetup/diary";
 import { File, Paths } from "expo-file-system";
 import { pickFile, pickFolder, sinkOf, sourceOf, ZIP_TYPE } from "./backup-handles";
-import { deleteIfThere } from "./files";
+import { deleteIfThere } from "../files";
 
 // A file in a picked folder can't be renamed, so it has its final name from the start. This note
 // holds its address until it is complete: if the app is killed, the next launch removes it.

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useInputBox } from "../theme/input-box";
-import { usePalette, useScheme } from "../theme/theme";
-import { SERIF, SPACE, TOUCH, TYPE } from "../theme/tokens";
+import { useInputBox } from "../../theme/input-box";
+import { usePalette, useScheme } from "../../theme/theme";
+import { SERIF, SPACE, TOUCH, TYPE } from "../../theme/tokens";
 import { FIRST_DAY, LAST_DAY, type DateTimeInputProps } from "./wall-picker";
 
 /** The browser's own inputs already speak wall-clock text. */

@@ -5,7 +5,7 @@ import {
   launchImageLibraryAsync,
   type ImagePickerAsset,
 } from "expo-image-picker";
-import { photoText } from "../text/photos";
+import { photoText } from "../../text/photos";
 import { deletePickedCopy, leavingNoCopiesOnFailure } from "./photo-cache";
 import { formatFor, shrinkPhoto } from "./photo-resizer";
 

@@ -1,6 +1,6 @@
 import { AndroidImportance } from "expo-notifications/build/NotificationChannelManager.types";
 import { setNotificationChannelAsync } from "expo-notifications/build/setNotificationChannelAsync";
-import { reminderText } from "../text/reminders";
+import { reminderText } from "../../text/reminders";
 
 const CHANNEL_ID = "memo-reminders";
 

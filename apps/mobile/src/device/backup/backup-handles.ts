@@ -1,7 +1,7 @@
 // What iOS and Android share in reading and writing a backup.
 import type { BackupSink, BackupSource } from "@meetup/diary";
 import { Directory, File, FileMode } from "expo-file-system";
-import { deleteIfThere } from "./files";
+import { deleteIfThere } from "../files";
 
 export const ZIP_TYPE = "application/zip";
 const CANCELLED: unknown[] = ["ERR_FILE_PICKING_CANCELLED", "ERR_PICKER_CANCELLED"];

@@ -1,6 +1,6 @@
 // The picker and the resizer each leave their files in a cache folder of their own.
 import { Directory, File, Paths } from "expo-file-system";
-import { deleteIfThere } from "./files";
+import { deleteIfThere } from "../files";
 
 const pickerFolder = (): Directory => new Directory(Paths.cache, "ImagePicker");
 const resizerFolder = (): Directory => new Directory(Paths.cache, "ImageManipulator");

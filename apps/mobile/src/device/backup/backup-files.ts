@@ -2,7 +2,7 @@
 import type { BackupSink, BackupSource } from "@meetup/diary";
 import { File, type Directory } from "expo-file-system";
 import { pickFile, pickFolder, sinkOf, sourceOf, ZIP_TYPE } from "./backup-handles";
-import { deleteIfThere } from "./files";
+import { deleteIfThere } from "../files";
 
 const UNFINISHED = ".unfinished";
 

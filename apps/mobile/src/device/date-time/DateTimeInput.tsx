@@ -1,10 +1,10 @@
 import { fromUtcDate } from "@meetup/model";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import type { ReactNode } from "react";
-import { Text } from "../components/Text";
-import { Touch } from "../components/Touch";
-import { useFormats } from "../text/formats";
-import { useInputBox } from "../theme/input-box";
+import { Text } from "../../components/Text";
+import { Touch } from "../../components/Touch";
+import { useFormats } from "../../text/formats";
+import { useInputBox } from "../../theme/input-box";
 import { pickerOptions, type DateTimeInputProps } from "./wall-picker";
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;

@@ -1,7 +1,7 @@
 import { deleteDatabaseAsync } from "expo-sqlite";
 import { clear, createStore, keys, set, type UseStore } from "idb-keyval";
-import type { StoragePlace } from "./device";
-import { createPhotoFiles } from "./photo-files";
+import type { StoragePlace } from "../device";
+import { createPhotoFiles } from "../photos/photo-files";
 
 const shelf = ({ photoRoot }: StoragePlace): UseStore =>
   createStore([...photoRoot, "set-aside"].join("/"), "files");
