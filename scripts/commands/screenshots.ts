@@ -13,7 +13,7 @@ interface Scene {
   reach?(page: Page): Promise<void>;
 }
 
-const DIARY = { now: "2027-01-21T12:00", seed: 1, meetupsPerYear: 200 };
+const DIARY = { now: "2027-01-20T21:00" };
 const DAY = /January 12, 2027/;
 
 const PICTURES: Record<string, Scene[]> = {
@@ -22,7 +22,7 @@ const PICTURES: Record<string, Scene[]> = {
     {
       reach: async (page) => {
         await tap(page, DAY);
-        await page.getByRole("dialog").getByRole("button", { name: /^\d/ }).first().tap();
+        await tap(page, /Riverside park/);
       },
     },
     {

@@ -1,4 +1,3 @@
-import { DatabaseSync } from "node:sqlite";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Platform, processColor } from "react-native";
 import { State } from "react-native-gesture-handler";
@@ -240,10 +239,8 @@ describe("moving", () => {
       ["2027-02-02T12:00", "Joon"],
     ]);
     expect([faces("2026-12"), faces("2027-02")]).toEqual([{ Coral: [1] }, { Orange: [0.6] }]);
-    const prepare = jest.spyOn(DatabaseSync.prototype, "prepare");
-    await press("Next month");
-    expect(prepare.mock.calls.filter(([sql]) => sql.includes("meetupFriends"))).toHaveLength(1);
-    prepare.mockRestore();
+    const statements = await database.statementsDuring(() => press("Next month"));
+    expect(statements.filter((sql) => sql.includes("meetupFriends"))).toHaveLength(1);
   });
 
   test("a month that can't be read says so, and can be tried again", async () => {

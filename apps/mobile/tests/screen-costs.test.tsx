@@ -39,10 +39,7 @@ async function queriesPerScreen(size: number, friendCount: number) {
 
   const counts = {};
   async function count(screen, action) {
-    const before = database.statementCount();
-    await action();
-    await settle();
-    counts[screen] = database.statementCount() - before;
+    counts[screen] = (await database.statementsDuring(() => action().then(() => settle()))).length;
   }
   await count("calendar", launchApp);
   // Reminders and the sweep come a second after launch.

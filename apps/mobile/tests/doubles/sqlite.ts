@@ -12,7 +12,7 @@ const WRITE = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|VACUUM)\b/im;
 const connections = new Set<DatabaseSync>();
 let failingWrite: RegExp | undefined;
 let failingOpen = false;
-let statementsRun = 0;
+const statementsRun: string[] = [];
 
 const directory = () => join(disk.documents(), "SQLite");
 
@@ -61,7 +61,7 @@ class NativeStatement {
     ]);
     const params = positional ? bound.map(([, value]) => value) : [Object.fromEntries(bound)];
     return owner.use((connection) => {
-      statementsRun += 1;
+      statementsRun.push(this.statement.sourceSQL);
       failIfDue(this.statement.sourceSQL);
       this.rows = Array.from(this.statement.all(...params), (row) => Array.from(row, fromSqlValue));
       const counts = connection.prepare(
@@ -144,7 +144,12 @@ export const database = {
   failNextWrite: (matching = WRITE) => void (failingWrite = matching),
   failNextOpen: () => void (failingOpen = true),
 
-  statementCount: () => statementsRun,
+  /** The statements that the app runs during `action`. */
+  async statementsDuring(action: () => Promise<unknown>) {
+    statementsRun.length = 0;
+    await action();
+    return [...statementsRun];
+  },
 
   /** The file that the app has made. */
   path() {

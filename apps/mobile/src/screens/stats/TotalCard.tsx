@@ -13,12 +13,8 @@ import { StatsCard } from "./StatsCard";
 const MONTHS_IN_YEAR = 12;
 
 export function TotalCard({ stats: { period, total, months } }: { stats: Stats }): ReactNode {
-  const { tag } = useFormats().locale;
   return (
-    <StatsCard
-      title={statsText.total}
-      aside={<Text kind="title">{total.toLocaleString(tag)}</Text>}
-    >
+    <StatsCard title={statsText.total} aside={<Text kind="title">{total}</Text>}>
       {months.length > MONTHS_IN_YEAR ? (
         <Years months={months} />
       ) : (
