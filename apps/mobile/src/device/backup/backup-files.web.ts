@@ -1,4 +1,5 @@
 import type { BackupSink, BackupSource } from "@meetup/diary";
+import { chooseFiles } from "../choose-files.web";
 
 // The browser gives no sign of when a download has been saved.
 const DOWNLOAD_LIFETIME_MS = 10 * 60_000;
@@ -23,17 +24,7 @@ export async function createBackupFile(name: string): Promise<BackupSink | null>
 }
 
 export async function pickBackupFile(): Promise<BackupSource | null> {
-  const input = Object.assign(document.createElement("input"), { type: "file", hidden: true });
-  // Safari sends no events to an input outside the page.
-  document.body.append(input);
-  await new Promise((resolve) => {
-    input.addEventListener("change", resolve);
-    input.addEventListener("cancel", resolve);
-    input.click();
-  });
-  input.remove();
-
-  const file = input.files?.[0];
+  const [file] = await chooseFiles();
   if (!file) return null;
   return {
     size: file.size,

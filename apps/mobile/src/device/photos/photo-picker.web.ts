@@ -1,4 +1,5 @@
 import type { PickedPhoto } from "@meetup/diary";
+import { chooseFiles } from "../choose-files.web";
 import { formatFor, shrinkPhoto } from "./photo-resizer";
 
 function fromFile(file: File): PickedPhoto {
@@ -14,19 +15,8 @@ function fromFile(file: File): PickedPhoto {
 }
 
 /** expo-image-picker's own chooser loads every file at once, and loses all if one is no image. */
-export function pickPhotos(): Promise<PickedPhoto[]> {
-  const input = document.createElement("input");
-  Object.assign(input, { type: "file", accept: "image/*", multiple: true, hidden: true });
-  document.body.append(input);
-  return new Promise((resolve) => {
-    function finish(): void {
-      resolve(Array.from(input.files ?? [], fromFile));
-      input.remove();
-    }
-    input.addEventListener("change", finish);
-    input.addEventListener("cancel", finish);
-    input.click();
-  });
+export async function pickPhotos(): Promise<PickedPhoto[]> {
+  return (await chooseFiles({ accept: "image/*", multiple: true })).map(fromFile);
 }
 
 /** A page's chooser closes with it. */

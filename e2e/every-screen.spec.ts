@@ -1,0 +1,57 @@
+import { control, expect, expectAccessible, openApp, tap, test } from "./support/index.ts";
+
+const CONTROLS =
+  "button, input, textarea, [role=checkbox], [role=radio], [role=switch], [role=tab]";
+
+async function expectUsable(page) {
+  await expectAccessible(page);
+  const tooSmall = await page.locator(CONTROLS).evaluateAll((nodes) =>
+    nodes
+      .filter((node) => node.checkVisibility() && !node.closest("[aria-hidden=true]"))
+      .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 44)
+      .map((node) => `${node.ariaLabel}: ${node.offsetWidth} by ${node.offsetHeight}`),
+  );
+  expect(tooSmall).toEqual([]);
+}
+
+const ROUTES = {
+  "the calendar and a meetup": [
+    /January 12, 2027/,
+    /Riverside park/,
+    /^Open photo/,
+    "Close",
+    "Edit",
+    "New friend",
+  ],
+  "the year": [/show the year/, /choose a year/],
+  settings: ["Settings", "Add purpose", "Save", "Cancel", /My character/],
+};
+
+test.use({ edition: "demo", viewport: { width: 320, height: 568 } });
+
+for (const colorScheme of ["light", "dark"] as const) {
+  test.describe(`on the smallest phone, in ${colorScheme}`, () => {
+    test.use({ colorScheme, reducedMotion: "reduce" });
+
+    for (const [name, buttons] of Object.entries(ROUTES)) {
+      test(`axe finds nothing, and every target is 44 points, through ${name}`, async ({
+        page,
+      }) => {
+        await openApp(page, { size: 40 });
+        for (const button of buttons) {
+          await tap(page, button);
+          await expectUsable(page);
+        }
+      });
+    }
+
+    test("axe finds nothing, and every target is 44 points, on each tab", async ({ page }) => {
+      await openApp(page, { size: 40 });
+      for (const tab of ["Meetups", "Stats", "Friends", "Calendar"]) {
+        await tap(page, tab, "tab");
+        await expect(control(page, tab, "tab")).toHaveAttribute("aria-selected", "true");
+        await expectUsable(page);
+      }
+    });
+  });
+}
