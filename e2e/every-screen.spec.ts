@@ -37,7 +37,7 @@ for (const colorScheme of ["light", "dark"] as const) {
       test(`axe finds nothing, and every target is 44 points, through ${name}`, async ({
         page,
       }) => {
-        await openApp(page, { size: 40 });
+        await openApp(page, { size: 60 });
         for (const button of buttons) {
           await tap(page, button);
           await expectUsable(page);
@@ -46,7 +46,7 @@ for (const colorScheme of ["light", "dark"] as const) {
     }
 
     test("axe finds nothing, and every target is 44 points, on each tab", async ({ page }) => {
-      await openApp(page, { size: 40 });
+      await openApp(page, { size: 60 });
       for (const tab of ["Meetups", "Stats", "Friends", "Calendar"]) {
         await tap(page, tab, "tab");
         await expect(control(page, tab, "tab")).toHaveAttribute("aria-selected", "true");
