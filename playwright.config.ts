@@ -13,6 +13,8 @@ export default defineConfig({
   reporter: "list",
   use: {
     ...phone,
+    // A quarter of the pixels to paint, with the same layout.
+    deviceScaleFactor: 1,
     launchOptions: await chromiumOptions(),
     actionTimeout: 15_000,
     screenshot: "only-on-failure",

@@ -1,4 +1,5 @@
 import { cp, readdir } from "node:fs/promises";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { appDir, cacheDir } from "./paths.ts";
 import { runProgram } from "./run-program.ts";
@@ -36,6 +37,8 @@ export async function exportApp(
   options: string[] = [],
 ): Promise<void> {
   const args = ["export", "--platform", platform, "--output-dir", dir, ...options];
+  // On two cores Metro would use only one.
+  args.push("--max-workers", String(Math.min(availableParallelism(), 8)));
   if (!hasHermesCompiler) args.push("--no-bytecode");
   // Relative addresses let the site run from any folder of a server.
   const env = { DIARY_EDITION: edition, DIARY_BASE_URL: platform === "web" ? "." : undefined };
