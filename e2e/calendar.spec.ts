@@ -183,13 +183,22 @@ test.describe("on the sample diary", () => {
     await expect.poll(async () => (await heading.boundingBox()).y).toBeGreaterThan(590);
     await expect(add).toBeInViewport({ ratio: 1 });
 
+    // A finger aimed at a sheet that is still moving can land beside it.
+    async function comeToRest() {
+      await expect(async () => {
+        const before = await heading.boundingBox();
+        await page.waitForTimeout(300);
+        expect(await heading.boundingBox()).toEqual(before);
+      }).toPass();
+    }
     for (const close of [
       () => drag(heading, { dx: 0, dy: 190 }),
       () => page.touchscreen.tap(100, 25),
       () => page.keyboard.press("Escape"),
     ]) {
+      await comeToRest();
       await close();
-      await expect(sheet(page)).toBeHidden();
+      await expect(sheet(page), String(close)).toBeHidden();
       await day(page, "January 12").tap();
       await expect(add).toBeInViewport({ ratio: 1 });
     }
