@@ -1,5 +1,6 @@
 import { createQueue } from "@meetup/model";
 import type { BackupSource } from "../ports.ts";
+import { crc32 } from "./crc32.ts";
 import { BACKUP_LIMITS } from "./limits.ts";
 import { BackupError, type BackupProblem } from "./problems.ts";
 import { PORTABLE, zip, type FileEntry } from "./zip-library.ts";
@@ -11,6 +12,8 @@ export interface ArchiveFile {
   size: number;
   /** Checks the checksum. */
   read(): Promise<Uint8Array<ArrayBuffer>>;
+  /** Without the checksum, for an entry that has already passed it. */
+  readAgain(): Promise<Uint8Array<ArrayBuffer>>;
   /** Checks only that the entry's own header agrees with the table of contents. */
   checkName(): Promise<void>;
 }
@@ -46,12 +49,20 @@ function fileOf(entry: FileEntry): ArchiveFile {
       ? error
       : new BackupError(entryProblem(entry, name, error), error);
   }
+  const unpack = (): Promise<Uint8Array<ArrayBuffer>> =>
+    entry.getData(new zip.Uint8ArrayWriter()).catch(refuse);
   return {
     name,
     size: entry.uncompressedSize,
-    read: () => entry.getData(new zip.Uint8ArrayWriter()).catch(refuse),
+    read: async () => {
+      const bytes = await unpack();
+      return crc32(bytes) === entry.crc32 ? bytes : refuse(new Error("Wrong checksum"));
+    },
+    readAgain: unpack,
     checkName: async () => {
       await entry.getData(new WritableStream(), { checkOverlappingEntryOnly: true }).catch(refuse);
+      const mismatch = zip.WARNING_MISMATCHED_LOCAL_FILE_HEADER_FILENAME;
+      if (entry.warnings?.some(({ reason }) => reason === mismatch)) refuse(new Error(mismatch));
     },
   };
 }
@@ -64,7 +75,9 @@ export async function* filesIn(source: BackupSource): AsyncGenerator<ArchiveFile
   const reader = readerOf(source);
   const archive = new zip.ZipReader(reader, {
     ...PORTABLE,
-    checkCrc32: true,
+    checkCrc32: false,
+    // Some tools give an entry other flags in its own header than in the table of contents.
+    checkLocalDirectory: false,
     checkLocalFilename: true,
     filenameValidation: "tolerant",
   });

@@ -1,4 +1,5 @@
 import type { BackupSink } from "../ports.ts";
+import { crc32 } from "./crc32.ts";
 import { PORTABLE, zip } from "./zip-library.ts";
 
 export interface ArchiveWriter {
@@ -6,6 +7,13 @@ export interface ArchiveWriter {
   /** Writes the table of contents, without which no tool takes the file for a ZIP. */
   finish(): Promise<void>;
 }
+
+const asItIs = (bytes: Uint8Array): zip.ZipWriterAddDataOptions => ({
+  passThrough: true,
+  compressionMethod: 0,
+  uncompressedSize: bytes.length,
+  crc32: crc32(bytes),
+});
 
 /** Writes front to back, as a picked Android folder may not allow seeking. ZIP64 where needed. */
 export function createArchiveWriter(sink: BackupSink, modifiedAt: Date): ArchiveWriter {
@@ -17,8 +25,8 @@ export function createArchiveWriter(sink: BackupSink, modifiedAt: Date): Archive
   });
   return {
     add: async (name, bytes, method) => {
-      const level = method === "stored" ? 0 : 6;
-      await writer.add(name, new zip.Uint8ArrayReader(bytes), { level });
+      const options = method === "stored" ? asItIs(bytes) : { level: 6 };
+      await writer.add(name, new zip.Uint8ArrayReader(bytes), options);
     },
     finish: async () => {
       await writer.close();
