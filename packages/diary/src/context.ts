@@ -1,9 +1,11 @@
 import type { Repository } from "@meetup/storage";
+import type { PhotoRemover } from "./photo-remover.ts";
 import type { Device } from "./ports.ts";
 
 /** What every action of an open diary works with. */
 export interface Context extends Omit<Device, "connect"> {
   repository: Repository;
+  photoRemover: PhotoRemover;
   /** Now, as the ISO string that records store. */
   timestamp(): string;
 }

@@ -1,18 +1,34 @@
-import { createQueue, type DiaryRecords, type FriendFace, type PhotoFile } from "@meetup/model";
+import {
+  createQueue,
+  diaryRecordsSchema,
+  friendChangesSchema,
+  preferenceChangesSchema,
+  purposeSchema,
+  type DiaryRecords,
+  type FriendChanges,
+  type PhotoFile,
+  type Preferences,
+  type Profile,
+} from "@meetup/model";
 import { OpenError, openRepository, type Repository } from "@meetup/storage";
 import { createBackups, type Backups } from "./backup/backups.ts";
 import type { Context } from "./context.ts";
 import { createDrafts, createMeetups, type Drafts, type Meetups } from "./meetups.ts";
-import { removeFiles, sweepPhotos } from "./photo-cleanup.ts";
+import { sweepPhotos } from "./photo-cleanup.ts";
 import { createPhotoImporter } from "./photo-import.ts";
+import { createPhotoRemover } from "./photo-remover.ts";
 import { createPhotoTray, type PhotoTray } from "./photo-tray.ts";
 import type { Device } from "./ports.ts";
 import { createReminderKeeper, type ReminderKeeper } from "./reminder-keeper.ts";
+import { valid } from "./valid.ts";
 
-/** Everything a user can read or do. A write that fails throws a `WriteError` and changes nothing. */
+/**
+ * Everything a user can read or do. A write that fails, or breaks a record's rules, throws a
+ * `WriteError` and changes nothing.
+ */
 export interface Diary {
-  profile: Repository["profile"];
-  friends: Omit<Repository["friends"], "save"> & { save(friend: FriendFace): Promise<void> };
+  profile: { get(): Promise<Profile>; save(changes: Partial<Preferences>): Promise<void> };
+  friends: Omit<Repository["friends"], "save"> & { save(friend: FriendChanges): Promise<void> };
   purposes: Repository["purposes"];
   meetups: Meetups;
   drafts: Drafts;
@@ -38,45 +54,47 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
     throw error instanceof OpenError ? error : new OpenError("unreadable", error);
   });
   const repository = await openRepository(connection, timestamp());
-  const context: Context = { ...device, repository, timestamp };
+  const photoRemover = createPhotoRemover(repository, device.photoFiles);
+  const context: Context = { ...device, repository, photoRemover, timestamp };
   const reminders = createReminderKeeper(context);
-  const withPhotos = createQueue();
+  const inTurn = createQueue();
   const importer = createPhotoImporter(context);
 
   return {
     profile: {
       get: repository.profile.get,
       save: async (changes) => {
-        await repository.profile.save(changes);
+        await repository.profile.save(valid(preferenceChangesSchema, changes), timestamp());
         void reminders.settle();
       },
     },
     friends: {
       ...repository.friends,
-      save: (friend) =>
-        repository.friends.save({ ...friend, createdAt: timestamp(), updatedAt: timestamp() }),
+      save: async (friend) =>
+        repository.friends.save(valid(friendChangesSchema, friend), timestamp()),
     },
-    purposes: repository.purposes,
+    purposes: {
+      ...repository.purposes,
+      save: async (purpose) =>
+        repository.purposes.save(valid(purposeSchema.pick({ id: true, label: true }), purpose)),
+    },
     meetups: createMeetups(context, reminders),
     drafts: createDrafts(context),
     stats: repository.stats,
     reminders,
-    backups: createBackups(context, reminders, withPhotos),
+    backups: createBackups(context, reminders, inTurn),
     newId: device.newId,
-    addRecords: repository.addRecords,
+    addRecords: async (records) => repository.addRecords(valid(diaryRecordsSchema, records)),
     photoTray: (photos) => createPhotoTray(importer, device.newId, photos),
-    sweepPhotos: () => withPhotos(() => sweepPhotos(context, launchedAt)),
+    sweepPhotos: () => sweepPhotos(context, launchedAt),
     // It waits for a restore that is under way.
     erase: () =>
-      withPhotos(async () => {
+      inTurn(async () => {
         // The first date is kept, so that a sweep still takes any file that is missed below.
         await repository.erase((await repository.milestones.get("created")) ?? timestamp());
         await reminders.clear();
         const files = await device.photoFiles.list().catch(() => []);
-        await removeFiles(
-          context,
-          files.map((file) => file.fileUri),
-        );
+        await photoRemover.remove(files.map((file) => file.fileUri));
       }),
     close: repository.close,
   };

@@ -1,8 +1,8 @@
-import type { MeetupDraft, ValidMeetup } from "@meetup/model";
+import { meetupChangesSchema, type MeetupDraft, type ValidMeetup } from "@meetup/model";
 import type { MeetupReads } from "@meetup/storage";
 import type { Context } from "./context.ts";
-import { removeFiles } from "./photo-cleanup.ts";
 import type { ReminderKeeper } from "./reminder-keeper.ts";
+import { valid } from "./valid.ts";
 
 // Rows commit first. Only then do files and reminders go.
 
@@ -23,15 +23,16 @@ export function createMeetups(context: Context, reminders: ReminderKeeper): Meet
   const { meetups } = context.repository;
   return {
     ...meetups,
-    save: async (meetup) => {
+    save: async (changes) => {
+      const meetup = valid(meetupChangesSchema, changes);
       const released = await meetups.save(meetup, context.timestamp());
       void reminders.settleAfterSaving(meetup);
-      await removeFiles(context, released);
+      await context.photoRemover.remove(released);
     },
     delete: async (id) => {
       const released = await meetups.delete(id);
       void reminders.settle();
-      await removeFiles(context, released);
+      await context.photoRemover.remove(released);
     },
   };
 }
@@ -41,7 +42,7 @@ export function createDrafts(context: Context): Drafts {
   return {
     get: drafts.get,
     latestId: drafts.latestId,
-    save: async (draft) => removeFiles(context, await drafts.save(draft)),
-    discard: async (meetupId) => removeFiles(context, await drafts.delete(meetupId)),
+    save: async (draft) => context.photoRemover.remove(await drafts.save(draft)),
+    discard: async (meetupId) => context.photoRemover.remove(await drafts.delete(meetupId)),
   };
 }

@@ -6,7 +6,6 @@ import {
   type WallTime,
 } from "@meetup/model";
 import type { Context } from "./context.ts";
-import { removeFiles } from "./photo-cleanup.ts";
 
 export interface ShrunkPhoto {
   bytes: Uint8Array<ArrayBuffer>;
@@ -66,19 +65,11 @@ export function createPhotoImporter(context: Context): PhotoImporter {
       () => "unstored" as const,
     );
     if (isWanted()) onEnd(outcome);
-    else await removeFiles(context, [fileUri]);
+    else await context.photoRemover.remove([fileUri]);
   }
 
   return {
     enqueue: (job) => void run(job),
-    removeUnowned: async (fileUris) => {
-      if (fileUris.length === 0) return;
-      // If the database can't say, the files stay for a later sweep.
-      const owned = new Set(await context.repository.photos.listFiles().catch(() => fileUris));
-      await removeFiles(
-        context,
-        fileUris.filter((fileUri) => !owned.has(fileUri)),
-      );
-    },
+    removeUnowned: context.photoRemover.removeUnowned,
   };
 }

@@ -1,3 +1,4 @@
+import type { Friend } from "./records/friend.ts";
 import type { Preferences } from "./records/profile.ts";
 import type { Purpose } from "./records/purpose.ts";
 
@@ -9,6 +10,14 @@ export const DEFAULT_PREFERENCES: Preferences = {
   faceIndex: 0,
   reminderEnabled: true,
   reminderDelayHours: 3,
+  showsMemories: true,
+};
+
+/** What a new friend has besides their character. */
+export const NEW_FRIEND: Pick<Friend, "note" | "archivedAt" | "restedOn"> = {
+  note: "",
+  archivedAt: null,
+  restedOn: null,
 };
 
 // The ids are part of the stored format: any two diaries agree on them.

@@ -28,6 +28,7 @@ export type { DiaryContents } from "./contents.ts";
 export {
   BUILT_IN_PURPOSES,
   DEFAULT_PREFERENCES,
+  NEW_FRIEND,
   OTHER_PURPOSE_ID,
   PROFILE_ID,
 } from "./first-launch.ts";
@@ -48,16 +49,30 @@ export { byName, compareKeys, compareNames } from "./names.ts";
 export { PHOTO_LONG_EDGE, wallTimeOfExif, withItemAt } from "./photo-intake.ts";
 export { PHOTO_FOLDER, photoFileUri, type PhotoFormat } from "./photo-names.ts";
 export { createQueue, type Queue } from "./queue.ts";
+export { diaryRecordsSchema, type DiaryRecords } from "./records/diary-records.ts";
 export { timestampField } from "./records/fields.ts";
-export { friendSchema, type Friend } from "./records/friend.ts";
 export {
+  friendChangesSchema,
+  friendMergeSchema,
+  friendSchema,
+  type Friend,
+  type FriendChanges,
+  type FriendMerge,
+} from "./records/friend.ts";
+export {
+  meetupChangesSchema,
   meetupFriendSchema,
   meetupSchema,
   type Meetup,
   type MeetupFriend,
 } from "./records/meetup.ts";
 export { photoSchema, type Photo, type PhotoFile } from "./records/photo.ts";
-export { profileSchema, type Preferences, type Profile } from "./records/profile.ts";
+export {
+  preferenceChangesSchema,
+  profileSchema,
+  type Preferences,
+  type Profile,
+} from "./records/profile.ts";
 export { purposeSchema, type Purpose } from "./records/purpose.ts";
 export {
   hasFired,

@@ -1,5 +1,12 @@
 /** The longest texts, in characters as a person counts them. */
-export const TEXT_LIMITS = { name: 20, label: 15, place: 50, memo: 2000, search: 200 } as const;
+export const TEXT_LIMITS = {
+  name: 20,
+  label: 15,
+  place: 50,
+  note: 500,
+  memo: 2000,
+  search: 200,
+} as const;
 
 export const PHOTO_LIMIT = 10;
 export const COLOR_COUNT = 12;

@@ -1,10 +1,10 @@
 import type { DiaryContents } from "./contents.ts";
 import { DEFAULT_PREFERENCES } from "./first-launch.ts";
+import type { DiaryRecords } from "./records/diary-records.ts";
 import type { Photo } from "./records/photo.ts";
 import type { Profile } from "./records/profile.ts";
 import type { Purpose } from "./records/purpose.ts";
 import { caseless } from "./text.ts";
-import type { DiaryRecords } from "./views.ts";
 
 /** What another copy of a diary adds to this one. Nothing in it deletes or overwrites a record. */
 export interface Merge {
@@ -100,6 +100,7 @@ export function planMerge(current: DiaryContents, incoming: DiaryContents): Merg
   const newMeetups = new Set(meetups.added.map(({ id }) => id));
   const additions: DiaryRecords = {
     friends: friends.added,
+    friendMerges: incoming.friendMerges,
     purposes: newPurposes,
     meetups: meetups.added,
     meetupFriends: incoming.meetupFriends.filter(

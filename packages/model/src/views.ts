@@ -1,9 +1,8 @@
 // The shapes that screens read.
 
 import type { Friend } from "./records/friend.ts";
-import type { Meetup, MeetupFriend } from "./records/meetup.ts";
-import type { Photo, PhotoFile } from "./records/photo.ts";
-import type { Purpose } from "./records/purpose.ts";
+import type { Meetup } from "./records/meetup.ts";
+import type { PhotoFile } from "./records/photo.ts";
 import type { WallTime } from "./wall-time.ts";
 
 /** Which character to draw. */
@@ -30,7 +29,9 @@ export interface MeetupMark {
 export interface MeetupSummary {
   id: string;
   startAt: WallTime;
+  createdAt: string;
   place: string;
+  purposeId: string;
   purposeLabel: string;
   memoLine: string;
   coverUri: string | null;
@@ -53,12 +54,3 @@ export interface MeetupFilter {
 
 /** The last row of the page before. */
 export type MeetupCursor = Pick<Meetup, "startAt" | "id">;
-
-/** Records in bulk, as a backup or the sample diary holds them. */
-export interface DiaryRecords {
-  friends: readonly Friend[];
-  purposes: readonly Purpose[];
-  meetups: readonly Meetup[];
-  meetupFriends: readonly MeetupFriend[];
-  photos: readonly Photo[];
-}

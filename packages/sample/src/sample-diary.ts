@@ -3,6 +3,7 @@ import {
   BUILT_IN_PURPOSES,
   COLOR_COUNT,
   FACE_COUNT,
+  NEW_FRIEND,
   OTHER_PURPOSE_ID,
   photoFileUri,
   type DateKey,
@@ -41,6 +42,7 @@ function sampleFriend(random: Random, index: number, createdAt: string): Friend 
   const round = Math.floor(index / FIRST_NAMES.length);
   const initial = round === 0 ? "" : ` ${String.fromCharCode(65 + ((round - 1) % 26))}.`;
   return {
+    ...NEW_FRIEND,
     id: random.id(),
     name: `${FIRST_NAMES[index % FIRST_NAMES.length]}${initial}`,
     // Strides that share no factor with the counts, so that close friends all look different.
@@ -118,5 +120,5 @@ export function sampleDiary(options: SampleOptions): DiaryRecords {
     for (let order = 0; order < photoCount; order += 1)
       photos.push(samplePhoto(random, meetup.id, order));
   }
-  return { friends, purposes, meetups, meetupFriends, photos };
+  return { friends, friendMerges: [], purposes, meetups, meetupFriends, photos };
 }

@@ -1,11 +1,16 @@
 import { planMerge, type DiaryContents, type Merge } from "@meetup/model";
 import type { Database } from "./database.ts";
-import { FRIEND_COLUMNS } from "./friends.ts";
-import { addRecords } from "./insert.ts";
-import { MEETUP_COLUMNS } from "./meetup-columns.ts";
 import { putProfile, readProfile } from "./profile.ts";
 import { readPurposes } from "./purposes.ts";
 import type { Sql } from "./sql.ts";
+import {
+  friendMergeTable,
+  friendTable,
+  linkTable,
+  meetupTable,
+  photoTable,
+  putRecords,
+} from "./tables.ts";
 
 /** The whole diary at once, which only a backup or a restore needs. */
 export interface ContentsStore {
@@ -15,20 +20,18 @@ export interface ContentsStore {
   merge(incoming: DiaryContents): Promise<Merge>;
 }
 
-const PHOTOS = `
-  SELECT p.id, meetupId, fileUri, width, height, "order"
-  FROM photos p JOIN meetups m ON m.id = meetupId ORDER BY m.startAt, m.id, "order", p.id`;
-
 async function readContents(sql: Sql): Promise<DiaryContents> {
   return {
     profile: await readProfile(sql),
-    friends: await sql.all(`SELECT ${FRIEND_COLUMNS} FROM friends ORDER BY createdAt, id`),
+    friends: await friendTable.select(sql, "ORDER BY createdAt, id"),
+    friendMerges: await friendMergeTable.select(sql, "ORDER BY friendId"),
     purposes: await readPurposes(sql),
-    meetups: await sql.all(`SELECT ${MEETUP_COLUMNS} FROM meetups m ORDER BY m.startAt, m.id`),
-    meetupFriends: await sql.all(
-      "SELECT meetupId, friendId FROM meetupFriends ORDER BY startAt, meetupId, friendId",
+    meetups: await meetupTable.select(sql, "ORDER BY startAt, createdAt, id"),
+    meetupFriends: await linkTable.select(sql, "ORDER BY startAt, meetupId, friendId"),
+    photos: await photoTable.select(
+      sql,
+      `JOIN meetups m ON m.id = meetupId ORDER BY m.startAt, m.id, "order", photos.id`,
     ),
-    photos: await sql.all(PHOTOS),
   };
 }
 
@@ -38,7 +41,7 @@ export function createContentsStore(db: Database): ContentsStore {
     merge: (incoming) =>
       db.write(async (sql) => {
         const merge = planMerge(await readContents(sql), incoming);
-        await addRecords(sql, merge.additions);
+        await putRecords(sql, merge.additions);
         await putProfile(sql, merge.profile);
         return merge;
       }),

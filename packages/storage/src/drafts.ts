@@ -16,10 +16,10 @@ const LIVE_DRAFT = `
     '$.friendIds', json((SELECT json_group_array(value) FROM json_each(form, '$.friendIds')
                          WHERE value IN (SELECT id FROM friends))),
     '$.purposeId', coalesce((SELECT id FROM purposes WHERE id = form ->> 'purposeId'), '')
-  ) AS form FROM drafts WHERE meetupId = ?`;
+  ) AS form FROM drafts WHERE id = ? AND kind = 'meetup'`;
 
-export function deleteDraft(sql: Sql, meetupId: string): Promise<void> {
-  return sql.run("DELETE FROM drafts WHERE meetupId = ?", [meetupId]);
+export function deleteDraft(sql: Sql, id: string): Promise<void> {
+  return sql.run("DELETE FROM drafts WHERE id = ?", [id]);
 }
 
 export function createDraftStore(db: Database): DraftStore {
@@ -29,13 +29,13 @@ export function createDraftStore(db: Database): DraftStore {
       return row ? meetupDraftSchema.parse(JSON.parse(row.form)) : null;
     },
     latestId: async () => {
-      const query = "SELECT meetupId FROM drafts ORDER BY rowid DESC LIMIT 1";
-      const [row] = await db.read((sql) => sql.all<{ meetupId: string }>(query));
-      return row?.meetupId ?? null;
+      const query = "SELECT id FROM drafts WHERE kind = 'meetup' ORDER BY rowid DESC LIMIT 1";
+      const [row] = await db.read((sql) => sql.all<{ id: string }>(query));
+      return row?.id ?? null;
     },
     save: (draft) =>
       writeReleasingFiles(db, draft.id, (sql) =>
-        sql.run("INSERT OR REPLACE INTO drafts (meetupId, form) VALUES (?, ?)", [
+        sql.run("INSERT OR REPLACE INTO drafts (id, kind, form) VALUES (?, 'meetup', ?)", [
           draft.id,
           JSON.stringify(draft),
         ]),

@@ -1,21 +1,15 @@
 import type { Database } from "./database.ts";
 import { seed } from "./seed.ts";
 
-const TABLES = [
-  "drafts",
-  "photos",
-  "meetupFriends",
-  "meetups",
-  "friends",
-  "purposes",
-  "profile",
-  "milestones",
-];
+const TABLES = "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'";
 
 /** Leaves exactly a first launch, with no deleted text readable in the files. */
 export async function eraseDatabase(db: Database, erasedAt: string): Promise<void> {
   await db.write(async (sql) => {
-    await sql.exec(TABLES.map((table) => `DELETE FROM ${table};`).join(""));
+    const deletes = (await sql.all<{ name: string }>(TABLES)).map(
+      ({ name }) => `DELETE FROM ${name};`,
+    );
+    await sql.exec(`PRAGMA defer_foreign_keys = ON; ${deletes.join("")}`);
     await seed(sql, erasedAt);
   });
   // The rows are gone and their pages zeroed. These empty the log that still holds old pages and

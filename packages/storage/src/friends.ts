@@ -1,14 +1,16 @@
 import {
   byName,
   compareKeys,
+  NEW_FRIEND,
   type Friend,
+  type FriendChanges,
   type FriendOverview,
   type RecentFriend,
   type WallTime,
 } from "@meetup/model";
 import type { Database } from "./database.ts";
-import { putFriends } from "./insert.ts";
-import { onlyRow } from "./sql.ts";
+import { onlyRow, type Sql } from "./sql.ts";
+import { friendTable } from "./tables.ts";
 
 export interface FriendStore {
   /** By name, with the meetups up to `now`. */
@@ -18,14 +20,17 @@ export interface FriendStore {
   get(id: string): Promise<Friend | null>;
   /** Every linked meetup, planned ones too. */
   countLinks(id: string): Promise<number>;
-  save(friend: Friend): Promise<void>;
+  save(friend: FriendChanges, savedAt: string): Promise<void>;
   delete(id: string): Promise<void>;
 }
 
-export const FRIEND_COLUMNS = "id, name, colorIndex, faceIndex, createdAt, updatedAt";
-
 const PAST_LINKS = "FROM meetupFriends WHERE friendId = friends.id AND startAt <= ?1";
 const RECENT_COLUMNS = `id, name, colorIndex, faceIndex, (SELECT max(startAt) ${PAST_LINKS}) AS lastMetAt`;
+
+async function readFriend(sql: Sql, id: string): Promise<Friend | null> {
+  const [friend] = await friendTable.select(sql, "WHERE id = ?", [id]);
+  return friend ?? null;
+}
 
 export function createFriendStore(db: Database): FriendStore {
   return {
@@ -41,16 +46,16 @@ export function createFriendStore(db: Database): FriendStore {
         (a, b) => compareKeys(b.lastMetAt ?? "", a.lastMetAt ?? "") || byName(a, b),
       );
     },
-    get: async (id) => {
-      const query = `SELECT ${FRIEND_COLUMNS} FROM friends WHERE id = ?`;
-      const [friend] = await db.read((sql) => sql.all<Friend>(query, [id]));
-      return friend ?? null;
-    },
+    get: (id) => db.read((sql) => readFriend(sql, id)),
     countLinks: async (id) => {
       const query = "SELECT count(*) AS links FROM meetupFriends WHERE friendId = ?";
       return (await db.read((sql) => onlyRow<{ links: number }>(sql, query, [id]))).links;
     },
-    save: (friend) => db.write((sql) => putFriends(sql, [friend])),
+    save: (changes, savedAt) =>
+      db.write(async (sql) => {
+        const before = (await readFriend(sql, changes.id)) ?? { ...NEW_FRIEND, createdAt: savedAt };
+        await friendTable.put(sql, [{ ...before, ...changes, updatedAt: savedAt }]);
+      }),
     delete: (id) => db.write((sql) => sql.run("DELETE FROM friends WHERE id = ?", [id])),
   };
 }

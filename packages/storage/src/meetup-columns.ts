@@ -2,8 +2,8 @@ import { byName, firstLineOf, type FriendFace, type MeetupSummary } from "@meetu
 
 // Pieces of a query over `meetups m`.
 
-export const MEETUP_COLUMNS =
-  "m.id, m.startAt, m.dateKey, m.place, m.purposeId, m.memo, m.createdAt, m.updatedAt";
+/** Meetups at one time keep the order in which they were logged. */
+export const IN_ORDER = "ORDER BY m.startAt, m.createdAt, m.id";
 
 export const PURPOSE_LABEL = "(SELECT label FROM purposes WHERE id = m.purposeId) AS purposeLabel";
 
@@ -19,7 +19,8 @@ export function parseFriends(json: string): FriendFace[] {
 }
 
 // 200 characters are more than any screen fits on a line.
-export const SUMMARY_COLUMNS = `m.id, m.startAt, m.place, ${PURPOSE_LABEL}, ${FRIENDS_JSON},
+export const SUMMARY_COLUMNS = `m.id, m.startAt, m.createdAt, m.place, m.purposeId,
+  ${PURPOSE_LABEL}, ${FRIENDS_JSON},
   substr(ltrim(m.memo, ' ' || char(9, 10)), 1, 200) AS memoLine,
   (SELECT fileUri FROM photos WHERE meetupId = m.id ORDER BY "order" LIMIT 1) AS coverUri`;
 

@@ -16,7 +16,7 @@ import {
 import type { Database } from "./database.ts";
 import {
   FRIENDS_JSON,
-  MEETUP_COLUMNS,
+  IN_ORDER,
   parseFriends,
   PURPOSE_LABEL,
   SUMMARY_COLUMNS,
@@ -25,6 +25,7 @@ import {
 } from "./meetup-columns.ts";
 import { readMeetupPage } from "./meetup-pages.ts";
 import { onlyRow } from "./sql.ts";
+import { meetupTable } from "./tables.ts";
 
 /** Each of these is one query. */
 export interface MeetupReads {
@@ -38,14 +39,14 @@ export interface MeetupReads {
   places(typed: string): Promise<string[]>;
 }
 
-const IN_SPAN = "FROM meetups m WHERE m.startAt BETWEEN ? AND ? ORDER BY m.startAt, m.id";
+const IN_SPAN = `FROM meetups m WHERE m.startAt BETWEEN ? AND ? ${IN_ORDER}`;
 
 const DETAIL = `
-  SELECT ${MEETUP_COLUMNS}, ${PURPOSE_LABEL}, ${FRIENDS_JSON}, (
+  SELECT m.*, ${PURPOSE_LABEL}, ${FRIENDS_JSON}, (
     SELECT json_group_array(
       json_object('id', id, 'fileUri', fileUri, 'width', width, 'height', height) ORDER BY "order")
     FROM photos WHERE meetupId = m.id
-  ) AS photos FROM meetups m WHERE m.id = ?`;
+  ) AS photos FROM (SELECT ${meetupTable.columns} FROM meetups WHERE id = ?) m`;
 
 const MARKS = `
   SELECT m.startAt, EXISTS (SELECT 1 FROM photos WHERE meetupId = m.id) AS hasPhotos,

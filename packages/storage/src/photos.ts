@@ -10,10 +10,10 @@ export interface PhotoStore {
 export type ReleasedFiles = string[];
 
 async function ownedFiles(sql: Sql, meetupId?: string): Promise<string[]> {
-  const owner = meetupId === undefined ? "" : "WHERE meetupId = ?1";
+  const owner = (column: string): string => (meetupId === undefined ? "" : `WHERE ${column} = ?1`);
   const rows = await sql.all<{ fileUri: string }>(
-    `SELECT fileUri FROM photos ${owner}
-     UNION SELECT value ->> 'fileUri' FROM drafts, json_each(form, '$.photos') ${owner}`,
+    `SELECT fileUri FROM photos ${owner("meetupId")}
+     UNION SELECT value ->> 'fileUri' FROM drafts, json_each(form, '$.photos') ${owner("drafts.id")}`,
     meetupId === undefined ? [] : [meetupId],
   );
   return rows.map((row) => row.fileUri);

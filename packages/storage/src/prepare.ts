@@ -1,5 +1,6 @@
 import type { Database } from "./database.ts";
 import { OpenError } from "./errors.ts";
+import type { Migration } from "./migrations/index.ts";
 import { seed } from "./seed.ts";
 import { onlyRow } from "./sql.ts";
 
@@ -15,7 +16,7 @@ const INSPECT = `
 /** Brings a database to the last format in `migrations`. One that it refuses is not written to. */
 export async function prepareDatabase(
   db: Database,
-  migrations: readonly string[],
+  migrations: readonly Migration[],
   openedAt: string,
 ): Promise<void> {
   const { format, objects } = await db.read((sql) =>
@@ -35,14 +36,17 @@ export async function prepareDatabase(
   }
 
   await db.read((sql) => sql.exec(SETTINGS));
-  const steps = migrations.map((script, done) => `${script}; PRAGMA user_version = ${done + 1};`);
-  if (isBlank) {
-    // One transaction, so that no database ever has tables but no profile.
-    await db.write(async (sql) => {
-      await sql.exec(steps.join(""));
-      await seed(sql, openedAt);
-    });
-    return;
-  }
-  for (const step of steps.slice(format)) await db.write((sql) => sql.exec(step));
+  if (format === migrations.length) return;
+
+  // Dropping a table would cascade to its links, and inside a transaction this pragma does nothing.
+  await db.read((sql) => sql.exec("PRAGMA foreign_keys = OFF"));
+  // One transaction, so that no database is between formats, or has tables but no profile.
+  await db.write(async (sql) => {
+    for (const migrate of migrations.slice(format)) await migrate(sql);
+    if (isBlank) await seed(sql, openedAt);
+    const [broken] = await sql.all<{ table: string }>("PRAGMA foreign_key_check");
+    if (broken) throw new Error(`The upgrade leaves a broken link in ${broken.table}`);
+    await sql.exec(`PRAGMA user_version = ${migrations.length}`);
+  });
+  await db.read((sql) => sql.exec("PRAGMA foreign_keys = ON"));
 }

@@ -1,41 +1,39 @@
 import { PROFILE_ID, type Preferences, type Profile } from "@meetup/model";
 import type { Database } from "./database.ts";
-import { onlyRow, type Sql } from "./sql.ts";
+import { putMilestone, type Milestone } from "./milestones.ts";
+import type { Sql } from "./sql.ts";
+import { profileTable } from "./tables.ts";
 
 export interface ProfileStore {
   get(): Promise<Profile>;
-  save(changes: Partial<Preferences>): Promise<void>;
+  save(changes: Partial<Preferences>, savedAt: string): Promise<void>;
 }
 
-type ProfileRow = Omit<Profile, "reminderEnabled"> & { reminderEnabled: number };
+/** A restore leaves alone what the user has set on this device. */
+const SET_BY: readonly [Milestone, (keyof Preferences)[]][] = [
+  ["characterSet", ["name", "colorIndex", "faceIndex"]],
+  ["remindersSet", ["reminderEnabled", "reminderDelayHours"]],
+];
 
 export async function readProfile(sql: Sql): Promise<Profile> {
-  const row = await onlyRow<ProfileRow>(sql, "SELECT * FROM profile");
-  return { ...row, reminderEnabled: row.reminderEnabled === 1 };
+  const [profile] = await profileTable.select(sql);
+  if (!profile) throw new Error("The diary has no profile");
+  return profile;
 }
 
 export function putProfile(sql: Sql, profile: Profile): Promise<void> {
-  const { name, colorIndex, faceIndex, reminderEnabled, reminderDelayHours, createdAt } = profile;
-  return sql.run(
-    `INSERT OR REPLACE INTO profile
-       (id, name, colorIndex, faceIndex, reminderEnabled, reminderDelayHours, createdAt)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [
-      PROFILE_ID,
-      name,
-      colorIndex,
-      faceIndex,
-      Number(reminderEnabled),
-      reminderDelayHours,
-      createdAt,
-    ],
-  );
+  return profileTable.put(sql, [{ ...profile, id: PROFILE_ID }]);
 }
 
 export function createProfileStore(db: Database): ProfileStore {
   return {
     get: () => db.read(readProfile),
-    save: (changes) =>
-      db.write(async (sql) => putProfile(sql, { ...(await readProfile(sql)), ...changes })),
+    save: (changes, savedAt) =>
+      db.write(async (sql) => {
+        await putProfile(sql, { ...(await readProfile(sql)), ...changes });
+        for (const [milestone, fields] of SET_BY) {
+          if (fields.some((field) => field in changes)) await putMilestone(sql, milestone, savedAt);
+        }
+      }),
   };
 }

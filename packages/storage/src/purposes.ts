@@ -1,7 +1,7 @@
 import { labelTwin, OTHER_PURPOSE_ID, type Purpose, type PurposeDraft } from "@meetup/model";
 import type { Database } from "./database.ts";
-import { putPurposes } from "./insert.ts";
 import { onlyRow, type Sql } from "./sql.ts";
+import { purposeTable } from "./tables.ts";
 
 export interface PurposeStore {
   list(): Promise<Purpose[]>;
@@ -13,11 +13,8 @@ export interface PurposeStore {
   delete(id: string): Promise<void>;
 }
 
-export async function readPurposes(sql: Sql): Promise<Purpose[]> {
-  const rows = await sql.all<Omit<Purpose, "builtIn"> & { builtIn: number }>(
-    "SELECT id, label, builtIn, sortOrder FROM purposes ORDER BY sortOrder, id",
-  );
-  return rows.map((row) => ({ ...row, builtIn: row.builtIn === 1 }));
+export function readPurposes(sql: Sql): Promise<Purpose[]> {
+  return purposeTable.select(sql, "ORDER BY sortOrder, id");
 }
 
 function refuseBuiltIn(id: string, purposes: readonly Purpose[]): void {
@@ -40,7 +37,7 @@ export function createPurposeStore(db: Database): PurposeStore {
         refuseBuiltIn(draft.id, purposes);
         if (labelTwin(draft, purposes)) throw new Error("Another purpose has this label");
         const sortOrder = (purposes.at(-1)?.sortOrder ?? 0) + 1;
-        await putPurposes(sql, [{ ...draft, builtIn: false, sortOrder }]);
+        await purposeTable.put(sql, [{ ...draft, builtIn: false, sortOrder }]);
       }),
     delete: (id) =>
       db.write(async (sql) => {

@@ -5,10 +5,9 @@ import { createDraftStore, type DraftStore } from "./drafts.ts";
 import { eraseDatabase } from "./erase.ts";
 import { OpenError } from "./errors.ts";
 import { createFriendStore, type FriendStore } from "./friends.ts";
-import { addRecords } from "./insert.ts";
 import { createMeetupReads, type MeetupReads } from "./meetup-reads.ts";
 import { createMeetupWrites, type MeetupWrites } from "./meetup-writes.ts";
-import { MIGRATIONS } from "./migrations.ts";
+import { MIGRATIONS, type Migration } from "./migrations/index.ts";
 import { createMilestoneStore, type MilestoneStore } from "./milestones.ts";
 import { createPhotoStore, type PhotoStore } from "./photos.ts";
 import { prepareDatabase } from "./prepare.ts";
@@ -17,6 +16,7 @@ import { createPurposeStore, type PurposeStore } from "./purposes.ts";
 import { createReminderStore, type ReminderStore } from "./reminders.ts";
 import type { SqlConnection } from "./sql.ts";
 import { readStats } from "./stats.ts";
+import { putRecords } from "./tables.ts";
 
 /** Every write is one transaction, and throws a `WriteError` if it fails. */
 export interface Repository {
@@ -39,7 +39,7 @@ export interface Repository {
 export async function openRepository(
   connection: SqlConnection,
   openedAt: string,
-  migrations: readonly string[] = MIGRATIONS,
+  migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<Repository> {
   const db = createDatabase(connection);
   try {
@@ -60,7 +60,7 @@ export async function openRepository(
     milestones: createMilestoneStore(db),
     contents: createContentsStore(db),
     stats: (period, now) => readStats(db, period, now),
-    addRecords: (records) => db.write((sql) => addRecords(sql, records)),
+    addRecords: (records) => db.write((sql) => putRecords(sql, records)),
     erase: (erasedAt) => eraseDatabase(db, erasedAt),
     close: db.close,
   };

@@ -6,7 +6,7 @@ import {
   type SqlValue,
 } from "../src/index.ts";
 
-export { MIGRATIONS } from "../src/migrations.ts";
+export { MIGRATIONS, type Migration } from "../src/migrations/index.ts";
 
 export interface TestConnection extends SqlConnection {
   /** Every statement so far, with its parameters. */

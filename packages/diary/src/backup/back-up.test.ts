@@ -28,12 +28,13 @@ test("another ZIP tool reads the diary and the unchanged photos out of a backup"
     "exportedAt",
     "profile",
     "friends",
+    "friendMerges",
     "purposes",
     "meetups",
     "meetupFriends",
     "photos",
   ]);
-  expect(json).toMatchObject({ format: 1, exportedAt: now, profile: { name: "Sol" } });
+  expect(json).toMatchObject({ format: 2, exportedAt: now, profile: { name: "Sol" } });
   expect(json.friends[0]).toEqual({ ...MINA, createdAt: now, updatedAt: now });
   // This one has a reminder scheduled, which stays on the device.
   expect(json.meetups[1]).toEqual({

@@ -17,25 +17,22 @@ export interface Backups {
   check(source: BackupSource, task?: Task): Promise<CheckedBackup>;
 }
 
-/** `withPhotos` keeps a restore apart from the sweep, which would take its files for strays. */
-export function createBackups(
-  context: Context,
-  reminders: ReminderKeeper,
-  withPhotos: Queue,
-): Backups {
+/** `inTurn` keeps a restore apart from deleting all data. */
+export function createBackups(context: Context, reminders: ReminderKeeper, inTurn: Queue): Backups {
+  const { holding } = context.photoRemover;
   return {
     lastMadeAt: () => context.repository.milestones.get("lastBackup"),
     fileName: () => {
       const stamp = wallTimeAt(context.clock()).replace("T", "-").replace(":", "");
       return `friend-meetup-log-${stamp}.zip`;
     },
-    backUp: (sink, task = {}) => backUp(context, sink, task),
+    backUp: (sink, task = {}) => holding(() => backUp(context, sink, task)),
     check: async (source, checkTask = {}) => {
       const { summary, restore } = await checkBackup(context, source, checkTask);
       return {
         summary,
         restore: async (task) => {
-          const restored = await withPhotos(() => restore(task));
+          const restored = await inTurn(() => holding(() => restore(task)));
           void reminders.settle();
           return restored;
         },

@@ -64,7 +64,7 @@ test.each([
     () => rezip(backup, () => ({ "diary.json": Buffer.from('{"format":1,"a":"é"}', "latin1") })),
     { cause: "notJson" },
   ],
-  ["a newer format", () => withJsonText(backup, () => '{"format":2}'), { cause: "newer" }],
+  ["a newer format", () => withJsonText(backup, () => '{"format":99}'), { cause: "newer" }],
   [
     "two backups in one ZIP",
     () => zipSync({ a: unzipSync(backup), b: unzipSync(backup) }),

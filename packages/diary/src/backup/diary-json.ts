@@ -1,6 +1,7 @@
 import {
   BUILT_IN_PURPOSES,
   dateKeyOf,
+  friendMergeSchema,
   friendSchema,
   meetupFriendSchema,
   meetupSchema,
@@ -16,9 +17,9 @@ import {
 } from "@meetup/model";
 import { z } from "zod";
 import { BackupError, type RecordKind, type RecordPlace } from "./problems.ts";
+import { BACKUP_FORMAT, upgradeJson } from "./upgrades.ts";
 
 export const DIARY_JSON = "diary.json";
-const FORMAT = 1;
 
 export interface DiaryJson extends DiaryContents {
   exportedAt: string;
@@ -31,7 +32,7 @@ export function pathOf({ id, fileUri }: Pick<Photo, "id" | "fileUri">): string {
 
 export function encodeDiary(contents: DiaryContents, exportedAt: string): Uint8Array {
   const photos = contents.photos.map((photo) => ({ ...photo, fileUri: pathOf(photo) }));
-  const json = { format: FORMAT, exportedAt, ...contents, photos };
+  const json = { format: BACKUP_FORMAT, exportedAt, ...contents, photos };
   return new TextEncoder().encode(`${JSON.stringify(json, null, 2)}\n`);
 }
 
@@ -69,7 +70,7 @@ function parseRecord<Item>(
 /** Stops at the first record that is invalid or repeats a key. */
 function parseList<Item>(
   json: Record<string, unknown>,
-  kind: keyof DiaryRecords,
+  kind: RecordKind,
   schema: z.ZodType<Item>,
   keyOf: (item: Item) => string,
 ): Item[] {
@@ -129,21 +130,25 @@ function parseJson(bytes: Uint8Array): unknown {
 
 /** Throws a `BackupError` unless every record is valid and every link leads somewhere. */
 export function decodeDiary(bytes: Uint8Array): DiaryJson {
-  const json = fieldsSchema.parse(parseJson(bytes));
-  const { data: format } = formatSchema.safeParse(json.format);
+  const found = fieldsSchema.parse(parseJson(bytes));
+  const { data: format } = formatSchema.safeParse(found.format);
   if (!format) {
     throw new BackupError(
-      "meetups" in json ? { cause: "missingSection", section: "format" } : { cause: "notDiary" },
+      "meetups" in found ? { cause: "missingSection", section: "format" } : { cause: "notDiary" },
     );
   }
-  if (format > FORMAT) throw new BackupError({ cause: "newer" });
+  if (format > BACKUP_FORMAT) throw new BackupError({ cause: "newer" });
+  const json = upgradeJson(found, format);
   const { data: exportedAt } = timestampField.safeParse(json.exportedAt);
   if (!exportedAt) throw new BackupError({ cause: "missingSection", section: "exportedAt" });
+  const { data: friendMerges } = z.array(friendMergeSchema).safeParse(json.friendMerges);
+  if (!friendMerges) throw new BackupError({ cause: "missingSection", section: "friendMerges" });
 
   const diary: DiaryJson = {
     exportedAt,
     profile: parseRecord(profileSchema, "profile", 0, json.profile),
     friends: parseList(json, "friends", friendSchema, idOf),
+    friendMerges,
     purposes: parseList(json, "purposes", purposeSchema, idOf),
     meetups: parseList(json, "meetups", datedMeetupSchema, idOf),
     meetupFriends: parseList(

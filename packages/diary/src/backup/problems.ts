@@ -1,6 +1,6 @@
 import type { DiaryRecords } from "@meetup/model";
 
-export type RecordKind = keyof DiaryRecords | "profile";
+export type RecordKind = Exclude<keyof DiaryRecords, "friendMerges"> | "profile";
 
 /** Enough to find a record in `diary.json`. */
 export interface RecordPlace {

@@ -1,6 +1,5 @@
 import { planMerge, type Merge } from "@meetup/model";
 import type { Context } from "../context.ts";
-import { removeFiles } from "../photo-cleanup.ts";
 import type { BackupSource } from "../ports.ts";
 import { openBackup, type OpenBackup } from "./open-backup.ts";
 import type { Task } from "./task.ts";
@@ -120,7 +119,7 @@ export async function checkBackup(
       .then(() => contents.merge(backup.diary))
       .catch(async (error: unknown) => {
         const created = [...copies.values()].filter((fileUri) => !storedBefore.has(fileUri));
-        await removeFiles(context, created);
+        await context.photoRemover.remove(created);
         throw error;
       });
     cutShort.clear();

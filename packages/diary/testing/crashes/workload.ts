@@ -1,5 +1,5 @@
 import { openRepository } from "@meetup/storage";
-import { connectToSqlite, MIGRATIONS } from "@meetup/storage/testing";
+import { connectToSqlite, MIGRATIONS, type Migration } from "@meetup/storage/testing";
 import { openDiary, type Diary, type PhotoFiles, type SqlConnection } from "../../src/index.ts";
 import { databaseIn, diskDevice } from "../disk-diary.ts";
 import { backupOf, openTestDiary, restoreInto } from "../index.ts";
@@ -26,12 +26,16 @@ export interface Observer {
 }
 
 // Stand-ins for later formats: one rewrites every meetup, one rebuilds a table.
-export const FUTURE_MIGRATIONS = [
+export const FUTURE_MIGRATIONS: readonly Migration[] = [
   ...MIGRATIONS,
-  "ALTER TABLE meetups ADD COLUMN mood TEXT; UPDATE meetups SET mood = substr(memo, 1, 500)",
-  `CREATE TABLE pictures AS SELECT * FROM photos; DELETE FROM photos;
-   INSERT INTO photos SELECT * FROM pictures; DROP TABLE pictures;
-   CREATE INDEX meetupsByMood ON meetups (mood)`,
+  (sql) =>
+    sql.exec(
+      "ALTER TABLE meetups ADD COLUMN mood TEXT; UPDATE meetups SET mood = substr(memo, 1, 500)",
+    ),
+  (sql) =>
+    sql.exec(`CREATE TABLE pictures AS SELECT * FROM photos; DELETE FROM photos;
+      INSERT INTO photos SELECT * FROM pictures; DROP TABLE pictures;
+      CREATE INDEX meetupsByMood ON meetups (mood)`),
 ];
 
 /** Enough rows that restoring them takes several statements and many pages. */

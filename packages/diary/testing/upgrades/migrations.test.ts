@@ -29,7 +29,8 @@ beforeEach(() => {
 afterEach(() => rmSync(folder, { recursive: true }));
 
 function open(later = [], connection = connectToSqlite(path)) {
-  return openRepository(connection, "2030-01-01T00:00:00.000Z", [...MIGRATIONS, ...later]);
+  const steps = later.map((script) => (sql) => sql.exec(script));
+  return openRepository(connection, "2030-01-01T00:00:00.000Z", [...MIGRATIONS, ...steps]);
 }
 
 async function withSql(work) {
@@ -51,13 +52,32 @@ test("migrations run in order, once each", async () => {
   expect(await inspect()).toEqual({ format: LATEST + 2, name: "MINA!", hasNotes: 1 });
 });
 
-test("a migration that fails halfway is undone, the one before stays, and a fix carries on", async () => {
+test("a migration that fails halfway undoes the whole upgrade, and a fix carries on", async () => {
   const faulty = `${SHOUT}; DROP TABLE notes; SELECT nothing FROM nowhere`;
   await expect(open([ADD_NOTES, faulty])).rejects.toMatchObject({ reason: "unreadable" });
-  expect(await inspect()).toEqual({ format: LATEST + 1, name: "Mina", hasNotes: 1 });
+  expect(await inspect()).toEqual({ format: LATEST, name: "Mina", hasNotes: 0 });
 
   await (await open([ADD_NOTES, SHOUT])).close();
   expect(await inspect()).toMatchObject({ format: LATEST + 2, name: "MINA!" });
+});
+
+const countLinks = () =>
+  withSql(async (sql) => (await sql.all("SELECT * FROM meetupFriends")).length);
+
+test("a migration that rebuilds a table keeps its links, and deleting cascades again afterwards", async () => {
+  const repository = await open([
+    `CREATE TABLE rebuilt AS SELECT * FROM friends; DROP TABLE friends;
+     ALTER TABLE rebuilt RENAME TO friends; CREATE UNIQUE INDEX friendsById ON friends (id)`,
+  ]);
+  expect(await countLinks()).toBe(3);
+  await repository.friends.delete(MINA.id);
+  await repository.close();
+  expect(await countLinks()).toBe(1);
+});
+
+test("a migration that would leave a broken link is undone", async () => {
+  await expect(open(["DELETE FROM friends"])).rejects.toMatchObject({ name: "OpenError" });
+  expect(await inspect()).toMatchObject({ format: LATEST, name: "Mina" });
 });
 
 test("a migration whose commit fails leaves the format as it was", async () => {

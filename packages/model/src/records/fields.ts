@@ -13,6 +13,10 @@ function line(limit: number): z.ZodString {
   return z.string().overwrite(cleanLine).refine(within(limit), "tooLong");
 }
 
+function lines(limit: number): z.ZodString {
+  return z.string().overwrite(cleanMemo).refine(within(limit), "tooLong");
+}
+
 export const idField = z.guid();
 export const timestampField = z.iso
   .datetime({ offset: true, abort: true })
@@ -21,10 +25,8 @@ export const timestampField = z.iso
 export const nameField = line(TEXT_LIMITS.name).min(1, "required");
 export const labelField = line(TEXT_LIMITS.label).min(1, "required");
 export const placeField = line(TEXT_LIMITS.place);
-export const memoField = z
-  .string()
-  .overwrite(cleanMemo)
-  .refine(within(TEXT_LIMITS.memo), "tooLong");
+export const memoField = lines(TEXT_LIMITS.memo);
+export const noteField = lines(TEXT_LIMITS.note);
 
 export const colorField = z
   .int()

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { PHOTO_LIMIT } from "../limits.ts";
 import {
   dateField,
   idField,
@@ -7,6 +8,7 @@ import {
   timestampField,
   wallTimeField,
 } from "./fields.ts";
+import { isNamedById, photoFileSchema } from "./photo.ts";
 
 /** A meetup as every device sees it. Its reminder, which belongs to one device, is kept apart. */
 export const meetupSchema = z.object({
@@ -19,6 +21,14 @@ export const meetupSchema = z.object({
   createdAt: timestampField,
   updatedAt: timestampField,
 });
+
+/** What a save is given. */
+export const meetupChangesSchema = meetupSchema
+  .omit({ dateKey: true, createdAt: true, updatedAt: true })
+  .extend({
+    friendIds: z.array(idField),
+    photos: z.array(photoFileSchema.refine(isNamedById)).max(PHOTO_LIMIT),
+  });
 
 export const meetupFriendSchema = z.object({ meetupId: idField, friendId: idField });
 

@@ -9,8 +9,12 @@ export const profileSchema = z.object({
   faceIndex: faceField,
   reminderEnabled: z.boolean(),
   reminderDelayHours: z.literal(REMINDER_DELAYS),
+  /** Whether the list offers "On this day". */
+  showsMemories: z.boolean(),
   createdAt: timestampField,
 });
+
+export const preferenceChangesSchema = profileSchema.omit({ id: true, createdAt: true }).partial();
 
 export type Profile = z.infer<typeof profileSchema>;
 /** The part of the profile that its owner chooses. */

@@ -1,9 +1,6 @@
-/**
- * Step n takes a database from format n - 1 to format n, in one transaction.
- * Append only: users' diaries were built by these exact steps.
- */
-export const MIGRATIONS: readonly string[] = [
-  `
+import type { Sql } from "../sql.ts";
+
+const SCHEMA = `
   CREATE TABLE profile (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL,
@@ -78,5 +75,6 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE drafts (meetupId TEXT NOT NULL UNIQUE, form TEXT NOT NULL) STRICT;
 
   CREATE TABLE milestones (name TEXT PRIMARY KEY NOT NULL, at TEXT NOT NULL) STRICT;
-  `,
-];
+  `;
+
+export const toFormat1 = (sql: Sql): Promise<void> => sql.exec(SCHEMA);

@@ -1,0 +1,60 @@
+import { createQueue } from "@meetup/model";
+import type { Repository } from "@meetup/storage";
+import type { PhotoFiles } from "./ports.ts";
+
+/** The only way that a photo's file is deleted. Nothing here throws: a sweep takes what is left. */
+export interface PhotoRemover {
+  /** For files whose rows are already gone. */
+  remove(fileUris: readonly string[]): Promise<void>;
+  /** For files that a meetup or a draft may still refer to. */
+  removeUnowned(fileUris: readonly string[]): Promise<void>;
+  /** No file goes until the result is called, and then only those that still have no owner. */
+  hold(): Promise<() => Promise<void>>;
+  /** Holds for the length of `work`. */
+  holding<Result>(work: () => Promise<Result>): Promise<Result>;
+}
+
+export function createPhotoRemover(repository: Repository, photoFiles: PhotoFiles): PhotoRemover {
+  const inTurn = createQueue();
+  const holds = new Set<object>();
+  const waiting = new Set<string>();
+
+  async function removeNow(fileUris: readonly string[]): Promise<void> {
+    for (const fileUri of fileUris) {
+      if (holds.size > 0) waiting.add(fileUri);
+      else await photoFiles.remove(fileUri).catch(() => undefined);
+    }
+  }
+
+  async function removeUnowned(fileUris: readonly string[]): Promise<void> {
+    if (fileUris.length === 0) return;
+    await inTurn(async () => {
+      // If the database can't say, the files stay.
+      const owned = new Set(await repository.photos.listFiles().catch(() => fileUris));
+      await removeNow(fileUris.filter((fileUri) => !owned.has(fileUri)));
+    });
+  }
+
+  async function hold(): Promise<() => Promise<void>> {
+    const token = {};
+    holds.add(token);
+    // A file that is going at this moment must be gone before the holder writes it anew.
+    await inTurn(async () => undefined);
+    return async () => {
+      if (!holds.delete(token) || holds.size > 0) return;
+      const fileUris = [...waiting];
+      waiting.clear();
+      await removeUnowned(fileUris);
+    };
+  }
+
+  return {
+    remove: (fileUris) => inTurn(() => removeNow(fileUris)),
+    removeUnowned,
+    hold,
+    holding: async (work) => {
+      const letGo = await hold();
+      return work().finally(letGo);
+    },
+  };
+}

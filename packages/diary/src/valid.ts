@@ -1,0 +1,9 @@
+import { WriteError } from "@meetup/storage";
+import type { z } from "zod";
+
+/** The clean form of what is about to be stored. Whatever a backup could not carry is refused. */
+export function valid<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+  const result = schema.safeParse(value);
+  if (!result.success) throw new WriteError(result.error);
+  return result.data;
+}

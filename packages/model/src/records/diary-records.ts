@@ -1,0 +1,25 @@
+import { z } from "zod";
+import { PHOTO_LIMIT } from "../limits.ts";
+import { friendMergeSchema, friendSchema } from "./friend.ts";
+import { meetupFriendSchema, meetupSchema } from "./meetup.ts";
+import { isNamedById, photoSchema, type Photo } from "./photo.ts";
+import { purposeSchema } from "./purpose.ts";
+
+function fitTheirMeetups(photos: readonly Photo[]): boolean {
+  const counts = new Map<string, number>();
+  for (const { meetupId } of photos) counts.set(meetupId, (counts.get(meetupId) ?? 0) + 1);
+  return [...counts.values()].every((count) => count <= PHOTO_LIMIT);
+}
+
+/** Records in bulk, as a backup, an import or the sample diary holds them. */
+export const diaryRecordsSchema = z.object({
+  friends: z.array(friendSchema),
+  friendMerges: z.array(friendMergeSchema),
+  purposes: z.array(purposeSchema),
+  meetups: z.array(meetupSchema),
+  meetupFriends: z.array(meetupFriendSchema),
+  photos: z.array(photoSchema.refine(isNamedById)).refine(fitTheirMeetups, "tooMany"),
+});
+
+type Lists = z.infer<typeof diaryRecordsSchema>;
+export type DiaryRecords = { [Kind in keyof Lists]: Readonly<Lists[Kind]> };
