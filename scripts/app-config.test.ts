@@ -1,16 +1,21 @@
 // What a native build will be allowed to do, read from the config without any native SDK.
 import { execFileSync } from "node:child_process";
-import { globSync, readFileSync } from "node:fs";
+import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { createRequire } from "node:module";
+import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { expoEnv } from "./lib/expo.ts";
 import { appDir } from "./lib/paths.ts";
 
-function expoJson(program: string, ...args: string[]) {
+function expo(program: string, ...args: string[]) {
   const path = join(appDir, "node_modules", "expo", "bin", program);
   const options = { cwd: appDir, env: { ...process.env, ...expoEnv }, encoding: "utf8" } as const;
-  return JSON.parse(execFileSync(process.execPath, [path, ...args, "--json"], options));
+  return execFileSync(process.execPath, [path, ...args], options);
 }
+
+const expoJson = (program: string, ...args: string[]) =>
+  JSON.parse(expo(program, ...args, "--json"));
 
 const config = expoJson("cli", "config", "--type", "introspect");
 const { ios, android } = config._internal.modResults;
@@ -56,8 +61,46 @@ test("an Android release build may only vibrate, remind and, up to Android 12, r
   expect(blocked).toContain("android.permission.INTERNET");
 });
 
-test("Android doesn't upload the diary to its cloud backup", () => {
-  expect(manifest.application[0].$["android:allowBackup"]).toBe("false");
+/** Generates the Android project from a copy of the config, and returns its `src/main`. */
+function generateAndroid() {
+  const copy = mkdtempSync(join(tmpdir(), "diary-android-"));
+  onTestFinished(() => rmSync(copy, { recursive: true }));
+  for (const name of ["app.config.ts", "package.json", "plugins"])
+    cpSync(join(appDir, name), join(copy, name), { recursive: true });
+  for (const name of ["assets", "node_modules"]) symlinkSync(join(appDir, name), join(copy, name));
+  expo("cli", "prebuild", copy, "--platform", "android", "--no-install");
+  return join(copy, "android", "app", "src", "main");
+}
+
+test("Android hands the diary to a new phone, and on no version to its cloud backup", async () => {
+  const main = generateAndroid();
+  const { XML } = createRequire(join(appDir, "package.json"))("expo/config-plugins");
+  const read = (path) => XML.readXMLAsync({ path: join(main, path) });
+  const [{ $: app }] = (await read("AndroidManifest.xml")).manifest.application;
+  const rulesOf = (attribute) => read(`${app[attribute].replace("@", "res/")}.xml`);
+  const whole = (...domains) => domains.map((domain) => ({ $: { domain, path: "." } }));
+  const everything = whole(
+    "root",
+    "file",
+    "database",
+    "sharedpref",
+    "device_root",
+    "device_file",
+    "device_database",
+    "device_sharedpref",
+    "external",
+  );
+
+  expect(app["android:allowBackup"]).toBe("true");
+  expect(await rulesOf("android:dataExtractionRules")).toEqual({
+    "data-extraction-rules": {
+      "cloud-backup": [{ exclude: everything }],
+      "device-transfer": [{ include: whole("file") }],
+    },
+  });
+  expect(await rulesOf("android:fullBackupContent")).toEqual({
+    "full-backup-content": { exclude: everything },
+  });
 });
 
 test("iOS asks for the photo library and nothing else", () => {

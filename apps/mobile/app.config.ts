@@ -25,9 +25,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    // Keeps the diary out of Google's cloud backup. Android 12 and later still copy it straight
-    // to a new phone when the owner asks; no data-extraction rule forbids that, on purpose.
-    allowBackup: false,
+    // The rules of with-direct-transfer keep the diary out of the cloud.
+    allowBackup: true,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon-monochrome.png",
@@ -37,6 +36,7 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
     "./plugins/with-least-access.ts",
+    "./plugins/with-direct-transfer.ts",
     "@react-native-community/datetimepicker",
     // The words are English, and a mirrored grid would part the numbers from the faces.
     ["expo-localization", { supportsRTL: false }],
