@@ -35,7 +35,14 @@ test("another ZIP tool reads the diary and the unchanged photos out of a backup"
     "photos",
   ]);
   expect(json).toMatchObject({ format: 2, exportedAt: now, profile: { name: "Sol" } });
-  expect(json.friends[0]).toEqual({ ...MINA, createdAt: now, updatedAt: now });
+  expect(json.friends[0]).toEqual({
+    ...MINA,
+    note: "",
+    archivedAt: null,
+    restedOn: null,
+    createdAt: now,
+    updatedAt: now,
+  });
   // This one has a reminder scheduled, which stays on the device.
   expect(json.meetups[1]).toEqual({
     id: CLIMB.id,
