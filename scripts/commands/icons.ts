@@ -68,7 +68,7 @@ function silhouette(poses: Pose[]): string {
 
 // `share` is how much of the width the drawing takes. Android may crop an adaptive icon to a
 // circle of 61% of its width.
-const pictures = [
+const appPictures = [
   { name: "icon", pixels: 1024, share: 0.82, drawing: inColor(FRIENDS), background: PAPER },
   { name: "adaptive-icon", pixels: 1024, share: 0.5, drawing: inColor(FRIENDS) },
   { name: "adaptive-icon-monochrome", pixels: 1024, share: 0.5, drawing: silhouette(FRIENDS) },
@@ -76,9 +76,19 @@ const pictures = [
   { name: "notification-icon", pixels: 96, share: 0.92, drawing: silhouette(ONE_FRIEND) },
   { name: "favicon", pixels: 96, share: 1, drawing: inColor(ONE_FRIEND) },
 ];
+// For a browser's home screen, where a maskable icon may be cropped to a circle of 80%.
+const sitePictures = [
+  { name: "icon-192", pixels: 192, share: 0.82, drawing: inColor(FRIENDS), background: PAPER },
+  { name: "icon-512", pixels: 512, share: 0.82, drawing: inColor(FRIENDS), background: PAPER },
+  { name: "icon-maskable", pixels: 512, share: 0.64, drawing: inColor(FRIENDS), background: PAPER },
+];
+const pictures = [
+  ...appPictures.map((picture) => ({ ...picture, folder: "assets" })),
+  ...sitePictures.map((picture) => ({ ...picture, folder: "public" })),
+];
 
 const browser = await launchChromium();
-for (const { name, pixels, share, drawing, background } of pictures) {
+for (const { folder, name, pixels, share, drawing, background } of pictures) {
   const side = 100 / share;
   const viewBox = [50 - side / 2, 50 - side / 2, side, side].join(" ");
   const page = await browser.newPage({ viewport: { width: pixels, height: pixels } });
@@ -88,7 +98,7 @@ for (const { name, pixels, share, drawing, background } of pictures) {
      </body>`,
   );
   await page.screenshot({
-    path: join(appDir, "assets", `${name}.png`),
+    path: join(appDir, folder, `${name}.png`),
     omitBackground: !background,
   });
 }

@@ -18,7 +18,7 @@ export async function checkExport(
   dir: string,
 ): Promise<Tally> {
   await exportApp(platform, edition, dir, ["--source-maps"]);
-  const sources = globSync("_expo/**/*.map", { cwd: dir }).flatMap((name) =>
+  const sources = globSync("**/*.map", { cwd: dir }).flatMap((name) =>
     sourcesOf(JSON.parse(readFileSync(join(dir, name), "utf8"))),
   );
   const holds = (name: string): boolean =>

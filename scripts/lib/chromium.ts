@@ -14,6 +14,8 @@ export const phone = {
   hasTouch: true,
   locale: "en-US",
   timezoneId: "America/Los_Angeles",
+  // Each new profile would store the whole site again. The tests of working offline allow it.
+  serviceWorkers: "block",
 } satisfies BrowserContextOptions;
 
 function findChromium(): string | undefined {

@@ -1,6 +1,7 @@
-import { cp, readdir } from "node:fs/promises";
 import { availableParallelism } from "node:os";
 import { join } from "node:path";
+import { flattenSite } from "../site/flatten.ts";
+import { writeServiceWorker } from "../site/write-service-worker.ts";
 import { appDir, cacheDir } from "./paths.ts";
 import { runProgram } from "./run-program.ts";
 
@@ -43,14 +44,9 @@ export async function exportApp(
   // Relative addresses let the site run from any folder of a server.
   const env = { DIARY_EDITION: edition, DIARY_BASE_URL: platform === "web" ? "." : undefined };
   if (!(await runExpo(args, env))) throw new Error(`The ${platform} export failed.`);
-  if (platform === "web") await copyWasmToWorker(dir);
-}
-
-/** SQLite's worker resolves the relative address of its WebAssembly against its own folder. */
-async function copyWasmToWorker(dir: string): Promise<void> {
-  for (const name of await readdir(dir, { recursive: true })) {
-    if (name.endsWith(".wasm")) await cp(join(dir, name), join(dir, "_expo/static/js/web", name));
-  }
+  if (platform !== "web") return;
+  await flattenSite(dir);
+  await writeServiceWorker(dir);
 }
 
 /** Writes an edition's static site, and returns its folder. */

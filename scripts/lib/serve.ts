@@ -8,9 +8,9 @@ export interface Site {
   close(): Promise<void>;
 }
 
-/** Serves a folder as plain files on loopback, on a free port unless one is given. */
+/** Serves a folder on loopback, on a free port unless one is given. Like most hosts, it hides dotfiles. */
 export async function serveFolder(dir: string, port = 0): Promise<Site> {
-  const server = createServer(sirv(dir, { dotfiles: true })).listen(port, "127.0.0.1");
+  const server = createServer(sirv(dir)).listen(port, "127.0.0.1");
   await once(server, "listening");
   const address = server.address();
   if (typeof address !== "object" || !address) throw new Error("The server has no port.");

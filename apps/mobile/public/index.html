@@ -14,6 +14,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F4EDE1" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#26221E" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="./manifest.json" />
+    <link rel="apple-touch-icon" href="./icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -36,8 +38,24 @@
       #root {
         display: flex;
       }
+      /* The app replaces this at its first render, so it shows only when a download stalls. */
+      #downloading {
+        max-width: 320px;
+        margin: auto;
+        padding: 16px;
+        font: 16px/24px system-ui;
+        text-align: center;
+        animation: wait 4s;
+      }
+      @keyframes wait {
+        from,
+        to {
+          visibility: hidden;
+        }
+      }
       /* Each line of a memo takes its own direction, as it does on a phone. */
-      [dir="auto"] {
+      [dir="auto"],
+      textarea {
         unicode-bidi: plaintext;
       }
       /* A memo grows with its text, as it does on a phone. */
@@ -53,6 +71,11 @@
   </head>
   <body>
     <noscript>Friend Meetup Log needs JavaScript. Turn it on and reload this page.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="downloading">
+        The app hasn't finished downloading. If it doesn't open soon, check your connection and
+        reload this page.
+      </p>
+    </div>
   </body>
 </html>
