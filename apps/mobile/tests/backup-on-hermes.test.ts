@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { runInNewContext } from "node:vm";
 import { createBackupFile, pickBackupFile } from "../src/device/backup/backup-files";
+import { en } from "../src/text/en";
 import { disk, filePicker } from "./doubles";
 import { copyFixtureBackup, filesIn } from "./support/backups";
 
@@ -40,7 +41,7 @@ test("backing up and restoring need no workers, WebAssembly, Blob or native comp
   // Only now, as the ZIP library looks at the globals when it loads.
   const { openDiary } = require("@meetup/diary");
   const { createDevice } = require("../src/device/device");
-  const open = (name: string) => openDiary(createDevice({ name, photoRoot: [name] }));
+  const open = (name: string) => openDiary(createDevice({ name, photoRoot: [name] }, en));
   const [first, second] = [await open("first"), await open("second")];
 
   async function restore(diary, name) {

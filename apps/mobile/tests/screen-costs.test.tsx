@@ -2,8 +2,9 @@
 
 import { sampleDiary } from "@meetup/sample";
 import { openDiary } from "@meetup/diary";
-import { edition } from "../src/app/edition";
 import { createDevice } from "../src/device/device";
+import { STORAGE } from "../src/device/storage-place";
+import { en } from "../src/text/en";
 import { database, fillIn, killApp, launchApp, press, settle } from "./support";
 
 const mockDraws = { friends: 0, photos: 0 };
@@ -32,7 +33,7 @@ test("a keystroke in the memo redraws neither the friends nor the photos", async
 });
 
 async function queriesPerScreen(size: number, friendCount: number) {
-  const diary = await openDiary(createDevice(edition.storage));
+  const diary = await openDiary(createDevice(STORAGE, en));
   await diary.erase();
   await diary.addRecords(sampleDiary({ seed: 1, size, friendCount, today: "2027-01-20" }));
   await killApp();

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { KeyboardProvider } from "../device/keyboard";
 import { readLocale } from "../device/locale";
+import { loadCatalogue, TextContext } from "../text/catalogue";
 import { createFormats, FormatsContext } from "../text/formats";
 import { SchemeContext } from "../theme/theme";
 import { DiaryGate } from "./DiaryGate";
@@ -12,22 +13,25 @@ import { DiaryGate } from "./DiaryGate";
 export function App(): ReactNode {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const [formats] = useState(() => createFormats(readLocale()));
+  const [text] = useState(loadCatalogue);
   const [attempt, setAttempt] = useState({ count: 0, followsSetAside: false });
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <SchemeContext value={scheme}>
-            <FormatsContext value={formats}>
-              <StatusBar style="auto" />
-              <DiaryGate
-                key={attempt.count}
-                followsSetAside={attempt.followsSetAside}
-                onRelaunch={(followsSetAside) =>
-                  setAttempt({ count: attempt.count + 1, followsSetAside })
-                }
-              />
-            </FormatsContext>
+            <TextContext value={text}>
+              <FormatsContext value={formats}>
+                <StatusBar style="auto" />
+                <DiaryGate
+                  key={attempt.count}
+                  followsSetAside={attempt.followsSetAside}
+                  onRelaunch={(followsSetAside) =>
+                    setAttempt({ count: attempt.count + 1, followsSetAside })
+                  }
+                />
+              </FormatsContext>
+            </TextContext>
           </SchemeContext>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -14,7 +14,7 @@ import { PhotosScreen } from "../screens/meetups/photos/PhotosScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { usePalette, useScheme } from "../theme/theme";
 import { ReminderTaps } from "./ReminderTaps";
-import type { StackRoutes } from "./routes";
+import type { StackRoutes } from "../screens/routes";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();

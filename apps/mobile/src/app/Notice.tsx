@@ -3,15 +3,23 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Announcement } from "../components/Announcement";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
-import { hideNotice } from "../state/notice";
+import { hideNotice, type NoticeMessage } from "../state/notice";
+import { useText, type Catalogue } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";
 import { RADIUS, SPACE, TOUCH } from "../theme/tokens";
 
 const SHOWN_MS = 6000;
 
+function wordsOf(text: Catalogue, message: NoticeMessage): string {
+  return typeof message === "string"
+    ? text.notices[message]
+    : text.photos.problems(message.photoProblems).join("\n");
+}
+
 /** Just under the header, where no keyboard can cover it. */
 export function Notice(): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const dispatch = useAppDispatch();
   const { top } = useSafeAreaInsets();
   const notice = useAppSelector((state) => state.notice);
@@ -26,7 +34,7 @@ export function Notice(): ReactNode {
   return (
     <View style={[styles.place, { top: top + TOUCH + SPACE.l }]}>
       <View style={styles.notice}>
-        <Announcement key={notice.serial} message={notice.message} tone="onAccent" />
+        <Announcement key={notice.serial} message={wordsOf(text, notice.message)} tone="onAccent" />
       </View>
     </View>
   );

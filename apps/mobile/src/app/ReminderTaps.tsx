@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { onReminderTap } from "../device/reminders/reminders";
+import { STORAGE } from "../device/storage-place";
 import { useAppDispatch, useDiary } from "../state/hooks";
 import { showNotice } from "../state/notice";
-import { meetupText } from "../text/meetups";
-import { edition } from "./edition";
 
 /** Opens the meetup of a tapped reminder. To be mounted once navigation is ready. */
 export function ReminderTaps(): null {
@@ -21,11 +20,11 @@ export function ReminderTaps(): null {
         navigation.navigate("MeetupEditor", { meetupId, focus: "memo" }, { pop: true });
         return;
       }
-      dispatch(showNotice(meetupText.gone));
+      dispatch(showNotice("meetupGone"));
       if (navigation.getState()?.routes.length === 1)
         navigation.navigate("Tabs", { screen: "Calendar" });
     }
-    return onReminderTap(edition.storage.name, (meetupId) => void open(meetupId));
+    return onReminderTap(STORAGE.name, (meetupId) => void open(meetupId));
   }, [diary, dispatch, navigation]);
 
   return null;

@@ -5,10 +5,10 @@ import { BAR_TEXT_SCALE } from "../components/Header";
 import { Icon, type IconName } from "../components/Icon";
 import { Text } from "../components/Text";
 import { Touch } from "../components/Touch";
-import { commonText } from "../text/common";
+import type { TabRoutes } from "../screens/routes";
+import { useText } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";
 import { SPACE } from "../theme/tokens";
-import type { TabRoutes } from "./routes";
 
 const TABS: readonly { name: keyof TabRoutes; icon: IconName }[] = [
   { name: "Calendar", icon: "calendar" },
@@ -19,6 +19,7 @@ const TABS: readonly { name: keyof TabRoutes; icon: IconName }[] = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const text = useText();
 
   function press(name: string): void {
     const target = state.routes.find((route) => route.name === name)?.key;
@@ -36,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             <Touch
               key={name}
               role="tab"
-              label={commonText.tabs[name]}
+              label={text.common.tabs[name]}
               aria-selected={isActive}
               onPress={() => press(name)}
               style={styles.tab}
@@ -48,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 maxFontSizeMultiplier={BAR_TEXT_SCALE}
                 style={isActive && styles.active}
               >
-                {commonText.tabs[name]}
+                {text.common.tabs[name]}
               </Text>
             </Touch>
           );

@@ -4,7 +4,7 @@ import { CalendarScreen } from "../screens/calendar/CalendarScreen";
 import { FriendsScreen } from "../screens/friends/FriendsScreen";
 import { MeetupsScreen } from "../screens/meetups/list/MeetupsScreen";
 import { StatsScreen } from "../screens/stats/StatsScreen";
-import type { TabRoutes } from "./routes";
+import type { TabRoutes } from "../screens/routes";
 import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabRoutes>();

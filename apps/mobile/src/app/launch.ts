@@ -1,13 +1,15 @@
 import { openDiary, type Diary } from "@meetup/diary";
 import { createDevice } from "../device/device";
+import { loadFonts } from "../device/fonts";
 import { onForeground } from "../device/foreground";
 import { clearPhotoCache } from "../device/photos/photo-cache";
+import { STORAGE } from "../device/storage-place";
 import { tidyBackups } from "../state/backup-jobs";
 import { cache } from "../state/cache";
-import { readCalendarAhead } from "../state/calendar-reads";
 import { runClock } from "../state/clock";
+import { readCalendarAhead } from "../state/queries/calendar";
 import { createStore, type AppStore } from "../state/store";
-import { loadFonts } from "../theme/fonts";
+import type { Catalogue } from "../text/catalogue";
 import { edition } from "./edition";
 
 /** An open diary and everything that runs beside it. */
@@ -22,8 +24,8 @@ export interface Launch {
 const HOUSEKEEPING_DELAY_MS = 1000;
 
 /** Throws an `OpenError` if the database can't be used. */
-export async function launch(): Promise<Launch> {
-  const device = createDevice(edition.storage);
+export async function launch(text: Catalogue): Promise<Launch> {
+  const device = createDevice(STORAGE, text);
   clearPhotoCache();
   const [diary] = await Promise.all([openDiary(device), loadFonts()]);
   await edition.prepare?.(diary, device);

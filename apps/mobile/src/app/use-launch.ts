@@ -1,5 +1,6 @@
 import { OpenError, type OpenFailure } from "@meetup/diary";
 import { useEffect, useState } from "react";
+import { useText } from "../text/catalogue";
 import { launch, type Launch } from "./launch";
 
 export type LaunchState =
@@ -10,8 +11,9 @@ export type LaunchState =
 /** Opens the diary for as long as the calling component is mounted. */
 export function useLaunch(): LaunchState {
   const [state, setState] = useState<LaunchState>({ phase: "opening" });
+  const [text] = useState(useText());
   useEffect(() => {
-    const launching = launch();
+    const launching = launch(text);
     launching.then(
       (opened) => setState({ phase: "open", launch: opened }),
       (error: unknown) =>
@@ -23,6 +25,6 @@ export function useLaunch(): LaunchState {
     return () => {
       launching.then((opened) => opened.close()).catch(() => undefined);
     };
-  }, []);
+  }, [text]);
   return state;
 }

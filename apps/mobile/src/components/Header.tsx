@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { commonText } from "../text/common";
+import { useText } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";
 import { SPACE, TOUCH } from "../theme/tokens";
 import { Button } from "./Button";
@@ -68,8 +68,9 @@ export function HeaderAction({ label, onPress, isMain = false }: ActionProps): R
 }
 
 export function BackButton(): ReactNode {
+  const text = useText();
   const navigation = useNavigation();
-  return <IconButton label={commonText.back} icon="left" onPress={() => navigation.goBack()} />;
+  return <IconButton label={text.common.back} icon="left" onPress={() => navigation.goBack()} />;
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -2,8 +2,9 @@ import { isPlanned, type MeetupSummary } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAppSelector } from "../state/hooks";
+import { useText } from "../text/catalogue";
 import { useFormats } from "../text/formats";
-import { meetupText } from "../text/meetups";
+import { purposeName } from "../text/wording";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { Character } from "./Character";
 import { Photo } from "./Photo";
@@ -17,15 +18,16 @@ export function useIsPlanned(startAt: string): boolean {
 
 /** The name of a card or row: its words in the order shown, so that voice control finds it. */
 export function useMeetupLabel(meetup: MeetupSummary): string {
-  const { startAt, purposeLabel, place, friends, memoLine } = meetup;
+  const text = useText();
+  const { startAt, purposeId, purposeLabel, place, friends, memoLine } = meetup;
   const time = useFormats().time(startAt);
-  const planned = useIsPlanned(startAt) ? meetupText.planned : "";
+  const planned = useIsPlanned(startAt) ? text.meetups.planned : "";
   return [
     time,
-    purposeLabel,
+    purposeName(text, purposeId, purposeLabel),
     planned,
-    meetupText.place(place),
-    meetupText.friends(friends),
+    text.meetups.place(place),
+    text.meetups.friends(friends),
     memoLine,
   ]
     .filter(Boolean)
@@ -34,7 +36,8 @@ export function useMeetupLabel(meetup: MeetupSummary): string {
 
 /** The inside of a Day sheet card or a list row. */
 export function MeetupGlance({ meetup }: { meetup: MeetupSummary }): ReactNode {
-  const { startAt, place, purposeLabel, friends, memoLine, coverUri } = meetup;
+  const text = useText();
+  const { startAt, place, purposeId, purposeLabel, friends, memoLine, coverUri } = meetup;
   const time = useFormats().time(startAt);
   const planned = useIsPlanned(startAt);
   const faces = friends.length > 0 ? friends.slice(0, MOST_FACES) : [null];
@@ -42,10 +45,10 @@ export function MeetupGlance({ meetup }: { meetup: MeetupSummary }): ReactNode {
     <View style={styles.glance}>
       <View style={styles.lines}>
         <Text kind="small" tone="secondary">
-          {`${time} · ${purposeLabel}`}
+          {`${time} · ${purposeName(text, purposeId, purposeLabel)}`}
           {planned && (
             <Text kind="label" tone="accent">
-              {` · ${meetupText.planned}`}
+              {` · ${text.meetups.planned}`}
             </Text>
           )}
         </Text>
@@ -55,7 +58,7 @@ export function MeetupGlance({ meetup }: { meetup: MeetupSummary }): ReactNode {
           numberOfLines={2}
           style={styles.written}
         >
-          {meetupText.place(place)}
+          {text.meetups.place(place)}
         </Text>
         <View style={styles.friends}>
           {faces.map((friend) => (
@@ -67,7 +70,7 @@ export function MeetupGlance({ meetup }: { meetup: MeetupSummary }): ReactNode {
             numberOfLines={1}
             style={[styles.names, styles.written]}
           >
-            {meetupText.friends(friends)}
+            {text.meetups.friends(friends)}
           </Text>
         </View>
         {memoLine !== "" && (

@@ -1,10 +1,10 @@
 import { Image, type ImageProps } from "expo-image";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { edition } from "../app/edition";
 import { usePhotoAddress } from "../device/photos/photo-address";
 import { onPhotoArrived } from "../device/photos/photo-arrivals";
-import { photoText } from "../text/photos";
+import { STORAGE } from "../device/storage-place";
+import { useText } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";
 import { SPACE } from "../theme/tokens";
 import { Icon } from "./Icon";
@@ -43,7 +43,8 @@ export function Photo(props: Props): ReactNode {
 
 function Attempt({ fileUri, use, label, style }: Props): ReactNode {
   const styles = useStyles();
-  const uri = usePhotoAddress(edition.storage.photoRoot, fileUri);
+  const text = useText();
+  const uri = usePhotoAddress(STORAGE.photoRoot, fileUri);
   const [hasFailed, setHasFailed] = useState(false);
   const isMissing = hasFailed || uri === null;
   const isSmall = use === "thumbnail";
@@ -53,7 +54,7 @@ function Attempt({ fileUri, use, label, style }: Props): ReactNode {
       : ({
           accessible: true,
           role: "img",
-          "aria-label": isMissing ? photoText.missingName(label) : label,
+          "aria-label": isMissing ? text.photos.missingName(label) : label,
         } as const);
 
   return (
@@ -64,7 +65,7 @@ function Attempt({ fileUri, use, label, style }: Props): ReactNode {
       {isMissing && <Icon name="noPhoto" tone="secondary" size={isSmall ? 26 : 40} />}
       {isMissing && !isSmall && (
         <Text kind="caption" tone="secondary">
-          {photoText.missing}
+          {text.photos.missing}
         </Text>
       )}
       {uri && !isMissing && (

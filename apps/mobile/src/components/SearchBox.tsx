@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { TextInput, View } from "react-native";
-import { commonText } from "../text/common";
-import { listText } from "../text/meetups";
+import { useText } from "../text/catalogue";
 import { useInputBox } from "../theme/input-box";
 import { themedStyles, usePalette } from "../theme/theme";
 import { SPACE, TOUCH, TYPE } from "../theme/tokens";
@@ -16,12 +15,13 @@ interface Props {
 
 export function SearchBox({ hint, value, onChange }: Props): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const box = useInputBox(false);
   const { secondary } = usePalette();
   return (
     <View>
       <TextInput
-        aria-label={commonText.search}
+        aria-label={text.common.search}
         placeholder={hint}
         placeholderTextColor={secondary}
         value={value}
@@ -38,7 +38,7 @@ export function SearchBox({ hint, value, onChange }: Props): ReactNode {
       {value !== "" && (
         <View style={[styles.inset, styles.clear]}>
           <IconButton
-            label={listText.clearSearch}
+            label={text.list.clearSearch}
             icon="close"
             tone="secondary"
             onPress={() => onChange("")}

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { commonText } from "../text/common";
+import { useText } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";
 import { SPACE } from "../theme/tokens";
 import { Text } from "./Text";
@@ -21,6 +21,7 @@ const ACTION_WIDTH = 96;
 /** A list row that slides left to show Delete, which a screen reader offers as an action. */
 export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const { offset, swipe, isAside, close, press } = useRowSwipe(ACTION_WIDTH);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
@@ -33,9 +34,9 @@ export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNo
     <GestureDetector gesture={swipe}>
       <View collapsable={false} style={styles.window}>
         {isAside && (
-          <Touch label={commonText.delete} onPress={askToDelete} style={styles.delete}>
+          <Touch label={text.common.delete} onPress={askToDelete} style={styles.delete}>
             <Text kind="strong" tone="onAccent" numberOfLines={1} adjustsFontSizeToFit>
-              {commonText.delete}
+              {text.common.delete}
             </Text>
           </Touch>
         )}
@@ -44,7 +45,7 @@ export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNo
           <Pressable
             role="button"
             aria-label={label}
-            accessibilityActions={[{ name: "delete", label: commonText.delete }]}
+            accessibilityActions={[{ name: "delete", label: text.common.delete }]}
             onAccessibilityAction={onDelete}
             onPress={() => press(onPress)}
             style={({ pressed }) => [styles.row, pressed && styles.pressed]}

@@ -1,7 +1,7 @@
-import { countCharacters, type Problem } from "@meetup/model";
+import { countCharacters } from "@meetup/model";
 import type { ReactNode } from "react";
 import { TextInput, type TextInputProps } from "react-native";
-import { commonText, problemText } from "../text/common";
+import { useText } from "../text/catalogue";
 import { useInputBox } from "../theme/input-box";
 import { themedStyles } from "../theme/theme";
 import { SERIF, TYPE } from "../theme/tokens";
@@ -12,22 +12,23 @@ interface Props extends Omit<TextInputProps, "maxLength" | "style"> {
   label: string;
   value: string;
   limit: number;
-  problem?: Problem;
+  error?: string;
 }
 
 const COUNTER_FROM = 0.8;
 
-export function TextField({ label, limit, problem, ...input }: Props): ReactNode {
+export function TextField({ label, limit, error, ...input }: Props): ReactNode {
   const styles = useStyles();
-  const box = useInputBox(problem !== undefined);
+  const text = useText();
+  const box = useInputBox(error !== undefined);
   const { value, multiline } = input;
   // A text has no more characters than code units, so a short one needs no counting.
   const count = value.length < limit * COUNTER_FROM ? 0 : countCharacters(value.trim());
   return (
     <Field
       label={label}
-      aside={count >= limit * COUNTER_FROM ? commonText.counter(count, limit) : undefined}
-      error={problemText(problem, label, limit)}
+      aside={count >= limit * COUNTER_FROM ? text.common.counter(count, limit) : undefined}
+      error={error}
     >
       <TextInput
         autoComplete="off"

@@ -12,10 +12,10 @@ export const {
 
 export type Face = (typeof FACES)[number];
 
-const NEUTRAL = { name: "Grey", hex: "#BDB5AA" };
+const NEUTRAL = { hex: "#BDB5AA" };
 
 /** Null is the grey face of a meetup whose friends were all removed. */
-export function artOf(look: Look | null): { color: (typeof COLORS)[number]; face: Face } {
+export function artOf(look: Look | null): { color: { hex: string }; face: Face } {
   const face = FACES[look?.faceIndex ?? 0];
   if (!face) throw new Error(`There is no face ${look?.faceIndex}`);
   return { color: (look && COLORS[look.colorIndex]) ?? NEUTRAL, face };

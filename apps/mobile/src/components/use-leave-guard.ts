@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { confirm } from "../device/confirm";
-import { commonText } from "../text/common";
+import { useText } from "../text/catalogue";
 
 export interface LeaveGuard {
   /** Runs a save or a delete, once at a time, and leaves without asking if it succeeds. */
@@ -10,6 +10,7 @@ export interface LeaveGuard {
 
 /** Asks before a changed form is left, whether by Cancel, Android's Back or the iOS swipe. */
 export function useLeaveGuard(isChanged: boolean, discard?: () => Promise<boolean>): LeaveGuard {
+  const text = useText();
   const navigation = useNavigation();
   const phase = useRef<"editing" | "busy" | "leaving">("editing");
 
@@ -22,12 +23,7 @@ export function useLeaveGuard(isChanged: boolean, discard?: () => Promise<boolea
   }
 
   async function agreeToDiscard(): Promise<boolean> {
-    const isAgreed = await confirm({
-      title: commonText.discardTitle,
-      message: commonText.discardMessage,
-      confirmLabel: commonText.discard,
-      cancelLabel: commonText.keepEditing,
-    });
+    const isAgreed = await confirm(text.common.discardQuestion);
     return isAgreed && (discard ? discard() : true);
   }
 

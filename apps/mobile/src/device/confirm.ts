@@ -1,13 +1,7 @@
 import { Alert } from "react-native";
-import { commonText } from "../text/common";
-import type { Question } from "./question";
+import type { Question } from "../text/shapes";
 
-export function confirm({
-  title,
-  message,
-  confirmLabel,
-  cancelLabel = commonText.cancel,
-}: Question): Promise<boolean> {
+export function confirm({ title, message, confirmLabel, cancelLabel }: Question): Promise<boolean> {
   return new Promise((resolve) => {
     Alert.alert(
       title,

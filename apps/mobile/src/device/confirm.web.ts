@@ -1,7 +1,6 @@
 import { Appearance } from "react-native";
-import { commonText } from "../text/common";
+import type { Question } from "../text/shapes";
 import { PALETTES, RADIUS, SERIF_BOLD, TOUCH } from "../theme/tokens";
-import type { Question } from "./question";
 
 // What React Native Web gives the rest of the app.
 const SANS = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
@@ -18,12 +17,7 @@ function element<Tag extends keyof HTMLElementTagNameMap>(
 }
 
 /** `Alert` does nothing in a browser. A `<dialog>` brings the focus trap and Escape with it. */
-export function confirm({
-  title,
-  message,
-  confirmLabel,
-  cancelLabel = commonText.cancel,
-}: Question): Promise<boolean> {
+export function confirm({ title, message, confirmLabel, cancelLabel }: Question): Promise<boolean> {
   const palette = PALETTES[Appearance.getColorScheme() === "dark" ? "dark" : "light"];
   const buttonCss = `min-height: ${TOUCH}px; padding: 0 12px; border: 0; border-radius: ${RADIUS.control}px;
     background: none; font: inherit; font-size: 16px; font-weight: 600; cursor: pointer`;

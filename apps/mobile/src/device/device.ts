@@ -1,22 +1,17 @@
 import type { Device } from "@meetup/diary";
 import { randomUUID } from "expo-crypto";
-import { reminderText } from "../text/reminders";
+import type { Catalogue } from "../text/catalogue";
 import { connectToDatabase } from "./database";
 import { createPhotoFiles } from "./photos/photo-files";
 import { createReminders } from "./reminders/reminders";
+import type { StoragePlace } from "./storage-place";
 
-/** Where one diary keeps its things. Two diaries with different values never meet. */
-export interface StoragePlace {
-  name: string;
-  photoRoot: readonly string[];
-}
-
-export function createDevice({ name, photoRoot }: StoragePlace): Device {
+export function createDevice({ name, photoRoot }: StoragePlace, text: Catalogue): Device {
   return {
     connect: () => connectToDatabase(name),
     photoFiles: createPhotoFiles(photoRoot),
-    reminders: createReminders(name),
-    reminderText: reminderText.body,
+    reminders: createReminders(name, text.reminders.channel),
+    reminderText: text.reminders.body,
     clock: () => Date.now(),
     newId: () => randomUUID(),
   };

@@ -6,13 +6,13 @@ import {
 } from "../device/backup/backup-files";
 import { tapLightly } from "../device/haptics";
 import {
-  backedUpText,
-  backupFailedText,
-  restoredText,
-  restoreFailedText,
-  type Explanation,
-} from "../text/backup";
-import { backupHidden, backupStepped, IDLE, type BackupJob, type Outcome } from "./backup";
+  backupHidden,
+  backupStepped,
+  IDLE,
+  isFailure,
+  type BackupJob,
+  type Outcome,
+} from "./backup";
 import { cache, TABLES } from "./cache";
 import { showNotice } from "./notice";
 import type { AppDispatch, AppThunk } from "./store";
@@ -39,23 +39,21 @@ function track(dispatch: AppDispatch, { abort }: Controls, job: BackupJob): Task
 
 /** One job at a time. `work` resolves to null when the user backs out. */
 function runJob(
-  work: (dispatch: AppDispatch, diary: Diary, controls: Controls) => Promise<Explanation | null>,
-  explain: (error: unknown) => Explanation,
+  work: (dispatch: AppDispatch, diary: Diary, controls: Controls) => Promise<Outcome | null>,
+  explain: (error: unknown) => Outcome,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, diary) => {
     if (running.has(diary)) return;
     const controls: Controls = { abort: new AbortController() };
     running.set(diary, controls);
     dispatch(backupStepped({ name: "picking" }));
-    const outcome: Outcome | null = await work(dispatch, diary, controls).then(
-      (success) => success && { ...success, isFailure: false },
-      (error: unknown) =>
-        controls.abort.signal.aborted ? null : { ...explain(error), isFailure: true },
+    const outcome = await work(dispatch, diary, controls).catch((error: unknown) =>
+      controls.abort.signal.aborted ? null : explain(error),
     );
     running.delete(diary);
     dispatch(backupStepped(outcome ? { name: "idle", outcome } : IDLE));
-    if (outcome?.isFailure === false) tapLightly();
-    if (outcome && !getState().backup.isShown) dispatch(showNotice(outcome.title));
+    if (outcome && !isFailure(outcome)) tapLightly();
+    if (outcome && !getState().backup.isShown) dispatch(showNotice(outcome.code));
   };
 }
 
@@ -66,9 +64,9 @@ export const startBackup = (): AppThunk<Promise<void>> =>
       if (!sink) return null;
       const report = await backups.backUp(sink, track(dispatch, controls, "backUp"));
       dispatch(cache.util.invalidateTags(["profile"]));
-      return backedUpText(report);
+      return { code: "backedUp", report };
     },
-    () => backupFailedText,
+    () => ({ code: "backupFailed" }),
   );
 
 export const startRestore = (): AppThunk<Promise<void>> =>
@@ -88,12 +86,15 @@ export const startRestore = (): AppThunk<Promise<void>> =>
         if (!(await new Promise<boolean>((resolve) => (controls.answer = resolve)))) return null;
         const restored = await restore(track(dispatch, controls, "restore"));
         dispatch(cache.util.invalidateTags([...TABLES]));
-        return restoredText(restored);
+        return { code: "restored", summary: restored };
       } finally {
         await source.close().catch(() => undefined);
       }
     },
-    (error) => restoreFailedText(error instanceof BackupError ? error.problem : undefined),
+    (error) => ({
+      code: "restoreFailed",
+      problem: error instanceof BackupError ? error.problem : undefined,
+    }),
   );
 
 export const confirmRestore = (): AppThunk<void> => (_dispatch, _getState, diary) =>

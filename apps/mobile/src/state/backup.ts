@@ -1,12 +1,17 @@
-import type { RestoreSummary } from "@meetup/diary";
+import type { BackupProblem, BackupReport, RestoreSummary } from "@meetup/diary";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { Explanation } from "../text/backup";
 
 export type BackupJob = "backUp" | "check" | "restore";
 
-export interface Outcome extends Explanation {
-  isFailure: boolean;
-}
+export type Outcome =
+  | { code: "backedUp"; report: BackupReport }
+  | { code: "restored"; summary: RestoreSummary }
+  | { code: "backupFailed" }
+  /** Without a problem, the fault lay with this device and not with the file. */
+  | { code: "restoreFailed"; problem: BackupProblem | undefined };
+
+export const isFailure = ({ code }: Outcome): boolean =>
+  code === "backupFailed" || code === "restoreFailed";
 
 export type BackupStep =
   | { name: "idle"; outcome: Outcome | null }

@@ -8,8 +8,7 @@ import {
 } from "@meetup/model";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { ticked } from "./clock";
-import { diaryErased } from "./settings";
-import { meetupSaved } from "./writes";
+import { diaryErased, meetupSaved } from "./events";
 
 /** The faces of a meetup that was just saved, which have yet to pop in. */
 export interface Arrival {

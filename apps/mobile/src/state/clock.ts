@@ -1,7 +1,6 @@
-import { dateKeyOf, wallTimeAt, type DateKey, type WallTime } from "@meetup/model";
+import { wallTimeAt, type WallTime } from "@meetup/model";
 import { createSlice, type Dispatch, type PayloadAction } from "@reduxjs/toolkit";
 import { onForeground } from "../device/foreground";
-import { useAppSelector } from "./hooks";
 
 const MINUTE_MS = 60_000;
 
@@ -29,6 +28,3 @@ export function runClock(dispatch: Dispatch, clock: () => number): () => void {
     stopListening();
   };
 }
-
-export const useNow = (): WallTime => useAppSelector((state) => state.now);
-export const useToday = (): DateKey => useAppSelector((state) => dateKeyOf(state.now));

@@ -1,10 +1,14 @@
 import type { Diary } from "@meetup/diary";
+import { dateKeyOf, type DateKey, type WallTime } from "@meetup/model";
 import { createContext, use } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import type { AppDispatch, AppState } from "./store";
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<AppState>();
+
+export const useNow = (): WallTime => useAppSelector((state) => state.now);
+export const useToday = (): DateKey => useAppSelector((state) => dateKeyOf(state.now));
 
 export const DiaryContext = createContext<Diary | null>(null);
 

@@ -1,8 +1,12 @@
+import type { TrayProblems } from "@meetup/diary";
 import { createSlice, isRejectedWithValue, type PayloadAction } from "@reduxjs/toolkit";
-import { commonText } from "../text/common";
+import type { Catalogue } from "../text/catalogue";
+
+/** A key of `text.notices`, or what it takes to word a longer one. */
+export type NoticeMessage = keyof Catalogue["notices"] | { photoProblems: TrayProblems };
 
 interface NoticeState {
-  message: string | null;
+  message: NoticeMessage | null;
   /** Tells a repeated message from the one before. */
   serial: number;
 }
@@ -14,7 +18,7 @@ export const noticeSlice = createSlice({
   name: "notice",
   initialState,
   reducers: {
-    showNotice: ({ serial }, { payload }: PayloadAction<string>) => ({
+    showNotice: ({ serial }, { payload }: PayloadAction<NoticeMessage>) => ({
       message: payload,
       serial: serial + 1,
     }),
@@ -22,7 +26,7 @@ export const noticeSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addMatcher(isRejectedWithValue, ({ serial }) => ({
-      message: commonText.readFailed,
+      message: "readFailed" as const,
       serial: serial + 1,
     }));
   },

@@ -1,7 +1,6 @@
-import type { Stats, StatsPeriod, WallTime } from "@meetup/model";
+import type { StatsPeriod } from "@meetup/model";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { cache, fromDiary } from "./cache";
-import { diaryErased } from "./settings";
+import { diaryErased } from "./events";
 
 const firstPeriod = (): StatsPeriod => "thisMonth";
 
@@ -13,12 +12,3 @@ export const statsPeriodSlice = createSlice({
 });
 
 export const { periodChosen } = statsPeriodSlice.actions;
-
-export const { useStatsQuery } = cache.injectEndpoints({
-  endpoints: (build) => ({
-    stats: build.query<Stats, { period: StatsPeriod; now: WallTime }>({
-      queryFn: fromDiary((diary, { period, now }) => diary.stats(period, now)),
-      providesTags: ["meetups", "friends", "purposes"],
-    }),
-  }),
-});

@@ -1,21 +1,20 @@
 import type { ReactNode } from "react";
+import { BackupFlow } from "../../components/backup/BackupFlow";
 import { Button } from "../../components/Button";
-import { BackupFlow } from "../../screens/settings/backup/BackupFlow";
 import { startBackup } from "../../state/backup-jobs";
 import { useAppDispatch } from "../../state/hooks";
-import { backupText } from "../../text/backup";
-import { commonText } from "../../text/common";
-import { failureText } from "../../text/failure";
+import { useText } from "../../text/catalogue";
 import { FailureScreen } from "./FailureScreen";
 
 /** A screen failed to draw. The diary is open, so it can still be carried out. */
 export function CrashScreen({ onRetry }: { onRetry(): void }): ReactNode {
+  const text = useText();
   const dispatch = useAppDispatch();
   return (
-    <FailureScreen situation={failureText.crash}>
+    <FailureScreen situation={text.failure.crash}>
       <BackupFlow>
-        <Button look="filled" label={commonText.tryAgain} onPress={onRetry} />
-        <Button label={backupText.backUp} onPress={() => void dispatch(startBackup())} />
+        <Button look="filled" label={text.common.tryAgain} onPress={onRetry} />
+        <Button label={text.backup.backUp} onPress={() => void dispatch(startBackup())} />
       </BackupFlow>
     </FailureScreen>
   );

@@ -4,12 +4,11 @@ import { ScrollView, View } from "react-native";
 import { Character } from "../../components/Character";
 import { Text } from "../../components/Text";
 import { revealApp } from "../../device/host";
-import type { Situation } from "../../text/failure";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 
 interface Props {
-  situation: Situation;
+  situation: { title: string; message: string };
   look?: Look;
   /** The ways out. */
   children: ReactNode;

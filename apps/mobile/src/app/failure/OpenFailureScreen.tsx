@@ -3,12 +3,11 @@ import { useState, type ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 import { Announcement } from "../../components/Announcement";
 import { Button } from "../../components/Button";
-import { confirm } from "../../device/confirm";
 import { setDiaryAside } from "../../device/backup/set-aside";
-import { commonText } from "../../text/common";
-import { failureText, setAsideText } from "../../text/failure";
+import { confirm } from "../../device/confirm";
+import { STORAGE } from "../../device/storage-place";
+import { useText } from "../../text/catalogue";
 import { usePalette } from "../../theme/theme";
-import { edition } from "../edition";
 import { FailureScreen } from "./FailureScreen";
 
 interface Props {
@@ -18,27 +17,28 @@ interface Props {
 }
 
 export function OpenFailureScreen({ reason, onRetry, onSetAside }: Props): ReactNode {
+  const text = useText();
   const { accent } = usePalette();
   const [moving, setMoving] = useState<"no" | "now" | "failed">("no");
 
   async function askToSetAside(): Promise<void> {
-    if (!(await confirm(setAsideText.question))) return;
+    if (!(await confirm(text.setAside.question))) return;
     setMoving("now");
-    await setDiaryAside(edition.storage).then(onSetAside, () => setMoving("failed"));
+    await setDiaryAside(STORAGE).then(onSetAside, () => setMoving("failed"));
   }
 
   return (
-    <FailureScreen situation={failureText[reason]}>
+    <FailureScreen situation={text.failure[reason]}>
       {moving === "now" ? (
-        <ActivityIndicator aria-label={setAsideText.working} color={accent} />
+        <ActivityIndicator aria-label={text.setAside.working} color={accent} />
       ) : (
         <>
-          <Button look="filled" label={commonText.tryAgain} onPress={onRetry} />
+          <Button look="filled" label={text.common.tryAgain} onPress={onRetry} />
           {/* A diary that another tab holds is in use, and nothing is wrong with it. */}
           {reason !== "busy" && (
-            <Button label={setAsideText.action} onPress={() => void askToSetAside()} />
+            <Button label={text.setAside.action} onPress={() => void askToSetAside()} />
           )}
-          {moving === "failed" && <Announcement message={setAsideText.failed} />}
+          {moving === "failed" && <Announcement message={text.setAside.failed} />}
         </>
       )}
     </FailureScreen>

@@ -1,6 +1,6 @@
 import { PHOTO_FOLDER } from "@meetup/model";
 import { Directory, File, Paths } from "expo-file-system";
-import type { StoragePlace } from "../device";
+import type { StoragePlace } from "../storage-place";
 
 // The write-ahead log can hold the latest saves, so a database is whole only with these.
 const COMPANIONS = ["-wal", "-shm", "-journal"];

@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync } from "expo-sqlite";
 import { clear, createStore, keys, set, type UseStore } from "idb-keyval";
-import type { StoragePlace } from "../device";
+import type { StoragePlace } from "../storage-place";
 import { createPhotoFiles } from "../photos/photo-files";
 
 const shelf = ({ photoRoot }: StoragePlace): UseStore =>

@@ -5,14 +5,19 @@ import {
   launchImageLibraryAsync,
   type ImagePickerAsset,
 } from "expo-image-picker";
-import { photoText } from "../../text/photos";
 import { deletePickedCopy, leavingNoCopiesOnFailure } from "./photo-cache";
 import { formatFor, shrinkPhoto } from "./photo-resizer";
 
-function fromAsset({ uri, fileName, mimeType, exif }: ImagePickerAsset, at: number): PickedPhoto {
+/** Names a photo whose file has no name, by its place in the pick. */
+type Unnamed = (index: number) => string;
+
+function fromAsset(
+  { uri, fileName, mimeType, exif }: ImagePickerAsset,
+  unnamed: string,
+): PickedPhoto {
   const format = formatFor(mimeType);
   return {
-    name: fileName ?? photoText.unnamed(at),
+    name: fileName ?? unnamed,
     format,
     takenAt: wallTimeOfExif(exif?.DateTimeOriginal),
     shrink: () => shrinkPhoto(uri, format),
@@ -21,7 +26,7 @@ function fromAsset({ uri, fileName, mimeType, exif }: ImagePickerAsset, at: numb
 }
 
 /** In the order chosen; none if the user cancels. */
-export async function pickPhotos(room: number): Promise<PickedPhoto[]> {
+export async function pickPhotos(room: number, unnamed: Unnamed): Promise<PickedPhoto[]> {
   const { assets } = await leavingNoCopiesOnFailure(() =>
     launchImageLibraryAsync({
       mediaTypes: ["images"],
@@ -33,12 +38,12 @@ export async function pickPhotos(room: number): Promise<PickedPhoto[]> {
       quality: 1,
     }),
   );
-  return assets?.map(fromAsset) ?? [];
+  return assets?.map((asset, at) => fromAsset(asset, unnamed(at))) ?? [];
 }
 
 /** What the user chose while Android had ended the app behind the picker. It is reported once. */
-export async function recoverPickedPhotos(): Promise<PickedPhoto[]> {
+export async function recoverPickedPhotos(unnamed: Unnamed): Promise<PickedPhoto[]> {
   const result = await leavingNoCopiesOnFailure(getPendingResultAsync);
   if (result && "code" in result) throw new Error(result.message);
-  return result?.assets?.map(fromAsset) ?? [];
+  return result?.assets?.map((asset, at) => fromAsset(asset, unnamed(at))) ?? [];
 }

@@ -1,4 +1,4 @@
 /** Only Android sorts notifications into channels. */
-export async function openReminderChannel(): Promise<string | undefined> {
+export async function openReminderChannel(_name: string): Promise<string | undefined> {
   return undefined;
 }

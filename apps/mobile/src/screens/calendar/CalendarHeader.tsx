@@ -5,8 +5,7 @@ import { Header } from "../../components/Header";
 import { IconButton } from "../../components/IconButton";
 import { stepMonth } from "../../state/calendar";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
-import { calendarText } from "../../text/calendar";
-import { commonText } from "../../text/common";
+import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { TYPE } from "../../theme/tokens";
 import { TitleButton } from "./TitleButton";
@@ -17,6 +16,7 @@ const LETTER_WIDTH = 0.56;
 const LONGEST_ENGLISH_TITLE = 14;
 
 function MonthTitle(): ReactNode {
+  const text = useText();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const month = useAppSelector(({ calendar }) => calendar.month);
@@ -26,7 +26,7 @@ function MonthTitle(): ReactNode {
   return (
     <TitleButton
       title={title}
-      label={calendarText.showYear(title)}
+      label={text.calendar.showYear(title)}
       fontSize={TYPE.title.fontSize}
       mostSize={fitting}
       onPress={() => navigation.navigate("Year")}
@@ -35,22 +35,23 @@ function MonthTitle(): ReactNode {
 }
 
 export function CalendarHeader(): ReactNode {
+  const text = useText();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const controls = (
     <>
       <IconButton
-        label={calendarText.previousMonth}
+        label={text.calendar.previousMonth}
         icon="left"
         onPress={() => dispatch(stepMonth(-1))}
       />
       <IconButton
-        label={calendarText.nextMonth}
+        label={text.calendar.nextMonth}
         icon="right"
         onPress={() => dispatch(stepMonth(1))}
       />
       <IconButton
-        label={commonText.settings}
+        label={text.common.settings}
         icon="gear"
         onPress={() => navigation.navigate("Settings")}
       />

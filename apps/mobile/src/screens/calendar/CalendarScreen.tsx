@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useEffect, type ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
-import type { TabRoutes } from "../../app/routes";
+import type { TabRoutes } from "../routes";
 import { Screen } from "../../components/Screen";
 import { showToday } from "../../state/calendar";
 import { useAppDispatch } from "../../state/hooks";

@@ -3,6 +3,7 @@ import { useDeferredValue, useEffect, useRef, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Text } from "../../components/Text";
+import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import {
   readMonthsAgain,
   useMonthFailed,
@@ -10,14 +11,13 @@ import {
   useSpotlightId,
   useSpotlitFriend,
   useSteadyNow,
-} from "../../state/calendar-reads";
-import { useAppDispatch, useAppSelector } from "../../state/hooks";
-import { calendarText } from "../../text/calendar";
-import { commonText } from "../../text/common";
+} from "../../state/queries/calendar";
+import { useText } from "../../text/catalogue";
 import { SPACE, TOUCH } from "../../theme/tokens";
 import { CastChip, CHIP_TEXT_SCALE } from "./CastChip";
 
 function Chips({ month }: { month: MonthKey }): ReactNode {
+  const text = useText();
   const list = useRef<FlatList>(null);
   const marks = useMonthMarks(month);
   const now = useSteadyNow(marks);
@@ -40,7 +40,7 @@ function Chips({ month }: { month: MonthKey }): ReactNode {
           maxFontSizeMultiplier={CHIP_TEXT_SCALE}
           style={styles.chips}
         >
-          {calendarText.noCast}
+          {text.calendar.noCast}
         </Text>
       )
     );
@@ -63,6 +63,7 @@ function Chips({ month }: { month: MonthKey }): ReactNode {
 
 /** The month's friends. Its height is fixed, so that the grid beneath never moves. */
 export function Cast({ isCompact }: { isCompact: boolean }): ReactNode {
+  const text = useText();
   const shown = useAppSelector(({ calendar }) => calendar.month);
   // The grid goes first, at launch and on every turn of the page.
   const month = useDeferredValue(shown, "");
@@ -71,7 +72,7 @@ export function Cast({ isCompact }: { isCompact: boolean }): ReactNode {
   return (
     <View style={[styles.row, !isCompact && styles.roomy]}>
       {hasFailed ? (
-        <Button label={commonText.tryAgain} onPress={() => dispatch(readMonthsAgain())} />
+        <Button label={text.common.tryAgain} onPress={() => dispatch(readMonthsAgain())} />
       ) : (
         month !== "" && <Chips month={month} />
       )}

@@ -6,7 +6,7 @@ import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { toggleSpotlight } from "../../state/calendar";
 import { useAppDispatch } from "../../state/hooks";
-import { calendarText } from "../../text/calendar";
+import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { RADIUS, SPACE } from "../../theme/tokens";
 
@@ -15,13 +15,14 @@ export const CHIP_TEXT_SCALE = 1.6;
 /** A friend and their count. It turns their spotlight on and off. */
 export function CastChip({ member, isOn }: { member: CastMember; isOn: boolean }): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const dispatch = useAppDispatch();
   const { friend, count, hasPlanned } = member;
   const isOnlyPlanned = count === 0 && hasPlanned;
   return (
     <Touch
-      label={calendarText.castMember(member)}
-      accessibilityHint={calendarText.spotlightHint}
+      label={text.calendar.castMember(member)}
+      accessibilityHint={text.calendar.spotlightHint}
       aria-pressed={isOn}
       accessibilityState={{ selected: isOn }}
       onPress={() => dispatch(toggleSpotlight(friend.id))}
@@ -43,7 +44,7 @@ export function CastChip({ member, isOn }: { member: CastMember; isOn: boolean }
           tone="secondary"
           maxFontSizeMultiplier={CHIP_TEXT_SCALE}
         >
-          {isOnlyPlanned ? calendarText.planned : count}
+          {isOnlyPlanned ? text.calendar.planned : count}
         </Text>
       </View>
     </Touch>

@@ -7,8 +7,7 @@ import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { showToday } from "../../state/calendar";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
-import { calendarText } from "../../text/calendar";
-import { meetupText } from "../../text/meetups";
+import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { RADIUS, SPACE } from "../../theme/tokens";
 import { useAddMeetup } from "../meetups/use-add-meetup";
@@ -16,6 +15,7 @@ import { useAddMeetup } from "../meetups/use-add-meetup";
 /** "Today" and "+". They sit over the end of the sixth row, which no month reaches. */
 export function FloatingActions({ isCompact }: { isCompact: boolean }): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const dispatch = useAppDispatch();
   const addMeetup = useAddMeetup();
   const selectedDay = useAppSelector(({ calendar }) => calendar.selectedDay);
@@ -24,16 +24,16 @@ export function FloatingActions({ isCompact }: { isCompact: boolean }): ReactNod
     <View style={[styles.corner, isCompact && styles.lower]}>
       {isAway && (
         <Touch
-          label={calendarText.today}
+          label={text.calendar.today}
           onPress={() => dispatch(showToday())}
           style={styles.today}
         >
           <Text kind="strong" tone="accent" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-            {calendarText.today}
+            {text.calendar.today}
           </Text>
         </Touch>
       )}
-      <AddButton label={meetupText.add} onPress={() => addMeetup(selectedDay)} />
+      <AddButton label={text.meetups.add} onPress={() => addMeetup(selectedDay)} />
     </View>
   );
 }

@@ -12,10 +12,10 @@ import Animated, {
 import { Character } from "../../components/Character";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
-import { useGreetingQuery } from "../../state/calendar-reads";
-import { useNow } from "../../state/clock";
-import { useProfileQuery } from "../../state/reads";
-import { calendarText, greetingText } from "../../text/calendar";
+import { useNow } from "../../state/hooks";
+import { useGreetingQuery } from "../../state/queries/calendar";
+import { useProfileQuery } from "../../state/queries/profile";
+import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { RADIUS, SPACE, TOUCH } from "../../theme/tokens";
 
@@ -45,16 +45,17 @@ function Hop({ message, children }: { message?: string; children: ReactNode }): 
 /** My character, and what it makes of the last thirty days. */
 export function Greeting({ isCompact }: { isCompact: boolean }): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const navigation = useNavigation();
   const { data: profile } = useProfileQuery();
   const { data: greeting } = useGreetingQuery(useNow());
-  const message = greeting && greetingText[greeting];
+  const message = greeting && text.calendar.greetings[greeting];
   const size = isCompact ? TOUCH : 52;
 
   return (
     <View style={[styles.row, isCompact && styles.compact]}>
       <Touch
-        label={calendarText.editMyCharacter}
+        label={text.calendar.editMyCharacter}
         onPress={() => navigation.navigate("MyCharacter")}
         style={{ width: size, height: size }}
       >

@@ -1,6 +1,6 @@
 import { addMonths, monthKeyOf, type MonthKey } from "@meetup/model";
 import type { ReactNode } from "react";
-import { useKeptMonth, useMonthMarks } from "../../state/calendar-reads";
+import { useKeptMonth, useMonthMarks } from "../../state/queries/calendar";
 import { useAppSelector } from "../../state/hooks";
 
 // One further than is drawn, so that the next neighbour has its faces as soon as it is needed.

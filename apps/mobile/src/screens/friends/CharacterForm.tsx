@@ -10,15 +10,15 @@ import { StyleSheet, View } from "react-native";
 import { Announcement } from "../../components/Announcement";
 import { Button } from "../../components/Button";
 import { Character } from "../../components/Character";
-import { artOf, COLORS, FACES } from "../../components/character-art";
+import { COLORS } from "../../components/character-art";
 import { EditorHeader } from "../../components/EditorHeader";
 import { Page } from "../../components/Page";
 import { Screen } from "../../components/Screen";
 import { TextField } from "../../components/TextField";
 import { useLeaveGuard } from "../../components/use-leave-guard";
 import type { ScrollHandle } from "../../device/keyboard";
-import { commonText } from "../../text/common";
-import { friendText } from "../../text/friends";
+import { useText } from "../../text/catalogue";
+import { problemMessage } from "../../text/wording";
 import { RADIUS, SPACE } from "../../theme/tokens";
 import { LookChoices } from "./LookChoices";
 
@@ -43,6 +43,7 @@ export function CharacterForm({
   onDelete,
   link,
 }: Props): ReactNode {
+  const text = useText();
   const [untouched] = useState(start);
   const [name, setName] = useState(start.name);
   const [colorIndex, setColorIndex] = useState(start.colorIndex);
@@ -56,7 +57,7 @@ export function CharacterForm({
   );
 
   const look = { colorIndex, faceIndex };
-  const { color, face } = artOf(look);
+  const { colors, faces } = text.friends;
   const checked = checkCharacter({ name, ...look });
   const cleanName = cleanLine(name);
   const namesake = takenNames.find((taken) => compareNames(taken, cleanName) === 0);
@@ -73,17 +74,21 @@ export function CharacterForm({
         <View
           accessible
           role="img"
-          aria-label={friendText.preview(color.name, face.name)}
+          aria-label={text.friends.preview(colors[colorIndex] ?? "", faces[faceIndex] ?? "")}
           style={styles.preview}
         >
           <Character look={look} size={112} />
         </View>
         <View style={styles.name}>
           <TextField
-            label={friendText.name}
+            label={text.friends.name}
             value={name}
             limit={TEXT_LIMITS.name}
-            problem={wasRefused && !checked.ok ? checked.problems.name : undefined}
+            error={
+              wasRefused && !checked.ok
+                ? problemMessage(text.problems.name, checked.problems.name)
+                : undefined
+            }
             onChangeText={setName}
             autoFocus={untouched.name === ""}
             autoCapitalize="words"
@@ -91,29 +96,31 @@ export function CharacterForm({
             enterKeyHint="done"
           />
           {namesake !== undefined && (
-            <Announcement tone="secondary" message={friendText.namesake(namesake)} />
+            <Announcement tone="secondary" message={text.friends.namesake(namesake)} />
           )}
         </View>
         <LookChoices
-          label={friendText.color}
-          options={COLORS}
+          label={text.friends.color}
+          names={colors}
           chosen={colorIndex}
           onChoose={setColorIndex}
-          draw={({ hex }) => <View style={[styles.swatch, { backgroundColor: hex }]} />}
+          draw={(index) => (
+            <View style={[styles.swatch, { backgroundColor: COLORS[index]?.hex }]} />
+          )}
         />
         <LookChoices
-          label={friendText.face}
-          options={FACES}
+          label={text.friends.face}
+          names={faces}
           chosen={faceIndex}
           onChoose={setFaceIndex}
-          draw={(_face, index) => <Character look={{ colorIndex, faceIndex: index }} size={44} />}
+          draw={(index) => <Character look={{ colorIndex, faceIndex: index }} size={44} />}
         />
         {onDelete && (
           <View style={styles.foot}>
             <Button
               look="danger"
               icon="trash"
-              label={commonText.delete}
+              label={text.common.delete}
               onPress={() => void finish(onDelete)}
             />
             {link}

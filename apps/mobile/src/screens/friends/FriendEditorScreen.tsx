@@ -1,18 +1,21 @@
 import { newCharacter } from "@meetup/model";
 import { useState, type ReactNode } from "react";
-import type { ScreenProps } from "../../app/routes";
 import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
-import { useNow } from "../../state/clock";
-import { useAppDispatch } from "../../state/hooks";
-import { useFriendLinksQuery, useRecentFriendsQuery } from "../../state/reads";
-import { saveFriend } from "../../state/writes";
-import { friendText } from "../../text/friends";
+import { useAppDispatch, useNow } from "../../state/hooks";
+import {
+  saveFriend,
+  useFriendLinksQuery,
+  useRecentFriendsQuery,
+} from "../../state/queries/friends";
+import { useText } from "../../text/catalogue";
+import type { ScreenProps } from "../routes";
 import { askToDeleteFriend } from "./ask-to-delete-friend";
 import { CharacterForm } from "./CharacterForm";
 
 export function FriendEditorScreen({ navigation, route }: ScreenProps<"FriendEditor">): ReactNode {
+  const text = useText();
   const { friendId, name = "" } = route.params;
   const dispatch = useAppDispatch();
   const [openedAt] = useState(useNow());
@@ -24,18 +27,18 @@ export function FriendEditorScreen({ navigation, route }: ScreenProps<"FriendEdi
   const others = everyone.filter((other) => other !== friend);
   const link = friend && links > 0 && (
     <Button
-      label={friendText.seeMeetups(links)}
+      label={text.friends.seeMeetups(links)}
       onPress={() => navigation.navigate("FriendMeetups", { friendId, name: friend.name })}
     />
   );
   return (
     <CharacterForm
       key={friendId}
-      title={friend ? friendText.editTitle : friendText.newTitle}
+      title={friend ? text.friends.editTitle : text.friends.newTitle}
       start={friend ?? { ...newCharacter(others), name }}
       takenNames={others.map((other) => other.name)}
       onSave={(character) => dispatch(saveFriend({ ...character, id: friendId }))}
-      onDelete={friend && (() => dispatch(askToDeleteFriend(friend)))}
+      onDelete={friend && (() => dispatch(askToDeleteFriend(friend, text)))}
       link={link}
     />
   );

@@ -6,24 +6,25 @@ import { Character } from "../../components/Character";
 import { SwipeRow } from "../../components/SwipeRow";
 import { Text } from "../../components/Text";
 import { useAppDispatch } from "../../state/hooks";
+import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
-import { friendText } from "../../text/friends";
 import { askToDeleteFriend } from "./ask-to-delete-friend";
 
 export function FriendRow({ friend }: { friend: FriendOverview }): ReactNode {
+  const text = useText();
   const { id, name, meetupCount, lastMetAt } = friend;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { shortDate } = useFormats();
   const history =
     lastMetAt === null
-      ? friendText.notMetYet
-      : friendText.history(meetupCount, shortDate(lastMetAt));
+      ? text.friends.notMetYet
+      : text.friends.history(meetupCount, shortDate(lastMetAt));
   return (
     <SwipeRow
       label={`${name}, ${history}`}
       onPress={() => navigation.navigate("FriendEditor", { friendId: id })}
-      onDelete={() => void dispatch(askToDeleteFriend(friend))}
+      onDelete={() => void dispatch(askToDeleteFriend(friend, text))}
     >
       <Character look={friend} size={44} />
       <View style={styles.lines}>

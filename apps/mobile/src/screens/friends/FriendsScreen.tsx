@@ -5,24 +5,23 @@ import { EmptyNote } from "../../components/EmptyNote";
 import { Header } from "../../components/Header";
 import { RowList } from "../../components/RowList";
 import { Screen } from "../../components/Screen";
-import { useNow } from "../../state/clock";
-import { useDiary } from "../../state/hooks";
-import { useFriendsQuery } from "../../state/reads";
-import { commonText } from "../../text/common";
-import { friendText } from "../../text/friends";
+import { useDiary, useNow } from "../../state/hooks";
+import { useFriendsQuery } from "../../state/queries/friends";
+import { useText } from "../../text/catalogue";
 import { FriendRow } from "./FriendRow";
 
 export function FriendsScreen(): ReactNode {
+  const text = useText();
   const navigation = useNavigation();
   const diary = useDiary();
   const { data: friends } = useFriendsQuery(useNow());
   const add = {
-    label: friendText.add,
+    label: text.friends.add,
     onPress: () => navigation.navigate("FriendEditor", { friendId: diary.newId() }),
   };
   return (
-    <Screen header={<Header title={commonText.tabs.Friends} />}>
-      {friends?.length === 0 && <EmptyNote message={friendText.empty} action={add} />}
+    <Screen header={<Header title={text.common.tabs.Friends} />}>
+      {friends?.length === 0 && <EmptyNote message={text.friends.empty} action={add} />}
       {friends && friends.length > 0 && (
         <>
           <RowList

@@ -5,37 +5,31 @@ import { Touch } from "../../components/Touch";
 import { themedStyles } from "../../theme/theme";
 import { RADIUS, SPACE } from "../../theme/tokens";
 
-interface Props<Option> {
+interface Props {
   label: string;
-  options: readonly Option[];
+  names: readonly string[];
   chosen: number;
   onChoose(index: number): void;
-  draw(option: Option, index: number): ReactNode;
+  draw(index: number): ReactNode;
 }
 
 /** The colours, or the faces, in two even rows. */
-export function LookChoices<Option extends { name: string }>({
-  label,
-  options,
-  chosen,
-  onChoose,
-  draw,
-}: Props<Option>): ReactNode {
+export function LookChoices({ label, names, chosen, onChoose, draw }: Props): ReactNode {
   const styles = useStyles();
-  const width = `${Math.floor(20_000 / options.length) / 100}%` as const;
+  const width = `${Math.floor(20_000 / names.length) / 100}%` as const;
   return (
     <Field label={label}>
       <View role="radiogroup" aria-label={label} style={styles.options}>
-        {options.map((option, index) => (
+        {names.map((name, index) => (
           <Touch
-            key={option.name}
+            key={name}
             role="radio"
-            label={option.name}
+            label={name}
             aria-checked={index === chosen}
             onPress={() => onChoose(index)}
             style={[styles.option, index === chosen && styles.chosen, { width }]}
           >
-            {draw(option, index)}
+            {draw(index)}
           </Touch>
         ))}
       </View>

@@ -1,22 +1,18 @@
 import type { FriendFace } from "@meetup/model";
 import { confirm } from "../../device/confirm";
 import { showNotice } from "../../state/notice";
-import { deleteFriend, type Write } from "../../state/writes";
-import { commonText } from "../../text/common";
-import { friendText } from "../../text/friends";
+import { deleteFriend } from "../../state/queries/friends";
+import type { Write } from "../../state/write";
+import type { Catalogue } from "../../text/catalogue";
 
-export function askToDeleteFriend({ id, name }: FriendFace): Write {
+export function askToDeleteFriend({ id, name }: FriendFace, text: Catalogue): Write {
   return async (dispatch, _getState, diary) => {
     const links = await diary.friends.countLinks(id).catch(() => null);
     if (links === null) {
-      dispatch(showNotice(commonText.readFailed));
+      dispatch(showNotice("readFailed"));
       return false;
     }
-    const isAgreed = await confirm({
-      title: friendText.deleteTitle(name),
-      message: friendText.deleteMessage(name, links),
-      confirmLabel: commonText.delete,
-    });
+    const isAgreed = await confirm(text.friends.deleteQuestion(name, links));
     return isAgreed && dispatch(deleteFriend(id));
   };
 }

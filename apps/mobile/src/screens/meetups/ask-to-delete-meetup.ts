@@ -1,14 +1,9 @@
 import { confirm } from "../../device/confirm";
-import { deleteMeetup, type Write } from "../../state/writes";
-import { commonText } from "../../text/common";
-import { meetupText } from "../../text/meetups";
+import { deleteMeetup } from "../../state/queries/meetups";
+import type { Write } from "../../state/write";
+import type { Catalogue } from "../../text/catalogue";
 
-export function askToDeleteMeetup(id: string): Write {
-  return async (dispatch) => {
-    const { deleteTitle: title, deleteMessage: message } = meetupText;
-    return (
-      (await confirm({ title, message, confirmLabel: commonText.delete })) &&
-      dispatch(deleteMeetup(id))
-    );
-  };
+export function askToDeleteMeetup(id: string, text: Catalogue): Write {
+  return async (dispatch) =>
+    (await confirm(text.meetups.deleteQuestion)) && dispatch(deleteMeetup(id));
 }

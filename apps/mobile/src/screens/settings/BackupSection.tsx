@@ -1,16 +1,17 @@
 import { wallTimeAt } from "@meetup/model";
 import type { ReactNode } from "react";
+import { BackupFlow } from "../../components/backup/BackupFlow";
 import { confirm } from "../../device/confirm";
 import { startBackup, startRestore } from "../../state/backup-jobs";
-import { deleteSetAside, useLastBackupQuery, useSetAsideQuery } from "../../state/backup-reads";
 import { useAppDispatch } from "../../state/hooks";
-import { backupText } from "../../text/backup";
+import { deleteSetAside, useLastBackupQuery, useSetAsideQuery } from "../../state/queries/backups";
+import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
-import { BackupFlow } from "./backup/BackupFlow";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
 
 export function BackupSection(): ReactNode {
+  const text = useText();
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const { data: lastMadeAt } = useLastBackupQuery();
@@ -18,35 +19,35 @@ export function BackupSection(): ReactNode {
   const last = lastMadeAt && wallTimeAt(Date.parse(lastMadeAt));
 
   async function askToDeleteSetAside(): Promise<void> {
-    if (await confirm(backupText.deleteSetAsideQuestion)) await dispatch(deleteSetAside());
+    if (await confirm(text.backup.deleteSetAsideQuestion)) await dispatch(deleteSetAside());
   }
 
   return (
     <SettingsSection
-      title={backupText.section}
-      note={hasSetAside ? backupText.setAsideNote : backupText.note}
+      title={text.backup.section}
+      note={hasSetAside ? text.backup.setAsideNote : text.backup.note}
     >
       <SettingsRow
-        title={backupText.lastBackup}
+        title={text.backup.lastBackup}
         detail={
-          last ? backupText.madeAt(formats.shortDate(last), formats.time(last)) : backupText.never
+          last ? text.backup.madeAt(formats.shortDate(last), formats.time(last)) : text.backup.never
         }
       />
       <BackupFlow>
         <SettingsRow
-          title={backupText.backUp}
+          title={text.backup.backUp}
           tone="accent"
           onPress={() => void dispatch(startBackup())}
         />
         <SettingsRow
-          title={backupText.restoreFrom}
+          title={text.backup.restoreFrom}
           tone="accent"
           onPress={() => void dispatch(startRestore())}
         />
       </BackupFlow>
       {hasSetAside && (
         <SettingsRow
-          title={backupText.deleteSetAside}
+          title={text.backup.deleteSetAside}
           tone="danger"
           onPress={() => void askToDeleteSetAside()}
         />

@@ -4,35 +4,36 @@ import { Icon } from "../../components/Icon";
 import { confirm } from "../../device/confirm";
 import { useAppDispatch } from "../../state/hooks";
 import { showNotice } from "../../state/notice";
-import { eraseDiary } from "../../state/settings";
-import { eraseText } from "../../text/settings";
+import { eraseDiary } from "../../state/queries/diary";
+import { useText, type Catalogue } from "../../text/catalogue";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
 
 // So that a double tap can't answer both questions.
 const PAUSE_MS = 400;
 
-async function confirmTwice(): Promise<boolean> {
-  if (!(await confirm(eraseText.first))) return false;
+async function confirmTwice(text: Catalogue): Promise<boolean> {
+  if (!(await confirm(text.erase.first))) return false;
   await new Promise<void>((resolve) => setTimeout(resolve, PAUSE_MS));
-  return confirm(eraseText.second);
+  return confirm(text.erase.second);
 }
 
 export function EraseSection(): ReactNode {
+  const text = useText();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
 
   async function erase(): Promise<void> {
-    if (!(await confirmTwice()) || !(await dispatch(eraseDiary()))) return;
+    if (!(await confirmTwice(text)) || !(await dispatch(eraseDiary()))) return;
     // New tabs, which remember no search, scroll position or open sheet.
     navigation.reset({ routes: [{ name: "Tabs" }] });
-    dispatch(showNotice(eraseText.done));
+    dispatch(showNotice("erased"));
   }
 
   return (
-    <SettingsSection title={eraseText.title} note={eraseText.hint}>
+    <SettingsSection title={text.erase.title} note={text.erase.hint}>
       <SettingsRow
-        title={eraseText.action}
+        title={text.erase.action}
         tone="danger"
         leading={<Icon name="trash" tone="danger" size={20} />}
         onPress={() => void erase()}

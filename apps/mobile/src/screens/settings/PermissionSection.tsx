@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Text } from "../../components/Text";
 import { abilities } from "../../device/abilities";
 import { openSystemSettings } from "../../device/system-settings";
-import { permissionText } from "../../text/settings";
+import { useText } from "../../text/catalogue";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
 import type { Permissions } from "./use-permissions";
@@ -14,13 +14,14 @@ interface RowProps {
   onAsk?(): void;
 }
 
-const OPEN_SETTINGS = { name: permissionText.openSettings, run: openSystemSettings };
-
 function PermissionRow({ title, permission, onAsk }: RowProps): ReactNode {
-  const status = permission && permissionText.status[permission];
+  const text = useText();
+  const status = permission && text.permissions.status[permission];
   // iOS lists a permission in its settings only once the app has asked for it.
-  const ask = permission === "undetermined" && onAsk && { name: permissionText.allow, run: onAsk };
-  const action = ask || (abilities.opensSystemSettings ? OPEN_SETTINGS : undefined);
+  const ask = permission === "undetermined" &&
+    onAsk && { name: text.permissions.allow, run: onAsk };
+  const open = { name: text.common.openSettings, run: openSystemSettings };
+  const action = ask || (abilities.opensSystemSettings ? open : undefined);
   return (
     <SettingsRow
       title={title}
@@ -39,17 +40,18 @@ function PermissionRow({ title, permission, onAsk }: RowProps): ReactNode {
 }
 
 export function PermissionSection({ permissions }: { permissions: Permissions }): ReactNode {
+  const text = useText();
   return (
     <SettingsSection
-      title={permissionText.title}
-      note={abilities.opensSystemSettings ? undefined : permissionText.inBrowser}
+      title={text.permissions.title}
+      note={abilities.opensSystemSettings ? undefined : text.permissions.inBrowser}
     >
       <PermissionRow
-        title={permissionText.notifications}
+        title={text.permissions.notifications}
         permission={permissions.notifications}
         onAsk={permissions.askForNotifications}
       />
-      <PermissionRow title={permissionText.photos} permission={permissions.photos} />
+      <PermissionRow title={text.permissions.photos} permission={permissions.photos} />
     </SettingsSection>
   );
 }

@@ -1,7 +1,6 @@
 import { checkPurpose, TEXT_LIMITS } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { ScreenProps } from "../../app/routes";
 import { Button } from "../../components/Button";
 import { EditorHeader } from "../../components/EditorHeader";
 import { Page } from "../../components/Page";
@@ -9,13 +8,14 @@ import { Screen } from "../../components/Screen";
 import { TextField } from "../../components/TextField";
 import { useLeaveGuard } from "../../components/use-leave-guard";
 import { useAppDispatch } from "../../state/hooks";
-import { usePurposesQuery } from "../../state/reads";
-import { savePurpose } from "../../state/settings";
-import { commonText } from "../../text/common";
-import { purposeText } from "../../text/settings";
+import { savePurpose, usePurposesQuery } from "../../state/queries/purposes";
+import { useText } from "../../text/catalogue";
+import { problemMessage } from "../../text/wording";
+import type { ScreenProps } from "../routes";
 import { askToDeletePurpose } from "./ask-to-delete-purpose";
 
 export function PurposeEditorScreen({ route }: ScreenProps<"PurposeEditor">): ReactNode {
+  const text = useText();
   const { purposeId: id, label: storedLabel } = route.params;
   const dispatch = useAppDispatch();
   const { data: purposes = [] } = usePurposesQuery();
@@ -30,15 +30,19 @@ export function PurposeEditorScreen({ route }: ScreenProps<"PurposeEditor">): Re
     else setWasRefused(true);
   }
 
-  const title = isNew ? purposeText.newTitle : purposeText.editTitle;
+  const title = isNew ? text.purposes.newTitle : text.purposes.editTitle;
   return (
     <Screen header={<EditorHeader title={title} onSave={save} />}>
       <Page>
         <TextField
-          label={purposeText.label}
+          label={text.purposes.label}
           value={label}
           limit={TEXT_LIMITS.label}
-          problem={wasRefused && !checked.ok ? checked.problems.label : undefined}
+          error={
+            wasRefused && !checked.ok
+              ? problemMessage(text.problems.label, checked.problems.label)
+              : undefined
+          }
           onChangeText={setLabel}
           onSubmitEditing={save}
           autoFocus={isNew}
@@ -49,9 +53,9 @@ export function PurposeEditorScreen({ route }: ScreenProps<"PurposeEditor">): Re
             <Button
               look="danger"
               icon="trash"
-              label={commonText.delete}
+              label={text.common.delete}
               onPress={() =>
-                void finish(() => dispatch(askToDeletePurpose({ id, label: storedLabel })))
+                void finish(() => dispatch(askToDeletePurpose({ id, label: storedLabel }, text)))
               }
             />
           </View>

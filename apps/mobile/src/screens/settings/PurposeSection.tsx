@@ -3,17 +3,18 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Icon } from "../../components/Icon";
 import { useDiary } from "../../state/hooks";
-import { purposeText } from "../../text/settings";
+import { useText } from "../../text/catalogue";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
 
 export function PurposeSection({ purposes }: { purposes: readonly Purpose[] }): ReactNode {
+  const text = useText();
   const navigation = useNavigation();
   const diary = useDiary();
-  const builtInLabels = purposes.filter(({ builtIn }) => builtIn).map(({ label }) => label);
+
   return (
-    <SettingsSection title={purposeText.title}>
-      <SettingsRow title={purposeText.builtIn} detail={builtInLabels.join(", ")} />
+    <SettingsSection title={text.purposes.title}>
+      <SettingsRow title={text.purposes.builtIn} detail={text.purposes.names.join(", ")} />
       {purposes
         .filter(({ builtIn }) => !builtIn)
         .map(({ id, label }) => (
@@ -26,7 +27,7 @@ export function PurposeSection({ purposes }: { purposes: readonly Purpose[] }): 
           />
         ))}
       <SettingsRow
-        title={purposeText.add}
+        title={text.purposes.add}
         tone="accent"
         leading={<Icon name="plus" size={20} />}
         onPress={() => navigation.navigate("PurposeEditor", { purposeId: diary.newId() })}

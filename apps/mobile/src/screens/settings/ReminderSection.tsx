@@ -6,8 +6,8 @@ import { Segments } from "../../components/Segments";
 import { Text } from "../../components/Text";
 import { abilities } from "../../device/abilities";
 import { useAppDispatch } from "../../state/hooks";
-import { savePreferencesAndReread } from "../../state/settings";
-import { settingsText } from "../../text/settings";
+import { savePreferencesAndReread } from "../../state/queries/profile";
+import { useText } from "../../text/catalogue";
 import { SPACE } from "../../theme/tokens";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
@@ -20,6 +20,7 @@ interface Props {
 }
 
 export function ReminderSection({ stored, isBlocked }: Props): ReactNode {
+  const text = useText();
   const dispatch = useAppDispatch();
   // A switch that waited for the database would spring back first.
   const [shown, show] = useOptimistic(stored);
@@ -33,15 +34,15 @@ export function ReminderSection({ stored, isBlocked }: Props): ReactNode {
 
   return (
     <SettingsSection
-      title={settingsText.reminders}
-      note={abilities.remindsWhileClosed ? undefined : settingsText.needsOpenPage}
+      title={text.settings.reminders}
+      note={abilities.remindsWhileClosed ? undefined : text.settings.needsOpenPage}
     >
       <SettingsRow
-        title={settingsText.reminderToggle}
-        detail={settingsText.reminderHint}
+        title={text.settings.reminderToggle}
+        detail={text.settings.reminderHint}
         trailing={
           <Toggle
-            label={settingsText.reminderToggle}
+            label={text.settings.reminderToggle}
             isOn={shown.reminderEnabled}
             onChange={(reminderEnabled) => change({ reminderEnabled })}
           />
@@ -49,18 +50,18 @@ export function ReminderSection({ stored, isBlocked }: Props): ReactNode {
       />
       {shown.reminderEnabled && (
         <View style={styles.delay}>
-          <Field label={settingsText.delay}>
+          <Field label={text.settings.delay}>
             <Segments<Preferences["reminderDelayHours"]>
-              label={settingsText.delay}
+              label={text.settings.delay}
               options={REMINDER_DELAYS}
               chosen={shown.reminderDelayHours}
-              labelOf={settingsText.hours}
+              labelOf={text.settings.hours}
               onChoose={(reminderDelayHours) => change({ reminderDelayHours })}
             />
           </Field>
           {isBlocked && (
             <Text kind="small" tone="danger">
-              {settingsText.remindersBlocked}
+              {text.settings.remindersBlocked}
             </Text>
           )}
         </View>

@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
-import type { ScreenProps } from "../../app/routes";
 import { Character } from "../../components/Character";
 import { BackButton, Header } from "../../components/Header";
 import { Icon } from "../../components/Icon";
 import { Page } from "../../components/Page";
 import { Screen } from "../../components/Screen";
-import { useProfileQuery, usePurposesQuery } from "../../state/reads";
-import { commonText } from "../../text/common";
-import { friendText } from "../../text/friends";
+import { useProfileQuery } from "../../state/queries/profile";
+import { usePurposesQuery } from "../../state/queries/purposes";
+import { useText } from "../../text/catalogue";
+import { myName } from "../../text/wording";
+import type { ScreenProps } from "../routes";
 import { BackupSection } from "./BackupSection";
 import { EraseSection } from "./EraseSection";
 import { PermissionSection } from "./PermissionSection";
@@ -17,17 +18,18 @@ import { SettingsRow } from "./SettingsRow";
 import { usePermissions } from "./use-permissions";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
+  const text = useText();
   const { data: profile } = useProfileQuery();
   const { data: purposes } = usePurposesQuery();
   const permissions = usePermissions();
   return (
-    <Screen header={<Header title={commonText.settings} leading={<BackButton />} />}>
+    <Screen header={<Header title={text.common.settings} leading={<BackButton />} />}>
       {profile && purposes && (
         <Page>
           <SettingsRow
-            label={`${profile.name}, ${friendText.myCharacter}`}
-            title={profile.name}
-            detail={friendText.myCharacter}
+            label={`${myName(text, profile.name)}, ${text.friends.myCharacter}`}
+            title={myName(text, profile.name)}
+            detail={text.friends.myCharacter}
             isWritten
             leading={<Character look={profile} size={52} />}
             trailing={<Icon name="right" tone="secondary" size={18} />}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
-import { statsText } from "../../text/stats";
+import { useText } from "../../text/catalogue";
 import { usePalette } from "../../theme/theme";
 import { TYPE } from "../../theme/tokens";
 import { useCardWidth } from "./StatsCard";
@@ -43,7 +43,8 @@ function outline(centre: number, width: number, height: number): string {
 
 /** The bars are one path, and only the labels that have room are drawn. */
 export function BarGraph({ title, bars, chosen }: Props): ReactNode {
-  const { accent, outline: line, secondary, text } = usePalette();
+  const text = useText();
+  const { accent, outline: line, secondary, text: ink } = usePalette();
   const width = useCardWidth();
   const slot = width / bars.length;
   const most = Math.max(1, ...bars.map(({ count }) => count ?? 0));
@@ -67,7 +68,7 @@ export function BarGraph({ title, bars, chosen }: Props): ReactNode {
   const spoken = bars.filter(({ count }) => count !== null);
 
   return (
-    <View accessible role="img" aria-label={statsText.graph(title, spoken)}>
+    <View accessible role="img" aria-label={text.stats.graph(title, spoken)}>
       <Svg width={width} height={BASE + TEXT_ROW} aria-hidden>
         <Path d={`M0 ${BASE + 0.5}H${width}`} stroke={line} />
         <Path
@@ -77,7 +78,7 @@ export function BarGraph({ title, bars, chosen }: Props): ReactNode {
         />
         {chosen !== undefined && <Path d={placed[chosen]?.path} fill={accent} />}
         {numbered.map(({ name, centre, height, count }) => (
-          <SvgText key={name} {...LABEL} x={centre} y={BASE - height - 5} fill={text}>
+          <SvgText key={name} {...LABEL} x={centre} y={BASE - height - 5} fill={ink}>
             {count}
           </SvgText>
         ))}

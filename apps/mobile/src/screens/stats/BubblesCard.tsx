@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Character } from "../../components/Character";
 import { Text } from "../../components/Text";
-import { statsText } from "../../text/stats";
+import { useText } from "../../text/catalogue";
 import { SPACE } from "../../theme/tokens";
 import { FriendBubble } from "./FriendBubble";
 import { StatsCard, useCardWidth } from "./StatsCard";
@@ -12,6 +12,7 @@ const ROOM = { maxHeight: 340, maxRadius: 88 };
 const NARROWEST_COLUMN = 150;
 
 export function BubblesCard({ friends }: { friends: readonly MetFriend[] }): ReactNode {
+  const text = useText();
   const width = useCardWidth();
   const { fontScale } = useWindowDimensions();
   const { bubbles, height } = packBubbles(friends, ({ meetupCount }) => meetupCount, {
@@ -22,7 +23,7 @@ export function BubblesCard({ friends }: { friends: readonly MetFriend[] }): Rea
   const columnStarts = width >= NARROWEST_COLUMN * fontScale * 2 ? [0, half] : [0];
 
   return (
-    <StatsCard title={statsText.topFriends}>
+    <StatsCard title={text.stats.topFriends}>
       <View style={{ height }}>
         {bubbles.map((bubble, index) => (
           <FriendBubble key={bubble.item.id} bubble={bubble} rank={index + 1} />

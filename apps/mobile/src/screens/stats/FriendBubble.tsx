@@ -12,7 +12,7 @@ import Svg, { Circle } from "react-native-svg";
 import { Character } from "../../components/Character";
 import { artOf } from "../../components/character-art";
 import { Text } from "../../components/Text";
-import { statsText } from "../../text/stats";
+import { useText } from "../../text/catalogue";
 
 const ENTRANCE = { duration: 260, easing: Easing.out(Easing.cubic) };
 const STAGGER_MS = 25;
@@ -29,6 +29,7 @@ export function FriendBubble({
   bubble: Bubble<MetFriend>;
   rank: number;
 }): ReactNode {
+  const text = useText();
   const { item: friend, x, y, radius } = bubble;
   const growth = useSharedValue(0);
   useEffect(
@@ -47,7 +48,7 @@ export function FriendBubble({
     <Animated.View
       accessible
       role="img"
-      aria-label={statsText.ranked(rank, friend.name, friend.meetupCount)}
+      aria-label={text.stats.ranked(rank, friend.name, friend.meetupCount)}
       style={[
         styles.bubble,
         { left: x - radius, top: y - radius, width: size, height: size },

@@ -5,17 +5,18 @@ import { StyleSheet, View } from "react-native";
 import { Character } from "../../components/Character";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
+import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
-import { statsText } from "../../text/stats";
 import { SPACE } from "../../theme/tokens";
 
 const FACE = 40;
 
 /** Leads to that friend's meetups. */
 export function MetFriendLine({ friend, days }: { friend: MetFriend; days: string }): ReactNode {
+  const text = useText();
   const { id: friendId, name, lastMetAt } = friend;
   const navigation = useNavigation();
-  const lastMet = statsText.lastMet(useFormats().shortDate(lastMetAt));
+  const lastMet = text.stats.lastMet(useFormats().shortDate(lastMetAt));
   return (
     <Touch
       label={`${name}, ${lastMet}, ${days}`}

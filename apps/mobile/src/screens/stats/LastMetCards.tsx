@@ -3,8 +3,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { Text } from "../../components/Text";
-import { friendText } from "../../text/friends";
-import { statsText } from "../../text/stats";
+import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 import { MetFriendLine, NewFriendLine } from "./FriendLine";
@@ -16,23 +15,24 @@ const MORE = 20;
 /** Who was met last, who was met longest ago, and who never. */
 export function LastMetCards({ stats }: { stats: Stats }): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const { period, mostRecent, longestUnseen, metEarlier, neverMet } = stats;
   const unseenLine = (friend: MetFriend): ReactNode => (
-    <MetFriendLine key={friend.id} friend={friend} days={statsText.days(friend.daysUnseen)} />
+    <MetFriendLine key={friend.id} friend={friend} days={text.stats.days(friend.daysUnseen)} />
   );
   return (
     <>
       {mostRecent && (
-        <StatsCard title={statsText.mostRecent}>
-          <MetFriendLine friend={mostRecent} days={statsText.daysAgo(mostRecent.daysUnseen)} />
+        <StatsCard title={text.stats.mostRecent}>
+          <MetFriendLine friend={mostRecent} days={text.stats.daysAgo(mostRecent.daysUnseen)} />
         </StatsCard>
       )}
       {(longestUnseen !== null || metEarlier.length > 0) && (
-        <StatsCard title={statsText.longestUnseen}>
+        <StatsCard title={text.stats.longestUnseen}>
           {longestUnseen && (
             <View style={styles.group}>
               <Text kind="label" tone="secondary">
-                {statsText.amongMet(period)}
+                {text.stats.amongMet[period]}
               </Text>
               {unseenLine(longestUnseen)}
             </View>
@@ -40,7 +40,7 @@ export function LastMetCards({ stats }: { stats: Stats }): ReactNode {
           {metEarlier.length > 0 && (
             <View style={[styles.group, longestUnseen !== null && styles.divided]}>
               <Text kind="label" tone="secondary">
-                {statsText.metEarlier(period)}
+                {text.stats.metEarlier[period]}
               </Text>
               <FirstFew friends={metEarlier} lineOf={unseenLine} />
             </View>
@@ -48,7 +48,7 @@ export function LastMetCards({ stats }: { stats: Stats }): ReactNode {
         </StatsCard>
       )}
       {neverMet.length > 0 && (
-        <StatsCard title={friendText.notMetYet}>
+        <StatsCard title={text.friends.notMetYet}>
           <FirstFew
             friends={neverMet}
             lineOf={(friend) => <NewFriendLine key={friend.id} friend={friend} />}
@@ -66,13 +66,14 @@ interface FewProps<Friend> {
 
 function FirstFew<Friend extends FriendFace>({ friends, lineOf }: FewProps<Friend>): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const [shown, setShown] = useState(FIRST_FEW);
   const hidden = friends.length - shown;
   return (
     <View style={styles.group}>
       {friends.slice(0, shown).map(lineOf)}
       {hidden > 0 && (
-        <Button label={statsText.showMore(hidden)} onPress={() => setShown(shown + MORE)} />
+        <Button label={text.common.showMore(hidden)} onPress={() => setShown(shown + MORE)} />
       )}
     </View>
   );

@@ -7,12 +7,10 @@ import { EmptyNote } from "../../components/EmptyNote";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import { Segments } from "../../components/Segments";
-import { useNow } from "../../state/clock";
-import { useAppDispatch, useAppSelector } from "../../state/hooks";
-import { periodChosen, useStatsQuery } from "../../state/stats";
-import { commonText } from "../../text/common";
-import { meetupText } from "../../text/meetups";
-import { statsText } from "../../text/stats";
+import { useAppDispatch, useAppSelector, useNow } from "../../state/hooks";
+import { useStatsQuery } from "../../state/queries/stats";
+import { periodChosen } from "../../state/stats";
+import { useText } from "../../text/catalogue";
 import { READING_WIDTH, SPACE } from "../../theme/tokens";
 import { useAddMeetup } from "../meetups/use-add-meetup";
 import { BubblesCard } from "./BubblesCard";
@@ -21,6 +19,7 @@ import { PurposesCard } from "./PurposesCard";
 import { TotalCard } from "./TotalCard";
 
 export function StatsScreen(): ReactNode {
+  const text = useText();
   const dispatch = useAppDispatch();
   const addMeetup = useAddMeetup();
   const period = useAppSelector((state) => state.statsPeriod);
@@ -31,21 +30,21 @@ export function StatsScreen(): ReactNode {
   useScrollToTop(page);
 
   return (
-    <Screen header={<Header title={commonText.tabs.Stats} />}>
+    <Screen header={<Header title={text.common.tabs.Stats} />}>
       <ScrollView ref={page} contentContainerStyle={styles.page}>
         <Segments
-          label={statsText.period}
+          label={text.stats.period}
           options={STATS_PERIODS}
           chosen={period}
-          labelOf={(option) => statsText.periods[option]}
+          labelOf={(option) => text.stats.periods[option]}
           onChoose={(option) => dispatch(periodChosen(option))}
         />
         {stats && (
           <View key={stats.period} style={styles.cards}>
             {stats.total === 0 ? (
               <EmptyNote
-                message={statsText.empty(stats.period)}
-                action={{ label: meetupText.add, onPress: () => addMeetup(dateKeyOf(now)) }}
+                message={text.stats.empty[stats.period]}
+                action={{ label: text.meetups.add, onPress: () => addMeetup(dateKeyOf(now)) }}
               />
             ) : (
               <>

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../components/IconButton";
 import { Text } from "../../components/Text";
+import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
-import { statsText } from "../../text/stats";
 import { themedStyles } from "../../theme/theme";
 import { SPACE, TOUCH } from "../../theme/tokens";
 import { BarGraph } from "./BarGraph";
@@ -13,8 +13,9 @@ import { StatsCard } from "./StatsCard";
 const MONTHS_IN_YEAR = 12;
 
 export function TotalCard({ stats: { period, total, months } }: { stats: Stats }): ReactNode {
+  const text = useText();
   return (
-    <StatsCard title={statsText.total} aside={<Text kind="title">{total}</Text>}>
+    <StatsCard title={text.stats.total} aside={<Text kind="title">{total}</Text>}>
       {months.length > MONTHS_IN_YEAR ? (
         <Years months={months} />
       ) : (
@@ -29,6 +30,7 @@ export function TotalCard({ stats: { period, total, months } }: { stats: Stats }
 
 /** With a `year`, its twelve months, of which those outside the diary stay blank. */
 function Months({ months, year }: { months: readonly MonthCount[]; year?: number }): ReactNode {
+  const text = useText();
   const { monthTitle, shortMonth } = useFormats();
   const shown =
     year === undefined
@@ -39,12 +41,13 @@ function Months({ months, year }: { months: readonly MonthCount[]; year?: number
     tick: shortMonth(month),
     count: months.find((counted) => counted.month === month)?.count ?? null,
   }));
-  return <BarGraph title={statsText.byMonth} bars={bars} />;
+  return <BarGraph title={text.stats.byMonth} bars={bars} />;
 }
 
 /** A long diary gets a bar for each year, and the months of one year at a time. */
 function Years({ months }: { months: readonly MonthCount[] }): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const years = countByYear(months);
   const [wanted, setWanted] = useState(Infinity);
   const chosen = Math.min(wanted, years.length - 1);
@@ -53,19 +56,19 @@ function Years({ months }: { months: readonly MonthCount[] }): ReactNode {
 
   return (
     <>
-      <BarGraph title={statsText.byYear} bars={bars} chosen={chosen} />
+      <BarGraph title={text.stats.byYear} bars={bars} chosen={chosen} />
       <View style={styles.stepper}>
         <IconButton
-          label={statsText.earlierYear}
+          label={text.stats.earlierYear}
           icon="left"
           tone={chosen === 0 ? "secondary" : "accent"}
           onPress={() => setWanted(Math.max(chosen - 1, 0))}
         />
         <Text kind="label" tone="secondary" aria-live="polite" style={styles.year}>
-          {statsText.monthsOf(year)}
+          {text.stats.monthsOf(year)}
         </Text>
         <IconButton
-          label={statsText.laterYear}
+          label={text.stats.laterYear}
           icon="right"
           tone={chosen === years.length - 1 ? "secondary" : "accent"}
           onPress={() => setWanted(chosen + 1)}

@@ -10,17 +10,15 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../../components/Button";
 import { EmptyNote } from "../../../components/EmptyNote";
+import { onDismissKey } from "../../../device/dismiss-key";
 import { closeDay } from "../../../state/calendar";
-import { useDayMeetupsQuery } from "../../../state/calendar-reads";
-import { useToday } from "../../../state/clock";
-import { useAppDispatch } from "../../../state/hooks";
-import { calendarText } from "../../../text/calendar";
-import { commonText } from "../../../text/common";
+import { useAppDispatch, useToday } from "../../../state/hooks";
+import { useDayMeetupsQuery } from "../../../state/queries/calendar";
+import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, READING_WIDTH, SPACE, TOUCH } from "../../../theme/tokens";
 import { DayCard } from "./DayCard";
-import { onDismissKey } from "./dismiss-key";
 import { Scrim } from "./Scrim";
 import { FOOT_HEIGHT, Grip, SheetFoot, SheetHead } from "./SheetEdges";
 
@@ -30,6 +28,7 @@ const HEAD_STAYS = [0];
 /** A day's meetups. It is as tall as they need, and scrolls when they need more than there is. */
 export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const dispatch = useAppDispatch();
   const isInView = useIsFocused();
   const { width, height } = useWindowDimensions();
@@ -83,8 +82,8 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
             {meetups?.map((meetup) => (
               <DayCard key={meetup.id} meetup={meetup} />
             ))}
-            {meetups?.length === 0 && <EmptyNote message={calendarText.emptyDay} />}
-            {isError && <Button label={commonText.tryAgain} onPress={refetch} />}
+            {meetups?.length === 0 && <EmptyNote message={text.calendar.emptyDay} />}
+            {isError && <Button label={text.common.tryAgain} onPress={refetch} />}
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

@@ -8,7 +8,7 @@ import { Button } from "../../../components/Button";
 import { BAR_TEXT_SCALE } from "../../../components/Header";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
-import { calendarText } from "../../../text/calendar";
+import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import { useAddMeetup } from "../../meetups/use-add-meetup";
@@ -21,6 +21,7 @@ export function Grip(): ReactNode {
 
 export function SheetHead({ title, onClose }: { title: string; onClose(): void }): ReactNode {
   const styles = useStyles();
+  const text = useText();
   return (
     <View style={styles.head}>
       <Text
@@ -31,13 +32,14 @@ export function SheetHead({ title, onClose }: { title: string; onClose(): void }
       >
         {title}
       </Text>
-      <IconButton label={calendarText.close} icon="close" tone="secondary" onPress={onClose} />
+      <IconButton label={text.common.close} icon="close" tone="secondary" onPress={onClose} />
     </View>
   );
 }
 
 export function SheetFoot({ day }: { day: DateKey }): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const addMeetup = useAddMeetup();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -45,7 +47,7 @@ export function SheetFoot({ day }: { day: DateKey }): ReactNode {
       <Button
         look="filled"
         icon="plus"
-        label={calendarText.addHere}
+        label={text.calendar.addHere}
         maxTextScale={BAR_TEXT_SCALE}
         onPress={() => addMeetup(day)}
       />

@@ -8,9 +8,8 @@ import {
 } from "@meetup/model";
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps } from "react-native";
-import { calendarText } from "../../../text/calendar";
+import { useText, type Catalogue } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
-import { meetupText } from "../../../text/meetups";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS } from "../../../theme/tokens";
 import { COLUMN_WIDTH, DayFlow } from "./DayFlow";
@@ -29,9 +28,14 @@ interface ButtonProps extends Actions {
 }
 
 // A browser reads the aria names, and a phone the others. Most days need none of them.
-function notesOn(isToday: boolean, isSelected: boolean, isPlanned: boolean): PressableProps | null {
+function notesOn(
+  text: Catalogue,
+  isToday: boolean,
+  isSelected: boolean,
+  isPlanned: boolean,
+): PressableProps | null {
   if (!isToday && !isSelected && !isPlanned) return null;
-  const hints = [isToday && calendarText.today, isPlanned && meetupText.planned];
+  const hints = [isToday && text.calendar.today, isPlanned && text.meetups.planned];
   const aria = { "aria-current": isToday && "date", "aria-pressed": isSelected || undefined };
   return {
     ...aria,
@@ -49,12 +53,13 @@ function DayButton({
   onLongPress,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const { fullDate } = useFormats();
   return (
     <Pressable
       role="button"
-      aria-label={calendarText.day(fullDate(day), met)}
-      {...notesOn(isToday, isSelected, met?.isPlanned ?? false)}
+      aria-label={text.calendar.day(fullDate(day), met)}
+      {...notesOn(text, isToday, isSelected, met?.isPlanned ?? false)}
       onPress={() => onPress(day)}
       onLongPress={() => onLongPress(day)}
       style={({ pressed }) => (pressed ? [styles.day, styles.pressed] : styles.day)}

@@ -1,7 +1,7 @@
 import { GRID_ROWS, type GridDay } from "@meetup/model";
 import type { ReactNode } from "react";
 import { Text, type TextStyle } from "react-native";
-import { calendarText } from "../../../text/calendar";
+import { useText } from "../../../text/catalogue";
 import { themedStyles, usePalette } from "../../../theme/theme";
 import { ArrivingFaces } from "./ArrivingFaces";
 import { drawMonth, type Overflow, type Scene } from "./draw-month";
@@ -21,6 +21,7 @@ interface Props extends Scene {
 
 export function MonthFaces({ grid, geometry, days, spotlightId, arrival }: Props): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const palette = usePalette();
   const scene = { geometry, days, spotlightId, arrival };
   const { layers, overflows, arriving } = drawMonth(grid, scene, palette);
@@ -35,7 +36,7 @@ export function MonthFaces({ grid, geometry, days, spotlightId, arrival }: Props
           allowFontScaling={false}
           style={[styles.overflow, overflow.isDimmed && styles.dimmed, overflowStyle(overflow)]}
         >
-          {calendarText.more(overflow.count)}
+          {text.calendar.more(overflow.count)}
         </Text>
       ))}
       {arriving.length > 0 && <ArrivingFaces faces={arriving} />}

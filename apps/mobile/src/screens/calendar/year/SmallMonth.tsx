@@ -10,8 +10,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
-import { useToday } from "../../../state/clock";
-import { yearText } from "../../../text/calendar";
+import { useToday } from "../../../state/hooks";
+import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { usePalette } from "../../../theme/theme";
 import { SPACE } from "../../../theme/tokens";
@@ -25,6 +25,7 @@ interface Props extends YearMonth {
 }
 
 export function SmallMonth({ month, count, days, width, spotlightId, onPress }: Props): ReactNode {
+  const text = useText();
   const { locale, shortMonth } = useFormats();
   const palette = usePalette();
   const today = useToday();
@@ -33,7 +34,7 @@ export function SmallMonth({ month, count, days, width, spotlightId, onPress }: 
   const layers = drawDots(grid, { days, today, spotlightId, pitch }, palette);
   return (
     <Touch
-      label={yearText.month(shortMonth(month), yearOf(month), count)}
+      label={text.year.month(shortMonth(month), yearOf(month), count)}
       onPress={onPress}
       style={{ width }}
     >

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BAR_TEXT_SCALE } from "../../../components/Header";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
-import { useToday } from "../../../state/clock";
+import { useToday } from "../../../state/hooks";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, READING_WIDTH, SPACE } from "../../../theme/tokens";
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColumns } from "../../../components/use-columns";
-import { useSpotlitFriend, useSteadyNow, useYearMarksQuery } from "../../../state/calendar-reads";
+import { useSpotlitFriend, useSteadyNow, useYearMarksQuery } from "../../../state/queries/calendar";
 import { READING_WIDTH, SPACE } from "../../../theme/tokens";
 import { CastChip } from "../CastChip";
 import { SmallMonth } from "./SmallMonth";

@@ -2,19 +2,20 @@ import { FIRST_YEAR, LAST_YEAR, yearOf } from "@meetup/model";
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { ScreenProps } from "../../../app/routes";
 import { Header, HeaderAction } from "../../../components/Header";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { showMonth, showToday } from "../../../state/calendar";
 import { useAppDispatch, useAppSelector } from "../../../state/hooks";
-import { calendarText, yearText } from "../../../text/calendar";
+import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
+import type { ScreenProps } from "../../routes";
 import { TitleButton } from "../TitleButton";
 import { YearChoices } from "./YearChoices";
 import { YearMonths } from "./YearMonths";
 
 export function YearScreen({ navigation }: ScreenProps<"Year">): ReactNode {
+  const text = useText();
   const dispatch = useAppDispatch();
   const [year, setYear] = useState(yearOf(useAppSelector(({ calendar }) => calendar.month)));
   const [isChoosing, setIsChoosing] = useState(false);
@@ -32,22 +33,22 @@ export function YearScreen({ navigation }: ScreenProps<"Year">): ReactNode {
 
   const title = (
     <View style={styles.title}>
-      <IconButton label={yearText.previous} icon="left" onPress={() => show(year - 1)} />
+      <IconButton label={text.year.previous} icon="left" onPress={() => show(year - 1)} />
       <TitleButton
         title={String(year)}
-        label={yearText.choose(year)}
+        label={text.year.choose(year)}
         fontSize={19}
         mostSize={22}
         onPress={() => setIsChoosing(!isChoosing)}
       />
-      <IconButton label={yearText.next} icon="right" onPress={() => show(year + 1)} />
+      <IconButton label={text.year.next} icon="right" onPress={() => show(year + 1)} />
     </View>
   );
   const header = (
     <Header
-      leading={<IconButton label={calendarText.close} icon="close" onPress={() => leave()} />}
+      leading={<IconButton label={text.common.close} icon="close" onPress={() => leave()} />}
       title={title}
-      trailing={<HeaderAction label={calendarText.today} onPress={() => leave(showToday())} />}
+      trailing={<HeaderAction label={text.calendar.today} onPress={() => leave(showToday())} />}
     />
   );
   return (

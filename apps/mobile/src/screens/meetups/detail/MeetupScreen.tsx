@@ -1,31 +1,31 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { ScreenProps } from "../../../app/routes";
 import { Button } from "../../../components/Button";
 import { EmptyNote } from "../../../components/EmptyNote";
 import { BackButton, Header, HeaderAction } from "../../../components/Header";
 import { Page } from "../../../components/Page";
 import { Screen } from "../../../components/Screen";
 import { useAppDispatch } from "../../../state/hooks";
-import { useMeetupQuery } from "../../../state/reads";
-import { commonText } from "../../../text/common";
-import { meetupText } from "../../../text/meetups";
+import { useMeetupQuery } from "../../../state/queries/meetups";
+import { useText } from "../../../text/catalogue";
+import type { ScreenProps } from "../../routes";
 import { askToDeleteMeetup } from "../ask-to-delete-meetup";
 import { PhotoCarousel } from "../photos/PhotoCarousel";
 import { MeetupStory } from "./MeetupStory";
 
 export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): ReactNode {
+  const text = useText();
   const { meetupId, photoIndex = 0 } = route.params;
   const dispatch = useAppDispatch();
   const { currentData: meetup } = useMeetupQuery(meetupId);
 
   async function askToDelete(): Promise<void> {
-    if (await dispatch(askToDeleteMeetup(meetupId))) navigation.goBack();
+    if (await dispatch(askToDeleteMeetup(meetupId, text))) navigation.goBack();
   }
 
   const edit = meetup && (
     <HeaderAction
-      label={commonText.edit}
+      label={text.common.edit}
       onPress={() => navigation.navigate("MeetupEditor", { meetupId })}
     />
   );
@@ -42,8 +42,8 @@ export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): Reac
     />
   );
   return (
-    <Screen header={<Header title={meetupText.title} leading={<BackButton />} trailing={edit} />}>
-      {meetup === null && <EmptyNote message={meetupText.gone} />}
+    <Screen header={<Header title={text.meetups.title} leading={<BackButton />} trailing={edit} />}>
+      {meetup === null && <EmptyNote message={text.notices.meetupGone} />}
       {meetup && (
         <Page cover={cover}>
           <MeetupStory meetup={meetup} />
@@ -51,7 +51,7 @@ export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): Reac
             <Button
               look="danger"
               icon="trash"
-              label={commonText.delete}
+              label={text.common.delete}
               onPress={() => void askToDelete()}
             />
           </View>

@@ -5,8 +5,9 @@ import { View } from "react-native";
 import { Character } from "../../../components/Character";
 import { useIsPlanned } from "../../../components/MeetupGlance";
 import { Text } from "../../../components/Text";
+import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
-import { listText, meetupText } from "../../../text/meetups";
+import { purposeName } from "../../../text/wording";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import { FriendTile } from "../FriendTile";
@@ -16,7 +17,8 @@ const FACE_SIZE = 54;
 
 /** When, where, why, who, and what was written down. */
 export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
-  const { startAt, place, purposeLabel, friends, memo } = meetup;
+  const text = useText();
+  const { startAt, place, purposeId, purposeLabel, friends, memo } = meetup;
   const styles = useStyles();
   const navigation = useNavigation();
   const { fullDate, time } = useFormats();
@@ -39,16 +41,16 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
           tone={place ? "text" : "secondary"}
           selectable
         >
-          {meetupText.place(place)}
+          {text.meetups.place(place)}
         </Text>
         <View style={styles.tags}>
           <View style={styles.tag}>
-            <Text kind="caption">{purposeLabel}</Text>
+            <Text kind="caption">{purposeName(text, purposeId, purposeLabel)}</Text>
           </View>
           {isPlanned && (
             <View style={[styles.tag, styles.planned]}>
               <Text kind="caption" tone="accent">
-                {meetupText.planned}
+                {text.meetups.planned}
               </Text>
             </View>
           )}
@@ -59,7 +61,7 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
           <FriendTile
             key={friend.id}
             name={friend.name}
-            label={listText.withFriend(friend.name)}
+            label={text.list.withFriend(friend.name)}
             width={width}
             onPress={() => showMeetupsWith(friend)}
           >
@@ -70,7 +72,7 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
           <View style={styles.removed}>
             <Character look={null} size={FACE_SIZE} />
             <Text kind="caption" tone="secondary">
-              {meetupText.friendRemoved}
+              {text.meetups.friendRemoved}
             </Text>
           </View>
         )}

@@ -8,10 +8,9 @@ import { Field } from "../../../components/Field";
 import { Icon } from "../../../components/Icon";
 import { SearchBox } from "../../../components/SearchBox";
 import { Text } from "../../../components/Text";
-import { useNow } from "../../../state/clock";
-import { useDiary } from "../../../state/hooks";
-import { useRecentFriendsQuery } from "../../../state/reads";
-import { editorText } from "../../../text/meetups";
+import { useDiary, useNow } from "../../../state/hooks";
+import { useRecentFriendsQuery } from "../../../state/queries/friends";
+import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS } from "../../../theme/tokens";
 import { FriendTile } from "../FriendTile";
@@ -30,6 +29,7 @@ const NO_FRIENDS: readonly RecentFriend[] = [];
 
 export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const navigation = useNavigation();
   const diary = useDiary();
   // The order is that of the moment the editor opened, so that tiles never trade places.
@@ -69,16 +69,19 @@ export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode
   }
 
   return (
-    <Field label={editorText.friends} error={isMissing ? editorText.friendRequired : undefined}>
+    <Field
+      label={text.editor.friends}
+      error={isMissing ? text.problems.friends.required : undefined}
+    >
       {needsFilter && (
-        <SearchBox hint={editorText.findFriend} value={filter} onChange={setFilter} />
+        <SearchBox hint={text.editor.findFriend} value={filter} onChange={setFilter} />
       )}
       {filter !== "" && shown.length === 0 && (
         <Text kind="caption" tone="secondary">
-          {editorText.noFriendFound}
+          {text.editor.noFriendFound}
         </Text>
       )}
-      <View role="group" aria-label={editorText.friends} style={styles.tiles}>
+      <View role="group" aria-label={text.editor.friends} style={styles.tiles}>
         {shown.map((friend) => (
           <FriendTile
             key={friend.id}
@@ -90,13 +93,13 @@ export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode
             <Character look={friend} size={FACE_SIZE} />
           </FriendTile>
         ))}
-        <FriendTile name={editorText.newFriend} tone="accent" width={width} onPress={makeFriend}>
+        <FriendTile name={text.editor.newFriend} tone="accent" width={width} onPress={makeFriend}>
           <View style={styles.plus}>
             <Icon name="plus" size={20} />
           </View>
         </FriendTile>
       </View>
-      {hiddenCount > 0 && <Button label={editorText.showMore(hiddenCount)} onPress={showMore} />}
+      {hiddenCount > 0 && <Button label={text.common.showMore(hiddenCount)} onPress={showMore} />}
     </Field>
   );
 }

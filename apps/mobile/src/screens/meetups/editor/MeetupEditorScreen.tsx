@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
-import type { ScreenProps } from "../../../app/routes";
 import { EmptyNote } from "../../../components/EmptyNote";
 import { BackButton, Header } from "../../../components/Header";
 import { Screen } from "../../../components/Screen";
-import { commonText } from "../../../text/common";
-import { editorText, meetupText } from "../../../text/meetups";
+import { useText } from "../../../text/catalogue";
+import type { ScreenProps } from "../../routes";
 import { MeetupForm } from "./MeetupForm";
 import { useEditorStart } from "./use-editor-start";
 
 export function MeetupEditorScreen({ route }: ScreenProps<"MeetupEditor">): ReactNode {
+  const text = useText();
   const { meetupId, newOn, focus } = route.params;
   const start = useEditorStart(meetupId, newOn);
   if (typeof start === "object")
@@ -17,13 +17,13 @@ export function MeetupEditorScreen({ route }: ScreenProps<"MeetupEditor">): Reac
     <Screen
       header={
         <Header
-          title={editorText.editTitle}
+          title={text.editor.editTitle}
           leading={start === "loading" ? null : <BackButton />}
         />
       }
     >
       {start !== "loading" && (
-        <EmptyNote message={start === "gone" ? meetupText.gone : commonText.readFailed} />
+        <EmptyNote message={start === "gone" ? text.notices.meetupGone : text.notices.readFailed} />
       )}
     </Screen>
   );

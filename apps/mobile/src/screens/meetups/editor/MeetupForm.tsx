@@ -6,7 +6,8 @@ import { Page } from "../../../components/Page";
 import { Screen } from "../../../components/Screen";
 import { TextField } from "../../../components/TextField";
 import { useLeaveGuard } from "../../../components/use-leave-guard";
-import { editorText } from "../../../text/meetups";
+import { useText } from "../../../text/catalogue";
+import { problemMessage } from "../../../text/wording";
 import { PhotosField } from "../photos/PhotosField";
 import { usePhotoWait } from "../photos/use-photo-wait";
 import { useRecoveredPick } from "../photos/use-recovered-pick";
@@ -26,10 +27,11 @@ interface Props {
 
 /** Each field gets only its own part of the draft, so a keystroke redraws only that field. */
 export function MeetupForm({ start, isMemoWanted }: Props): ReactNode {
+  const text = useText();
   const { draft, problems, isChanged, change, tray, check, save, discard } = useMeetupForm(start);
   const { finish } = useLeaveGuard(isChanged, discard);
   const { page, anchor, showFirst } = useFieldScroll();
-  const title = start.isNew ? editorText.newTitle : editorText.editTitle;
+  const title = start.isNew ? text.editor.newTitle : text.editor.editTitle;
   const { isWaiting, afterPhotos } = usePhotoWait(tray);
   useRecoveredPick(tray);
 
@@ -74,10 +76,10 @@ export function MeetupForm({ start, isMemoWanted }: Props): ReactNode {
           <TextField
             // A reminder can be tapped while this editor is open, and only a new input takes focus.
             key={String(isMemoWanted)}
-            label={editorText.memo}
+            label={text.editor.memo}
             value={draft.memo}
             limit={TEXT_LIMITS.memo}
-            problem={problems.memo}
+            error={problemMessage(text.problems.memo, problems.memo)}
             onChangeText={(memo) => change({ memo })}
             autoFocus={isMemoWanted}
             multiline

@@ -3,8 +3,9 @@ import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip } from "../../../components/Chip";
 import { TextField } from "../../../components/TextField";
-import { usePlacesQuery } from "../../../state/reads";
-import { editorText } from "../../../text/meetups";
+import { usePlacesQuery } from "../../../state/queries/meetups";
+import { useText } from "../../../text/catalogue";
+import { problemMessage } from "../../../text/wording";
 import { SPACE } from "../../../theme/tokens";
 import type { Change } from "./use-meetup-form";
 
@@ -15,25 +16,26 @@ interface Props {
 }
 
 export function PlaceField({ place, problem, change }: Props): ReactNode {
+  const text = useText();
   // Suggestions outlast the focus, or the tap that takes one would first make them vanish.
   const [isSuggesting, setIsSuggesting] = useState(false);
   const { data: places } = usePlacesQuery(place, { skip: !isSuggesting });
   const suggestions = isSuggesting ? places?.filter((known) => known !== place) : [];
 
-  function enter(text: string, isTyped: boolean): void {
-    change({ place: text });
+  function enter(entered: string, isTyped: boolean): void {
+    change({ place: entered });
     setIsSuggesting(isTyped);
   }
 
   return (
     <View style={styles.field}>
       <TextField
-        label={editorText.place}
+        label={text.editor.place}
         value={place}
         limit={TEXT_LIMITS.place}
-        problem={problem}
+        error={problemMessage(text.problems.place, problem)}
         onFocus={() => setIsSuggesting(true)}
-        onChangeText={(text) => enter(text, true)}
+        onChangeText={(typed) => enter(typed, true)}
         enterKeyHint="done"
       />
       {suggestions && suggestions.length > 0 && (

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "../../../components/Chip";
 import { Field } from "../../../components/Field";
-import { usePurposesQuery } from "../../../state/reads";
-import { problemText } from "../../../text/common";
-import { editorText } from "../../../text/meetups";
+import { usePurposesQuery } from "../../../state/queries/purposes";
+import { useText } from "../../../text/catalogue";
+import { problemMessage, purposeName } from "../../../text/wording";
 import { SPACE } from "../../../theme/tokens";
 import type { Change } from "./use-meetup-form";
 
@@ -16,14 +16,15 @@ interface Props {
 }
 
 export function PurposeField({ chosenId, problem, change }: Props): ReactNode {
+  const text = useText();
   const { data: purposes } = usePurposesQuery();
   return (
-    <Field label={editorText.purpose} error={problemText(problem, editorText.purpose)}>
-      <View role="radiogroup" aria-label={editorText.purpose} style={styles.chips}>
+    <Field label={text.editor.purpose} error={problemMessage(text.problems.purpose, problem)}>
+      <View role="radiogroup" aria-label={text.editor.purpose} style={styles.chips}>
         {purposes?.map(({ id, label }) => (
           <Chip
             key={id}
-            label={label}
+            label={purposeName(text, id, label)}
             isChosen={id === chosenId}
             onPress={() => change({ purposeId: id })}
           />

@@ -1,10 +1,10 @@
 import type { Problem } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { DateTimeInput } from "../../../components/date-time/DateTimeInput";
 import { Field } from "../../../components/Field";
-import { DateTimeInput } from "../../../device/date-time/DateTimeInput";
-import { problemText } from "../../../text/common";
-import { editorText } from "../../../text/meetups";
+import { useText } from "../../../text/catalogue";
+import { problemMessage } from "../../../text/wording";
 import { SPACE } from "../../../theme/tokens";
 import type { Change } from "./use-meetup-form";
 
@@ -18,6 +18,7 @@ interface Props {
 
 /** Side by side, or one above the other once large text needs the width. */
 export function WhenFields({ date, time, dateProblem, timeProblem, change }: Props): ReactNode {
+  const text = useText();
   const { fontScale } = useWindowDimensions();
   const parts = [
     { mode: "date", value: date, problem: dateProblem, least: 150 },
@@ -27,10 +28,10 @@ export function WhenFields({ date, time, dateProblem, timeProblem, change }: Pro
     <View style={styles.pair}>
       {parts.map(({ mode, value, problem, least }) => (
         <View key={mode} style={{ flexGrow: least, flexShrink: 1, flexBasis: least * fontScale }}>
-          <Field label={editorText[mode]} error={problemText(problem, editorText[mode])}>
+          <Field label={text.editor[mode]} error={problemMessage(text.problems[mode], problem)}>
             <DateTimeInput
               mode={mode}
-              label={editorText[mode]}
+              label={text.editor[mode]}
               value={value}
               isInvalid={problem !== undefined}
               onChange={(picked) => change({ [mode]: picked })}

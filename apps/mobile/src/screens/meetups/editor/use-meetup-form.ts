@@ -11,8 +11,7 @@ import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } fro
 import { onBackground } from "../../../device/foreground";
 import { useAppDispatch, useDiary } from "../../../state/hooks";
 import { showNotice } from "../../../state/notice";
-import { discardDraft, saveMeetup } from "../../../state/writes";
-import { editorText } from "../../../text/meetups";
+import { discardDraft, saveMeetup } from "../../../state/queries/meetups";
 import { createDraftKeeper } from "./draft-keeper";
 import type { EditorStart } from "./use-editor-start";
 
@@ -49,9 +48,7 @@ export function useMeetupForm(start: EditorStart): MeetupFormState {
   const latest = useRef(start.draft);
   const isEnding = useRef(false);
   const [keeper] = useState(() =>
-    createDraftKeeper(diary.drafts, start.draft.id, () =>
-      dispatch(showNotice(editorText.draftFailed)),
-    ),
+    createDraftKeeper(diary.drafts, start.draft.id, () => dispatch(showNotice("draftFailed"))),
   );
   const [tray] = useState(() => diary.photoTray(start.draft.photos));
   const arePhotosComing = useSyncExternalStore(tray.subscribe, () => tray.state().isBusy);

@@ -1,19 +1,20 @@
 import type { ReactNode } from "react";
-import type { ScreenProps } from "../../../app/routes";
 import { EmptyNote } from "../../../components/EmptyNote";
 import { BackButton, Header } from "../../../components/Header";
 import { Screen } from "../../../components/Screen";
-import { listText } from "../../../text/meetups";
+import { useText } from "../../../text/catalogue";
+import type { ScreenProps } from "../../routes";
 import { MeetupList } from "./MeetupList";
 
 /** By id, so that a namesake's meetups stay out. */
 export function FriendMeetupsScreen({ route }: ScreenProps<"FriendMeetups">): ReactNode {
+  const text = useText();
   const { friendId, name } = route.params;
   return (
-    <Screen header={<Header title={listText.withFriend(name)} leading={<BackButton />} />}>
+    <Screen header={<Header title={text.list.withFriend(name)} leading={<BackButton />} />}>
       <MeetupList
         filter={{ order: "newest", friendId }}
-        whenEmpty={<EmptyNote message={listText.empty} />}
+        whenEmpty={<EmptyNote message={text.list.empty} />}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { monthKeyOf, type MeetupFilter, type MeetupSummary, type MonthKey } from
 import type { ReactNode } from "react";
 import { RowList } from "../../../components/RowList";
 import { Text } from "../../../components/Text";
-import { useMeetupPagesInfiniteQuery } from "../../../state/reads";
+import { useMeetupPagesInfiniteQuery } from "../../../state/queries/meetups";
 import { useFormats } from "../../../text/formats";
 import { themedStyles } from "../../../theme/theme";
 import { SPACE } from "../../../theme/tokens";

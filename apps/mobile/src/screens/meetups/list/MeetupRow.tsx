@@ -6,10 +6,12 @@ import { MeetupGlance, useMeetupLabel } from "../../../components/MeetupGlance";
 import { SwipeRow } from "../../../components/SwipeRow";
 import { Text } from "../../../components/Text";
 import { useAppDispatch } from "../../../state/hooks";
+import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { askToDeleteMeetup } from "../ask-to-delete-meetup";
 
 export function MeetupRow({ meetup }: { meetup: MeetupSummary }): ReactNode {
+  const text = useText();
   const { id, startAt } = meetup;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -25,7 +27,7 @@ export function MeetupRow({ meetup }: { meetup: MeetupSummary }): ReactNode {
     <SwipeRow
       label={`${weekday} ${day}, ${label}`}
       onPress={open}
-      onDelete={() => void dispatch(askToDeleteMeetup(id))}
+      onDelete={() => void dispatch(askToDeleteMeetup(id, text))}
     >
       <View style={styles.day}>
         <Text kind="small" tone="secondary">

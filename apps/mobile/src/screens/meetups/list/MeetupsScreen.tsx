@@ -6,58 +6,54 @@ import { EmptyNote } from "../../../components/EmptyNote";
 import { Header } from "../../../components/Header";
 import { Screen } from "../../../components/Screen";
 import { SearchBox } from "../../../components/SearchBox";
-import { useToday } from "../../../state/clock";
-import { useMeetupPagesInfiniteQuery } from "../../../state/reads";
-import { commonText, problemText } from "../../../text/common";
-import { listText, meetupText } from "../../../text/meetups";
+import { useToday } from "../../../state/hooks";
+import { useMeetupPagesInfiniteQuery } from "../../../state/queries/meetups";
+import { useText } from "../../../text/catalogue";
 import { READING_WIDTH, SPACE } from "../../../theme/tokens";
 import { useAddMeetup } from "../use-add-meetup";
 import { MeetupList } from "./MeetupList";
 import { OrderButton } from "./OrderButton";
 
 export function MeetupsScreen(): ReactNode {
+  const text = useText();
   const [order, setOrder] = useState<ListOrder>("newest");
   const [typed, setTyped] = useState("");
   // Typing stays ahead of drawing the results.
   const search = useDeferredValue(typed.trim());
   const today = useToday();
   const addMeetup = useAddMeetup();
-  const add = { label: meetupText.add, onPress: () => addMeetup(today) };
+  const add = { label: text.meetups.add, onPress: () => addMeetup(today) };
 
   // This also keeps the unfiltered list in the cache, for when the search is cleared.
   const { data: everything } = useMeetupPagesInfiniteQuery({ order, search: "" });
   if (everything?.pages[0]?.length === 0) {
     return (
-      <Screen header={<Header title={commonText.tabs.Meetups} />}>
-        <EmptyNote message={listText.empty} action={add} />
+      <Screen header={<Header title={text.common.tabs.Meetups} />}>
+        <EmptyNote message={text.list.empty} action={add} />
       </Screen>
     );
   }
 
   const isTooLong = countCharacters(search) > TEXT_LIMITS.search;
-  const refusal = problemText(
-    isTooLong ? "tooLong" : undefined,
-    commonText.search,
-    TEXT_LIMITS.search,
-  );
+
   return (
     <Screen
       header={
         <Header
-          title={commonText.tabs.Meetups}
+          title={text.common.tabs.Meetups}
           trailing={<OrderButton order={order} onChange={setOrder} />}
         />
       }
     >
       <View style={styles.search}>
-        <SearchBox hint={listText.searchHint} value={typed} onChange={setTyped} />
+        <SearchBox hint={text.list.searchHint} value={typed} onChange={setTyped} />
       </View>
-      {refusal ? (
-        <EmptyNote message={refusal} />
+      {isTooLong ? (
+        <EmptyNote message={text.problems.search.tooLong} />
       ) : (
         <MeetupList
           filter={{ order, search }}
-          whenEmpty={<EmptyNote message={listText.noMatch} />}
+          whenEmpty={<EmptyNote message={text.list.noMatch} />}
         />
       )}
       <AddButton {...add} />

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { BAR_TEXT_SCALE } from "../../../components/Header";
-import { listText } from "../../../text/meetups";
+import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 
 /** Names the order that a tap switches to. */
@@ -14,12 +14,13 @@ export function OrderButton({
   order: ListOrder;
   onChange(order: ListOrder): void;
 }): ReactNode {
+  const text = useText();
   const other = order === "newest" ? "oldest" : "newest";
   return (
     <View style={styles.place}>
       <Button
         icon="sort"
-        label={listText.order[other]}
+        label={text.list.order[other]}
         maxTextScale={BAR_TEXT_SCALE}
         onPress={() => onChange(other)}
       />

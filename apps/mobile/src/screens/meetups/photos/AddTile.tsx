@@ -4,7 +4,7 @@ import { BAR_TEXT_SCALE } from "../../../components/Header";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
-import { photoText } from "../../../text/photos";
+import { useText } from "../../../text/catalogue";
 import { themedStyles, usePalette } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import type { Point } from "./grid";
@@ -19,10 +19,11 @@ interface Props {
 
 export function AddTile({ corner, size, isBusy, onPress }: Props): ReactNode {
   const styles = useStyles();
+  const text = useText();
   const { accent } = usePalette();
   return (
     <Touch
-      label={photoText.add}
+      label={text.photos.add}
       onPress={onPress}
       style={[styles.tile, { left: corner.x, top: corner.y, width: size, height: size }]}
     >
@@ -32,7 +33,7 @@ export function AddTile({ corner, size, isBusy, onPress }: Props): ReactNode {
         <Icon name="addPhoto" />
       )}
       <Text kind="small" tone="accent" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.label}>
-        {photoText.add}
+        {text.photos.add}
       </Text>
     </Touch>
   );

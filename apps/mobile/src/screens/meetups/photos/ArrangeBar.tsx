@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Text } from "../../../components/Text";
-import { photoText } from "../../../text/photos";
+import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 
 interface Props {
@@ -12,17 +12,18 @@ interface Props {
 
 /** Reordering for a keyboard, a switch, or a hand that would rather not drag. */
 export function ArrangeBar({ onStep }: Props): ReactNode {
+  const text = useText();
   if (!onStep) {
     return (
       <Text kind="small" tone="secondary" style={styles.hint}>
-        {photoText.arrangeHint}
+        {text.photos.arrangeHint}
       </Text>
     );
   }
   return (
     <View style={styles.steps}>
-      <Button icon="left" label={photoText.moveEarlier} onPress={() => onStep(-1)} />
-      <Button icon="right" label={photoText.moveLater} onPress={() => onStep(1)} />
+      <Button icon="left" label={text.photos.moveEarlier} onPress={() => onStep(-1)} />
+      <Button icon="right" label={text.photos.moveLater} onPress={() => onStep(1)} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import {
 } from "react-native-reanimated-carousel";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Photo } from "../../../components/Photo";
-import { photoText } from "../../../text/photos";
+import { useText } from "../../../text/catalogue";
 import { READING_WIDTH, SPACE } from "../../../theme/tokens";
 import { frameFor, losesLittleIn } from "./frame";
 import { Position } from "./Position";
@@ -31,6 +31,7 @@ function sidewaysOnly(gesture: CarouselPanGesture): void {
 }
 
 export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNode {
+  const text = useText();
   const window = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const width = Math.min(window.width - left - right, READING_WIDTH);
@@ -65,11 +66,11 @@ export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNo
     <View>
       <Pressable
         role="button"
-        aria-label={photoText.open(index, photos.length)}
+        aria-label={text.photos.open(index, photos.length)}
         onPress={open}
         style={({ pressed }) => pressed && styles.pressed}
       >
-        <View accessible role="img" aria-label={photoText.name(index, photos.length)}>
+        <View accessible role="img" aria-label={text.photos.name(index, photos.length)}>
           <Carousel
             ref={carousel}
             data={photos}

@@ -5,7 +5,7 @@ import { AccessibilityInfo, View } from "react-native";
 import { useColumns } from "../../../components/use-columns";
 import { tapLightly } from "../../../device/haptics";
 import { useStillPage } from "../../../device/photos/photo-drag";
-import { photoText } from "../../../text/photos";
+import { useText } from "../../../text/catalogue";
 import { AddTile } from "./AddTile";
 import { ArrangeBar } from "./ArrangeBar";
 import { Draggable } from "./Draggable";
@@ -22,6 +22,7 @@ interface Props {
 const LEAST_TILE = 78;
 
 export function PhotoGrid({ tray, tiles, isPicking, onAdd }: Props): ReactNode {
+  const text = useText();
   const { columns, width: size } = useColumns(LEAST_TILE, TILE_GAP);
   const count = tiles.length;
   const grid = { columns, size, count };
@@ -37,7 +38,7 @@ export function PhotoGrid({ tray, tiles, isPicking, onAdd }: Props): ReactNode {
   function move(id: string, place: number): void {
     if (place < 0 || place >= count) return;
     tray.move(id, place);
-    AccessibilityInfo.announceForAccessibility(photoText.moved(place, count));
+    AccessibilityInfo.announceForAccessibility(text.photos.moved(place, count));
   }
 
   function hover(id: string, place: number): void {

@@ -6,7 +6,7 @@ import { Icon } from "../../../components/Icon";
 import { Photo } from "../../../components/Photo";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
-import { photoText } from "../../../text/photos";
+import { useText } from "../../../text/catalogue";
 import { themedStyles, usePalette } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import { Badge } from "./Badge";
@@ -23,12 +23,13 @@ interface Props {
 }
 
 export function PhotoTile(props: Props): ReactNode {
+  const text = useText();
   const { photo, index, count, isChosen, onPress, onStep, onRemove } = props;
   const styles = useStyles();
   const { accent } = usePalette();
   const actions = [
-    ...(index > 0 ? [{ name: "moveEarlier", label: photoText.moveEarlier }] : []),
-    ...(index < count - 1 ? [{ name: "moveLater", label: photoText.moveLater }] : []),
+    ...(index > 0 ? [{ name: "moveEarlier", label: text.photos.moveEarlier }] : []),
+    ...(index < count - 1 ? [{ name: "moveLater", label: text.photos.moveLater }] : []),
   ];
 
   return (
@@ -37,7 +38,7 @@ export function PhotoTile(props: Props): ReactNode {
         <View
           accessible
           role="progressbar"
-          aria-label={photoText[photo](index)}
+          aria-label={text.photos[photo](index)}
           style={[styles.tile, styles.pending]}
         >
           {photo === "working" ? (
@@ -48,7 +49,7 @@ export function PhotoTile(props: Props): ReactNode {
         </View>
       ) : (
         <Touch
-          label={photoText.arrange(index, count)}
+          label={text.photos.arrange(index, count)}
           aria-expanded={count > 1 ? isChosen : undefined}
           accessibilityActions={actions}
           onAccessibilityAction={({ nativeEvent }) =>
@@ -60,7 +61,7 @@ export function PhotoTile(props: Props): ReactNode {
           <Photo
             fileUri={photo.fileUri}
             use="thumbnail"
-            label={photoText.name(index, count)}
+            label={text.photos.name(index, count)}
             style={styles.tile}
           />
         </Touch>
@@ -69,12 +70,12 @@ export function PhotoTile(props: Props): ReactNode {
       {index === 0 && count > 1 && (
         <Badge style={styles.cover}>
           <Text kind="tab" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-            {photoText.cover}
+            {text.photos.cover}
           </Text>
         </Badge>
       )}
       <BadgeButton
-        label={photoText.remove(index)}
+        label={text.photos.remove(index)}
         icon="close"
         size={24}
         onPress={onRemove}

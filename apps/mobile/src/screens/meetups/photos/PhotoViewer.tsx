@@ -12,7 +12,7 @@ import {
   type VerticalPullOptions,
 } from "react-native-zoom-toolkit";
 import { Photo } from "../../../components/Photo";
-import { photoText } from "../../../text/photos";
+import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import { ViewerControls } from "./ViewerControls";
 
@@ -42,6 +42,7 @@ function slide(state: GalleryTransitionState): ViewStyle {
 }
 
 export function PhotoViewer({ photos, firstIndex, onTurn, onClose }: Props): ReactNode {
+  const text = useText();
   const window = useWindowDimensions();
   const gallery = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(firstIndex);
@@ -93,7 +94,7 @@ export function PhotoViewer({ photos, firstIndex, onTurn, onClose }: Props): Rea
             <Photo
               fileUri={fileUri}
               use="zoomable"
-              label={at === index ? photoText.name(at, photos.length) : undefined}
+              label={at === index ? text.photos.name(at, photos.length) : undefined}
               style={fitContainer(width / height, window)}
             />
           )}

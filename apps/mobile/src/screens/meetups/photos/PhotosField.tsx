@@ -4,9 +4,8 @@ import { useSyncExternalStore, type ReactNode } from "react";
 import { Announcement } from "../../../components/Announcement";
 import { Field } from "../../../components/Field";
 import { openSystemSettings } from "../../../device/system-settings";
-import { commonText } from "../../../text/common";
+import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
-import { photoProblemTexts, photoText } from "../../../text/photos";
 import type { Change } from "../editor/use-meetup-form";
 import { Banner } from "./Banner";
 import { PhotoGrid } from "./PhotoGrid";
@@ -20,6 +19,7 @@ interface Props {
 }
 
 export function PhotosField({ tray, newMeetupDate, change }: Props): ReactNode {
+  const text = useText();
   const { tiles, isPicking, problems } = useSyncExternalStore(tray.subscribe, tray.state);
   const { isDenied, addPhotos } = useAddPhotos(tray);
   const { fieldDate, time } = useFormats();
@@ -28,23 +28,23 @@ export function PhotosField({ tray, newMeetupDate, change }: Props): ReactNode {
     takenAt !== null && newMeetupDate !== null && dateKeyOf(takenAt) !== newMeetupDate;
 
   return (
-    <Field label={photoText.field} aside={commonText.counter(tiles.length, PHOTO_LIMIT)}>
+    <Field label={text.photos.field} aside={text.common.counter(tiles.length, PHOTO_LIMIT)}>
       {/* Where the finger just was: below the grid it could be off the screen. */}
       {isDenied && (
         <Banner
-          message={photoText.denied}
-          action={photoText.openSettings}
+          message={text.photos.denied}
+          action={text.common.openSettings}
           onPress={openSystemSettings}
         />
       )}
       <PhotoGrid tray={tray} tiles={tiles} isPicking={isPicking} onAdd={addPhotos} />
-      {photoProblemTexts(problems).map((message) => (
+      {text.photos.problems(problems).map((message) => (
         <Announcement key={message} message={message} />
       ))}
       {isOffered && (
         <Banner
-          message={photoText.takenOn(fieldDate(takenAt), time(takenAt))}
-          action={photoText.takeDate}
+          message={text.photos.takenOn(fieldDate(takenAt), time(takenAt))}
+          action={text.photos.takeDate}
           onPress={() => change({ date: dateKeyOf(takenAt), time: timeOfDayOf(takenAt) })}
         />
       )}

@@ -1,9 +1,9 @@
 import { CommonActions } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import type { ScreenProps } from "../../../app/routes";
-import { useMeetupQuery } from "../../../state/reads";
+import { useMeetupQuery } from "../../../state/queries/meetups";
 import { SchemeContext } from "../../../theme/theme";
+import type { ScreenProps } from "../../routes";
 import { PhotoViewer } from "./PhotoViewer";
 
 export function PhotosScreen({ navigation, route }: ScreenProps<"Photos">): ReactNode {

@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "../../../components/Text";
-import { photoText } from "../../../text/photos";
+import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import { Badge } from "./Badge";
 
 /** For the eye only: a screen reader hears the position in the photo's own name. */
 export function Position({ index, count }: { index: number; count: number }): ReactNode {
+  const text = useText();
   return (
     <Badge style={styles.badge}>
       <Text kind="small" style={styles.figures}>
-        {photoText.position(index, count)}
+        {text.photos.position(index, count)}
       </Text>
     </Badge>
   );

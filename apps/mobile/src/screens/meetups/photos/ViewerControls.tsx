@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { photoText } from "../../../text/photos";
+import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import { BadgeButton } from "./BadgeButton";
 import { Position } from "./Position";
@@ -17,11 +17,12 @@ const DISC = 38;
 
 /** A button for everything that a swipe does. */
 export function ViewerControls({ index, count, onGoTo, onClose }: Props): ReactNode {
+  const text = useText();
   const { top, bottom, left } = useSafeAreaInsets();
   return (
     <>
       <BadgeButton
-        label={photoText.close}
+        label={text.common.close}
         icon="close"
         size={DISC}
         onPress={onClose}
@@ -30,7 +31,7 @@ export function ViewerControls({ index, count, onGoTo, onClose }: Props): ReactN
       {count > 1 && (
         <View style={[styles.floating, styles.pager, { bottom: bottom + SPACE.l }]}>
           <BadgeButton
-            label={photoText.previous}
+            label={text.photos.previous}
             icon="left"
             size={DISC}
             isDisabled={index === 0}
@@ -38,7 +39,7 @@ export function ViewerControls({ index, count, onGoTo, onClose }: Props): ReactN
           />
           <Position index={index} count={count} />
           <BadgeButton
-            label={photoText.next}
+            label={text.photos.next}
             icon="right"
             size={DISC}
             isDisabled={index === count - 1}

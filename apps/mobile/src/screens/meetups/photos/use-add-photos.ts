@@ -4,6 +4,7 @@ import { Keyboard } from "react-native";
 import { onForeground } from "../../../device/foreground";
 import { photoPermission, requestPhotoPermission } from "../../../device/photos/photo-permission";
 import { pickPhotos } from "../../../device/photos/photo-picker";
+import { useText } from "../../../text/catalogue";
 
 interface AddPhotos {
   /** From a refused "Add photo" until the user comes back with access granted. */
@@ -12,6 +13,7 @@ interface AddPhotos {
 }
 
 export function useAddPhotos(tray: PhotoTray): AddPhotos {
+  const text = useText();
   const [isDenied, setIsDenied] = useState(false);
 
   useEffect(() => {
@@ -27,7 +29,7 @@ export function useAddPhotos(tray: PhotoTray): AddPhotos {
   async function askAndPick(room: number): Promise<PickedPhoto[]> {
     const isGranted = (await requestPhotoPermission()) === "granted";
     setIsDenied(!isGranted);
-    return isGranted ? pickPhotos(room) : [];
+    return isGranted ? pickPhotos(room, text.photos.unnamed) : [];
   }
 
   return {

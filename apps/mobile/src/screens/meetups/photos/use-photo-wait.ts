@@ -1,9 +1,9 @@
-import type { PhotoTray } from "@meetup/diary";
+import type { PhotoTray, TrayProblems } from "@meetup/diary";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useAppDispatch } from "../../../state/hooks";
 import { showNotice } from "../../../state/notice";
-import { photoProblemTexts } from "../../../text/photos";
+import { useText } from "../../../text/catalogue";
 
 interface PhotoWait {
   isWaiting: boolean;
@@ -11,20 +11,30 @@ interface PhotoWait {
   afterPhotos(save: () => void): void;
 }
 
+function problemsSince(seen: TrayProblems, now: TrayProblems): TrayProblems {
+  return {
+    hasPickerFailed: now.hasPickerFailed && !seen.hasPickerFailed,
+    leftOut: now.leftOut === seen.leftOut ? 0 : now.leftOut,
+    unreadable: now.unreadable === seen.unreadable ? [] : now.unreadable,
+    unstored: now.unstored === seen.unstored ? [] : now.unstored,
+  };
+}
+
 export function usePhotoWait(tray: PhotoTray): PhotoWait {
+  const text = useText();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [isWaiting, setIsWaiting] = useState(false);
 
   async function waitThen(save: () => void): Promise<void> {
-    const seen = photoProblemTexts(tray.state().problems);
+    const seen = tray.state().problems;
     setIsWaiting(true);
     await tray.ready();
     setIsWaiting(false);
     if (!navigation.isFocused()) return;
     // The editor is about to close, and its own messages with it.
-    const unseen = photoProblemTexts(tray.state().problems).filter((text) => !seen.includes(text));
-    if (unseen.length > 0) dispatch(showNotice(unseen.join("\n")));
+    const photoProblems = problemsSince(seen, tray.state().problems);
+    if (text.photos.problems(photoProblems).length > 0) dispatch(showNotice({ photoProblems }));
     save();
   }
 

@@ -1,0 +1,57 @@
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { Text } from "../Text";
+import { themedStyles } from "../../theme/theme";
+import { RADIUS, SPACE } from "../../theme/tokens";
+
+interface Props {
+  title: string;
+  lines: readonly string[];
+  isFailure?: boolean;
+  children?: ReactNode;
+  actions?: ReactNode;
+}
+
+export function BackupCard({ title, lines, isFailure, children, actions }: Props): ReactNode {
+  const styles = useStyles();
+  const spoken = [title, ...lines].join("\n");
+  useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
+  return (
+    <View style={[styles.card, isFailure && styles.failure]}>
+      <View role="alert" style={styles.words}>
+        <Text kind="strong" tone={isFailure ? "danger" : "text"}>
+          {title}
+        </Text>
+        {lines.map((line) => (
+          <Text key={line} kind="caption" tone="secondary">
+            {line}
+          </Text>
+        ))}
+      </View>
+      {children}
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    width: "100%",
+    gap: SPACE.m,
+    marginVertical: SPACE.s,
+    padding: SPACE.l,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.card,
+  },
+  failure: { borderColor: palette.danger },
+  words: { gap: SPACE.xs },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACE.xl,
+  },
+}));

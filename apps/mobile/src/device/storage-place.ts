@@ -1,0 +1,8 @@
+/** Where one diary keeps its things. Two diaries with different values never meet. */
+export interface StoragePlace {
+  name: string;
+  photoRoot: readonly string[];
+}
+
+/** The real diary. For `npm run demo`, the bundler takes the .demo twin of this file. */
+export const STORAGE: StoragePlace = { name: "diary", photoRoot: [] };

@@ -1,0 +1,9 @@
+// What a write tells the slices.
+
+import type { ValidMeetup } from "@meetup/model";
+import { createAction } from "@reduxjs/toolkit";
+
+export const meetupSaved = createAction<Pick<ValidMeetup, "startAt" | "friendIds">>("meetupSaved");
+
+/** A slice that remembers anything the user chose goes back to its start on this. */
+export const diaryErased = createAction("diaryErased");

@@ -1,0 +1,57 @@
+import type { BackupProblem, RecordPlace } from "@meetup/diary";
+import { PHOTO_LIMIT } from "@meetup/model";
+
+const KINDS: Record<RecordPlace["kind"], string> = {
+  profile: "Profile",
+  friends: "Friend",
+  purposes: "Purpose",
+  meetups: "Meetup",
+  meetupFriends: "Meetup-friend link",
+  photos: "Photo",
+};
+
+function recordName({ kind, position, title }: RecordPlace): string {
+  const name = kind === "profile" ? KINDS[kind] : `${KINDS[kind]} ${position}`;
+  return `${name}${title === null ? "" : ` (${title})`} in diary.json`;
+}
+
+export function causeOf(problem: BackupProblem): string {
+  switch (problem.cause) {
+    case "unreadable":
+      return "The file couldn't be read. Copy it to this device, then try again.";
+    case "notZip":
+      return "This is not a ZIP file. Choose the file that Back up diary made.";
+    case "cutShort":
+      return "The file is cut short, or its end is damaged. Copy or download it again.";
+    case "locked":
+      return "This ZIP has a password. Unzip it, and zip it again without one.";
+    case "notDiary":
+      return "This ZIP is not a diary backup. Choose the file that Back up diary made.";
+    case "severalDiaries":
+      return "This ZIP holds several backups. Unzip it, and zip one of them by itself.";
+    case "notJson":
+      return "Its diary.json is not valid JSON in UTF-8. Try a copy that wasn't edited.";
+    case "newer":
+      return "A newer version of the app made this backup. Update the app, then try again.";
+    case "damaged":
+      return `The backup is damaged: ${problem.entry} fails its checksum. Try another copy.`;
+    case "unsupportedMethod":
+      return `${problem.entry} is compressed in an unusual way. Zip it again with standard settings.`;
+    case "entryTooLarge":
+      return `${problem.entry} is too large: the limit is ${problem.limit / 1_000_000} MB.`;
+    case "archiveTooLarge":
+      return "This ZIP is too large: it unpacks to far more than a diary does.";
+    case "missingSection":
+      return `Its diary.json has no valid “${problem.section}”.`;
+    case "invalidRecord":
+      return problem.field === null
+        ? `${recordName(problem.record)} is invalid.`
+        : `${recordName(problem.record)} has an invalid “${problem.field}”.`;
+    case "brokenLink":
+      return `${recordName(problem.record)} links to a missing record in “${problem.field}”.`;
+    case "duplicateRecord":
+      return `${recordName(problem.record)} has the same id as an earlier one.`;
+    case "tooManyPhotos":
+      return `${recordName(problem.record)} has more than ${PHOTO_LIMIT} photos.`;
+  }
+}

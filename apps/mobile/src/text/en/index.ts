@@ -1,0 +1,41 @@
+import { backup } from "./backup";
+import { calendar } from "./calendar";
+import { common } from "./common";
+import { editor } from "./editor";
+import { erase } from "./erase";
+import { failure } from "./failure";
+import { friends } from "./friends";
+import { list } from "./list";
+import { meetups } from "./meetups";
+import { notices } from "./notices";
+import { permissions } from "./permissions";
+import { photos } from "./photos";
+import { problems } from "./problems";
+import { purposes } from "./purposes";
+import { reminders } from "./reminders";
+import { setAside } from "./set-aside";
+import { settings } from "./settings";
+import { stats } from "./stats";
+import { year } from "./year";
+
+export const en = {
+  backup,
+  calendar,
+  common,
+  editor,
+  erase,
+  failure,
+  friends,
+  list,
+  meetups,
+  notices,
+  permissions,
+  photos,
+  problems,
+  purposes,
+  reminders,
+  setAside,
+  settings,
+  stats,
+  year,
+};

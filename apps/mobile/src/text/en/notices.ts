@@ -1,0 +1,12 @@
+/** Short messages that show over any screen. The store holds the key. */
+export const notices = {
+  saveFailed: "Couldn't save, try again",
+  readFailed: "Couldn't read the diary, try again",
+  draftFailed: "Couldn't keep a draft. Save before you close the app.",
+  meetupGone: "This meetup was deleted.",
+  erased: "All data was deleted",
+  backedUp: "Backup saved",
+  backupFailed: "Couldn't back up",
+  restored: "Diary restored",
+  restoreFailed: "Couldn't restore",
+};

@@ -1,0 +1,9 @@
+import { meetupCount } from "./grammar";
+
+export const year = {
+  previous: "Previous year",
+  next: "Next year",
+  choose: (year: number): string => `${year}, choose a year`,
+  month: (name: string, year: number, count: number): string =>
+    `${name}, ${meetupCount(count)} in ${year}`,
+};

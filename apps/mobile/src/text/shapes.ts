@@ -1,0 +1,10 @@
+/** A destructive step that the user is asked to confirm. */
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+/** A list that is read by index. A translation must have as many. */
+export type Names = [string, ...string[]];
