@@ -1,3 +1,4 @@
+// On iOS and Android.
 // Node has much that a phone lacks. This runs a round trip with only what Hermes and Expo provide.
 import { readFileSync } from "node:fs";
 import { join } from "node:path";

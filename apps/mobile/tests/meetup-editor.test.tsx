@@ -1,3 +1,4 @@
+// On iOS and Android.
 import { fireEvent, screen } from "@testing-library/react-native";
 import {
   addFriend,

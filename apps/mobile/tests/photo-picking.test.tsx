@@ -1,3 +1,4 @@
+// On iOS and Android.
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { fireEvent, screen } from "@testing-library/react-native";

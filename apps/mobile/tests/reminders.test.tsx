@@ -1,3 +1,4 @@
+// On iOS and Android.
 import { screen } from "@testing-library/react-native";
 import {
   addFriend,
