@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState, type ReactNode } from "react";
+import { BrowserBack } from "../device/back/BrowserBack";
 import { revealApp } from "../device/host";
 import { UnderDaySheet } from "../screens/calendar/day/UnderDaySheet";
 import { YearScreen } from "../screens/calendar/year/YearScreen";
@@ -68,6 +69,7 @@ export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="PurposeEditor" getComponent={() => PurposeEditorScreen} />
       </Stack.Navigator>
+      {isReady && <BrowserBack />}
       {isReady && <ReminderTaps />}
     </NavigationContainer>
   );

@@ -1,3 +1,6 @@
+import { followHistory } from "./back/history.web";
+import { keepForOffline, launchWaitingVersion } from "./offline.web";
+
 const PRESSED_BY_SPACE = "[role=checkbox], [role=radio], [role=switch], [role=tab]";
 
 /** React Native Web lets Space press buttons only. */
@@ -33,7 +36,11 @@ function keepTapsAfterSwipes(): void {
 export function prepareHost(): void {
   document.addEventListener("keydown", pressOnSpace);
   keepTapsAfterSwipes();
+  followHistory();
+  launchWaitingVersion().catch(() => undefined);
 }
 
-/** A page has no splash screen to take down. */
-export function revealApp(): void {}
+/** A page has no splash screen to take down, but this is when work for later may start. */
+export function revealApp(): void {
+  keepForOffline();
+}

@@ -1,0 +1,30 @@
+// The page's side of the service worker, which is in scripts/site/.
+
+// The first install downloads the whole site, so it waits until the calendar is on screen.
+const INSTALL_DELAY_MS = 1000;
+
+// Only an exported site has a service worker, and only a secure page may use one.
+const isAvailable = (): boolean => !__DEV__ && "serviceWorker" in navigator;
+
+/**
+ * A downloaded version takes over by itself once the app is closed. A reload never closes it, so
+ * a launch that finds one still waiting lets it in, and starts again on it.
+ */
+export async function launchWaitingVersion(): Promise<void> {
+  if (!isAvailable() || !navigator.serviceWorker.controller) return;
+  const waiting = (await navigator.serviceWorker.getRegistration())?.waiting;
+  if (!waiting) return;
+  navigator.serviceWorker.addEventListener("controllerchange", () => location.reload());
+  waiting.postMessage("launching", []);
+}
+
+/** Keeps the site on this device, and fetches any newer version. A failure waits for the next launch. */
+export function keepForOffline(): void {
+  if (!isAvailable()) return;
+  setTimeout(() => {
+    navigator.serviceWorker
+      .register("./sw.js")
+      .then((registration) => registration.update())
+      .catch(() => undefined);
+  }, INSTALL_DELAY_MS);
+}
