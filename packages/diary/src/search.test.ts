@@ -35,6 +35,7 @@ describe("a search", () => {
     ["🎉", "Søren"],
     ["강", "민수"],
     ["민", "민수"],
+    ["ㅁㅅ 한가", "민수"],
     ["が", "민수"],
     ["محمد", "مُحَمَّد"],
     ["ΟΔΟΣ елка", "مُحَمَّد"],
@@ -51,6 +52,14 @@ describe("a search", () => {
   ])("finds nothing unless every word matches (%#)", async (search) => {
     expect(await find(search)).toEqual([]);
   });
+});
+
+test("places are suggested at every step of typing Korean, and by their initials", async () => {
+  const { diary, addMeetup } = await openTestDiary();
+  for (const place of ["한강 공원", "서울숲"]) await addMeetup("2027-01-01T10:00", [], { place });
+  for (const typed of ["ㅎ", "한ㄱ", "한강 고", "ㅎㄱ ㄱㅇ"]) {
+    expect(await diary.meetups.places(typed)).toEqual(["한강 공원"]);
+  }
 });
 
 test("a friend's meetups leave out a namesake's", async () => {

@@ -81,7 +81,9 @@ export {
   type ReminderRecord,
   type ReminderState,
 } from "./reminders.ts";
-export { foldText, matchesSearch, searchWords } from "./search.ts";
+export { foldText } from "./search/fold.ts";
+export { markMatches, type TextRun } from "./search/marks.ts";
+export { matchesSearch, searchable, searchPhrase, searchWords } from "./search/search.ts";
 export {
   countByYear,
   periodMonths,

@@ -1,7 +1,6 @@
 import {
-  cleanLine,
-  foldText,
   recentSpan,
+  searchPhrase,
   spanOfDays,
   type Activity,
   type DateKey,
@@ -95,7 +94,7 @@ export function createMeetupReads(db: Database): MeetupReads {
     },
     places: async (typed) => {
       const rows = await db.read((sql) =>
-        sql.all<{ place: string }>(PLACES, [foldText(cleanLine(typed))]),
+        sql.all<{ place: string }>(PLACES, [searchPhrase(typed)]),
       );
       return rows.map((row) => row.place);
     },

@@ -1,7 +1,7 @@
 // Each table's columns, listed once. The schema itself is built by the migrations.
 
 import {
-  foldText,
+  searchable,
   type DiaryRecords,
   type Friend,
   type FriendMerge,
@@ -41,7 +41,7 @@ export const friendTable = defineTable<Friend>({
     createdAt: "once",
     updatedAt: "value",
   },
-  derived: { foldedName: ({ name }) => foldText(name) },
+  derived: { foldedName: ({ name }) => searchable(name) },
 });
 
 export const friendMergeTable = defineTable<FriendMerge>({
@@ -52,7 +52,7 @@ export const friendMergeTable = defineTable<FriendMerge>({
 export const purposeTable = defineTable<Purpose>({
   name: "purposes",
   columns: { id: "key", label: "value", builtIn: "flag", sortOrder: "once" },
-  derived: { foldedLabel: ({ label }) => foldText(label) },
+  derived: { foldedLabel: ({ label }) => searchable(label) },
 });
 
 export const meetupTable = defineTable<Meetup>({
@@ -68,8 +68,8 @@ export const meetupTable = defineTable<Meetup>({
     updatedAt: "value",
   },
   derived: {
-    foldedPlace: ({ place }) => foldText(place),
-    foldedMemo: ({ memo }) => foldText(memo),
+    foldedPlace: ({ place }) => searchable(place),
+    foldedMemo: ({ memo }) => searchable(memo),
   },
 });
 

@@ -34,7 +34,7 @@ async function expectSmallDiary(diary, photoFiles) {
       expect(await photoFiles.read(photo.fileUri)).toEqual(bytesOf(photo));
     }
   }
-  const found = await diary.meetups.list({ order: "newest", search: "unye 100%" }, null);
+  const found = await diary.meetups.list({ order: "newest", search: "unye 100% ㅈ" }, null);
   expect(found).toMatchObject([{ id: LUNCH.id }]);
 }
 

@@ -3,6 +3,7 @@ import {
   blankMeetupDraft,
   checkCharacter,
   checkMeetup,
+  checkPurpose,
   newCharacter,
   OTHER_PURPOSE_ID,
   sameMeetupDraft,
@@ -17,6 +18,9 @@ describe("a name", () => {
     ["20 Hangul syllables typed as jamo", "한".normalize("NFD").repeat(20), "한".repeat(20)],
     ["19 letters and a family emoji", "a".repeat(19) + FAMILY, "a".repeat(19) + FAMILY],
     ["stray spaces and a loose accent", " \u00a0E\u0301mile\u200b\n", "Émile"],
+    ["a run of spaces", "Anne \u00a0 Marie", "Anne Marie"],
+    ["20 letters and half an emoji", `${"a".repeat(20)}\ud83c`, "a".repeat(20)],
+    ["20 of the longest emoji", "👩🏽‍❤️‍💋‍👨🏻".repeat(20), "👩🏽‍❤️‍💋‍👨🏻".repeat(20)],
     ["SQL", "'); DROP TABLE--", "'); DROP TABLE--"],
   ])("of %s is accepted", (_kind, typed, stored) => {
     expect(named(typed).value.name).toBe(stored);
@@ -25,10 +29,24 @@ describe("a name", () => {
   test.each([
     ["", "required"],
     [" \u200b\t", "required"],
+    ["\u200e", "required"],
+    ["\u2060 \u3164", "required"],
     ["a".repeat(20) + FAMILY, "tooLong"],
   ])("of %j is refused as %s", (typed, problem) => {
     expect(named(typed).problems).toEqual({ name: problem });
   });
+});
+
+test("marks that are piled on one letter count towards the limit", () => {
+  expect(named(`a${"\u0301\u0323".repeat(10_000)}`).problems).toEqual({ name: "tooLong" });
+});
+
+test("a label that differs only in spaces, case or unseen marks is a duplicate", () => {
+  const purposes = [{ id: crypto.randomUUID(), label: "Board games" }];
+  for (const label of ["Board  games", "board games\u200e"]) {
+    const { problems } = checkPurpose({ id: crypto.randomUUID(), label }, purposes);
+    expect(problems).toEqual({ label: "duplicate" });
+  }
 });
 
 test("a new friend starts with the least-used colour and face", () => {
@@ -41,6 +59,10 @@ describe("a meetup", () => {
   const blank = blankMeetupDraft(id, "2027-01-12", "2027-01-20T10:00");
   const check = (fields) =>
     checkMeetup({ ...blank, friendIds: [id], purposeId: OTHER_PURPOSE_ID, ...fields });
+
+  test("has no memo if the memo shows nothing", () => {
+    expect(check({ memo: "\u200e\n\u3164" }).value.memo).toBe("");
+  });
 
   test("needs a friend, a purpose, a date and a time", () => {
     expect(checkMeetup({ ...blank, date: "", time: "" }).problems).toEqual({

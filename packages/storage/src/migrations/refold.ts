@@ -1,4 +1,4 @@
-import { foldText } from "@meetup/model";
+import { searchable } from "@meetup/model";
 import type { Sql } from "../sql.ts";
 
 const FOLDED_COLUMNS = [
@@ -16,7 +16,7 @@ interface Row {
   folded: string;
 }
 
-/** Brings the copies that search reads in line with today's `foldText`. */
+/** Brings the copies that search reads in line with today's `searchable`. */
 export async function refoldText(sql: Sql): Promise<void> {
   for (const [table, column, copy] of FOLDED_COLUMNS) {
     const page = `SELECT id, ${column} AS text, ${copy} AS folded FROM ${table}
@@ -26,7 +26,7 @@ export async function refoldText(sql: Sql): Promise<void> {
     for (let after: string | undefined = ""; after !== undefined;) {
       const rows: Row[] = await sql.all(page, [after]);
       const changed = rows.flatMap(({ id, text, folded }) => {
-        const refolded = foldText(text);
+        const refolded = searchable(text);
         return refolded === folded ? [] : [[id, refolded]];
       });
       if (changed.length > 0) await sql.run(update, [JSON.stringify(changed)]);
