@@ -145,7 +145,7 @@ test("a diary that won't open is set aside with its photos, and a backup restore
   await damageDatabase(page);
 
   await page.goto("./");
-  await expect(page.getByText("Your diary couldn't be opened")).toBeVisible();
+  await expect(page.getByText("Your diary is damaged")).toBeVisible();
   await expectAccessible(page);
   await tap(page, "Set it aside and start again");
   await tap(page, "Set aside");

@@ -1,4 +1,4 @@
-import { cpSync, existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
@@ -46,7 +46,7 @@ async function launchDamaged() {
   // Only now, as SQLite would discard a log that isn't one.
   writeFileSync(inDocuments("SQLite", "diary.db-wal"), "the latest saves");
   writeFileSync(inDocuments("SQLite", "diary.db-shm"), "their index");
-  expect(screen.getByText("Your diary couldn't be opened")).toBeVisible();
+  expect(screen.getByText("Your diary is damaged")).toBeVisible();
 }
 
 async function setAside() {
@@ -84,6 +84,7 @@ test("a passing failure to open is over with Try again", async () => {
 
 test("a damaged diary is set aside whole, and a backup restores into a new one", async () => {
   await launchDamaged();
+  rmSync(inDocuments("diary-failures.txt"));
   const before = filesIn(disk.documents());
   await press(SET_ASIDE);
   await alerts.press("Cancel");
@@ -132,6 +133,7 @@ test("a second diary is set aside next to the first", async () => {
 
 test("if the database won't move, its photos stay with it, and a second try succeeds", async () => {
   await launchDamaged();
+  rmSync(inDocuments("diary-failures.txt"));
   const before = filesIn(disk.documents());
   jest.spyOn(File.prototype, "moveSync").mockImplementationOnce(() => {
     throw new Error("I/O error");

@@ -10,7 +10,7 @@ import {
   type Preferences,
   type Profile,
 } from "@meetup/model";
-import { OpenError, openRepository, type Repository } from "@meetup/storage";
+import { asOpenError, openRepository, type Repository } from "@meetup/storage";
 import { createBackups, type Backups } from "./backup/backups.ts";
 import type { Context } from "./context.ts";
 import { createDrafts, createMeetups, type Drafts, type Meetups } from "./meetups.ts";
@@ -51,7 +51,7 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
   const launchedAt = device.clock();
   const timestamp = (): string => new Date(device.clock()).toISOString();
   const connection = await connect().catch((error: unknown) => {
-    throw error instanceof OpenError ? error : new OpenError("unreadable", error);
+    throw asOpenError(error);
   });
   const repository = await openRepository(connection, timestamp());
   const photoRemover = createPhotoRemover(repository, device.photoFiles);

@@ -1,4 +1,6 @@
 export {
+  asOpenError,
+  faultOf,
   OpenError,
   PAGE_SIZE,
   WriteError,
@@ -23,3 +25,4 @@ export type {
   StoredFile,
   SystemReminder,
 } from "./ports.ts";
+export { describeFailure } from "./recovery/describe-failure.ts";

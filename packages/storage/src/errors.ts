@@ -6,8 +6,19 @@ export class WriteError extends Error {
   }
 }
 
-/** `newer`: a later app wrote it. `busy`: another browser tab holds it. */
-export type OpenFailure = "unreadable" | "newer" | "busy";
+/** The file holds what no diary can, though SQLite reads it without complaint. */
+export class DamageError extends Error {
+  override name = "DamageError";
+}
+
+/** The two causes of failure that the user can do something about. */
+export type Fault = "damaged" | "full";
+
+/**
+ * `newer`: a later app wrote it. `busy`: another browser tab holds it. `download`: a browser lacks
+ * part of the app. `unreadable`: any other cause.
+ */
+export type OpenFailure = Fault | "newer" | "busy" | "download" | "unreadable";
 
 /** The database could not be opened, and was left as it was. */
 export class OpenError extends Error {
@@ -17,4 +28,33 @@ export class OpenError extends Error {
     super(`The diary could not be opened (${reason})`, { cause });
     this.reason = reason;
   }
+}
+
+const MOST_CAUSES = 6;
+
+/** An error, its cause, the cause of that, and so on. */
+export function causesOf(error: unknown): unknown[] {
+  const chain = [error];
+  for (let link = error; link instanceof Error && link.cause != null; link = link.cause) {
+    if (chain.push(link.cause) === MOST_CAUSES) break;
+  }
+  return chain;
+}
+
+// On every platform expo-sqlite gives SQLite's result code only inside its message. Code 1 is any
+// mistake in a query, and ours are sound, so a name that is missing is missing from the file.
+const DAMAGED =
+  /Error code (11|26):|Error code 1: (no such (table|column)|unsupported file format)/;
+const FULL = /Error code 13:|quota|no (device )?space|out of space|enough space/i;
+
+export function faultOf(error: unknown): Fault | null {
+  for (const cause of causesOf(error)) {
+    if (cause instanceof DamageError || DAMAGED.test(String(cause))) return "damaged";
+    if (FULL.test(String(cause))) return "full";
+  }
+  return null;
+}
+
+export function asOpenError(error: unknown): OpenError {
+  return error instanceof OpenError ? error : new OpenError(faultOf(error) ?? "unreadable", error);
 }

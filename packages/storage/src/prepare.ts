@@ -1,8 +1,9 @@
+import { PROFILE_ID } from "@meetup/model";
 import type { Database } from "./database.ts";
-import { OpenError } from "./errors.ts";
+import { DamageError, OpenError } from "./errors.ts";
 import type { Migration } from "./migrations/index.ts";
 import { seed } from "./seed.ts";
-import { onlyRow } from "./sql.ts";
+import { onlyRow, type Sql } from "./sql.ts";
 
 // All off by default. FULL syncs every commit, so an acknowledged save survives a power cut.
 const SETTINGS = `
@@ -12,6 +13,19 @@ const SETTINGS = `
 const INSPECT = `
   SELECT user_version AS format, (SELECT count(*) FROM sqlite_schema) AS objects
   FROM pragma_user_version`;
+
+/** A file with a sound header can still hold damaged tables, or somebody else's. */
+async function checkProfile(sql: Sql): Promise<void> {
+  const rows = await sql.all("SELECT name FROM profile WHERE id = ?", [PROFILE_ID]);
+  if (rows.length === 0) throw new DamageError("It has no profile");
+}
+
+async function checkEveryPage(sql: Sql): Promise<void> {
+  const { quick_check } = await onlyRow<{ quick_check: string }>(sql, "PRAGMA quick_check(1)");
+  if (quick_check !== "ok") throw new DamageError(quick_check);
+  const broken = await sql.all("PRAGMA foreign_key_check");
+  if (broken.length > 0) throw new DamageError(`${broken.length} links lead nowhere`);
+}
 
 /** Brings a database to the last format in `migrations`. One that it refuses is not written to. */
 export async function prepareDatabase(
@@ -24,16 +38,10 @@ export async function prepareDatabase(
   );
   if (format > migrations.length) throw new OpenError("newer");
   const isBlank = objects === 0;
-  if (format < 0 || isBlank !== (format === 0)) throw new OpenError("unreadable");
-  // A file with a sound header can still hold damaged tables, or somebody else's.
-  if (!isBlank) await db.read((sql) => onlyRow(sql, "SELECT id FROM profile"));
-  if (!isBlank && format < migrations.length) {
-    // Reading the whole file is too slow for every launch, but an upgrade must not rewrite damage.
-    const { quick_check } = await db.read((sql) =>
-      onlyRow<{ quick_check: string }>(sql, "PRAGMA quick_check(1)"),
-    );
-    if (quick_check !== "ok") throw new OpenError("unreadable", quick_check);
-  }
+  if (format < 0 || isBlank !== (format === 0)) throw new DamageError("It is in no diary's format");
+  if (!isBlank) await db.read(checkProfile);
+  // Reading the whole file is too slow for every launch, but an upgrade must not rewrite damage.
+  if (!isBlank && format < migrations.length) await db.read(checkEveryPage);
 
   await db.read((sql) => sql.exec(SETTINGS));
   if (format === migrations.length) return;

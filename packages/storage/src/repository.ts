@@ -3,7 +3,7 @@ import { createContentsStore, type ContentsStore } from "./contents.ts";
 import { createDatabase } from "./database.ts";
 import { createDraftStore, type DraftStore } from "./drafts.ts";
 import { eraseDatabase } from "./erase.ts";
-import { OpenError } from "./errors.ts";
+import { asOpenError } from "./errors.ts";
 import { createFriendStore, type FriendStore } from "./friends.ts";
 import { createMeetupReads, type MeetupReads } from "./meetup-reads.ts";
 import { createMeetupWrites, type MeetupWrites } from "./meetup-writes.ts";
@@ -46,7 +46,7 @@ export async function openRepository(
     await prepareDatabase(db, migrations, openedAt);
   } catch (error) {
     await db.close().catch(() => undefined);
-    throw error instanceof OpenError ? error : new OpenError("unreadable", error);
+    throw asOpenError(error);
   }
 
   return {

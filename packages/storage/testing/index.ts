@@ -17,6 +17,16 @@ export interface TestConnection extends SqlConnection {
   failNextWrite(): void;
 }
 
+/** Throws as expo-sqlite does, with SQLite's result code in the message. */
+function likeExpo<Result>(call: () => Result): Result {
+  try {
+    return call();
+  } catch (error) {
+    if (!(error instanceof Error && "errcode" in error)) throw error;
+    throw new Error(`Error code ${Number(error.errcode) & 0xff}: ${error.message}`);
+  }
+}
+
 /** Real SQLite, set up as expo-sqlite hands it over: foreign keys off. */
 export function connectToSqlite(path = ":memory:"): TestConnection {
   const sqlite = new DatabaseSync(path, { enableForeignKeyConstraints: false });
@@ -27,7 +37,7 @@ export function connectToSqlite(path = ":memory:"): TestConnection {
     connection.beforeStatement(statement);
     if (commitFails && statement === "COMMIT") {
       commitFails = false;
-      throw new Error("database or disk is full");
+      throw new Error("Error code 10: disk I/O error");
     }
   }
 
@@ -39,19 +49,18 @@ export function connectToSqlite(path = ":memory:"): TestConnection {
     },
     exec: async (script) => {
       announce(script);
-      sqlite.exec(script);
+      likeExpo(() => sqlite.exec(script));
     },
     run: async (statement, params = []) => {
       announce(statement, params);
-      sqlite.prepare(statement).run(...params);
+      likeExpo(() => sqlite.prepare(statement).run(...params));
     },
     all: async <Row>(statement: string, params: SqlValue[] = []) => {
       announce(statement, params);
       // As with any driver, the query's author vouches for the shape of its rows.
-      return sqlite
-        .prepare(statement)
-        .all(...params)
-        .map((row) => ({ ...row }) as Row);
+      return likeExpo(() => sqlite.prepare(statement).all(...params)).map(
+        (row) => ({ ...row }) as Row,
+      );
     },
     close: async () => sqlite.close(),
   };

@@ -1,5 +1,6 @@
-import { OpenError, type OpenFailure } from "@meetup/diary";
+import { asOpenError, type OpenFailure } from "@meetup/diary";
 import { useEffect, useState } from "react";
+import { noteFailure } from "../device/failures/failure-log";
 import { useText } from "../text/catalogue";
 import { launch, type Launch } from "./launch";
 
@@ -16,11 +17,10 @@ export function useLaunch(): LaunchState {
     const launching = launch(text);
     launching.then(
       (opened) => setState({ phase: "open", launch: opened }),
-      (error: unknown) =>
-        setState({
-          phase: "failed",
-          reason: error instanceof OpenError ? error.reason : "unreadable",
-        }),
+      (error: unknown) => {
+        noteFailure("launch", error);
+        setState({ phase: "failed", reason: asOpenError(error).reason });
+      },
     );
     return () => {
       launching.then((opened) => opened.close()).catch(() => undefined);

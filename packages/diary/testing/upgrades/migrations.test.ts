@@ -53,7 +53,7 @@ test("migrations run in order, once each", async () => {
 });
 
 test("a migration that fails halfway undoes the whole upgrade, and a fix carries on", async () => {
-  const faulty = `${SHOUT}; DROP TABLE notes; SELECT nothing FROM nowhere`;
+  const faulty = `${SHOUT}; DROP TABLE notes; SELECT json('{')`;
   await expect(open([ADD_NOTES, faulty])).rejects.toMatchObject({ reason: "unreadable" });
   expect(await inspect()).toEqual({ format: LATEST, name: "Mina", hasNotes: 0 });
 
@@ -107,13 +107,13 @@ function foreignDatabase(version) {
 
 test.each([
   ["from a newer app", "newer", () => withSql((sql) => sql.exec("PRAGMA user_version = 99"))],
-  ["of another app", "unreadable", () => foreignDatabase(0)],
-  ["of another app that counts its formats as we do", "unreadable", () => foreignDatabase(LATEST)],
-  ["that is no database", "unreadable", () => writeFileSync(path, "Dear diary, ".repeat(99))],
-  ["that is cut short", "unreadable", () => truncateSync(path, 6000)],
+  ["of another app", "damaged", () => foreignDatabase(0)],
+  ["of another app that counts its formats as we do", "damaged", () => foreignDatabase(LATEST)],
+  ["that is no database", "damaged", () => writeFileSync(path, "Dear diary, ".repeat(99))],
+  ["that is cut short", "damaged", () => truncateSync(path, 6000)],
   [
     "with damaged tables",
-    "unreadable",
+    "damaged",
     () => writeFileSync(path, readFileSync(path).fill(0xff, 4 * 4096, 5 * 4096)),
   ],
 ])("a file %s is refused, and stays byte for byte as it was", async (_, reason, spoil) => {

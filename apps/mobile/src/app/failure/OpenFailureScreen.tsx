@@ -34,8 +34,7 @@ export function OpenFailureScreen({ reason, onRetry, onSetAside }: Props): React
       ) : (
         <>
           <Button look="filled" label={text.common.tryAgain} onPress={onRetry} />
-          {/* A diary that another tab holds is in use, and nothing is wrong with it. */}
-          {reason !== "busy" && (
+          {reason === "damaged" && (
             <Button label={text.setAside.action} onPress={() => void askToSetAside()} />
           )}
           {moving === "failed" && <Announcement message={text.setAside.failed} />}

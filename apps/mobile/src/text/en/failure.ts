@@ -2,7 +2,20 @@ export const failure = {
   unreadable: {
     title: "Your diary couldn't be opened",
     message:
-      "Nothing has been changed or deleted. Check that the device has free space, then try again.",
+      "Nothing has been changed or deleted. If trying again doesn't help, make sure that the device has some free space, and restart it.",
+  },
+  damaged: {
+    title: "Your diary is damaged",
+    message: "Part of its file can't be read. Nothing has been changed or deleted.",
+  },
+  full: {
+    title: "This device is out of space",
+    message:
+      "Your diary is safe, but it needs a little room to open. Free some space, then try again.",
+  },
+  download: {
+    title: "The app didn't finish downloading",
+    message: "Your diary is safe. Check the connection, then try again.",
   },
   newer: {
     title: "This diary needs a newer app",

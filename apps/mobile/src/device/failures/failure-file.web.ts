@@ -1,0 +1,12 @@
+import { STORAGE } from "../storage-place";
+
+const KEY = `${STORAGE.name}-failures`;
+
+export function readFailureFile(): string {
+  return localStorage.getItem(KEY) ?? "";
+}
+
+export async function writeFailureFile(contents: string): Promise<void> {
+  if (contents === "") localStorage.removeItem(KEY);
+  else localStorage.setItem(KEY, contents);
+}
