@@ -15,6 +15,7 @@ const CHANGES = `
   ) STRICT, WITHOUT ROWID;
 
   CREATE INDEX meetupsInOrder ON meetups (startAt, createdAt, id);
+  CREATE INDEX meetupsByChange ON meetups (updatedAt);
 
   ALTER TABLE drafts RENAME COLUMN meetupId TO id;
   ALTER TABLE drafts ADD COLUMN kind TEXT NOT NULL DEFAULT 'meetup';
