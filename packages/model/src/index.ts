@@ -120,3 +120,4 @@ export {
   type WallSpan,
   type WallTime,
 } from "./wall-time.ts";
+export { isFarTooLong } from "./far-too-long.ts";

@@ -1,7 +1,7 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 /** In UTF-16 units. The longest emoji has 15. */
-const LONGEST_CHARACTER = 16;
+export const LONGEST_CHARACTER = 16;
 
 /**
  * Counts what a person sees as one character: a family emoji or a Hangul syllable is 1. Marks that

@@ -1,11 +1,13 @@
+import { TEXT_LIMITS } from "@meetup/model";
 import type { ReactNode } from "react";
-import { TextInput, View } from "react-native";
+import { View } from "react-native";
 import { useText } from "../text/catalogue";
 import { useInputBox } from "../theme/input-box";
 import { themedStyles, usePalette } from "../theme/theme";
 import { SPACE, TOUCH, TYPE } from "../theme/tokens";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
+import { LimitedInput } from "./LimitedInput";
 
 interface Props {
   hint: string;
@@ -20,11 +22,12 @@ export function SearchBox({ hint, value, onChange }: Props): ReactNode {
   const { secondary } = usePalette();
   return (
     <View>
-      <TextInput
+      <LimitedInput
         aria-label={text.common.search}
         placeholder={hint}
         placeholderTextColor={secondary}
         value={value}
+        limit={TEXT_LIMITS.search}
         onChangeText={onChange}
         autoCapitalize="none"
         autoComplete="off"

@@ -1,11 +1,12 @@
 import { countCharacters } from "@meetup/model";
 import type { ReactNode } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import type { TextInputProps } from "react-native";
 import { useText } from "../text/catalogue";
 import { useInputBox } from "../theme/input-box";
 import { themedStyles } from "../theme/theme";
 import { SERIF, TYPE } from "../theme/tokens";
 import { Field } from "./Field";
+import { LimitedInput } from "./LimitedInput";
 
 // `maxLength` would cut text, and break a syllable that an input method is still composing.
 interface Props extends Omit<TextInputProps, "maxLength" | "style"> {
@@ -30,9 +31,10 @@ export function TextField({ label, limit, error, ...input }: Props): ReactNode {
       aside={count >= limit * COUNTER_FROM ? text.common.counter(count, limit) : undefined}
       error={error}
     >
-      <TextInput
+      <LimitedInput
         autoComplete="off"
         {...input}
+        limit={limit}
         aria-label={label}
         // The page scrolls instead, which is how the caret is kept above the keyboard.
         scrollEnabled={!multiline}

@@ -3,6 +3,7 @@ export const notices = {
   saveFailed: "Couldn't save, try again",
   readFailed: "Couldn't read the diary, try again",
   draftFailed: "Couldn't keep a draft. Save before you close the app.",
+  farTooLong: "That text is far too long, so it wasn't added.",
   meetupGone: "This meetup was deleted.",
   erased: "All data was deleted",
   backedUp: "Backup saved",

@@ -1,0 +1,12 @@
+import type { ComponentProps, ReactNode } from "react";
+import { TextInput } from "react-native";
+
+export interface PlatformInputProps extends ComponentProps<typeof TextInput> {
+  value: string;
+  /** Asked about the text that an edit would leave. If it says no, the input keeps `value`. */
+  accepts(text: string): boolean;
+}
+
+export function PlatformInput({ accepts, onChangeText, ...input }: PlatformInputProps): ReactNode {
+  return <TextInput {...input} onChangeText={(text) => accepts(text) && onChangeText?.(text)} />;
+}
