@@ -106,6 +106,17 @@ export default defineConfig({
     {
       files: ["apps/mobile/index.ts", "apps/mobile/src/**", "packages/*/src/**"],
       rules: {
+        "react/forbid-elements": [
+          "error",
+          {
+            forbid: [
+              {
+                element: "Pressable",
+                message: "Use Touch or Press, which take a double tap once.",
+              },
+            ],
+          },
+        ],
         "import/no-cycle": ["error", { ignoreTypes: false }],
         "no-restricted-globals": ["error", { name: "Temporal", ...notInHermes }],
         "no-restricted-properties": [

@@ -37,6 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             <Touch
               key={name}
               role="tab"
+              repeats
               label={text.common.tabs[name]}
               aria-selected={isActive}
               onPress={() => press(name)}

@@ -2,12 +2,13 @@ import type { ReactNode } from "react";
 import { themedStyles } from "../theme/theme";
 import { RADIUS, SPACE, TOUCH } from "../theme/tokens";
 import { Icon, type IconName } from "./Icon";
+import type { PressProps } from "./Press";
 import { Text, type Tone } from "./Text";
 import { Touch } from "./Touch";
 
 type Look = "filled" | "plain" | "strong" | "danger";
 
-interface Props {
+interface Props extends Pick<PressProps, "repeats"> {
   label: string;
   onPress(): void;
   look?: Look;
@@ -23,15 +24,11 @@ const TONES: Record<Look, Tone> = {
   danger: "danger",
 };
 
-export function Button({ label, onPress, look = "plain", icon, maxTextScale }: Props): ReactNode {
+export function Button({ label, look = "plain", icon, maxTextScale, ...press }: Props): ReactNode {
   const styles = useStyles();
   const isBold = look === "filled" || look === "strong";
   return (
-    <Touch
-      label={label}
-      onPress={onPress}
-      style={[styles.button, look === "filled" && styles.filled]}
-    >
+    <Touch label={label} {...press} style={[styles.button, look === "filled" && styles.filled]}>
       {icon && <Icon name={icon} tone={TONES[look]} size={20} />}
       <Text
         kind={isBold ? "strong" : "control"}

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useText } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";
 import { SPACE } from "../theme/tokens";
+import { Press } from "./Press";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 import { useRowSwipe } from "./use-row-swipe";
@@ -42,7 +43,7 @@ export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNo
         )}
         <Animated.View style={slide}>
           {/* Gesture Handler's Pressable fires so early that a browser's click hits the next screen. */}
-          <Pressable
+          <Press
             role="button"
             aria-label={label}
             accessibilityActions={[{ name: "delete", label: text.common.delete }]}
@@ -51,7 +52,7 @@ export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNo
             style={({ pressed }) => [styles.row, pressed && styles.pressed]}
           >
             <View style={styles.content}>{children}</View>
-          </Pressable>
+          </Press>
         </Animated.View>
       </View>
     </GestureDetector>

@@ -1,14 +1,9 @@
 import type { ReactNode } from "react";
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { TOUCH } from "../theme/tokens";
+import { Press, type PressProps } from "./Press";
 
-interface Props extends Omit<PressableProps, "style" | "aria-label"> {
+interface Props extends Omit<PressProps, "style" | "aria-label"> {
   /** What a screen reader calls it. No control goes without one. */
   label: string;
   style?: StyleProp<ViewStyle>;
@@ -17,7 +12,7 @@ interface Props extends Omit<PressableProps, "style" | "aria-label"> {
 /** The base of every control: named, large enough for a thumb, and dimmed while pressed. */
 export function Touch({ label, role = "button", style, ...rest }: Props): ReactNode {
   return (
-    <Pressable
+    <Press
       {...rest}
       role={role}
       aria-label={label}

@@ -1,6 +1,7 @@
 import { Appearance } from "react-native";
 import type { Question } from "../text/shapes";
 import { PALETTES, RADIUS, SERIF_BOLD, TOUCH } from "../theme/tokens";
+import { liftShieldInto, shieldSpot } from "./taps/shield.web";
 
 // What React Native Web gives the rest of the app.
 const SANS = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
@@ -41,6 +42,7 @@ export function confirm({ title, message, confirmLabel, cancelLabel }: Question)
   dialog.ariaLabel = title;
   document.body.append(dialog);
   dialog.showModal();
+  liftShieldInto(dialog);
 
   return new Promise((resolve) => {
     function answer(isConfirmed: boolean): void {
@@ -48,6 +50,7 @@ export function confirm({ title, message, confirmLabel, cancelLabel }: Question)
       dialog.remove();
       resolve(isConfirmed);
     }
+    for (const button of [no, yes]) button.addEventListener("click", shieldSpot);
     no.addEventListener("click", () => answer(false));
     yes.addEventListener("click", () => answer(true));
     dialog.addEventListener("close", () => answer(false));

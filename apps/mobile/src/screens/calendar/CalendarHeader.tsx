@@ -43,11 +43,13 @@ export function CalendarHeader(): ReactNode {
       <IconButton
         label={text.calendar.previousMonth}
         icon="left"
+        repeats
         onPress={() => dispatch(stepMonth(-1))}
       />
       <IconButton
         label={text.calendar.nextMonth}
         icon="right"
+        repeats
         onPress={() => dispatch(stepMonth(1))}
       />
       <IconButton

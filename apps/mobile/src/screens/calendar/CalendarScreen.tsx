@@ -1,7 +1,6 @@
-import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
-import { useEffect, type ReactNode } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef, type ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
-import type { TabRoutes } from "../routes";
 import { Screen } from "../../components/Screen";
 import { showToday } from "../../state/calendar";
 import { useAppDispatch } from "../../state/hooks";
@@ -16,19 +15,12 @@ import { Months } from "./Months";
 /** On a shorter screen, everything around the grid gives it room. */
 const ROOMY_HEIGHT = 700;
 
-export function CalendarScreen({
-  navigation,
-}: BottomTabScreenProps<TabRoutes, "Calendar">): ReactNode {
+export function CalendarScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const isCompact = useWindowDimensions().height < ROOMY_HEIGHT;
 
-  useEffect(
-    () =>
-      navigation.addListener("tabPress", () => {
-        if (navigation.isFocused()) dispatch(showToday());
-      }),
-    [dispatch, navigation],
-  );
+  // A tap on the tab that is already showing.
+  useScrollToTop(useRef({ scrollToTop: () => dispatch(showToday()) }));
 
   return (
     <Screen header={<CalendarHeader />}>

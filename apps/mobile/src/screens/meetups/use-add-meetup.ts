@@ -6,9 +6,5 @@ import { useDiary } from "../../state/hooks";
 export function useAddMeetup(): (day: DateKey) => void {
   const navigation = useNavigation();
   const diary = useDiary();
-  return (day) => {
-    // A second tap finds the editor already on top, and must not stack another.
-    if (navigation.isFocused())
-      navigation.navigate("MeetupEditor", { meetupId: diary.newId(), newOn: day });
-  };
+  return (day) => navigation.navigate("MeetupEditor", { meetupId: diary.newId(), newOn: day });
 }

@@ -5,18 +5,9 @@ import { confirm } from "../../device/confirm";
 import { useAppDispatch } from "../../state/hooks";
 import { showNotice } from "../../state/notice";
 import { eraseDiary } from "../../state/queries/diary";
-import { useText, type Catalogue } from "../../text/catalogue";
+import { useText } from "../../text/catalogue";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
-
-// So that a double tap can't answer both questions.
-const PAUSE_MS = 400;
-
-async function confirmTwice(text: Catalogue): Promise<boolean> {
-  if (!(await confirm(text.erase.first))) return false;
-  await new Promise<void>((resolve) => setTimeout(resolve, PAUSE_MS));
-  return confirm(text.erase.second);
-}
 
 export function EraseSection(): ReactNode {
   const text = useText();
@@ -24,7 +15,8 @@ export function EraseSection(): ReactNode {
   const dispatch = useAppDispatch();
 
   async function erase(): Promise<void> {
-    if (!(await confirmTwice(text)) || !(await dispatch(eraseDiary()))) return;
+    const isSure = (await confirm(text.erase.first)) && (await confirm(text.erase.second));
+    if (!isSure || !(await dispatch(eraseDiary()))) return;
     // New tabs, which remember no search, scroll position or open sheet.
     navigation.reset({ routes: [{ name: "Tabs" }] });
     dispatch(showNotice("erased"));

@@ -13,8 +13,7 @@ export function DayCard({ meetup }: { meetup: MeetupSummary }): ReactNode {
   const isPlanned = useIsPlanned(meetup.startAt);
 
   function open(): void {
-    if (navigation.isFocused())
-      navigation.dispatch(StackActions.push("Meetup", { meetupId: meetup.id }));
+    navigation.dispatch(StackActions.push("Meetup", { meetupId: meetup.id }));
   }
 
   return (

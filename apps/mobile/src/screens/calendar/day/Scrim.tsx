@@ -1,7 +1,8 @@
 import type { BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { Press } from "../../../components/Press";
 import { closeDay } from "../../../state/calendar";
 import { useAppDispatch } from "../../../state/hooks";
 import { usePalette } from "../../../theme/theme";
@@ -13,7 +14,7 @@ export function Scrim({ animatedIndex, style }: BottomSheetBackdropProps): React
   const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
   return (
     <Animated.View aria-hidden style={[style, { backgroundColor: scrim }, fade]}>
-      <Pressable
+      <Press
         testID="scrim"
         accessible={false}
         tabIndex={-1}

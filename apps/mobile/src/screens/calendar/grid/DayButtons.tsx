@@ -7,7 +7,8 @@ import {
   type MonthKey,
 } from "@meetup/model";
 import type { ReactNode } from "react";
-import { Pressable, type PressableProps } from "react-native";
+import { type PressableProps } from "react-native";
+import { Press } from "../../../components/Press";
 import { useText, type Catalogue } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { themedStyles } from "../../../theme/theme";
@@ -56,7 +57,7 @@ function DayButton({
   const text = useText();
   const { fullDate } = useFormats();
   return (
-    <Pressable
+    <Press
       role="button"
       aria-label={text.calendar.day(fullDate(day), met)}
       {...notesOn(text, isToday, isSelected, met?.isPlanned ?? false)}

@@ -26,14 +26,13 @@ export function YearScreen({ navigation }: ScreenProps<"Year">): ReactNode {
   }
 
   function leave(turn?: UnknownAction): void {
-    if (!navigation.isFocused()) return;
     if (turn) dispatch(turn);
     navigation.goBack();
   }
 
   const title = (
     <View style={styles.title}>
-      <IconButton label={text.year.previous} icon="left" onPress={() => show(year - 1)} />
+      <IconButton label={text.year.previous} icon="left" repeats onPress={() => show(year - 1)} />
       <TitleButton
         title={String(year)}
         label={text.year.choose(year)}
@@ -41,7 +40,7 @@ export function YearScreen({ navigation }: ScreenProps<"Year">): ReactNode {
         mostSize={22}
         onPress={() => setIsChoosing(!isChoosing)}
       />
-      <IconButton label={text.year.next} icon="right" onPress={() => show(year + 1)} />
+      <IconButton label={text.year.next} icon="right" repeats onPress={() => show(year + 1)} />
     </View>
   );
   const header = (

@@ -26,8 +26,7 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
   const isPlanned = useIsPlanned(startAt);
 
   function showMeetupsWith({ id, name }: FriendFace): void {
-    if (navigation.isFocused())
-      navigation.dispatch(StackActions.push("FriendMeetups", { friendId: id, name }));
+    navigation.dispatch(StackActions.push("FriendMeetups", { friendId: id, name }));
   }
 
   return (

@@ -52,7 +52,6 @@ export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode
   }, [friends, change]);
 
   function makeFriend(): void {
-    if (!navigation.isFocused()) return;
     const friendId = diary.newId();
     awaitedId.current = friendId;
     navigation.navigate("FriendEditor", { friendId, name: shown.length === 0 ? filter : "" });

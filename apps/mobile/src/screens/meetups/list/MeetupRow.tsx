@@ -20,7 +20,7 @@ export function MeetupRow({ meetup }: { meetup: MeetupSummary }): ReactNode {
   const label = useMeetupLabel(meetup);
 
   function open(): void {
-    if (navigation.isFocused()) navigation.dispatch(StackActions.push("Meetup", { meetupId: id }));
+    navigation.dispatch(StackActions.push("Meetup", { meetupId: id }));
   }
 
   return (

@@ -22,8 +22,8 @@ export function ArrangeBar({ onStep }: Props): ReactNode {
   }
   return (
     <View style={styles.steps}>
-      <Button icon="left" label={text.photos.moveEarlier} onPress={() => onStep(-1)} />
-      <Button icon="right" label={text.photos.moveLater} onPress={() => onStep(1)} />
+      <Button icon="left" repeats label={text.photos.moveEarlier} onPress={() => onStep(-1)} />
+      <Button icon="right" repeats label={text.photos.moveLater} onPress={() => onStep(1)} />
     </View>
   );
 }

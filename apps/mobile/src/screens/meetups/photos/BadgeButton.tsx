@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { Icon, type IconName } from "../../../components/Icon";
+import type { PressProps } from "../../../components/Press";
 import { Touch } from "../../../components/Touch";
 import { Badge } from "./Badge";
 
-interface Props {
+interface Props extends Pick<PressProps, "repeats"> {
   label: string;
   icon: IconName;
   /** Of the visible disc. The target around it is always large enough for a thumb. */
@@ -14,12 +15,12 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function BadgeButton({ label, icon, size, isDisabled, onPress, style }: Props): ReactNode {
+export function BadgeButton({ label, icon, size, isDisabled, style, ...press }: Props): ReactNode {
   return (
     <Touch
       label={label}
       disabled={isDisabled}
-      onPress={onPress}
+      {...press}
       style={[styles.button, isDisabled && styles.disabled, style]}
     >
       <Badge style={{ width: size, height: size }}>

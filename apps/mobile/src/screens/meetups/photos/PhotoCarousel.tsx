@@ -1,6 +1,6 @@
 import type { PhotoFile } from "@meetup/model";
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Easing } from "react-native-reanimated";
 import {
   Carousel,
@@ -9,6 +9,7 @@ import {
 } from "react-native-reanimated-carousel";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Photo } from "../../../components/Photo";
+import { Press } from "../../../components/Press";
 import { useText } from "../../../text/catalogue";
 import { READING_WIDTH, SPACE } from "../../../theme/tokens";
 import { frameFor, losesLittleIn } from "./frame";
@@ -64,7 +65,7 @@ export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNo
   // One control names the photo on show: in a browser the library keeps exposing its first page.
   return (
     <View>
-      <Pressable
+      <Press
         role="button"
         aria-label={text.photos.open(index, photos.length)}
         onPress={open}
@@ -92,7 +93,7 @@ export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNo
             )}
           />
         </View>
-      </Pressable>
+      </Press>
       {photos.length > 1 && (
         <View style={styles.position}>
           <Position index={index} count={photos.length} />

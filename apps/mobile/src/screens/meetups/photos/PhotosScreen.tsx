@@ -15,10 +15,6 @@ export function PhotosScreen({ navigation, route }: ScreenProps<"Photos">): Reac
     navigation.dispatch({ ...CommonActions.setParams({ photoIndex: index }), source: openerKey });
   }
 
-  function close(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   return (
     <SchemeContext value="dark">
       <StatusBar style="light" />
@@ -27,7 +23,7 @@ export function PhotosScreen({ navigation, route }: ScreenProps<"Photos">): Reac
         photos={photos}
         firstIndex={Math.max(0, Math.min(photoIndex, photos.length - 1))}
         onTurn={turnOpener}
-        onClose={close}
+        onClose={navigation.goBack}
       />
     </SchemeContext>
   );

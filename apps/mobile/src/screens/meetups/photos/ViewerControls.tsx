@@ -33,6 +33,7 @@ export function ViewerControls({ index, count, onGoTo, onClose }: Props): ReactN
           <BadgeButton
             label={text.photos.previous}
             icon="left"
+            repeats
             size={DISC}
             isDisabled={index === 0}
             onPress={() => onGoTo(index - 1)}
@@ -41,6 +42,7 @@ export function ViewerControls({ index, count, onGoTo, onClose }: Props): ReactN
           <BadgeButton
             label={text.photos.next}
             icon="right"
+            repeats
             size={DISC}
             isDisabled={index === count - 1}
             onPress={() => onGoTo(index + 1)}
