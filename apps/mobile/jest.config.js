@@ -1,3 +1,6 @@
+const { globSync, readFileSync } = require("node:fs");
+const { join } = require("node:path");
+
 // Far from UTC, so that a wall-clock time read as UTC shows.
 process.env.TZ = "America/Los_Angeles";
 
@@ -20,31 +23,40 @@ const NEED_BABEL = [
   "@zip\\.js",
 ];
 
-function project(platform) {
+// Every file runs as iOS. One that says so, or that asks which platform it is on, runs as Android too.
+const ON_BOTH = /^\/\/ On iOS and Android\b|\bPlatform\.OS\b/m;
+const files = globSync(join(__dirname, "tests/*.test.{ts,tsx}"));
+const androidFiles = files.filter((file) => ON_BOTH.test(readFileSync(file, "utf8")));
+
+function project(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const [babelJest, babelOptions] = preset.transform[SCRIPTS];
-  // Components go through React Compiler here as they do in a build.
-  const caller = { ...babelOptions.caller, supportsReactCompiler: true };
-  const transformer = [babelJest, { ...babelOptions, caller }];
+  const transformer = ["<rootDir>/tests/jest/transformer.cjs", { platform }];
 
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
+    // By default it holds the clone's path, and it names the folder of the cache.
+    id: `meetup-${platform}`,
     roots: ["<rootDir>/tests"],
-    testMatch: ["<rootDir>/tests/*.test.{ts,tsx}"],
+    testMatch,
+    testEnvironment: "<rootDir>/tests/jest/environment.cjs",
     resolver: "react-native-reanimated/jest/resolver",
     transform: { [SCRIPTS]: transformer, "\\.mjs$": transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${NEED_BABEL.join("|")})`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/support/libraries.ts"],
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "<rootDir>/tests/jest/quick-react.ts",
+      "<rootDir>/tests/support/libraries.ts",
+    ],
     setupFilesAfterEnv: ["<rootDir>/tests/doubles/index.ts"],
   };
 }
 
 module.exports = {
-  projects: [project("ios"), project("android")],
+  projects: [project("ios", files), project("android", androidFiles)],
   maxWorkers: 2,
   // The first test of a cold run also waits for Babel.
   testTimeout: 180_000,

@@ -8,7 +8,8 @@ import {
   database,
   fillIn,
   launchApp,
-  logMeetup,
+  launchWith,
+  launchWithMeetups,
   press,
   settle,
 } from "./support";
@@ -29,10 +30,10 @@ test("acceptance 3: a friend made with colour 3 and face 5 is listed with that c
 });
 
 test("acceptance 11: deleting a friend mentions their 2 meetups, which remain", async () => {
-  await launchApp();
-  await addFriend("Mina");
-  await logMeetup({ friends: ["Mina"], date: "2027-01-12" });
-  await logMeetup({ friends: ["Mina"], date: "2027-02-01" });
+  await launchWithMeetups([
+    ["2027-01-12T10:00", "Mina"],
+    ["2027-02-01T10:00", "Mina"],
+  ]);
   await press("Friends", "tab");
   const row = screen.getByRole("button", { name: "Mina, 1 meetup · Last met Jan 12, 2027" });
   await fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "delete" } });
@@ -45,8 +46,8 @@ test("acceptance 11: deleting a friend mentions their 2 meetups, which remain", 
 });
 
 test("a name is required, and a namesake is pointed out but saved", async () => {
-  await launchApp();
-  await addFriend("Mina");
+  await launchWith({ friends: ["Mina"] });
+  await press("Friends", "tab");
   await press("Add friend");
   await press("Save");
   expect(screen.getByText("Name is required")).toBeVisible();
@@ -57,8 +58,8 @@ test("a name is required, and a namesake is pointed out but saved", async () => 
 });
 
 test("a friend is renamed, and deleted, from their editor", async () => {
-  await launchApp();
-  await addFriend("Mina");
+  await launchWith({ friends: ["Mina"] });
+  await press("Friends", "tab");
   await press(/^Mina/);
   await fillIn("Name", "Minah");
   database.failNextWrite();

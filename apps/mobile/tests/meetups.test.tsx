@@ -1,11 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import {
-  addFriend,
   alerts,
   buttonNames,
   clock,
   fillIn,
-  launchApp,
+  launchWith,
   logMeetup,
   press,
   restartApp,
@@ -14,17 +13,18 @@ import {
 const places = () =>
   buttonNames(/, Coffee, /).map((name) => name.replace("Planned, ", "").split(", ")[3]);
 
+const CAFE = { startAt: "2027-01-12T10:00", friends: ["Mina"], place: "Café" };
+const MARKET = { startAt: "2026-12-24T10:00", friends: ["Joon"], place: "Market" };
+const PARK = { startAt: "2027-01-20T10:30", friends: ["Mina", "Joon"], place: "Park" };
+
 async function launchWithThreeMeetups() {
-  await launchApp();
-  await addFriend("Mina");
-  await addFriend("Joon");
-  await logMeetup({ friends: ["Mina"], date: "2027-01-12", place: "Café" });
-  await logMeetup({ friends: ["Joon"], date: "2026-12-24", place: "Market" });
-  await logMeetup({ friends: ["Mina", "Joon"], date: "2027-01-20", time: "10:30", place: "Park" });
+  await launchWith({ meetups: [CAFE, MARKET, PARK] });
+  await press("Meetups", "tab");
 }
 
 test("acceptance 12: an added, an edited and a deleted meetup stay so after a restart", async () => {
-  await launchWithThreeMeetups();
+  await launchWith({ meetups: [CAFE, MARKET] });
+  await logMeetup({ friends: ["Mina", "Joon"], time: "10:30", place: "Park" });
   await press(/Café/);
   await press("Edit");
   await fillIn("Place", "Bakery");

@@ -1,11 +1,7 @@
 // What keeps a long diary quick: how much a screen reads, and how much it redraws.
 
 import { sampleDiary } from "@meetup/sample";
-import { openDiary } from "@meetup/diary";
-import { createDevice } from "../src/device/device";
-import { STORAGE } from "../src/device/storage-place";
-import { en } from "../src/text/en";
-import { database, fillIn, killApp, launchApp, press, settle } from "./support";
+import { database, fillIn, killApp, launchApp, press, settle, withDiary } from "./support";
 
 const mockDraws = { friends: 0, photos: 0 };
 jest.mock("../src/screens/meetups/editor/use-friend-choices", () => ({
@@ -33,10 +29,10 @@ test("a keystroke in the memo redraws neither the friends nor the photos", async
 });
 
 async function queriesPerScreen(size: number, friendCount: number) {
-  const diary = await openDiary(createDevice(STORAGE, en));
-  await diary.erase();
-  await diary.addRecords(sampleDiary({ seed: 1, size, friendCount, today: "2027-01-20" }));
-  await killApp();
+  await withDiary(async (diary) => {
+    await diary.erase();
+    await diary.addRecords(sampleDiary({ seed: 1, size, friendCount, today: "2027-01-20" }));
+  });
 
   const counts = {};
   async function count(screen, action) {

@@ -1,15 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
-import {
-  addFriend,
-  buttonNames,
-  clock,
-  database,
-  launchApp,
-  logMeetup,
-  press,
-  restartApp,
-} from "./support";
+import { buttonNames, clock, launchWith, launchWithMeetups, logMeetup, press } from "./support";
 
 const card = (title: string) => within(screen.getByLabelText(title));
 const widthOf = (name: string) =>
@@ -20,20 +11,11 @@ async function openStats(period = "This month") {
   await press(period, "radio");
 }
 
-async function launchWith(friends: string[], meetups: Parameters<typeof logMeetup>[0][]) {
-  await launchApp();
-  for (const name of friends) await addFriend(name);
-  for (const meetup of meetups) await logMeetup(meetup);
-}
-
 test("acceptance 9: the friend met most has the first and larger bubble", async () => {
-  await launchWith(
-    ["Joon", "Mina"],
-    [
-      { friends: ["Joon"], date: "2027-01-02" },
-      ...["05", "09", "19"].map((day) => ({ friends: ["Mina"], date: `2027-01-${day}` })),
-    ],
-  );
+  await launchWithMeetups([
+    ["2027-01-02T10:00", "Joon"],
+    ...["05", "09", "19"].map((day) => [`2027-01-${day}T10:00`, "Mina"]),
+  ]);
   await openStats("All time");
   expect((widthOf("1. Mina, 3 meetups") / widthOf("2. Joon, 1 meetup")) ** 2).toBeCloseTo(3);
   expect(card("Longest unseen").getByRole("button", { name: /^Joon, .*, 18 days/ })).toBeVisible();
@@ -43,10 +25,10 @@ test("acceptance 9: the friend met most has the first and larger bubble", async 
 });
 
 test("acceptance 10: purposes are ranked, with their percentages", async () => {
-  await launchWith(
-    ["Mina"],
-    ["Meal", "Coffee", "Coffee"].map((purpose) => ({ friends: ["Mina"], purpose })),
-  );
+  const meetup = { startAt: "2027-01-20T10:00", friends: ["Mina"] };
+  await launchWith({
+    meetups: ["Meal", "Coffee", "Coffee"].map((purpose) => ({ ...meetup, purpose })),
+  });
   await press("Stats", "tab");
   const [first, second] = screen.getAllByRole("listitem");
   expect(first).toHaveAccessibleName("1. Coffee, 2 meetups, 67%");
@@ -55,13 +37,10 @@ test("acceptance 10: purposes are ranked, with their percentages", async () => {
 });
 
 test("an empty period still lists who is neglected, and a plan counts once its time comes", async () => {
-  await launchWith(
-    ["Joon", "Mina"],
-    [
-      { friends: ["Joon"], date: "2026-11-21" },
-      { friends: ["Mina"], time: "10:30" },
-    ],
-  );
+  await launchWithMeetups([
+    ["2026-11-21T10:00", "Joon"],
+    ["2027-01-20T10:30", "Mina"],
+  ]);
   await openStats();
   expect(screen.getByText("No meetups this month")).toBeVisible();
   expect(card("Longest unseen").getByRole("button", { name: /^Joon, .*, 60 days/ })).toBeVisible();
@@ -76,10 +55,10 @@ test("an empty period still lists who is neglected, and a plan counts once its t
 });
 
 test("a long diary is graphed by year, with every month a step away", async () => {
-  await launchWith(
-    ["Mina"],
-    ["2017-03-04", "2026-02-10"].map((date) => ({ friends: ["Mina"], date })),
-  );
+  await launchWithMeetups([
+    ["2017-03-04T10:00", "Mina"],
+    ["2026-02-10T10:00", "Mina"],
+  ]);
   await openStats("All time");
   expect(
     screen.getByRole("img", { name: /^Meetups by year. 2017: 1, 2018: 0, .*2026: 1, 2027: 0$/ }),
@@ -95,11 +74,7 @@ test("a long diary is graphed by year, with every month a step away", async () =
 });
 
 test("of a thousand friends not met yet, a few show, and more on request", async () => {
-  await launchApp();
-  database.query(`
-    WITH RECURSIVE people (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM people WHERE n < 1000)
-    INSERT INTO friends SELECT 'friend-' || n, 'Pal ' || n, 0, 0, '', '', '' FROM people`);
-  await restartApp();
+  await launchWith({ friends: Array.from({ length: 1000 }, (_, n) => `Pal ${n}`) });
   await openStats();
   expect(screen.getAllByText(/^Pal /)).toHaveLength(3);
   await press("Show more (997)");

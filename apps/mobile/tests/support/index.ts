@@ -4,3 +4,4 @@ export { settle } from "./settle";
 export { fillIn, press } from "./user";
 export { addFriend, buttonNames, fillMeetup, logMeetup } from "./flows";
 export { flip } from "./switches";
+export { launchWith, launchWithMeetups, withDiary } from "./seed";

@@ -1,43 +1,27 @@
-import { randomUUID } from "node:crypto";
-import { OTHER_PURPOSE_ID } from "@meetup/model";
-import { database } from "../doubles";
-import { launchApp, restartApp } from "./app";
+// A diary that is there before the app starts, at a fraction of the cost of tapping it in.
+import { openDiary, type Diary } from "@meetup/diary";
+import { outlinedDiary, type DiaryOutline } from "@meetup/sample";
+import { createDevice } from "../../src/device/device";
+import { STORAGE } from "../../src/device/storage-place";
+import { en } from "../../src/text/en";
+import { launchApp } from "./app";
 
-const STAMP = "2027-01-01T00:00:00.000Z";
+/** Opens the phone's diary without the app, which must not be running. */
+export async function withDiary<Result>(work: (diary: Diary) => Promise<Result>) {
+  const diary = await openDiary(createDevice(STORAGE, en));
+  const result = await work(diary);
+  await diary.close();
+  return result;
+}
 
-/**
- * Launches on a diary of these meetups, each a time and the names of its friends. The nth friend to
- * be named has the nth colour and face.
- */
-export async function launchWithMeetups(meetups: [startAt: string, ...names: string[]][]) {
+export async function launchWith(outline: DiaryOutline) {
+  await withDiary((diary) => diary.addRecords(outlinedDiary(outline)));
   await launchApp();
-  const ids = new Map(meetups.flatMap(([, ...names]) => names.map((name) => [name, randomUUID()])));
-  [...ids].forEach(([name, id], index) =>
-    database.query(
-      `INSERT INTO friends (id, name, foldedName, colorIndex, faceIndex, createdAt, updatedAt)
-       VALUES (?1, ?2, lower(?2), ${index}, ${index}, ?3, ?3)`,
-      id,
-      name,
-      STAMP,
-    ),
-  );
-  for (const [startAt, ...names] of meetups) {
-    const id = randomUUID();
-    database.query(
-      `INSERT INTO meetups (id, startAt, purposeId, createdAt, updatedAt, place, foldedPlace, memo, foldedMemo)
-       VALUES (?1, ?2, ?3, ?4, ?4, '', '', '', '')`,
-      id,
-      startAt,
-      OTHER_PURPOSE_ID,
-      STAMP,
-    );
-    for (const name of names)
-      database.query(
-        "INSERT INTO meetupFriends (meetupId, friendId, startAt) VALUES (?, ?, ?)",
-        id,
-        ids.get(name),
-        startAt,
-      );
-  }
-  await restartApp();
+}
+
+/** Each meetup is a time and the names of its friends. */
+export function launchWithMeetups(meetups: [startAt: string, ...names: string[]][]) {
+  return launchWith({
+    meetups: meetups.map(([startAt, ...friends]) => ({ startAt, friends, purpose: "Other" })),
+  });
 }
