@@ -1,5 +1,6 @@
 // What the diary needs from a device.
 
+import type { TimeZone } from "@meetup/model";
 import type { SqlConnection } from "@meetup/storage";
 
 export interface StoredFile {
@@ -64,5 +65,7 @@ export interface Device {
   reminderText(place: string): string;
   /** Epoch milliseconds. */
   clock(): number;
+  /** Where the device is at this moment. */
+  timeZone(): TimeZone;
   newId(): string;
 }

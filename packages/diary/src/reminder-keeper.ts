@@ -16,7 +16,7 @@ export interface ReminderKeeper {
 }
 
 export function createReminderKeeper(context: Context): ReminderKeeper {
-  const { reminders, repository, clock } = context;
+  const { reminders, repository, clock, timeZone } = context;
   const queue = createQueue();
   const inTurn = (task: () => Promise<void>): Promise<void> => queue(task).catch(() => undefined);
   const settle = (): Promise<void> => inTurn(() => settleReminders(context));
@@ -29,7 +29,11 @@ export function createReminderKeeper(context: Context): ReminderKeeper {
 
   async function askIfNeededBy({ startAt, memo }: Pick<Meetup, "startAt" | "memo">): Promise<void> {
     const { reminderEnabled, reminderDelayHours } = await repository.profile.get();
-    if (reminderEnabled && memo === "" && reminderTime(startAt, reminderDelayHours) > clock())
+    if (
+      reminderEnabled &&
+      memo === "" &&
+      reminderTime(startAt, reminderDelayHours, timeZone()) > clock()
+    )
       await ask();
   }
 

@@ -14,21 +14,21 @@ export async function settleReminders(context: Context): Promise<void> {
   const inSystem = [...pending, ...(await reminders.showing())];
 
   const now = context.clock();
+  const zone = context.timeZone();
   const meetups = await repository.reminders.list(
-    wallTimeAt(now - LOOK_BACK_MS),
+    wallTimeAt(now - LOOK_BACK_MS, zone),
     inSystem.map((reminder) => reminder.meetupId),
   );
-  const wanted = isOn ? wantedReminders(meetups, reminderDelayHours, now) : [];
+  const wanted = isOn ? wantedReminders(meetups, reminderDelayHours, now, zone) : [];
 
   function shouldStay(reminder: SystemReminder): boolean {
     const meetup = meetups.find(({ reminderId }) => reminderId === reminder.reminderId);
     if (!meetup || meetup.hasMemo) return false;
+    const want = wanted.find((other) => other.meetup === meetup);
+    if (want)
+      return reminder.text === reminderText(meetup.place) && want.fireAt === reminder.fireAt;
     // One that has come due stays, since Android may be delivering it late.
-    if (hasFired(meetup, now)) return reminderEnabled || !pending.includes(reminder);
-    return (
-      reminder.text === reminderText(meetup.place) &&
-      wanted.some((want) => want.meetup === meetup && want.fireAt === reminder.fireAt)
-    );
+    return hasFired(meetup, now) && (reminderEnabled || !pending.includes(reminder));
   }
 
   const staying = new Set(inSystem.filter(shouldStay).map((reminder) => reminder.reminderId));

@@ -44,6 +44,7 @@ export function diskDevice(folder: string): Device {
     reminders: createMemoryReminders(clock),
     reminderText: (place) => `Memo for ${place}`,
     clock,
+    timeZone: () => "UTC",
     newId: randomUUID,
   };
 }

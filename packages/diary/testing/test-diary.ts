@@ -46,6 +46,7 @@ export async function openTestDiary({
     reminders,
     reminderText: (place) => `Memo for ${place}`,
     clock: clock.now,
+    timeZone: clock.zone,
     newId: randomUUID,
   };
   const diary = await openDiary(device);

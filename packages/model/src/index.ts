@@ -25,6 +25,7 @@ export {
 export { monthsOfYear, type YearMonth } from "./calendar/year.ts";
 export { packBubbles, type Bubble } from "./bubbles.ts";
 export type { DiaryContents } from "./contents.ts";
+export { plainDigits } from "./digits.ts";
 export {
   BUILT_IN_PURPOSES,
   DEFAULT_PREFERENCES,
@@ -97,6 +98,7 @@ export {
   type StatsPeriod,
 } from "./stats.ts";
 export { cleanLine, countCharacters, firstLineOf } from "./text.ts";
+export { instantOf, wallTimeAt, type TimeZone } from "./time-zone.ts";
 export type * from "./views.ts";
 export {
   addDays,
@@ -113,7 +115,6 @@ export {
   spanOfMonths,
   timeOfDayOf,
   toUtcDate,
-  wallTimeAt,
   yearOf,
   type DateKey,
   type MonthKey,

@@ -1,4 +1,6 @@
+import { compareKeys } from "./names.ts";
 import type { Meetup } from "./records/meetup.ts";
+import { instantOf, type TimeZone } from "./time-zone.ts";
 import type { WallTime } from "./wall-time.ts";
 
 export type ReminderState = "none" | "scheduled" | "cancelled" | "fired";
@@ -21,8 +23,8 @@ export interface WantedReminder {
 const PENDING_REMINDER_LIMIT = 60;
 
 /** The one place where a wall time becomes an instant, in the device's present zone. */
-export function reminderTime(startAt: WallTime, delayHours: number): number {
-  return new Date(startAt).getTime() + delayHours * 3_600_000;
+export function reminderTime(startAt: WallTime, delayHours: number, zone: TimeZone): number {
+  return instantOf(startAt, zone) + delayHours * 3_600_000;
 }
 
 /** Nothing tells a closed app that a reminder fired, so a passed time counts as fired. */
@@ -31,16 +33,22 @@ export function hasFired({ reminderState, reminderAt }: ReminderRecord, now: num
   return reminderState === "fired";
 }
 
+/** After a flight west, a reminder can turn out to have come before its meetup began. */
+function firedEarly({ reminderAt, startAt }: ReminderRecord, zone: TimeZone): boolean {
+  return reminderAt !== null && reminderAt < instantOf(startAt, zone);
+}
+
 /** The reminders that should be pending now, given that they are on and allowed. */
 export function wantedReminders(
   meetups: readonly ReminderRecord[],
   delayHours: number,
   now: number,
+  zone: TimeZone,
 ): WantedReminder[] {
   return meetups
-    .filter((meetup) => !meetup.hasMemo && !hasFired(meetup, now))
-    .map((meetup) => ({ meetup, fireAt: reminderTime(meetup.startAt, delayHours) }))
+    .filter((meetup) => !meetup.hasMemo && (!hasFired(meetup, now) || firedEarly(meetup, zone)))
+    .map((meetup) => ({ meetup, fireAt: reminderTime(meetup.startAt, delayHours, zone) }))
     .filter(({ fireAt }) => fireAt > now)
-    .sort((a, b) => a.fireAt - b.fireAt || (a.meetup.id < b.meetup.id ? -1 : 1))
+    .sort((a, b) => a.fireAt - b.fireAt || compareKeys(a.meetup.id, b.meetup.id))
     .slice(0, PENDING_REMINDER_LIMIT);
 }

@@ -30,11 +30,6 @@ export function toUtcDate(time: WallTime | DateKey | MonthKey): Date {
 
 export const fromUtcDate = (date: Date): WallTime => date.toISOString().slice(0, 16);
 
-/** What the device's clock shows at an instant. */
-export function wallTimeAt(instant: number): WallTime {
-  return fromUtcDate(new Date(instant - new Date(instant).getTimezoneOffset() * 60_000));
-}
-
 export function addDays(day: DateKey, days: number): DateKey {
   return dateKeyOf(fromUtcDate(new Date(toUtcDate(day).getTime() + days * DAY_MS)));
 }

@@ -31,14 +31,15 @@ export async function launch(text: Catalogue): Promise<Launch> {
   await edition.prepare?.(diary, device);
 
   const store = createStore(diary);
-  const stopClock = runClock(store.dispatch, device.clock);
+  const settleReminders = (): void => void diary.reminders.settle();
+  const stopClock = runClock(store.dispatch, device, settleReminders);
   const [draftId] = await Promise.all([
     diary.drafts.latestId().catch(() => null),
     store.dispatch(readCalendarAhead()),
   ]);
-  const stopSettling = onForeground(() => void diary.reminders.settle());
+  const stopSettling = onForeground(settleReminders);
   const housekeeping = setTimeout(() => {
-    void diary.reminders.settle();
+    settleReminders();
     diary.sweepPhotos().catch(() => undefined);
     tidyBackups(diary);
   }, HOUSEKEEPING_DELAY_MS);

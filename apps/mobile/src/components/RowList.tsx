@@ -1,6 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
+import { KeyboardScroll } from "../device/keyboard";
 import { READING_WIDTH } from "../theme/tokens";
 import { ADD_BUTTON_CLEARANCE } from "./AddButton";
 
@@ -13,7 +14,7 @@ interface Props<Item> {
   onNearEnd?(): void;
 }
 
-/** A long list that keeps only the rows near the screen. */
+/** A long list that keeps only the rows near the screen, and whose end clears the keyboard. */
 export function RowList<Item>({
   items,
   keyOf,
@@ -33,6 +34,7 @@ export function RowList<Item>({
       onEndReached={() => onNearEnd?.()}
       onEndReachedThreshold={2}
       windowSize={5}
+      renderScrollComponent={(props) => <KeyboardScroll {...props} />}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.rows}
     />

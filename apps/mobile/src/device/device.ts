@@ -5,6 +5,7 @@ import { connectToDatabase } from "./database";
 import { createPhotoFiles } from "./photos/photo-files";
 import { createReminders } from "./reminders/reminders";
 import type { StoragePlace } from "./storage-place";
+import { readTimeZone } from "./time-zone";
 
 export function createDevice({ name, photoRoot }: StoragePlace, text: Catalogue): Device {
   return {
@@ -13,6 +14,7 @@ export function createDevice({ name, photoRoot }: StoragePlace, text: Catalogue)
     reminders: createReminders(name, text.reminders.channel),
     reminderText: text.reminders.body,
     clock: () => Date.now(),
+    timeZone: readTimeZone,
     newId: () => randomUUID(),
   };
 }

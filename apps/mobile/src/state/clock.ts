@@ -1,3 +1,4 @@
+import type { Device } from "@meetup/diary";
 import { wallTimeAt, type WallTime } from "@meetup/model";
 import { createSlice, type Dispatch, type PayloadAction } from "@reduxjs/toolkit";
 import { onForeground } from "../device/foreground";
@@ -13,11 +14,19 @@ export const clockSlice = createSlice({
 export const { ticked } = clockSlice.actions;
 
 /** The one clock that screens follow: it ticks on each minute and on return to the foreground. */
-export function runClock(dispatch: Dispatch, clock: () => number): () => void {
+export function runClock(
+  dispatch: Dispatch,
+  { clock, timeZone }: Pick<Device, "clock" | "timeZone">,
+  onNewZone: () => void,
+): () => void {
+  let lastZone = timeZone();
   let timer: ReturnType<typeof setTimeout> | undefined;
   function tick(): void {
     const instant = clock();
-    dispatch(ticked(wallTimeAt(instant)));
+    const zone = timeZone();
+    dispatch(ticked(wallTimeAt(instant, zone)));
+    if (zone !== lastZone) onNewZone();
+    lastZone = zone;
     clearTimeout(timer);
     timer = setTimeout(tick, MINUTE_MS - (instant % MINUTE_MS));
   }

@@ -1,4 +1,4 @@
-import { toUtcDate, type DateKey, type MonthKey, type WallTime } from "@meetup/model";
+import { plainDigits, toUtcDate, type DateKey, type MonthKey, type WallTime } from "@meetup/model";
 import { createContext, use } from "react";
 
 export interface DeviceLocale {
@@ -34,19 +34,41 @@ export interface Formats {
   weekdayLetter: Format;
 }
 
+// Hebrew, Arabic and the scripts between them.
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+
+/**
+ * Holds a right-to-left date together, so that the words around it can't reorder its numbers. The
+ * first mark keeps a sentence that starts with the date running from the left.
+ */
+function isolated(date: string): string {
+  return RIGHT_TO_LEFT.test(date) && /\d/.test(date) ? `\u200e\u2067${date}\u2069` : date;
+}
+
+/** In UTC no zone can shift a wall time. The digits are those of the grid and of every count. */
+function formatIn(tag: string, options: Intl.DateTimeFormatOptions): Format {
+  const formatter = new Intl.DateTimeFormat(tag, {
+    ...options,
+    timeZone: "UTC",
+    calendar: "gregory",
+  });
+  return (time) => isolated(plainDigits(formatter.format(toUtcDate(time))));
+}
+
+/** The grid is Gregorian, but Hermes ignores `calendar` and keeps to the one that a region prefers. */
+function gregorianTag(tag: string): string {
+  const language = tag.replace(/-.*/, "");
+  const isGregorian = (candidate: string): boolean =>
+    formatIn(candidate, { year: "numeric" })("2020-06").includes("2020");
+  return [tag, language].find(isGregorian) ?? "en-GB";
+}
+
 export function createFormats(locale: DeviceLocale): Formats {
-  // Each formatter is slow to build, so it waits for its first use. In UTC no zone can shift a
-  // wall time, and the grid is Gregorian whatever calendar the language prefers.
+  let tag: string | undefined;
+  // Each formatter is slow to build, so it waits for its first use.
   function format(options: Intl.DateTimeFormatOptions): Format {
-    let formatter: Intl.DateTimeFormat | undefined;
-    return (time) => {
-      formatter ??= new Intl.DateTimeFormat(locale.tag, {
-        ...options,
-        timeZone: "UTC",
-        calendar: "gregory",
-      });
-      return formatter.format(toUtcDate(time));
-    };
+    let built: Format | undefined;
+    return (time) => (built ??= formatIn((tag ??= gregorianTag(locale.tag)), options))(time);
   }
 
   const hourCycle =

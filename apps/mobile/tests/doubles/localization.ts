@@ -1,12 +1,21 @@
+import { Platform } from "react-native";
 import { doubleNativeModule } from "../support/native";
 
 // Weekdays count from Sunday, which is 1.
-const UNITED_STATES = { languageTag: "en-US", uses24hourClock: false, firstWeekday: 1 };
+const UNITED_STATES = {
+  languageTag: "en-US",
+  uses24hourClock: false,
+  firstWeekday: 1,
+  timeZone: process.env.TZ,
+};
 
 let settings = UNITED_STATES;
 
 export const localization = {
-  /** The phone's language and region settings. Set them before launching the app. */
+  /**
+   * The phone's language and region settings. Set them before launching the app, but for the time
+   * zone, which can change at any moment. As on Hermes, `Date` does not follow it.
+   */
   set(changes: Partial<typeof UNITED_STATES>) {
     settings = { ...settings, ...changes };
   },
@@ -18,10 +27,25 @@ doubleNativeModule("ExpoLocalization", {
     return [{ languageTag: settings.languageTag, languageCode: language, regionCode: region }];
   },
   getCalendars() {
-    const { uses24hourClock, firstWeekday } = settings;
-    return [{ calendar: "gregory", timeZone: process.env.TZ, uses24hourClock, firstWeekday }];
+    const { timeZone, uses24hourClock, firstWeekday } = settings;
+    return [{ calendar: "gregory", timeZone, uses24hourClock, firstWeekday }];
   },
   addListener: () => ({ remove() {} }),
 });
 
-beforeEach(() => void (settings = UNITED_STATES));
+// Hermes takes the calendar from the language and region alone, and on iOS the digits too.
+const ON_HERMES = {
+  construct(Real, [tag, options]) {
+    const numberingSystem = Platform.OS === "ios" ? undefined : options?.numberingSystem;
+    const asked = (tag ?? settings.languageTag).replace(/-u-.*/, "");
+    // The phones' data still gives Saudi Arabia the Islamic calendar, and Node's no longer does.
+    const calendar = asked === "ar-SA" ? "islamic-umalqura" : undefined;
+    return new Real(asked, { ...options, calendar, numberingSystem });
+  },
+};
+
+beforeEach(() => {
+  settings = UNITED_STATES;
+  // The fake timers have just made a new `Intl`.
+  Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, ON_HERMES);
+});

@@ -4,9 +4,6 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("react-native-keyboard-controller", () =>
-  require("react-native-keyboard-controller/jest"),
-);
 jest.mock("react-native-worklets", () => ({
   __esModule: true,
   ...jest.requireActual("react-native-worklets"),

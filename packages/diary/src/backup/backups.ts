@@ -23,7 +23,9 @@ export function createBackups(context: Context, reminders: ReminderKeeper, inTur
   return {
     lastMadeAt: () => context.repository.milestones.get("lastBackup"),
     fileName: () => {
-      const stamp = wallTimeAt(context.clock()).replace("T", "-").replace(":", "");
+      const stamp = wallTimeAt(context.clock(), context.timeZone())
+        .replace("T", "-")
+        .replace(":", "");
       return `friend-meetup-log-${stamp}.zip`;
     },
     backUp: (sink, task = {}) => holding(() => backUp(context, sink, task)),

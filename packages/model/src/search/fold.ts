@@ -1,3 +1,4 @@
+import { plainDigits } from "../digits.ts";
 import { INVISIBLE, lowered, PILE_OF_MARKS } from "../text.ts";
 
 // Most text needs none of the tables below.
@@ -44,21 +45,15 @@ const DASHES = /[\u2010-\u2015\u2212\u05be]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const toHiragana = (letter: string): string => String.fromCharCode(letter.charCodeAt(0) - 0x60);
 
-// Arabic, Persian and Thai digits start at a multiple of 16; Devanagari and Bengali ones 6 later.
-const DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0e50-\u0e59]/g;
-const INDIC_DIGITS = /[\u0966-\u096f\u09e6-\u09ef]/g;
-
 /** One spelling for text that differs only in case, accents, script variant or unseen marks. */
 export function foldText(text: string): string {
   if (PLAIN_ASCII.test(text)) return text.toLowerCase();
   const letters = text.replace(INVISIBLE, "").replace(PILE_OF_MARKS, "").replace(APOSTROPHES, "'");
-  return lowered(letters.normalize("NFKD"))
+  return plainDigits(lowered(letters.normalize("NFKD")))
     .replace(ACCENTS, "")
     .replace(RESPELLED, (letter) => PLAIN_SPELLINGS[letter] ?? letter)
     .replace(QUOTES, '"')
     .replace(DASHES, "-")
     .replace(KATAKANA, toHiragana)
-    .replace(DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(INDIC_DIGITS, (digit) => String((digit.charCodeAt(0) % 16) - 6))
     .normalize("NFC");
 }

@@ -2,6 +2,7 @@ import { wallTimeAt } from "@meetup/model";
 import { useEffect, type ReactNode } from "react";
 import { backupShown, isFailure } from "../../state/backup";
 import { cancelBackupJob, confirmRestore, leaveBackup } from "../../state/backup-jobs";
+import { readTimeZone } from "../../device/time-zone";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
@@ -31,7 +32,7 @@ export function BackupFlow({ children }: { children: ReactNode }): ReactNode {
     );
   }
   if (step.name === "review") {
-    const date = formats.shortDate(wallTimeAt(Date.parse(step.summary.exportedAt)));
+    const date = formats.shortDate(wallTimeAt(Date.parse(step.summary.exportedAt), readTimeZone()));
     return (
       <BackupCard
         title={text.backup.reviewTitle(date)}

@@ -1,5 +1,6 @@
 import { wallTimeAt } from "@meetup/model";
 import type { ReactNode } from "react";
+import { readTimeZone } from "../../device/time-zone";
 import { BackupFlow } from "../../components/backup/BackupFlow";
 import { confirm } from "../../device/confirm";
 import { startBackup, startRestore } from "../../state/backup-jobs";
@@ -16,7 +17,7 @@ export function BackupSection(): ReactNode {
   const formats = useFormats();
   const { data: lastMadeAt } = useLastBackupQuery();
   const { data: hasSetAside } = useSetAsideQuery();
-  const last = lastMadeAt && wallTimeAt(Date.parse(lastMadeAt));
+  const last = lastMadeAt && wallTimeAt(Date.parse(lastMadeAt), readTimeZone());
 
   async function askToDeleteSetAside(): Promise<void> {
     if (await confirm(text.backup.deleteSetAsideQuestion)) await dispatch(deleteSetAside());

@@ -1,0 +1,3 @@
+import type { TimeZone } from "@meetup/model";
+
+export const readTimeZone = (): TimeZone => new Intl.DateTimeFormat().resolvedOptions().timeZone;
