@@ -1,13 +1,14 @@
 import { defineConfig, type OxlintOverride } from "oxlint";
 
 // Each imports only those after it.
-const PACKAGES = ["mobile", "sample", "diary", "storage", "model"];
+const PACKAGES = ["mobile", "sample", "diary", "import", "storage", "model"];
 const LAYERS = ["app", "screens", "components", "state", "device", "theme", "text"];
 
 /** These only draw, or only compute. Any other package is for src/device/ until it is listed. */
 const FREE_TO_USE = [
   "@gorhom/bottom-sheet",
   "@meetup/diary",
+  "@meetup/import",
   "@meetup/model",
   "@react-navigation/*",
   "@reduxjs/**",
@@ -57,7 +58,7 @@ function ban(files: string, ...bans: Ban[]): OxlintOverride {
       message: "This code runs on a phone, where there is no Node.",
     },
     {
-      regex: "(^|/)(packages|apps)/|^(\\.\\./)+(model|storage|diary|sample)/(src|testing)/",
+      regex: "(^|/)(packages|apps)/|^(\\.\\./)+(model|storage|import|diary|sample)/(src|testing)/",
       message: "Import a package by its name.",
     },
   ];
