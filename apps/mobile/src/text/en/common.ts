@@ -11,6 +11,7 @@ export const common = {
   tryAgain: "Try again",
   close: "Close",
   openSettings: "Open settings",
+  editWholeText: "Edit the whole text",
   showMore: (count: number): string => `Show more (${count})`,
   discardQuestion: {
     title: "Discard your changes?",
