@@ -23,6 +23,7 @@ export async function readMeetupPage(
   sql: Sql,
   { order, search = "", friendId }: MeetupFilter,
   after: MeetupCursor | null,
+  limit = PAGE_SIZE,
 ): Promise<MeetupSummary[]> {
   const params: SqlValue[] = [];
   const bind = (value: SqlValue): string => `?${params.push(value)}`;
@@ -45,7 +46,7 @@ export async function readMeetupPage(
 
   const rows = await sql.all<SummaryRow>(
     `SELECT ${SUMMARY_COLUMNS} FROM ${source} WHERE ${conditions.join(" AND ") || "true"}
-     ORDER BY ${time} ${direction}, ${id} ${direction} LIMIT ${PAGE_SIZE}`,
+     ORDER BY ${time} ${direction}, ${id} ${direction} LIMIT ${bind(limit)}`,
     params,
   );
   return rows.map(toSummary);

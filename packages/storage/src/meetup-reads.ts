@@ -28,7 +28,7 @@ import { meetupTable } from "./tables.ts";
 
 /** Each of these is one query. */
 export interface MeetupReads {
-  list(filter: MeetupFilter, after: MeetupCursor | null): Promise<MeetupSummary[]>;
+  list(filter: MeetupFilter, after: MeetupCursor | null, limit?: number): Promise<MeetupSummary[]>;
   get(id: string): Promise<MeetupDetail | null>;
   onDay(day: DateKey): Promise<MeetupSummary[]>;
   /** In time order, for a month or a year of the calendar. */
@@ -66,7 +66,7 @@ type MarkRow = { startAt: WallTime; hasPhotos: number; friends: string };
 
 export function createMeetupReads(db: Database): MeetupReads {
   return {
-    list: (filter, after) => db.read((sql) => readMeetupPage(sql, filter, after)),
+    list: (filter, after, limit) => db.read((sql) => readMeetupPage(sql, filter, after, limit)),
     get: async (id) => {
       const [row] = await db.read((sql) => sql.all<DetailRow>(DETAIL, [id]));
       if (!row) return null;

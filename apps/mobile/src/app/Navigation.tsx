@@ -10,12 +10,14 @@ import { MyCharacterScreen } from "../screens/friends/MyCharacterScreen";
 import { MeetupScreen } from "../screens/meetups/detail/MeetupScreen";
 import { MeetupEditorScreen } from "../screens/meetups/editor/MeetupEditorScreen";
 import { FriendMeetupsScreen } from "../screens/meetups/list/FriendMeetupsScreen";
-import { PurposeEditorScreen } from "../screens/settings/PurposeEditorScreen";
 import { PhotosScreen } from "../screens/meetups/photos/PhotosScreen";
-import { SettingsScreen } from "../screens/settings/SettingsScreen";
-import { usePalette, useScheme } from "../theme/theme";
-import { ReminderTaps } from "./ReminderTaps";
 import type { StackRoutes } from "../screens/routes";
+import { PurposeEditorScreen } from "../screens/settings/PurposeEditorScreen";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { useClockWatch } from "../state/queries/clock";
+import { usePalette, useScheme } from "../theme/theme";
+import { ReadScope } from "./ReadScope";
+import { ReminderTaps } from "./ReminderTaps";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -24,6 +26,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
   const base = useScheme() === "dark" ? DarkTheme : DefaultTheme;
   const { page } = usePalette();
+  useClockWatch();
   const [isReady, setIsReady] = useState(false);
   const reopened =
     draftId === null
@@ -41,11 +44,20 @@ export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
         setIsReady(true);
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <ReadScope routeKey={route.key}>{children}</ReadScope>
+        )}
+      >
         <Stack.Screen
           name="Tabs"
           component={Tabs}
-          layout={({ children }) => <UnderDaySheet>{children}</UnderDaySheet>}
+          layout={({ route, children }) => (
+            <ReadScope routeKey={route.key}>
+              <UnderDaySheet>{children}</UnderDaySheet>
+            </ReadScope>
+          )}
         />
         <Stack.Screen
           name="Year"

@@ -1,8 +1,13 @@
-import type { ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Trouble } from "../state/reader";
 import { themedStyles } from "../theme/theme";
+import { ReadFailure } from "./ReadFailure";
 
+export const TroubleContext = createContext<Trouble | null>(null);
+
+/** Its children stay mounted through trouble with a read, so no typed text or scroll position is lost. */
 export function Screen({
   header,
   children,
@@ -11,12 +16,16 @@ export function Screen({
   children?: ReactNode;
 }): ReactNode {
   const styles = useStyles();
+  const trouble = use(TroubleContext);
   const { left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
       {header}
       <View role="main" style={styles.body}>
-        {children}
+        {trouble === "failed" && <ReadFailure />}
+        <View collapsable={false} style={trouble ? styles[trouble] : styles.body}>
+          {children}
+        </View>
       </View>
     </View>
   );
@@ -25,4 +34,6 @@ export function Screen({
 const useStyles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.page },
   body: { flex: 1 },
+  stale: { flex: 1, opacity: 0 },
+  failed: { display: "none" },
 }));

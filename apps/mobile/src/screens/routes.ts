@@ -17,13 +17,13 @@ export type StackRoutes = {
   Photos: { meetupId: string; photoIndex: number; openerKey: string };
   /** With `newOn`, a blank meetup on that day; without, its draft or what is stored. */
   MeetupEditor: { meetupId: string; newOn?: DateKey; focus?: "memo"; isReopened?: boolean };
-  /** A new friend, if nobody has the id yet. */
+  /** A new friend, if nobody has the id yet, with `name` as it was typed in a search. */
   FriendEditor: { friendId: string; name?: string };
-  FriendMeetups: { friendId: string; name: string };
+  FriendMeetups: { friendId: string };
   MyCharacter: undefined;
   Settings: undefined;
-  /** Without a label, a new purpose. */
-  PurposeEditor: { purposeId: string; label?: string };
+  /** A new purpose, if none has the id yet. */
+  PurposeEditor: { purposeId: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

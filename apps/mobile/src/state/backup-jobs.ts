@@ -13,7 +13,7 @@ import {
   type BackupJob,
   type Outcome,
 } from "./backup";
-import { cache, TABLES } from "./cache";
+import { TABLES, tablesChanged } from "./cache";
 import { showNotice } from "./notice";
 import type { AppDispatch, AppThunk } from "./store";
 
@@ -63,7 +63,7 @@ export const startBackup = (): AppThunk<Promise<void>> =>
       const sink = await createBackupFile(backups.fileName());
       if (!sink) return null;
       const report = await backups.backUp(sink, track(dispatch, controls, "backUp"));
-      dispatch(cache.util.invalidateTags(["profile"]));
+      dispatch(tablesChanged(["profile"]));
       return { code: "backedUp", report };
     },
     () => ({ code: "backupFailed" }),
@@ -85,7 +85,7 @@ export const startRestore = (): AppThunk<Promise<void>> =>
         dispatch(backupStepped({ name: "review", summary }));
         if (!(await new Promise<boolean>((resolve) => (controls.answer = resolve)))) return null;
         const restored = await restore(track(dispatch, controls, "restore"));
-        dispatch(cache.util.invalidateTags([...TABLES]));
+        dispatch(tablesChanged(TABLES));
         return { code: "restored", summary: restored };
       } finally {
         await source.close().catch(() => undefined);

@@ -1,25 +1,33 @@
-import type { Diary } from "@meetup/diary";
-import { createApi, fakeBaseQuery, type BaseQueryApi } from "@reduxjs/toolkit/query/react";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query";
 
-/** A read names the tables that it draws on; a write names the tables that it changed. */
-export const TABLES = ["profile", "friends", "purposes", "meetups"] as const;
+/**
+ * A read names the tables that it draws on; a write names the tables that it changed. "clock"
+ * changes when the day does, or a planned meetup begins.
+ */
+export const TABLES = ["profile", "friends", "purposes", "meetups", "clock"] as const;
 export type Table = (typeof TABLES)[number];
 
-/** Cached reads of the diary. Each area adds its own with `injectEndpoints`. */
-export const cache = createApi({
-  reducerPath: "reads",
-  baseQuery: fakeBaseQuery<string>(),
-  tagTypes: TABLES,
-  endpoints: () => ({}),
+/** How often each table has changed since launch. */
+export type Revisions = Record<Table, number>;
+
+const initialState: Revisions = { profile: 0, friends: 0, purposes: 0, meetups: 0, clock: 0 };
+
+export const revisionsSlice = createSlice({
+  name: "revisions",
+  initialState,
+  reducers: {
+    tablesChanged: (revisions, { payload }: PayloadAction<readonly Table[]>) => {
+      for (const table of payload) revisions[table] += 1;
+    },
+  },
 });
 
-export function fromDiary<Result, Arg>(
-  read: (diary: Diary, arg: Arg) => Promise<Result>,
-): (arg: Arg, api: BaseQueryApi) => Promise<{ data: Result } | { error: string }> {
-  // RTK Query has no type parameter for `extra`; `createStore` passes the diary.
-  return (arg, { extra }) =>
-    read(extra as Diary, arg).then(
-      (data) => ({ data }),
-      (error: unknown) => ({ error: String(error) }),
-    );
-}
+export const { tablesChanged } = revisionsSlice.actions;
+
+/** The results of reads, each under its argument and revision. `defineRead` adds to it. */
+export const cache = createApi({
+  reducerPath: "reads",
+  baseQuery: fakeBaseQuery<"failed">(),
+  endpoints: () => ({}),
+});

@@ -1,5 +1,5 @@
 import type { TrayProblems } from "@meetup/diary";
-import { createSlice, isRejectedWithValue, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Catalogue } from "../text/catalogue";
 
 /** A key of `text.notices`, or what it takes to word a longer one. */
@@ -23,12 +23,6 @@ export const noticeSlice = createSlice({
       serial: serial + 1,
     }),
     hideNotice: ({ serial }) => ({ message: null, serial }),
-  },
-  extraReducers: (builder) => {
-    builder.addMatcher(isRejectedWithValue, ({ serial }) => ({
-      message: "readFailed" as const,
-      serial: serial + 1,
-    }));
   },
 });
 

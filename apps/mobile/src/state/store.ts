@@ -8,7 +8,7 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit";
 import { backupSlice } from "./backup";
-import { cache } from "./cache";
+import { cache, revisionsSlice } from "./cache";
 import { calendarSlice } from "./calendar";
 import { clockSlice } from "./clock";
 import { noticeSlice } from "./notice";
@@ -16,6 +16,7 @@ import { statsPeriodSlice } from "./stats";
 
 const reducer = combineSlices(
   cache,
+  revisionsSlice,
   backupSlice,
   statsPeriodSlice,
   clockSlice,

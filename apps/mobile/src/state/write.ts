@@ -1,6 +1,7 @@
 import type { Diary } from "@meetup/diary";
+import { noteFailure } from "../device/failures/failure-log";
 import { tapLightly } from "../device/haptics";
-import { cache, type Table } from "./cache";
+import { tablesChanged, type Table } from "./cache";
 import { showNotice } from "./notice";
 import type { AppThunk } from "./store";
 
@@ -11,12 +12,13 @@ export function write(changed: readonly Table[], action: (diary: Diary) => Promi
   return async (dispatch, _getState, diary) => {
     try {
       await action(diary);
-    } catch {
+    } catch (error) {
+      noteFailure("write", error);
       dispatch(showNotice("saveFailed"));
       return false;
     }
     tapLightly();
-    dispatch(cache.util.invalidateTags([...changed]));
+    dispatch(tablesChanged(changed));
     return true;
   };
 }

@@ -12,6 +12,7 @@ const WRITE = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|VACUUM)\b/im;
 const connections = new Set<DatabaseSync>();
 let failingWrite: RegExp | undefined;
 let failingOpen = false;
+let answersHeld: Promise<void> | undefined;
 const statementsRun: string[] = [];
 
 const directory = () => join(disk.documents(), "SQLite");
@@ -92,6 +93,7 @@ class NativeDatabase {
   }
 
   async use<T>(call: (connection: DatabaseSync) => T) {
+    if (answersHeld) await answersHeld;
     if (this.closedByApp) throw new Error("Access to closed resource");
     // A killed app's code gets no answer, and so goes no further.
     if (!this.connection.isOpen) return new Promise<never>(() => {});
@@ -144,6 +146,16 @@ export const database = {
   failNextWrite: (matching = WRITE) => void (failingWrite = matching),
   failNextOpen: () => void (failingOpen = true),
 
+  /** The app gets no answer until the returned function is called. */
+  holdAnswers() {
+    let release!: () => void;
+    answersHeld = new Promise((resolve) => (release = resolve));
+    return () => {
+      answersHeld = undefined;
+      release();
+    };
+  },
+
   /** The statements that the app runs during `action`. */
   async statementsDuring(action: () => Promise<unknown>) {
     statementsRun.length = 0;
@@ -176,6 +188,7 @@ function closeConnections() {
 onAppKilled(closeConnections);
 afterEach(closeConnections);
 beforeEach(() => {
+  answersHeld = undefined;
   failingWrite = undefined;
   failingOpen = false;
 });

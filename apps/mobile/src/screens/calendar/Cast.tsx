@@ -1,12 +1,9 @@
 import { castLedBy, castOf, type MonthKey } from "@meetup/model";
 import { useDeferredValue, useEffect, useRef, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { Button } from "../../components/Button";
 import { Text } from "../../components/Text";
-import { useAppDispatch, useAppSelector } from "../../state/hooks";
+import { useAppSelector } from "../../state/hooks";
 import {
-  readMonthsAgain,
-  useMonthFailed,
   useMonthMarks,
   useSpotlightId,
   useSpotlitFriend,
@@ -63,19 +60,12 @@ function Chips({ month }: { month: MonthKey }): ReactNode {
 
 /** The month's friends. Its height is fixed, so that the grid beneath never moves. */
 export function Cast({ isCompact }: { isCompact: boolean }): ReactNode {
-  const text = useText();
   const shown = useAppSelector(({ calendar }) => calendar.month);
   // The grid goes first, at launch and on every turn of the page.
   const month = useDeferredValue(shown, "");
-  const dispatch = useAppDispatch();
-  const hasFailed = useMonthFailed(shown);
   return (
     <View style={[styles.row, !isCompact && styles.roomy]}>
-      {hasFailed ? (
-        <Button label={text.common.tryAgain} onPress={() => dispatch(readMonthsAgain())} />
-      ) : (
-        month !== "" && <Chips month={month} />
-      )}
+      {month !== "" && <Chips month={month} />}
     </View>
   );
 }

@@ -12,7 +12,6 @@ import Animated, {
 import { Character } from "../../components/Character";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
-import { useNow } from "../../state/hooks";
 import { useGreetingQuery } from "../../state/queries/calendar";
 import { useProfileQuery } from "../../state/queries/profile";
 import { useText } from "../../text/catalogue";
@@ -48,7 +47,7 @@ export function Greeting({ isCompact }: { isCompact: boolean }): ReactNode {
   const text = useText();
   const navigation = useNavigation();
   const { data: profile } = useProfileQuery();
-  const { data: greeting } = useGreetingQuery(useNow());
+  const { data: greeting } = useGreetingQuery();
   const message = greeting && text.calendar.greetings[greeting];
   const size = isCompact ? TOUCH : 52;
 

@@ -1,13 +1,13 @@
 import { addMonths, monthKeyOf, type MonthKey } from "@meetup/model";
 import type { ReactNode } from "react";
-import { useKeptMonth, useMonthMarks } from "../../state/queries/calendar";
 import { useAppSelector } from "../../state/hooks";
+import { useMonthMarks, useMonthQuery } from "../../state/queries/calendar";
 
 // One further than is drawn, so that the next neighbour has its faces as soon as it is needed.
 const AROUND = [1, -1, 2, -2];
 
 function Kept({ month }: { month: MonthKey }): null {
-  useKeptMonth(month);
+  useMonthMarks(month);
   return null;
 }
 
@@ -15,7 +15,7 @@ function Kept({ month }: { month: MonthKey }): null {
 export function MonthReader(): ReactNode {
   const month = useAppSelector(({ calendar }) => calendar.month);
   const home = useAppSelector(({ calendar }) => monthKeyOf(calendar.today));
-  const isRead = useMonthMarks(month) !== undefined;
+  const isRead = useMonthQuery(month).currentData !== undefined;
   const others = isRead ? [...AROUND.map((step) => addMonths(month, step)), home] : [];
   return [...new Set([month, ...others])].map((kept) => <Kept key={kept} month={kept} />);
 }

@@ -1,9 +1,8 @@
 import { newCharacter } from "@meetup/model";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Button } from "../../components/Button";
-import { Header } from "../../components/Header";
-import { Screen } from "../../components/Screen";
-import { useAppDispatch, useNow } from "../../state/hooks";
+import { NotReady } from "../../components/NotReady";
+import { useAppDispatch } from "../../state/hooks";
 import {
   saveFriend,
   useFriendLinksQuery,
@@ -18,17 +17,16 @@ export function FriendEditorScreen({ navigation, route }: ScreenProps<"FriendEdi
   const text = useText();
   const { friendId, name = "" } = route.params;
   const dispatch = useAppDispatch();
-  const [openedAt] = useState(useNow());
-  const { data: everyone } = useRecentFriendsQuery(openedAt);
+  const { data: everyone } = useRecentFriendsQuery();
   const { data: links = 0 } = useFriendLinksQuery(friendId);
-  if (!everyone) return <Screen header={<Header title="" leading={null} />} />;
+  if (!everyone) return <NotReady />;
 
   const friend = everyone.find(({ id }) => id === friendId);
   const others = everyone.filter((other) => other !== friend);
   const link = friend && links > 0 && (
     <Button
       label={text.friends.seeMeetups(links)}
-      onPress={() => navigation.navigate("FriendMeetups", { friendId, name: friend.name })}
+      onPress={() => navigation.navigate("FriendMeetups", { friendId })}
     />
   );
   return (

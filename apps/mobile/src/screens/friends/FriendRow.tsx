@@ -1,10 +1,8 @@
 import type { FriendOverview } from "@meetup/model";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Character } from "../../components/Character";
+import { FriendSummary } from "../../components/FriendSummary";
 import { SwipeRow } from "../../components/SwipeRow";
-import { Text } from "../../components/Text";
 import { useAppDispatch } from "../../state/hooks";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
@@ -26,17 +24,7 @@ export function FriendRow({ friend }: { friend: FriendOverview }): ReactNode {
       onPress={() => navigation.navigate("FriendEditor", { friendId: id })}
       onDelete={() => void dispatch(askToDeleteFriend(friend, text))}
     >
-      <Character look={friend} size={44} />
-      <View style={styles.lines}>
-        <Text kind="body" style={styles.name}>
-          {name}
-        </Text>
-        <Text kind="small" tone="secondary">
-          {history}
-        </Text>
-      </View>
+      <FriendSummary friend={friend} detail={history} faceSize={44} />
     </SwipeRow>
   );
 }
-
-const styles = StyleSheet.create({ lines: { flex: 1 }, name: { textAlign: "left" } });

@@ -5,7 +5,7 @@ import { EmptyNote } from "../../components/EmptyNote";
 import { Header } from "../../components/Header";
 import { RowList } from "../../components/RowList";
 import { Screen } from "../../components/Screen";
-import { useDiary, useNow } from "../../state/hooks";
+import { useDiary } from "../../state/hooks";
 import { useFriendsQuery } from "../../state/queries/friends";
 import { useText } from "../../text/catalogue";
 import { FriendRow } from "./FriendRow";
@@ -14,7 +14,7 @@ export function FriendsScreen(): ReactNode {
   const text = useText();
   const navigation = useNavigation();
   const diary = useDiary();
-  const { data: friends } = useFriendsQuery(useNow());
+  const { data: friends } = useFriendsQuery();
   const add = {
     label: text.friends.add,
     onPress: () => navigation.navigate("FriendEditor", { friendId: diary.newId() }),

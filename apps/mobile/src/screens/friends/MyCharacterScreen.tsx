@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { Header } from "../../components/Header";
-import { Screen } from "../../components/Screen";
+import { NotReady } from "../../components/NotReady";
 import { useAppDispatch } from "../../state/hooks";
 import { savePreferences, useProfileQuery } from "../../state/queries/profile";
 import { useText } from "../../text/catalogue";
@@ -11,8 +10,7 @@ export function MyCharacterScreen(): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
   const { data: profile } = useProfileQuery();
-  if (!profile)
-    return <Screen header={<Header title={text.friends.myCharacter} leading={null} />} />;
+  if (!profile) return <NotReady title={text.friends.myCharacter} />;
   return (
     <CharacterForm
       title={text.friends.myCharacter}

@@ -1,8 +1,9 @@
-import { checkPurpose, TEXT_LIMITS } from "@meetup/model";
+import { checkPurpose, TEXT_LIMITS, type Purpose } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { EditorHeader } from "../../components/EditorHeader";
+import { NotReady } from "../../components/NotReady";
 import { Page } from "../../components/Page";
 import { Screen } from "../../components/Screen";
 import { TextField } from "../../components/TextField";
@@ -15,10 +16,14 @@ import type { ScreenProps } from "../routes";
 import { askToDeletePurpose } from "./ask-to-delete-purpose";
 
 export function PurposeEditorScreen({ route }: ScreenProps<"PurposeEditor">): ReactNode {
+  const { data: purposes } = usePurposesQuery();
+  return purposes ? <PurposeForm id={route.params.purposeId} purposes={purposes} /> : <NotReady />;
+}
+
+function PurposeForm({ id, purposes }: { id: string; purposes: readonly Purpose[] }): ReactNode {
   const text = useText();
-  const { purposeId: id, label: storedLabel } = route.params;
   const dispatch = useAppDispatch();
-  const { data: purposes = [] } = usePurposesQuery();
+  const [storedLabel] = useState(purposes.find((purpose) => purpose.id === id)?.label);
   const [label, setLabel] = useState(storedLabel ?? "");
   const [wasRefused, setWasRefused] = useState(false);
   const { finish } = useLeaveGuard(label !== (storedLabel ?? ""));

@@ -23,7 +23,7 @@ export function PurposeSection({ purposes }: { purposes: readonly Purpose[] }): 
             title={label}
             isWritten
             trailing={<Icon name="right" tone="secondary" size={18} />}
-            onPress={() => navigation.navigate("PurposeEditor", { purposeId: id, label })}
+            onPress={() => navigation.navigate("PurposeEditor", { purposeId: id })}
           />
         ))}
       <SettingsRow

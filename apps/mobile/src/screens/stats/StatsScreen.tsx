@@ -1,13 +1,12 @@
-import { dateKeyOf, STATS_PERIODS } from "@meetup/model";
-import { useIsFocused, useScrollToTop } from "@react-navigation/native";
-import { skipToken } from "@reduxjs/toolkit/query";
+import { STATS_PERIODS } from "@meetup/model";
+import { useScrollToTop } from "@react-navigation/native";
 import { useRef, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from "react-native";
 import { EmptyNote } from "../../components/EmptyNote";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import { Segments } from "../../components/Segments";
-import { useAppDispatch, useAppSelector, useNow } from "../../state/hooks";
+import { useAppDispatch, useAppSelector, useToday } from "../../state/hooks";
 import { useStatsQuery } from "../../state/queries/stats";
 import { periodChosen } from "../../state/stats";
 import { useText } from "../../text/catalogue";
@@ -23,9 +22,8 @@ export function StatsScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const addMeetup = useAddMeetup();
   const period = useAppSelector((state) => state.statsPeriod);
-  const now = useNow();
-  // Out of sight it keeps its last numbers, and makes no save or passing minute count again.
-  const { data: stats } = useStatsQuery(useIsFocused() ? { period, now } : skipToken);
+  const today = useToday();
+  const { data: stats } = useStatsQuery(period);
   const page = useRef<ScrollViewInstance>(null);
   useScrollToTop(page);
 
@@ -44,7 +42,7 @@ export function StatsScreen(): ReactNode {
             {stats.total === 0 ? (
               <EmptyNote
                 message={text.stats.empty[stats.period]}
-                action={{ label: text.meetups.add, onPress: () => addMeetup(dateKeyOf(now)) }}
+                action={{ label: text.meetups.add, onPress: () => addMeetup(today) }}
               />
             ) : (
               <>

@@ -1,20 +1,14 @@
 import { deleteDiariesSetAside, hasDiarySetAside } from "../../device/backup/set-aside";
 import { STORAGE } from "../../device/storage-place";
-import { cache, fromDiary } from "../cache";
+import { defineRead } from "../read";
 import { write, type Write } from "../write";
 
 // Neither has a table of its own, so they refresh with the profile.
-export const { useLastBackupQuery, useSetAsideQuery } = cache.injectEndpoints({
-  endpoints: (build) => ({
-    lastBackup: build.query<string | null, void>({
-      queryFn: fromDiary((diary) => diary.backups.lastMadeAt()),
-      providesTags: ["profile"],
-    }),
-    setAside: build.query<boolean, void>({
-      queryFn: fromDiary(() => hasDiarySetAside(STORAGE)),
-      providesTags: ["profile"],
-    }),
-  }),
-});
+export const useLastBackupQuery = defineRead("lastBackup", ["profile"], (diary) =>
+  diary.backups.lastMadeAt(),
+).use;
+export const useSetAsideQuery = defineRead("setAside", ["profile"], () =>
+  hasDiarySetAside(STORAGE),
+).use;
 
 export const deleteSetAside = (): Write => write(["profile"], () => deleteDiariesSetAside(STORAGE));

@@ -1,24 +1,27 @@
-import type { FriendFace, FriendOverview, RecentFriend, WallTime } from "@meetup/model";
-import { cache, fromDiary } from "../cache";
+import type { FriendFace } from "@meetup/model";
+import { defineRead } from "../read";
 import { write, type Write } from "../write";
 
-export const { useFriendsQuery, useRecentFriendsQuery, useFriendLinksQuery } =
-  cache.injectEndpoints({
-    endpoints: (build) => ({
-      friends: build.query<FriendOverview[], WallTime>({
-        queryFn: fromDiary((diary, now) => diary.friends.list(now)),
-        providesTags: ["friends", "meetups"],
-      }),
-      recentFriends: build.query<RecentFriend[], WallTime>({
-        queryFn: fromDiary((diary, now) => diary.friends.listRecent(now)),
-        providesTags: ["friends", "meetups"],
-      }),
-      friendLinks: build.query<number, string>({
-        queryFn: fromDiary((diary, id) => diary.friends.countLinks(id)),
-        providesTags: ["meetups"],
-      }),
-    }),
-  });
+export const useFriendQuery = defineRead("friend", ["friends"], (diary, id: string) =>
+  diary.friends.get(id),
+).use;
+
+export const useFriendsQuery = defineRead(
+  "friends",
+  ["friends", "meetups", "clock"],
+  (diary, _arg, now) => diary.friends.list(now),
+).use;
+
+/** It leaves out the clock, so that tiles never trade places in an open editor. */
+export const useRecentFriendsQuery = defineRead(
+  "recentFriends",
+  ["friends", "meetups"],
+  (diary, _arg, now) => diary.friends.listRecent(now),
+).use;
+
+export const useFriendLinksQuery = defineRead("friendLinks", ["meetups"], (diary, id: string) =>
+  diary.friends.countLinks(id),
+).use;
 
 export const saveFriend = (friend: FriendFace): Write =>
   write(["friends"], (diary) => diary.friends.save(friend));

@@ -1,16 +1,11 @@
-import type { Preferences, Profile } from "@meetup/model";
-import { cache, fromDiary } from "../cache";
+import type { Preferences } from "@meetup/model";
+import { defineRead } from "../read";
 import type { AppThunk } from "../store";
 import { write, type Write } from "../write";
 
-export const { useProfileQuery } = cache.injectEndpoints({
-  endpoints: (build) => ({
-    profile: build.query<Profile, void>({
-      queryFn: fromDiary((diary) => diary.profile.get()),
-      providesTags: ["profile"],
-    }),
-  }),
-});
+const profile = defineRead("profile", ["profile"], (diary) => diary.profile.get());
+
+export const useProfileQuery = profile.use;
 
 export const savePreferences = (changes: Partial<Preferences>): Write =>
   write(["profile"], (diary) => diary.profile.save(changes));
@@ -19,6 +14,6 @@ export const savePreferences = (changes: Partial<Preferences>): Write =>
 export function savePreferencesAndReread(changes: Partial<Preferences>): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await dispatch(savePreferences(changes));
-    await Promise.all(dispatch(cache.util.getRunningQueriesThunk()));
+    await dispatch(profile.fetch());
   };
 }

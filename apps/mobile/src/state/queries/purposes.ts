@@ -1,15 +1,10 @@
-import type { Purpose, PurposeDraft } from "@meetup/model";
-import { cache, fromDiary } from "../cache";
+import type { PurposeDraft } from "@meetup/model";
+import { defineRead } from "../read";
 import { write, type Write } from "../write";
 
-export const { usePurposesQuery } = cache.injectEndpoints({
-  endpoints: (build) => ({
-    purposes: build.query<Purpose[], void>({
-      queryFn: fromDiary((diary) => diary.purposes.list()),
-      providesTags: ["purposes"],
-    }),
-  }),
-});
+export const usePurposesQuery = defineRead("purposes", ["purposes"], (diary) =>
+  diary.purposes.list(),
+).use;
 
 export const savePurpose = (purpose: PurposeDraft): Write =>
   write(["purposes"], (diary) => diary.purposes.save(purpose));

@@ -1,11 +1,8 @@
-import type { Stats, StatsPeriod, WallTime } from "@meetup/model";
-import { cache, fromDiary } from "../cache";
+import type { StatsPeriod } from "@meetup/model";
+import { defineRead } from "../read";
 
-export const { useStatsQuery } = cache.injectEndpoints({
-  endpoints: (build) => ({
-    stats: build.query<Stats, { period: StatsPeriod; now: WallTime }>({
-      queryFn: fromDiary((diary, { period, now }) => diary.stats(period, now)),
-      providesTags: ["meetups", "friends", "purposes"],
-    }),
-  }),
-});
+export const useStatsQuery = defineRead(
+  "stats",
+  ["meetups", "friends", "purposes", "clock"],
+  (diary, period: StatsPeriod, now) => diary.stats(period, now),
+).use;

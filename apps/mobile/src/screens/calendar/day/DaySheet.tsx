@@ -5,11 +5,11 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { yearOf, type DateKey } from "@meetup/model";
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button } from "../../../components/Button";
 import { EmptyNote } from "../../../components/EmptyNote";
+import { ReadFailure } from "../../../components/ReadFailure";
 import { onDismissKey } from "../../../device/dismiss-key";
 import { closeDay } from "../../../state/calendar";
 import { useAppDispatch, useToday } from "../../../state/hooks";
@@ -35,7 +35,8 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
   const { top, bottom } = useSafeAreaInsets();
   const { dayTitle, fullDate } = useFormats();
   const title = (yearOf(day) === yearOf(useToday()) ? dayTitle : fullDate)(day);
-  const { data: meetups, isError, refetch } = useDayMeetupsQuery(day);
+  const { data, isError } = useDayMeetupsQuery(day);
+  const meetups = isError ? undefined : data;
   const sheet = useRef<BottomSheet>(null);
 
   const close = (): void => void dispatch(closeDay());
@@ -52,7 +53,9 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
   );
 
   // It waits for the read, so as to rise straight to its height.
-  if (!meetups && !isError) return null;
+  const [hasRisen, setHasRisen] = useState(false);
+  if (!hasRisen && (data || isError)) setHasRisen(true);
+  if (!hasRisen) return null;
   return (
     <View
       role="dialog"
@@ -83,7 +86,7 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
               <DayCard key={meetup.id} meetup={meetup} />
             ))}
             {meetups?.length === 0 && <EmptyNote message={text.calendar.emptyDay} />}
-            {isError && <Button label={text.common.tryAgain} onPress={refetch} />}
+            {isError && <ReadFailure />}
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

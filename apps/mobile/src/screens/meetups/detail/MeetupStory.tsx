@@ -25,8 +25,8 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
   const { width } = useFriendColumns();
   const isPlanned = useIsPlanned(startAt);
 
-  function showMeetupsWith({ id, name }: FriendFace): void {
-    navigation.dispatch(StackActions.push("FriendMeetups", { friendId: id, name }));
+  function showMeetupsWith({ id }: FriendFace): void {
+    navigation.dispatch(StackActions.push("FriendMeetups", { friendId: id }));
   }
 
   return (

@@ -1,6 +1,6 @@
 import type { RecentFriend } from "@meetup/model";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Character } from "../../../components/Character";
@@ -8,7 +8,7 @@ import { Field } from "../../../components/Field";
 import { Icon } from "../../../components/Icon";
 import { SearchBox } from "../../../components/SearchBox";
 import { Text } from "../../../components/Text";
-import { useDiary, useNow } from "../../../state/hooks";
+import { useDiary } from "../../../state/hooks";
 import { useRecentFriendsQuery } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
@@ -32,9 +32,7 @@ export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode
   const text = useText();
   const navigation = useNavigation();
   const diary = useDiary();
-  // The order is that of the moment the editor opened, so that tiles never trade places.
-  const [openedAt] = useState(useNow());
-  const { data: friends = NO_FRIENDS } = useRecentFriendsQuery(openedAt);
+  const { data: friends = NO_FRIENDS } = useRecentFriendsQuery();
   const { columns, width } = useFriendColumns();
   const { shown, hiddenCount, needsFilter, filter, setFilter, showMore } = useFriendChoices(
     friends,

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { EmptyNote } from "../../../components/EmptyNote";
-import { BackButton, Header } from "../../../components/Header";
-import { Screen } from "../../../components/Screen";
+import { NotReady } from "../../../components/NotReady";
 import { useText } from "../../../text/catalogue";
 import type { ScreenProps } from "../../routes";
 import { MeetupForm } from "./MeetupForm";
@@ -14,17 +13,8 @@ export function MeetupEditorScreen({ route }: ScreenProps<"MeetupEditor">): Reac
   if (typeof start === "object")
     return <MeetupForm start={start} isMemoWanted={focus === "memo"} />;
   return (
-    <Screen
-      header={
-        <Header
-          title={text.editor.editTitle}
-          leading={start === "loading" ? null : <BackButton />}
-        />
-      }
-    >
-      {start !== "loading" && (
-        <EmptyNote message={start === "gone" ? text.notices.meetupGone : text.notices.readFailed} />
-      )}
-    </Screen>
+    <NotReady title={text.editor.editTitle}>
+      {start === "gone" && <EmptyNote message={text.notices.meetupGone} />}
+    </NotReady>
   );
 }

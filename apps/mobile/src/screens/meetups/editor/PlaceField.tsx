@@ -19,7 +19,7 @@ export function PlaceField({ place, problem, change }: Props): ReactNode {
   const text = useText();
   // Suggestions outlast the focus, or the tap that takes one would first make them vanish.
   const [isSuggesting, setIsSuggesting] = useState(false);
-  const { data: places } = usePlacesQuery(place, { skip: !isSuggesting });
+  const { data: places } = usePlacesQuery(place, { skip: !isSuggesting, isOptional: true });
   const suggestions = isSuggesting ? places?.filter((known) => known !== place) : [];
 
   function enter(entered: string, isTyped: boolean): void {

@@ -1,8 +1,7 @@
-import type { Diary } from "@meetup/diary";
 import { blankMeetupDraft, draftOfMeetup, type DateKey, type MeetupDraft } from "@meetup/model";
-import { useEffect, useState } from "react";
+import { useId, useState } from "react";
 import { useStore } from "react-redux";
-import { useDiary } from "../../../state/hooks";
+import { useMeetupWithDraftQuery } from "../../../state/queries/meetups";
 import type { AppState } from "../../../state/store";
 
 export interface EditorStart {
@@ -12,31 +11,24 @@ export interface EditorStart {
   isNew: boolean;
 }
 
-type Outcome = EditorStart | "loading" | "gone" | "failed";
+type Outcome = EditorStart | "gone" | undefined;
 
-async function readStart(diary: Diary, meetupId: string): Promise<Outcome> {
-  const [meetup, kept] = await Promise.all([
-    diary.meetups.get(meetupId),
-    diary.drafts.get(meetupId),
-  ]);
-  const untouched = meetup && draftOfMeetup(meetup);
-  const draft = kept ?? untouched;
-  return draft ? { draft, untouched, isNew: meetup === null } : "gone";
-}
-
-/** What the editor opens with. It is read fresh, never from the cache. */
+/** What the editor opens with, once it has been read. Later changes to the diary don't move it. */
 export function useEditorStart(meetupId: string, newOn: DateKey | undefined): Outcome {
-  const diary = useDiary();
   const store = useStore<AppState>();
   const [outcome, setOutcome] = useState<Outcome>(() => {
-    if (newOn === undefined) return "loading";
+    if (newOn === undefined) return undefined;
     const draft = blankMeetupDraft(meetupId, newOn, store.getState().now);
     return { draft, untouched: draft, isNew: true };
   });
 
-  useEffect(() => {
-    if (outcome === "loading")
-      readStart(diary, meetupId).then(setOutcome, () => setOutcome("failed"));
-  }, [diary, meetupId, outcome]);
+  const skip = outcome !== undefined;
+  const { data } = useMeetupWithDraftQuery({ meetupId, openingId: useId() }, { skip });
+  if (data && !skip) {
+    const [meetup, kept] = data;
+    const untouched = meetup && draftOfMeetup(meetup);
+    const draft = kept ?? untouched;
+    setOutcome(draft ? { draft, untouched, isNew: meetup === null } : "gone");
+  }
   return outcome;
 }

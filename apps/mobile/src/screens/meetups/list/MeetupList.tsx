@@ -2,7 +2,7 @@ import { monthKeyOf, type MeetupFilter, type MeetupSummary, type MonthKey } from
 import type { ReactNode } from "react";
 import { RowList } from "../../../components/RowList";
 import { Text } from "../../../components/Text";
-import { useMeetupPagesInfiniteQuery } from "../../../state/queries/meetups";
+import { useMeetupPages } from "../../../state/queries/meetups";
 import { useFormats } from "../../../text/formats";
 import { themedStyles } from "../../../theme/theme";
 import { SPACE } from "../../../theme/tokens";
@@ -34,9 +34,9 @@ export function MeetupList({
   filter: MeetupFilter;
   whenEmpty: ReactNode;
 }): ReactNode {
-  const { data, hasNextPage, fetchNextPage } = useMeetupPagesInfiniteQuery(filter);
-  if (!data) return null;
-  const items = withMonthHeadings(data.pages.flat());
+  const { meetups, readMore } = useMeetupPages(filter);
+  if (!meetups) return null;
+  const items = withMonthHeadings(meetups);
   if (items.length === 0) return whenEmpty;
   return (
     <RowList
@@ -46,7 +46,7 @@ export function MeetupList({
       renderItem={(item) =>
         typeof item === "string" ? <MonthHeading month={item} /> : <MeetupRow meetup={item} />
       }
-      onNearEnd={hasNextPage ? fetchNextPage : undefined}
+      onNearEnd={readMore}
     />
   );
 }

@@ -7,7 +7,7 @@ import { Header } from "../../../components/Header";
 import { Screen } from "../../../components/Screen";
 import { SearchBox } from "../../../components/SearchBox";
 import { useToday } from "../../../state/hooks";
-import { useMeetupPagesInfiniteQuery } from "../../../state/queries/meetups";
+import { useMeetupPages } from "../../../state/queries/meetups";
 import { useText } from "../../../text/catalogue";
 import { READING_WIDTH, SPACE } from "../../../theme/tokens";
 import { useAddMeetup } from "../use-add-meetup";
@@ -25,8 +25,8 @@ export function MeetupsScreen(): ReactNode {
   const add = { label: text.meetups.add, onPress: () => addMeetup(today) };
 
   // This also keeps the unfiltered list in the cache, for when the search is cleared.
-  const { data: everything } = useMeetupPagesInfiniteQuery({ order, search: "" });
-  if (everything?.pages[0]?.length === 0) {
+  const { meetups: everything } = useMeetupPages({ order, search: "" });
+  if (everything?.length === 0) {
     return (
       <Screen header={<Header title={text.common.tabs.Meetups} />}>
         <EmptyNote message={text.list.empty} action={add} />

@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { TABLES, tablesChanged } from "../state/cache";
+import { useAppDispatch } from "../state/hooks";
+import { useText } from "../text/catalogue";
+import { EmptyNote } from "./EmptyNote";
+
+/** Stands in for whatever couldn't be read. Its button has everything in view read again. */
+export function ReadFailure(): ReactNode {
+  const text = useText();
+  const dispatch = useAppDispatch();
+  const action = { label: text.common.tryAgain, onPress: () => dispatch(tablesChanged(TABLES)) };
+  return (
+    <View role="alert" style={styles.fill}>
+      <EmptyNote message={text.notices.readFailed} action={action} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

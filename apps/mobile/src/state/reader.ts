@@ -1,0 +1,15 @@
+import { createContext } from "react";
+import type { Revisions } from "./cache";
+
+/** A read is stale while it shows what it read before the latest change. */
+export type Trouble = "failed" | "stale";
+
+/** The screen on whose behalf a read is made. */
+export interface Reader {
+  /** They stand still while the screen is hidden, and so do its reads. */
+  revisions: Revisions;
+  /** The trouble lasts until the returned function is called. */
+  report(trouble: Trouble): () => void;
+}
+
+export const ReaderContext = createContext<Reader | null>(null);

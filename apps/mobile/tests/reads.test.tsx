@@ -1,0 +1,112 @@
+// When a screen reads, and what it shows until it has.
+
+import { fireEvent, screen } from "@testing-library/react-native";
+import { buttonNames, clock, database, fillIn, press, settle } from "./support";
+import { launchWithMeetups } from "./support/seed";
+
+const FAILED = "Couldn't read the diary, try again";
+const TABLES = ["profile", "friends", "purposes", "meetups"];
+const mislay = () => TABLES.forEach((it) => database.query(`ALTER TABLE ${it} RENAME TO x${it}`));
+const putBack = () => TABLES.forEach((it) => database.query(`ALTER TABLE x${it} RENAME TO ${it}`));
+
+const tab = (name) => () => press(name, "tab");
+const tap = (name) => () => press(name);
+const MEETUP = /Place not set, Mina/;
+
+async function rename(from, to) {
+  await press("Friends", "tab");
+  await press(new RegExp(`^${from}, `));
+  await fillIn("Name", to);
+  await press("Save");
+}
+
+describe("a screen that can't read says so, has a way back, and can try again", () => {
+  // The steps before the reads fail, the step after, the way back, and a control that needs the read.
+  test.each([
+    ["Meetups", [], tab("Meetups"), null, MEETUP],
+    ["Stats", [], tab("Stats"), null, /^Mina, Last met/],
+    ["Friends", [], tab("Friends"), null, /^Mina, 1 meetup/],
+    ["Settings", [], tap("Settings"), "Back", "Add purpose"],
+    ["the year", [], tap(/show the year$/), "Close", "Jan, 1 meetup in 2027"],
+    ["a day", [], tap(/January 12, 2027/), "Close", MEETUP],
+    ["a new meetup", [], tap("Add meetup"), "Cancel", "New friend"],
+    ["a meetup", [tab("Meetups")], tap(MEETUP), "Back", "Edit"],
+    ["its editor", [tab("Meetups"), tap(MEETUP)], tap("Edit"), "Back", "Save"],
+    [
+      "its friend's meetups",
+      [tab("Meetups"), tap(MEETUP)],
+      tap("Meetups with Mina"),
+      "Back",
+      MEETUP,
+    ],
+    ["a friend's editor", [tab("Friends")], tap(/^Mina, /), "Back", "Save"],
+  ])("%s", async (_name, before, open, back, wanted) => {
+    await launchWithMeetups([["2027-01-12T12:00", "Mina"]]);
+    for (const step of before) await step();
+    mislay();
+    await open();
+    expect(screen.getByText(FAILED)).toBeOnTheScreen();
+    if (back) expect(screen.getByRole("button", { name: back })).toBeOnTheScreen();
+    await press("Try again");
+    expect(screen.getByText(FAILED)).toBeOnTheScreen();
+    putBack();
+    await press("Try again");
+    expect(screen.queryByText(FAILED)).toBeNull();
+    expect(screen.getAllByRole("button", { name: wanted })).not.toEqual([]);
+  });
+});
+
+test("a hidden screen reads nothing, and never shows the old name as it catches up", async () => {
+  await launchWithMeetups([["2027-01-12T12:00", "Mina"]]);
+  for (const name of ["Meetups", "Stats"]) await press(name, "tab");
+  const statements = await database.statementsDuring(() => rename("Mina", "Nina"));
+  expect(statements.filter((sql) => /hasPhotos|purposeLabel|JOIN purposes/.test(sql))).toEqual([]);
+
+  for (const name of ["Meetups", "Stats", "Calendar"]) {
+    const answer = database.holdAnswers();
+    await press(name, "tab");
+    for (const old of screen.queryAllByText(/Mina/)) expect(old).not.toBeVisible();
+    await settle(answer);
+    expect(screen.queryByText(/Mina/)).toBeNull();
+    expect(screen.getAllByText(/Nina/)[0]).toBeVisible();
+  }
+  expect(await database.statementsDuring(tab("Meetups"))).toEqual([]);
+});
+
+test("a list reads a page at a time, and is read again in one query however long it is", async () => {
+  const times = Array.from({ length: 130 }, (_, at) => `${1900 + at}-01-01T12:00`);
+  await launchWithMeetups(times.map((time) => [time, "Mina"]));
+  await press("Meetups", "tab");
+  const list = () => screen.root.queryAll(({ props }) => props.onEndReached)[0];
+  const rows = () => list().props.data.filter(({ id }) => id);
+  for (const count of [60, 90, 120]) {
+    const statements = await database.statementsDuring(() =>
+      fireEvent(list(), "endReached").then(() => settle()),
+    );
+    expect(statements).toEqual([expect.stringMatching(/\) < \(/)]);
+    expect(new Set(rows().map(({ id }) => id)).size).toBe(count);
+  }
+
+  await rename("Mina", "Nina");
+  const statements = await database.statementsDuring(tab("Meetups"));
+  // The other is the first page, which tells an empty diary from a search that finds nothing.
+  expect(statements).toHaveLength(2);
+  expect(rows().map(({ friends }) => friends[0].name)).toEqual(Array(120).fill("Nina"));
+});
+
+test.each([
+  ["Friends", /^Mina, 2 meetups/],
+  ["Stats", /^Mina, Last met Jan 20, 2027, Today/],
+])("%s is read again when a plan begins, and not each minute", async (name, afterwards) => {
+  await launchWithMeetups([
+    ["2027-01-12T12:00", "Mina"],
+    ["2027-01-20T10:30", "Mina"],
+  ]);
+  await press(name, "tab");
+  await clock.advance(1);
+  for (const minutes of [1, 1, 20])
+    expect(await database.statementsDuring(() => clock.advance(minutes))).toEqual([]);
+  expect(buttonNames(afterwards)).toEqual([]);
+  await clock.set("2027-01-20T10:30");
+  expect(buttonNames(afterwards)).toHaveLength(1);
+});
