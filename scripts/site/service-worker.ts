@@ -27,7 +27,10 @@ async function takeOverIfAlone(): Promise<void> {
   if (tabs.length === 1) await self.skipWaiting();
 }
 
-precacheAndRoute(SITE_FILES, { ignoreURLParametersMatching: [/./] });
+// Whatever follows a "?" is ignored. Workbox's own option for that misses a "?" that ends the address.
+precacheAndRoute(SITE_FILES, {
+  urlManipulation: ({ url }) => [new URL(url.pathname.replace(/\/$/, "/index.html"), url)],
+});
 
 // So that even the first visit carries on without the server.
 self.addEventListener("activate", (event) => event.waitUntil(self.clients.claim()));
