@@ -44,6 +44,11 @@ const NATIVE_CALLS = {
   importNames: ["Alert", "AppState", "BackHandler", "Linking", "NativeModules", "Share"],
   message: "Only src/device/ may use a native module.",
 };
+const BARE_INPUT = {
+  name: "react-native",
+  importNames: ["TextInput"],
+  message: "Use TextField, SearchBox or LimitedInput, which refuse a huge paste.",
+};
 const SAMPLE: Ban = {
   regex: "^@meetup/sample(/|$)",
   message: "Only edition.demo.ts may use the sample generator.",
@@ -62,7 +67,7 @@ function ban(files: string, ...bans: Ban[]): OxlintOverride {
       message: "Import a package by its name.",
     },
   ];
-  const paths = bans.includes(NATIVE) ? [NATIVE_CALLS] : [];
+  const paths = bans.includes(NATIVE) ? [NATIVE_CALLS, BARE_INPUT] : [];
   return { files: [files], rules: { "no-restricted-imports": ["error", { paths, patterns }] } };
 }
 

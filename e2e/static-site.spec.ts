@@ -110,6 +110,7 @@ test.describe("once installed", () => {
     await addFriend(page, "Mina");
     for (const place of ["Café", "Market"]) await logMeetup(page, { friends: ["Mina"], place });
     await tap(page, /Café/);
+    await expectAccessible(page);
     await tap(page, "Edit");
     await fillMeetup(page, { place: "Bakery" });
     await save(page);
