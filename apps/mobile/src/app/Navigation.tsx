@@ -45,7 +45,8 @@ export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
       }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // iOS 26 would take any swipe to the right as Back, also one across a photo or a row.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ route, children }) => (
           <ReadScope routeKey={route.key}>{children}</ReadScope>
         )}
