@@ -4,6 +4,7 @@ import {
   buttonNames,
   clock,
   fillIn,
+  keyboard,
   launchWith,
   logMeetup,
   press,
@@ -49,6 +50,7 @@ test("the list is grouped by month, turns round, and searches as the user types"
   expect(places()).toEqual(["Market", "Café", "Park"]);
   await fillIn("Search", "mina CAFE");
   expect(places()).toEqual(["Café"]);
+  expect(keyboard.covers(screen.getByRole("button", { name: /Café/ }))).toBe(false);
   await fillIn("Search", "zzz");
   expect(screen.getByText("No meetups match your search")).toBeVisible();
   await fillIn("Search", "z".repeat(201));
