@@ -18,6 +18,11 @@ test("acceptance 9: the friend met most has the first and larger bubble", async 
   ]);
   await openStats("All time");
   expect((widthOf("1. Mina, 3 meetups") / widthOf("2. Joon, 1 meetup")) ** 2).toBeCloseTo(3);
+  for (const bubble of screen.getAllByRole("img", { name: /^\d\. / })) {
+    const [canvas] = bubble.queryAll(({ type }) => type === "RNSVGSvgView");
+    const [disc] = bubble.queryAll(({ type }) => type === "RNSVGCircle");
+    expect(StyleSheet.flatten(canvas.props.style).width).toBeGreaterThanOrEqual(disc.props.r * 2);
+  }
   expect(card("Longest unseen").getByRole("button", { name: /^Joon, .*, 18 days/ })).toBeVisible();
   expect(
     card("Most recently met").getByRole("button", { name: /^Mina, .*, 1 day ago/ }),

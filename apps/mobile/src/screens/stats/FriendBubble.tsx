@@ -55,7 +55,8 @@ export function FriendBubble({
         entrance,
       ]}
     >
-      <Svg width={size} height={size} style={styles.disc} aria-hidden>
+      {/* On a phone the library cuts a size down to whole points, and the disc's edge with it. */}
+      <Svg width={Math.ceil(size)} height={Math.ceil(size)} style={styles.disc} aria-hidden>
         <Circle
           cx={radius}
           cy={radius}
@@ -81,5 +82,5 @@ export function FriendBubble({
 
 const styles = StyleSheet.create({
   bubble: { position: "absolute", alignItems: "center", justifyContent: "center" },
-  disc: { position: "absolute", zIndex: -1 },
+  disc: { position: "absolute", left: 0, top: 0, zIndex: -1 },
 });

@@ -6,6 +6,8 @@ import { COLUMN_WIDTH, DayFlow } from "./DayFlow";
 import { numberMiddle, type Geometry } from "./geometry";
 
 const MOST_LINES = 5;
+// Android rounds a line's height up, so the least error in a float would add a pixel to each row.
+const ROUNDING_MARGIN = 0.001;
 
 /** Takes the place of one day, and hangs down over the weeks below it. */
 function Column({ numbers, geometry }: { numbers: string; geometry: Geometry }): ReactNode {
@@ -13,7 +15,7 @@ function Column({ numbers, geometry }: { numbers: string; geometry: Geometry }):
   const { rowHeight, numberSize } = geometry;
   const measures = {
     fontSize: numberSize,
-    lineHeight: rowHeight,
+    lineHeight: rowHeight - ROUNDING_MARGIN,
     height: rowHeight * (MOST_LINES + 0.5),
     marginBottom: -rowHeight * (MOST_LINES - 0.5),
   };
