@@ -65,7 +65,8 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
       get: repository.profile.get,
       save: async (changes) => {
         await repository.profile.save(valid(preferenceChangesSchema, changes), timestamp());
-        void reminders.settle();
+        const mayNeedPermission = changes.reminderEnabled || "reminderDelayHours" in changes;
+        void (mayNeedPermission ? reminders.settleAndAsk() : reminders.settle());
       },
     },
     friends: {

@@ -8,9 +8,11 @@ export {
   type SqlConnection,
   type SqlValue,
 } from "@meetup/storage";
-export type { BackupReport } from "./backup/back-up.ts";
-export { BackupError, type BackupProblem, type RecordPlace } from "./backup/problems.ts";
-export type { CheckedBackup, RestoreSummary } from "./backup/restore.ts";
+export type { BackupReport } from "./backup/archive.ts";
+export type { BackupStatus } from "./backup/backups.ts";
+export type { Flaw } from "./backup/flaws.ts";
+export { BackupError, type BackupProblem } from "./backup/problems.ts";
+export type { CheckedBackup, RestoreReview, RestoreSummary } from "./backup/restore.ts";
 export type { Task } from "./backup/task.ts";
 export { openDiary, type Diary } from "./diary.ts";
 export type { PickedPhoto, ShrunkPhoto } from "./photo-import.ts";

@@ -1,7 +1,7 @@
-import { createQueue, reminderTime, type Meetup } from "@meetup/model";
+import { createQueue, reminderTime, wantedReminders, type Meetup } from "@meetup/model";
 import type { Context } from "./context.ts";
 import type { Permission } from "./ports.ts";
-import { settleReminders } from "./settle-reminders.ts";
+import { listCandidates, settleReminders } from "./settle-reminders.ts";
 
 /** Nothing here throws or holds up a save: a reminder that fails is tried again at the next turn. */
 export interface ReminderKeeper {
@@ -12,6 +12,8 @@ export interface ReminderKeeper {
   settle(): Promise<void>;
   /** Also asks for permission, if this meetup is the first to need it. */
   settleAfterSaving(meetup: Pick<Meetup, "startAt" | "memo">): Promise<void>;
+  /** Also asks for permission, if any meetup needs it: for the toggle, a restore or an import. */
+  settleAndAsk(): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -27,23 +29,28 @@ export function createReminderKeeper(context: Context): ReminderKeeper {
     await settle();
   }
 
-  async function askIfNeededBy({ startAt, memo }: Pick<Meetup, "startAt" | "memo">): Promise<void> {
+  /** Asks if any meetup, or the one given, is owed a reminder. */
+  async function askIfOwed(saved?: Pick<Meetup, "startAt" | "memo">): Promise<void> {
     const { reminderEnabled, reminderDelayHours } = await repository.profile.get();
-    if (
-      reminderEnabled &&
-      memo === "" &&
-      reminderTime(startAt, reminderDelayHours, timeZone()) > clock()
-    )
-      await ask();
+    if (!reminderEnabled || (saved && saved.memo !== "")) return;
+    const [now, zone] = [clock(), timeZone()];
+    const isOwed = saved
+      ? reminderTime(saved.startAt, reminderDelayHours, zone) > now
+      : wantedReminders(await listCandidates(context, []), reminderDelayHours, now, zone).length >
+        0;
+    if (isOwed) await ask();
+  }
+
+  async function settleAndAsk(saved?: Pick<Meetup, "startAt" | "memo">): Promise<void> {
+    await Promise.allSettled([settle(), askIfOwed(saved)]);
   }
 
   return {
     permission: reminders.permission,
     requestPermission: () => ask().catch(() => undefined),
     settle,
-    settleAfterSaving: async (meetup) => {
-      await Promise.allSettled([settle(), askIfNeededBy(meetup)]);
-    },
+    settleAfterSaving: settleAndAsk,
+    settleAndAsk: () => settleAndAsk(),
     clear: () => inTurn(reminders.cancelAll),
   };
 }

@@ -5,6 +5,14 @@ import type { SystemReminder } from "./ports.ts";
 // Further back than the longest delay plus any clock change.
 const LOOK_BACK_MS = 12 * 3_600_000;
 
+/** The meetups that have a reminder or may be owed one, and those in `meetupIds`. */
+export function listCandidates(
+  { repository, clock, timeZone }: Context,
+  meetupIds: readonly string[],
+): Promise<ReminderRecord[]> {
+  return repository.reminders.list(wallTimeAt(clock() - LOOK_BACK_MS, timeZone()), meetupIds);
+}
+
 /** Brings the system's reminders, and the diary's record of them, in line with the rules. */
 export async function settleReminders(context: Context): Promise<void> {
   const { repository, reminders, reminderText } = context;
@@ -15,8 +23,8 @@ export async function settleReminders(context: Context): Promise<void> {
 
   const now = context.clock();
   const zone = context.timeZone();
-  const meetups = await repository.reminders.list(
-    wallTimeAt(now - LOOK_BACK_MS, zone),
+  const meetups = await listCandidates(
+    context,
     inSystem.map((reminder) => reminder.meetupId),
   );
   const wanted = isOn ? wantedReminders(meetups, reminderDelayHours, now, zone) : [];

@@ -1,3 +1,4 @@
+import type { Difference, Side } from "@meetup/model";
 import type { BackupSink, BackupSource, Diary, RestoreSummary } from "../src/index.ts";
 
 export interface MemorySink extends BackupSink {
@@ -31,6 +32,13 @@ export async function backupOf(diary: Diary): Promise<Uint8Array<ArrayBuffer>> {
   return sink.bytes();
 }
 
-export async function restoreInto(diary: Diary, backup: Uint8Array): Promise<RestoreSummary> {
-  return (await diary.backups.check(memorySource(backup))).restore();
+/** `pick` gives the side to pick for a difference, or nothing to leave its default. */
+export async function restoreInto(
+  diary: Diary,
+  backup: Uint8Array,
+  pick: (difference: Difference) => Side | undefined = () => undefined,
+): Promise<RestoreSummary> {
+  const { review, restore } = await diary.backups.check(memorySource(backup));
+  const { differences } = review();
+  return restore({}, new Map(differences.map((one) => [one.key, pick(one) ?? one.byDefault])));
 }

@@ -44,8 +44,8 @@ export {
 } from "./forms/meetup-form.ts";
 export { checkPurpose, labelTwin, type PurposeDraft } from "./forms/purpose-form.ts";
 export { greetingFor, recentSpan, type Activity, type Greeting } from "./greeting.ts";
+export { groupBy } from "./group-by.ts";
 export { COLOR_COUNT, FACE_COUNT, PHOTO_LIMIT, REMINDER_DELAYS, TEXT_LIMITS } from "./limits.ts";
-export { planMerge, type Merge } from "./merge.ts";
 export { byName, compareKeys, compareNames } from "./names.ts";
 export { PHOTO_LONG_EDGE, wallTimeOfExif, withItemAt } from "./photo-intake.ts";
 export { PHOTO_FOLDER, photoFileUri, type PhotoFormat } from "./photo-names.ts";
@@ -67,7 +67,7 @@ export {
   type Meetup,
   type MeetupFriend,
 } from "./records/meetup.ts";
-export { photoSchema, type Photo, type PhotoFile } from "./records/photo.ts";
+export { isNamedById, photoSchema, type Photo, type PhotoFile } from "./records/photo.ts";
 export {
   preferenceChangesSchema,
   profileSchema,
@@ -82,6 +82,15 @@ export {
   type ReminderRecord,
   type ReminderState,
 } from "./reminders.ts";
+export { compareWithBackup, type Comparison, type DiaryHere } from "./restore/compare.ts";
+export {
+  pickedSide,
+  type Difference,
+  type Picks,
+  type Side,
+  type WholeMeetup,
+} from "./restore/differences.ts";
+export { planRestore } from "./restore/plan.ts";
 export { foldText } from "./search/fold.ts";
 export { markMatches, type TextRun } from "./search/marks.ts";
 export { matchesSearch, searchable, searchPhrase, searchWords } from "./search/search.ts";

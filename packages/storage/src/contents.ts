@@ -1,8 +1,18 @@
-import { planMerge, type DiaryContents, type Merge } from "@meetup/model";
+import {
+  compareWithBackup,
+  planRestore,
+  type Comparison,
+  type DiaryContents,
+  type DiaryHere,
+  type Picks,
+} from "@meetup/model";
 import type { Database } from "./database.ts";
-import { putProfile, readProfile } from "./profile.ts";
+import { makeWayFor } from "./meetup-writes.ts";
+import { putMilestone, readMilestone } from "./milestones.ts";
+import type { ReleasedFiles } from "./photos.ts";
+import { changeProfile, readProfile } from "./profile.ts";
 import { readPurposes } from "./purposes.ts";
-import type { Sql } from "./sql.ts";
+import { onlyRow, type Sql } from "./sql.ts";
 import {
   friendMergeTable,
   friendTable,
@@ -12,13 +22,30 @@ import {
   putRecords,
 } from "./tables.ts";
 
+interface Backup {
+  contents: DiaryContents;
+  exportedAt: string;
+}
+
+interface Restored {
+  comparison: Comparison;
+  /** The photos of the versions that were replaced. The new ones, or a draft, may still use some. */
+  released: ReleasedFiles;
+}
+
 /** The whole diary at once, which only a backup or a restore needs. */
 export interface ContentsStore {
   /** As of one moment, oldest first. */
   read(): Promise<DiaryContents>;
-  /** Compares and adds in one transaction, so that no write can come between the two. */
-  merge(incoming: DiaryContents): Promise<Merge>;
+  readHere(): Promise<DiaryHere>;
+  /** The meetups logged or edited after a timestamp, and the earliest such change. */
+  changedSince(since: string): Promise<{ meetups: number; earliest: string | null }>;
+  /** Compares and writes in one transaction, so that no other write can come between the two. */
+  restore(backup: Backup, picks: Picks, restoredAt: string): Promise<Restored>;
 }
+
+const CHANGED_SINCE =
+  "SELECT count(*) AS meetups, min(updatedAt) AS earliest FROM meetups WHERE updatedAt > ?";
 
 async function readContents(sql: Sql): Promise<DiaryContents> {
   return {
@@ -35,15 +62,37 @@ async function readContents(sql: Sql): Promise<DiaryContents> {
   };
 }
 
+async function readHere(sql: Sql): Promise<DiaryHere> {
+  return {
+    ...(await readContents(sql)),
+    hasSetCharacter: (await readMilestone(sql, "characterSet")) !== null,
+    hasSetReminders: (await readMilestone(sql, "remindersSet")) !== null,
+  };
+}
+
+async function restore(sql: Sql, backup: Backup, picks: Picks, now: string): Promise<Restored> {
+  const diary = await readHere(sql);
+  const comparison = compareWithBackup(diary, backup.contents, picks);
+  const { records, replaced, preferences } = planRestore(comparison, picks);
+  await makeWayFor(sql, replaced);
+  await putRecords(sql, records);
+
+  // An empty diary becomes the backup's: as old as it, and backed up by it.
+  const wasEmpty = diary.meetups.length === 0;
+  const { createdAt } = wasEmpty ? backup.contents.profile : diary.profile;
+  await changeProfile(sql, { ...preferences, createdAt }, now);
+  if (wasEmpty) await putMilestone(sql, "lastBackup", backup.exportedAt);
+
+  const replacedIds = new Set(replaced.map(({ id }) => id));
+  const photos = diary.photos.filter(({ meetupId }) => replacedIds.has(meetupId));
+  return { comparison, released: photos.map(({ fileUri }) => fileUri) };
+}
+
 export function createContentsStore(db: Database): ContentsStore {
   return {
     read: () => db.read(readContents),
-    merge: (incoming) =>
-      db.write(async (sql) => {
-        const merge = planMerge(await readContents(sql), incoming);
-        await putRecords(sql, merge.additions);
-        await putProfile(sql, merge.profile);
-        return merge;
-      }),
+    readHere: () => db.read(readHere),
+    changedSince: (since) => db.read((sql) => onlyRow(sql, CHANGED_SINCE, [since])),
+    restore: (backup, picks, now) => db.write((sql) => restore(sql, backup, picks, now)),
   };
 }

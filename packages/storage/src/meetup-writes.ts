@@ -1,4 +1,4 @@
-import { dateKeyOf, type ValidMeetup, type WallTime } from "@meetup/model";
+import { dateKeyOf, type Meetup, type ValidMeetup, type WallTime } from "@meetup/model";
 import type { Database } from "./database.ts";
 import { deleteDraft } from "./drafts.ts";
 import { writeReleasingFiles, type ReleasedFiles } from "./photos.ts";
@@ -12,10 +12,22 @@ export interface MeetupWrites {
 }
 
 // At a new time a meetup is owed a new reminder, even if the old one has fired.
-const FORGET_REMINDER_IF_MOVED = `
+const FORGET_REMINDERS_IF_MOVED = `
   UPDATE meetups SET reminderId = NULL, reminderAt = NULL,
     reminderState = iif(reminderState = 'scheduled', 'cancelled', 'none')
-  WHERE id = ? AND startAt <> ?`;
+  FROM json_each(?) WHERE meetups.id = value ->> 0 AND startAt <> value ->> 1`;
+
+/** Clears the way for new versions of these meetups, with their links and photos. */
+export async function makeWayFor(
+  sql: Sql,
+  meetups: readonly Pick<Meetup, "id" | "startAt">[],
+): Promise<void> {
+  const rows = [JSON.stringify(meetups.map(({ id, startAt }) => [id, startAt]))];
+  const ids = "(SELECT value ->> 0 FROM json_each(?))";
+  await sql.run(FORGET_REMINDERS_IF_MOVED, rows);
+  await sql.run(`DELETE FROM meetupFriends WHERE meetupId IN ${ids}`, rows);
+  await sql.run(`DELETE FROM photos WHERE meetupId IN ${ids}`, rows);
+}
 
 /** `createdAt` orders the meetups at one time, so it moves on even if the clock has gone back. */
 async function afterOthersAt(sql: Sql, startAt: WallTime, savedAt: string): Promise<string> {
@@ -30,9 +42,7 @@ export function createMeetupWrites(db: Database): MeetupWrites {
     save: ({ friendIds, photos, ...meetup }, savedAt) =>
       writeReleasingFiles(db, meetup.id, async (sql) => {
         const meetupId = meetup.id;
-        await sql.run(FORGET_REMINDER_IF_MOVED, [meetupId, meetup.startAt]);
-        await sql.run("DELETE FROM meetupFriends WHERE meetupId = ?", [meetupId]);
-        await sql.run("DELETE FROM photos WHERE meetupId = ?", [meetupId]);
+        await makeWayFor(sql, [meetup]);
         const createdAt = await afterOthersAt(sql, meetup.startAt, savedAt);
         await putRecords(sql, {
           meetups: [

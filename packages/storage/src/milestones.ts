@@ -9,19 +9,18 @@ export interface MilestoneStore {
   save(name: Milestone, at: string): Promise<void>;
 }
 
+export async function readMilestone(sql: Sql, name: Milestone): Promise<string | null> {
+  const [row] = await sql.all<{ at: string }>("SELECT at FROM milestones WHERE name = ?", [name]);
+  return row?.at ?? null;
+}
+
 export function putMilestone(sql: Sql, name: Milestone, at: string): Promise<void> {
   return sql.run("INSERT OR REPLACE INTO milestones (name, at) VALUES (?, ?)", [name, at]);
 }
 
 export function createMilestoneStore(db: Database): MilestoneStore {
   return {
-    get: (name) =>
-      db.read(async (sql) => {
-        const [row] = await sql.all<{ at: string }>("SELECT at FROM milestones WHERE name = ?", [
-          name,
-        ]);
-        return row?.at ?? null;
-      }),
+    get: (name) => db.read((sql) => readMilestone(sql, name)),
     save: (name, at) => db.write((sql) => putMilestone(sql, name, at)),
   };
 }

@@ -25,15 +25,20 @@ export function putProfile(sql: Sql, profile: Profile): Promise<void> {
   return profileTable.put(sql, [{ ...profile, id: PROFILE_ID }]);
 }
 
+export async function changeProfile(
+  sql: Sql,
+  changes: Partial<Profile>,
+  savedAt: string,
+): Promise<void> {
+  await putProfile(sql, { ...(await readProfile(sql)), ...changes });
+  for (const [milestone, fields] of SET_BY) {
+    if (fields.some((field) => field in changes)) await putMilestone(sql, milestone, savedAt);
+  }
+}
+
 export function createProfileStore(db: Database): ProfileStore {
   return {
     get: () => db.read(readProfile),
-    save: (changes, savedAt) =>
-      db.write(async (sql) => {
-        await putProfile(sql, { ...(await readProfile(sql)), ...changes });
-        for (const [milestone, fields] of SET_BY) {
-          if (fields.some((field) => field in changes)) await putMilestone(sql, milestone, savedAt);
-        }
-      }),
+    save: (changes, savedAt) => db.write((sql) => changeProfile(sql, changes, savedAt)),
   };
 }

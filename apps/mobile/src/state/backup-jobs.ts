@@ -1,119 +1,120 @@
-import { BackupError, type Diary, type Task } from "@meetup/diary";
+import {
+  BackupError,
+  faultOf,
+  type BackupSource,
+  type CheckedBackup,
+  type Diary,
+  type Task,
+} from "@meetup/diary";
+import type { Picks } from "@meetup/model";
 import {
   createBackupFile,
   pickBackupFile,
   removeBackupLeftovers,
 } from "../device/backup/backup-files";
+import { noteFailure, noting } from "../device/failures/failure-log";
 import { tapLightly } from "../device/haptics";
 import {
   backupHidden,
   backupStepped,
-  IDLE,
+  hasWarning,
   isFailure,
   type BackupJob,
   type Outcome,
 } from "./backup";
 import { TABLES, tablesChanged } from "./cache";
+import { cancelJob, isJobRunning, runJob, type Job } from "./jobs";
 import { showNotice } from "./notice";
 import type { AppDispatch, AppThunk } from "./store";
 
-/** The job under way, for the buttons that steer it. */
-interface Controls {
-  abort: AbortController;
-  answer?(isConfirmed: boolean): void;
+interface PendingReview {
+  backup: CheckedBackup;
+  answer(picks: Picks): void;
 }
 
-const running = new WeakMap<Diary, Controls>();
+// Outside the store, as a review can hold thousands of records.
+const reviews = new WeakMap<Diary, PendingReview>();
 
-/** Shows a job's progress, redrawing at most once for each percent. */
-function track(dispatch: AppDispatch, { abort }: Controls, job: BackupJob): Task {
-  let shown = -1;
-  function onProgress(fraction: number): void {
-    const percent = Math.floor(fraction * 100);
-    if (percent !== shown) dispatch(backupStepped({ name: "working", job, percent }));
-    shown = percent;
-  }
-  onProgress(0);
-  return { signal: abort.signal, onProgress };
-}
+const track = (dispatch: AppDispatch, job: Job, name: BackupJob): Task =>
+  job.track((percent) => dispatch(backupStepped({ name: "working", job: name, percent })));
 
-/** One job at a time. `work` resolves to null when the user backs out. */
-function runJob(
-  work: (dispatch: AppDispatch, diary: Diary, controls: Controls) => Promise<Outcome | null>,
-  explain: (error: unknown) => Outcome,
+/** `work` resolves to null when the user backs out. */
+function runBackupJob(
+  failure: "backupFailed" | "restoreFailed",
+  work: (dispatch: AppDispatch, diary: Diary, job: Job) => Promise<Outcome | null>,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, diary) => {
-    if (running.has(diary)) return;
-    const controls: Controls = { abort: new AbortController() };
-    running.set(diary, controls);
-    dispatch(backupStepped({ name: "picking" }));
-    const outcome = await work(dispatch, diary, controls).catch((error: unknown) =>
-      controls.abort.signal.aborted ? null : explain(error),
+  return (dispatch, getState) =>
+    dispatch(
+      runJob(async (job, diary) => {
+        dispatch(backupStepped({ name: "picking" }));
+        const outcome = await work(dispatch, diary, job).catch((error: unknown) => {
+          if (job.signal.aborted) return null;
+          noteFailure(failure, error);
+          const problem = error instanceof BackupError ? error.problem : null;
+          return { code: failure, problem, fault: faultOf(error) };
+        });
+        dispatch(backupStepped({ name: "idle", outcome }));
+        if (!outcome) return;
+        if (!isFailure(outcome)) tapLightly();
+        if (getState().backup.isShown) return;
+        dispatch(showNotice(hasWarning(outcome) ? "backedUpInPart" : outcome.code));
+      }),
     );
-    running.delete(diary);
-    dispatch(backupStepped(outcome ? { name: "idle", outcome } : IDLE));
-    if (outcome && !isFailure(outcome)) tapLightly();
-    if (outcome && !getState().backup.isShown) dispatch(showNotice(outcome.code));
-  };
 }
 
 export const startBackup = (): AppThunk<Promise<void>> =>
-  runJob(
-    async (dispatch, { backups }, controls) => {
-      const sink = await createBackupFile(backups.fileName());
-      if (!sink) return null;
-      const report = await backups.backUp(sink, track(dispatch, controls, "backUp"));
-      dispatch(tablesChanged(["profile"]));
-      return { code: "backedUp", report };
-    },
-    () => ({ code: "backupFailed" }),
-  );
+  runBackupJob("backupFailed", async (dispatch, { backups }, job) => {
+    const sink = await createBackupFile(backups.fileName());
+    if (!sink) return null;
+    const report = await backups.backUp(sink, track(dispatch, job, "backUp"));
+    dispatch(tablesChanged(["profile"]));
+    return { code: "backedUp", report };
+  });
 
-export const startRestore = (): AppThunk<Promise<void>> =>
-  runJob(
-    async (dispatch, { backups }, controls) => {
-      const source = await pickBackupFile().catch((error: unknown) => {
+/** Resolves to the user's picks, or rejects once the job is cancelled. */
+function askForPicks(diary: Diary, backup: CheckedBackup, { signal }: Job): Promise<Picks> {
+  signal.throwIfAborted();
+  return new Promise<Picks>((answer, reject) => {
+    reviews.set(diary, { backup, answer });
+    signal.addEventListener("abort", reject);
+  }).finally(() => reviews.delete(diary));
+}
+
+/** Asks for a file, unless it is given one. It closes the file either way. */
+export const startRestore = (picked?: BackupSource): AppThunk<Promise<void>> =>
+  runBackupJob("restoreFailed", async (dispatch, diary, job) => {
+    const source =
+      picked ??
+      (await pickBackupFile().catch((error: unknown) => {
         throw new BackupError({ cause: "unreadable" }, error);
-      });
-      if (!source) return null;
-      try {
-        const { summary, restore } = await backups.check(
-          source,
-          track(dispatch, controls, "check"),
-        );
-        controls.abort.signal.throwIfAborted();
-        dispatch(backupStepped({ name: "review", summary }));
-        if (!(await new Promise<boolean>((resolve) => (controls.answer = resolve)))) return null;
-        const restored = await restore(track(dispatch, controls, "restore"));
-        dispatch(tablesChanged(TABLES));
-        return { code: "restored", summary: restored };
-      } finally {
-        await source.close().catch(() => undefined);
-      }
-    },
-    (error) => ({
-      code: "restoreFailed",
-      problem: error instanceof BackupError ? error.problem : undefined,
-    }),
-  );
+      }));
+    if (!source) return null;
+    try {
+      const backup = await diary.backups.check(source, track(dispatch, job, "check"));
+      const answered = askForPicks(diary, backup, job);
+      dispatch(backupStepped({ name: "review" }));
+      const picks = await answered;
+      const summary = await backup.restore(track(dispatch, job, "restore"), picks);
+      dispatch(tablesChanged(TABLES));
+      return { code: "restored", summary };
+    } finally {
+      await source.close().catch(noting("restore"));
+    }
+  });
 
-export const confirmRestore = (): AppThunk<void> => (_dispatch, _getState, diary) =>
-  running.get(diary)?.answer?.(true);
-
-export const cancelBackupJob = (): AppThunk<void> => (_dispatch, _getState, diary) => {
-  running.get(diary)?.abort.abort();
-  running.get(diary)?.answer?.(false);
-};
+export const pendingReview =
+  (): AppThunk<PendingReview | undefined> => (_dispatch, _getState, diary) =>
+    reviews.get(diary);
 
 /** A restore that is yet to be confirmed ends here; one that was confirmed, or a backup, goes on. */
 export const leaveBackup = (): AppThunk<void> => (dispatch, getState) => {
   const { step } = getState().backup;
   const isUnconfirmed = step.name === "review" || (step.name === "working" && step.job === "check");
-  if (isUnconfirmed) dispatch(cancelBackupJob());
+  if (isUnconfirmed) dispatch(cancelJob());
   dispatch(backupHidden());
 };
 
 /** For after launch. It would take a backup under way for one that was cut off. */
 export function tidyBackups(diary: Diary): void {
-  if (!running.has(diary)) removeBackupLeftovers().catch(() => undefined);
+  if (!isJobRunning(diary)) removeBackupLeftovers().catch(noting("backup"));
 }

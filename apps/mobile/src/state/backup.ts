@@ -1,4 +1,4 @@
-import type { BackupProblem, BackupReport, RestoreSummary } from "@meetup/diary";
+import type { BackupProblem, BackupReport, faultOf, RestoreSummary } from "@meetup/diary";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 export type BackupJob = "backUp" | "check" | "restore";
@@ -6,18 +6,30 @@ export type BackupJob = "backUp" | "check" | "restore";
 export type Outcome =
   | { code: "backedUp"; report: BackupReport }
   | { code: "restored"; summary: RestoreSummary }
-  | { code: "backupFailed" }
-  /** Without a problem, the fault lay with this device and not with the file. */
-  | { code: "restoreFailed"; problem: BackupProblem | undefined };
+  /** A problem lies with the file, and a fault with this device. */
+  | {
+      code: "backupFailed" | "restoreFailed";
+      problem: BackupProblem | null;
+      fault: ReturnType<typeof faultOf>;
+    };
 
 export const isFailure = ({ code }: Outcome): boolean =>
   code === "backupFailed" || code === "restoreFailed";
+
+export const hasWarning = (outcome: Outcome): boolean =>
+  outcome.code === "backedUp" && outcome.report.flaws.length > 0;
 
 export type BackupStep =
   | { name: "idle"; outcome: Outcome | null }
   | { name: "picking" }
   | { name: "working"; job: BackupJob; percent: number }
-  | { name: "review"; summary: RestoreSummary };
+  | { name: "review" };
+
+/** A job ended badly while no screen showed it. Its outcome stays until one has. */
+export const awaitsReading = (step: BackupStep): boolean =>
+  step.name === "idle" &&
+  step.outcome !== null &&
+  (isFailure(step.outcome) || hasWarning(step.outcome));
 
 interface BackupState {
   step: BackupStep;
@@ -25,7 +37,7 @@ interface BackupState {
   isShown: boolean;
 }
 
-export const IDLE: BackupStep = { name: "idle", outcome: null };
+const IDLE: BackupStep = { name: "idle", outcome: null };
 const initialState: BackupState = { step: IDLE, isShown: false };
 
 export const backupSlice = createSlice({

@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from "fflate";
-import { expect, test } from "vitest";
-import { smallDiaryWithBackup } from "../../testing/backup-helpers.ts";
-import { backupOf, createMemorySink, openTestDiary } from "../../testing/index.ts";
+import { expect, test, vi } from "vitest";
+import { smallDiaryWithBackup, stateOf } from "../../testing/backup-helpers.ts";
+import { backupOf, createMemorySink, openTestDiary, restoreInto } from "../../testing/index.ts";
 import {
   bytesOf,
   CLIMB,
@@ -62,27 +62,28 @@ test("another ZIP tool reads the diary and the unchanged photos out of a backup"
 
 test("a backup is named for the local time, shows progress and is remembered", async () => {
   const { diary, clock } = await filledDiary();
-  expect(await diary.backups.lastMadeAt()).toBeNull();
+  expect((await diary.backups.status()).lastMadeAt).toBeNull();
   const sink = createMemorySink();
   const progress = [];
 
   const report = await diary.backups.backUp(sink, { onProgress: (done) => progress.push(done) });
 
   expect(diary.backups.fileName()).toBe("friend-meetup-log-2027-01-21-0905.zip");
-  expect(report).toEqual({ friends: 2, meetups: 2, photos: 3, missingPhotos: 0 });
+  expect(report).toEqual({ friends: 2, meetups: 2, photos: 3, flaws: [] });
   expect(progress).toEqual([0.25, 0.5, 0.75, 1]);
   expect(sink.state).toBe("finished");
-  expect(await diary.backups.lastMadeAt()).toBe(new Date(clock.now()).toISOString());
+  expect((await diary.backups.status()).lastMadeAt).toBe(new Date(clock.now()).toISOString());
 });
 
 test("a missing or unreadable photo is reported and does not stop the backup", async () => {
   const { diary, photoFiles } = await filledDiary();
   await photoFiles.remove(LUNCH.photos[0].fileUri);
+  const missing = { kind: "photos", fate: "missing", name: LUNCH.place, startAt: LUNCH.startAt };
   const { read } = photoFiles;
   photoFiles.read = (uri) => (uri.endsWith(".png") ? Promise.reject(new Error("I/O")) : read(uri));
   const sink = createMemorySink();
 
-  expect(await diary.backups.backUp(sink)).toMatchObject({ photos: 1, missingPhotos: 2 });
+  expect(await diary.backups.backUp(sink)).toMatchObject({ photos: 1, flaws: [missing, missing] });
   const files = unzipSync(sink.bytes());
   expect(Object.keys(files)).toEqual(["diary.json", CLIMB.photos[0].fileUri]);
   expect(JSON.parse(strFromU8(files["diary.json"])).photos).toHaveLength(3);
@@ -97,7 +98,7 @@ test("a cancelled backup is discarded, and is no ZIP even if it can't be removed
   await expect(diary.backups.backUp(sink, task)).rejects.toMatchObject({ name: "AbortError" });
   expect(sink.state).toBe("discarded");
   expect(() => unzipSync(sink.bytes())).toThrow("invalid zip data");
-  expect(await diary.backups.lastMadeAt()).toBeNull();
+  expect((await diary.backups.status()).lastMadeAt).toBeNull();
 });
 
 test("a disk that fills up at any write fails the backup and leaves no file", async () => {
@@ -114,5 +115,51 @@ test("a disk that fills up at any write fails the backup and leaves no file", as
     await expect(diary.backups.backUp(sink)).rejects.toThrow("No space left");
     expect(sink.state).toBe("discarded");
   }
-  expect(await diary.backups.lastMadeAt()).toBeNull();
+  expect((await diary.backups.status()).lastMadeAt).toBeNull();
+});
+
+test.each([
+  ["all data", (diary) => diary.erase()],
+  ["a meetup", (diary) => diary.meetups.delete(CLIMB.id)],
+  ["a meetup's photos", (diary) => diary.meetups.save({ ...CLIMB, photos: [] })],
+])("deleting %s takes nothing from a running backup", async (_, remove) => {
+  const phone = await filledDiary();
+  const whole = await stateOf(phone);
+  const { read } = phone.photoFiles;
+  vi.spyOn(phone.photoFiles, "read").mockImplementationOnce(async (fileUri) => {
+    await remove(phone.diary);
+    return read(fileUri);
+  });
+
+  const next = await openTestDiary();
+  await restoreInto(next.diary, await backupOf(phone.diary));
+  expect(await stateOf(next)).toEqual(whole);
+  const { lastMadeAt } = await phone.diary.backups.status();
+  expect(lastMadeAt === null).toBe((await stateOf(phone)).meetups.length === 0);
+});
+
+test("the status counts meetups that no backup has, and is due at 20 or after 30 days", async () => {
+  const { diary, clock, addMeetup } = await filledDiary();
+  const status = () => diary.backups.status();
+  expect(await status()).toEqual({ lastMadeAt: null, newerMeetups: 2, isDue: false });
+  const backup = await backupOf(diary);
+  clock.advanceMinutes(60 * 24 * 100);
+  expect(await status()).toMatchObject({ newerMeetups: 0, isDue: false });
+
+  await diary.meetups.save({ ...LUNCH, memo: "Edited" });
+  clock.advanceMinutes(60 * 24 * 30 - 1);
+  expect(await status()).toMatchObject({ newerMeetups: 1, isDue: false });
+  clock.advanceMinutes(1);
+  expect(await status()).toMatchObject({ newerMeetups: 1, isDue: true });
+
+  await backupOf(diary);
+  clock.advanceMinutes(1);
+  for (let n = 0; n < 19; n += 1) await addMeetup("2001-01-01T10:00", [MINA]);
+  expect(await status()).toMatchObject({ newerMeetups: 19, isDue: false });
+  await addMeetup("2001-01-01T10:00", [MINA]);
+  expect(await status()).toMatchObject({ newerMeetups: 20, isDue: true });
+
+  const next = await openTestDiary({ now: "2029-01-01T10:00" });
+  await restoreInto(next.diary, backup);
+  expect(await next.diary.backups.status()).toMatchObject({ newerMeetups: 0, isDue: false });
 });

@@ -2,26 +2,45 @@ import { wallTimeAt, type Queue } from "@meetup/model";
 import type { Context } from "../context.ts";
 import type { BackupSink, BackupSource } from "../ports.ts";
 import type { ReminderKeeper } from "../reminder-keeper.ts";
-import { backUp, type BackupReport } from "./back-up.ts";
+import type { BackupReport } from "./archive.ts";
+import { backUp } from "./back-up.ts";
 import { checkBackup, type CheckedBackup } from "./restore.ts";
 import type { Task } from "./task.ts";
 
+export interface BackupStatus {
+  /** An ISO timestamp. */
+  lastMadeAt: string | null;
+  /** Logged or edited since then. */
+  newerMeetups: number;
+  /** Whether there are enough of them, or one has waited long enough, to say so. */
+  isDue: boolean;
+}
+
 export interface Backups {
-  /** When the last backup on this device was made, as an ISO timestamp. */
-  lastMadeAt(): Promise<string | null>;
+  status(): Promise<BackupStatus>;
   /** For a backup made now. */
   fileName(): string;
   /** Finishes the sink, or discards it if the backup fails or is cancelled. */
   backUp(sink: BackupSink, task?: Task): Promise<BackupReport>;
-  /** Reads the whole file and says what it would add. The caller closes the source. */
+  /** Reads the whole file and says what it would do. The caller closes the source. */
   check(source: BackupSource, task?: Task): Promise<CheckedBackup>;
+}
+
+const DUE_AT_MEETUPS = 20;
+const DUE_AFTER_MS = 30 * 24 * 3_600_000;
+
+async function readStatus({ repository, clock }: Context): Promise<BackupStatus> {
+  const lastMadeAt = await repository.milestones.get("lastBackup");
+  const { meetups, earliest } = await repository.contents.changedSince(lastMadeAt ?? "");
+  const isOld = earliest !== null && clock() - Date.parse(earliest) >= DUE_AFTER_MS;
+  return { lastMadeAt, newerMeetups: meetups, isDue: meetups >= DUE_AT_MEETUPS || isOld };
 }
 
 /** `inTurn` keeps a restore apart from deleting all data. */
 export function createBackups(context: Context, reminders: ReminderKeeper, inTurn: Queue): Backups {
   const { holding } = context.photoRemover;
   return {
-    lastMadeAt: () => context.repository.milestones.get("lastBackup"),
+    status: () => readStatus(context),
     fileName: () => {
       const stamp = wallTimeAt(context.clock(), context.timeZone())
         .replace("T", "-")
@@ -30,12 +49,12 @@ export function createBackups(context: Context, reminders: ReminderKeeper, inTur
     },
     backUp: (sink, task = {}) => holding(() => backUp(context, sink, task)),
     check: async (source, checkTask = {}) => {
-      const { summary, restore } = await checkBackup(context, source, checkTask);
+      const checked = await checkBackup(context, source, checkTask);
       return {
-        summary,
-        restore: async (task) => {
-          const restored = await inTurn(() => holding(() => restore(task)));
-          void reminders.settle();
+        ...checked,
+        restore: async (task, picks) => {
+          const restored = await inTurn(() => holding(() => checked.restore(task, picks)));
+          void reminders.settleAndAsk();
           return restored;
         },
       };

@@ -1,3 +1,4 @@
+import type { Photo } from "@meetup/model";
 import type { BackupSource } from "../ports.ts";
 import { decodeDiary, DIARY_JSON, type DiaryJson } from "./diary-json.ts";
 import { BACKUP_LIMITS } from "./limits.ts";
@@ -5,80 +6,95 @@ import { BackupError } from "./problems.ts";
 import { countSteps, type Task } from "./task.ts";
 import { filesIn, type ArchiveFile } from "./zip-reader.ts";
 
-type PhotoVisitor = (photoId: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
+type Listing = Pick<ArchiveFile, "name" | "size">;
 
-/** A backup whose records are valid. Its photos are checked as they are read. */
-export interface OpenBackup {
-  diary: DiaryJson;
-  /** The photos that have a file in the archive. */
-  photoIds: ReadonlySet<string>;
-  /** One at a time, in the archive's order. */
-  readPhotos(photoIds: ReadonlySet<string>, task: Task, visit: PhotoVisitor): Promise<void>;
+export interface OpenBackup extends DiaryJson {
+  /** Those that are wanted and have a file, one at a time, in the archive's order. */
+  visitPhotos(
+    isWanted: (photo: Photo) => boolean,
+    task: Task,
+    visit: (photo: Photo, file: ArchiveFile) => Promise<void>,
+  ): Promise<void>;
 }
 
-function checkSize({ name, size }: ArchiveFile, limit: number): void {
+const PHOTO_NAME = /(?:^|\/)([\da-f-]{36})\.(?:jpe?g|png)$/i;
+const depthOf = ({ name }: Listing): number => name.split("/").length;
+
+function checkSize({ name, size }: Listing, limit: number): void {
   if (size > limit) throw new BackupError({ cause: "entryTooLarge", entry: name, limit });
 }
 
 /** Zipping a backup again can put it inside a folder, so the outermost `diary.json` counts. */
-async function findDiary(source: BackupSource): Promise<ArchiveFile> {
-  const depthOf = ({ name }: ArchiveFile): number => name.split("/").length;
-  let outermost: ArchiveFile | undefined;
+async function listFiles(source: BackupSource): Promise<{ json: ArchiveFile; files: Listing[] }> {
+  const files: Listing[] = [];
+  let json: ArchiveFile | undefined;
   let hasRival = false;
   for await (const file of filesIn(source)) {
-    if (!`/${file.name}`.endsWith(`/${DIARY_JSON}`)) continue;
-    if (outermost && depthOf(file) > depthOf(outermost)) continue;
-    hasRival = outermost !== undefined && depthOf(file) === depthOf(outermost);
-    outermost = file;
+    files.push({ name: file.name, size: file.size });
+    if (!`/${file.name}`.toLowerCase().endsWith(`/${DIARY_JSON}`)) continue;
+    if (json && depthOf(file) > depthOf(json)) continue;
+    hasRival = json !== undefined && depthOf(file) === depthOf(json);
+    json = file;
   }
-  if (!outermost) throw new BackupError({ cause: "notDiary" });
+  if (!json) throw new BackupError({ cause: "notDiary" });
   if (hasRival) throw new BackupError({ cause: "severalDiaries" });
-  return outermost;
+  return { json, files };
 }
 
-async function findPhotos(
-  source: BackupSource,
-  idsByName: ReadonlyMap<string, string>,
-): Promise<Set<string>> {
-  const found = new Set<string>();
-  let unpacked = 0;
-  for await (const file of filesIn(source)) {
-    const id = idsByName.get(file.name);
-    if (id === undefined) continue;
-    if (found.has(id)) throw new BackupError({ cause: "damaged", entry: file.name });
-    checkSize(file, BACKUP_LIMITS.photoBytes);
-    found.add(id);
-    unpacked += file.size;
+/**
+ * A photo is known by the id in its file's name, since tools and people change folders, case and
+ * extensions. Of several such files, the one where a backup puts it counts.
+ */
+function findPhotos(
+  files: readonly Listing[],
+  photos: readonly Photo[],
+  folder: string,
+): Map<string, Photo> {
+  const byId = new Map(photos.map((photo) => [photo.id.toLowerCase(), photo]));
+  const names = new Map<Photo, string>();
+  for (const { name } of files) {
+    const photo = byId.get(PHOTO_NAME.exec(name)?.[1]?.toLowerCase() ?? "");
+    if (!photo) continue;
+    if (names.get(photo) === name) throw new BackupError({ cause: "damaged", entry: name });
+    if (!names.has(photo) || name === folder + photo.fileUri) names.set(photo, name);
   }
-  if (unpacked > Math.max(source.size * BACKUP_LIMITS.growth, BACKUP_LIMITS.growthFloorBytes)) {
+  return new Map([...names].map(([photo, name]) => [name, photo]));
+}
+
+function checkPhotoSizes(photos: readonly Listing[], archiveSize: number): void {
+  for (const photo of photos) checkSize(photo, BACKUP_LIMITS.photoBytes);
+  const unpacked = photos.reduce((sum, { size }) => sum + size, 0);
+  if (unpacked > Math.max(archiveSize * BACKUP_LIMITS.growth, BACKUP_LIMITS.growthFloorBytes)) {
     throw new BackupError({ cause: "archiveTooLarge" });
   }
-  // No checksum covers the names, and a damaged one would pass for a photo that was left out.
-  if (found.size < idsByName.size) {
-    for await (const file of filesIn(source)) if (!idsByName.has(file.name)) await file.checkName();
-  }
-  return found;
 }
 
 /** Applies every limit before it unpacks a photo. Files that no record names are passed over. */
 export async function openBackup(source: BackupSource): Promise<OpenBackup> {
-  const json = await findDiary(source);
+  const { json, files } = await listFiles(source);
   checkSize(json, BACKUP_LIMITS.jsonBytes);
   const diary = decodeDiary(await json.read());
-  const folder = json.name.slice(0, -DIARY_JSON.length);
-  const idsByName = new Map(diary.photos.map(({ id, fileUri }) => [folder + fileUri, id]));
+  const photos = findPhotos(files, diary.contents.photos, json.name.slice(0, -DIARY_JSON.length));
+  checkPhotoSizes(
+    files.filter(({ name }) => photos.has(name)),
+    source.size,
+  );
+  // No checksum covers the names, and a damaged one would pass for a photo that was left out.
+  if (photos.size < diary.contents.photos.length) {
+    for await (const file of filesIn(source)) if (!photos.has(file.name)) await file.checkName();
+  }
 
   return {
-    diary,
-    photoIds: await findPhotos(source, idsByName),
-    readPhotos: async (photoIds, task, visit) => {
+    ...diary,
+    visitPhotos: async (isWanted, task, visit) => {
       task.signal?.throwIfAborted();
-      if (photoIds.size === 0) return;
-      const step = countSteps(task, photoIds.size);
+      const total = [...photos.values()].filter(isWanted).length;
+      if (total === 0) return;
+      const step = countSteps(task, total);
       for await (const file of filesIn(source)) {
-        const id = idsByName.get(file.name);
-        if (id === undefined || !photoIds.has(id)) continue;
-        await visit(id, await file.read());
+        const photo = photos.get(file.name);
+        if (!photo || !isWanted(photo)) continue;
+        await visit(photo, file);
         step();
       }
     },

@@ -62,7 +62,7 @@ describe.each(readdirSync(FIXTURES))("%s", (format) => {
     await expectSmallDiary(diary, photoFiles);
     expect(await diary.drafts.latestId()).toBe(DRAFT.id);
     expect(await diary.drafts.get(DRAFT.id)).toEqual(DRAFT);
-    expect(await diary.backups.lastMadeAt()).toBe(WRITTEN_AT);
+    expect((await diary.backups.status()).lastMadeAt).toBe(WRITTEN_AT);
     expect(await sql.all("SELECT id FROM meetups WHERE reminderState = 'scheduled'")).toEqual([
       { id: CLIMB.id },
     ]);

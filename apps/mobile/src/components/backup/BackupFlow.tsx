@@ -1,63 +1,60 @@
-import { wallTimeAt } from "@meetup/model";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { backupShown, isFailure } from "../../state/backup";
-import { cancelBackupJob, confirmRestore, leaveBackup } from "../../state/backup-jobs";
-import { readTimeZone } from "../../device/time-zone";
+import { leaveBackup, pendingReview } from "../../state/backup-jobs";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
+import { cancelJob } from "../../state/jobs";
 import { useText } from "../../text/catalogue";
-import { useFormats } from "../../text/formats";
 import { Button } from "../Button";
+import { ProgressBar } from "../ProgressBar";
 import { BackupCard } from "./BackupCard";
-import { outcomeLines, summaryLines } from "./outcome-lines";
-import { ProgressBar } from "./ProgressBar";
+import { FlawList } from "./FlawList";
+import { outcomeLines } from "./outcome-lines";
+import { Review } from "./review/Review";
+
+function PendingReview(): ReactNode {
+  const dispatch = useAppDispatch();
+  const [pending] = useState(() => dispatch(pendingReview()));
+  if (!pending) return null;
+  return (
+    <Review
+      backup={pending.backup}
+      onRestore={pending.answer}
+      onCancel={() => dispatch(cancelJob())}
+    />
+  );
+}
 
 /** A backup or restore as it goes, in place of `children`, the controls that start one. */
 export function BackupFlow({ children }: { children: ReactNode }): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
-  const formats = useFormats();
   const step = useAppSelector((state) => state.backup.step);
   useEffect(() => {
     dispatch(backupShown());
     return () => dispatch(leaveBackup());
   }, [dispatch]);
 
-  const cancel = <Button label={text.common.cancel} onPress={() => dispatch(cancelBackupJob())} />;
   if (step.name === "working") {
     const title = text.backup.jobs[step.job];
+    const cancel = <Button label={text.common.cancel} onPress={() => dispatch(cancelJob())} />;
     return (
       <BackupCard title={title} lines={[text.backup.keepOpen]} actions={cancel}>
         <ProgressBar label={title} percent={step.percent} />
       </BackupCard>
     );
   }
-  if (step.name === "review") {
-    const date = formats.shortDate(wallTimeAt(Date.parse(step.summary.exportedAt), readTimeZone()));
-    return (
-      <BackupCard
-        title={text.backup.reviewTitle(date)}
-        lines={summaryLines(text, step.summary, "review")}
-        actions={
-          <>
-            {cancel}
-            <Button
-              look="filled"
-              label={text.backup.restore}
-              onPress={() => dispatch(confirmRestore())}
-            />
-          </>
-        }
-      />
-    );
-  }
+  if (step.name === "review") return <PendingReview />;
+  const outcome = step.name === "idle" && step.outcome;
   return (
     <>
-      {step.name === "idle" && step.outcome && (
+      {outcome && (
         <BackupCard
-          title={text.notices[step.outcome.code]}
-          lines={outcomeLines(text, step.outcome)}
-          isFailure={isFailure(step.outcome)}
-        />
+          title={text.notices[outcome.code]}
+          lines={outcomeLines(text, outcome)}
+          isFailure={isFailure(outcome)}
+        >
+          {outcome.code === "backedUp" && <FlawList flaws={outcome.report.flaws} />}
+        </BackupCard>
       )}
       {children}
     </>

@@ -1,22 +1,43 @@
-import type { RestoreSummary } from "@meetup/diary";
+import type { Flaw, RestoreReview, RestoreSummary } from "@meetup/diary";
 import type { Outcome } from "../../state/backup";
 import type { Catalogue } from "../../text/catalogue";
 
-export function summaryLines(
+const FATES = ["missing", "damaged", "repaired", "leftOut"] as const;
+
+export function flawLines(text: Catalogue, flaws: readonly Flaw[]): string[] {
+  return FATES.flatMap((fate) => {
+    const count = flaws.filter((flaw) => flaw.fate === fate).length;
+    return count > 0 ? text.flaws.counts[fate](count) : [];
+  });
+}
+
+function changeLines(
   { backup }: Catalogue,
   summary: RestoreSummary,
   stage: "review" | "restored",
 ): string[] {
-  const { meetups, friends, photos, purposes, photosWithoutFile, differing } = summary;
-  const adds = meetups + friends + photos + purposes > 0;
-  const repairs = summary.refilledPhotos > 0 || summary.takesProfile;
+  const { meetups, friends, photos, purposes, refilledPhotos, rejoinedMeetups, photosWithoutFile } =
+    summary;
   return [
-    adds && backup[stage].adds(summary),
-    repairs && backup[stage].repairs(summary),
-    !adds && !repairs && backup.nothingToAdd,
+    meetups + friends + photos + purposes > 0 && backup[stage].adds(summary),
+    refilledPhotos > 0 && backup[stage].refills(refilledPhotos),
+    rejoinedMeetups > 0 && backup[stage].rejoins(rejoinedMeetups),
     photosWithoutFile > 0 && backup.withoutFile(photosWithoutFile),
-    differing > 0 && backup.differing(differing),
   ].filter((line) => line !== false);
+}
+
+export function reviewLines(text: Catalogue, { summary, differences }: RestoreReview): string[] {
+  const lines = changeLines(text, summary, "review");
+  return lines.length + differences.length > 0 ? lines : [text.backup.nothingToAdd];
+}
+
+function restoredLines(text: Catalogue, summary: RestoreSummary): string[] {
+  const lines = [
+    ...changeLines(text, summary, "restored"),
+    summary.taken > 0 && text.backup.took(summary.taken),
+    summary.kept > 0 && text.backup.kept(summary.kept),
+  ].filter((line) => line !== false);
+  return lines.length > 0 ? lines : [text.backup.nothingToAdd];
 }
 
 export function outcomeLines(text: Catalogue, outcome: Outcome): string[] {
@@ -24,17 +45,19 @@ export function outcomeLines(text: Catalogue, outcome: Outcome): string[] {
   switch (outcome.code) {
     case "backedUp": {
       const { report } = outcome;
-      const missing = report.missingPhotos > 0 ? [backup.missingPhotos(report.missingPhotos)] : [];
-      return [backup.holds(report), ...missing];
+      const advice = report.flaws.length > 0 ? [text.flaws.keepEarlier] : [];
+      return [backup.holds(report), ...flawLines(text, report.flaws), ...advice];
     }
     case "restored":
-      return summaryLines(text, outcome.summary, "restored");
+      return restoredLines(text, outcome.summary);
     case "backupFailed":
-      return [backup.notMade];
-    case "restoreFailed":
+      return [backup.notMade, backup.backupFaults[outcome.fault ?? "unknown"]];
+    case "restoreFailed": {
+      const { problem, fault } = outcome;
       return [
-        outcome.problem ? backup.cause(outcome.problem) : backup.deviceFault,
+        problem ? backup.cause(problem) : backup.restoreFaults[fault ?? "unknown"],
         backup.unchanged,
       ];
+    }
   }
 }

@@ -3,6 +3,8 @@ import { File, Paths } from "expo-file-system";
 import { pickFile, pickFolder, sinkOf, sourceOf, ZIP_TYPE } from "./backup-handles";
 import { deleteIfThere } from "../files";
 
+export const REFUSES_DOWNLOADS = true;
+
 // A file in a picked folder can't be renamed, so it has its final name from the start. This note
 // holds its address until it is complete: if the app is killed, the next launch removes it.
 const unfinishedNote = (): File => new File(Paths.document, "unfinished-backup.txt");

@@ -4,6 +4,9 @@ import { File, type Directory } from "expo-file-system";
 import { pickFile, pickFolder, sinkOf, sourceOf, ZIP_TYPE } from "./backup-handles";
 import { deleteIfThere } from "../files";
 
+/** Whether the folder picker refuses Downloads. */
+export const REFUSES_DOWNLOADS: boolean = false;
+
 const UNFINISHED = ".unfinished";
 
 function unusedName(folder: Directory, wanted: string): string {

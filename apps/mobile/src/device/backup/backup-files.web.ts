@@ -1,6 +1,8 @@
 import type { BackupSink, BackupSource } from "@meetup/diary";
 import { chooseFiles } from "../choose-files.web";
 
+export const REFUSES_DOWNLOADS = false;
+
 // The browser gives no sign of when a download has been saved.
 const DOWNLOAD_LIFETIME_MS = 10 * 60_000;
 

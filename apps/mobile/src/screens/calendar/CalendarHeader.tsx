@@ -8,6 +8,7 @@ import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { TYPE } from "../../theme/tokens";
+import { SettingsButton } from "./SettingsButton";
 import { TitleButton } from "./TitleButton";
 
 // The three buttons and the margins, and the width of a letter as a share of its size.
@@ -36,7 +37,6 @@ function MonthTitle(): ReactNode {
 
 export function CalendarHeader(): ReactNode {
   const text = useText();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const controls = (
     <>
@@ -52,11 +52,7 @@ export function CalendarHeader(): ReactNode {
         repeats
         onPress={() => dispatch(stepMonth(1))}
       />
-      <IconButton
-        label={text.common.settings}
-        icon="gear"
-        onPress={() => navigation.navigate("Settings")}
-      />
+      <SettingsButton />
     </>
   );
   return <Header title={<MonthTitle />} trailing={controls} />;

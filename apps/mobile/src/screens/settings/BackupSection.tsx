@@ -2,10 +2,16 @@ import { wallTimeAt } from "@meetup/model";
 import type { ReactNode } from "react";
 import { readTimeZone } from "../../device/time-zone";
 import { BackupFlow } from "../../components/backup/BackupFlow";
+import { Text } from "../../components/Text";
+import { REFUSES_DOWNLOADS } from "../../device/backup/backup-files";
 import { confirm } from "../../device/confirm";
 import { startBackup, startRestore } from "../../state/backup-jobs";
 import { useAppDispatch } from "../../state/hooks";
-import { deleteSetAside, useLastBackupQuery, useSetAsideQuery } from "../../state/queries/backups";
+import {
+  deleteSetAside,
+  useBackupStatusQuery,
+  useSetAsideQuery,
+} from "../../state/queries/backups";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { SettingsRow } from "./SettingsRow";
@@ -15,7 +21,7 @@ export function BackupSection(): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
   const formats = useFormats();
-  const { data: lastMadeAt } = useLastBackupQuery();
+  const { lastMadeAt, newerMeetups = 0, isDue } = useBackupStatusQuery().data ?? {};
   const { data: hasSetAside } = useSetAsideQuery();
   const last = lastMadeAt && wallTimeAt(Date.parse(lastMadeAt), readTimeZone());
 
@@ -34,9 +40,15 @@ export function BackupSection(): ReactNode {
           last ? text.backup.madeAt(formats.shortDate(last), formats.time(last)) : text.backup.never
         }
       />
+      {newerMeetups > 0 && (
+        <Text kind="caption" tone={isDue ? "text" : "secondary"}>
+          {last ? text.backup.newerMeetups(newerMeetups) : text.backup.unsavedMeetups(newerMeetups)}
+        </Text>
+      )}
       <BackupFlow>
         <SettingsRow
           title={text.backup.backUp}
+          detail={REFUSES_DOWNLOADS ? text.backup.notDownloads : undefined}
           tone="accent"
           onPress={() => void dispatch(startBackup())}
         />

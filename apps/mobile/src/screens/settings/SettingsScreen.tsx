@@ -26,6 +26,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
     <Screen header={<Header title={text.common.settings} leading={<BackButton />} />}>
       {profile && purposes && (
         <Page>
+          <BackupSection />
           <SettingsRow
             label={`${myName(text, profile.name)}, ${text.friends.myCharacter}`}
             title={myName(text, profile.name)}
@@ -42,7 +43,6 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
           />
           <PurposeSection purposes={purposes} />
           <PermissionSection permissions={permissions} />
-          <BackupSection />
           <EraseSection />
         </Page>
       )}

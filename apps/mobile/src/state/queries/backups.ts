@@ -4,8 +4,10 @@ import { defineRead } from "../read";
 import { write, type Write } from "../write";
 
 // Neither has a table of its own, so they refresh with the profile.
-export const useLastBackupQuery = defineRead("lastBackup", ["profile"], (diary) =>
-  diary.backups.lastMadeAt(),
+export const useBackupStatusQuery = defineRead(
+  "backupStatus",
+  ["profile", "meetups", "clock"],
+  (diary) => diary.backups.status(),
 ).use;
 export const useSetAsideQuery = defineRead("setAside", ["profile"], () =>
   hasDiarySetAside(STORAGE),

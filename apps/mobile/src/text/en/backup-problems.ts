@@ -1,19 +1,4 @@
-import type { BackupProblem, RecordPlace } from "@meetup/diary";
-import { PHOTO_LIMIT } from "@meetup/model";
-
-const KINDS: Record<RecordPlace["kind"], string> = {
-  profile: "Profile",
-  friends: "Friend",
-  purposes: "Purpose",
-  meetups: "Meetup",
-  meetupFriends: "Meetup-friend link",
-  photos: "Photo",
-};
-
-function recordName({ kind, position, title }: RecordPlace): string {
-  const name = kind === "profile" ? KINDS[kind] : `${KINDS[kind]} ${position}`;
-  return `${name}${title === null ? "" : ` (${title})`} in diary.json`;
-}
+import type { BackupProblem } from "@meetup/diary";
 
 export function causeOf(problem: BackupProblem): string {
   switch (problem.cause) {
@@ -43,15 +28,5 @@ export function causeOf(problem: BackupProblem): string {
       return "This ZIP is too large: it unpacks to far more than a diary does.";
     case "missingSection":
       return `Its diary.json has no valid “${problem.section}”.`;
-    case "invalidRecord":
-      return problem.field === null
-        ? `${recordName(problem.record)} is invalid.`
-        : `${recordName(problem.record)} has an invalid “${problem.field}”.`;
-    case "brokenLink":
-      return `${recordName(problem.record)} links to a missing record in “${problem.field}”.`;
-    case "duplicateRecord":
-      return `${recordName(problem.record)} has the same id as an earlier one.`;
-    case "tooManyPhotos":
-      return `${recordName(problem.record)} has more than ${PHOTO_LIMIT} photos.`;
   }
 }

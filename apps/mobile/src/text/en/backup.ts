@@ -14,14 +14,10 @@ function additions({ meetups, friends, photos, purposes }: RestoreSummary): stri
   );
 }
 
-function repairs({ refilledPhotos: count, takesProfile }: RestoreSummary): string {
-  return listOf(
-    [
-      count > 0 && plural(count, "1 missing photo", `${count} missing photos`),
-      takesProfile && "your character and settings",
-    ].filter((item) => item !== false),
-  );
-}
+const lostPhotos = (count: number): string =>
+  plural(count, "1 missing or damaged photo", `${count} missing or damaged photos`);
+const differences = (count: number): string =>
+  plural(count, "1 difference", `${count} differences`);
 
 export const backup = {
   section: "Backup",
@@ -30,11 +26,23 @@ export const backup = {
   never: "No backup yet",
   madeAt: (date: string, time: string): string => `${date}, ${time}`,
   restoreFrom: "Restore from backup",
-  note: "A backup is one file with your whole diary and its photos. Restoring adds what is missing, and overwrites nothing.",
+  note: "A backup is one file with your whole diary and its photos. Keep a copy off this phone, on a computer or a drive.",
+  notDownloads:
+    "Android doesn't let you choose Downloads. Choose Documents, or a folder of your own.",
+  newerMeetups: (count: number): string =>
+    plural(
+      count,
+      "1 meetup is newer than your last backup",
+      `${count} meetups are newer than your last backup`,
+    ),
+  unsavedMeetups: (count: number): string =>
+    plural(count, "1 meetup is only on this device", `${count} meetups are only on this device`),
+  /** What the mark on the gear means. */
+  hasReport: "The backup has something to report",
+  due: "Time to back up",
   restore: "Restore",
   jobs: { backUp: "Backing up…", check: "Checking the backup…", restore: "Restoring…" },
   keepOpen: "Keep the app open until it's done.",
-  reviewTitle: (date: string): string => `Backup of ${date}`,
   deleteSetAside: "Delete the diary set aside",
   setAsideNote:
     "A diary that couldn't be opened is still on this device. Deleting all data leaves it there.",
@@ -46,22 +54,27 @@ export const backup = {
 
   holds: ({ meetups, friends, photos }: BackupReport): string =>
     `It holds ${listOf([meetupCount(meetups), friendCount(friends), photoCount(photos)])}. Keep a copy away from this device.`,
-  missingPhotos: (count: number): string =>
-    plural(
-      count,
-      "1 photo is missing from this device, so it isn't in the backup.",
-      `${count} photos are missing from this device, so they aren't in the backup.`,
-    ),
-  notMade: "No backup was made. Check that there is free space, or choose another place.",
+  notMade: "No backup was made.",
+  backupFaults: {
+    full: "There isn't enough free space. Free some, or choose another place.",
+    damaged: "The diary on this device is damaged.",
+    unknown: "Try again, or choose another place.",
+  },
 
   review: {
     adds: (summary: RestoreSummary): string => `Adds ${additions(summary)}.`,
-    repairs: (summary: RestoreSummary): string => `Brings back ${repairs(summary)}.`,
+    refills: (count: number): string => `Brings back ${lostPhotos(count)}.`,
+    rejoins: (count: number): string =>
+      `Puts deleted friends or purposes back on ${meetupCount(count)} that you haven't edited since.`,
   },
   restored: {
     adds: (summary: RestoreSummary): string => `Added ${additions(summary)}.`,
-    repairs: (summary: RestoreSummary): string => `Brought back ${repairs(summary)}.`,
+    refills: (count: number): string => `Brought back ${lostPhotos(count)}.`,
+    rejoins: (count: number): string =>
+      `Put deleted friends or purposes back on ${meetupCount(count)}.`,
   },
+  took: (count: number): string => `Took the backup's version for ${differences(count)}.`,
+  kept: (count: number): string => `Kept your version for ${differences(count)}.`,
   nothingToAdd: "There is nothing to add: your diary has it all.",
   withoutFile: (count: number): string =>
     plural(
@@ -69,13 +82,11 @@ export const backup = {
       "1 photo has no file in the backup, and shows as a placeholder.",
       `${count} photos have no file in the backup, and show as placeholders.`,
     ),
-  differing: (count: number): string =>
-    plural(
-      count,
-      "1 record differs from the backup, and stays as it is on this device.",
-      `${count} records differ from the backup, and stay as they are on this device.`,
-    ),
   cause: causeOf,
-  deviceFault: "Check that this device has free space, then try again.",
+  restoreFaults: {
+    full: "There isn't enough free space on this device. Free some, then try again.",
+    damaged: "The diary on this device is damaged. Repair it, then try again.",
+    unknown: "The diary couldn't be written. Try again.",
+  },
   unchanged: "Your diary has not changed.",
 };

@@ -4,6 +4,7 @@ import { common } from "./common";
 import { editor } from "./editor";
 import { erase } from "./erase";
 import { failure } from "./failure";
+import { flaws } from "./flaws";
 import { friends } from "./friends";
 import { list } from "./list";
 import { meetups } from "./meetups";
@@ -13,6 +14,7 @@ import { photos } from "./photos";
 import { problems } from "./problems";
 import { purposes } from "./purposes";
 import { reminders } from "./reminders";
+import { review } from "./review";
 import { setAside } from "./set-aside";
 import { settings } from "./settings";
 import { stats } from "./stats";
@@ -25,6 +27,7 @@ export const en = {
   editor,
   erase,
   failure,
+  flaws,
   friends,
   list,
   meetups,
@@ -34,6 +37,7 @@ export const en = {
   problems,
   purposes,
   reminders,
+  review,
   setAside,
   settings,
   stats,

@@ -7,6 +7,7 @@ export const notices = {
   meetupGone: "This meetup was deleted.",
   erased: "All data was deleted",
   backedUp: "Backup saved",
+  backedUpInPart: "Backup saved, but some of the diary is missing or damaged. See Settings.",
   backupFailed: "Couldn't back up",
   restored: "Diary restored",
   restoreFailed: "Couldn't restore",

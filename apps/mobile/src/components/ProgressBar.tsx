@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { themedStyles } from "../../theme/theme";
-import { RADIUS, SPACE } from "../../theme/tokens";
+import { themedStyles } from "../theme/theme";
+import { RADIUS, SPACE } from "../theme/tokens";
 
 export function ProgressBar({ label, percent }: { label: string; percent: number }): ReactNode {
   const styles = useStyles();

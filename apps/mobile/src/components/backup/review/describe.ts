@@ -1,0 +1,141 @@
+import {
+  byName,
+  type Difference,
+  type Friend,
+  type Look,
+  type PhotoFile,
+  type Side,
+  type WholeMeetup,
+} from "@meetup/model";
+import type { Catalogue } from "../../../text/catalogue";
+import type { Formats } from "../../../text/formats";
+import { myName, purposeName } from "../../../text/wording";
+
+/** One thing in which a version differs from the other. */
+export interface Detail {
+  label?: string;
+  value: string;
+  /** In the user's own words. */
+  isWritten?: boolean;
+  faces?: readonly Look[];
+  photos?: readonly PhotoFile[];
+  isWarning?: boolean;
+}
+
+export interface Wording {
+  text: Catalogue;
+  formats: Formats;
+}
+
+const only = (details: readonly (Detail | false)[]): Detail[] =>
+  details.filter((detail) => detail !== false);
+
+const idsOf = (records: readonly { id: string }[]): string => records.map(({ id }) => id).join();
+
+function written(label: string, value: string, blank: string): Detail {
+  return value === "" ? { label, value: blank } : { label, value, isWritten: true };
+}
+
+function character({ friends, review }: Catalogue, name: string, look: Look): Detail {
+  const [color = "", face = ""] = [friends.colors[look.colorIndex], friends.faces[look.faceIndex]];
+  return { value: review.look(name, color, face), faces: [look] };
+}
+
+function friendDetails(text: Catalogue, own: Friend, other: Friend): Detail[] {
+  const { labels, noNote, archived, notArchived } = text.review;
+  return only([
+    character(text, own.name, own),
+    own.note !== other.note && written(labels.note, own.note, noNote),
+    !own.archivedAt !== !other.archivedAt && { value: own.archivedAt ? archived : notArchived },
+  ]);
+}
+
+function photoDetails(
+  { review }: Catalogue,
+  own: WholeMeetup,
+  other: WholeMeetup,
+  side: Side,
+): Detail[] {
+  if (idsOf(own.photos) === idsOf(other.photos)) return [];
+  const lacked = other.photos.filter(({ id }) => !own.photos.some((photo) => photo.id === id));
+  const count = own.photos.length;
+  const label = review.labels.photos;
+  if (side === "diary") return [{ label, value: review.photos(count), photos: own.photos }];
+  const isReordered = lacked.length === 0 && count === other.photos.length;
+  return only([
+    { label, value: isReordered ? review.reordered(count) : review.photos(count) },
+    lacked.length > 0 && { value: review.deletesPhotos(lacked.length), isWarning: true },
+  ]);
+}
+
+function meetupDetails({ text, formats }: Wording, own: WholeMeetup, other: WholeMeetup): Detail[] {
+  const { labels, when, noMemo } = text.review;
+  const { startAt, place, purposeId, memo } = own.meetup;
+  const friends = [...own.friends].sort(byName);
+  return only([
+    startAt !== other.meetup.startAt && {
+      label: labels.when,
+      value: when(formats.fieldDate(startAt), formats.time(startAt)),
+    },
+    place !== other.meetup.place && written(labels.place, place, text.meetups.place("")),
+    purposeId !== other.meetup.purposeId && {
+      label: labels.purpose,
+      value: purposeName(text, purposeId, own.purpose.label),
+    },
+    idsOf(friends) !== idsOf([...other.friends].sort(byName)) && {
+      label: labels.friends,
+      value: text.meetups.friends(friends),
+      faces: friends,
+    },
+    memo !== other.meetup.memo && written(labels.memo, memo, noMemo),
+  ]);
+}
+
+/** What one side has. Whatever both have alike is left unsaid. */
+export function detailsOf(wording: Wording, difference: Difference, side: Side): Detail[] {
+  const { text } = wording;
+  const other = side === "diary" ? "backup" : "diary";
+  switch (difference.kind) {
+    case "character":
+      return [character(text, myName(text, difference[side].name), difference[side])];
+    case "reminders": {
+      const { reminderEnabled, reminderDelayHours } = difference[side];
+      return [{ value: text.review.remindsAfter(reminderEnabled, reminderDelayHours) }];
+    }
+    case "memories":
+      return [{ value: difference[side].showsMemories ? text.review.on : text.review.off }];
+    case "namesake": {
+      const faces = side === "diary" ? [difference.diary] : [difference.diary, difference.backup];
+      return [{ value: text.review.namesake[side], faces }];
+    }
+    case "friend":
+      return friendDetails(text, difference[side], difference[other]);
+    case "purpose":
+      return [{ value: difference[side].label, isWritten: true }];
+    case "meetup":
+      return [
+        ...meetupDetails(wording, difference[side], difference[other]),
+        ...photoDetails(text, difference[side], difference[other], side),
+      ];
+  }
+}
+
+/** The record's kind and its name, as the diary has them. */
+export function headingOf({ text, formats }: Wording, difference: Difference): [string, string] {
+  const { kinds, titles, namesake, meetupOn } = text.review;
+  switch (difference.kind) {
+    case "namesake":
+      return [kinds.friend, namesake.title(difference.diary.name)];
+    case "friend":
+      return [kinds.friend, difference.diary.name];
+    case "purpose":
+      return [kinds.purpose, difference.diary.label];
+    case "meetup": {
+      const { meetup, purpose } = difference.diary;
+      const title = meetup.place || purposeName(text, purpose.id, purpose.label);
+      return [meetupOn(formats.fieldDate(meetup.startAt)), title];
+    }
+    default:
+      return [kinds.setting, titles[difference.kind]];
+  }
+}

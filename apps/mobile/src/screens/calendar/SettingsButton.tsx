@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { IconButton } from "../../components/IconButton";
+import { awaitsReading } from "../../state/backup";
+import { useAppSelector } from "../../state/hooks";
+import { useBackupStatusQuery } from "../../state/queries/backups";
+import { useText } from "../../text/catalogue";
+import { themedStyles } from "../../theme/theme";
+import { RADIUS } from "../../theme/tokens";
+
+/** The gear, with a dot when a backup is due or the last one has something to report. */
+export function SettingsButton(): ReactNode {
+  const styles = useStyles();
+  const text = useText();
+  const navigation = useNavigation();
+  const { data: status } = useBackupStatusQuery(undefined, { isOptional: true });
+  const hasReport = useAppSelector(({ backup }) => awaitsReading(backup.step));
+  return (
+    <View>
+      <IconButton
+        label={text.common.settings}
+        icon="gear"
+        onPress={() => navigation.navigate("Settings")}
+      />
+      {(hasReport || status?.isDue) && (
+        <View
+          accessible
+          role="img"
+          aria-label={hasReport ? text.backup.hasReport : text.backup.due}
+          style={styles.mark}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  mark: {
+    position: "absolute",
+    top: 6,
+    right: 6,
+    width: 12,
+    height: 12,
+    borderWidth: 2,
+    borderColor: palette.bar,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.accent,
+    pointerEvents: "none",
+  },
+}));

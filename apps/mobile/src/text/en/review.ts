@@ -1,0 +1,57 @@
+import type { RestoreSummary } from "@meetup/diary";
+import { photoCount, plural } from "./grammar";
+
+/** The review of a restore, where the diary and the backup differ. */
+export const review = {
+  title: "Restore",
+  heading: (date: string): string => `Backup of ${date}`,
+  differences: (count: number): string => plural(count, "1 difference", `${count} differences`),
+  pickHint: "Pick the version that you want. The other is not kept in your diary.",
+  keepAll: "Keep all mine",
+  takeAll: "Take all from the backup",
+  tally: ({ kept, taken }: RestoreSummary): string =>
+    `${kept} kept · ${taken} taken from the backup`,
+
+  sides: { diary: "In your diary", backup: "In the backup" },
+  /** A version's name for a screen reader. */
+  version: (side: string, details: readonly string[]): string => [side, ...details].join(", "),
+  detail: (label: string, value: string): string => `${label}: ${value}`,
+  kinds: { setting: "Setting", friend: "Friend", purpose: "Purpose" },
+  meetupOn: (date: string): string => `Meetup · ${date}`,
+  titles: { character: "My character", reminders: "Memo reminders", memories: "On this day" },
+
+  namesake: {
+    title: (name: string): string => `Is this the same ${name}?`,
+    sides: { diary: "The same person", backup: "Two different people" },
+    diary: "The backup's meetups go to the friend you have.",
+    backup: "The backup's friend is added beside yours.",
+  },
+
+  labels: {
+    when: "Date and time",
+    place: "Place",
+    purpose: "Purpose",
+    friends: "Friends",
+    memo: "Memo",
+    photos: "Photos",
+    note: "Note",
+  },
+  when: (date: string, time: string): string => `${date}, ${time}`,
+  look: (name: string, color: string, face: string): string => `${name} (${color}, ${face})`,
+  on: "On",
+  off: "Off",
+  remindsAfter: (isOn: boolean, hours: number): string =>
+    `${isOn ? "On" : "Off"}, ${plural(hours, "1 hour", `${hours} hours`)} after a meetup`,
+  archived: "Archived",
+  notArchived: "Not archived",
+  noMemo: "No memo",
+  noNote: "No note",
+  photos: (count: number): string => (count === 0 ? "No photos" : photoCount(count)),
+  reordered: (count: number): string => `The same ${count} photos, in another order`,
+  deletesPhotos: (count: number): string =>
+    plural(
+      count,
+      "Taking this version deletes 1 photo that it lacks.",
+      `Taking this version deletes ${count} photos that it lacks.`,
+    ),
+};

@@ -1,0 +1,57 @@
+import type { BackupSink, PhotoFiles } from "../ports.ts";
+import { DIARY_JSON, encodeDiary } from "./diary-json.ts";
+import type { Flaw } from "./flaws.ts";
+import { BACKUP_LIMITS } from "./limits.ts";
+import { mendContents, type RawContents } from "./mend.ts";
+import { healthOf } from "./photo-health.ts";
+import { countSteps, type Task } from "./task.ts";
+import { createArchiveWriter } from "./zip-writer.ts";
+
+export interface BackupReport {
+  friends: number;
+  meetups: number;
+  /** With a file in the backup. */
+  photos: number;
+  flaws: Flaw[];
+}
+
+interface Holdings {
+  contents: RawContents;
+  photoFiles: Pick<PhotoFiles, "read">;
+  exportedAt: string;
+}
+
+/** Writes only what a restore accepts, and reports the rest. The caller finishes the sink. */
+export async function writeArchive(
+  { contents: raw, photoFiles, exportedAt }: Holdings,
+  sink: BackupSink,
+  task: Task,
+): Promise<BackupReport> {
+  const { contents, flaws } = mendContents(raw, exportedAt);
+  const archive = createArchiveWriter(sink, new Date(exportedAt));
+  const step = countSteps(task, 1 + contents.photos.length);
+
+  const json = encodeDiary(contents, exportedAt);
+  if (json.length > BACKUP_LIMITS.jsonBytes) throw new Error("The diary is too large to restore");
+  await archive.add(DIARY_JSON, json, "deflated");
+  step();
+
+  const meetups = new Map(contents.meetups.map((meetup) => [meetup.id, meetup]));
+  const carried = new Set<string>();
+  for (const { fileUri, meetupId } of contents.photos) {
+    const bytes = await photoFiles.read(fileUri).catch(() => null);
+    const health = bytes && bytes.length <= BACKUP_LIMITS.photoBytes ? healthOf(bytes) : "blank";
+    if (bytes && health !== "blank") {
+      await archive.add(fileUri, bytes, "stored");
+      carried.add(fileUri);
+    }
+    if (health !== "sound") {
+      const { place = "", startAt = null } = meetups.get(meetupId) ?? {};
+      const fate = health === "blank" ? "missing" : "damaged";
+      flaws.push({ kind: "photos", fate, name: place, startAt });
+    }
+    step();
+  }
+  await archive.finish();
+  return { friends: contents.friends.length, meetups: meetups.size, photos: carried.size, flaws };
+}

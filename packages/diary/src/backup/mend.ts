@@ -1,0 +1,170 @@
+import {
+  BUILT_IN_PURPOSES,
+  dateKeyOf,
+  DEFAULT_PREFERENCES,
+  friendMergeSchema,
+  friendSchema,
+  groupBy,
+  isNamedById,
+  meetupFriendSchema,
+  meetupSchema,
+  OTHER_PURPOSE_ID,
+  PHOTO_LIMIT,
+  photoSchema,
+  PROFILE_ID,
+  profileSchema,
+  purposeSchema,
+  type DiaryContents,
+  type DiaryRecords,
+  type Meetup,
+} from "@meetup/model";
+import { z } from "zod";
+import type { Flaw, RecordKind } from "./flaws.ts";
+import {
+  friendSpares,
+  linkSpares,
+  meetupSpares,
+  photoSpares,
+  profileSpares,
+  purposeSpares,
+  type Fields,
+  type Spares,
+} from "./spares.ts";
+
+/** Records as a damaged database, or an edited `diary.json`, may hold them. */
+export type RawContents = Record<keyof DiaryRecords, readonly unknown[]> & { profile: unknown };
+
+export interface MendedContents {
+  contents: DiaryContents;
+  flaws: Flaw[];
+}
+
+interface Rules<Item> {
+  schema: z.ZodType<Item>;
+  spares?: Spares<NoInfer<Item>>;
+  /** Fields that must agree, and are replaced together if they don't. */
+  pair?: { fields: (keyof NoInfer<Item> & string)[]; agrees(item: NoInfer<Item>): boolean };
+  keyOf(item: NoInfer<Item>): string;
+  /** Whether what it refers to exists. */
+  fits?(item: Item): boolean;
+}
+
+export const fieldsSchema = z.record(z.string(), z.unknown()).catch({});
+const NAME_LENGTH = 50;
+const idOf = ({ id }: { id: string }): string => id;
+
+function repaired<Item>(
+  { schema, spares, pair }: Rules<Item>,
+  value: unknown,
+  now: string,
+): Item | undefined {
+  const fields = fieldsSchema.parse(value);
+  const spare: Fields = spares?.(fields, now) ?? {};
+  const withSpares = (base: Fields, names: readonly string[]): Fields => ({
+    ...base,
+    ...Object.fromEntries(names.map((name) => [name, spare[name]])),
+  });
+  const issues = schema.safeParse(fields).error?.issues ?? [];
+  const patched = withSpares(
+    fields,
+    issues.map(({ path }) => String(path[0])),
+  );
+  const { data } = schema.safeParse(patched);
+  if (!data || !pair || pair.agrees(data)) return data;
+  return schema.safeParse(withSpares(patched, pair.fields)).data;
+}
+
+/** Whatever the records are, the result restores. Sound ones pass unchanged, and in their order. */
+export function mendContents(raw: RawContents, now: string): MendedContents {
+  const flaws: Flaw[] = [];
+  const meetupsById = new Map<unknown, Meetup>();
+
+  function note(kind: RecordKind, fate: Flaw["fate"], record: unknown): void {
+    const own = fieldsSchema.parse(record);
+    const { name, label, place, startAt }: Fields = meetupsById.get(own.meetupId) ?? own;
+    const text = name ?? label ?? place;
+    flaws.push({
+      kind,
+      fate,
+      name:
+        typeof text === "string"
+          ? Array.from(text.slice(0, 2 * NAME_LENGTH))
+              .slice(0, NAME_LENGTH)
+              .join("")
+          : "",
+      startAt: meetupSchema.shape.startAt.safeParse(startAt).data ?? null,
+    });
+  }
+
+  function mend<Item>(kind: RecordKind, values: readonly unknown[], rules: Rules<Item>): Item[] {
+    const items = new Map<string, Item>();
+    for (const value of values) {
+      const { data } = rules.schema.safeParse(value);
+      const isSound = data !== undefined && rules.pair?.agrees(data) !== false;
+      const item = isSound ? data : repaired(rules, value, now);
+      if (item === undefined || items.has(rules.keyOf(item)) || rules.fits?.(item) === false) {
+        note(kind, "leftOut", value);
+        continue;
+      }
+      if (!isSound) note(kind, "repaired", item);
+      items.set(rules.keyOf(item), item);
+    }
+    return [...items.values()];
+  }
+
+  const [profile = { ...DEFAULT_PREFERENCES, id: PROFILE_ID, createdAt: now }] = mend(
+    "profile",
+    [raw.profile],
+    { schema: profileSchema, spares: profileSpares, keyOf: idOf },
+  );
+  const friends = mend("friends", raw.friends, {
+    schema: friendSchema,
+    spares: friendSpares,
+    keyOf: idOf,
+  });
+  const friendIds = new Set(friends.map(idOf));
+  const friendMerges = mend("friendMerges", raw.friendMerges, {
+    schema: friendMergeSchema,
+    keyOf: ({ friendId }) => friendId,
+  });
+  const purposes = mend("purposes", raw.purposes, {
+    schema: purposeSchema,
+    spares: purposeSpares,
+    keyOf: idOf,
+  });
+  const purposeIds = new Set([...BUILT_IN_PURPOSES, ...purposes].map(idOf));
+  const meetups = mend("meetups", raw.meetups, {
+    schema: meetupSchema,
+    spares: meetupSpares,
+    pair: { fields: ["dateKey"], agrees: ({ dateKey, startAt }) => dateKey === dateKeyOf(startAt) },
+    keyOf: idOf,
+  });
+  for (const meetup of meetups) {
+    meetupsById.set(meetup.id, meetup);
+    if (purposeIds.has(meetup.purposeId)) continue;
+    meetup.purposeId = OTHER_PURPOSE_ID;
+    note("meetups", "repaired", meetup);
+  }
+  const meetupFriends = mend("meetupFriends", raw.meetupFriends, {
+    schema: meetupFriendSchema,
+    spares: linkSpares,
+    keyOf: ({ meetupId, friendId }) => meetupId + friendId,
+    fits: ({ meetupId, friendId }) => meetupsById.has(meetupId) && friendIds.has(friendId),
+  });
+  const allPhotos = mend("photos", raw.photos, {
+    schema: photoSchema,
+    spares: photoSpares,
+    pair: { fields: ["id", "fileUri"], agrees: isNamedById },
+    keyOf: idOf,
+    fits: ({ meetupId }) => meetupsById.has(meetupId),
+  });
+  const albums = [...groupBy(allPhotos, ({ meetupId }) => meetupId).values()];
+  for (const extra of albums.flatMap((album) => album.slice(PHOTO_LIMIT)))
+    note("photos", "leftOut", extra);
+  const photos = albums.flatMap((album) => album.slice(0, PHOTO_LIMIT));
+
+  return {
+    contents: { profile, friends, friendMerges, purposes, meetups, meetupFriends, photos },
+    flaws,
+  };
+}

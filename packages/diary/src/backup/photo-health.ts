@@ -1,0 +1,36 @@
+// A failing disk, or a power cut, leaves a file cut short or with zeros in place of its bytes.
+
+/** `blank`: no picture is left in it. `damaged`: it starts as one, and lacks its end. */
+export type PhotoHealth = "sound" | "damaged" | "blank";
+
+const FORMATS = [
+  { start: [0xff, 0xd8, 0xff], end: [0xff, 0xd9] },
+  { start: [0x89, 0x50, 0x4e, 0x47], end: [0x49, 0x45, 0x4e, 0x44] },
+];
+/** How much of a file's start and end is looked at. */
+const EDGE = 32;
+/** Smaller than any disk sector. */
+const STRIDE = 127;
+
+const hasAt = (bytes: Uint8Array, mark: readonly number[], at: number): boolean =>
+  mark.every((byte, index) => bytes[at + index] === byte);
+
+export function healthOf(bytes: Uint8Array): PhotoHealth {
+  if (bytes.subarray(0, EDGE).every((byte) => byte === 0)) return "blank";
+  const format = FORMATS.find(({ start }) => hasAt(bytes, start, 0));
+  const tail = bytes.subarray(-EDGE);
+  return !format || tail.some((_, at) => hasAt(tail, format.end, at)) ? "sound" : "damaged";
+}
+
+function isWornCopy(worn: Uint8Array, whole: Uint8Array): boolean {
+  let hasLost = worn.length < whole.length;
+  for (let at = 0; !hasLost && at < worn.length; at += STRIDE) {
+    hasLost = worn[at] === 0 && whole[at] !== 0;
+  }
+  return hasLost && worn.every((byte, at) => byte === 0 || byte === whole[at]);
+}
+
+/** Whether replacing our file of a photo with theirs mends it, and loses nothing. */
+export function isMendedBy(ours: Uint8Array, theirs: Uint8Array): boolean {
+  return (healthOf(ours) !== "sound" && healthOf(theirs) === "sound") || isWornCopy(ours, theirs);
+}

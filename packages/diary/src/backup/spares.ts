@@ -1,0 +1,114 @@
+// What stands in for a field that breaks its rules. A record with no spare for one is left out.
+
+import {
+  dateKeyOf,
+  DEFAULT_PREFERENCES,
+  friendSchema,
+  meetupSchema,
+  NEW_FRIEND,
+  OTHER_PURPOSE_ID,
+  PHOTO_LONG_EDGE,
+  photoFileUri,
+  PROFILE_ID,
+  purposeSchema,
+  type Friend,
+  type Meetup,
+  type MeetupFriend,
+  type Photo,
+  type Profile,
+  type Purpose,
+} from "@meetup/model";
+import type { z } from "zod";
+import { crc32 } from "./crc32.ts";
+
+export type Fields = Record<string, unknown>;
+export type Spares<Item> = (fields: Fields, now: string) => Record<keyof Item, unknown>;
+
+const NAMELESS = "?";
+/** No valid text is longer, in code units. */
+const LONGEST_TEXT = 100_000;
+
+const passes = (rule: z.ZodType, value: unknown): boolean => rule.safeParse(value).success;
+
+/** As much of the text as the rule allows. */
+function shortened(rule: z.ZodType, value: unknown, otherwise: string): string {
+  const letters = typeof value === "string" ? Array.from(value.trim().slice(0, LONGEST_TEXT)) : [];
+  let [fits, tooLong] = [0, letters.length + 1];
+  while (tooLong - fits > 1) {
+    const length = (fits + tooLong) >> 1;
+    if (passes(rule, letters.slice(0, length).join(""))) fits = length;
+    else tooLong = length;
+  }
+  return letters.slice(0, fits).join("") || otherwise;
+}
+
+/** The same for the same bad id, so that links still lead to it and a second restore adds nothing. */
+function spareId(id: unknown): string | undefined {
+  if (typeof id !== "string") return undefined;
+  const digits = crc32(new TextEncoder().encode(id)).toString(16).padStart(8, "0");
+  return `${digits}-0000-4000-8000-ffffffffffff`;
+}
+
+export const profileSpares: Spares<Profile> = ({ name }, now) => ({
+  ...DEFAULT_PREFERENCES,
+  id: PROFILE_ID,
+  name: shortened(friendSchema.shape.name, name, DEFAULT_PREFERENCES.name),
+  createdAt: now,
+});
+
+export const friendSpares: Spares<Friend> = ({ id, name, note }, now) => ({
+  ...NEW_FRIEND,
+  id: spareId(id),
+  name: shortened(friendSchema.shape.name, name, NAMELESS),
+  colorIndex: 0,
+  faceIndex: 0,
+  note: shortened(friendSchema.shape.note, note, ""),
+  createdAt: now,
+  updatedAt: now,
+});
+
+export const purposeSpares: Spares<Purpose> = ({ id, label }) => ({
+  id: spareId(id),
+  label: shortened(purposeSchema.shape.label, label, NAMELESS),
+  builtIn: false,
+  sortOrder: 0,
+});
+
+export const meetupSpares: Spares<Meetup> = (fields, now) => {
+  const { shape } = meetupSchema;
+  // Its own day if that can be read, or else the day on which it was logged.
+  const startAt = [fields.startAt, fields.dateKey, fields.createdAt, now]
+    .flatMap((time) => (typeof time === "string" ? [time, `${dateKeyOf(time)}T18:00`] : []))
+    .find((time) => passes(shape.startAt, time));
+  return {
+    id: spareId(fields.id),
+    startAt,
+    dateKey: startAt && dateKeyOf(startAt),
+    place: shortened(shape.place, fields.place, ""),
+    purposeId: OTHER_PURPOSE_ID,
+    memo: shortened(shape.memo, fields.memo, ""),
+    createdAt: now,
+    updatedAt: now,
+  };
+};
+
+export const linkSpares: Spares<MeetupFriend> = ({ meetupId, friendId }) => ({
+  meetupId: spareId(meetupId),
+  friendId: spareId(friendId),
+});
+
+/** Nothing refers to a photo's id, so where the two disagree, the name of its file decides. */
+export const photoSpares: Spares<Photo> = (fields) => {
+  const [, named, format] =
+    /([\da-f-]{36})\.(jpg|png)$/.exec(typeof fields.fileUri === "string" ? fields.fileUri : "") ??
+    [];
+  const id = [named, fields.id].find((candidate) => passes(meetupSchema.shape.id, candidate));
+  return {
+    id,
+    meetupId: spareId(fields.meetupId),
+    fileUri: photoFileUri(String(id), format === "png" ? "png" : "jpg"),
+    width: PHOTO_LONG_EDGE,
+    height: PHOTO_LONG_EDGE,
+    order: 0,
+  };
+};

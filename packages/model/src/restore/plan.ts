@@ -1,0 +1,44 @@
+import type { DiaryRecords } from "../records/diary-records.ts";
+import type { Meetup } from "../records/meetup.ts";
+import type { Preferences } from "../records/profile.ts";
+import type { Comparison } from "./compare.ts";
+import { pickedSide, type Picks } from "./differences.ts";
+
+/** Everything that a restore writes. */
+export interface RestorePlan {
+  /** New ones, and new versions of the diary's. */
+  records: DiaryRecords;
+  /** The diary's meetups among them, whose links and photos make way. */
+  replaced: Meetup[];
+  preferences: Partial<Preferences>;
+}
+
+export function planRestore(comparison: Comparison, picks: Picks): RestorePlan {
+  const friends = [...comparison.friends];
+  const purposes = [...comparison.purposes];
+  const replaced = [...comparison.rejoined];
+  const preferences: Partial<Preferences> = {};
+  for (const difference of comparison.differences) {
+    if (pickedSide(difference, picks) === "diary") continue;
+    if (difference.kind === "friend") friends.push(difference.backup);
+    else if (difference.kind === "purpose") purposes.push(difference.backup);
+    else if (difference.kind === "meetup") replaced.push(difference.backup);
+    else if (difference.kind !== "namesake") Object.assign(preferences, difference.backup);
+  }
+
+  const meetups = [...comparison.meetups, ...replaced];
+  return {
+    records: {
+      friends,
+      friendMerges: comparison.friendMerges,
+      purposes,
+      meetups: meetups.map(({ meetup }) => meetup),
+      meetupFriends: meetups.flatMap((whole) =>
+        whole.friends.map(({ id }) => ({ meetupId: whole.meetup.id, friendId: id })),
+      ),
+      photos: meetups.flatMap(({ photos }) => photos),
+    },
+    replaced: replaced.map(({ meetup }) => meetup),
+    preferences,
+  };
+}
