@@ -89,6 +89,18 @@ const layerBans = LAYERS.slice(1).map((name) =>
 );
 
 const notInHermes = { message: "Hermes lacks it." };
+
+const LOCAL_TIME = [
+  "getTimezoneOffset",
+  "getFullYear",
+  "getMonth",
+  "getDate",
+  "getDay",
+  "getHours",
+  "toLocaleDateString",
+  "toLocaleTimeString",
+];
+const staleInHermes = { message: "Hermes keeps the old zone after travel. Use wallTimeAt." };
 const MISSING_INTL = [
   "Segmenter",
   "PluralRules",
@@ -130,6 +142,7 @@ export default defineConfig({
           { property: "toSorted", ...notInHermes },
           { object: "Array", property: "fromAsync", ...notInHermes },
           ...MISSING_INTL.map((property) => ({ object: "Intl", property, ...notInHermes })),
+          ...LOCAL_TIME.map((property) => ({ property, ...staleInHermes })),
         ],
       },
     },
