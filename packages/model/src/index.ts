@@ -106,7 +106,7 @@ export {
   type Stats,
   type StatsPeriod,
 } from "./stats.ts";
-export { caseless, cleanLine, countCharacters, firstLineOf } from "./text.ts";
+export { caseless, cleanLine, cleanMemo, countCharacters, firstLineOf } from "./text.ts";
 export { instantOf, wallTimeAt, type TimeZone } from "./time-zone.ts";
 export type * from "./views.ts";
 export {

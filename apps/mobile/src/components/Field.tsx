@@ -1,21 +1,32 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { createContext, use, useEffect, useRef, type ReactNode } from "react";
+import { StyleSheet, View, type ViewInstance } from "react-native";
 import { SPACE } from "../theme/tokens";
 import { Announcement } from "./Announcement";
 import { Text } from "./Text";
 
+/** How a field with an error asks its form to scroll to it. */
+export const RevealContext = createContext<((field: ViewInstance) => void) | null>(null);
+
 interface Props {
   label: string;
-  /** A counter, across from the label. */
+  /** Across from the label. */
   aside?: string;
   error?: string;
+  /** Across from the error, so that the two are seen together. */
+  counter?: ReactNode;
   children: ReactNode;
 }
 
-export function Field({ label, aside, error, children }: Props): ReactNode {
+export function Field({ label, aside, error, counter, children }: Props): ReactNode {
+  const view = useRef<ViewInstance>(null);
+  const reveal = use(RevealContext);
+  useEffect(() => {
+    if (error !== undefined && view.current) reveal?.(view.current);
+  }, [error, reveal]);
+
   return (
-    <View style={styles.field}>
-      <View style={styles.labels}>
+    <View ref={view} style={styles.field}>
+      <View style={styles.across}>
         <Text kind="label" tone={error ? "danger" : "secondary"}>
           {label}
         </Text>
@@ -26,12 +37,20 @@ export function Field({ label, aside, error, children }: Props): ReactNode {
         )}
       </View>
       {children}
-      {error !== undefined && <Announcement message={error} />}
+      {(error !== undefined || counter) && (
+        <View style={styles.across}>
+          <View style={styles.error}>
+            {error !== undefined && <Announcement message={error} />}
+          </View>
+          {counter}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.s - 2 },
-  labels: { flexDirection: "row", justifyContent: "space-between", gap: SPACE.s },
+  across: { flexDirection: "row", justifyContent: "space-between", gap: SPACE.s },
+  error: { flex: 1 },
 });

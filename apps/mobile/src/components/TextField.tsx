@@ -1,4 +1,4 @@
-import { countCharacters } from "@meetup/model";
+import { cleanLine, cleanMemo, countCharacters } from "@meetup/model";
 import type { ReactNode } from "react";
 import type { TextInputProps } from "react-native";
 import { useText } from "../text/catalogue";
@@ -7,6 +7,7 @@ import { themedStyles } from "../theme/theme";
 import { SERIF, TYPE } from "../theme/tokens";
 import { Field } from "./Field";
 import { LimitedInput } from "./LimitedInput";
+import { Text } from "./Text";
 
 // `maxLength` would cut text, and break a syllable that an input method is still composing.
 interface Props extends Omit<TextInputProps, "maxLength" | "style"> {
@@ -23,14 +24,16 @@ export function TextField({ label, limit, error, ...input }: Props): ReactNode {
   const text = useText();
   const box = useInputBox(error !== undefined);
   const { value, multiline } = input;
-  // A text has no more characters than code units, so a short one needs no counting.
-  const count = value.length < limit * COUNTER_FROM ? 0 : countCharacters(value.trim());
+  // What would be stored is counted, as the form's rule does. A short text needs no counting.
+  const clean = multiline ? cleanMemo : cleanLine;
+  const count = value.length < limit * COUNTER_FROM ? 0 : countCharacters(clean(value));
+  const counter = count >= limit * COUNTER_FROM && (
+    <Text kind="caption" tone={count > limit ? "danger" : "secondary"}>
+      {text.common.counter(count, limit)}
+    </Text>
+  );
   return (
-    <Field
-      label={label}
-      aside={count >= limit * COUNTER_FROM ? text.common.counter(count, limit) : undefined}
-      error={error}
-    >
+    <Field label={label} error={error} counter={counter}>
       <LimitedInput
         autoComplete="off"
         {...input}

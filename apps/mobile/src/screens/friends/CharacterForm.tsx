@@ -5,18 +5,15 @@ import {
   TEXT_LIMITS,
   type CharacterDraft,
 } from "@meetup/model";
-import { useRef, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Announcement } from "../../components/Announcement";
 import { Button } from "../../components/Button";
 import { Character } from "../../components/Character";
 import { COLORS } from "../../components/character-art";
-import { EditorHeader } from "../../components/EditorHeader";
-import { Page } from "../../components/Page";
-import { Screen } from "../../components/Screen";
+import { FormScreen } from "../../components/form/FormScreen";
+import { useForm } from "../../components/form/use-form";
 import { TextField } from "../../components/TextField";
-import { useLeaveGuard } from "../../components/use-leave-guard";
-import type { ScrollHandle } from "../../device/keyboard";
 import { useText } from "../../text/catalogue";
 import { problemMessage } from "../../text/wording";
 import { RADIUS, SPACE } from "../../theme/tokens";
@@ -44,90 +41,69 @@ export function CharacterForm({
   link,
 }: Props): ReactNode {
   const text = useText();
-  const [untouched] = useState(start);
-  const [name, setName] = useState(start.name);
-  const [colorIndex, setColorIndex] = useState(start.colorIndex);
-  const [faceIndex, setFaceIndex] = useState(start.faceIndex);
-  const [wasRefused, setWasRefused] = useState(false);
-  const page = useRef<ScrollHandle>(null);
-  const { finish } = useLeaveGuard(
-    name !== untouched.name ||
-      colorIndex !== untouched.colorIndex ||
-      faceIndex !== untouched.faceIndex,
-  );
-
-  const look = { colorIndex, faceIndex };
+  const { draft, problems, refusals, change, submit, finish } = useForm({
+    start: { name: start.name, colorIndex: start.colorIndex, faceIndex: start.faceIndex },
+    check: checkCharacter,
+    save: onSave,
+  });
+  const { name, colorIndex, faceIndex } = draft;
   const { colors, faces } = text.friends;
-  const checked = checkCharacter({ name, ...look });
   const cleanName = cleanLine(name);
   const namesake = takenNames.find((taken) => compareNames(taken, cleanName) === 0);
 
-  function save(): void {
-    setWasRefused(!checked.ok);
-    if (checked.ok) void finish(() => onSave(checked.value));
-    else page.current?.scrollTo({ y: 0 });
-  }
-
   return (
-    <Screen header={<EditorHeader title={title} onSave={save} />}>
-      <Page ref={page}>
-        <View
-          accessible
-          role="img"
-          aria-label={text.friends.preview(colors[colorIndex] ?? "", faces[faceIndex] ?? "")}
-          style={styles.preview}
-        >
-          <Character look={look} size={112} />
-        </View>
-        <View style={styles.name}>
-          <TextField
-            label={text.friends.name}
-            value={name}
-            limit={TEXT_LIMITS.name}
-            error={
-              wasRefused && !checked.ok
-                ? problemMessage(text.problems.name, checked.problems.name)
-                : undefined
-            }
-            onChangeText={setName}
-            autoFocus={untouched.name === ""}
-            autoCapitalize="words"
-            autoCorrect={false}
-            enterKeyHint="done"
-          />
-          {namesake !== undefined && (
-            <Announcement tone="secondary" message={text.friends.namesake(namesake)} />
-          )}
-        </View>
-        <LookChoices
-          label={text.friends.color}
-          names={colors}
-          chosen={colorIndex}
-          onChoose={setColorIndex}
-          draw={(index) => (
-            <View style={[styles.swatch, { backgroundColor: COLORS[index]?.hex }]} />
-          )}
+    <FormScreen title={title} refusals={refusals} onSave={submit}>
+      <View
+        accessible
+        role="img"
+        aria-label={text.friends.preview(colors[colorIndex] ?? "", faces[faceIndex] ?? "")}
+        style={styles.preview}
+      >
+        <Character look={{ colorIndex, faceIndex }} size={112} />
+      </View>
+      <View style={styles.name}>
+        <TextField
+          label={text.friends.name}
+          value={name}
+          limit={TEXT_LIMITS.name}
+          error={problemMessage(text.problems.name, problems.name)}
+          onChangeText={(typed) => change({ name: typed })}
+          onSubmitEditing={submit}
+          autoFocus={start.name === ""}
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="done"
         />
-        <LookChoices
-          label={text.friends.face}
-          names={faces}
-          chosen={faceIndex}
-          onChoose={setFaceIndex}
-          draw={(index) => <Character look={{ colorIndex, faceIndex: index }} size={44} />}
-        />
-        {onDelete && (
-          <View style={styles.foot}>
-            <Button
-              look="danger"
-              icon="trash"
-              label={text.common.delete}
-              onPress={() => void finish(onDelete)}
-            />
-            {link}
-          </View>
+        {namesake !== undefined && (
+          <Announcement tone="secondary" message={text.friends.namesake(namesake)} />
         )}
-      </Page>
-    </Screen>
+      </View>
+      <LookChoices
+        label={text.friends.color}
+        names={colors}
+        chosen={colorIndex}
+        onChoose={(index) => change({ colorIndex: index })}
+        draw={(index) => <View style={[styles.swatch, { backgroundColor: COLORS[index]?.hex }]} />}
+      />
+      <LookChoices
+        label={text.friends.face}
+        names={faces}
+        chosen={faceIndex}
+        onChoose={(index) => change({ faceIndex: index })}
+        draw={(index) => <Character look={{ colorIndex, faceIndex: index }} size={44} />}
+      />
+      {onDelete && (
+        <View style={styles.foot}>
+          <Button
+            look="danger"
+            icon="trash"
+            label={text.common.delete}
+            onPress={() => finish(onDelete)}
+          />
+          {link}
+        </View>
+      )}
+    </FormScreen>
   );
 }
 

@@ -2,12 +2,10 @@ import { checkPurpose, TEXT_LIMITS, type Purpose } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
-import { EditorHeader } from "../../components/EditorHeader";
+import { FormScreen } from "../../components/form/FormScreen";
+import { useForm } from "../../components/form/use-form";
 import { NotReady } from "../../components/NotReady";
-import { Page } from "../../components/Page";
-import { Screen } from "../../components/Screen";
 import { TextField } from "../../components/TextField";
-import { useLeaveGuard } from "../../components/use-leave-guard";
 import { useAppDispatch } from "../../state/hooks";
 import { savePurpose, usePurposesQuery } from "../../state/queries/purposes";
 import { useText } from "../../text/catalogue";
@@ -24,49 +22,39 @@ function PurposeForm({ id, purposes }: { id: string; purposes: readonly Purpose[
   const text = useText();
   const dispatch = useAppDispatch();
   const [storedLabel] = useState(purposes.find((purpose) => purpose.id === id)?.label);
-  const [label, setLabel] = useState(storedLabel ?? "");
-  const [wasRefused, setWasRefused] = useState(false);
-  const { finish } = useLeaveGuard(label !== (storedLabel ?? ""));
-  const checked = checkPurpose({ id, label }, purposes);
+  const { draft, problems, refusals, change, submit, finish } = useForm({
+    start: { id, label: storedLabel ?? "" },
+    check: (purpose) => checkPurpose(purpose, purposes),
+    save: (purpose) => dispatch(savePurpose(purpose)),
+  });
   const isNew = storedLabel === undefined;
-
-  function save(): void {
-    if (checked.ok) void finish(() => dispatch(savePurpose(checked.value)));
-    else setWasRefused(true);
-  }
 
   const title = isNew ? text.purposes.newTitle : text.purposes.editTitle;
   return (
-    <Screen header={<EditorHeader title={title} onSave={save} />}>
-      <Page>
-        <TextField
-          label={text.purposes.label}
-          value={label}
-          limit={TEXT_LIMITS.label}
-          error={
-            wasRefused && !checked.ok
-              ? problemMessage(text.problems.label, checked.problems.label)
-              : undefined
-          }
-          onChangeText={setLabel}
-          onSubmitEditing={save}
-          autoFocus={isNew}
-          enterKeyHint="done"
-        />
-        {!isNew && (
-          <View style={styles.foot}>
-            <Button
-              look="danger"
-              icon="trash"
-              label={text.common.delete}
-              onPress={() =>
-                void finish(() => dispatch(askToDeletePurpose({ id, label: storedLabel }, text)))
-              }
-            />
-          </View>
-        )}
-      </Page>
-    </Screen>
+    <FormScreen title={title} refusals={refusals} onSave={submit}>
+      <TextField
+        label={text.purposes.label}
+        value={draft.label}
+        limit={TEXT_LIMITS.label}
+        error={problemMessage(text.problems.label, problems.label)}
+        onChangeText={(label) => change({ label })}
+        onSubmitEditing={submit}
+        autoFocus={isNew}
+        enterKeyHint="done"
+      />
+      {!isNew && (
+        <View style={styles.foot}>
+          <Button
+            look="danger"
+            icon="trash"
+            label={text.common.delete}
+            onPress={() =>
+              finish(() => dispatch(askToDeletePurpose({ id, label: storedLabel }, text)))
+            }
+          />
+        </View>
+      )}
+    </FormScreen>
   );
 }
 

@@ -62,6 +62,3 @@ export function saveMeetup(meetup: ValidMeetup): Write {
 
 export const deleteMeetup = (id: string): Write =>
   write(["meetups"], (diary) => diary.meetups.delete(id));
-
-export const discardDraft = (meetupId: string): Write =>
-  write([], (diary) => diary.drafts.discard(meetupId));

@@ -52,7 +52,7 @@ export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode
   function makeFriend(): void {
     const friendId = diary.newId();
     awaitedId.current = friendId;
-    navigation.navigate("FriendEditor", { friendId, name: shown.length === 0 ? filter : "" });
+    navigation.navigate("FriendEditor", { friendId, name: filter });
     setFilter("");
   }
 
@@ -62,7 +62,6 @@ export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode
         ? friendIds.filter((other) => other !== id)
         : [...friendIds, id],
     }));
-    setFilter("");
   }
 
   return (

@@ -1,5 +1,4 @@
 import type { PhotoTray, TrayProblems } from "@meetup/diary";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useAppDispatch } from "../../../state/hooks";
 import { showNotice } from "../../../state/notice";
@@ -7,7 +6,7 @@ import { useText } from "../../../text/catalogue";
 
 interface PhotoWait {
   isWaiting: boolean;
-  /** Saves once no photo is in progress, unless the user has gone elsewhere by then. */
+  /** Saves once no photo is in progress. */
   afterPhotos(save: () => void): void;
 }
 
@@ -22,7 +21,6 @@ function problemsSince(seen: TrayProblems, now: TrayProblems): TrayProblems {
 
 export function usePhotoWait(tray: PhotoTray): PhotoWait {
   const text = useText();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [isWaiting, setIsWaiting] = useState(false);
 
@@ -31,7 +29,6 @@ export function usePhotoWait(tray: PhotoTray): PhotoWait {
     setIsWaiting(true);
     await tray.ready();
     setIsWaiting(false);
-    if (!navigation.isFocused()) return;
     // The editor is about to close, and its own messages with it.
     const photoProblems = problemsSince(seen, tray.state().problems);
     if (text.photos.problems(photoProblems).length > 0) dispatch(showNotice({ photoProblems }));

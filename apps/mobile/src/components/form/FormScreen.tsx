@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import { useRef, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View, type ViewInstance } from "react-native";
+import type { ScrollHandle } from "../../device/keyboard";
+import { useText } from "../../text/catalogue";
+import { SPACE } from "../../theme/tokens";
+import { RevealContext } from "../Field";
+import { Header, HeaderAction } from "../Header";
+import { Page } from "../Page";
+import { Screen } from "../Screen";
+
+interface Props {
+  title: string;
+  /** From `useForm`. Each new one scrolls to the first field that has an error. */
+  refusals: number;
+  onSave(): void;
+  /** Fixed, under the header. */
+  banner?: ReactNode;
+  children: ReactNode;
+}
+
+/** How far down the window an error is put: this much is clear of a keyboard. */
+const ERROR_AT = 0.4;
+
+/** Save is never disabled: tapping it is how the user learns what is missing. */
+export function FormScreen({ title, refusals, onSave, banner, children }: Props): ReactNode {
+  const text = useText();
+  const navigation = useNavigation();
+  const room = useWindowDimensions().height * ERROR_AT;
+  const page = useRef<ScrollHandle>(null);
+  const fields = useRef<ViewInstance>(null);
+  const revealed = useRef(0);
+
+  function reveal(field: ViewInstance): void {
+    if (revealed.current === refusals || !fields.current) return;
+    revealed.current = refusals;
+    field.measureLayout(fields.current, (_x, y, _width, height) =>
+      page.current?.scrollTo({ y: Math.max(0, SPACE.l + y + height - room) }),
+    );
+  }
+
+  const header = (
+    <Header
+      title={title}
+      leading={<HeaderAction label={text.common.cancel} onPress={() => navigation.goBack()} />}
+      trailing={<HeaderAction label={text.common.save} onPress={onSave} isMain />}
+    />
+  );
+  return (
+    <Screen header={header}>
+      {banner}
+      <Page ref={page}>
+        <View ref={fields} style={styles.fields}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { flexGrow: 1, gap: SPACE.l } });
