@@ -1,11 +1,8 @@
 import {
   createQueue,
   diaryRecordsSchema,
-  friendChangesSchema,
   preferenceChangesSchema,
-  purposeSchema,
   type DiaryRecords,
-  type FriendChanges,
   type PhotoFile,
   type Preferences,
   type Profile,
@@ -13,13 +10,16 @@ import {
 import { asOpenError, openRepository, type Repository } from "@meetup/storage";
 import { createBackups, type Backups } from "./backup/backups.ts";
 import type { Context } from "./context.ts";
+import { createFriends, type Friends } from "./friends.ts";
 import { createDrafts, createMeetups, type Drafts, type Meetups } from "./meetups.ts";
 import { sweepPhotos } from "./photo-cleanup.ts";
 import { createPhotoImporter } from "./photo-import.ts";
 import { createPhotoRemover } from "./photo-remover.ts";
 import { createPhotoTray, type PhotoTray } from "./photo-tray.ts";
 import type { Device } from "./ports.ts";
+import { createPurposes, type Purposes } from "./purposes.ts";
 import { createReminderKeeper, type ReminderKeeper } from "./reminder-keeper.ts";
+import { createUndo } from "./undo.ts";
 import { valid } from "./valid.ts";
 
 /**
@@ -28,8 +28,8 @@ import { valid } from "./valid.ts";
  */
 export interface Diary {
   profile: { get(): Promise<Profile>; save(changes: Partial<Preferences>): Promise<void> };
-  friends: Omit<Repository["friends"], "save"> & { save(friend: FriendChanges): Promise<void> };
-  purposes: Repository["purposes"];
+  friends: Friends;
+  purposes: Purposes;
   meetups: Meetups;
   drafts: Drafts;
   stats: Repository["stats"];
@@ -39,8 +39,8 @@ export interface Diary {
   addRecords(records: DiaryRecords): Promise<void>;
   /** For an editor that starts with these photos. */
   photoTray(photos: readonly PhotoFile[]): PhotoTray;
-  /** Removes stray photo files. It can wait until the first screen is up. */
-  sweepPhotos(): Promise<void>;
+  /** Removes stray photo files and traces of deleted text. It can wait until the first screen is up. */
+  sweep(): Promise<void>;
   /** Leaves exactly a first launch. */
   erase(): Promise<void>;
   close(): Promise<void>;
@@ -57,6 +57,7 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
   const photoRemover = createPhotoRemover(repository, device.photoFiles);
   const context: Context = { ...device, repository, photoRemover, timestamp };
   const reminders = createReminderKeeper(context);
+  const undo = createUndo(context, reminders);
   const inTurn = createQueue();
   const importer = createPhotoImporter(context);
 
@@ -69,17 +70,9 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
         void (mayNeedPermission ? reminders.settleAndAsk() : reminders.settle());
       },
     },
-    friends: {
-      ...repository.friends,
-      save: async (friend) =>
-        repository.friends.save(valid(friendChangesSchema, friend), timestamp()),
-    },
-    purposes: {
-      ...repository.purposes,
-      save: async (purpose) =>
-        repository.purposes.save(valid(purposeSchema.pick({ id: true, label: true }), purpose)),
-    },
-    meetups: createMeetups(context, reminders),
+    friends: createFriends(context, undo),
+    purposes: createPurposes(context, undo),
+    meetups: createMeetups(context, reminders, undo),
     drafts: createDrafts(context),
     stats: repository.stats,
     reminders,
@@ -87,12 +80,13 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
     newId: device.newId,
     addRecords: async (records) => repository.addRecords(valid(diaryRecordsSchema, records)),
     photoTray: (photos) => createPhotoTray(importer, device.newId, photos),
-    sweepPhotos: () => sweepPhotos(context, launchedAt),
+    sweep: () => sweepPhotos(context, launchedAt).finally(repository.scrub),
     // It waits for a restore that is under way.
     erase: () =>
       inTurn(async () => {
         // The first date is kept, so that a sweep still takes any file that is missed below.
         await repository.erase((await repository.milestones.get("created")) ?? timestamp());
+        await undo.withdraw();
         await reminders.clear();
         const files = await device.photoFiles.list().catch(() => []);
         await photoRemover.remove(files.map((file) => file.fileUri));

@@ -28,3 +28,4 @@ export type {
   SystemReminder,
 } from "./ports.ts";
 export { describeFailure } from "./recovery/describe-failure.ts";
+export type { UndoOffer } from "./undo.ts";

@@ -2,6 +2,7 @@ import { meetupChangesSchema, type MeetupDraft, type ValidMeetup } from "@meetup
 import type { MeetupReads } from "@meetup/storage";
 import type { Context } from "./context.ts";
 import type { ReminderKeeper } from "./reminder-keeper.ts";
+import type { Undo, UndoOffer } from "./undo.ts";
 import { valid } from "./valid.ts";
 
 // Rows commit first. Only then do files and reminders go.
@@ -9,7 +10,7 @@ import { valid } from "./valid.ts";
 export interface Meetups extends MeetupReads {
   /** Its photo files must already be written. */
   save(meetup: ValidMeetup): Promise<void>;
-  delete(id: string): Promise<void>;
+  delete(id: string): Promise<UndoOffer>;
 }
 
 export interface Drafts {
@@ -19,7 +20,7 @@ export interface Drafts {
   discard(meetupId: string): Promise<void>;
 }
 
-export function createMeetups(context: Context, reminders: ReminderKeeper): Meetups {
+export function createMeetups(context: Context, reminders: ReminderKeeper, undo: Undo): Meetups {
   const { meetups } = context.repository;
   return {
     ...meetups,
@@ -29,11 +30,7 @@ export function createMeetups(context: Context, reminders: ReminderKeeper): Meet
       void reminders.settleAfterSaving(meetup);
       await context.photoRemover.remove(released);
     },
-    delete: async (id) => {
-      const released = await meetups.delete(id);
-      void reminders.settle();
-      await context.photoRemover.remove(released);
-    },
+    delete: (id) => undo.offer(() => meetups.delete(id)),
   };
 }
 

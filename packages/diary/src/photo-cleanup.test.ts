@@ -14,7 +14,7 @@ test("the sweep takes a stray from an earlier launch, and spares a file from thi
   const { device, photoFiles, names } = await withStray();
   const diary = await openDiary(device);
   await photoFiles.write("photos/new.jpg", new Uint8Array(1));
-  await diary.sweepPhotos();
+  await diary.sweep();
   expect(names()).toEqual(["photos/new.jpg"]);
 });
 
@@ -22,7 +22,7 @@ test("a newly created database sweeps nothing, at its first launch or a later on
   const { device, clock, names } = await withStray();
   const connection = connectToSqlite();
   for (let launch = 0; launch < 2; launch++) {
-    await (await openDiary({ ...device, connect: async () => connection })).sweepPhotos();
+    await (await openDiary({ ...device, connect: async () => connection })).sweep();
     clock.advanceMinutes(1);
   }
   expect(names()).toEqual(["photos/stray.jpg"]);
@@ -34,6 +34,6 @@ test("a database that can't say who owns the files sweeps nothing", async () => 
   connection.beforeStatement = (statement) => {
     if (statement.includes("FROM photos")) throw new Error("database disk image is malformed");
   };
-  await diary.sweepPhotos();
+  await diary.sweep();
   expect(names()).toEqual(["photos/stray.jpg"]);
 });

@@ -80,7 +80,11 @@ const CHANGES = {
     id: EDITED,
     before: [1, 2],
     after: null,
-    run: ({ diary }) => diary.meetups.delete(EDITED).then(() => []),
+    run: ({ diary }) =>
+      diary.meetups
+        .delete(EDITED)
+        .then((offer) => offer.end())
+        .then(() => []),
   },
 };
 
@@ -103,7 +107,7 @@ async function attempt({ id, before, after, run }, failsAt) {
   connection.beforeStatement = () => undefined;
   world.clock.advanceMinutes(1);
   const diary = await openDiary(world.device);
-  await diary.sweepPhotos();
+  await diary.sweep();
 
   const where = `after ${steps.length} steps, failing ${steps.find((_, n) => failsAt(n + 1))}`;
   const widths = (await diary.meetups.get(id))?.photos.map((photo) => photo.width) ?? null;

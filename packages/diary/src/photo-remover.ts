@@ -8,20 +8,20 @@ export interface PhotoRemover {
   remove(fileUris: readonly string[]): Promise<void>;
   /** For files that a meetup or a draft may still refer to. */
   removeUnowned(fileUris: readonly string[]): Promise<void>;
-  /** No file goes until the result is called, and then only those that still have no owner. */
-  hold(): Promise<() => Promise<void>>;
-  /** Holds for the length of `work`. */
+  /** No file that it covers goes until the result is called, and then only if it has no owner. */
+  hold(covers: (fileUri: string) => boolean): Promise<() => Promise<void>>;
+  /** Holds every file for the length of `work`. */
   holding<Result>(work: () => Promise<Result>): Promise<Result>;
 }
 
 export function createPhotoRemover(repository: Repository, photoFiles: PhotoFiles): PhotoRemover {
   const inTurn = createQueue();
-  const holds = new Set<object>();
+  const holds = new Set<(fileUri: string) => boolean>();
   const waiting = new Set<string>();
 
   async function removeNow(fileUris: readonly string[]): Promise<void> {
     for (const fileUri of fileUris) {
-      if (holds.size > 0) waiting.add(fileUri);
+      if ([...holds].some((covers) => covers(fileUri))) waiting.add(fileUri);
       else await photoFiles.remove(fileUri).catch(() => undefined);
     }
   }
@@ -35,13 +35,12 @@ export function createPhotoRemover(repository: Repository, photoFiles: PhotoFile
     });
   }
 
-  async function hold(): Promise<() => Promise<void>> {
-    const token = {};
-    holds.add(token);
+  async function hold(covers: (fileUri: string) => boolean): Promise<() => Promise<void>> {
+    holds.add(covers);
     // A file that is going at this moment must be gone before the holder writes it anew.
     await inTurn(async () => undefined);
     return async () => {
-      if (!holds.delete(token) || holds.size > 0) return;
+      holds.delete(covers);
       const fileUris = [...waiting];
       waiting.clear();
       await removeUnowned(fileUris);
@@ -53,7 +52,7 @@ export function createPhotoRemover(repository: Repository, photoFiles: PhotoFile
     removeUnowned,
     hold,
     holding: async (work) => {
-      const letGo = await hold();
+      const letGo = await hold(() => true);
       return work().finally(letGo);
     },
   };

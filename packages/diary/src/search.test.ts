@@ -72,6 +72,23 @@ test("a friend's meetups leave out a namesake's", async () => {
   ]);
 });
 
+test("meetups at one time keep the order in which they were logged, even after an edit", async () => {
+  const { diary, clock, addFriend, addMeetup } = await openTestDiary();
+  const mina = await addFriend("Mina");
+  const logged = [];
+  for (const minutes of [0, 0, -60, 0, 120]) {
+    clock.advanceMinutes(minutes);
+    logged.push(await addMeetup("2027-01-12T18:00", [mina]));
+  }
+  await diary.meetups.save({ ...logged[0], memo: "Edited" });
+
+  const expected = logged.map(({ id }) => ({ id }));
+  expect(await diary.meetups.onDay("2027-01-12")).toMatchObject(expected);
+  for (const friendId of [undefined, mina.id]) {
+    expect(await diary.meetups.list({ order: "oldest", friendId }, null)).toMatchObject(expected);
+  }
+});
+
 test("pages hold every meetup once and in order, even when many share a minute", async () => {
   const shape = { seed: fc.nat(), size: fc.integer({ min: 0, max: 200 }), crowdedDay: fc.nat(120) };
   await fc.assert(
@@ -99,7 +116,8 @@ test("pages hold every meetup once and in order, even when many share a minute",
           )
           .sort(
             (a, b) =>
-              compareKeys(a.startAt + a.id, b.startAt + b.id) * (order === "newest" ? -1 : 1),
+              compareKeys(a.startAt + a.createdAt + a.id, b.startAt + b.createdAt + b.id) *
+              (order === "newest" ? -1 : 1),
           );
         expect(listed.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
       },

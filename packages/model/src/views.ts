@@ -53,4 +53,4 @@ export interface MeetupFilter {
 }
 
 /** The last row of the page before. */
-export type MeetupCursor = Pick<Meetup, "startAt" | "id">;
+export type MeetupCursor = Pick<Meetup, "startAt" | "createdAt" | "id">;

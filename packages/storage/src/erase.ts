@@ -1,4 +1,5 @@
 import type { Database } from "./database.ts";
+import { markScrubDue, scrubIfDue } from "./scrub.ts";
 import { seed } from "./seed.ts";
 
 const TABLES = "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'";
@@ -11,14 +12,8 @@ export async function eraseDatabase(db: Database, erasedAt: string): Promise<voi
     );
     await sql.exec(`PRAGMA defer_foreign_keys = ON; ${deletes.join("")}`);
     await seed(sql, erasedAt);
+    await markScrubDue(sql);
   });
-  // The rows are gone and their pages zeroed. These empty the log that still holds old pages and
-  // give the space back; the erase stands even if a full disk refuses one of them.
-  for (const step of [
-    "PRAGMA wal_checkpoint(TRUNCATE)",
-    "VACUUM",
-    "PRAGMA wal_checkpoint(TRUNCATE)",
-  ]) {
-    await db.read((sql) => sql.exec(step)).catch(() => undefined);
-  }
+  // The erase stands even if a full disk puts this off until the next launch.
+  await scrubIfDue(db).catch(() => undefined);
 }

@@ -9,8 +9,9 @@ import {
   type WallTime,
 } from "@meetup/model";
 import type { Database } from "./database.ts";
+import { deleteReversibly, type PutBack, type Reversible } from "./reversible.ts";
 import { onlyRow, type Sql } from "./sql.ts";
-import { friendTable } from "./tables.ts";
+import { friendTable, linkTable, putRecords } from "./tables.ts";
 
 export interface FriendStore {
   /** By name, with the meetups up to `now`. */
@@ -21,7 +22,7 @@ export interface FriendStore {
   /** Every linked meetup, planned ones too. */
   countLinks(id: string): Promise<number>;
   save(friend: FriendChanges, savedAt: string): Promise<void>;
-  delete(id: string): Promise<void>;
+  delete(id: string): Promise<Reversible>;
 }
 
 const PAST_LINKS = "FROM meetupFriends WHERE friendId = friends.id AND startAt <= ?1";
@@ -30,6 +31,15 @@ const RECENT_COLUMNS = `id, name, colorIndex, faceIndex, (SELECT max(startAt) ${
 async function readFriend(sql: Sql, id: string): Promise<Friend | null> {
   const [friend] = await friendTable.select(sql, "WHERE id = ?", [id]);
   return friend ?? null;
+}
+
+async function deleteFriend(sql: Sql, id: string): Promise<PutBack> {
+  const records = {
+    friends: await friendTable.select(sql, "WHERE id = ?", [id]),
+    meetupFriends: await linkTable.select(sql, "WHERE friendId = ?", [id]),
+  };
+  await sql.run("DELETE FROM friends WHERE id = ?", [id]);
+  return (later) => putRecords(later, records);
 }
 
 export function createFriendStore(db: Database): FriendStore {
@@ -56,6 +66,6 @@ export function createFriendStore(db: Database): FriendStore {
         const before = (await readFriend(sql, changes.id)) ?? { ...NEW_FRIEND, createdAt: savedAt };
         await friendTable.put(sql, [{ ...before, ...changes, updatedAt: savedAt }]);
       }),
-    delete: (id) => db.write((sql) => sql.run("DELETE FROM friends WHERE id = ?", [id])),
+    delete: (id) => deleteReversibly(db, id, (sql) => deleteFriend(sql, id)),
   };
 }

@@ -29,24 +29,22 @@ export async function readMeetupPage(
   const bind = (value: SqlValue): string => `?${params.push(value)}`;
 
   // A friend's meetups are walked along that friend's own index.
-  const [source, time, id] =
+  const [source, time] =
     friendId === undefined
-      ? ["meetups m", "m.startAt", "m.id"]
-      : [
-          "meetupFriends own CROSS JOIN meetups m ON m.id = own.meetupId",
-          "own.startAt",
-          "own.meetupId",
-        ];
+      ? ["meetups m", "m.startAt"]
+      : ["meetupFriends own CROSS JOIN meetups m ON m.id = own.meetupId", "own.startAt"];
   const [direction, beyond] = order === "newest" ? ["DESC", "<"] : ["ASC", ">"];
 
   const conditions = searchWords(search).map((word) => matchesWord(bind(word)));
   if (friendId !== undefined) conditions.push(`own.friendId = ${bind(friendId)}`);
-  if (after)
-    conditions.push(`(${time}, ${id}) ${beyond} (${bind(after.startAt)}, ${bind(after.id)})`);
+  if (after) {
+    const cursor = [after.startAt, after.createdAt, after.id].map(bind).join(", ");
+    conditions.push(`(${time}, m.createdAt, m.id) ${beyond} (${cursor})`);
+  }
 
   const rows = await sql.all<SummaryRow>(
     `SELECT ${SUMMARY_COLUMNS} FROM ${source} WHERE ${conditions.join(" AND ") || "true"}
-     ORDER BY ${time} ${direction}, ${id} ${direction} LIMIT ${bind(limit)}`,
+     ORDER BY ${time} ${direction}, m.createdAt ${direction}, m.id ${direction} LIMIT ${bind(limit)}`,
     params,
   );
   return rows.map(toSummary);

@@ -2,14 +2,17 @@ import { dateKeyOf, type Meetup, type ValidMeetup, type WallTime } from "@meetup
 import type { Database } from "./database.ts";
 import { deleteDraft } from "./drafts.ts";
 import { writeReleasingFiles, type ReleasedFiles } from "./photos.ts";
+import { deleteReversibly, type PutBack, type Reversible } from "./reversible.ts";
 import { onlyRow, type Sql } from "./sql.ts";
-import { putRecords } from "./tables.ts";
+import { linkTable, meetupTable, photoTable, putRecords } from "./tables.ts";
 
 /** Both also delete the meetup's draft, in the same transaction. */
 export interface MeetupWrites {
   save(meetup: ValidMeetup, savedAt: string): Promise<ReleasedFiles>;
-  delete(id: string): Promise<ReleasedFiles>;
+  delete(id: string): Promise<Reversible>;
 }
+
+const DELETE = "DELETE FROM meetups WHERE id = ?";
 
 // At a new time a meetup is owed a new reminder, even if the old one has fired.
 const FORGET_REMINDERS_IF_MOVED = `
@@ -37,6 +40,20 @@ async function afterOthersAt(sql: Sql, startAt: WallTime, savedAt: string): Prom
   return next > Date.parse(savedAt) ? new Date(next).toISOString() : savedAt;
 }
 
+async function deleteMeetup(sql: Sql, id: string): Promise<PutBack> {
+  const records = {
+    meetups: await meetupTable.select(sql, "WHERE id = ?", [id]),
+    meetupFriends: await linkTable.select(sql, "WHERE meetupId = ?", [id]),
+    photos: await photoTable.select(sql, "WHERE meetupId = ?", [id]),
+  };
+  await sql.run(DELETE, [id]);
+  return async (later) => {
+    // A restore may have brought an older version back meanwhile.
+    await later.run(DELETE, [id]);
+    await putRecords(later, records);
+  };
+}
+
 export function createMeetupWrites(db: Database): MeetupWrites {
   return {
     save: ({ friendIds, photos, ...meetup }, savedAt) =>
@@ -53,10 +70,6 @@ export function createMeetupWrites(db: Database): MeetupWrites {
         });
         await deleteDraft(sql, meetupId);
       }),
-    delete: (id) =>
-      writeReleasingFiles(db, id, async (sql) => {
-        await sql.run("DELETE FROM meetups WHERE id = ?", [id]);
-        await deleteDraft(sql, id);
-      }),
+    delete: (id) => deleteReversibly(db, id, (sql) => deleteMeetup(sql, id)),
   };
 }

@@ -9,7 +9,7 @@ export interface PhotoStore {
 /** Files that a write left without an owner. They may go once it has committed. */
 export type ReleasedFiles = string[];
 
-async function ownedFiles(sql: Sql, meetupId?: string): Promise<string[]> {
+export async function ownedFiles(sql: Sql, meetupId?: string): Promise<string[]> {
   const owner = (column: string): string => (meetupId === undefined ? "" : `WHERE ${column} = ?1`);
   const rows = await sql.all<{ fileUri: string }>(
     `SELECT fileUri FROM photos ${owner("meetupId")}

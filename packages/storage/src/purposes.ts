@@ -1,5 +1,6 @@
 import { labelTwin, OTHER_PURPOSE_ID, type Purpose, type PurposeDraft } from "@meetup/model";
 import type { Database } from "./database.ts";
+import { deleteReversibly, type PutBack, type Reversible } from "./reversible.ts";
 import { onlyRow, type Sql } from "./sql.ts";
 import { purposeTable } from "./tables.ts";
 
@@ -10,7 +11,7 @@ export interface PurposeStore {
   /** Renames a custom purpose, or adds it at the end. */
   save(purpose: PurposeDraft): Promise<void>;
   /** Moves its meetups to "Other". */
-  delete(id: string): Promise<void>;
+  delete(id: string): Promise<Reversible>;
 }
 
 export function readPurposes(sql: Sql): Promise<Purpose[]> {
@@ -21,6 +22,29 @@ function refuseBuiltIn(id: string, purposes: readonly Purpose[]): void {
   if (purposes.some((purpose) => purpose.id === id && purpose.builtIn)) {
     throw new Error("A built-in purpose can't be changed");
   }
+}
+
+async function deletePurpose(sql: Sql, id: string): Promise<PutBack> {
+  const purposes = await purposeTable.select(sql, "WHERE id = ?", [id]);
+  refuseBuiltIn(id, purposes);
+  const moved = await sql.all<{ id: string }>(
+    "UPDATE meetups SET purposeId = ? WHERE purposeId = ? RETURNING id",
+    [OTHER_PURPOSE_ID, id],
+  );
+  await sql.run("DELETE FROM purposes WHERE id = ?", [id]);
+
+  // The label may have been made anew meanwhile, and a meetup given another purpose.
+  return async (later) => {
+    for (const purpose of purposes) {
+      const twin = labelTwin(purpose, await readPurposes(later));
+      if (!twin) await purposeTable.put(later, [purpose]);
+      await later.run(
+        `UPDATE meetups SET purposeId = ?
+         WHERE id IN (SELECT value ->> 'id' FROM json_each(?)) AND +purposeId = ?`,
+        [twin?.id ?? id, JSON.stringify(moved), OTHER_PURPOSE_ID],
+      );
+    }
+  };
 }
 
 export function createPurposeStore(db: Database): PurposeStore {
@@ -39,14 +63,6 @@ export function createPurposeStore(db: Database): PurposeStore {
         const sortOrder = (purposes.at(-1)?.sortOrder ?? 0) + 1;
         await purposeTable.put(sql, [{ ...draft, builtIn: false, sortOrder }]);
       }),
-    delete: (id) =>
-      db.write(async (sql) => {
-        refuseBuiltIn(id, await readPurposes(sql));
-        await sql.run("UPDATE meetups SET purposeId = ? WHERE purposeId = ?", [
-          OTHER_PURPOSE_ID,
-          id,
-        ]);
-        await sql.run("DELETE FROM purposes WHERE id = ?", [id]);
-      }),
+    delete: (id) => deleteReversibly(db, id, (sql) => deletePurpose(sql, id)),
   };
 }

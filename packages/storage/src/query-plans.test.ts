@@ -61,7 +61,7 @@ test.each(["", "corner mina"])(
       50,
     );
     expect(count).toBe(1);
-    expect(plan).toMatch(/SCAN m USING INDEX meetupsByTime/);
+    expect(plan).toMatch(/SCAN m USING INDEX meetupsInOrder/);
     expect(plan).not.toMatch(/TEMP B-TREE/);
   },
 );

@@ -14,6 +14,7 @@ import { prepareDatabase } from "./prepare.ts";
 import { createProfileStore, type ProfileStore } from "./profile.ts";
 import { createPurposeStore, type PurposeStore } from "./purposes.ts";
 import { createReminderStore, type ReminderStore } from "./reminders.ts";
+import { scrubIfDue } from "./scrub.ts";
 import type { SqlConnection } from "./sql.ts";
 import { readStats } from "./stats.ts";
 import { putRecords } from "./tables.ts";
@@ -31,6 +32,8 @@ export interface Repository {
   contents: ContentsStore;
   stats(period: StatsPeriod, now: WallTime): Promise<Stats>;
   addRecords(records: DiaryRecords): Promise<void>;
+  /** Leaves no deleted text readable in the files. It rewrites them, if anything was deleted. */
+  scrub(): Promise<void>;
   erase(erasedAt: string): Promise<void>;
   close(): Promise<void>;
 }
@@ -61,6 +64,7 @@ export async function openRepository(
     contents: createContentsStore(db),
     stats: (period, now) => readStats(db, period, now),
     addRecords: (records) => db.write((sql) => putRecords(sql, records)),
+    scrub: () => scrubIfDue(db),
     erase: (erasedAt) => eraseDatabase(db, erasedAt),
     close: db.close,
   };

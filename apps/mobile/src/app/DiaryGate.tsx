@@ -7,6 +7,7 @@ import { NewDiaryScreen } from "./failure/NewDiaryScreen";
 import { OpenFailureScreen } from "./failure/OpenFailureScreen";
 import { Navigation } from "./Navigation";
 import { Notice } from "./Notice";
+import { UndoBar } from "./UndoBar";
 import { useLaunch } from "./use-launch";
 
 interface Props {
@@ -45,6 +46,7 @@ export function DiaryGate({ followsSetAside, onRelaunch }: Props): ReactNode {
             <Navigation draftId={hasCrashed ? null : draftId} />
           )}
         </ErrorBoundary>
+        <UndoBar />
         <Notice />
       </Provider>
     </DiaryContext>

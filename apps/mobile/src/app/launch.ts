@@ -40,7 +40,7 @@ export async function launch(text: Catalogue): Promise<Launch> {
   const stopSettling = onForeground(settleReminders);
   const housekeeping = setTimeout(() => {
     settleReminders();
-    diary.sweepPhotos().catch(() => undefined);
+    diary.sweep().catch(() => undefined);
     tidyBackups(diary);
   }, HOUSEKEEPING_DELAY_MS);
 

@@ -13,6 +13,7 @@ import { calendarSlice } from "./calendar";
 import { clockSlice } from "./clock";
 import { noticeSlice } from "./notice";
 import { statsPeriodSlice } from "./stats";
+import { undoSlice } from "./undo";
 
 const reducer = combineSlices(
   cache,
@@ -21,6 +22,7 @@ const reducer = combineSlices(
   statsPeriodSlice,
   clockSlice,
   noticeSlice,
+  undoSlice,
   calendarSlice,
 );
 

@@ -259,7 +259,7 @@ describe("an interrupted restore leaves the diary that was there untouched", () 
     expect(phone.photoFiles.files.size).toBe(4);
 
     phone.clock.advanceMinutes(1);
-    await (await openDiary(phone.device)).sweepPhotos();
+    await (await openDiary(phone.device)).sweep();
     expect(await stateOf(phone)).toEqual(phone.before);
   });
 });
@@ -311,7 +311,7 @@ describe("what happens meanwhile counts", () => {
     phone.photoFiles.remove = (uri) =>
       new Promise((go) => setTimeout(go, 100)).then(() => remove(uri));
 
-    await Promise.all([diary.sweepPhotos(), restore()]);
+    await Promise.all([diary.sweep(), restore()]);
     expect(await phone.photoFiles.read(COVER.fileUri)).toEqual(bytesOf(COVER));
   });
 });

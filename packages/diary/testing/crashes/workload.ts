@@ -1,3 +1,5 @@
+import { cpSync, renameSync } from "node:fs";
+import { join } from "node:path";
 import { openRepository } from "@meetup/storage";
 import { connectToSqlite, MIGRATIONS, type Migration } from "@meetup/storage/testing";
 import { openDiary, type Diary, type PhotoFiles, type SqlConnection } from "../../src/index.ts";
@@ -16,7 +18,7 @@ import {
   saveWithFiles,
 } from "../small-diary.ts";
 
-export const KINDS = ["save", "delete", "restore", "migration"] as const;
+export const KINDS = ["save", "delete", "undo", "restore", "migration"] as const;
 
 export interface Observer {
   /** Before and after each statement, and each write or removal of a photo. */
@@ -24,6 +26,8 @@ export interface Observer {
   /** Once the step's caller has been told that it succeeded. */
   onDone(kind: (typeof KINDS)[number]): void;
 }
+
+const FORMAT_1 = join(import.meta.dirname, "../upgrades/fixtures/format-1");
 
 // Stand-ins for later formats: one rewrites every meetup, one rebuilds a table.
 export const FUTURE_MIGRATIONS: readonly Migration[] = [
@@ -54,7 +58,7 @@ export async function makeBackup(): Promise<Uint8Array> {
   return backupOf(phone.diary);
 }
 
-/** One diary's life, from its first launch to two upgrades. Each step is one transaction. */
+/** One diary's life, from its first launch to three upgrades. Each step is one transaction. */
 export async function runWorkload(
   folder: string,
   backup: Uint8Array,
@@ -84,10 +88,14 @@ export async function runWorkload(
   const diary: Diary = await openDiary({ ...device, photoFiles, connect: async () => connect() });
   observer.onDone("migration");
 
-  async function step(kind: (typeof KINDS)[number], work: Promise<unknown>): Promise<void> {
-    await work;
+  async function step<Result>(
+    kind: (typeof KINDS)[number],
+    work: Promise<Result>,
+  ): Promise<Result> {
+    const result = await work;
     observer.onDone(kind);
     await diary.reminders.settle();
+    return result;
   }
   const target = { diary, photoFiles };
   await step("save", diary.friends.save(MINA));
@@ -98,7 +106,10 @@ export async function runWorkload(
   await step("save", diary.drafts.save({ ...DRAFT, id: CLIMB.id, photos: CLIMB.photos }));
   const moved = { ...CLIMB, startAt: "2026-05-05T10:00", photos: [photoFile(20), photoFile(21)] };
   await step("save", saveWithFiles(target, moved));
-  await step("delete", diary.meetups.delete(LUNCH.id));
+  await step("undo", (await step("delete", diary.meetups.delete(CLIMB.id))).undo());
+  await step("undo", (await step("delete", diary.friends.delete(MINA.id))).undo());
+  await step("undo", (await step("delete", diary.purposes.delete(CLIMBING.id))).undo());
+  await step("delete", (await step("delete", diary.meetups.delete(LUNCH.id))).end());
   await step("restore", restoreInto(diary, backup));
   await step("delete", diary.friends.delete(JOON.id));
   await step("delete", diary.purposes.delete(CLIMBING.id));
@@ -106,7 +117,13 @@ export async function runWorkload(
   await step("restore", restoreInto(diary, backup));
   await diary.close();
 
-  for (let format = MIGRATIONS.length + 1; format <= FUTURE_MIGRATIONS.length; format += 1) {
+  // The first release's diary takes this one's place, as after an update.
+  cpSync(databaseIn(FORMAT_1), join(folder, "old.db"));
+  cpSync(join(FORMAT_1, "photos"), join(folder, "photos"), { recursive: true, force: false });
+  renameSync(join(folder, "old.db"), databaseIn(folder));
+  observer.onDone("migration");
+
+  for (let format = MIGRATIONS.length; format <= FUTURE_MIGRATIONS.length; format += 1) {
     const openedAt = new Date(device.clock()).toISOString();
     const repository = await openRepository(
       connect(),

@@ -1,5 +1,6 @@
 import type { FriendFace } from "@meetup/model";
 import { defineRead } from "../read";
+import { writeWithUndo } from "../undoable";
 import { write, type Write } from "../write";
 
 export const useFriendQuery = defineRead("friend", ["friends"], (diary, id: string) =>
@@ -27,4 +28,4 @@ export const saveFriend = (friend: FriendFace): Write =>
   write(["friends"], (diary) => diary.friends.save(friend));
 
 export const deleteFriend = (id: string): Write =>
-  write(["friends"], (diary) => diary.friends.delete(id));
+  writeWithUndo("friendDeleted", ["friends"], (diary) => diary.friends.delete(id));

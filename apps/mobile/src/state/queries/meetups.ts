@@ -3,6 +3,7 @@ import type { MeetupFilter, MeetupSummary, ValidMeetup } from "@meetup/model";
 import { useState } from "react";
 import { meetupSaved } from "../events";
 import { BRIEFLY, defineRead } from "../read";
+import { writeWithUndo } from "../undoable";
 import { write, type Write } from "../write";
 
 export const useMeetupQuery = defineRead(
@@ -61,4 +62,4 @@ export function saveMeetup(meetup: ValidMeetup): Write {
 }
 
 export const deleteMeetup = (id: string): Write =>
-  write(["meetups"], (diary) => diary.meetups.delete(id));
+  writeWithUndo("meetupDeleted", ["meetups"], (diary) => diary.meetups.delete(id));

@@ -1,5 +1,6 @@
 import type { PurposeDraft } from "@meetup/model";
 import { defineRead } from "../read";
+import { writeWithUndo } from "../undoable";
 import { write, type Write } from "../write";
 
 export const usePurposesQuery = defineRead("purposes", ["purposes"], (diary) =>
@@ -10,4 +11,4 @@ export const savePurpose = (purpose: PurposeDraft): Write =>
   write(["purposes"], (diary) => diary.purposes.save(purpose));
 
 export const deletePurpose = (id: string): Write =>
-  write(["purposes", "meetups"], (diary) => diary.purposes.delete(id));
+  writeWithUndo("purposeDeleted", ["purposes", "meetups"], (diary) => diary.purposes.delete(id));

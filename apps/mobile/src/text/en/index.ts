@@ -18,6 +18,7 @@ import { review } from "./review";
 import { setAside } from "./set-aside";
 import { settings } from "./settings";
 import { stats } from "./stats";
+import { undo } from "./undo";
 import { year } from "./year";
 
 export const en = {
@@ -41,5 +42,6 @@ export const en = {
   setAside,
   settings,
   stats,
+  undo,
   year,
 };

@@ -1,5 +1,7 @@
 import type { FriendFace } from "@meetup/model";
+import type { Question } from "../shapes";
 import { common, question } from "./common";
+import { listOf } from "./grammar";
 
 export const meetups = {
   add: "Add meetup",
@@ -9,9 +11,17 @@ export const meetups = {
   friendRemoved: "Friend removed",
   friends: (friends: readonly FriendFace[]): string =>
     friends.map((friend) => friend.name).join(", ") || meetups.friendRemoved,
-  deleteQuestion: question(
-    "Delete this meetup?",
-    "Its memo and photos go with it. This can't be undone.",
-    common.delete,
-  ),
+  /** `purpose` is null for Other, which says nothing. */
+  untitled: (purpose: string | null, names: readonly string[]): string => {
+    const what = purpose ?? "Meetup";
+    if (names.length === 0) return what;
+    const named = names.length > 3 ? [...names.slice(0, 2), `${names.length - 2} others`] : names;
+    return `${what} with ${listOf(named)}`;
+  },
+  deleteQuestion: (title: string, day: string): Question =>
+    question(
+      "Delete this meetup?",
+      `“${title}” on ${day} goes, with its memo and photos.`,
+      common.delete,
+    ),
 };

@@ -5,22 +5,21 @@ import { EmptyNote } from "../../../components/EmptyNote";
 import { BackButton, Header, HeaderAction } from "../../../components/Header";
 import { Page } from "../../../components/Page";
 import { Screen } from "../../../components/Screen";
-import { useAppDispatch } from "../../../state/hooks";
 import { useMeetupQuery } from "../../../state/queries/meetups";
 import { useText } from "../../../text/catalogue";
 import type { ScreenProps } from "../../routes";
-import { askToDeleteMeetup } from "../ask-to-delete-meetup";
+import { useDeleteMeetup } from "../use-delete-meetup";
 import { PhotoCarousel } from "../photos/PhotoCarousel";
 import { MeetupStory } from "./MeetupStory";
 
 export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): ReactNode {
   const text = useText();
   const { meetupId, photoIndex = 0 } = route.params;
-  const dispatch = useAppDispatch();
+  const deleteMeetup = useDeleteMeetup();
   const { currentData: meetup } = useMeetupQuery(meetupId);
 
   async function askToDelete(): Promise<void> {
-    if (await dispatch(askToDeleteMeetup(meetupId, text))) navigation.goBack();
+    if (meetup && (await deleteMeetup(meetup))) navigation.goBack();
   }
 
   const edit = meetup && (

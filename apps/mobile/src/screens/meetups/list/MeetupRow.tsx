@@ -5,16 +5,13 @@ import { StyleSheet, View } from "react-native";
 import { MeetupGlance, useMeetupLabel } from "../../../components/MeetupGlance";
 import { SwipeRow } from "../../../components/SwipeRow";
 import { Text } from "../../../components/Text";
-import { useAppDispatch } from "../../../state/hooks";
-import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
-import { askToDeleteMeetup } from "../ask-to-delete-meetup";
+import { useDeleteMeetup } from "../use-delete-meetup";
 
 export function MeetupRow({ meetup }: { meetup: MeetupSummary }): ReactNode {
-  const text = useText();
   const { id, startAt } = meetup;
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+  const deleteMeetup = useDeleteMeetup();
   const weekday = useFormats().shortWeekday(startAt);
   const day = Number(startAt.slice(8, 10));
   const label = useMeetupLabel(meetup);
@@ -27,7 +24,7 @@ export function MeetupRow({ meetup }: { meetup: MeetupSummary }): ReactNode {
     <SwipeRow
       label={`${weekday} ${day}, ${label}`}
       onPress={open}
-      onDelete={() => void dispatch(askToDeleteMeetup(id, text))}
+      onDelete={() => void deleteMeetup(meetup)}
     >
       <View style={styles.day}>
         <Text kind="small" tone="secondary">

@@ -1,0 +1,8 @@
+export const undo = {
+  action: "Undo",
+  done: {
+    meetupDeleted: "Meetup deleted",
+    friendDeleted: "Friend deleted",
+    purposeDeleted: "Purpose deleted",
+  },
+};
