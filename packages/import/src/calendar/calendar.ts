@@ -1,0 +1,123 @@
+import { addDays, dateKeyOf, type WallTime } from "@meetup/model";
+import { dayKey } from "../day-key.ts";
+import {
+  BLANK_ENTRY,
+  joinLines,
+  USUAL_TIME,
+  type Entry,
+  type LeftOut,
+  type Omission,
+  type Present,
+  type Reader,
+} from "../entry.ts";
+import { plainText } from "../plain-text.ts";
+import { checkEntryCount, ImportError } from "../problems.ts";
+import { createAttendeeNamer } from "./attendees.ts";
+import { blocksOf } from "./blocks.ts";
+import { parseEvent, type CalendarEvent } from "./event.ts";
+import { createExpander } from "./repeats.ts";
+import { createZoneConverter, UTC, type Stamp } from "./zones.ts";
+
+// Parsing costs many times an event's length, and no real one comes near this.
+const LONGEST_EVENT = 5_000_000;
+
+function tryToParse(block: string): CalendarEvent | null {
+  try {
+    return block.length > LONGEST_EVENT ? null : parseEvent(block);
+  } catch {
+    return null;
+  }
+}
+
+const isRealDay = (time: WallTime): boolean =>
+  dayKey(Number(time.slice(0, 4)), Number(time.slice(5, 7)), Number(time.slice(8, 10))) !== null;
+
+function leftOut(omission: Omission, memo: string, startAt: WallTime | null = null): LeftOut {
+  return { row: null, startAt, memo, omission };
+}
+
+/** An event that is in two calendars counts once. */
+function* parseAll(blocks: readonly string[]): Generator<LeftOut | null, CalendarEvent[]> {
+  const events = new Map<string, CalendarEvent>();
+  for (const block of blocks) {
+    const event = tryToParse(block);
+    yield event ? null : leftOut("unreadable", /^SUMMARY:(.*)/m.exec(block)?.[1] ?? "");
+    if (!event) continue;
+    const { uid, start, replaces, title } = event;
+    events.set(uid ? `${uid} ${replaces?.time ?? start?.time + title}` : `${events.size}`, event);
+  }
+  return [...events.values()];
+}
+
+/** For each repeating event's id, the occurrences that were moved or cancelled. */
+function replacedIn(events: readonly CalendarEvent[]): Map<string, Stamp[]> {
+  const replaced = new Map<string, Stamp[]>();
+  for (const { uid, replaces } of events) {
+    if (replaces && !replaced.get(uid)?.push(replaces)) replaced.set(uid, [replaces]);
+  }
+  return replaced;
+}
+
+/** `calendars` are unfolded. */
+export function readCalendars(calendars: readonly string[], { today, fromUtc }: Present): Reader {
+  const blocks: string[] = [];
+  const owners = new Set<string>();
+  for (const calendar of calendars) {
+    if (!calendar.includes("\nEND:VCALENDAR")) throw new ImportError({ cause: "damaged" });
+    for (const block of blocksOf(calendar, "VEVENT")) checkEntryCount(blocks.push(block));
+    const [, owner] = /^X-WR-CALNAME:(\S+@\S+)/m.exec(calendar) ?? [];
+    if (owner) owners.add(owner.toLowerCase());
+  }
+  const zones = calendars.flatMap((calendar) => [...blocksOf(calendar, "VTIMEZONE")]);
+  // In UTC, the device's today can run into tomorrow.
+  const last = `${addDays(today, 1)}T23:59`;
+
+  function startAtOf({ zone, isWholeDay }: Stamp, time: WallTime): WallTime {
+    if (isWholeDay) return `${dateKeyOf(time)}T${USUAL_TIME}`;
+    return zone === UTC ? fromUtc(time) : time;
+  }
+
+  function* read(): Generator<Entry | LeftOut | null> {
+    const events = yield* parseAll(blocks);
+    const replaced = replacedIn(events);
+    const namesOf = createAttendeeNamer(events, owners);
+    const expand = createExpander(createZoneConverter(zones));
+
+    function* repeatsOf(
+      event: CalendarEvent,
+      start: Stamp,
+      entry: Entry,
+    ): Generator<Entry | LeftOut> {
+      const removed = [...event.removedDates, ...(replaced.get(event.uid) ?? [])];
+      try {
+        for (const time of expand(event, start, removed, last)) {
+          const startAt = startAtOf(start, time);
+          if (dateKeyOf(startAt) <= today) yield { ...entry, startAt };
+        }
+      } catch (error) {
+        if (error instanceof ImportError) throw error;
+        yield leftOut("unreadable", entry.title, entry.startAt);
+      }
+    }
+
+    for (const event of events) {
+      const { title, location: place, categories: labels, replaces } = event;
+      const start = event.start ?? replaces;
+      if (!start || !isRealDay(start.time)) {
+        yield leftOut("noDate", title);
+        continue;
+      }
+      const startAt = startAtOf(start, start.time);
+      const memo = joinLines(title.trim(), plainText(event.description));
+      const entry = { ...BLANK_ENTRY, startAt, names: namesOf(event), title, labels, place, memo };
+      const repeats = !replaces && event.rules.length + event.addedDates.length > 0;
+      if (event.isCancelled) yield leftOut("cancelled", title, startAt);
+      else if ((repeats || replaces) && dateKeyOf(startAt) > today) {
+        yield leftOut("notYetBegun", title, startAt);
+      } else if (repeats) yield* repeatsOf(event, start, entry);
+      else yield entry;
+    }
+  }
+
+  return { kind: "calendar", read };
+}

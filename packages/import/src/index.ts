@@ -1,0 +1,29 @@
+// Named one by one, so that the app evaluates a parser only when a file needs it.
+
+export type { ImportKind, Mention } from "./entry.ts";
+export {
+  isArchive,
+  parseArchive,
+  parseText,
+  SIGNATURE_BYTES,
+  type ParsedFile,
+  type ZippedFile,
+} from "./formats.ts";
+export { collect, type ImportFile } from "./plan/collect.ts";
+export { NO_CHOICES, type Choices, type Person } from "./plan/people.ts";
+export {
+  planImport,
+  type DiaryFacts,
+  type ImportPlan,
+  type PlannedMeetup,
+  type Remark,
+} from "./plan/plan.ts";
+export type { KnownPurpose } from "./plan/purposes.ts";
+export { recordsOf, type ImportRecords } from "./plan/records.ts";
+export { presentIn } from "./present.ts";
+export { checkSize, IMPORT_LIMITS, ImportError, type ImportProblem } from "./problems.ts";
+export { guardCell, joinNames, quoted } from "./spreadsheet/cells.ts";
+export type { DayOrder } from "./spreadsheet/dates.ts";
+export { withRole } from "./spreadsheet/headings.ts";
+export type { Sheet, SheetLayout } from "./spreadsheet/layout.ts";
+export { COLUMN_ROLES, type ColumnRole } from "./vocabulary.ts";

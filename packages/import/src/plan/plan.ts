@@ -1,0 +1,89 @@
+import type { Friend, WallTime } from "@meetup/model";
+import type { Change, Entry, Mention, Omission } from "../entry.ts";
+import { remember } from "../remember.ts";
+import { nameKey, type ImportFile } from "./collect.ts";
+import { findPeople, type Choices, type Person } from "./people.ts";
+import { createPurposeChooser, type KnownPurpose, type PlannedPurpose } from "./purposes.ts";
+
+/** What planning needs to know of the diary. */
+export interface DiaryFacts {
+  friends: readonly Friend[];
+  purposes: readonly KnownPurpose[];
+  /** Those within the file's span are enough. */
+  meetups: readonly { startAt: WallTime; friendIds: readonly string[] }[];
+}
+
+export interface PlannedMeetup {
+  entry: Entry;
+  friends: Person[];
+  purpose: PlannedPurpose;
+}
+
+export type Remark = Omission | Change;
+
+/** What an import will add, and what it won't. */
+export interface ImportPlan {
+  /** Everybody who can be ticked. */
+  people: Person[];
+  meetups: PlannedMeetup[];
+  /** Those in the meetups, each once. */
+  friends: Person[];
+  newPurposes: PlannedPurpose[];
+  photoCount: number;
+  remarks: Map<Remark, Mention[]>;
+}
+
+// By name, as a file can't tell namesakes apart.
+const signatureOf = (startAt: WallTime, identities: Iterable<string>): string =>
+  `${startAt}\n${[...identities].sort().join("\n")}`;
+
+function signaturesOf({ friends, meetups }: DiaryFacts): Set<string> {
+  const identities = new Map(friends.map(({ id, name }) => [id, nameKey(name)]));
+  return new Set(
+    meetups.map(({ startAt, friendIds }) =>
+      signatureOf(startAt, new Set(friendIds.map((id) => identities.get(id) ?? id))),
+    ),
+  );
+}
+
+/** Pure, and quick enough to run at every tick. */
+export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices): ImportPlan {
+  const { people, casts } = findPeople(file, diary.friends, choices);
+  const ticked = people.filter(({ isTicked }) => isTicked);
+  const tickedKeys = new Set(ticked.map(({ key }) => key));
+  const byIdentity = new Map([...ticked].reverse().map((person) => [person.identity, person]));
+  const isPerson = remember((label: string) => tickedKeys.has(nameKey(label)));
+  const purposeOf = createPurposeChooser(file.kind, diary.purposes, isPerson);
+  const inDiary = signaturesOf(diary);
+
+  const remarks = new Map<Remark, Mention[]>();
+  function note(remark: Remark, mention: Mention): void {
+    if (!remarks.get(remark)?.push(mention)) remarks.set(remark, [mention]);
+  }
+  const meetups: PlannedMeetup[] = [];
+  const friends = new Set<Person>();
+  const purposes = new Set<PlannedPurpose>();
+  let photoCount = 0;
+
+  file.entries.forEach((entry, index) => {
+    const cast = new Set<Person>();
+    for (const person of casts[index] ?? []) {
+      if (person.isTicked) cast.add(byIdentity.get(person.identity) ?? person);
+    }
+    if (cast.size === 0 && !entry.friendsRemoved) return note("nobody", entry);
+    const meetup = { entry, friends: [...cast], purpose: purposeOf(entry) };
+    const identities = meetup.friends.map(({ identity }) => identity);
+    if (inDiary.size > 0 && inDiary.has(signatureOf(entry.startAt, identities))) {
+      return note("alreadyHere", entry);
+    }
+    meetups.push(meetup);
+    for (const person of cast) friends.add(person);
+    purposes.add(meetup.purpose);
+    photoCount += entry.photos.length;
+    for (const change of entry.changes) note(change, entry);
+  });
+  for (const entry of file.leftOut) note(entry.omission, entry);
+
+  const newPurposes = [...purposes].filter(({ id }) => id === null);
+  return { people, meetups, friends: [...friends], newPurposes, photoCount, remarks };
+}

@@ -1,0 +1,37 @@
+// How text is written into a cell of `meetups.csv`, and read back.
+
+import { MARKUP } from "../markup.ts";
+import { plainText } from "../plain-text.ts";
+
+// A spreadsheet takes these for the start of a formula.
+const FORMULA = /^'*(?:\s*[=+\-@＝＋－＠]|\t)/;
+const SEPARATOR = /[,;|&\n，、；]/;
+// A name in double quotes is taken whole.
+const NAME = /\s*"((?:[^"]|"")+)"\s*(?=[,;|&\n，、；]|$)|[^,;|&\n，、；]+/g;
+
+/** The friends cell of a meetup whose friends were all removed. It belongs to no language. */
+export const FRIENDS_REMOVED = "(—)";
+
+const needsGuard = (text: string): boolean => FORMULA.test(text) || MARKUP.test(text);
+
+/** A leading apostrophe says that the rest is plain text: no formula, and no HTML. */
+export const guardCell = (text: string): string => (needsGuard(text) ? `'${text}` : text);
+
+export function textOfCell(cell: string): string {
+  if (cell.startsWith("'") && needsGuard(cell)) return cell.slice(1);
+  return MARKUP.test(cell) ? plainText(cell) : cell;
+}
+
+export const quoted = (text: string): string => `"${text.replaceAll('"', '""')}"`;
+
+export function joinNames(names: readonly string[]): string {
+  if (names.length === 0) return FRIENDS_REMOVED;
+  const needsQuotes = (name: string): boolean =>
+    SEPARATOR.test(name) || name.includes('"') || name === FRIENDS_REMOVED;
+  return names.map((name) => (needsQuotes(name) ? quoted(name) : name)).join(", ");
+}
+
+export function splitNames(cell: string): string[] {
+  if (!cell.includes('"')) return cell.split(SEPARATOR);
+  return [...cell.matchAll(NAME)].map(([name, whole]) => whole?.replaceAll('""', '"') ?? name);
+}

@@ -1,0 +1,79 @@
+import { twoDigits } from "../day-key.ts";
+import { wordLists } from "../vocabulary.ts";
+
+const BEFORE_NOON = new Set(wordLists((words) => words.beforeNoon).flat());
+const AFTER_NOON = new Set(wordLists((words) => words.afterNoon).flat());
+const NAMED_TIMES = new Map([
+  ["noon", "12:00"],
+  ["midday", "12:00"],
+  ["midnight", "00:00"],
+]);
+
+const PLAIN = /^([01]\d|2[0-3]):[0-5]\d$/;
+const DAY_FRACTION = /^0?[.,]\d+$/;
+const WITH_COLON = /(?<!\d)(\d{1,2}):(\d\d)(?!\d)/;
+// 7 pm, 19.30, 19h30, 1930, 7시 30분
+const WITHOUT_COLON = /^\D*(\d{1,2}?)(?:[.h시]?\s*(\d\d))?(?:\.\d\d)?\D*$/;
+const RANGE = /\s*(?:[-–—~]|\bto\b)\s*(?=\d)/;
+const UTC = /\d\s*(?:[ap]m\s*)?(?:z|utc|gmt)\b(?!\s*[+-]\d)/;
+
+export interface TimeOfDay {
+  /** `HH:mm`. */
+  time: string;
+  isUtc: boolean;
+}
+
+/** As a spreadsheet stores a time. */
+export function timeOfFraction(fraction: number): string {
+  const minutes = Math.min(Math.round(fraction * 1440), 1439);
+  return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+}
+
+/** 0 for the morning, 12 for the afternoon, and null where the text doesn't say. */
+function halfOfDay(text: string): number | null {
+  const words: string[] = text.replace(/(?<!\p{L})([ap])\.\s?m\b/u, "$1m").match(/\p{L}+/gu) ?? [];
+  // A lone "a" or "p" counts only straight after the digits.
+  const word = words
+    .reverse()
+    .find(
+      (each) =>
+        (BEFORE_NOON.has(each) || AFTER_NOON.has(each)) &&
+        (each.length > 1 || /\d\s?[ap]$/.test(text)),
+    );
+  return word === undefined ? null : AFTER_NOON.has(word) ? 12 : 0;
+}
+
+function hourAndMinute(text: string): [number, number] | null {
+  const [, hour, minute] = WITH_COLON.exec(text) ?? WITHOUT_COLON.exec(text) ?? [];
+  if (hour === undefined) return null;
+  const half = halfOfDay(text);
+  const hours = Number(hour);
+  // A bare "7" could be either.
+  if (half === null && minute === undefined && hours <= 12) return null;
+  return [half === null || hours > 12 ? hours : (hours % 12) + half, Number(minute ?? 0)];
+}
+
+/** In "7-9 pm" the start has the end's half of the day, and in "11-1 pm" the other. */
+function startOfRange(start: string, end: string): [number, number] | null {
+  if (halfOfDay(start) !== null || halfOfDay(end) === null) return hourAndMinute(start);
+  const [endHour = 0] = hourAndMinute(end) ?? [];
+  const late = hourAndMinute(`${start} pm`);
+  return late && late[0] > endHour && endHour >= 12 ? hourAndMinute(`${start} am`) : late;
+}
+
+/** A time as people write it, or null. An offset is passed over: a time stays in its own zone. */
+export function readTime(cell: string): TimeOfDay | null {
+  if (PLAIN.test(cell)) return { time: cell, isUtc: false };
+  if (cell.length > 80) return null;
+  const text = cell.normalize("NFKC").trim().toLowerCase();
+  const named = DAY_FRACTION.test(text)
+    ? timeOfFraction(Number(text.replace(",", ".")))
+    : NAMED_TIMES.get(text);
+  if (named) return { time: named, isUtc: false };
+
+  const [start = "", end, more] = text.split(RANGE);
+  const isRange = end !== undefined && more === undefined;
+  const [hour = 24, minute = 0] = (isRange ? startOfRange(start, end) : hourAndMinute(text)) ?? [];
+  if (hour > 23 || minute > 59) return null;
+  return { time: `${twoDigits(hour)}:${twoDigits(minute)}`, isUtc: UTC.test(text) };
+}

@@ -1,0 +1,67 @@
+// The words that files are recognised by. Every language's apply at once, whatever the app's own
+// language is, so a file written in one imports in any other. Case and accents don't matter.
+
+export const COLUMN_ROLES = ["date", "time", "friends", "place", "purpose", "memo"] as const;
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+/** Each value is a list with commas. */
+export interface Vocabulary {
+  /** Likeliest first. They must include the headings that the language writes in `meetups.csv`. */
+  headings: Record<ColumnRole, string>;
+  /** From January. A month is also known by its first three letters or more. */
+  months: string;
+  beforeNoon: string;
+  afterNoon: string;
+}
+
+const english: Vocabulary = {
+  headings: {
+    date: "date, when, datetime, timestamp, start date, day",
+    time: "time, start time, hour, start",
+    friends:
+      "friends, friend, who, with, with whom, people, person, attendees, guests, participants, company, names, name",
+    place: "place, where, location, venue, address, places, spot",
+    purpose: "purpose, activity, category, occasion, type, kind, why, reason, what, label, tag",
+    memo: "memo, notes, note, comments, comment, description, details, remarks, title, subject, text",
+  },
+  months:
+    "January, February, March, April, May, June, July, August, September, October, November, December",
+  beforeNoon: "am, a",
+  afterNoon: "pm, p",
+};
+
+const korean: Vocabulary = {
+  headings: {
+    date: "날짜, 일자, 일시, 언제",
+    time: "시간, 시각",
+    friends: "친구, 누구, 누구와, 만난 사람, 사람, 참석자, 이름",
+    place: "장소, 어디, 어디서, 위치",
+    purpose: "목적, 활동, 종류, 분류",
+    memo: "메모, 내용, 비고, 노트, 제목",
+  },
+  months: "",
+  beforeNoon: "오전, 아침, 새벽",
+  afterNoon: "오후, 저녁",
+};
+
+const spanish: Vocabulary = {
+  headings: {
+    date: "fecha, cuándo, día",
+    time: "hora",
+    friends: "amigos, amigas, amigo, amiga, amistades, quién, con quién, con, personas, nombre",
+    place: "lugar, dónde, sitio, ubicación",
+    purpose: "motivo, propósito, actividad, categoría, tipo, plan",
+    memo: "nota, notas, comentarios, comentario, descripción, título",
+  },
+  months:
+    "enero, febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, octubre, noviembre, diciembre",
+  beforeNoon: "mañana, madrugada",
+  afterNoon: "tarde",
+};
+
+const VOCABULARIES = [english, korean, spanish];
+
+/** One list for each language. */
+export function wordLists(pick: (vocabulary: Vocabulary) => string): string[][] {
+  return VOCABULARIES.map((vocabulary) => pick(vocabulary).split(", ").filter(Boolean));
+}

@@ -1,0 +1,1 @@
+export { calendarOf, daylioJson, eventOf, type DaylioDay } from "./files.ts";
