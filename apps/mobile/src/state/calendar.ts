@@ -23,8 +23,8 @@ interface CalendarState {
   /** The day whose sheet is open. */
   openDay: DateKey | null;
   spotlightId: string | null;
-  /** A chip stays where it was tapped until the month changes, and then leads the cast. */
-  spotlightLeads: boolean;
+  /** Who heads the cast: whoever had the spotlight when the page turned, so no tap moves a chip. */
+  leaderId: string | null;
   arrival: Arrival | null;
 }
 
@@ -34,16 +34,16 @@ const initialState: CalendarState = {
   selectedDay: "",
   openDay: null,
   spotlightId: null,
-  spotlightLeads: false,
+  leaderId: null,
   arrival: null,
 };
 
 function turnTo(state: CalendarState, month: MonthKey): void {
+  state.leaderId = state.spotlightId;
   if (month === state.month || !isDiaryMonth(month)) return;
   state.month = month;
   state.selectedDay = state.today;
   state.openDay = null;
-  state.spotlightLeads = true;
   state.arrival = null;
 }
 
@@ -70,7 +70,6 @@ export const calendarSlice = createSlice({
     },
     toggleSpotlight: (state, { payload }: PayloadAction<string>) => {
       state.spotlightId = state.spotlightId === payload ? null : payload;
-      state.spotlightLeads = false;
     },
     endArrival: (state) => {
       state.arrival = null;
@@ -87,7 +86,7 @@ export const calendarSlice = createSlice({
         state.selectedDay = today;
         if (follows) {
           state.month = monthKeyOf(today);
-          state.spotlightLeads = true;
+          state.leaderId = state.spotlightId;
         }
       })
       .addCase(diaryErased, ({ today }) => ({

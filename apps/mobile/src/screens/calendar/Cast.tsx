@@ -9,6 +9,7 @@ import {
   useSpotlitFriend,
   useSteadyNow,
 } from "../../state/queries/calendar";
+import { useFriendQuery } from "../../state/queries/friends";
 import { useText } from "../../text/catalogue";
 import { SPACE, TOUCH } from "../../theme/tokens";
 import { CastChip, CHIP_TEXT_SCALE } from "./CastChip";
@@ -20,10 +21,12 @@ function Chips({ month }: { month: MonthKey }): ReactNode {
   const now = useSteadyNow(marks);
   const spotlightId = useSpotlightId();
   const spotlit = useSpotlitFriend();
-  const leads = useAppSelector(({ calendar }) => calendar.spotlightLeads);
+  const leaderId = useAppSelector(({ calendar }) => calendar.leaderId);
+  const leader = useFriendQuery(leaderId ?? "", { skip: leaderId === null }).currentData;
   const met = castOf(marks ?? [], now);
-  const isMoved = spotlit && (leads || !met.some(({ friend }) => friend.id === spotlit.id));
-  const cast = isMoved ? castLedBy(met, spotlit) : met;
+  const led = leader ? castLedBy(met, leader) : met;
+  const isLeftOut = spotlit && !led.some(({ friend }) => friend.id === spotlit.id);
+  const cast = isLeftOut ? castLedBy(led, spotlit) : led;
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [month]);
 
