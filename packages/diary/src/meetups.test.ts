@@ -104,6 +104,23 @@ describe("drafts", () => {
     });
   });
 
+  test("a friend's goes when they are saved or deleted", async () => {
+    const { diary } = await openTestDiary();
+    const draft = { id: diary.newId(), form: { name: "Mi", colorIndex: 3, faceIndex: 5 } };
+    for (const end of [
+      () => diary.friends.save({ id: draft.id, ...draft.form }),
+      () => diary.friends.delete(draft.id),
+    ]) {
+      await diary.drafts.saveFriend(draft);
+      expect([await diary.drafts.latestFriend(), await diary.drafts.latestId()]).toEqual([
+        draft,
+        null,
+      ]);
+      await end();
+      expect(await diary.drafts.latestFriend()).toBeNull();
+    }
+  });
+
   test("one drops the friends and the purpose that no longer exist", async () => {
     const { diary, addFriend } = await openTestDiary();
     const [mina, joon] = [await addFriend("Mina"), await addFriend("Joon")];

@@ -1,4 +1,4 @@
-import { meetupChangesSchema, type MeetupDraft, type ValidMeetup } from "@meetup/model";
+import { meetupChangesSchema, type ValidMeetup } from "@meetup/model";
 import type { MeetupReads } from "@meetup/storage";
 import type { Context } from "./context.ts";
 import type { ReminderKeeper } from "./reminder-keeper.ts";
@@ -13,13 +13,6 @@ export interface Meetups extends MeetupReads {
   delete(id: string): Promise<UndoOffer>;
 }
 
-export interface Drafts {
-  get(meetupId: string): Promise<MeetupDraft | null>;
-  latestId(): Promise<string | null>;
-  save(draft: MeetupDraft): Promise<void>;
-  discard(meetupId: string): Promise<void>;
-}
-
 export function createMeetups(context: Context, reminders: ReminderKeeper, undo: Undo): Meetups {
   const { meetups } = context.repository;
   return {
@@ -31,15 +24,5 @@ export function createMeetups(context: Context, reminders: ReminderKeeper, undo:
       await context.photoRemover.remove(released);
     },
     delete: (id) => undo.offer(() => meetups.delete(id)),
-  };
-}
-
-export function createDrafts(context: Context): Drafts {
-  const { drafts } = context.repository;
-  return {
-    get: drafts.get,
-    latestId: drafts.latestId,
-    save: async (draft) => context.photoRemover.remove(await drafts.save(draft)),
-    discard: async (meetupId) => context.photoRemover.remove(await drafts.delete(meetupId)),
   };
 }

@@ -33,7 +33,13 @@ export {
   OTHER_PURPOSE_ID,
   PROFILE_ID,
 } from "./first-launch.ts";
-export { checkCharacter, newCharacter, type CharacterDraft } from "./forms/character-form.ts";
+export {
+  checkCharacter,
+  friendDraftSchema,
+  newCharacter,
+  type CharacterDraft,
+  type FriendDraft,
+} from "./forms/character-form.ts";
 export type { Checked, Problem, Problems } from "./forms/check.ts";
 export { blankMeetupDraft, draftOfMeetup, sameMeetupDraft } from "./forms/meetup-draft.ts";
 export {

@@ -1,4 +1,9 @@
-import { meetupDraftSchema, type MeetupDraft } from "@meetup/model";
+import {
+  friendDraftSchema,
+  meetupDraftSchema,
+  type FriendDraft,
+  type MeetupDraft,
+} from "@meetup/model";
 import type { Database } from "./database.ts";
 import { writeReleasingFiles, type ReleasedFiles } from "./photos.ts";
 import type { Sql } from "./sql.ts";
@@ -8,7 +13,10 @@ export interface DraftStore {
   get(meetupId: string): Promise<MeetupDraft | null>;
   latestId(): Promise<string | null>;
   save(draft: MeetupDraft): Promise<ReleasedFiles>;
-  delete(meetupId: string): Promise<ReleasedFiles>;
+  latestFriend(): Promise<FriendDraft | null>;
+  saveFriend(draft: FriendDraft): Promise<void>;
+  /** A meetup's or a friend's. */
+  delete(id: string): Promise<ReleasedFiles>;
 }
 
 const LIVE_DRAFT = `
@@ -22,6 +30,13 @@ export function deleteDraft(sql: Sql, id: string): Promise<void> {
   return sql.run("DELETE FROM drafts WHERE id = ?", [id]);
 }
 
+const LATEST = "SELECT id, form FROM drafts WHERE kind = ? ORDER BY rowid DESC LIMIT 1";
+
+function putDraft(sql: Sql, kind: string, draft: MeetupDraft | FriendDraft): Promise<void> {
+  const values = [draft.id, kind, JSON.stringify(draft)];
+  return sql.run("INSERT OR REPLACE INTO drafts (id, kind, form) VALUES (?, ?, ?)", values);
+}
+
 export function createDraftStore(db: Database): DraftStore {
   return {
     get: async (meetupId) => {
@@ -29,17 +44,15 @@ export function createDraftStore(db: Database): DraftStore {
       return row ? meetupDraftSchema.parse(JSON.parse(row.form)) : null;
     },
     latestId: async () => {
-      const query = "SELECT id FROM drafts WHERE kind = 'meetup' ORDER BY rowid DESC LIMIT 1";
-      const [row] = await db.read((sql) => sql.all<{ id: string }>(query));
+      const [row] = await db.read((sql) => sql.all<{ id: string }>(LATEST, ["meetup"]));
       return row?.id ?? null;
     },
-    save: (draft) =>
-      writeReleasingFiles(db, draft.id, (sql) =>
-        sql.run("INSERT OR REPLACE INTO drafts (id, kind, form) VALUES (?, 'meetup', ?)", [
-          draft.id,
-          JSON.stringify(draft),
-        ]),
-      ),
-    delete: (meetupId) => writeReleasingFiles(db, meetupId, (sql) => deleteDraft(sql, meetupId)),
+    save: (draft) => writeReleasingFiles(db, draft.id, (sql) => putDraft(sql, "meetup", draft)),
+    latestFriend: async () => {
+      const [row] = await db.read((sql) => sql.all<{ form: string }>(LATEST, ["friend"]));
+      return row ? friendDraftSchema.parse(JSON.parse(row.form)) : null;
+    },
+    saveFriend: (draft) => db.write((sql) => putDraft(sql, "friend", draft)),
+    delete: (id) => writeReleasingFiles(db, id, (sql) => deleteDraft(sql, id)),
   };
 }

@@ -9,6 +9,7 @@ import {
   type WallTime,
 } from "@meetup/model";
 import type { Database } from "./database.ts";
+import { deleteDraft } from "./drafts.ts";
 import { deleteReversibly, type PutBack, type Reversible } from "./reversible.ts";
 import { onlyRow, type Sql } from "./sql.ts";
 import { friendTable, linkTable, putRecords } from "./tables.ts";
@@ -65,6 +66,7 @@ export function createFriendStore(db: Database): FriendStore {
       db.write(async (sql) => {
         const before = (await readFriend(sql, changes.id)) ?? { ...NEW_FRIEND, createdAt: savedAt };
         await friendTable.put(sql, [{ ...before, ...changes, updatedAt: savedAt }]);
+        await deleteDraft(sql, changes.id);
       }),
     delete: (id) => deleteReversibly(db, id, (sql) => deleteFriend(sql, id)),
   };

@@ -18,6 +18,7 @@ export function write(changed: readonly Table[], action: (diary: Diary) => Promi
       return false;
     }
     tapLightly();
+    void diary.drafts.retryDiscards();
     dispatch(tablesChanged(changed));
     return true;
   };

@@ -1,3 +1,4 @@
+import { act } from "@testing-library/react-native";
 import { Alert, Platform } from "react-native";
 import type { AlertButton, AlertOptions } from "react-native";
 import { onAppKilled } from "../support/native";
@@ -32,11 +33,13 @@ export const alerts = {
     );
   },
 
-  async press(text: string) {
+  /** `then` takes the place of the usual wait. */
+  async press(text: string, then: () => unknown = () => settle()) {
     const button = shown.at(-1)?.buttons.find((candidate) => candidate.text === text);
     if (!button) throw new Error(`No "${text}" in the alert ${JSON.stringify(alerts.current())}`);
     shown.pop();
-    await settle(button.onPress);
+    await act(async () => button.onPress?.());
+    await then();
   },
 
   /** A tap outside it, or Back. Only a cancelable alert on Android closes. */

@@ -1,12 +1,27 @@
+import { z } from "zod";
 import { COLOR_COUNT, FACE_COUNT } from "../limits.ts";
+import { colorField, faceField } from "../records/fields.ts";
 import { friendSchema } from "../records/friend.ts";
 import type { Look } from "../views.ts";
 import { checkForm, type Checked } from "./check.ts";
 
+const characterDraftSchema = z.object({
+  name: z.string(),
+  colorIndex: colorField,
+  faceIndex: faceField,
+});
+
 /** A friend, or the diary's owner, in the editor. */
-export interface CharacterDraft extends Look {
-  name: string;
-}
+export type CharacterDraft = z.infer<typeof characterDraftSchema>;
+
+/** A friend's editor as it is stored, with the meetup's editor that it was opened from. */
+export const friendDraftSchema = z.object({
+  id: z.string(),
+  form: characterDraftSchema,
+  meetup: z.object({ meetupId: z.string(), newOn: z.string().optional() }).optional(),
+});
+
+export type FriendDraft = z.infer<typeof friendDraftSchema>;
 
 const characterSchema = friendSchema.pick({ name: true, colorIndex: true, faceIndex: true });
 
