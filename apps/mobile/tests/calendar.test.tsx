@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
-import { processColor } from "react-native";
+import { processColor, StyleSheet } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { COLORS } from "../src/components/character-art";
@@ -10,6 +10,7 @@ import {
   buttonNames,
   clock,
   database,
+  display,
   fillMeetup,
   launchApp,
   launchWithMeetups,
@@ -333,4 +334,21 @@ describe("the Day sheet", () => {
     expect(await savedDay()).toBe("2027-01-08");
     expect(button("Add meetup here")).toBeNull();
   });
+});
+
+test("at a fractional density, Android's lines of day numbers are as high as the rows", async () => {
+  const scale = 2.625;
+  display.set({ scale });
+  await launchApp();
+  let grid = screen.getByTestId("month-pager");
+  while (!grid.props.onLayout) grid = grid.parent;
+  for (let rowPixels = 180; rowPixels < 200; rowPixels++) {
+    const layout = { width: 390, height: (6 * (rowPixels + 0.5)) / scale };
+    await fireEvent(grid, "layout", { nativeEvent: { layout } });
+    const { lineHeight } = StyleSheet.flatten(
+      within(page()).getByText(/^1\s8/, HIDDEN).props.style,
+    );
+    // It multiplies in 32-bit floats, and rounds up.
+    expect(Math.ceil(Math.fround(Math.fround(lineHeight) * scale))).toBe(rowPixels);
+  }
 });

@@ -9,6 +9,7 @@ import {
   clock,
   database,
   disk,
+  filePicker,
   fillIn,
   killApp,
   launchApp,
@@ -98,6 +99,8 @@ describe("files", () => {
 });
 
 describe("a killed app", () => {
+  const plea = () => screen.queryByText(/choose them again/);
+
   test("the draft keeps its finished photos; the next launch clears copies and strays", async () => {
     await startMeetup();
     resizer.pause();
@@ -117,26 +120,38 @@ describe("a killed app", () => {
     expect(tileScenes()).toEqual(["a.jpg"]);
     expect(storedScenes()).toEqual(["a.jpg"]);
     expect(cachedFiles()).toEqual([]);
+    expect(plea()).toBeVisible();
   });
 
-  test("the form comes back as it was from behind the picker", async () => {
+  test("the form comes back as it was from behind the picker, and asks once for the photos", async () => {
     await startMeetup();
     await addPhotos("a.jpg");
     await fillIn("Memo", "Before the picker");
     await press("Add photo");
-    await restartApp();
+    await killApp();
+    photoLibrary.add("b.jpg");
+    if (photoLibrary.shown()) await photoLibrary.choose("b.jpg");
+    await launchApp();
 
     expect(screen.getByLabelText("Memo")).toHaveDisplayValue("Before the picker");
     expect(screen.getByRole("checkbox", { name: "Mina" })).toBeChecked();
     expect(tileScenes()).toEqual(["a.jpg"]);
+    expect(plea()).toBeVisible();
+
+    await addPhotos("b.jpg");
+    expect(plea()).toBeNull();
+    await restartApp();
+    expect(tileScenes()).toEqual(["a.jpg", "b.jpg"]);
+    expect(plea()).toBeNull();
   });
 
   // On iOS the picker dies with the app.
   if (Platform.OS === "android") {
-    test("what was chosen meanwhile reaches the untouched editor that asked, once", async () => {
+    test("a choice that Android has kept reaches the untouched editor that asked, once", async () => {
       await saveMeetupWith("a.jpg");
       await editMeetup();
       await press("Add photo");
+      photoLibrary.loseCall();
       await killApp();
       photoLibrary.add("b.jpg");
       await photoLibrary.choose("b.jpg");
@@ -145,17 +160,39 @@ describe("a killed app", () => {
       expect(screen.getByText("Edit meetup")).toBeVisible();
       expect(tileScenes()).toEqual(["a.jpg", "b.jpg"]);
       expect(cachedFiles()).toEqual([]);
+      expect(plea()).toBeNull();
 
       await restartApp();
       expect(tileScenes()).toEqual(["a.jpg", "b.jpg"]);
+    });
+
+    test("when the picker's call never ends, that is said, and Add photo still works", async () => {
+      await startMeetup();
+      await press("Add photo");
+      await photoLibrary.cancel();
+      await press("Add photo");
+      photoLibrary.loseCall();
+      photoLibrary.add("a.jpg");
+      await clock.advance(5);
+      expect(screen.queryByText(/Couldn't get the photos/)).toBeNull();
+      await photoLibrary.choose("a.jpg");
+      await clock.advance(1);
+      expect(screen.getByText(/Couldn't get the photos/)).toBeVisible();
+
+      filePicker.willChoose("a.jpg");
+      await press("Add photo");
+      await press("Save");
+      expect(storedScenes()).toEqual(["a.jpg"]);
+      expect(disk.list(disk.shared())).toEqual(["a.jpg"]);
     });
   }
 });
 
 describe("viewing", () => {
-  test("a tap opens full screen, and Back returns to the photo that was left", async () => {
+  test("a swipe across a photo is not Back, a tap opens full screen, and Back returns to the photo that was left", async () => {
     await saveMeetupWith("a.jpg", "b.jpg", "c.jpg");
     await openMeetup();
+    await back.swipeAcross();
     await press("Open photo 1 of 3");
     await press("Next photo");
     expect(scenesIn(screen.getByRole("img", { name: "Photo 2 of 3" }))).toEqual(["b.jpg"]);

@@ -19,14 +19,20 @@ export interface PickedPhoto {
   /** What it will be stored as. */
   format: PhotoFormat;
   takenAt: WallTime | null;
-  /** Upright, within the size limit and without metadata. */
-  shrink(): Promise<ShrunkPhoto>;
+  /** Upright, within the size limit and without metadata. It rejects if the file can't be read. */
+  shrink(): Promise<ShrunkPhoto | "unstored">;
   /** Deletes the copy, which still says where it was taken. It never throws. */
   release(): void;
 }
 
-/** `unreadable`: it is no image that the device can open. `unstored`: its file can't be written. */
-export type ImportFailure = "unreadable" | "unstored";
+/**
+ * `unreadable`: it is no image that the device can open. `unreadableHeic`: the same of an iPhone's
+ * format, which most browsers and older Android phones lack. `unstored`: its file can't be written.
+ */
+export type ImportFailure = "unreadable" | "unreadableHeic" | "unstored";
+
+// By name, as a browser that lacks the format may not know its type either.
+const HEIC = /\.hei[cf]$/i;
 
 export interface ImportJob {
   id: string;
@@ -56,7 +62,8 @@ export function createPhotoImporter(context: Context): PhotoImporter {
     }).catch(() => null);
     picked.release();
     if (!isWanted()) return;
-    if (!shrunk) return onEnd("unreadable");
+    if (!shrunk) return onEnd(HEIC.test(picked.name) ? "unreadableHeic" : "unreadable");
+    if (shrunk === "unstored") return onEnd(shrunk);
 
     const { bytes, width, height } = shrunk;
     const fileUri = photoFileUri(id, picked.format);

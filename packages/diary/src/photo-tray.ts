@@ -21,6 +21,8 @@ export interface TrayState {
   /** Whether more photos may be on their way. */
   isBusy: boolean;
   problems: TrayProblems;
+  /** From a recovery that found nothing until the next pick. */
+  hasLostPhotos: boolean;
 }
 
 /** Stores the draft with these photos. It never rejects. */
@@ -34,6 +36,8 @@ export interface PhotoTray {
   open(keep: KeepPhotos): () => Promise<void>;
   /** `pick` is told how many photos still fit, which is never none. */
   addFrom(pick: (room: number) => Promise<PickedPhoto[]>): Promise<void>;
+  /** For the photos that were on their way when the app was closed. */
+  recoverFrom(pick: () => Promise<PickedPhoto[]>): Promise<void>;
   remove(id: string): void;
   move(id: string, place: number): void;
   /** Resolves once it is not busy. */
@@ -42,6 +46,7 @@ export interface PhotoTray {
 
 const NO_PROBLEMS: TrayProblems = {
   unreadable: [],
+  unreadableHeic: [],
   unstored: [],
   leftOut: 0,
   hasPickerFailed: false,
@@ -60,15 +65,15 @@ export function createPhotoTray(
     isPicking: false,
     isBusy: false,
     problems: NO_PROBLEMS,
+    hasLostPhotos: false,
   };
   let keep: KeepPhotos | null = null;
   const listeners = new Set<() => void>();
   const written: string[] = [];
 
   function show(changes: Partial<TrayState>): void {
-    const { tiles, isPicking, problems } = { ...state, ...changes };
-    const isBusy = isPicking || filesOf(tiles).length < tiles.length;
-    state = { tiles, isPicking, isBusy, problems };
+    const next = { ...state, ...changes };
+    state = { ...next, isBusy: next.isPicking || filesOf(next.tiles).length < next.tiles.length };
     for (const listener of listeners) listener();
   }
 
@@ -96,7 +101,8 @@ export function createPhotoTray(
       onEnd: (outcome) => {
         if (typeof outcome === "string") {
           const names = [...state.problems[outcome], picked.name];
-          return show({ tiles: without(id), problems: { ...state.problems, [outcome]: names } });
+          const problems = { ...state.problems, [outcome]: names };
+          return void showAndKeep({ tiles: without(id), problems });
         }
         written.push(outcome.fileUri);
         void showAndKeep({ tiles: withPhoto(id, outcome) });
@@ -106,6 +112,22 @@ export function createPhotoTray(
   }
 
   const room = (): number => (keep ? Math.max(0, PHOTO_LIMIT - state.tiles.length) : 0);
+
+  async function addFrom(pick: (room: number) => Promise<PickedPhoto[]>): Promise<void> {
+    const offered = room();
+    if (state.isPicking || offered === 0) return;
+    // The draft is stored first, because Android may end the app behind the picker.
+    await showAndKeep({ isPicking: true, problems: NO_PROBLEMS, hasLostPhotos: false });
+    const picked = await pick(offered).catch(() => null);
+    const fitting = picked?.slice(0, room()) ?? [];
+    const surplus = picked?.slice(fitting.length) ?? [];
+    for (const photo of surplus) photo.release();
+    await showAndKeep({
+      isPicking: false,
+      tiles: [...state.tiles, ...fitting.map(begin)],
+      problems: { ...state.problems, leftOut: surplus.length, hasPickerFailed: !picked },
+    });
+  }
 
   return {
     state: () => state,
@@ -118,21 +140,13 @@ export function createPhotoTray(
         return importer.removeUnowned(written.splice(0));
       };
     },
-    addFrom: async (pick) => {
-      const offered = room();
-      if (state.isPicking || offered === 0) return;
-      // The draft is stored first, because Android may end the app behind the picker.
-      await showAndKeep({ isPicking: true, problems: NO_PROBLEMS });
-      const picked = await pick(offered).catch(() => null);
-      const fitting = picked?.slice(0, room()) ?? [];
-      const surplus = picked?.slice(fitting.length) ?? [];
-      for (const photo of surplus) photo.release();
-      await showAndKeep({
-        isPicking: false,
-        tiles: [...state.tiles, ...fitting.map(begin)],
-        problems: { ...state.problems, leftOut: surplus.length, hasPickerFailed: !picked },
-      });
-    },
+    addFrom,
+    recoverFrom: (pick) =>
+      addFrom(async () => {
+        const found = await pick().catch(() => []);
+        show({ hasLostPhotos: found.length === 0 });
+        return found;
+      }),
     remove: (id) => void showAndKeep({ tiles: without(id) }),
     move: (id, place) => void showAndKeep({ tiles: withItemAt(state.tiles, id, place) }),
     ready: async () => {

@@ -29,9 +29,7 @@ export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
   useClockWatch();
   const [isReady, setIsReady] = useState(false);
   const reopened =
-    draftId === null
-      ? []
-      : [{ name: "MeetupEditor", params: { meetupId: draftId, isReopened: true } }];
+    draftId === null ? [] : [{ name: "MeetupEditor", params: { meetupId: draftId } }];
 
   // `getComponent` leaves a screen's code unevaluated until it is first shown.
   return (

@@ -16,7 +16,7 @@ export type StackRoutes = {
   /** Full screen. It keeps the `Meetup` screen whose key is `openerKey` on the same photo. */
   Photos: { meetupId: string; photoIndex: number; openerKey: string };
   /** With `newOn`, a blank meetup on that day; without, its draft or what is stored. */
-  MeetupEditor: { meetupId: string; newOn?: DateKey; focus?: "memo"; isReopened?: boolean };
+  MeetupEditor: { meetupId: string; newOn?: DateKey; focus?: "memo" };
   /** A new friend, if nobody has the id yet, with `name` as it was typed in a search. */
   FriendEditor: { friendId: string; name?: string };
   FriendMeetups: { friendId: string };

@@ -10,14 +10,13 @@ AppState.addEventListener = (type, listener) => {
   return { remove: () => void listeners.delete(listener) };
 };
 
-function enter(...states: AppStateStatus[]) {
-  return settle(() => {
-    for (const state of states) {
-      AppState.currentState = state;
-      for (const listener of listeners) listener(state);
-    }
-  });
+/** For a double that opens another app's screen. */
+export function reportAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  for (const listener of listeners) listener(state);
 }
+
+const enter = (...states: AppStateStatus[]) => settle(() => states.forEach(reportAppState));
 
 export const appState = {
   background: () => (Platform.OS === "ios" ? enter("inactive", "background") : enter("background")),

@@ -42,4 +42,4 @@ function fingerprint({
 }
 
 export const sameMeetupDraft = (a: MeetupDraft, b: MeetupDraft): boolean =>
-  fingerprint(a) === fingerprint(b);
+  !a.awaitsPhotos === !b.awaitsPhotos && fingerprint(a) === fingerprint(b);

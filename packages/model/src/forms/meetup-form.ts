@@ -13,6 +13,8 @@ export const meetupDraftSchema = z.object({
   time: z.string(),
   place: z.string(),
   photos: z.array(photoFileSchema),
+  /** While the picker is open or a photo is in progress, neither of which outlives the app. */
+  awaitsPhotos: z.boolean().optional(),
   memo: z.string(),
 });
 

@@ -4,8 +4,6 @@ import { noteFailure } from "../../device/failures/failure-log";
 export interface DraftPlace<Draft> {
   save(draft: Draft): Promise<void>;
   discard(): Promise<void>;
-  /** Whether it must be stored just now, even if it is untouched. */
-  isNeeded?(): boolean;
 }
 
 export interface DraftKeeper<Draft> {

@@ -25,8 +25,6 @@ export interface FormRules<Draft, Value> {
   check(draft: Draft): Checked<Draft, Value>;
   /** It also deletes the stored draft, in the same transaction. */
   save(value: Value): Promise<boolean>;
-  /** Whether leaving would lose something that the draft doesn't hold yet. */
-  isBusy?: boolean;
 }
 
 export interface Form<Draft> {
@@ -60,8 +58,7 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
     const { start, untouched = start, isSame = shallowEqual, place } = rules;
     const isChanged = (form: Draft): boolean => untouched === null || !isSame(form, untouched);
     const keeper = createDraftKeeper<Draft>(
-      async (form) =>
-        isChanged(form) || place?.isNeeded?.() ? place?.save(form) : place?.discard(),
+      async (form) => (isChanged(form) ? place?.save(form) : place?.discard()),
       () => dispatch(showNotice("draftFailed")),
     );
     // A stored draft can equal the record, once something that it added has been deleted.
@@ -99,7 +96,7 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
     return true;
   }
 
-  usePreventRemove(rules.isBusy === true || isChanged(draft), ({ data }) => {
+  usePreventRemove(isChanged(draft), ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     const ask: Ending = async () =>
       (await confirm(text.common.discardQuestion)) && keeper.endWith(discard);

@@ -7,6 +7,7 @@ import {
 } from "expo-image-picker";
 import { deletePickedCopy, leavingNoCopiesOnFailure } from "./photo-cache";
 import { formatFor, shrinkPhoto } from "./photo-resizer";
+import { withRescue } from "./picker-rescue";
 
 /** Names a photo whose file has no name, by its place in the pick. */
 type Unnamed = (index: number) => string;
@@ -25,8 +26,7 @@ function fromAsset(
   };
 }
 
-/** In the order chosen; none if the user cancels. */
-export async function pickPhotos(room: number, unnamed: Unnamed): Promise<PickedPhoto[]> {
+async function pickFromLibrary(room: number, unnamed: Unnamed): Promise<PickedPhoto[]> {
   const { assets } = await leavingNoCopiesOnFailure(() =>
     launchImageLibraryAsync({
       mediaTypes: ["images"],
@@ -41,7 +41,14 @@ export async function pickPhotos(room: number, unnamed: Unnamed): Promise<Picked
   return assets?.map((asset, at) => fromAsset(asset, unnamed(at))) ?? [];
 }
 
-/** What the user chose while Android had ended the app behind the picker. It is reported once. */
+/** In the order chosen; none if the user cancels. */
+export const pickPhotos = (room: number, unnamed: Unnamed): Promise<PickedPhoto[]> =>
+  withRescue(() => pickFromLibrary(room, unnamed));
+
+/**
+ * What the user chose while Android had ended the app behind the picker. It is reported once, and
+ * only if Android destroyed the activity before it killed the process, which it seldom does.
+ */
 export async function recoverPickedPhotos(unnamed: Unnamed): Promise<PickedPhoto[]> {
   const result = await leavingNoCopiesOnFailure(getPendingResultAsync);
   if (result && "code" in result) throw new Error(result.message);

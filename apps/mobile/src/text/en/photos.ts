@@ -15,6 +15,7 @@ export const photos = {
   waiting: (index: number): string => `Photo ${index + 1} is waiting`,
   working: (index: number): string => `Adding photo ${index + 1}`,
   saveWaits: "Saving as soon as the photos are ready…",
+  lost: "The app closed before your photos were added. Please choose them again.",
 
   cover: "Cover",
   arrange: (index: number, count: number): string => `Arrange photo ${index + 1} of ${count}`,
@@ -33,7 +34,13 @@ export const photos = {
   next: "Next photo",
 
   /** A message for each kind of problem that a pick met. */
-  problems: ({ hasPickerFailed, leftOut, unreadable, unstored }: TrayProblems): string[] =>
+  problems: ({
+    hasPickerFailed,
+    leftOut,
+    unreadable,
+    unreadableHeic,
+    unstored,
+  }: TrayProblems): string[] =>
     [
       hasPickerFailed && "Couldn't get the photos from your library. Try again, or pick fewer.",
       leftOut > 0 &&
@@ -42,8 +49,9 @@ export const photos = {
           `1 photo was left out: a meetup holds ${PHOTO_LIMIT}.`,
           `${leftOut} photos were left out: a meetup holds ${PHOTO_LIMIT}.`,
         ),
-      unreadable.length > 0 &&
-        `Couldn't add ${unreadable.join(", ")}. Try another photo, or check your free space.`,
+      unreadable.length > 0 && `Couldn't add ${unreadable.join(", ")}. Try another photo.`,
+      unreadableHeic.length > 0 &&
+        `Couldn't add ${unreadableHeic.join(", ")}: the HEIC format can't be opened here. Convert to JPEG and try again.`,
       unstored.length > 0 &&
         `Couldn't store ${unstored.join(", ")}. Free some space and try again.`,
     ].filter((message) => message !== false),

@@ -43,13 +43,14 @@ doubleNativeModule("FileSystem", {
     return { uri: (Platform.OS === "ios" ? toFileUri : toContentUri)(takeChoice()) };
   },
 
-  async pickFileAsync() {
+  async pickFileAsync({ multipleFiles = false } = {}) {
     const path = takeChoice();
-    if (Platform.OS === "android") return { uri: toContentUri(path) };
+    const asAsked = (uri: string) => (multipleFiles ? [{ uri }] : { uri });
+    if (Platform.OS === "android") return asAsked(toContentUri(path));
     // iOS hands over a copy, which stays until the app deletes it.
     const copy = join(disk.cache(), basename(path));
     copyFileSync(path, copy);
-    return { uri: toFileUri(copy) };
+    return asAsked(toFileUri(copy));
   },
 });
 

@@ -4,6 +4,7 @@ import { extname, join } from "node:path";
 import { Platform } from "react-native";
 import { doubleNativeModule, onAppKilled } from "../../support/native";
 import { settle } from "../../support/settle";
+import { reportAppState } from "../app-state";
 import { disk } from "../disk";
 import { toContentUri } from "../file-system/uris";
 import { leaveInCache, readPicture, type Picture } from "./picture";
@@ -19,13 +20,20 @@ interface Options {
 const MIME_TYPES: Record<string, string> = {
   ".jpg": "image/jpeg",
   ".png": "image/png",
+  ".webp": "image/webp",
   ".heic": "image/heic",
 };
 
 const CANCELLED = { canceled: true, assets: null };
 
-/** The picker that is on screen. It has no `answer` once the app behind it has been killed. */
+const isAndroid = Platform.OS === "android";
+
+/** The picker that is on screen. It has no `answer` once the call that opened it is lost. */
 let open: { options: Options; answer?(result: () => unknown): void } | null = null;
+/** Until a call ends, or the process does, Android reports every other as cancelled. */
+let isCalling = false;
+/** Android stores the request when it destroys the activity, and not when it kills the process. */
+let isRequestStored = false;
 let pending: (() => unknown) | null = null;
 
 function exifOf(path: string) {
@@ -40,7 +48,7 @@ function assetOf(fileName: string, options: Options) {
   const path = join(disk.shared(), fileName);
   const mimeType = MIME_TYPES[extname(fileName)];
   // Android hands over the original itself when it can't tell what kind of file it is.
-  if (!mimeType && Platform.OS === "android") return { type: null, uri: toContentUri(path) };
+  if (!mimeType && isAndroid) return { type: null, uri: toContentUri(path) };
   const uri = leaveInCache("ImagePicker", extname(fileName), readFileSync(path));
   return { type: "image", uri, fileName, mimeType, exif: options.exif ? exifOf(path) : null };
 }
@@ -49,9 +57,13 @@ function close(result: (options: Options) => unknown) {
   if (!open) throw new Error("The photo picker is not open");
   const { options, answer } = open;
   open = null;
-  if (answer) return settle(() => answer(() => result(options)));
-  if (Platform.OS === "android") pending = () => result(options);
-  return Promise.resolve();
+  if (isRequestStored && !isCalling) pending = () => result(options);
+  isRequestStored = false;
+  if (!answer && !isCalling) return Promise.resolve();
+  return settle(() => {
+    if (isAndroid) reportAppState("active");
+    answer?.(() => result(options));
+  });
 }
 
 export const photoLibrary = {
@@ -77,6 +89,12 @@ export const photoLibrary = {
       return { canceled: false, assets: ordered.map((name) => assetOf(name, options)) };
     }),
   cancel: () => close(() => CANCELLED),
+
+  /** Android destroys the app's activity behind the picker, and the call will never end. */
+  loseCall() {
+    open = open && { options: open.options };
+    isRequestStored = true;
+  },
 };
 
 async function permission() {
@@ -101,11 +119,16 @@ doubleNativeModule("ExponentImagePicker", {
     return permission();
   },
   async launchImageLibraryAsync(options: Options) {
+    if (isCalling && isAndroid) return CANCELLED;
     if (open) throw new Error("The photo picker is already open");
-    return (await new Promise<() => unknown>((answer) => (open = { options, answer })))();
+    isCalling = true;
+    if (isAndroid) reportAppState("background");
+    const result = await new Promise<() => unknown>((answer) => (open = { options, answer }));
+    isCalling = false;
+    return result();
   },
   get getPendingResultAsync() {
-    if (Platform.OS !== "android") return undefined;
+    if (!isAndroid) return undefined;
     return async () => {
       const result = pending;
       pending = null;
@@ -115,11 +138,13 @@ doubleNativeModule("ExponentImagePicker", {
 });
 
 // Android's picker is another app, which outlives this one.
-onAppKilled(
-  () => void (open = open && Platform.OS === "android" ? { options: open.options } : null),
-);
+onAppKilled(() => {
+  open = open && isAndroid ? { options: open.options } : null;
+  isCalling = false;
+});
 
 beforeEach(() => {
   open = pending = null;
+  isCalling = isRequestStored = false;
   Object.assign(photoLibrary, { access: "undetermined", answer: "granted", timesAsked: 0 });
 });

@@ -4,10 +4,10 @@ import { FormScreen } from "../../../components/form/FormScreen";
 import { TextField } from "../../../components/TextField";
 import { useText } from "../../../text/catalogue";
 import { problemMessage } from "../../../text/wording";
+import { PhotoBar } from "../photos/PhotoBar";
 import { PhotosField } from "../photos/PhotosField";
 import { usePhotoWait } from "../photos/use-photo-wait";
 import { useRecoveredPick } from "../photos/use-recovered-pick";
-import { WaitingBar } from "../photos/WaitingBar";
 import { FriendsField } from "./FriendsField";
 import { PlaceField } from "./PlaceField";
 import { PurposeField } from "./PurposeField";
@@ -26,14 +26,14 @@ export function MeetupForm({ start, isMemoWanted }: Props): ReactNode {
   const [{ draft, problems, refusals, change, validate, submit }, tray] = useMeetupForm(start);
   const title = start.isNew ? text.editor.newTitle : text.editor.editTitle;
   const { isWaiting, afterPhotos } = usePhotoWait(tray);
-  useRecoveredPick(tray);
+  useRecoveredPick(tray, start.draft.awaitsPhotos === true);
 
   return (
     <FormScreen
       title={title}
       refusals={refusals}
       onSave={() => validate() && afterPhotos(submit)}
-      banner={isWaiting && <WaitingBar />}
+      banner={<PhotoBar tray={tray} isSaveWaiting={isWaiting} />}
     >
       <FriendsField
         chosenIds={draft.friendIds}

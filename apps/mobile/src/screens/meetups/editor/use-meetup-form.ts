@@ -1,6 +1,6 @@
 import type { PhotoTray } from "@meetup/diary";
 import { checkMeetup, sameMeetupDraft, type MeetupDraft, type PhotoFile } from "@meetup/model";
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, type Form } from "../../../components/form/use-form";
 import { useAppDispatch, useDiary } from "../../../state/hooks";
 import { saveMeetup } from "../../../state/queries/meetups";
@@ -23,17 +23,14 @@ export function useMeetupForm({
     place: {
       save: diary.drafts.save,
       discard: () => diary.drafts.discard(start.id),
-      // Behind the picker there must be a draft for the photos to come back to.
-      isNeeded: () => tray.state().isPicking,
     },
     check: checkMeetup,
     save: (meetup) => dispatch(saveMeetup(meetup)),
-    isBusy: useSyncExternalStore(tray.subscribe, () => tray.state().isBusy),
   });
 
   // At once, so that each new file has an owner, and each removed one goes.
   const keepPhotos = useEffectEvent((photos: PhotoFile[]) => {
-    form.change({ photos });
+    form.change({ photos, awaitsPhotos: tray.state().isBusy });
     return form.flush();
   });
   // After the form's own effect: the last draft is written before the tray drops what has no owner.

@@ -15,6 +15,7 @@ function problemsSince(seen: TrayProblems, now: TrayProblems): TrayProblems {
     hasPickerFailed: now.hasPickerFailed && !seen.hasPickerFailed,
     leftOut: now.leftOut === seen.leftOut ? 0 : now.leftOut,
     unreadable: now.unreadable === seen.unreadable ? [] : now.unreadable,
+    unreadableHeic: now.unreadableHeic === seen.unreadableHeic ? [] : now.unreadableHeic,
     unstored: now.unstored === seen.unstored ? [] : now.unstored,
   };
 }

@@ -1,20 +1,31 @@
-import type { ReactNode } from "react";
+import type { PhotoTray } from "@meetup/diary";
+import { useSyncExternalStore, type ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { Announcement } from "../../../components/Announcement";
 import { useText } from "../../../text/catalogue";
 import { themedStyles, usePalette } from "../../../theme/theme";
 import { SPACE } from "../../../theme/tokens";
 
-/** Under the header, beside the Save that was tapped. */
-export function WaitingBar(): ReactNode {
+interface Props {
+  tray: PhotoTray;
+  isSaveWaiting: boolean;
+}
+
+/** Under the header: what the user must see, wherever the form is scrolled to. */
+export function PhotoBar({ tray, isSaveWaiting }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
   const { accent } = usePalette();
+  const hasLostPhotos = useSyncExternalStore(tray.subscribe, () => tray.state().hasLostPhotos);
+  if (!isSaveWaiting && !hasLostPhotos) return null;
   return (
     <View style={styles.bar}>
-      <ActivityIndicator aria-hidden color={accent} />
+      {isSaveWaiting && <ActivityIndicator aria-hidden color={accent} />}
       <View style={styles.message}>
-        <Announcement message={text.photos.saveWaits} tone="text" />
+        <Announcement
+          message={isSaveWaiting ? text.photos.saveWaits : text.photos.lost}
+          tone="text"
+        />
       </View>
     </View>
   );

@@ -1,0 +1,45 @@
+// If Android destroys the app's activity behind the picker, the library's call never ends. Until
+// the process does, it then reports every pick as cancelled, without opening anything.
+import type { PickedPhoto } from "@meetup/diary";
+import { File } from "expo-file-system";
+import { onBackground, onForeground } from "../foreground";
+import { formatFor, shrinkPhoto } from "./photo-resizer";
+
+/** From the picker closing. All that is left to do by then is to copy the files. */
+const PATIENCE_MS = 20_000;
+
+/** Through the system's file picker, which hands over the user's own files and no copies. */
+async function pickAsFiles(): Promise<PickedPhoto[]> {
+  const { result } = await File.pickFileAsync({ multipleFiles: true, mimeTypes: "image/*" });
+  return (result ?? []).map(({ name, type, uri }) => {
+    const format = formatFor(type);
+    return { name, format, takenAt: null, shrink: () => shrinkPhoto(uri, format), release() {} };
+  });
+}
+
+export async function withRescue(pick: () => Promise<PickedPhoto[]>): Promise<PickedPhoto[]> {
+  // The picker is another app's screen, so opening it puts this one in the background.
+  let hasOpened = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stops = [
+    onBackground(() => {
+      hasOpened = true;
+      clearTimeout(timer);
+    }),
+  ];
+  const picking = pick();
+  try {
+    const picked = await new Promise<PickedPhoto[]>((resolve, reject) => {
+      function giveUp(): void {
+        reject(new Error("The photo picker never answered"));
+        picking.then((late) => late.forEach((photo) => photo.release()), reject);
+      }
+      stops.push(onForeground(() => (timer = setTimeout(giveUp, PATIENCE_MS))));
+      picking.then(resolve, reject);
+    });
+    return hasOpened || picked.length > 0 ? picked : pickAsFiles();
+  } finally {
+    clearTimeout(timer);
+    for (const stop of stops) stop();
+  }
+}
