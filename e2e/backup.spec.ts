@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { strFromU8, unzipSync } from "fflate";
+import { withJson } from "../packages/diary/testing/backup-helpers.ts";
 import { expect, expectAccessible, openApp, restartApp, tap, test } from "./support/index.ts";
 
 const FIXTURE = "packages/diary/testing/upgrades/fixtures/format-1/backup.zip";
@@ -60,6 +61,30 @@ test.describe("with a diary", () => {
     await restore(other, backup.buffer);
     await expect(other.getByText(/nothing to add/)).toBeVisible();
     await other.context().close();
+  });
+
+  test("a review of many differences draws few, and keeps its picks and its button", async ({
+    page,
+  }) => {
+    await openApp(page, { size: 150 });
+    await tap(page, "Settings");
+    const edited = withJson((await backUp(page)).buffer, ({ meetups }) => {
+      for (const meetup of meetups) meetup.memo = "As the backup has it";
+    });
+    await choose(page, Buffer.from(edited));
+    const review = page.getByRole("dialog");
+    await expect(review.getByText("150 differences")).toBeVisible();
+    await expectAccessible(page);
+    expect(await review.getByRole("radio").count()).toBeLessThan(60);
+
+    await tap(page, "Take all from the backup");
+    await review
+      .getByRole("radio", { name: /^In your diary/ })
+      .nth(3)
+      .tap();
+    await expect(review.getByText("1 kept · 149 taken from the backup")).toBeInViewport();
+    await tap(page, "Restore");
+    await expect(page.getByText("Kept your version for 1 difference.")).toBeVisible();
   });
 });
 

@@ -90,6 +90,7 @@ export {
 } from "./reminders.ts";
 export { compareWithBackup, type Comparison, type DiaryHere } from "./restore/compare.ts";
 export {
+  photosOnlyIn,
   pickedSide,
   type Difference,
   type Picks,

@@ -38,14 +38,18 @@ export interface ContentsStore {
   /** As of one moment, oldest first. */
   read(): Promise<DiaryContents>;
   readHere(): Promise<DiaryHere>;
-  /** The meetups logged or edited after a timestamp, and the earliest such change. */
-  changedSince(since: string): Promise<{ meetups: number; earliest: string | null }>;
+  /** The meetups logged or edited after one timestamp and up to another, and the earliest such change. */
+  changedSince(
+    since: string,
+    until?: string,
+  ): Promise<{ meetups: number; earliest: string | null }>;
   /** Compares and writes in one transaction, so that no other write can come between the two. */
   restore(backup: Backup, picks: Picks, restoredAt: string): Promise<Restored>;
 }
 
+const END_OF_TIME = "9999";
 const CHANGED_SINCE =
-  "SELECT count(*) AS meetups, min(updatedAt) AS earliest FROM meetups WHERE updatedAt > ?";
+  "SELECT count(*) AS meetups, min(updatedAt) AS earliest FROM meetups WHERE updatedAt > ? AND updatedAt <= ?";
 
 async function readContents(sql: Sql): Promise<DiaryContents> {
   return {
@@ -92,7 +96,8 @@ export function createContentsStore(db: Database): ContentsStore {
   return {
     read: () => db.read(readContents),
     readHere: () => db.read(readHere),
-    changedSince: (since) => db.read((sql) => onlyRow(sql, CHANGED_SINCE, [since])),
+    changedSince: (since, until = END_OF_TIME) =>
+      db.read((sql) => onlyRow(sql, CHANGED_SINCE, [since, until])),
     restore: (backup, picks, now) => db.write((sql) => restore(sql, backup, picks, now)),
   };
 }

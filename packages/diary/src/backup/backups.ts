@@ -29,9 +29,11 @@ export interface Backups {
 const DUE_AT_MEETUPS = 20;
 const DUE_AFTER_MS = 30 * 24 * 3_600_000;
 
-async function readStatus({ repository, clock }: Context): Promise<BackupStatus> {
+async function readStatus({ repository, clock, timestamp }: Context): Promise<BackupStatus> {
   const lastMadeAt = await repository.milestones.get("lastBackup");
-  const { meetups, earliest } = await repository.contents.changedSince(lastMadeAt ?? "");
+  // A meetup stamped by a clock that ran ahead would otherwise be newer than every backup.
+  const until = lastMadeAt === null ? undefined : timestamp();
+  const { meetups, earliest } = await repository.contents.changedSince(lastMadeAt ?? "", until);
   const isOld = earliest !== null && clock() - Date.parse(earliest) >= DUE_AFTER_MS;
   return { lastMadeAt, newerMeetups: meetups, isDue: meetups >= DUE_AT_MEETUPS || isOld };
 }

@@ -24,6 +24,7 @@ const NOTHING = {
   rejoinedMeetups: 0,
   taken: 0,
   kept: 0,
+  droppedPhotos: 0,
 };
 const STAMP = "2027-01-21T12:00:00.000Z";
 const COVER = LUNCH.photos[0];
@@ -85,7 +86,8 @@ describe("a record that both sides have keeps the diary's version, unless the ba
     expect(write).not.toHaveBeenCalled();
 
     const taking = await restoreInto(phone.diary, phone.backup, () => "backup");
-    expect(taking).toEqual({ ...NOTHING, taken: kept });
+    const droppedPhotos = before.photos.filter(({ fileUri }) => !original.files[fileUri]).length;
+    expect(taking).toEqual({ ...NOTHING, taken: kept, droppedPhotos });
     expect(await stateOf(phone)).toEqual(original);
     expect(await phone.reminders.pending()).toMatchObject([{ meetupId: CLIMB.id }]);
   });

@@ -1,5 +1,6 @@
 import {
   compareWithBackup,
+  photosOnlyIn,
   pickedSide,
   planRestore,
   type Comparison,
@@ -35,6 +36,8 @@ export interface RestoreSummary {
   /** Of the records that differ, those that get the backup's version and those that don't. */
   taken: number;
   kept: number;
+  /** The diary's photos that the versions taken lack. They are deleted. */
+  droppedPhotos: number;
 }
 
 export interface RestoreReview {
@@ -68,9 +71,7 @@ export async function checkBackup(
   function summarise(comparison: Comparison, picks: Picks, stock: PhotoStock): RestoreSummary {
     const photos = comparison.meetups.flatMap((whole) => whole.photos);
     const versions = comparison.differences.filter(({ kind }) => kind !== "namesake");
-    const taken = versions.filter(
-      (difference) => pickedSide(difference, picks) === "backup",
-    ).length;
+    const taken = versions.filter((difference) => pickedSide(difference, picks) === "backup");
     return {
       friends: comparison.friends.length,
       purposes: comparison.purposes.length,
@@ -79,8 +80,11 @@ export async function checkBackup(
       photosWithoutFile: photos.filter(({ fileUri }) => !checked.usable.has(fileUri)).length,
       refilledPhotos: refillsOf(checked, stock).length,
       rejoinedMeetups: comparison.rejoined.length,
-      taken,
-      kept: versions.length - taken,
+      taken: taken.length,
+      kept: versions.length - taken.length,
+      droppedPhotos: taken.flatMap((one) =>
+        one.kind === "meetup" ? photosOnlyIn(one.diary, one.backup) : [],
+      ).length,
     };
   }
 

@@ -38,6 +38,10 @@ export function pickedSide({ key, byDefault }: Difference, picks: Picks): Side {
   return picks.get(key) ?? byDefault;
 }
 
+export function photosOnlyIn(version: WholeMeetup, other: WholeMeetup): Photo[] {
+  return version.photos.filter(({ id }) => !other.photos.some((photo) => photo.id === id));
+}
+
 export function differ<Item>(a: Item, b: Item, fields: readonly (keyof Item)[]): boolean {
   return fields.some((field) => a[field] !== b[field]);
 }

@@ -2,7 +2,6 @@ import { wallTimeAt } from "@meetup/model";
 import type { ReactNode } from "react";
 import { readTimeZone } from "../../device/time-zone";
 import { BackupFlow } from "../../components/backup/BackupFlow";
-import { Text } from "../../components/Text";
 import { REFUSES_DOWNLOADS } from "../../device/backup/backup-files";
 import { confirm } from "../../device/confirm";
 import { startBackup, startRestore } from "../../state/backup-jobs";
@@ -21,9 +20,13 @@ export function BackupSection(): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
   const formats = useFormats();
-  const { lastMadeAt, newerMeetups = 0, isDue } = useBackupStatusQuery().data ?? {};
+  const { lastMadeAt, newerMeetups = 0 } = useBackupStatusQuery().data ?? {};
   const { data: hasSetAside } = useSetAsideQuery();
   const last = lastMadeAt && wallTimeAt(Date.parse(lastMadeAt), readTimeZone());
+  const madeAt = last
+    ? text.backup.madeAt(formats.shortDate(last), formats.time(last))
+    : text.backup.never;
+  const newer = last ? text.backup.newerMeetups : text.backup.unsavedMeetups;
 
   async function askToDeleteSetAside(): Promise<void> {
     if (await confirm(text.backup.deleteSetAsideQuestion)) await dispatch(deleteSetAside());
@@ -36,15 +39,8 @@ export function BackupSection(): ReactNode {
     >
       <SettingsRow
         title={text.backup.lastBackup}
-        detail={
-          last ? text.backup.madeAt(formats.shortDate(last), formats.time(last)) : text.backup.never
-        }
+        detail={newerMeetups > 0 ? `${madeAt}\n${newer(newerMeetups)}` : madeAt}
       />
-      {newerMeetups > 0 && (
-        <Text kind="caption" tone={isDue ? "text" : "secondary"}>
-          {last ? text.backup.newerMeetups(newerMeetups) : text.backup.unsavedMeetups(newerMeetups)}
-        </Text>
-      )}
       <BackupFlow>
         <SettingsRow
           title={text.backup.backUp}

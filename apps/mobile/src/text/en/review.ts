@@ -11,6 +11,8 @@ export const review = {
   takeAll: "Take all from the backup",
   tally: ({ kept, taken }: RestoreSummary): string =>
     `${kept} kept · ${taken} taken from the backup`,
+  dropsPhotos: (count: number): string =>
+    plural(count, "This deletes 1 of your photos.", `This deletes ${count} of your photos.`),
 
   sides: { diary: "In your diary", backup: "In the backup" },
   /** A version's name for a screen reader. */
@@ -33,7 +35,6 @@ export const review = {
     purpose: "Purpose",
     friends: "Friends",
     memo: "Memo",
-    photos: "Photos",
     note: "Note",
   },
   when: (date: string, time: string): string => `${date}, ${time}`,

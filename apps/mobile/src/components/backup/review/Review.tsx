@@ -1,16 +1,13 @@
 import type { CheckedBackup } from "@meetup/diary";
 import { pickedSide, type Difference, type Picks, type Side } from "@meetup/model";
 import { useState, type ReactNode } from "react";
-import { FlatList, Modal, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FlatList, Modal, StyleSheet } from "react-native";
 import { useText } from "../../../text/catalogue";
-import { themedStyles } from "../../../theme/theme";
 import { READING_WIDTH, SPACE } from "../../../theme/tokens";
-import { Button } from "../../Button";
-import { BAR_TEXT_SCALE, Header, HeaderAction } from "../../Header";
+import { Header, HeaderAction } from "../../Header";
 import { Screen } from "../../Screen";
-import { Text } from "../../Text";
 import { DifferenceChoice } from "./DifferenceChoice";
+import { ReviewFoot } from "./ReviewFoot";
 import { ReviewIntro } from "./ReviewIntro";
 
 interface Props {
@@ -21,9 +18,7 @@ interface Props {
 
 /** A modal and no route, because the failure screens restore too, and have no navigator. */
 export function Review({ backup, onRestore, onCancel }: Props): ReactNode {
-  const styles = useStyles();
   const text = useText();
-  const { bottom } = useSafeAreaInsets();
   const [picks, setPicks] = useState<Picks>(new Map());
   const review = backup.review(picks);
 
@@ -54,30 +49,12 @@ export function Review({ backup, onRestore, onCancel }: Props): ReactNode {
           windowSize={5}
           contentContainerStyle={styles.column}
         />
-        <View style={[styles.foot, { paddingBottom: bottom }]}>
-          <View style={[styles.column, styles.actions]}>
-            {review.summary.kept + review.summary.taken > 0 && (
-              <Text
-                aria-live="polite"
-                kind="small"
-                tone="secondary"
-                maxFontSizeMultiplier={BAR_TEXT_SCALE}
-                style={styles.tally}
-              >
-                {text.review.tally(review.summary)}
-              </Text>
-            )}
-            <Button look="filled" label={text.backup.restore} onPress={() => onRestore(picks)} />
-          </View>
-        </View>
+        <ReviewFoot summary={review.summary} onRestore={() => onRestore(picks)} />
       </Screen>
     </Modal>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   column: { width: "100%", maxWidth: READING_WIDTH, alignSelf: "center", padding: SPACE.l },
-  foot: { borderTopWidth: 1, borderTopColor: palette.divider },
-  actions: { gap: SPACE.s, paddingVertical: SPACE.m },
-  tally: { textAlign: "center" },
-}));
+});

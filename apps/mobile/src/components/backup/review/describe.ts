@@ -1,5 +1,6 @@
 import {
   byName,
+  photosOnlyIn,
   type Difference,
   type Friend,
   type Look,
@@ -33,18 +34,19 @@ const only = (details: readonly (Detail | false)[]): Detail[] =>
 const idsOf = (records: readonly { id: string }[]): string => records.map(({ id }) => id).join();
 
 function written(label: string, value: string, blank: string): Detail {
-  return value === "" ? { label, value: blank } : { label, value, isWritten: true };
+  return value === "" ? { value: blank } : { label, value, isWritten: true };
 }
 
-function character({ friends, review }: Catalogue, name: string, look: Look): Detail {
+function character({ friends, review }: Catalogue, name: string, look: Look, other: Look): Detail {
+  const isAlike = look.colorIndex === other.colorIndex && look.faceIndex === other.faceIndex;
   const [color = "", face = ""] = [friends.colors[look.colorIndex], friends.faces[look.faceIndex]];
-  return { value: review.look(name, color, face), faces: [look] };
+  return { value: isAlike ? name : review.look(name, color, face), faces: [look] };
 }
 
 function friendDetails(text: Catalogue, own: Friend, other: Friend): Detail[] {
   const { labels, noNote, archived, notArchived } = text.review;
   return only([
-    character(text, own.name, own),
+    character(text, own.name, own, other),
     own.note !== other.note && written(labels.note, own.note, noNote),
     !own.archivedAt !== !other.archivedAt && { value: own.archivedAt ? archived : notArchived },
   ]);
@@ -57,13 +59,12 @@ function photoDetails(
   side: Side,
 ): Detail[] {
   if (idsOf(own.photos) === idsOf(other.photos)) return [];
-  const lacked = other.photos.filter(({ id }) => !own.photos.some((photo) => photo.id === id));
+  const lacked = photosOnlyIn(other, own);
   const count = own.photos.length;
-  const label = review.labels.photos;
-  if (side === "diary") return [{ label, value: review.photos(count), photos: own.photos }];
+  if (side === "diary") return [{ value: review.photos(count), photos: own.photos }];
   const isReordered = lacked.length === 0 && count === other.photos.length;
   return only([
-    { label, value: isReordered ? review.reordered(count) : review.photos(count) },
+    { value: isReordered ? review.reordered(count) : review.photos(count) },
     lacked.length > 0 && { value: review.deletesPhotos(lacked.length), isWarning: true },
   ]);
 }
@@ -97,7 +98,9 @@ export function detailsOf(wording: Wording, difference: Difference, side: Side):
   const other = side === "diary" ? "backup" : "diary";
   switch (difference.kind) {
     case "character":
-      return [character(text, myName(text, difference[side].name), difference[side])];
+      return [
+        character(text, myName(text, difference[side].name), difference[side], difference[other]),
+      ];
     case "reminders": {
       const { reminderEnabled, reminderDelayHours } = difference[side];
       return [{ value: text.review.remindsAfter(reminderEnabled, reminderDelayHours) }];

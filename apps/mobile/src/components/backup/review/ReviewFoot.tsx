@@ -1,0 +1,57 @@
+import type { RestoreSummary } from "@meetup/diary";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useText } from "../../../text/catalogue";
+import { themedStyles } from "../../../theme/theme";
+import { READING_WIDTH, SPACE } from "../../../theme/tokens";
+import { Button } from "../../Button";
+import { BAR_TEXT_SCALE } from "../../Header";
+import { Text } from "../../Text";
+
+interface Props {
+  summary: RestoreSummary;
+  onRestore(): void;
+}
+
+/** What the picks add up to stays beside the button, however long the list above is. */
+export function ReviewFoot({ summary, onRestore }: Props): ReactNode {
+  const styles = useStyles();
+  const text = useText();
+  const { bottom } = useSafeAreaInsets();
+  const line = {
+    kind: "small",
+    maxFontSizeMultiplier: BAR_TEXT_SCALE,
+    style: styles.line,
+  } as const;
+  return (
+    <View style={[styles.foot, { paddingBottom: bottom + SPACE.m }]}>
+      <View style={styles.column}>
+        {summary.kept + summary.taken > 0 && (
+          <View aria-live="polite">
+            {summary.droppedPhotos > 0 && (
+              <Text {...line} tone="danger">
+                {text.review.dropsPhotos(summary.droppedPhotos)}
+              </Text>
+            )}
+            <Text {...line} tone="secondary">
+              {text.review.tally(summary)}
+            </Text>
+          </View>
+        )}
+        <Button look="filled" label={text.backup.restore} onPress={onRestore} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  foot: {
+    alignItems: "center",
+    paddingTop: SPACE.m,
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
+  },
+  column: { width: "100%", maxWidth: READING_WIDTH, gap: SPACE.s, paddingHorizontal: SPACE.l },
+  line: { textAlign: "center" },
+}));
