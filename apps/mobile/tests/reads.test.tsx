@@ -56,6 +56,18 @@ describe("a screen that can't read says so, has a way back, and can try again", 
   });
 });
 
+test("what was typed outlasts a failed read", async () => {
+  await launchWithMeetups([["2027-01-12T12:00", "Mina"]]);
+  await press("Meetups", "tab");
+  mislay();
+  await fillIn("Search", "mina");
+  expect(buttonNames(MEETUP)).toEqual([]);
+  putBack();
+  await press("Try again");
+  expect(screen.getByLabelText("Search")).toHaveDisplayValue("mina");
+  expect(buttonNames(MEETUP)).toHaveLength(1);
+});
+
 test("a hidden screen reads nothing, and never shows the old name as it catches up", async () => {
   await launchWithMeetups([["2027-01-12T12:00", "Mina"]]);
   for (const name of ["Meetups", "Stats"]) await press(name, "tab");

@@ -2,7 +2,7 @@ import { openDiary, type Diary } from "@meetup/diary";
 import { createDevice } from "../device/device";
 import { loadFonts } from "../device/fonts";
 import { onForeground } from "../device/foreground";
-import { clearPhotoCache } from "../device/photos/photo-cache";
+import { clearPhotoCache, markPhotoCacheStale } from "../device/photos/photo-cache";
 import { STORAGE } from "../device/storage-place";
 import { tidyBackups } from "../state/backup-jobs";
 import { cache } from "../state/cache";
@@ -26,7 +26,7 @@ const HOUSEKEEPING_DELAY_MS = 1000;
 /** Throws an `OpenError` if the database can't be used. */
 export async function launch(text: Catalogue): Promise<Launch> {
   const device = createDevice(STORAGE, text);
-  clearPhotoCache();
+  markPhotoCacheStale();
   const [diary] = await Promise.all([openDiary(device), loadFonts()]);
   await edition.prepare?.(diary, device);
 
@@ -42,6 +42,7 @@ export async function launch(text: Catalogue): Promise<Launch> {
     settleReminders();
     diary.sweep().catch(() => undefined);
     tidyBackups(diary);
+    clearPhotoCache();
   }, HOUSEKEEPING_DELAY_MS);
 
   return {

@@ -13,8 +13,17 @@ function tryToDelete(entry: File | Directory): void {
   }
 }
 
-/** At launch, before any editor can pick: removes what a killed app left behind. */
+let mayHoldLeftovers = false;
+
+/** At launch: whatever is in the folders now was left by a killed app. */
+export function markPhotoCacheStale(): void {
+  mayHoldLeftovers = true;
+}
+
+/** Acts once, soon after launch or before the first pick, so that it takes no photo in progress. */
 export function clearPhotoCache(): void {
+  if (!mayHoldLeftovers) return;
+  mayHoldLeftovers = false;
   tryToDelete(pickerFolder());
   tryToDelete(resizerFolder());
 }
@@ -33,6 +42,7 @@ function pickedCopies(): string[] {
 export async function leavingNoCopiesOnFailure<Result>(
   pick: () => Promise<Result>,
 ): Promise<Result> {
+  clearPhotoCache();
   const earlier = new Set(pickedCopies());
   try {
     return await pick();

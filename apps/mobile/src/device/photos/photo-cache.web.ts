@@ -1,4 +1,5 @@
-/** A page's copies are object URLs, which die with it. */
+// A page's copies are object URLs, which die with it.
+export function markPhotoCacheStale(): void {}
 export function clearPhotoCache(): void {}
 
 export async function takeResized(url: string): Promise<Uint8Array<ArrayBuffer>> {
