@@ -250,7 +250,7 @@ describe("moving", () => {
     await press("Previous year");
     database.query("ALTER TABLE photos RENAME TO mislaid");
     await press("Jan, 1 meetup in 2025");
-    expect(screen.getByText("Couldn't read the diary, try again")).toBeOnTheScreen();
+    expect(screen.getByText("Your diary couldn't be read.")).toBeOnTheScreen();
     database.query("ALTER TABLE mislaid RENAME TO photos");
     await press("Try again");
     expect(buttonNames(CHIP)).toEqual(["Mina, 1 meetup"]);

@@ -4,7 +4,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { buttonNames, clock, database, fillIn, press, settle } from "./support";
 import { launchWithMeetups } from "./support/seed";
 
-const FAILED = "Couldn't read the diary, try again";
+const FAILED = "Your diary couldn't be read.";
 const TABLES = ["profile", "friends", "purposes", "meetups"];
 const mislay = () => TABLES.forEach((it) => database.query(`ALTER TABLE ${it} RENAME TO x${it}`));
 const putBack = () => TABLES.forEach((it) => database.query(`ALTER TABLE x${it} RENAME TO ${it}`));

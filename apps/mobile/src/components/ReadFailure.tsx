@@ -12,7 +12,7 @@ export function ReadFailure(): ReactNode {
   const action = { label: text.common.tryAgain, onPress: () => dispatch(tablesChanged(TABLES)) };
   return (
     <View role="alert" style={styles.fill}>
-      <EmptyNote message={text.notices.readFailed} action={action} />
+      <EmptyNote message={text.common.unread} action={action} />
     </View>
   );
 }

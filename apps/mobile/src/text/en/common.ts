@@ -8,6 +8,7 @@ export const common = {
   delete: "Delete",
   search: "Search",
   settings: "Settings",
+  unread: "Your diary couldn't be read.",
   tryAgain: "Try again",
   close: "Close",
   openSettings: "Open settings",
