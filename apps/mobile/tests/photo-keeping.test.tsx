@@ -62,6 +62,7 @@ describe("files", () => {
     await openMeetup();
     await press("Delete");
     await alerts.press("Delete");
+    await clock.advance(1);
 
     expect(database.query("SELECT 1 FROM photos UNION SELECT 1 FROM meetupFriends")).toEqual([]);
     expect(storedScenes()).toEqual([]);
@@ -228,6 +229,7 @@ describe("viewing", () => {
 
     await press("Delete");
     await alerts.press("Delete");
+    await clock.advance(1);
     expect(disk.list(photoFolder())).toEqual([]);
   });
 });

@@ -10,7 +10,8 @@ export async function eraseDatabase(db: Database, erasedAt: string): Promise<voi
     const deletes = (await sql.all<{ name: string }>(TABLES)).map(
       ({ name }) => `DELETE FROM ${name};`,
     );
-    await sql.exec(`PRAGMA defer_foreign_keys = ON; ${deletes.join("")}`);
+    await sql.exec("PRAGMA defer_foreign_keys = ON");
+    await sql.exec(deletes.join(""));
     await seed(sql, erasedAt);
     await markScrubDue(sql);
   });
