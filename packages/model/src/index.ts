@@ -25,6 +25,7 @@ export {
 export { monthsOfYear, type YearMonth } from "./calendar/year.ts";
 export { packBubbles, type Bubble } from "./bubbles.ts";
 export type { DiaryContents } from "./contents.ts";
+export { isFarTooLong } from "./far-too-long.ts";
 export { plainDigits } from "./digits.ts";
 export {
   BUILT_IN_PURPOSES,
@@ -137,4 +138,3 @@ export {
   type WallSpan,
   type WallTime,
 } from "./wall-time.ts";
-export { isFarTooLong } from "./far-too-long.ts";
