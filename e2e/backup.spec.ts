@@ -74,6 +74,11 @@ test.describe("with a diary", () => {
     await choose(page, Buffer.from(edited));
     const review = page.getByRole("dialog");
     await expect(review.getByText("150 differences")).toBeVisible();
+    // The browser's Back closes the review, and leaves Settings open.
+    await page.evaluate(() => history.back());
+    await expect(review).toBeHidden();
+    await choose(page, Buffer.from(edited));
+    await expect(review.getByText("150 differences")).toBeVisible();
     await expectAccessible(page);
     expect(await review.getByRole("radio").count()).toBeLessThan(60);
 

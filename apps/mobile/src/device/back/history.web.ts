@@ -18,7 +18,9 @@ let cameFrom = 0;
 let destination: number | undefined;
 let pendingSync: ReturnType<typeof setTimeout> | undefined;
 
-const openDialog = (): HTMLDialogElement | null => document.querySelector("dialog[open]");
+/** A `<dialog>`, or else the React Native `Modal` that one would cover. */
+const openDialog = (): Element | null =>
+  document.querySelector("dialog[open]") ?? document.querySelector("[aria-modal=true]");
 
 function storedPosition(): number {
   const state: unknown = history.state;
@@ -50,7 +52,9 @@ export function syncHistory(): void {
 
 function goBack(): void {
   const dialog = openDialog();
-  if (dialog) dialog.close();
+  if (dialog instanceof HTMLDialogElement) dialog.close();
+  // Escape is the only way to reach a Modal's `onRequestClose`.
+  else if (dialog) document.dispatchEvent(new KeyboardEvent("keyup", { key: "Escape" }));
   else layers.find((layer) => layer.steps() > 0)?.goBack();
 }
 
