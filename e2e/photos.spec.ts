@@ -84,12 +84,15 @@ test("chosen files are stored upright, small and without metadata, and survive a
     await paint(page, "turned.jpg", { width: 4032, height: 3024, orientation: 6 }),
     { name: "broken.jpg", mimeType: "image/jpeg", buffer: Buffer.from("no image") },
     { name: "notes.txt", mimeType: "text/plain", buffer: Buffer.from("no image") },
+    { name: "IMG_1.HEIC", mimeType: "image/heic", buffer: Buffer.from("\0\0\0\x18ftypheic") },
     await paint(page, "sticker.png", { width: 320, height: 240 }),
   ]);
   await expect(page.getByText(/Couldn't add broken.jpg, notes.txt/)).toBeVisible({
     timeout: 30_000,
   });
+  await expect(page.getByText(/IMG_1.HEIC: the HEIC format/)).toBeVisible();
   await expectTiles(page, [1200, 320]);
+  await expect(page.getByText(/space/)).toHaveCount(0);
   await expectAccessible(page);
   await save(page);
 
@@ -125,6 +128,18 @@ test("photos are reordered by dragging or with the keyboard, and the first is th
     "touch-action",
     "pan-y",
   );
+
+  // Each corner of a thumb-tip around the middle of a tile is the tile's own.
+  const { x, y, width } = await tile(page, "2 of 5").boundingBox();
+  for (const [dx, dy] of [
+    [-11, -11],
+    [11, -11],
+    [11, 11],
+  ]) {
+    const point = [x + width / 2 + dx, y + width / 2 + dy];
+    const hit = await page.evaluate((at) => document.elementFromPoint(...at).ariaLabel, point);
+    expect(hit).toBe("Arrange photo 2 of 5");
+  }
 
   await tile(page, "3 of 5").press("Enter");
   for (let step = 0; step < 3; step++) await control(page, "Move earlier").press("Enter");
@@ -172,6 +187,71 @@ test("the carousel opens full screen at its photo, to swipe, zoom and pull close
     await swipe(viewer, "down", 300);
     await expect(control(page, "Open photo 3 of 3")).toBeVisible({ timeout: 3000 });
   }).toPass();
+});
+
+test("a slow drag most of the way turns the carousel, and a new width keeps its photo", async ({
+  page,
+}) => {
+  await startMeetup(page);
+  await choosePhotos(page, await paintWidths(page, 401, 402, 403));
+  await save(page);
+  await openMeetup(page);
+  const widthInView = () =>
+    page.evaluate(() => {
+      const inView = [...document.images].filter((image) => {
+        const { left, right } = image.getBoundingClientRect();
+        return left < innerWidth / 2 && right > innerWidth / 2;
+      });
+      return inView.map((image) => image.naturalWidth);
+    });
+
+  await drag(photo(page, "1 of 3"), { dx: -60, dy: 0 }, { restMs: 400 });
+  await swipe(photo(page, "1 of 3"), "left", 340, { restMs: 400 });
+  await expect(page.getByText("2 / 3")).toBeVisible();
+  await expect.poll(widthInView).toEqual([402]);
+
+  for (const width of [600, 320]) {
+    await page.setViewportSize({ width, height: 844 });
+    await expect.poll(() => photo(page, "2 of 3").boundingBox()).toMatchObject({ width });
+    await expect.poll(widthInView).toEqual([402]);
+  }
+  await tap(page, "Open photo 2 of 3");
+  await tap(page, "Previous photo");
+  await tap(page, "Close");
+  await expect.poll(widthInView).toEqual([401]);
+});
+
+test("black writing on a transparent picture can be read in the dark, and in the viewer", async ({
+  page,
+}) => {
+  await page.emulateMedia({ colorScheme: "dark" });
+  await startMeetup(page);
+  const webp = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement("canvas"), { width: 400, height: 400 });
+    canvas.getContext("2d").fillRect(0, 0, 200, 400);
+    return canvas.toDataURL("image/webp").replace(/.*,/, "");
+  });
+  const buffer = Buffer.from(webp, "base64");
+  await choosePhotos(page, [{ name: "note.webp", mimeType: "image/webp", buffer }]);
+
+  /** How light the screen is in the middle of each half of the picture. */
+  async function halves(picture) {
+    const shot = [...(await picture.screenshot())];
+    return page.evaluate(async (bytes) => {
+      const pen = new OffscreenCanvas(2, 1).getContext("2d");
+      pen.imageSmoothingEnabled = false;
+      pen.drawImage(await createImageBitmap(new Blob([new Uint8Array(bytes)])), 0, 0, 2, 1);
+      const { data } = pen.getImageData(0, 0, 2, 1);
+      return [data[0], data[4]].map((red) => Math.round(red / 255));
+    }, shot);
+  }
+  await expect.poll(() => halves(tile(page, "1 of 1"))).toEqual([0, 1]);
+  await save(page);
+  await openMeetup(page);
+  await expect.poll(() => halves(photo(page, "1 of 1"))).toEqual([0, 1]);
+  await tap(page, "Open photo 1 of 1");
+  await expect(control(page, "Close")).toBeVisible();
+  await expect.poll(() => halves(photo(page, "1 of 1"))).toEqual([0, 1]);
 });
 
 test("a missing or damaged file is a placeholder, and no object URL outlives its photo", async ({

@@ -58,13 +58,14 @@ export async function swipe(
   target: Locator,
   direction: keyof typeof DIRECTIONS,
   distance = 220,
+  pace: Pace = {},
 ): Promise<void> {
   const { x, y } = await centreOf(target);
   const [dx, dy] = DIRECTIONS[direction];
   const along = (offset: number): Point => ({ x: x + dx * offset, y: y + dy * offset });
   // Sideways there is little room, so the finger starts half the distance back.
   const start = dx === 0 ? 0 : -distance / 2;
-  await touch(target.page(), [{ from: along(start), to: along(start + distance) }]);
+  await touch(target.page(), [{ from: along(start), to: along(start + distance) }], pace);
 }
 
 /** Moves one finger from the middle of an element to another element, or by an offset. */

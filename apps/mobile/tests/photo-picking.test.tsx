@@ -2,6 +2,7 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 import {
   alerts,
   appState,
@@ -86,18 +87,21 @@ describe("picking", () => {
     expect(resizer).toMatchObject({ mostDecoded: 1, decoded: 0 });
   });
 
-  test("a photo is stored upright, within 1600 px and without EXIF; a PNG stays one", async () => {
+  test("a photo is stored upright, within 1600 px and without EXIF; one that may be transparent, as a PNG", async () => {
     photoLibrary.add("a.heic", { width: 4032, height: 3024, exif: { Orientation: 6 } });
     photoLibrary.add("b.png", { width: 300, height: 200 });
-    await saveMeetupWith("a.heic", "b.png");
+    photoLibrary.add("c.webp", { width: 200, height: 200 });
+    await saveMeetupWith("a.heic", "b.png", "c.webp");
 
     expect(storedPictures()).toEqual([
       { scene: "a.heic", width: 1200, height: 1600, format: "jpeg" },
       { scene: "b.png", width: 300, height: 200, format: "png" },
+      { scene: "c.webp", width: 200, height: 200, format: "png" },
     ]);
     expect(database.query(`SELECT fileUri, width, height FROM photos ORDER BY "order"`)).toEqual([
       { fileUri: expect.stringMatching(/^photos\/[\w-]+\.jpg$/), width: 1200, height: 1600 },
       { fileUri: expect.stringMatching(/^photos\/[\w-]+\.png$/), width: 300, height: 200 },
+      { fileUri: expect.stringMatching(/\.png$/), width: 200, height: 200 },
     ]);
   });
 
@@ -214,6 +218,16 @@ describe("arranging", () => {
 
     await press("Save");
     expect(scenesIn(screen.getByRole("button", { name: /Coffee, / }))).toEqual(["c.jpg"]);
+  });
+
+  // Android hit-tests a gesture detector where it was laid out, and not where its child has moved.
+  test("no tile is moved inside its gesture detector", async () => {
+    await startMeetup();
+    await addPhotos("a.jpg", "b.jpg");
+    let view = screen.getByRole("button", { name: "Arrange photo 2 of 2" });
+    for (; !view.props.handlerTags; view = view.parent)
+      expect(StyleSheet.flatten(view.props.style)?.transform).toBeUndefined();
+    expect(StyleSheet.flatten(view.parent.props.style).transform).toBeDefined();
   });
 
   test("a keystroke in the memo redraws no photo", async () => {

@@ -10,12 +10,11 @@ import { SPACE } from "../theme/tokens";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-/** All but `zoomable` are decoded no larger than they are drawn. */
+/** A photo fills its box. All but `zoomable` are decoded no larger than they are drawn. */
 const USES = {
-  thumbnail: { contentFit: "cover", enforceEarlyResizing: true },
-  cropped: { contentFit: "cover" },
-  whole: { contentFit: "contain" },
-  zoomable: { contentFit: "contain", allowDownscaling: false },
+  thumbnail: { enforceEarlyResizing: true },
+  page: {},
+  zoomable: { allowDownscaling: false },
 } as const satisfies Record<string, ImageProps>;
 
 interface Props {
@@ -46,6 +45,7 @@ function Attempt({ fileUri, use, label, style }: Props): ReactNode {
   const text = useText();
   const uri = usePhotoAddress(STORAGE.photoRoot, fileUri);
   const [hasFailed, setHasFailed] = useState(false);
+  const [isOnPaper, setIsOnPaper] = useState(false);
   const isMissing = hasFailed || uri === null;
   const isSmall = use === "thumbnail";
   const naming =
@@ -72,12 +72,15 @@ function Attempt({ fileUri, use, label, style }: Props): ReactNode {
         <Image
           {...USES[use]}
           source={{ uri }}
+          contentFit="cover"
           // A disk cache would keep a copy of a deleted photo.
           cachePolicy="memory"
           loading="eager"
           accessibilityLabel=""
           onError={() => setHasFailed(true)}
-          style={StyleSheet.absoluteFill}
+          // Only once it has loaded, or a dark screen would flash.
+          onLoad={() => setIsOnPaper(fileUri.endsWith(".png"))}
+          style={[StyleSheet.absoluteFill, isOnPaper && styles.paper]}
         />
       )}
     </View>
@@ -92,5 +95,7 @@ const useStyles = themedStyles((palette) => ({
     overflow: "hidden",
     pointerEvents: "none",
   },
+  // Behind the transparent parts of a picture, whose writing is likely to be black.
+  paper: { backgroundColor: "#FFFFFF" },
   ground: { backgroundColor: palette.divider },
 }));

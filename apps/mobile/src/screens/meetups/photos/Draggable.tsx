@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import {
   GestureDetector,
   useCompetingGestures,
@@ -72,12 +72,15 @@ export function Draggable({ grid, index, place, onHover, onDrop, children }: Pro
     };
   });
 
+  // The transform is outside the detector, as Android hit-tests the detector where it was laid out.
   return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View style={[styles.tile, { width: grid.size, height: grid.size }, motion]}>
-        {children}
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View style={[styles.tile, motion]}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={{ width: grid.size, height: grid.size }}>
+          {children}
+        </View>
+      </GestureDetector>
+    </Animated.View>
   );
 }
 

@@ -1,19 +1,16 @@
 import type { PhotoFile } from "@meetup/model";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Easing } from "react-native-reanimated";
-import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselRef,
-} from "react-native-reanimated-carousel";
+import { Carousel, type CarouselRef } from "react-native-reanimated-carousel";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Photo } from "../../../components/Photo";
 import { Press } from "../../../components/Press";
 import { useText } from "../../../text/catalogue";
+import { usePalette } from "../../../theme/theme";
 import { READING_WIDTH, SPACE } from "../../../theme/tokens";
-import { frameFor, losesLittleIn } from "./frame";
+import { frameFor, sizeIn } from "./frame";
 import { Position } from "./Position";
+import { TURN, useCarouselPan } from "./use-carousel-pan";
 
 interface Props {
   photos: PhotoFile[];
@@ -23,16 +20,10 @@ interface Props {
 }
 
 const NEIGHBOURS_AFTER_MS = 300;
-const TURN = { type: "timing", duration: 260, easing: Easing.out(Easing.cubic) } as const;
-
-/** Leaves a finger that sets off up or down to the page. */
-function sidewaysOnly(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-10, 10]);
-  gesture.config.touchAction = "pan-y";
-}
 
 export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNode {
   const text = useText();
+  const { divider } = usePalette();
   const window = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const width = Math.min(window.width - left - right, READING_WIDTH);
@@ -48,10 +39,7 @@ export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNo
     return () => clearTimeout(timer);
   }, []);
 
-  useEffect(() => {
-    if (carousel.current?.getCurrentIndex() !== index)
-      carousel.current?.scrollTo({ index, animated: false });
-  }, [index]);
+  useEffect(() => carousel.current?.scrollTo({ index, animated: false }), [index]);
 
   function open(): void {
     if (!isSwiping.current) onOpen(index);
@@ -61,6 +49,8 @@ export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNo
     isSwiping.current = false;
     onTurn(at);
   }
+
+  const { offset, configurePan } = useCarouselPan(width, photos.length, settleOn);
 
   // One control names the photo on show: in a browser the library keeps exposing its first page.
   return (
@@ -73,6 +63,8 @@ export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNo
       >
         <View accessible role="img" aria-label={text.photos.name(index, photos.length)}>
           <Carousel
+            // At a new width the library loses its place.
+            key={width}
             ref={carousel}
             data={photos}
             style={frame}
@@ -81,15 +73,14 @@ export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNo
             renderWindowSize={hasNeighbours ? 2 : 1}
             animation={TURN}
             scrollEnabled={photos.length > 1}
-            onConfigurePanGesture={sidewaysOnly}
+            scrollOffsetValue={offset}
+            onConfigurePanGesture={configurePan}
             onScrollStart={() => (isSwiping.current = true)}
             onSnapToItem={settleOn}
             renderItem={({ item }) => (
-              <Photo
-                fileUri={item.fileUri}
-                use={losesLittleIn(frame, item) ? "cropped" : "whole"}
-                style={frame}
-              />
+              <View style={[styles.page, frame, { backgroundColor: divider }]}>
+                <Photo fileUri={item.fileUri} use="page" style={sizeIn(frame, item)} />
+              </View>
             )}
           />
         </View>
@@ -104,6 +95,7 @@ export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
+  page: { alignItems: "center", justifyContent: "center" },
   pressed: { opacity: 0.88 },
   position: { position: "absolute", right: SPACE.m, bottom: SPACE.m, pointerEvents: "none" },
 });

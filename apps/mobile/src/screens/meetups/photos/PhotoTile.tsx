@@ -102,6 +102,6 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: SPACE.s - 1,
     paddingVertical: 2,
   },
-  // Overhangs the corner, so that a tap in the middle of the tile can't remove it.
-  remove: { position: "absolute", top: -6, right: -6 },
+  // Over half of the target hangs outside the tile, so that a tap near its middle can't remove it.
+  remove: { position: "absolute", top: -SPACE.l, right: -SPACE.l },
 }));

@@ -16,8 +16,10 @@ export function frameFor(photos: readonly Size[], room: Size): Size {
   return { width: room.width, height: Math.round(Math.min(room.width / mean, room.height)) };
 }
 
-/** Whether a photo can fill the frame. A panorama or a screenshot is shown whole instead. */
-export function losesLittleIn(frame: Size, photo: Size): boolean {
+/** The whole frame, unless much would be cropped: a panorama or a screenshot is shown whole. */
+export function sizeIn(frame: Size, photo: Size): Size {
   const ratio = shapeOf(frame) / shapeOf(photo);
-  return Math.max(ratio, 1 / ratio) <= MOST_CROP;
+  if (ratio > MOST_CROP) return { width: frame.width / ratio, height: frame.height };
+  if (1 / ratio > MOST_CROP) return { width: frame.width, height: frame.height * ratio };
+  return frame;
 }

@@ -1,4 +1,4 @@
-export const TILE_GAP = 8;
+export const TILE_GAP = 12;
 
 export interface Grid {
   columns: number;
