@@ -3,13 +3,16 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import {
   addFriend,
   alerts,
+  appState,
   back,
   buttonNames,
   database,
+  disk,
   fillIn,
   fillMeetup,
   haptics,
   launchApp,
+  launchWith,
   logMeetup,
   press,
   restartApp,
@@ -120,6 +123,41 @@ test("New friend keeps the form and ticks the friend", async () => {
   expect([memo(), checked("checkbox")]).toEqual(["Met someone new", ["Joon", "Mina"]]);
 });
 
+test.each([
+  ["an untouched meetup", ""],
+  ["a changed one", "Met someone new"],
+])("a friend begun in %s survives restarts, and is then ticked", async (_kind, typed) => {
+  await openEditor();
+  await fillMeetup({ memo: typed });
+  await press("New friend");
+  await fillIn("Name", "Jo");
+  await restartApp();
+  await press("Flower", "radio");
+  await restartApp();
+  expect(screen.getByLabelText("Name").props.value).toBe("Jo");
+  expect(checked("radio")).toContain("Flower");
+  await press("Save");
+  expect([memo(), checked("checkbox")]).toEqual([typed, ["Jo"]]);
+});
+
+test("Discard works while writes fail, and the draft never comes back", async () => {
+  await launchWith({ meetups: [{ startAt: "2027-01-12T10:00", friends: ["Mina"], memo: "Kept" }] });
+  await press("Meetups", "tab");
+  await press(/Mina/);
+  await press("Edit");
+  await fillIn("Memo", "Unwanted");
+  disk.full = true;
+  await press("Cancel");
+  await alerts.press("Discard");
+  await press("Edit");
+  expect(memo()).toBe("Kept");
+
+  disk.full = false;
+  await appState.background();
+  await restartApp();
+  expect(isEditorOpen()).toBe(false);
+});
+
 test("a place used before is one tap away", async () => {
   await launchApp();
   await addFriend("Mina");
@@ -139,4 +177,17 @@ test("the pickers keep the date and time that were chosen, at either end of a da
   expect(
     database.query("SELECT startAt FROM meetups ORDER BY 1").map((row) => row.startAt),
   ).toEqual(["2027-03-14T00:15", "2027-03-14T02:30", "2027-03-14T23:45"]);
+});
+
+test("a half-made friend survives a restart, and Return saves them", async () => {
+  await launchApp();
+  await press("Friends", "tab");
+  await press("Add friend");
+  await fillIn("Name", "Mina");
+  await restartApp();
+  await fireEvent(screen.getByLabelText("Name"), "submitEditing");
+  await settle();
+  await restartApp();
+  await press("Friends", "tab");
+  expect(buttonNames(/^Mina/)).toEqual(["Mina, Not met yet"]);
 });

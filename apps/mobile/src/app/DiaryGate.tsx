@@ -32,7 +32,7 @@ export function DiaryGate({ followsSetAside, onRelaunch }: Props): ReactNode {
     );
   }
 
-  const { diary, store, draftId } = state.launch;
+  const { diary, store, unfinished } = state.launch;
   return (
     <DiaryContext value={diary}>
       <Provider store={store}>
@@ -43,7 +43,7 @@ export function DiaryGate({ followsSetAside, onRelaunch }: Props): ReactNode {
           {offersRestore ? (
             <NewDiaryScreen onDone={() => setOffersRestore(false)} />
           ) : (
-            <Navigation draftId={hasCrashed ? null : draftId} />
+            <Navigation unfinished={hasCrashed ? [] : unfinished} />
           )}
         </ErrorBoundary>
         <UndoBar />

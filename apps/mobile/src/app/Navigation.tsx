@@ -19,23 +19,22 @@ import { usePalette, useScheme } from "../theme/theme";
 import { ReadScope } from "./ReadScope";
 import { ReminderTaps } from "./ReminderTaps";
 import { Tabs } from "./Tabs";
+import type { EditorRoute } from "./unfinished";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-/** Opens on the calendar, under the editor of an unfinished draft if there is one. */
-export function Navigation({ draftId }: { draftId: string | null }): ReactNode {
+/** Opens on the calendar, under any editors that were left unfinished. */
+export function Navigation({ unfinished }: { unfinished: EditorRoute[] }): ReactNode {
   const base = useScheme() === "dark" ? DarkTheme : DefaultTheme;
   const { page } = usePalette();
   useClockWatch();
   const [isReady, setIsReady] = useState(false);
-  const reopened =
-    draftId === null ? [] : [{ name: "MeetupEditor", params: { meetupId: draftId } }];
 
   // `getComponent` leaves a screen's code unevaluated until it is first shown.
   return (
     <NavigationContainer
       theme={{ ...base, colors: { ...base.colors, background: page } }}
-      initialState={{ routes: [{ name: "Tabs" }, ...reopened] }}
+      initialState={{ routes: [{ name: "Tabs" }, ...unfinished] }}
       documentTitle={{ enabled: false }}
       onReady={() => {
         revealApp();

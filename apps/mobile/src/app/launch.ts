@@ -1,7 +1,7 @@
 import { openDiary, type Diary } from "@meetup/diary";
 import { createDevice } from "../device/device";
 import { loadFonts } from "../device/fonts";
-import { onForeground } from "../device/foreground";
+import { onBackground, onForeground } from "../device/foreground";
 import { clearPhotoCache, markPhotoCacheStale } from "../device/photos/photo-cache";
 import { STORAGE } from "../device/storage-place";
 import { tidyBackups } from "../state/backup-jobs";
@@ -11,12 +11,13 @@ import { readCalendarAhead } from "../state/queries/calendar";
 import { createStore, type AppStore } from "../state/store";
 import type { Catalogue } from "../text/catalogue";
 import { edition } from "./edition";
+import { readUnfinished, type EditorRoute } from "./unfinished";
 
 /** An open diary and everything that runs beside it. */
 export interface Launch {
   diary: Diary;
   store: AppStore;
-  draftId: string | null;
+  unfinished: EditorRoute[];
   close(): Promise<void>;
 }
 
@@ -33,11 +34,12 @@ export async function launch(text: Catalogue): Promise<Launch> {
   const store = createStore(diary);
   const settleReminders = (): void => void diary.reminders.settle();
   const stopClock = runClock(store.dispatch, device, settleReminders);
-  const [draftId] = await Promise.all([
-    diary.drafts.latestId().catch(() => null),
+  const [unfinished] = await Promise.all([
+    readUnfinished(diary).catch(() => []),
     store.dispatch(readCalendarAhead()),
   ]);
   const stopSettling = onForeground(settleReminders);
+  const stopDiscarding = onBackground(diary.drafts.retryDiscards);
   const housekeeping = setTimeout(() => {
     settleReminders();
     diary.sweep().catch(() => undefined);
@@ -48,10 +50,11 @@ export async function launch(text: Catalogue): Promise<Launch> {
   return {
     diary,
     store,
-    draftId,
+    unfinished,
     close: () => {
       stopClock();
       stopSettling();
+      stopDiscarding();
       clearTimeout(housekeeping);
       store.dispatch(cache.util.resetApiState());
       return diary.close();

@@ -1,4 +1,4 @@
-import type { DateKey } from "@meetup/model";
+import type { CharacterDraft, DateKey, FriendDraft } from "@meetup/model";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
@@ -16,9 +16,22 @@ export type StackRoutes = {
   /** Full screen. It keeps the `Meetup` screen whose key is `openerKey` on the same photo. */
   Photos: { meetupId: string; photoIndex: number; openerKey: string };
   /** With `newOn`, a blank meetup on that day; without, its draft or what is stored. */
-  MeetupEditor: { meetupId: string; newOn?: DateKey; focus?: "memo" };
+  MeetupEditor: {
+    meetupId: string;
+    newOn?: DateKey;
+    focus?: "memo";
+    /** To be ticked once they are saved, in the editor that a launch reopened above this one. */
+    newFriendId?: string;
+  };
   /** A new friend, if nobody has the id yet, with `name` as it was typed in a search. */
-  FriendEditor: { friendId: string; name?: string };
+  FriendEditor: {
+    friendId: string;
+    name?: string;
+    /** The meetup's editor beneath it. */
+    meetup?: FriendDraft["meetup"];
+    /** What it held when the app was closed. */
+    draft?: CharacterDraft;
+  };
   FriendMeetups: { friendId: string };
   MyCharacter: undefined;
   Settings: undefined;

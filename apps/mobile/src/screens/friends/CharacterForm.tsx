@@ -11,6 +11,7 @@ import { Announcement } from "../../components/Announcement";
 import { Button } from "../../components/Button";
 import { Character } from "../../components/Character";
 import { COLORS } from "../../components/character-art";
+import type { DraftPlace } from "../../components/form/draft-keeper";
 import { FormScreen } from "../../components/form/FormScreen";
 import { useForm } from "../../components/form/use-form";
 import { TextField } from "../../components/TextField";
@@ -22,6 +23,9 @@ import { LookChoices } from "./LookChoices";
 interface Props {
   title: string;
   start: CharacterDraft;
+  /** An unfinished form to carry on from, and where to store this one. */
+  kept?: CharacterDraft;
+  place?: DraftPlace<CharacterDraft>;
   /** Names to point out, though not to refuse. */
   takenNames?: readonly string[];
   /** Both resolve to whether the editor is done. */
@@ -35,14 +39,19 @@ interface Props {
 export function CharacterForm({
   title,
   start,
+  kept,
+  place,
   takenNames = [],
   onSave,
   onDelete,
   link,
 }: Props): ReactNode {
   const text = useText();
+  const untouched = { name: start.name, colorIndex: start.colorIndex, faceIndex: start.faceIndex };
   const { draft, problems, refusals, change, submit, finish } = useForm({
-    start: { name: start.name, colorIndex: start.colorIndex, faceIndex: start.faceIndex },
+    start: kept ?? untouched,
+    untouched,
+    place,
     check: checkCharacter,
     save: onSave,
   });

@@ -2,7 +2,7 @@ import { newCharacter } from "@meetup/model";
 import type { ReactNode } from "react";
 import { Button } from "../../components/Button";
 import { NotReady } from "../../components/NotReady";
-import { useAppDispatch } from "../../state/hooks";
+import { useAppDispatch, useDiary } from "../../state/hooks";
 import {
   saveFriend,
   useFriendLinksQuery,
@@ -15,8 +15,9 @@ import { CharacterForm } from "./CharacterForm";
 
 export function FriendEditorScreen({ navigation, route }: ScreenProps<"FriendEditor">): ReactNode {
   const text = useText();
-  const { friendId, name = "" } = route.params;
+  const { friendId, name = "", meetup, draft } = route.params;
   const dispatch = useAppDispatch();
+  const { drafts } = useDiary();
   const { data: everyone } = useRecentFriendsQuery();
   const { data: links = 0 } = useFriendLinksQuery(friendId);
   if (!everyone) return <NotReady />;
@@ -34,6 +35,11 @@ export function FriendEditorScreen({ navigation, route }: ScreenProps<"FriendEdi
       key={friendId}
       title={friend ? text.friends.editTitle : text.friends.newTitle}
       start={friend ?? { ...newCharacter(others), name }}
+      kept={draft}
+      place={{
+        save: (form) => drafts.saveFriend({ id: friendId, form, meetup }),
+        discard: () => drafts.discard(friendId),
+      }}
       takenNames={others.map((other) => other.name)}
       onSave={(character) => dispatch(saveFriend({ ...character, id: friendId }))}
       onDelete={friend && (() => dispatch(askToDeleteFriend(friend, text)))}

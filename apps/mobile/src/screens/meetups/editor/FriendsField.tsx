@@ -1,5 +1,5 @@
 import type { RecentFriend } from "@meetup/model";
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
@@ -13,6 +13,7 @@ import { useRecentFriendsQuery } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS } from "../../../theme/tokens";
+import type { ScreenProps } from "../../routes";
 import { FriendTile } from "../FriendTile";
 import { FRIEND_TILE_GAP, useFriendColumns } from "../use-friend-columns";
 import { useFriendChoices } from "./use-friend-choices";
@@ -31,6 +32,7 @@ export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode
   const styles = useStyles();
   const text = useText();
   const navigation = useNavigation();
+  const { meetupId, newOn, newFriendId } = useRoute<ScreenProps<"MeetupEditor">["route"]>().params;
   const diary = useDiary();
   const { data: friends = NO_FRIENDS } = useRecentFriendsQuery();
   const { columns, width } = useFriendColumns();
@@ -41,18 +43,18 @@ export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode
   );
 
   // The friend being made through "New friend", who is ticked as soon as they exist.
-  const awaitedId = useRef<string>(null);
+  const awaitedId = useRef(newFriendId);
   useEffect(() => {
     const made = friends.find(({ id }) => id === awaitedId.current);
     if (!made) return;
-    awaitedId.current = null;
+    awaitedId.current = undefined;
     change(({ friendIds }) => ({ friendIds: [...friendIds, made.id] }));
   }, [friends, change]);
 
   function makeFriend(): void {
     const friendId = diary.newId();
     awaitedId.current = friendId;
-    navigation.navigate("FriendEditor", { friendId, name: filter });
+    navigation.navigate("FriendEditor", { friendId, name: filter, meetup: { meetupId, newOn } });
     setFilter("");
   }
 
