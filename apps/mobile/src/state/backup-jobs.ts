@@ -26,6 +26,7 @@ import { TABLES, tablesChanged } from "./cache";
 import { cancelJob, isJobRunning, runJob, type Job } from "./jobs";
 import { showNotice } from "./notice";
 import type { AppDispatch, AppThunk } from "./store";
+import { endUndo } from "./undoable";
 
 interface PendingReview {
   backup: CheckedBackup;
@@ -94,6 +95,8 @@ export const startRestore = (picked?: BackupSource): AppThunk<Promise<void>> =>
       const answered = askForPicks(diary, backup, job);
       dispatch(backupStepped({ name: "review" }));
       const picks = await answered;
+      // What it would take back may be about to change.
+      dispatch(endUndo());
       const summary = await backup.restore(track(dispatch, job, "restore"), picks);
       dispatch(tablesChanged(TABLES));
       return { code: "restored", summary };

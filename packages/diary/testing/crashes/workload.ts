@@ -114,7 +114,12 @@ export async function runWorkload(
   await step("delete", diary.friends.delete(JOON.id));
   await step("delete", diary.purposes.delete(CLIMBING.id));
   await step("delete", diary.meetups.delete(fixedId(1000)));
-  await step("restore", restoreInto(diary, backup));
+  await step("save", diary.friends.save({ ...JOON, id: fixedId(7) }));
+  // It replaces the moved meetup and its photos, and gives 600 others to the namesake.
+  await step(
+    "restore",
+    restoreInto(diary, backup, ({ kind }) => (kind === "namesake" ? "diary" : "backup")),
+  );
   await diary.close();
 
   // The first release's diary takes this one's place, as after an update.
