@@ -9,15 +9,17 @@ import {
 } from "@meetup/model";
 import { asOpenError, openRepository, type Repository } from "@meetup/storage";
 import { createBackups, type Backups } from "./backup/backups.ts";
+import type { Task } from "./backup/task.ts";
 import type { Context } from "./context.ts";
 import { createFriends, type Friends } from "./friends.ts";
+import { openImport, type ImportAids, type OpenImport } from "./import/open-import.ts";
 import { createDrafts, type Drafts } from "./drafts.ts";
 import { createMeetups, type Meetups } from "./meetups.ts";
 import { sweepPhotos } from "./photo-cleanup.ts";
 import { createPhotoImporter } from "./photo-import.ts";
 import { createPhotoRemover } from "./photo-remover.ts";
 import { createPhotoTray, type PhotoTray } from "./photo-tray.ts";
-import type { Device } from "./ports.ts";
+import type { BackupSource, Device } from "./ports.ts";
 import { createPurposes, type Purposes } from "./purposes.ts";
 import { createReminderKeeper, type ReminderKeeper } from "./reminder-keeper.ts";
 import { createUndo } from "./undo.ts";
@@ -36,6 +38,8 @@ export interface Diary {
   stats: Repository["stats"];
   reminders: Pick<ReminderKeeper, "permission" | "requestPermission" | "settle">;
   backups: Backups;
+  /** Null for one of our own backups. Throws an `ImportError` for a file that it can't read. */
+  openImport(source: BackupSource, aids: ImportAids, task?: Task): Promise<OpenImport | null>;
   newId(): string;
   addRecords(records: DiaryRecords): Promise<void>;
   /** For an editor that starts with these photos. */
@@ -78,6 +82,8 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
     stats: repository.stats,
     reminders,
     backups: createBackups(context, reminders, inTurn),
+    openImport: (source, aids, task = {}) =>
+      openImport({ context, undo, reminders, inTurn }, source, aids, task),
     newId: device.newId,
     addRecords: async (records) => repository.addRecords(valid(diaryRecordsSchema, records)),
     photoTray: (photos) => createPhotoTray(importer, device.newId, photos),

@@ -15,6 +15,8 @@ export { BackupError, type BackupProblem } from "./backup/problems.ts";
 export type { CheckedBackup, RestoreReview, RestoreSummary } from "./backup/restore.ts";
 export type { Task } from "./backup/task.ts";
 export { openDiary, type Diary } from "./diary.ts";
+export type { ImportAids, OpenImport } from "./import/open-import.ts";
+export type { ImportReport } from "./import/write-import.ts";
 export type { PickedPhoto, ShrunkPhoto } from "./photo-import.ts";
 export type { PhotoTray, TrayProblems, TrayState, TrayTile } from "./photo-tray.ts";
 export type {

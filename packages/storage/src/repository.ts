@@ -5,6 +5,7 @@ import { createDraftStore, type DraftStore } from "./drafts.ts";
 import { eraseDatabase } from "./erase.ts";
 import { asOpenError } from "./errors.ts";
 import { createFriendStore, type FriendStore } from "./friends.ts";
+import { createImportStore, type ImportStore } from "./imports.ts";
 import { createMeetupReads, type MeetupReads } from "./meetup-reads.ts";
 import { createMeetupWrites, type MeetupWrites } from "./meetup-writes.ts";
 import { MIGRATIONS, type Migration } from "./migrations/index.ts";
@@ -30,6 +31,7 @@ export interface Repository {
   reminders: ReminderStore;
   milestones: MilestoneStore;
   contents: ContentsStore;
+  imports: ImportStore;
   stats(period: StatsPeriod, now: WallTime): Promise<Stats>;
   addRecords(records: DiaryRecords): Promise<void>;
   /** Leaves no deleted text readable in the files. It rewrites them, if anything was deleted. */
@@ -62,6 +64,7 @@ export async function openRepository(
     reminders: createReminderStore(db),
     milestones: createMilestoneStore(db),
     contents: createContentsStore(db),
+    imports: createImportStore(db),
     stats: (period, now) => readStats(db, period, now),
     addRecords: (records) => db.write((sql) => putRecords(sql, records)),
     scrub: () => scrubIfDue(db),

@@ -1,11 +1,14 @@
 import { cpSync, renameSync } from "node:fs";
 import { join } from "node:path";
+import { addDays } from "@meetup/model";
 import { openRepository } from "@meetup/storage";
 import { connectToSqlite, MIGRATIONS, type Migration } from "@meetup/storage/testing";
 import { openDiary, type Diary, type PhotoFiles, type SqlConnection } from "../../src/index.ts";
 import { databaseIn, diskDevice } from "../disk-diary.ts";
+import { daylioBackup, IMPORT_AIDS, openFile, ticking } from "../imports.ts";
 import { backupOf, openTestDiary, restoreInto } from "../index.ts";
 import {
+  bytesOf,
   CLIMB,
   CLIMBING,
   DRAFT,
@@ -18,7 +21,7 @@ import {
   saveWithFiles,
 } from "../small-diary.ts";
 
-export const KINDS = ["save", "delete", "undo", "restore", "migration"] as const;
+export const KINDS = ["save", "delete", "undo", "restore", "import", "migration"] as const;
 
 export interface Observer {
   /** Before and after each statement, and each write or removal of a photo. */
@@ -58,6 +61,17 @@ export async function makeBackup(): Promise<Uint8Array> {
   return backupOf(phone.diary);
 }
 
+/** Enough entries that importing them takes several statements, with a few photos. */
+function makeDaylioBackup(): Uint8Array {
+  const days = Array.from({ length: 600 }, (_, n) => ({
+    at: addDays("2020-01-01", n),
+    activities: ["Mina", `Guest ${n % 2}`],
+    photos: n % 200 === 0 ? [`photo${n}`] : [],
+  }));
+  const photos = days.flatMap((day) => day.photos).map((name) => [name, Uint8Array.of(1)]);
+  return daylioBackup(days, {}, Object.fromEntries(photos));
+}
+
 /** One diary's life, from its first launch to three upgrades. Each step is one transaction. */
 export async function runWorkload(
   folder: string,
@@ -85,6 +99,8 @@ export async function runWorkload(
   };
   // Reminders are recorded in transactions of their own, after a save is acknowledged.
   device.reminders.permission = async () => "denied";
+  let lastId = 10_000;
+  device.newId = () => fixedId((lastId += 1));
   const diary: Diary = await openDiary({ ...device, photoFiles, connect: async () => connect() });
   observer.onDone("migration");
 
@@ -120,6 +136,15 @@ export async function runWorkload(
     "restore",
     restoreInto(diary, backup, ({ kind }) => (kind === "namesake" ? "diary" : "backup")),
   );
+  const daylio = await openFile(diary, makeDaylioBackup(), {
+    ...IMPORT_AIDS,
+    // As every other photo here, it holds its own id, which is the next one.
+    photoFrom: async (bytes) => ({
+      ...(await IMPORT_AIDS.photoFrom(bytes)),
+      shrink: async () => ({ bytes: bytesOf({ id: fixedId(lastId + 1) }), width: 4, height: 3 }),
+    }),
+  });
+  await step("import", daylio.write(ticking("guest 0", "guest 1")));
   await diary.close();
 
   // The first release's diary takes this one's place, as after an update.

@@ -1,0 +1,21 @@
+import { ImportError, type ZippedFile } from "@meetup/import";
+import { BackupError } from "../backup/problems.ts";
+import { filesIn } from "../backup/zip-reader.ts";
+import type { BackupSource } from "../ports.ts";
+
+function asImportError(error: unknown): never {
+  const cause = error instanceof BackupError ? error.problem.cause : "damaged";
+  if (cause === "archiveTooLarge") throw new ImportError({ cause: "tooLarge" }, error);
+  throw new ImportError({ cause: cause === "unreadable" ? cause : "damaged" }, error);
+}
+
+/** The backup's ZIP reader, with an import's errors. */
+export async function* zippedFiles(source: BackupSource): AsyncGenerator<ZippedFile> {
+  try {
+    for await (const { name, size, read } of filesIn(source)) {
+      yield { name, size, read: () => read().catch(asImportError) };
+    }
+  } catch (error) {
+    asImportError(error);
+  }
+}
