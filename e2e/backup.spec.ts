@@ -28,7 +28,7 @@ async function restore(page: Page, buffer: Buffer) {
 
 /** What a backup holds, apart from when it was made. */
 function contentsOf(buffer: Buffer) {
-  const { "diary.json": json, ...photos } = unzipSync(buffer);
+  const { "diary.json": json, "index.html": _book, ...photos } = unzipSync(buffer);
   const hex = Object.entries(photos).map(([name, bytes]) => [
     name,
     Buffer.from(bytes).toString("hex"),

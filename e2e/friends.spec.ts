@@ -1,4 +1,4 @@
-import art from "../apps/mobile/src/components/character-art.json" with { type: "json" };
+import art from "../apps/mobile/src/theme/character-art.json" with { type: "json" };
 import {
   addFriend,
   answer,

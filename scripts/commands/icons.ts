@@ -1,6 +1,6 @@
 // npm run icons: draws the app's icons and splash picture from its characters.
 import { join } from "node:path";
-import art from "../../apps/mobile/src/components/character-art.json" with { type: "json" };
+import art from "../../apps/mobile/src/theme/character-art.json" with { type: "json" };
 import { launchChromium } from "../lib/chromium.ts";
 import { appDir } from "../lib/paths.ts";
 

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { processColor, StyleSheet } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { COLORS } from "../src/components/character-art";
+import { COLORS } from "../src/theme/character-art";
 import {
   addFriend,
   alerts,

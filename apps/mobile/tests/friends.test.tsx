@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { processColor } from "react-native";
-import art from "../src/components/character-art.json";
+import art from "../src/theme/character-art.json";
 import {
   addFriend,
   alerts,

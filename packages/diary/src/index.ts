@@ -13,6 +13,7 @@ export type { BackupStatus } from "./backup/backups.ts";
 export type { Flaw } from "./backup/flaws.ts";
 export { BackupError, type BackupProblem } from "./backup/problems.ts";
 export type { CheckedBackup, RestoreReview, RestoreSummary } from "./backup/restore.ts";
+export type { BookStyle } from "./backup/readable/book-style.ts";
 export type { Task } from "./backup/task.ts";
 export { openDiary, type Diary } from "./diary.ts";
 export type { ImportAids, OpenImport } from "./import/open-import.ts";

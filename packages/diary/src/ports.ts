@@ -2,6 +2,7 @@
 
 import type { TimeZone } from "@meetup/model";
 import type { SqlConnection } from "@meetup/storage";
+import type { BookStyle } from "./backup/readable/book-style.ts";
 
 export interface StoredFile {
   fileUri: string;
@@ -63,6 +64,8 @@ export interface Device {
   photoFiles: PhotoFiles;
   reminders: Reminders;
   reminderText(place: string): string;
+  /** Asked for at each backup. */
+  bookStyle(): BookStyle;
   /** Epoch milliseconds. */
   clock(): number;
   /** Where the device is at this moment. */

@@ -14,6 +14,7 @@ import { PHOTO_FOLDER } from "@meetup/model";
 import { connectToSqlite } from "@meetup/storage/testing";
 import type { Device, PhotoFiles } from "../src/index.ts";
 import { createMemoryReminders } from "./memory-reminders.ts";
+import { PLAIN_BOOK } from "./plain-book.ts";
 
 export const databaseIn = (folder: string): string => join(folder, "diary.db");
 
@@ -43,6 +44,7 @@ export function diskDevice(folder: string): Device {
     photoFiles: diskPhotoFiles(folder),
     reminders: createMemoryReminders(clock),
     reminderText: (place) => `Memo for ${place}`,
+    bookStyle: () => PLAIN_BOOK,
     clock,
     timeZone: () => "UTC",
     newId: randomUUID,

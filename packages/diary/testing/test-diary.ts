@@ -9,6 +9,7 @@ import { connectToSqlite, type TestConnection } from "@meetup/storage/testing";
 import { openDiary, type Device, type Diary } from "../src/index.ts";
 import { createMemoryPhotoFiles, type MemoryPhotoFiles } from "./memory-photo-files.ts";
 import { createMemoryReminders, type MemoryReminders } from "./memory-reminders.ts";
+import { PLAIN_BOOK } from "./plain-book.ts";
 import { createTestClock, type TestClock } from "./test-clock.ts";
 
 export interface TestDiary {
@@ -45,6 +46,7 @@ export async function openTestDiary({
     photoFiles,
     reminders,
     reminderText: (place) => `Memo for ${place}`,
+    bookStyle: () => PLAIN_BOOK,
     clock: clock.now,
     timeZone: clock.zone,
     newId: randomUUID,

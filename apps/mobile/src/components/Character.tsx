@@ -1,7 +1,7 @@
 import type { Look } from "@meetup/model";
 import type { ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
-import { artOf, INK, LINE_WIDTH, VIEW_BOX } from "./character-art";
+import { artOf, INK, LINE_WIDTH, VIEW_BOX } from "../theme/character-art";
 
 /** Decorative: the control or text beside it carries the name. */
 export function Character({ look, size }: { look: Look | null; size: number }): ReactNode {

@@ -1,6 +1,7 @@
 import type { Device } from "@meetup/diary";
 import { randomUUID } from "expo-crypto";
 import type { Catalogue } from "../text/catalogue";
+import { bookStyleOf } from "./backup/book-style";
 import { connectToDatabase } from "./database";
 import { createPhotoFiles } from "./photos/photo-files";
 import { createReminders } from "./reminders/reminders";
@@ -13,6 +14,7 @@ export function createDevice({ name, photoRoot }: StoragePlace, text: Catalogue)
     photoFiles: createPhotoFiles(photoRoot),
     reminders: createReminders(name, text.reminders.channel),
     reminderText: text.reminders.body,
+    bookStyle: () => bookStyleOf(text),
     clock: () => Date.now(),
     timeZone: readTimeZone,
     newId: () => randomUUID(),

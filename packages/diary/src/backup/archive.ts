@@ -1,9 +1,11 @@
-import type { BackupSink, PhotoFiles } from "../ports.ts";
+import { wallTimeAt } from "@meetup/model";
+import type { BackupSink, Device, PhotoFiles } from "../ports.ts";
 import { DIARY_JSON, encodeDiary } from "./diary-json.ts";
 import type { Flaw } from "./flaws.ts";
 import { BACKUP_LIMITS } from "./limits.ts";
 import { mendContents, type RawContents } from "./mend.ts";
 import { healthOf } from "./photo-health.ts";
+import { readableFiles } from "./readable/readable-files.ts";
 import { countSteps, type Task } from "./task.ts";
 import { createArchiveWriter } from "./zip-writer.ts";
 
@@ -15,7 +17,7 @@ export interface BackupReport {
   flaws: Flaw[];
 }
 
-interface Holdings {
+interface Holdings extends Pick<Device, "bookStyle" | "timeZone"> {
   contents: RawContents;
   photoFiles: Pick<PhotoFiles, "read">;
   exportedAt: string;
@@ -23,7 +25,7 @@ interface Holdings {
 
 /** Writes only what a restore accepts, and reports the rest. The caller finishes the sink. */
 export async function writeArchive(
-  { contents: raw, photoFiles, exportedAt }: Holdings,
+  { contents: raw, photoFiles, exportedAt, bookStyle, timeZone }: Holdings,
   sink: BackupSink,
   task: Task,
 ): Promise<BackupReport> {
@@ -51,6 +53,12 @@ export async function writeArchive(
       flaws.push({ kind: "photos", fate, name: place, startAt });
     }
     step();
+  }
+  const photos = contents.photos.filter(({ fileUri }) => carried.has(fileUri));
+  const madeAt = wallTimeAt(Date.parse(exportedAt), timeZone());
+  // Deflating them would take longer than writing them.
+  for (const [name, bytes] of readableFiles({ ...contents, photos }, madeAt, bookStyle())) {
+    await archive.add(name, bytes, "stored");
   }
   await archive.finish();
   return { friends: contents.friends.length, meetups: meetups.size, photos: carried.size, flaws };

@@ -19,7 +19,12 @@ async function filledDiary() {
 
 test("another ZIP tool reads the diary and the unchanged photos out of a backup", async () => {
   const { backup, clock } = await smallDiaryWithBackup();
-  const { "diary.json": text, ...photos } = unzipSync(backup);
+  const {
+    "diary.json": text,
+    "index.html": _book,
+    "meetups.csv": _csv,
+    ...photos
+  } = unzipSync(backup);
   const json = JSON.parse(strFromU8(text));
   const now = new Date(clock.now()).toISOString();
 
@@ -85,7 +90,12 @@ test("a missing or unreadable photo is reported and does not stop the backup", a
 
   expect(await diary.backups.backUp(sink)).toMatchObject({ photos: 1, flaws: [missing, missing] });
   const files = unzipSync(sink.bytes());
-  expect(Object.keys(files)).toEqual(["diary.json", CLIMB.photos[0].fileUri]);
+  expect(Object.keys(files)).toEqual([
+    "diary.json",
+    CLIMB.photos[0].fileUri,
+    "index.html",
+    "meetups.csv",
+  ]);
   expect(JSON.parse(strFromU8(files["diary.json"])).photos).toHaveLength(3);
 });
 

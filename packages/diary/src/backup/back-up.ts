@@ -18,11 +18,11 @@ export async function backUp(
   sink: BackupSink,
   task: Task,
 ): Promise<BackupReport> {
-  const { repository, photoFiles } = context;
+  const { repository } = context;
   const exportedAt = context.timestamp();
   try {
     const contents = await repository.contents.read();
-    const report = await writeArchive({ contents, photoFiles, exportedAt }, sink, task);
+    const report = await writeArchive({ ...context, contents, exportedAt }, sink, task);
     await sink.finish();
     // The file is good even if a full disk keeps its date from being noted.
     await noteBackup(context, report, exportedAt).catch(() => undefined);

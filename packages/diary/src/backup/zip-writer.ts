@@ -25,7 +25,8 @@ export function createArchiveWriter(sink: BackupSink, modifiedAt: Date): Archive
   });
   return {
     add: async (name, bytes, method) => {
-      const options = method === "stored" ? asItIs(bytes) : { level: 6 };
+      // Deflating is plain JavaScript here, so a higher level costs far more time than it saves space.
+      const options = method === "stored" ? asItIs(bytes) : { level: 1 };
       await writer.add(name, new zip.Uint8ArrayReader(bytes), options);
     },
     finish: async () => {

@@ -10,7 +10,7 @@ import { StyleSheet, View } from "react-native";
 import { Announcement } from "../../components/Announcement";
 import { Button } from "../../components/Button";
 import { Character } from "../../components/Character";
-import { COLORS } from "../../components/character-art";
+import { COLORS } from "../../theme/character-art";
 import type { DraftPlace } from "../../components/form/draft-keeper";
 import { FormScreen } from "../../components/form/FormScreen";
 import { useForm } from "../../components/form/use-form";

@@ -10,7 +10,7 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 import { Character } from "../../components/Character";
-import { artOf } from "../../components/character-art";
+import { artOf } from "../../theme/character-art";
 import { Text } from "../../components/Text";
 import { useText } from "../../text/catalogue";
 

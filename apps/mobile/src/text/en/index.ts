@@ -1,4 +1,5 @@
 import { backup } from "./backup";
+import { book } from "./book";
 import { calendar } from "./calendar";
 import { common } from "./common";
 import { editor } from "./editor";
@@ -23,6 +24,7 @@ import { year } from "./year";
 
 export const en = {
   backup,
+  book,
   calendar,
   common,
   editor,

@@ -1,5 +1,5 @@
 import { isDimmed, shownFaces, type FriendFace, type GridDay, type MetDays } from "@meetup/model";
-import { artOf, INK, LINE_WIDTH } from "../../../components/character-art";
+import { artOf, INK, LINE_WIDTH } from "../../../theme/character-art";
 import { ICONS } from "../../../components/Icon";
 import type { Arrival } from "../../../state/calendar";
 import type { Palette } from "../../../theme/tokens";

@@ -1,5 +1,5 @@
 import { isDimmed, type GridDay, type MetDays } from "@meetup/model";
-import { artOf } from "../../../components/character-art";
+import { artOf } from "../../../theme/character-art";
 import type { Palette } from "../../../theme/tokens";
 import { createLayers, strengthOf, type Layer } from "../grid/layers";
 import { circle } from "../grid/outlines";

@@ -1,0 +1,31 @@
+import type { BookStyle } from "@meetup/diary";
+import { DEFAULT_PREFERENCES, type Look } from "@meetup/model";
+import type { Catalogue } from "../../text/catalogue";
+import { createFormats } from "../../text/formats";
+import { purposeName } from "../../text/wording";
+import { artOf, INK, LINE_WIDTH } from "../../theme/character-art";
+import { readLocale } from "../locale";
+
+function drawFace(look: Look | null): string {
+  const { color, face } = artOf(look);
+  const stroke = `stroke="${INK}" stroke-width="${LINE_WIDTH}" stroke-linecap="round" stroke-linejoin="round"`;
+  return `<path d="${face.body}" fill="${color.hex}"/><path d="${face.fill}" fill="${INK}"/><path d="${face.line}" fill="none" ${stroke}/>`;
+}
+
+export function bookStyleOf(text: Catalogue): BookStyle {
+  const { title, unnamedTitle, madeOn, ...words } = text.book;
+  const formats = createFormats(readLocale());
+  return {
+    ...words,
+    title: (name) => (name === DEFAULT_PREFERENCES.name ? unnamedTitle : title(name)),
+    madeOn: (day) => madeOn(formats.shortDate(day)),
+    friends: text.common.tabs.Friends,
+    friendRemoved: text.meetups.friends([]),
+    photo: text.photos.name,
+    purposeName: ({ id, label }) => purposeName(text, id, label),
+    month: formats.monthTitle,
+    weekday: formats.shortWeekday,
+    time: formats.time,
+    drawFace,
+  };
+}

@@ -1,0 +1,24 @@
+import type { ColumnRole } from "@meetup/import";
+import type { Look, MonthKey, Purpose, WallTime } from "@meetup/model";
+
+/** The words, dates and faces of a backup's readable files. They are the app's, in its language. */
+export interface BookStyle {
+  /** A BCP 47 tag. */
+  language: string;
+  title(ownerName: string): string;
+  totals(meetups: number, friends: number): string;
+  meetupCount(count: number): string;
+  madeOn(day: WallTime): string;
+  years: string;
+  friends: string;
+  friendRemoved: string;
+  photo(index: number, count: number): string;
+  purposeName(purpose: Pick<Purpose, "id" | "label">): string;
+  /** Of `meetups.csv`. Each must be in the import's vocabulary. */
+  headings: Record<ColumnRole, string>;
+  month(month: MonthKey): string;
+  weekday(time: WallTime): string;
+  time(time: WallTime): string;
+  /** SVG shapes in a box of 48 by 48. Null is the face of a removed friend. */
+  drawFace(look: Look | null): string;
+}

@@ -1,0 +1,115 @@
+import {
+  byName,
+  groupBy,
+  monthKeyOf,
+  timeOfDayOf,
+  toUtcDate,
+  type DiaryContents,
+  type Friend,
+  type Look,
+  type Photo,
+  type WallTime,
+} from "@meetup/model";
+import { BOOK_CSS } from "./book-css.ts";
+import type { BookStyle } from "./book-style.ts";
+import type { Page } from "./pages.ts";
+
+export const BOOK = "index.html";
+
+// A second guard beside the escaping: nothing may run, and only the archive's photos may load.
+const POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src 'self' file:";
+const ENTITIES: Record<string, string> = { "&": "&amp;", "<": "&lt;", '"': "&quot;" };
+
+const escaped = (text: string): string => text.replace(/[&<"]/g, (mark) => ENTITIES[mark] ?? "");
+
+/** Formatting a date is slow on a phone, so each part is formatted once for each `keyOf`. */
+function once<Value>(
+  keyOf: (value: Value) => string | number,
+  write: (value: Value) => string,
+): (value: Value) => string {
+  const written = new Map<string | number, string>();
+  return (value) => {
+    const key = keyOf(value);
+    let text = written.get(key);
+    if (text === undefined) written.set(key, (text = write(value)));
+    return text;
+  };
+}
+
+function articleWriter(
+  style: BookStyle,
+  face: (look: Look | null) => string,
+): (page: Page) => string {
+  const weekday = once((time: WallTime) => toUtcDate(time).getUTCDay(), style.weekday);
+  const clock = once(timeOfDayOf, style.time);
+  const purposeName = once<Page["purpose"]>(
+    ({ id }) => id,
+    (each) => escaped(style.purposeName(each)),
+  );
+  const tag = once<Friend | null>(
+    (friend) => friend?.id ?? "",
+    (friend) => `<span>${face(friend)}${escaped(friend?.name ?? style.friendRemoved)}</span>`,
+  );
+  const image = ({ fileUri, width, height }: Photo, at: number, all: Photo[]): string =>
+    `<a href="${escaped(fileUri)}"><img loading="lazy" src="${escaped(fileUri)}" width="${width}" height="${height}" alt="${escaped(style.photo(at, all.length))}"></a>`;
+
+  return ({ meetup: { startAt, place, memo }, purpose, friends, photos }) =>
+    `<article><time>${weekday(startAt)}<b>${Number(startAt.slice(8, 10))}</b></time>` +
+    (place
+      ? `<small>${clock(startAt)} · ${purposeName(purpose)}</small><h4>${escaped(place)}</h4>`
+      : `<small>${clock(startAt)}</small><h4>${purposeName(purpose)}</h4>`) +
+    `<p>${friends.length > 0 ? friends.map(tag).join("") : tag(null)}</p>` +
+    (memo && `<blockquote>${escaped(memo.trim())}</blockquote>`) +
+    (photos.length > 0 ? `<figure>${photos.map(image).join("")}</figure>` : "") +
+    "</article>\n";
+}
+
+/** One page with no script. `pages` are oldest first, with only the photos that the archive has. */
+export function bookOf(
+  { profile, friends }: Pick<DiaryContents, "profile" | "friends">,
+  pages: readonly Page[],
+  madeAt: WallTime,
+  style: BookStyle,
+): string {
+  const symbols: string[] = [];
+  const face = once<Look | null>(
+    (look) => `${look?.colorIndex} ${look?.faceIndex}`,
+    (look) => {
+      const id = `f${symbols.length}`;
+      symbols.push(`<symbol id="${id}" viewBox="0 0 48 48">${style.drawFace(look)}</symbol>`);
+      return `<svg><use href="#${id}"/></svg>`;
+    },
+  );
+  const article = articleWriter(style, face);
+  const years = [...groupBy(pages, ({ meetup }) => meetup.startAt.slice(0, 4))];
+
+  const title = escaped(style.title(profile.name));
+  const links = years.map(([year]) => `<a href="#y${year}">${year}</a>`);
+  const cast = [...friends]
+    .sort(byName)
+    .map(
+      (each) =>
+        `<li>${face(each)}${escaped(each.name)}${each.note && `<small>${escaped(each.note)}</small>`}</li>`,
+    );
+  const cover = `<header>${face(profile)}<h1>${title}</h1>
+<p>${escaped(style.totals(pages.length, friends.length))}</p><p>${escaped(style.madeOn(madeAt))}</p>
+<nav aria-label="${escaped(style.years)}">${links.join("")}</nav>
+<ul aria-label="${escaped(style.friends)}">${cast.join("")}</ul></header>`;
+
+  const sections = years.map(([year, ofYear]) => {
+    const months = [...groupBy(ofYear, ({ meetup }) => monthKeyOf(meetup.startAt))].map(
+      ([month, ofMonth]) => `<h3>${style.month(month)}</h3>\n${ofMonth.map(article).join("")}`,
+    );
+    return `<section id="y${year}"><h2>${year}</h2><small>${escaped(style.meetupCount(ofYear.length))}</small>\n${months.join("")}</section>\n`;
+  });
+
+  return `<!doctype html>
+<html lang="${escaped(style.language)}"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${POLICY}">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${title}</title><style>${BOOK_CSS}</style></head><body>
+<svg style="display:none">${symbols.join("\n")}</svg>
+${cover}
+<main>${sections.join("")}</main></body></html>
+`;
+}
