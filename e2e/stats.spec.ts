@@ -1,10 +1,8 @@
 import type { Page } from "@playwright/test";
 import {
-  addFriend,
   control,
   expect,
-  expectAccessible,
-  logMeetup,
+  expectAccessibleInBothThemes,
   openApp,
   tap,
   test,
@@ -14,21 +12,14 @@ const card = (page: Page, title: string) => control(page, title, "region");
 const widthOf = async (page: Page, name: string) =>
   (await control(page, name, "img").boundingBox())?.width ?? 0;
 
-async function logEach(page: Page, meetups: Parameters<typeof logMeetup>[1][]) {
-  for (const [index, meetup] of meetups.entries()) {
-    await logMeetup(page, meetup);
-    await expect(control(page, /Place not set/)).toHaveCount(index + 1);
-  }
-}
+test.use({ edition: "demo" });
 
 test("acceptance 9: the friend met most has the first and larger bubble", async ({ page }) => {
-  await openApp(page);
-  await addFriend(page, "Joon");
-  await addFriend(page, "Mina");
-  await logEach(page, [
-    { friends: ["Joon"], date: "2026-12-21" },
-    ...["05", "09", "19"].map((day) => ({ friends: ["Mina"], date: `2027-01-${day}` })),
-  ]);
+  const meetups = [
+    { startAt: "2026-12-21T10:00", friends: ["Joon"] },
+    ...["05", "09", "19"].map((day) => ({ startAt: `2027-01-${day}T10:00`, friends: ["Mina"] })),
+  ];
+  await openApp(page, { diary: { meetups } });
   await tap(page, "Stats", "tab");
   await tap(page, "All time", "radio");
 
@@ -47,18 +38,15 @@ test("acceptance 9: the friend met most has the first and larger bubble", async 
 });
 
 test("acceptance 10: purposes are ranked, with their percentages", async ({ page }) => {
-  await openApp(page);
-  await addFriend(page, "Mina");
-  await logEach(
-    page,
-    ["Meal", "Coffee", "Coffee"].map((purpose) => ({ friends: ["Mina"], purpose })),
-  );
+  const meetup = { startAt: "2027-01-12T10:00", friends: ["Mina"] };
+  const meetups = ["Meal", "Coffee", "Coffee"].map((purpose) => ({ ...meetup, purpose }));
+  await openApp(page, { diary: { meetups } });
   await tap(page, "Stats", "tab");
   await expect(card(page, "Purposes").getByRole("listitem")).toHaveText(["Coffee267%", "Meal133%"]);
 });
 
 test.describe("a diary of years", () => {
-  test.use({ edition: "demo", viewport: { width: 320, height: 568 } });
+  test.use({ viewport: { width: 320, height: 568 } });
 
   test("Stats fits a small phone, and is accessible in light and dark", async ({ page }) => {
     await openApp(page);
@@ -73,9 +61,6 @@ test.describe("a diary of years", () => {
       const { x, width } = (await bubble.boundingBox()) ?? { x: 0, width: 0 };
       expect(Math.min(x, 320 - x - width)).toBeGreaterThan(16);
     }
-    for (const colorScheme of ["light", "dark"] as const) {
-      await page.emulateMedia({ colorScheme });
-      await expectAccessible(page);
-    }
+    await expectAccessibleInBothThemes(page);
   });
 });

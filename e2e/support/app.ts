@@ -1,4 +1,4 @@
-import type { SampleOptions } from "@meetup/sample";
+import type { DiaryOutline, SampleOptions } from "@meetup/sample";
 import type { Page } from "@playwright/test";
 
 /** A Wednesday. Times here are wall-clock times in the browser's zone. */
@@ -6,9 +6,11 @@ const START_TIME = "2027-01-20T10:00";
 
 const MINUTE = 60_000;
 
-/** The sample's options count in the demo edition only. */
+/** All but `now` count in the demo edition only. */
 interface OpenOptions extends Partial<Omit<SampleOptions, "today">> {
   now?: string;
+  /** This diary, in place of a generated one. */
+  diary?: DiaryOutline;
 }
 
 function toInstant(page: Page, time: string): Promise<number> {
@@ -25,7 +27,9 @@ export async function openApp(
   { now = START_TIME, ...sample }: OpenOptions = {},
 ): Promise<void> {
   await page.clock.install({ time: await toInstant(page, now) });
-  const query = new URLSearchParams(Object.entries(sample).map(([key, n]) => [key, String(n)]));
+  const query = new URLSearchParams(
+    Object.entries(sample).map(([key, value]) => [key, JSON.stringify(value)]),
+  );
   await page.goto(`./?${query}`);
   await waitUntilOpen(page);
 }

@@ -1,5 +1,5 @@
 export { expect } from "@playwright/test";
-export { expectAccessible } from "./accessibility.ts";
+export { expectAccessible, expectAccessibleInBothThemes } from "./accessibility.ts";
 export { advanceClock, openApp, restartApp } from "./app.ts";
 export { test } from "./fixtures.ts";
 export { choosePhotos, paint, PRIVATE_NOTE, type PickedFile } from "./pictures.ts";

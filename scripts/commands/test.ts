@@ -1,27 +1,44 @@
 // npm test [-- <step> [arguments for its tool]]
+import { runStepApart } from "../lib/step-apart.ts";
 import { sumTallies, tallyCheck } from "../lib/tally.ts";
 import type { Tally } from "../lib/tally.ts";
 import { testSteps } from "../lib/test-steps.ts";
 
 const [wanted, ...args] = process.argv.slice(2);
-const steps = Object.entries(testSteps).filter(([name]) => wanted === undefined || name === wanted);
-if (steps.length === 0) {
-  console.error(`No step is called "${wanted}". Steps: ${Object.keys(testSteps).join(", ")}.`);
-  process.exit(2);
+const names = Object.keys(testSteps);
+const results: Record<string, Tally & { seconds: number }> = {};
+
+async function runInOrder(steps: string[], run: (name: string) => Promise<Tally>): Promise<void> {
+  for (const name of steps) {
+    const start = performance.now();
+    const tally = await run(name).catch((error: unknown) => {
+      console.error(error);
+      return tallyCheck(false);
+    });
+    results[name] = { ...tally, seconds: Math.round((performance.now() - start) / 1000) };
+  }
 }
 
-const results: Record<string, Tally & { seconds: number }> = {};
-for (const [name, step] of steps) {
-  console.log(`\n── ${name} ──`);
-  const start = performance.now();
-  const tally = await step(args).catch((error: unknown) => {
-    console.error(error);
-    return tallyCheck(false);
-  });
-  results[name] = { ...tally, seconds: Math.round((performance.now() - start) / 1000) };
+if (wanted === undefined) {
+  console.log("Two steps run at a time, and each prints its output when it ends.");
+  // The browser spends much of its time waiting, which the other steps fill.
+  const others = names.filter((name) => name !== "web");
+  await Promise.all([runInOrder(["web"], runStepApart), runInOrder(others, runStepApart)]);
+} else {
+  const step = testSteps[wanted];
+  if (!step) {
+    console.error(`No step is called "${wanted}". Steps: ${names.join(", ")}.`);
+    process.exit(2);
+  }
+  await runInOrder([wanted], () => step(args));
 }
 
 const total = sumTallies(Object.values(results));
-console.table(results);
-console.log(`${total.passed} passed, ${total.failed} failed`);
 process.exitCode = total.failed === 0 ? 0 : 1;
+if (process.send) {
+  // Run apart: the parent prints the one total.
+  process.send(total);
+} else {
+  console.table(results);
+  console.log(`${total.passed} passed, ${total.failed} failed`);
+}

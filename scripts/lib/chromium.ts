@@ -48,6 +48,8 @@ export async function chromiumOptions(): Promise<LaunchOptions> {
     args: [
       "--disable-background-networking",
       "--disable-component-update",
+      // With no graphics card, Chromium would emulate one, which costs more than drawing plainly.
+      "--disable-gpu",
       "--disable-quic",
       "--disable-sync",
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",

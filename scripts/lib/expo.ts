@@ -7,7 +7,7 @@ import { runProgram } from "./run-program.ts";
 
 /** The demo edition opens on a generated diary; the release edition has no such code. */
 export type Edition = "release" | "demo";
-export type Platform = "web" | "ios" | "android";
+type Platform = "web" | "ios" | "android";
 
 export const webBuildDirs: Record<Edition, string> = {
   release: join(appDir, "dist"),
@@ -16,8 +16,6 @@ export const webBuildDirs: Record<Edition, string> = {
 
 const hasDisplay =
   process.platform !== "linux" || Boolean(process.env.DISPLAY ?? process.env.WAYLAND_DISPLAY);
-// React Native ships no Hermes compiler for Linux on Arm.
-const hasHermesCompiler = process.platform !== "linux" || process.arch === "x64";
 
 /** Expo's command line, kept from calling Expo's servers. */
 export const expoEnv: NodeJS.ProcessEnv = {
@@ -32,25 +30,29 @@ export function runExpo(args: string[], env: NodeJS.ProcessEnv): Promise<boolean
 
 /** Writes a production build into `dir`. */
 export async function exportApp(
-  platform: Platform,
-  edition: Edition,
+  platforms: readonly Platform[],
   dir: string,
-  options: string[] = [],
+  options: string[],
+  env: NodeJS.ProcessEnv,
 ): Promise<void> {
-  const args = ["export", "--platform", platform, "--output-dir", dir, ...options];
-  // On two cores Metro would use only one.
-  args.push("--max-workers", String(Math.min(availableParallelism(), 8)));
-  if (!hasHermesCompiler) args.push("--no-bytecode");
-  // Relative addresses let the site run from any folder of a server.
-  const env = { DIARY_EDITION: edition, DIARY_BASE_URL: platform === "web" ? "." : undefined };
-  if (!(await runExpo(args, env))) throw new Error(`The ${platform} export failed.`);
-  if (platform !== "web") return;
-  await flattenSite(dir);
-  await writeServiceWorker(dir);
+  const args = ["export", "--output-dir", dir, ...options];
+  for (const platform of platforms) args.push("--platform", platform);
+  if (!(await runExpo(args, env)))
+    throw new Error(`The export for ${platforms.join(" and ")} failed.`);
 }
 
 /** Writes an edition's static site, and returns its folder. */
-export async function exportWeb(edition: Edition, dir = webBuildDirs[edition]): Promise<string> {
-  await exportApp("web", edition, dir);
+export async function exportWeb(
+  edition: Edition,
+  dir = webBuildDirs[edition],
+  options: string[] = [],
+): Promise<string> {
+  // On two cores Metro would use only one.
+  const workers = String(Math.min(availableParallelism(), 8));
+  // Relative addresses let the site run from any folder of a server.
+  const env = { DIARY_EDITION: edition, DIARY_BASE_URL: "." };
+  await exportApp(["web"], dir, [...options, "--max-workers", workers], env);
+  await flattenSite(dir);
+  await writeServiceWorker(dir);
   return dir;
 }

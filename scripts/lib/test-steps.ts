@@ -1,8 +1,7 @@
 import { existsSync } from "node:fs";
 import { mkdir, readFile, rm } from "node:fs/promises";
 import { join } from "node:path";
-import { checkExport } from "./check-export.ts";
-import { webBuildDirs } from "./expo.ts";
+import { checkPhoneBundles, checkSite } from "./check-export.ts";
 import { appDir, cacheDir } from "./paths.ts";
 import { runProgram } from "./run-program.ts";
 import type { RunOptions } from "./run-program.ts";
@@ -26,7 +25,7 @@ async function runTests(program: string, args: string[], options?: RunOptions): 
   return tallyRun(succeeded, report && JSON.parse(report));
 }
 
-/** The steps of `npm test`, quickest first. Arguments go to the step's tool. */
+/** The steps of `npm test`. Arguments go to the step's tool. */
 export const testSteps: Record<string, TestStep> = {
   format: (args) => check("oxfmt", ["--check", ...args]),
 
@@ -51,14 +50,12 @@ export const testSteps: Record<string, TestStep> = {
 
   web: async (args) =>
     sumTallies([
-      await checkExport("web", "release", webBuildDirs.release),
-      await checkExport("web", "demo", webBuildDirs.demo),
+      await checkSite("release"),
+      await checkSite("demo"),
       await runTests("playwright", ["test", "--reporter=list,json", ...args], {
         env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile },
       }),
     ]),
 
-  ios: () => checkExport("ios", "release", join(cacheDir, "export-ios")),
-
-  android: () => checkExport("android", "release", join(cacheDir, "export-android")),
+  bundles: checkPhoneBundles,
 };

@@ -14,6 +14,14 @@ const PALETTES = [
   [0xf9e3a8, 0xf3b27a, 0xb9744f, 0x6f4436],
 ] as const;
 
+const SUN = 0xfff6dd;
+
+/** One channel of a colour, laid over what is under it. */
+function cover(under: number, color: number, channel: number, opacity: number): number {
+  const level = (color >> (16 - channel * 8)) & 255;
+  return under + (level - under) * Math.min(1, Math.max(0, opacity));
+}
+
 function paint([top, horizon, far, near]: (typeof PALETTES)[number], shift: number): Bytes {
   const { width, height } = SCENE_SIZE;
   const ridge = (x: number, level: number, wave: number): number =>
@@ -21,21 +29,16 @@ function paint([top, horizon, far, near]: (typeof PALETTES)[number], shift: numb
   // Each row starts with a zero byte: PNG's "no filter".
   const stride = width * 3 + 1;
   const pixels = new Uint8Array(stride * height);
-  for (let y = 0; y < height; y += 1) {
-    for (let x = 0; x < width; x += 1) {
-      const sun = 30 - Math.hypot(x - 110 - shift * 60, y - 110);
-      const layers = [
-        [horizon, y / (height * 0.6)],
-        [0xfff6dd, sun],
-        [far, y - ridge(x, 0.6, 70)],
-        [near, y - ridge(x, 0.8, 110)],
-      ] as const;
+  for (let x = 0; x < width; x += 1) {
+    const [farRidge, nearRidge] = [ridge(x, 0.6, 70), ridge(x, 0.8, 110)];
+    for (let y = 0; y < height; y += 1) {
+      const sun = 30 - Math.sqrt((x - 110 - shift * 60) ** 2 + (y - 110) ** 2);
       for (let channel = 0; channel < 3; channel += 1) {
-        const of = (color: number): number => (color >> (16 - channel * 8)) & 255;
-        pixels[y * stride + 1 + x * 3 + channel] = layers.reduce(
-          (under, [color, cover]) => under + (of(color) - under) * Math.min(1, Math.max(0, cover)),
-          of(top),
-        );
+        let level = cover(0, top, channel, 1);
+        level = cover(level, horizon, channel, y / (height * 0.6));
+        level = cover(level, SUN, channel, sun);
+        level = cover(level, far, channel, y - farRidge);
+        pixels[y * stride + 1 + x * 3 + channel] = cover(level, near, channel, y - nearRidge);
       }
     }
   }
