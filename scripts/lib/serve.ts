@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
-import sirv from "sirv";
+import sirv, { type Options } from "sirv";
 
 export interface Site {
   /** Ends in a slash. */
@@ -9,8 +9,8 @@ export interface Site {
 }
 
 /** Serves a folder on loopback, on a free port unless one is given. Like most hosts, it hides dotfiles. */
-export async function serveFolder(dir: string, port = 0): Promise<Site> {
-  const server = createServer(sirv(dir)).listen(port, "127.0.0.1");
+export async function serveFolder(dir: string, port = 0, options?: Options): Promise<Site> {
+  const server = createServer(sirv(dir, options)).listen(port, "127.0.0.1");
   await once(server, "listening");
   const address = server.address();
   if (typeof address !== "object" || !address) throw new Error("The server has no port.");
