@@ -128,7 +128,10 @@ test("deleting all data takes two confirmations, and leaves a first launch on ev
   await alerts.press("Continue");
   await alerts.press("Cancel");
   database.failNextWrite(/DELETE FROM meetups/);
-  for (const outcome of ["Couldn't save, try again", "All data was deleted"]) {
+  for (const outcome of [
+    "Couldn't delete your data. Nothing was deleted.",
+    "All data was deleted",
+  ]) {
     expect(database.query("SELECT id FROM meetups")).toHaveLength(1);
     await press("Delete all data");
     await alerts.press("Continue");

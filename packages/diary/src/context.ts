@@ -3,7 +3,7 @@ import type { PhotoRemover } from "./photo-remover.ts";
 import type { Device } from "./ports.ts";
 
 /** What every action of an open diary works with. */
-export interface Context extends Omit<Device, "connect"> {
+export interface Context extends Device {
   repository: Repository;
   photoRemover: PhotoRemover;
   /** Now, as the ISO string that records store. */

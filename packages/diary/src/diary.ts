@@ -11,6 +11,7 @@ import { asOpenError, openRepository, type Repository } from "@meetup/storage";
 import { createBackups, type Backups } from "./backup/backups.ts";
 import type { Task } from "./backup/task.ts";
 import type { Context } from "./context.ts";
+import { eraseDiary } from "./erase.ts";
 import { createFriends, type Friends } from "./friends.ts";
 import { openImport, type ImportAids, type OpenImport } from "./import/open-import.ts";
 import { createDrafts, type Drafts } from "./drafts.ts";
@@ -21,6 +22,8 @@ import { createPhotoRemover } from "./photo-remover.ts";
 import { createPhotoTray, type PhotoTray } from "./photo-tray.ts";
 import type { BackupSource, Device } from "./ports.ts";
 import { createPurposes, type Purposes } from "./purposes.ts";
+import { finishRepair, UNFINISHED_REPAIR, type RepairReport } from "./recovery/repair.ts";
+import { createSetAside, type SetAside } from "./recovery/set-aside.ts";
 import { createReminderKeeper, type ReminderKeeper } from "./reminder-keeper.ts";
 import { createUndo } from "./undo.ts";
 import { valid } from "./valid.ts";
@@ -46,21 +49,33 @@ export interface Diary {
   photoTray(photos: readonly PhotoFile[]): PhotoTray;
   /** Removes stray photo files and traces of deleted text. It can wait until the first screen is up. */
   sweep(): Promise<void>;
-  /** Leaves exactly a first launch. */
+  /** Leaves exactly a first launch, also on a damaged database or a full disk. */
   erase(): Promise<void>;
+  setAside: SetAside;
+  /** If opening it finished a repair. */
+  repair: RepairReport | null;
   close(): Promise<void>;
 }
 
 /** Throws an `OpenError` if the database can't be used. */
-export async function openDiary({ connect, ...device }: Device): Promise<Diary> {
+export async function openDiary(device: Device): Promise<Diary> {
   const launchedAt = device.clock();
   const timestamp = (): string => new Date(device.clock()).toISOString();
-  const connection = await connect().catch((error: unknown) => {
-    throw asOpenError(error);
-  });
+  const [connection, unfinished] = await Promise.all([
+    device.connect().catch((error: unknown) => {
+      throw asOpenError(error);
+    }),
+    device.shelf.read(UNFINISHED_REPAIR).catch(device.noting("launch")),
+  ]);
   const repository = await openRepository(connection, timestamp());
-  const photoRemover = createPhotoRemover(repository, device.photoFiles);
+  const photoRemover = createPhotoRemover(repository, device);
   const context: Context = { ...device, repository, photoRemover, timestamp };
+  const repair =
+    unfinished &&
+    (await finishRepair(context, unfinished).catch(async (error: unknown) => {
+      await repository.close();
+      throw asOpenError(error);
+    }));
   const reminders = createReminderKeeper(context);
   const undo = createUndo(context, reminders);
   const inTurn = createQueue();
@@ -89,15 +104,9 @@ export async function openDiary({ connect, ...device }: Device): Promise<Diary> 
     photoTray: (photos) => createPhotoTray(importer, device.newId, photos),
     sweep: () => sweepPhotos(context, launchedAt).finally(repository.scrub),
     // It waits for a restore that is under way.
-    erase: () =>
-      inTurn(async () => {
-        // The first date is kept, so that a sweep still takes any file that is missed below.
-        await repository.erase((await repository.milestones.get("created")) ?? timestamp());
-        await undo.withdraw();
-        await reminders.clear();
-        const files = await device.photoFiles.list().catch(() => []);
-        await photoRemover.remove(files.map((file) => file.fileUri));
-      }),
+    erase: () => inTurn(() => eraseDiary(context, reminders, undo)),
+    setAside: createSetAside(context),
+    repair,
     close: repository.close,
   };
 }

@@ -4,6 +4,8 @@ export {
   OpenError,
   PAGE_SIZE,
   WriteError,
+  type Fault,
+  type Losses,
   type OpenFailure,
   type SqlConnection,
   type SqlValue,
@@ -18,17 +20,21 @@ export type { Task } from "./backup/task.ts";
 export { openDiary, type Diary } from "./diary.ts";
 export type { ImportAids, OpenImport } from "./import/open-import.ts";
 export type { ImportReport } from "./import/write-import.ts";
+export { eraseClosedDiary } from "./erase.ts";
 export type { PickedPhoto, ShrunkPhoto } from "./photo-import.ts";
 export type { PhotoTray, TrayProblems, TrayState, TrayTile } from "./photo-tray.ts";
 export type {
   BackupSink,
   BackupSource,
+  DatabaseFiles,
   Device,
   Permission,
   PhotoFiles,
   Reminders,
+  Shelf,
   StoredFile,
   SystemReminder,
 } from "./ports.ts";
 export { describeFailure } from "./recovery/describe-failure.ts";
 export type { UndoOffer } from "./undo.ts";
+export { setDiaryAside, type RepairReport } from "./recovery/repair.ts";

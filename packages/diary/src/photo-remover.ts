@@ -1,6 +1,6 @@
 import { createQueue } from "@meetup/model";
 import type { Repository } from "@meetup/storage";
-import type { PhotoFiles } from "./ports.ts";
+import type { Device } from "./ports.ts";
 
 /** The only way that a photo's file is deleted. Nothing here throws: a sweep takes what is left. */
 export interface PhotoRemover {
@@ -14,7 +14,10 @@ export interface PhotoRemover {
   holding<Result>(work: () => Promise<Result>): Promise<Result>;
 }
 
-export function createPhotoRemover(repository: Repository, photoFiles: PhotoFiles): PhotoRemover {
+export function createPhotoRemover(
+  repository: Repository,
+  { photoFiles, noting }: Device,
+): PhotoRemover {
   const inTurn = createQueue();
   const holds = new Set<(fileUri: string) => boolean>();
   const waiting = new Set<string>();
@@ -22,7 +25,7 @@ export function createPhotoRemover(repository: Repository, photoFiles: PhotoFile
   async function removeNow(fileUris: readonly string[]): Promise<void> {
     for (const fileUri of fileUris) {
       if ([...holds].some((covers) => covers(fileUri))) waiting.add(fileUri);
-      else await photoFiles.remove(fileUri).catch(() => undefined);
+      else await photoFiles.remove(fileUri).catch(noting("photos"));
     }
   }
 
@@ -30,7 +33,9 @@ export function createPhotoRemover(repository: Repository, photoFiles: PhotoFile
     if (fileUris.length === 0) return;
     await inTurn(async () => {
       // If the database can't say, the files stay.
-      const owned = new Set(await repository.photos.listFiles().catch(() => fileUris));
+      const owned = new Set(
+        (await repository.photos.listFiles().catch(noting("photos"))) ?? fileUris,
+      );
       await removeNow(fileUris.filter((fileUri) => !owned.has(fileUri)));
     });
   }

@@ -1,7 +1,7 @@
 // What the diary needs from a device.
 
 import type { TimeZone } from "@meetup/model";
-import type { SqlConnection } from "@meetup/storage";
+import type { DatabaseImage, SqlConnection } from "@meetup/storage";
 import type { BookStyle } from "./backup/readable/book-style.ts";
 
 export interface StoredFile {
@@ -19,6 +19,19 @@ export interface PhotoFiles {
   write(fileUri: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** A missing file is no error. */
   remove(fileUri: string): Promise<void>;
+}
+
+/** The database's own files, for when SQLite can't read them. */
+export interface DatabaseFiles {
+  read(): Promise<DatabaseImage>;
+  /** Only while the database is closed. */
+  remove(): Promise<void>;
+}
+
+/** Where damaged databases are set aside, by path. */
+export interface Shelf extends Omit<PhotoFiles, "list"> {
+  list(): Promise<string[]>;
+  clear(): Promise<void>;
 }
 
 /** A new backup file, written from front to back. */
@@ -61,6 +74,8 @@ export interface Reminders {
 
 export interface Device {
   connect(): Promise<SqlConnection>;
+  databaseFiles: DatabaseFiles;
+  shelf: Shelf;
   photoFiles: PhotoFiles;
   reminders: Reminders;
   reminderText(place: string): string;
@@ -71,4 +86,6 @@ export interface Device {
   /** Where the device is at this moment. */
   timeZone(): TimeZone;
   newId(): string;
+  /** For `.catch`: keeps the cause of a failure that the diary carries on after. */
+  noting(during: string): (error: unknown) => null;
 }

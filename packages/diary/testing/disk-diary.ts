@@ -13,6 +13,7 @@ import { join } from "node:path";
 import { PHOTO_FOLDER } from "@meetup/model";
 import { connectToSqlite } from "@meetup/storage/testing";
 import type { Device, PhotoFiles } from "../src/index.ts";
+import { createMemoryShelf, databaseFilesAt } from "./database-files.ts";
 import { createMemoryReminders } from "./memory-reminders.ts";
 import { PLAIN_BOOK } from "./plain-book.ts";
 
@@ -41,6 +42,8 @@ export function diskDevice(folder: string): Device {
   const clock = (): number => Date.parse("2027-01-21T12:00:00.000Z");
   return {
     connect: async () => connectToSqlite(databaseIn(folder)),
+    databaseFiles: databaseFilesAt(databaseIn(folder)),
+    shelf: createMemoryShelf(),
     photoFiles: diskPhotoFiles(folder),
     reminders: createMemoryReminders(clock),
     reminderText: (place) => `Memo for ${place}`,
@@ -48,5 +51,6 @@ export function diskDevice(folder: string): Device {
     clock,
     timeZone: () => "UTC",
     newId: randomUUID,
+    noting: () => () => null,
   };
 }

@@ -7,6 +7,7 @@ import {
 } from "@meetup/model";
 import { connectToSqlite, type TestConnection } from "@meetup/storage/testing";
 import { openDiary, type Device, type Diary } from "../src/index.ts";
+import { createMemoryShelf, databaseFilesAt } from "./database-files.ts";
 import { createMemoryPhotoFiles, type MemoryPhotoFiles } from "./memory-photo-files.ts";
 import { createMemoryReminders, type MemoryReminders } from "./memory-reminders.ts";
 import { PLAIN_BOOK } from "./plain-book.ts";
@@ -43,6 +44,8 @@ export async function openTestDiary({
   const reminders = createMemoryReminders(clock.now);
   const device: Device = {
     connect: async () => connection,
+    databaseFiles: databaseFilesAt(path),
+    shelf: createMemoryShelf(),
     photoFiles,
     reminders,
     reminderText: (place) => `Memo for ${place}`,
@@ -50,6 +53,7 @@ export async function openTestDiary({
     clock: clock.now,
     timeZone: clock.zone,
     newId: randomUUID,
+    noting: () => () => null,
   };
   const diary = await openDiary(device);
 

@@ -1,4 +1,5 @@
 import type { Database } from "./database.ts";
+import { faultOf } from "./errors.ts";
 import { markScrubDue, scrubIfDue } from "./scrub.ts";
 import { seed } from "./seed.ts";
 
@@ -16,5 +17,7 @@ export async function eraseDatabase(db: Database, erasedAt: string): Promise<voi
     await markScrubDue(sql);
   });
   // The erase stands even if a full disk puts this off until the next launch.
-  await scrubIfDue(db).catch(() => undefined);
+  await scrubIfDue(db).catch((error: unknown) => {
+    if (faultOf(error) === "damaged") throw error;
+  });
 }

@@ -4,10 +4,13 @@ export {
   faultOf,
   OpenError,
   WriteError,
+  type Fault,
   type OpenFailure,
 } from "./errors.ts";
 export { PAGE_SIZE } from "./meetup-pages.ts";
 export type { MeetupReads } from "./meetup-reads.ts";
 export { openRepository, type Repository } from "./repository.ts";
 export type { Reversible } from "./reversible.ts";
+export type { DatabaseImage } from "./salvage/pages.ts";
+export { salvage, type Losses, type Salvage } from "./salvage/salvage.ts";
 export type { SqlConnection, SqlValue } from "./sql.ts";

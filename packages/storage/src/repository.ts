@@ -1,4 +1,4 @@
-import type { DiaryRecords, Stats, StatsPeriod, WallTime } from "@meetup/model";
+import type { DiaryContents, DiaryRecords, Stats, StatsPeriod, WallTime } from "@meetup/model";
 import { createContentsStore, type ContentsStore } from "./contents.ts";
 import { createDatabase } from "./database.ts";
 import { createDraftStore, type DraftStore } from "./drafts.ts";
@@ -15,6 +15,8 @@ import { prepareDatabase } from "./prepare.ts";
 import { createProfileStore, type ProfileStore } from "./profile.ts";
 import { createPurposeStore, type PurposeStore } from "./purposes.ts";
 import { createReminderStore, type ReminderStore } from "./reminders.ts";
+import { refill } from "./salvage/refill.ts";
+import type { DeviceRows } from "./salvage/salvage.ts";
 import { scrubIfDue } from "./scrub.ts";
 import type { SqlConnection } from "./sql.ts";
 import { readStats } from "./stats.ts";
@@ -37,7 +39,26 @@ export interface Repository {
   /** Leaves no deleted text readable in the files. It rewrites them, if anything was deleted. */
   scrub(): Promise<void>;
   erase(erasedAt: string): Promise<void>;
+  /** Runs `work` while nothing writes to the database's files. */
+  whileIdle<Result>(work: () => Promise<Result>): Promise<Result>;
+  refill(contents: DiaryContents, deviceRows: DeviceRows): Promise<void>;
+  /** Closes the database, and carries on with the blank one that `connect` opens. */
+  startOver(connect: () => Promise<SqlConnection>, createdAt: string): Promise<void>;
   close(): Promise<void>;
+}
+
+async function prepared(
+  connection: SqlConnection,
+  migrations: readonly Migration[],
+  openedAt: string,
+): Promise<SqlConnection> {
+  try {
+    await prepareDatabase(createDatabase(connection), migrations, openedAt);
+    return connection;
+  } catch (error) {
+    await connection.close().catch(() => undefined);
+    throw asOpenError(error);
+  }
 }
 
 /** Takes over the connection. If the database can't be used, closes it and throws an `OpenError`. */
@@ -46,14 +67,7 @@ export async function openRepository(
   openedAt: string,
   migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<Repository> {
-  const db = createDatabase(connection);
-  try {
-    await prepareDatabase(db, migrations, openedAt);
-  } catch (error) {
-    await db.close().catch(() => undefined);
-    throw asOpenError(error);
-  }
-
+  const db = createDatabase(await prepared(connection, migrations, openedAt));
   return {
     profile: createProfileStore(db),
     friends: createFriendStore(db),
@@ -69,6 +83,10 @@ export async function openRepository(
     addRecords: (records) => db.write((sql) => putRecords(sql, records)),
     scrub: () => scrubIfDue(db),
     erase: (erasedAt) => eraseDatabase(db, erasedAt),
+    whileIdle: db.read,
+    refill: (contents, deviceRows) => db.write((sql) => refill(sql, contents, deviceRows)),
+    startOver: (connect, createdAt) =>
+      db.reconnect(async () => prepared(await connect(), migrations, createdAt)),
     close: db.close,
   };
 }

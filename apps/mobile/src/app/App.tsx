@@ -14,7 +14,6 @@ export function App(): ReactNode {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const [formats] = useState(() => createFormats(readLocale()));
   const [text] = useState(loadCatalogue);
-  const [attempt, setAttempt] = useState({ count: 0, followsSetAside: false });
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -23,13 +22,7 @@ export function App(): ReactNode {
             <TextContext value={text}>
               <FormatsContext value={formats}>
                 <StatusBar style="auto" />
-                <DiaryGate
-                  key={attempt.count}
-                  followsSetAside={attempt.followsSetAside}
-                  onRelaunch={(followsSetAside) =>
-                    setAttempt({ count: attempt.count + 1, followsSetAside })
-                  }
-                />
+                <DiaryGate />
               </FormatsContext>
             </TextContext>
           </SchemeContext>

@@ -1,54 +1,33 @@
-import { useState, type ReactNode } from "react";
-import { ErrorBoundary } from "react-error-boundary";
-import { Provider } from "react-redux";
-import { DiaryContext } from "../state/hooks";
-import { CrashScreen } from "./failure/CrashScreen";
-import { NewDiaryScreen } from "./failure/NewDiaryScreen";
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
+import { useText } from "../text/catalogue";
+import { usePalette } from "../theme/theme";
+import { FailureScreen } from "./failure/FailureScreen";
+import { FaultBar } from "./failure/FaultBar";
 import { OpenFailureScreen } from "./failure/OpenFailureScreen";
-import { Navigation } from "./Navigation";
-import { Notice } from "./Notice";
-import { UndoBar } from "./UndoBar";
+import { OpenDiary } from "./OpenDiary";
 import { useLaunch } from "./use-launch";
 
-interface Props {
-  followsSetAside: boolean;
-  onRelaunch(followsSetAside: boolean): void;
-}
-
 /** The app once its diary is open, or the reason why it is not. */
-export function DiaryGate({ followsSetAside, onRelaunch }: Props): ReactNode {
-  const state = useLaunch();
-  // After a crash the app starts on the calendar, in case the reopened draft was the cause.
-  const [hasCrashed, setHasCrashed] = useState(false);
-  const [offersRestore, setOffersRestore] = useState(followsSetAside);
-  if (state.phase === "opening") return null;
-  if (state.phase === "failed") {
-    return (
-      <OpenFailureScreen
-        reason={state.reason}
-        onRetry={() => onRelaunch(false)}
-        onSetAside={() => onRelaunch(true)}
-      />
-    );
+export function DiaryGate(): ReactNode {
+  const text = useText();
+  const { accent } = usePalette();
+  const { state, fault, dismissFault, relaunch } = useLaunch();
+  switch (state.phase) {
+    case "opening":
+      if (state.intent !== "repair") return null;
+      return (
+        <FailureScreen situation={text.repair.working}>
+          <ActivityIndicator aria-label={text.repair.working.title} color={accent} />
+        </FailureScreen>
+      );
+    case "failed":
+      return <OpenFailureScreen reason={state.reason} relaunch={relaunch} />;
+    case "open":
+      return (
+        <FaultBar fault={fault} onRepair={() => relaunch("repair")} onDismiss={dismissFault}>
+          <OpenDiary launch={state.launch} />
+        </FaultBar>
+      );
   }
-
-  const { diary, store, unfinished } = state.launch;
-  return (
-    <DiaryContext value={diary}>
-      <Provider store={store}>
-        <ErrorBoundary
-          onError={() => setHasCrashed(true)}
-          fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRetry={resetErrorBoundary} />}
-        >
-          {offersRestore ? (
-            <NewDiaryScreen onDone={() => setOffersRestore(false)} />
-          ) : (
-            <Navigation unfinished={hasCrashed ? [] : unfinished} />
-          )}
-        </ErrorBoundary>
-        <UndoBar />
-        <Notice />
-      </Provider>
-    </DiaryContext>
-  );
 }

@@ -1,5 +1,6 @@
-import { openDiary, type Diary } from "@meetup/diary";
+import { eraseClosedDiary, openDiary, setDiaryAside, type Diary } from "@meetup/diary";
 import { createDevice } from "../device/device";
+import { forgetFailures, noting } from "../device/failures/failure-log";
 import { loadFonts } from "../device/fonts";
 import { onBackground, onForeground } from "../device/foreground";
 import { clearPhotoCache, markPhotoCacheStale } from "../device/photos/photo-cache";
@@ -21,13 +22,18 @@ export interface Launch {
   close(): Promise<void>;
 }
 
+/** The last two deal with a damaged diary first. */
+export type Intent = "open" | "repair" | "erase";
+
 // By then the calendar is on screen.
 const HOUSEKEEPING_DELAY_MS = 1000;
 
 /** Throws an `OpenError` if the database can't be used. */
-export async function launch(text: Catalogue): Promise<Launch> {
+export async function launch(text: Catalogue, intent: Intent): Promise<Launch> {
   const device = createDevice(STORAGE, text);
   markPhotoCacheStale();
+  if (intent === "repair") await setDiaryAside(device);
+  if (intent === "erase") await eraseClosedDiary(device).then(forgetFailures);
   const [diary] = await Promise.all([openDiary(device), loadFonts()]);
   await edition.prepare?.(diary, device);
 
@@ -35,14 +41,14 @@ export async function launch(text: Catalogue): Promise<Launch> {
   const settleReminders = (): void => void diary.reminders.settle();
   const stopClock = runClock(store.dispatch, device, settleReminders);
   const [unfinished] = await Promise.all([
-    readUnfinished(diary).catch(() => []),
+    readUnfinished(diary).catch(noting("launch")),
     store.dispatch(readCalendarAhead()),
   ]);
   const stopSettling = onForeground(settleReminders);
   const stopDiscarding = onBackground(diary.drafts.retryDiscards);
   const housekeeping = setTimeout(() => {
     settleReminders();
-    diary.sweep().catch(() => undefined);
+    diary.sweep().catch(noting("sweep"));
     tidyBackups(diary);
     clearPhotoCache();
   }, HOUSEKEEPING_DELAY_MS);
@@ -50,7 +56,7 @@ export async function launch(text: Catalogue): Promise<Launch> {
   return {
     diary,
     store,
-    unfinished,
+    unfinished: unfinished ?? [],
     close: () => {
       stopClock();
       stopSettling();

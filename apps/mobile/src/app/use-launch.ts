@@ -1,30 +1,76 @@
-import { asOpenError, type OpenFailure } from "@meetup/diary";
+import {
+  asOpenError,
+  faultOf,
+  OpenError,
+  WriteError,
+  type Fault,
+  type OpenFailure,
+} from "@meetup/diary";
+import { createQueue } from "@meetup/model";
 import { useEffect, useState } from "react";
-import { noteFailure } from "../device/failures/failure-log";
+import { noteFailure, noting, onFailure } from "../device/failures/failure-log";
 import { useText } from "../text/catalogue";
-import { launch, type Launch } from "./launch";
+import { launch, type Intent, type Launch } from "./launch";
 
-export type LaunchState =
-  | { phase: "opening" }
+type LaunchState =
+  | { phase: "opening"; intent: Intent }
   | { phase: "open"; launch: Launch }
   | { phase: "failed"; reason: OpenFailure };
 
+interface Launcher {
+  state: LaunchState;
+  /** What has been found wrong since the diary opened. */
+  fault: Fault | null;
+  dismissFault(): void;
+  /** Closes the diary if it is open, and starts again. */
+  relaunch(intent: Intent): void;
+}
+
 /** Opens the diary for as long as the calling component is mounted. */
-export function useLaunch(): LaunchState {
-  const [state, setState] = useState<LaunchState>({ phase: "opening" });
+export function useLaunch(): Launcher {
+  const [attempt, setAttempt] = useState<{ intent: Intent }>({ intent: "open" });
+  const [state, setState] = useState<LaunchState>({ phase: "opening", intent: "open" });
+  const [fault, setFault] = useState<Fault | null>(null);
   const [text] = useState(useText());
+  const [inTurn] = useState(createQueue);
+
+  useEffect(
+    () =>
+      onFailure((error) => {
+        const found = faultOf(error);
+        if (error === null) setFault(null);
+        else if (error instanceof OpenError) setState({ phase: "failed", reason: error.reason });
+        else if (found === "damaged") setFault(found);
+        // Any other lack of space may be on the drive that a backup was going to.
+        else if (found && error instanceof WriteError) setFault((known) => known ?? found);
+      }),
+    [],
+  );
+
   useEffect(() => {
-    const launching = launch(text);
+    const launching = inTurn(() => launch(text, attempt.intent));
     launching.then(
       (opened) => setState({ phase: "open", launch: opened }),
-      (error: unknown) => {
-        noteFailure("launch", error);
-        setState({ phase: "failed", reason: asOpenError(error).reason });
-      },
+      (error: unknown) => noteFailure("launch", asOpenError(error)),
     );
     return () => {
-      launching.then((opened) => opened.close()).catch(() => undefined);
+      inTurn(() =>
+        launching.then(
+          ({ close }) => close(),
+          () => undefined,
+        ),
+      ).catch(noting("close"));
     };
-  }, [text]);
-  return state;
+  }, [attempt, inTurn, text]);
+
+  return {
+    state,
+    fault,
+    dismissFault: () => setFault(null),
+    relaunch: (intent) => {
+      setState({ phase: "opening", intent });
+      setFault(null);
+      setAttempt({ intent });
+    },
+  };
 }

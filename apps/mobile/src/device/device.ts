@@ -3,7 +3,10 @@ import { randomUUID } from "expo-crypto";
 import type { Catalogue } from "../text/catalogue";
 import { bookStyleOf } from "./backup/book-style";
 import { connectToDatabase } from "./database";
+import { noting } from "./failures/failure-log";
 import { createPhotoFiles } from "./photos/photo-files";
+import { createDatabaseFiles } from "./recovery/database-files";
+import { createShelf } from "./recovery/shelf";
 import { createReminders } from "./reminders/reminders";
 import type { StoragePlace } from "./storage-place";
 import { readTimeZone } from "./time-zone";
@@ -11,6 +14,8 @@ import { readTimeZone } from "./time-zone";
 export function createDevice({ name, photoRoot }: StoragePlace, text: Catalogue): Device {
   return {
     connect: () => connectToDatabase(name),
+    databaseFiles: createDatabaseFiles(name),
+    shelf: createShelf(photoRoot),
     photoFiles: createPhotoFiles(photoRoot),
     reminders: createReminders(name, text.reminders.channel),
     reminderText: text.reminders.body,
@@ -18,5 +23,6 @@ export function createDevice({ name, photoRoot }: StoragePlace, text: Catalogue)
     clock: () => Date.now(),
     timeZone: readTimeZone,
     newId: () => randomUUID(),
+    noting,
   };
 }

@@ -20,6 +20,7 @@ import {
   hasWarning,
   isFailure,
   type BackupJob,
+  type FailureCode,
   type Outcome,
 } from "./backup";
 import { TABLES, tablesChanged } from "./cache";
@@ -41,7 +42,7 @@ const track = (dispatch: AppDispatch, job: Job, name: BackupJob): Task =>
 
 /** `work` resolves to null when the user backs out. */
 function runBackupJob(
-  failure: "backupFailed" | "restoreFailed",
+  failure: FailureCode,
   work: (dispatch: AppDispatch, diary: Diary, job: Job) => Promise<Outcome | null>,
 ): AppThunk<Promise<void>> {
   return (dispatch, getState) =>
@@ -70,6 +71,14 @@ export const startBackup = (): AppThunk<Promise<void>> =>
     const report = await backups.backUp(sink, track(dispatch, job, "backUp"));
     dispatch(tablesChanged(["profile"]));
     return { code: "backedUp", report };
+  });
+
+export const exportSetAside = (): AppThunk<Promise<void>> =>
+  runBackupJob("exportFailed", async (dispatch, { backups, setAside }, job) => {
+    const sink = await createBackupFile(`set-aside-${backups.fileName()}`);
+    if (!sink) return null;
+    await setAside.exportTo(sink, track(dispatch, job, "export"));
+    return { code: "exported" };
   });
 
 /** Resolves to the user's picks, or rejects once the job is cancelled. */

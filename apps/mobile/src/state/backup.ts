@@ -1,23 +1,26 @@
-import type { BackupProblem, BackupReport, faultOf, RestoreSummary } from "@meetup/diary";
+import type { BackupProblem, BackupReport, Fault, RestoreSummary } from "@meetup/diary";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-export type BackupJob = "backUp" | "check" | "restore";
+export type BackupJob = "backUp" | "check" | "restore" | "export";
+
+export type FailureCode = "backupFailed" | "restoreFailed" | "exportFailed";
 
 export type Outcome =
   | { code: "backedUp"; report: BackupReport }
   | { code: "restored"; summary: RestoreSummary }
+  | { code: "exported" }
   /** A problem lies with the file, and a fault with this device. */
   | {
-      code: "backupFailed" | "restoreFailed";
+      code: FailureCode;
       problem: BackupProblem | null;
-      fault: ReturnType<typeof faultOf>;
+      fault: Fault | null;
     };
 
-export const isFailure = ({ code }: Outcome): boolean =>
-  code === "backupFailed" || code === "restoreFailed";
+export const isFailure = (outcome: Outcome): boolean => "fault" in outcome;
 
 export const hasWarning = (outcome: Outcome): boolean =>
-  outcome.code === "backedUp" && outcome.report.flaws.length > 0;
+  outcome.code === "backedUp" &&
+  (outcome.report.flaws.length > 0 || outcome.report.losses !== undefined);
 
 export type BackupStep =
   | { name: "idle"; outcome: Outcome | null }

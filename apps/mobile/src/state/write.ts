@@ -2,19 +2,23 @@ import type { Diary } from "@meetup/diary";
 import { noteFailure } from "../device/failures/failure-log";
 import { tapLightly } from "../device/haptics";
 import { tablesChanged, type Table } from "./cache";
-import { showNotice } from "./notice";
+import { showNotice, type NoticeMessage } from "./notice";
 import type { AppThunk } from "./store";
 
 /** Resolves to whether it was stored. The user has already been told if it was not. */
 export type Write = AppThunk<Promise<boolean>>;
 
-export function write(changed: readonly Table[], action: (diary: Diary) => Promise<void>): Write {
+export function write(
+  changed: readonly Table[],
+  action: (diary: Diary) => Promise<void>,
+  failure: NoticeMessage = "saveFailed",
+): Write {
   return async (dispatch, _getState, diary) => {
     try {
       await action(diary);
     } catch (error) {
       noteFailure("write", error);
-      dispatch(showNotice("saveFailed"));
+      dispatch(showNotice(failure));
       return false;
     }
     tapLightly();

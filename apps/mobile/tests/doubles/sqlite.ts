@@ -7,7 +7,7 @@ import type { SQLInputValue, StatementSync } from "node:sqlite";
 import { doubleNativeModule, onAppKilled } from "../support/native";
 import { disk } from "./disk";
 
-const WRITE = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|VACUUM)\b/im;
+const WRITE = /(^|;)\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|VACUUM)\b/im;
 
 const connections = new Set<DatabaseSync>();
 let failingWrite: RegExp | undefined;

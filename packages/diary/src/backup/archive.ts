@@ -1,4 +1,5 @@
 import { wallTimeAt } from "@meetup/model";
+import type { Losses } from "@meetup/storage";
 import type { BackupSink, Device, PhotoFiles } from "../ports.ts";
 import { DIARY_JSON, encodeDiary } from "./diary-json.ts";
 import type { Flaw } from "./flaws.ts";
@@ -15,6 +16,8 @@ export interface BackupReport {
   /** With a file in the backup. */
   photos: number;
   flaws: Flaw[];
+  /** Only if the database is damaged. */
+  losses?: Losses;
 }
 
 interface Holdings extends Pick<Device, "bookStyle" | "timeZone"> {

@@ -1,6 +1,8 @@
 import type { Context } from "../context.ts";
 import type { BackupSink } from "../ports.ts";
+import { readOrSalvage } from "../recovery/repair.ts";
 import { writeArchive, type BackupReport } from "./archive.ts";
+import { finishOrDiscard } from "./sink.ts";
 import type { Task } from "./task.ts";
 
 async function noteBackup(
@@ -18,17 +20,13 @@ export async function backUp(
   sink: BackupSink,
   task: Task,
 ): Promise<BackupReport> {
-  const { repository } = context;
+  const { noting } = context;
   const exportedAt = context.timestamp();
-  try {
-    const contents = await repository.contents.read();
-    const report = await writeArchive({ ...context, contents, exportedAt }, sink, task);
-    await sink.finish();
-    // The file is good even if a full disk keeps its date from being noted.
-    await noteBackup(context, report, exportedAt).catch(() => undefined);
-    return report;
-  } catch (error) {
-    await sink.discard().catch(() => undefined);
-    throw error;
-  }
+  const report = await finishOrDiscard(sink, async () => {
+    const { contents, losses } = await readOrSalvage(context);
+    return { ...(await writeArchive({ ...context, contents, exportedAt }, sink, task)), losses };
+  });
+  // The file is good even if a full disk keeps its date from being noted.
+  await noteBackup(context, report, exportedAt).catch(noting("backup"));
+  return report;
 }

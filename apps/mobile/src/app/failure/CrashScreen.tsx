@@ -4,6 +4,7 @@ import { Button } from "../../components/Button";
 import { startBackup } from "../../state/backup-jobs";
 import { useAppDispatch } from "../../state/hooks";
 import { useText } from "../../text/catalogue";
+import { FailureDetails } from "./FailureDetails";
 import { FailureScreen } from "./FailureScreen";
 
 /** A screen failed to draw. The diary is open, so it can still be carried out. */
@@ -16,6 +17,7 @@ export function CrashScreen({ onRetry }: { onRetry(): void }): ReactNode {
         <Button look="filled" label={text.common.tryAgain} onPress={onRetry} />
         <Button label={text.backup.backUp} onPress={() => void dispatch(startBackup())} />
       </BackupFlow>
+      <FailureDetails />
     </FailureScreen>
   );
 }

@@ -1,45 +1,40 @@
 import type { OpenFailure } from "@meetup/diary";
-import { useState, type ReactNode } from "react";
-import { ActivityIndicator } from "react-native";
-import { Announcement } from "../../components/Announcement";
+import type { ReactNode } from "react";
 import { Button } from "../../components/Button";
-import { setDiaryAside } from "../../device/backup/set-aside";
-import { confirm } from "../../device/confirm";
-import { STORAGE } from "../../device/storage-place";
+import { confirmErase } from "../../components/confirm-erase";
 import { useText } from "../../text/catalogue";
-import { usePalette } from "../../theme/theme";
+import type { Intent } from "../launch";
+import { FailureDetails } from "./FailureDetails";
 import { FailureScreen } from "./FailureScreen";
 
 interface Props {
   reason: OpenFailure;
-  onRetry(): void;
-  onSetAside(): void;
+  relaunch(intent: Intent): void;
 }
 
-export function OpenFailureScreen({ reason, onRetry, onSetAside }: Props): ReactNode {
+/** Only a damaged diary may be moved or deleted from here: any other is whole, and can wait. */
+export function OpenFailureScreen({ reason, relaunch }: Props): ReactNode {
   const text = useText();
-  const { accent } = usePalette();
-  const [moving, setMoving] = useState<"no" | "now" | "failed">("no");
+  const isDamaged = reason === "damaged";
 
-  async function askToSetAside(): Promise<void> {
-    if (!(await confirm(text.setAside.question))) return;
-    setMoving("now");
-    await setDiaryAside(STORAGE).then(onSetAside, () => setMoving("failed"));
+  async function askToErase(): Promise<void> {
+    if (await confirmErase(text)) relaunch("erase");
   }
 
   return (
     <FailureScreen situation={text.failure[reason]}>
-      {moving === "now" ? (
-        <ActivityIndicator aria-label={text.setAside.working} color={accent} />
-      ) : (
-        <>
-          <Button look="filled" label={text.common.tryAgain} onPress={onRetry} />
-          {reason === "damaged" && (
-            <Button label={text.setAside.action} onPress={() => void askToSetAside()} />
-          )}
-          {moving === "failed" && <Announcement message={text.setAside.failed} />}
-        </>
+      {isDamaged && (
+        <Button look="filled" label={text.repair.action} onPress={() => relaunch("repair")} />
       )}
+      <Button
+        look={isDamaged ? "plain" : "filled"}
+        label={text.common.tryAgain}
+        onPress={() => relaunch("open")}
+      />
+      {isDamaged && (
+        <Button look="danger" label={text.erase.action} onPress={() => void askToErase()} />
+      )}
+      <FailureDetails />
     </FailureScreen>
   );
 }

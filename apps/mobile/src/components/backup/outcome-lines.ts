@@ -1,5 +1,5 @@
-import type { Flaw, RestoreReview, RestoreSummary } from "@meetup/diary";
-import type { Outcome } from "../../state/backup";
+import type { Flaw, Losses, RestoreReview, RestoreSummary } from "@meetup/diary";
+import { hasWarning, type Outcome } from "../../state/backup";
 import type { Catalogue } from "../../text/catalogue";
 
 const FATES = ["missing", "damaged", "repaired", "leftOut"] as const;
@@ -9,6 +9,13 @@ export function flawLines(text: Catalogue, flaws: readonly Flaw[]): string[] {
     const count = flaws.filter((flaw) => flaw.fate === fate).length;
     return count > 0 ? text.flaws.counts[fate](count) : [];
   });
+}
+
+const LOSSES = ["meetups", "memos", "friendNames", "purposeLabels", "photos"] as const;
+
+export function lossLines({ repair }: Catalogue, losses: Losses): string[] {
+  const lines = LOSSES.flatMap((kind) => (losses[kind] > 0 ? repair.lost[kind](losses[kind]) : []));
+  return losses.profile ? [...lines, repair.lostProfile] : lines;
 }
 
 function changeLines(
@@ -45,13 +52,20 @@ export function outcomeLines(text: Catalogue, outcome: Outcome): string[] {
   switch (outcome.code) {
     case "backedUp": {
       const { report } = outcome;
-      const advice = report.flaws.length > 0 ? [text.flaws.keepEarlier] : [];
-      return [backup.holds(report), ...flawLines(text, report.flaws), ...advice];
+      const advice = hasWarning(outcome) ? [text.flaws.keepEarlier] : [];
+      const damage = report.losses
+        ? [text.repair.backedUpFromDamage, ...lossLines(text, report.losses)]
+        : [];
+      return [backup.holds(report), ...damage, ...flawLines(text, report.flaws), ...advice];
     }
     case "restored":
       return restoredLines(text, outcome.summary);
     case "backupFailed":
       return [backup.notMade, backup.backupFaults[outcome.fault ?? "unknown"]];
+    case "exported":
+      return [text.setAside.exported];
+    case "exportFailed":
+      return [backup.backupFaults[outcome.fault ?? "unknown"]];
     case "restoreFailed": {
       const { problem, fault } = outcome;
       return [

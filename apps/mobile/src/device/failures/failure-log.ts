@@ -49,12 +49,14 @@ export const noting =
     return null;
   };
 
+/** The listener gets each error that is noted, and null when all are forgotten. */
 export function onFailure(listener: (error: unknown) => void): () => void {
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }
 
-export function forgetFailures(): Promise<void> {
+export async function forgetFailures(): Promise<void> {
   unwritten = [];
-  return inTurn(() => writeFailureFile("")).catch(() => undefined);
+  await inTurn(() => writeFailureFile("")).catch(() => undefined);
+  for (const listener of listeners) listener(null);
 }

@@ -1,7 +1,7 @@
 import type { PhotoFiles } from "@meetup/diary";
 import { PHOTO_FOLDER } from "@meetup/model";
 import { Directory, File, Paths } from "expo-file-system";
-import { deleteIfThere } from "../files";
+import { deleteIfThere, readIfThere, writeWhole } from "../files";
 import { announcePhoto } from "./photo-arrivals";
 
 export function storedFile(root: readonly string[], fileUri: string): File {
@@ -24,19 +24,9 @@ export function createPhotoFiles(root: readonly string[]): PhotoFiles {
           writtenAt: file.lastModified ?? 0,
         }));
     },
-    read: async (fileUri) => {
-      const file = fileAt(fileUri);
-      return file.exists ? file.bytes() : null;
-    },
+    read: async (fileUri) => readIfThere(fileAt(fileUri)),
     write: async (fileUri, bytes) => {
-      folder().create({ intermediates: true, idempotent: true });
-      const partialUri = `${fileUri}.part`;
-      try {
-        await fileAt(partialUri).write(bytes);
-        await fileAt(partialUri).move(fileAt(fileUri), { overwrite: true });
-      } finally {
-        deleteIfThere(fileAt(partialUri));
-      }
+      await writeWhole(fileAt(fileUri), bytes);
       announcePhoto(fileUri);
     },
     remove: async (fileUri) => deleteIfThere(fileAt(fileUri)),

@@ -3,16 +3,12 @@ import type { ReactNode } from "react";
 import { readTimeZone } from "../../device/time-zone";
 import { BackupFlow } from "../../components/backup/BackupFlow";
 import { REFUSES_DOWNLOADS } from "../../device/backup/backup-files";
-import { confirm } from "../../device/confirm";
 import { startBackup, startRestore } from "../../state/backup-jobs";
 import { useAppDispatch } from "../../state/hooks";
-import {
-  deleteSetAside,
-  useBackupStatusQuery,
-  useSetAsideQuery,
-} from "../../state/queries/backups";
+import { useBackupStatusQuery } from "../../state/queries/backups";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
+import { SetAsideRows } from "./SetAsideRows";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
 
@@ -21,22 +17,14 @@ export function BackupSection(): ReactNode {
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const { lastMadeAt, newerMeetups = 0 } = useBackupStatusQuery().data ?? {};
-  const { data: hasSetAside } = useSetAsideQuery();
   const last = lastMadeAt && wallTimeAt(Date.parse(lastMadeAt), readTimeZone());
   const madeAt = last
     ? text.backup.madeAt(formats.shortDate(last), formats.time(last))
     : text.backup.never;
   const newer = last ? text.backup.newerMeetups : text.backup.unsavedMeetups;
 
-  async function askToDeleteSetAside(): Promise<void> {
-    if (await confirm(text.backup.deleteSetAsideQuestion)) await dispatch(deleteSetAside());
-  }
-
   return (
-    <SettingsSection
-      title={text.backup.section}
-      note={hasSetAside ? text.backup.setAsideNote : text.backup.note}
-    >
+    <SettingsSection title={text.backup.section} note={text.backup.note}>
       <SettingsRow
         title={text.backup.lastBackup}
         detail={newerMeetups > 0 ? `${madeAt}\n${newer(newerMeetups)}` : madeAt}
@@ -53,14 +41,8 @@ export function BackupSection(): ReactNode {
           tone="accent"
           onPress={() => void dispatch(startRestore())}
         />
+        <SetAsideRows />
       </BackupFlow>
-      {hasSetAside && (
-        <SettingsRow
-          title={text.backup.deleteSetAside}
-          tone="danger"
-          onPress={() => void askToDeleteSetAside()}
-        />
-      )}
     </SettingsSection>
   );
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { confirmErase } from "../../components/confirm-erase";
 import { Icon } from "../../components/Icon";
-import { confirm } from "../../device/confirm";
 import { useAppDispatch } from "../../state/hooks";
 import { showNotice } from "../../state/notice";
 import { eraseDiary } from "../../state/queries/diary";
 import { useText } from "../../text/catalogue";
+import { RecentProblems } from "./RecentProblems";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
 
@@ -15,8 +16,7 @@ export function EraseSection(): ReactNode {
   const dispatch = useAppDispatch();
 
   async function erase(): Promise<void> {
-    const isSure = (await confirm(text.erase.first)) && (await confirm(text.erase.second));
-    if (!isSure || !(await dispatch(eraseDiary()))) return;
+    if (!(await confirmErase(text)) || !(await dispatch(eraseDiary()))) return;
     // New tabs, which remember no search, scroll position or open sheet.
     navigation.reset({ routes: [{ name: "Tabs" }] });
     dispatch(showNotice("erased"));
@@ -24,6 +24,7 @@ export function EraseSection(): ReactNode {
 
   return (
     <SettingsSection title={text.erase.title} note={text.erase.hint}>
+      <RecentProblems />
       <SettingsRow
         title={text.erase.action}
         tone="danger"

@@ -1,5 +1,3 @@
-import { deleteDiariesSetAside, hasDiarySetAside } from "../../device/backup/set-aside";
-import { STORAGE } from "../../device/storage-place";
 import { defineRead } from "../read";
 import { write, type Write } from "../write";
 
@@ -9,8 +7,9 @@ export const useBackupStatusQuery = defineRead(
   ["profile", "meetups", "clock"],
   (diary) => diary.backups.status(),
 ).use;
-export const useSetAsideQuery = defineRead("setAside", ["profile"], () =>
-  hasDiarySetAside(STORAGE),
+export const useSetAsideQuery = defineRead("setAside", ["profile"], (diary) =>
+  diary.setAside.exists(),
 ).use;
 
-export const deleteSetAside = (): Write => write(["profile"], () => deleteDiariesSetAside(STORAGE));
+export const deleteSetAside = (): Write =>
+  write(["profile"], (diary) => diary.setAside.delete(), "deleteFailed");

@@ -1,6 +1,5 @@
 import type { BackupReport, RestoreSummary } from "@meetup/diary";
 import { causeOf } from "./backup-problems";
-import { question } from "./common";
 import { friendCount, listOf, meetupCount, photoCount, plural } from "./grammar";
 
 function additions({ meetups, friends, photos, purposes }: RestoreSummary): string {
@@ -41,16 +40,13 @@ export const backup = {
   hasReport: "The backup has something to report",
   due: "Time to back up",
   restore: "Restore",
-  jobs: { backUp: "Backing up…", check: "Checking the backup…", restore: "Restoring…" },
+  jobs: {
+    backUp: "Backing up…",
+    check: "Checking the backup…",
+    restore: "Restoring…",
+    export: "Exporting…",
+  },
   keepOpen: "Keep the app open until it's done.",
-  deleteSetAside: "Delete the diary set aside",
-  setAsideNote:
-    "A diary that couldn't be opened is still on this device. Deleting all data leaves it there.",
-  deleteSetAsideQuestion: question(
-    "Delete the diary set aside?",
-    "It is deleted for good, with its photos. The diary you use now is not affected.",
-    "Delete",
-  ),
 
   holds: ({ meetups, friends, photos }: BackupReport): string =>
     `It holds ${listOf([meetupCount(meetups), friendCount(friends), photoCount(photos)])}. Keep a copy away from this device.`,

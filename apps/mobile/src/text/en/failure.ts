@@ -6,12 +6,12 @@ export const failure = {
   },
   damaged: {
     title: "Your diary is damaged",
-    message: "Part of its file can't be read. Nothing has been changed or deleted.",
+    message:
+      "Part of its file can't be read. A repair moves all the rest, with your photos, into a sound diary, and keeps the damaged file.",
   },
   full: {
     title: "This device is out of space",
-    message:
-      "Your diary is safe, but it needs a little room to open. Free some space, then try again.",
+    message: "The diary needs a little room to open. Free some space, then try again.",
   },
   download: {
     title: "The app didn't finish downloading",
@@ -26,6 +26,12 @@ export const failure = {
     title: "Your diary is open in another tab",
     message: "Close the other tab, then try again.",
   },
+  dismiss: "Dismiss",
+  showDetails: "Show details",
+  hideDetails: "Hide details",
+  recent: "Recent problems",
+  detailsHint:
+    "Select and copy this for a bug report. It has none of your own words, and the app sends it nowhere.",
   crash: {
     title: "Something went wrong",
     message: "Everything you saved is still in your diary.",

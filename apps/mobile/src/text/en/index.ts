@@ -16,6 +16,7 @@ import { problems } from "./problems";
 import { purposes } from "./purposes";
 import { reminders } from "./reminders";
 import { review } from "./review";
+import { repair } from "./repair";
 import { setAside } from "./set-aside";
 import { settings } from "./settings";
 import { stats } from "./stats";
@@ -41,6 +42,7 @@ export const en = {
   purposes,
   reminders,
   review,
+  repair,
   setAside,
   settings,
   stats,

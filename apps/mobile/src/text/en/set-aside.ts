@@ -1,17 +1,14 @@
 import { question } from "./common";
 
 export const setAside = {
-  action: "Set it aside and start again",
-  question: question(
-    "Set this diary aside?",
-    "It stays on this device, whole and with its photos, but the app won't show it. You get a new diary, and can restore a backup into it.",
-    "Set aside",
+  export: "Export the diary set aside",
+  hint: "The damaged file from before a repair, for an expert to look at.",
+  exported:
+    "The ZIP holds the damaged file as it was, and any photos that lost their meetup. It is not a backup.",
+  delete: "Delete the diary set aside",
+  deleteQuestion: question(
+    "Delete the diary set aside?",
+    "It is deleted for good, with any photos that lost their meetup. The diary you use now is not affected.",
+    "Delete",
   ),
-  working: "Setting the diary aside",
-  failed: "Couldn't set it aside. Free some space, then try again.",
-  done: {
-    title: "Your new diary is ready",
-    message: "The old one is set aside, with its photos. A backup brings your meetups back.",
-  },
-  openDiary: "Open diary",
 };

@@ -1,0 +1,44 @@
+import type { RepairReport } from "@meetup/diary";
+import { DEFAULT_PREFERENCES } from "@meetup/model";
+import type { ReactNode } from "react";
+import { BackupCard } from "../../components/backup/BackupCard";
+import { BackupFlow } from "../../components/backup/BackupFlow";
+import { FlawList } from "../../components/backup/FlawList";
+import { flawLines, lossLines } from "../../components/backup/outcome-lines";
+import { Button } from "../../components/Button";
+import { startBackup, startRestore } from "../../state/backup-jobs";
+import { useAppDispatch } from "../../state/hooks";
+import { useText } from "../../text/catalogue";
+import { FailureScreen } from "./FailureScreen";
+
+interface Props {
+  report: RepairReport;
+  onDone(): void;
+}
+
+export function RepairedScreen({ report, onDone }: Props): ReactNode {
+  const text = useText();
+  const dispatch = useAppDispatch();
+  const { repair, backup } = text;
+  const isEmpty = report.meetups + report.friends === 0;
+  const costs = [...lossLines(text, report.losses), ...flawLines(text, report.flaws)];
+  return (
+    <FailureScreen
+      situation={
+        isEmpty ? repair.nothingRead : { title: repair.done, message: repair.holds(report) }
+      }
+      look={DEFAULT_PREFERENCES}
+    >
+      {!isEmpty && costs.length > 0 && (
+        <BackupCard title={repair.cost} lines={[...costs, repair.restoreAdvice]}>
+          <FlawList flaws={report.flaws} />
+        </BackupCard>
+      )}
+      <BackupFlow>
+        <Button look="filled" label={repair.openDiary} onPress={onDone} />
+        <Button label={backup.restoreFrom} onPress={() => void dispatch(startRestore())} />
+        {!isEmpty && <Button label={backup.backUp} onPress={() => void dispatch(startBackup())} />}
+      </BackupFlow>
+    </FailureScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import type { DatabaseFiles } from "@meetup/diary";
+import { File, Paths } from "expo-file-system";
+import { deleteIfThere, readIfThere } from "../files";
+
+export function createDatabaseFiles(storageName: string): DatabaseFiles {
+  const file = (suffix: string): File =>
+    new File(Paths.document, "SQLite", `${storageName}.db${suffix}`);
+  return {
+    read: async () => ({
+      main: (await readIfThere(file(""))) ?? new Uint8Array(),
+      log: await readIfThere(file("-wal")),
+    }),
+    // The database goes first: SQLite discards a log without one, but not the other way round.
+    remove: async () => ["", "-wal", "-shm", "-journal"].map(file).forEach(deleteIfThere),
+  };
+}

@@ -1,0 +1,29 @@
+import type { DatabaseFiles } from "@meetup/diary";
+import { deleteDatabaseAsync } from "expo-sqlite";
+
+// expo-sqlite gives its files random names. Each starts with a header, and that with its real path.
+const POOL = "expo-sqlite";
+const HEADER_BYTES = 4096;
+
+async function readFromPool(name: string): Promise<Uint8Array<ArrayBuffer>> {
+  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle(POOL);
+  for await (const entry of pool.values()) {
+    if (entry.kind !== "file") continue;
+    const file = await entry.getFile();
+    if (!(await file.slice(0, HEADER_BYTES).text()).startsWith(`/${name}\0`)) continue;
+    return new Uint8Array(await file.slice(HEADER_BYTES).arrayBuffer());
+  }
+  throw new Error("The database is not among the browser's files");
+}
+
+export function createDatabaseFiles(storageName: string): DatabaseFiles {
+  const name = `${storageName}.db`;
+  return {
+    // In a browser SQLite keeps no write-ahead log.
+    read: async () => ({ main: await readFromPool(name), log: null }),
+    remove: async () => {
+      await deleteDatabaseAsync(name);
+      await deleteDatabaseAsync(`${name}-journal`);
+    },
+  };
+}

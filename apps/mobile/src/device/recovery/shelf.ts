@@ -1,0 +1,24 @@
+import type { Shelf } from "@meetup/diary";
+import { Directory, File, Paths } from "expo-file-system";
+import { deleteIfThere, readIfThere, writeWhole } from "../files";
+
+function pathsIn(folder: Directory): string[] {
+  return folder
+    .list()
+    .flatMap((entry) =>
+      entry instanceof File ? entry.name : pathsIn(entry).map((path) => `${entry.name}/${path}`),
+    );
+}
+
+/** A folder beside the photos. */
+export function createShelf(root: readonly string[]): Shelf {
+  const folder = (): Directory => new Directory(Paths.document, ...root, "set-aside");
+  const fileAt = (path: string): File => new File(folder(), path);
+  return {
+    list: async () => (folder().exists ? pathsIn(folder()) : []),
+    read: async (path) => readIfThere(fileAt(path)),
+    write: (path, bytes) => writeWhole(fileAt(path), bytes),
+    remove: async (path) => deleteIfThere(fileAt(path)),
+    clear: async () => deleteIfThere(folder()),
+  };
+}

@@ -1,0 +1,76 @@
+import { faultOf, salvage, type DatabaseImage, type Losses, type Salvage } from "@meetup/storage";
+import type { Flaw } from "../backup/flaws.ts";
+import { mendContents, type RawContents } from "../backup/mend.ts";
+import type { Context } from "../context.ts";
+import type { Device } from "../ports.ts";
+
+/** What a repaired diary has, and what it lacks. */
+export interface RepairReport {
+  friends: number;
+  meetups: number;
+  photos: number;
+  flaws: Flaw[];
+  losses: Losses;
+}
+
+/** On the shelf from when a diary is set aside until it is repaired. It holds the folder's number. */
+export const UNFINISHED_REPAIR = "unfinished";
+
+const mainIn = (folder: number): string => `${folder}/diary.db`;
+const logIn = (folder: number): string => `${mainIn(folder)}-wal`;
+
+async function salvageFrom(context: Context, image: DatabaseImage): Promise<Salvage> {
+  const fileUris = (await context.photoFiles.list()).map((file) => file.fileUri);
+  return salvage(image, fileUris, context.timestamp());
+}
+
+/** The whole diary, or as much of it as a damaged file still holds. */
+export async function readOrSalvage(
+  context: Context,
+): Promise<{ contents: RawContents; losses?: Losses }> {
+  const { repository, databaseFiles, noting } = context;
+  try {
+    return { contents: await repository.contents.read() };
+  } catch (error) {
+    if (faultOf(error) !== "damaged") throw error;
+    noting("backup")(error);
+    return salvageFrom(context, await repository.whileIdle(databaseFiles.read));
+  }
+}
+
+/**
+ * Moves a closed database to the shelf, and the next `openDiary` repairs it. Photos stay in place.
+ * The app may be killed at any step: the database goes only once its copy is known to be whole.
+ */
+export async function setDiaryAside({ databaseFiles, shelf }: Device): Promise<void> {
+  const { main, log } = await databaseFiles.read();
+  const taken = await shelf.list();
+  let folder = 1;
+  while (taken.includes(mainIn(folder))) folder += 1;
+  if (log?.length) await shelf.write(logIn(folder), log);
+  await shelf.write(mainIn(folder), main);
+  await shelf.write(UNFINISHED_REPAIR, Uint8Array.of(folder));
+  await databaseFiles.remove();
+}
+
+/** Fills a new database from the one that was just set aside, in one transaction. */
+export async function finishRepair(
+  context: Context,
+  unfinished: Uint8Array,
+): Promise<RepairReport> {
+  const [folder = 1] = unfinished;
+  const { repository, shelf, timestamp } = context;
+  const main = (await shelf.read(mainIn(folder))) ?? new Uint8Array();
+  const found = await salvageFrom(context, { main, log: await shelf.read(logIn(folder)) });
+  const { contents, flaws } = mendContents(found.contents, timestamp());
+  await repository.refill(contents, found.deviceRows);
+  await shelf.remove(UNFINISHED_REPAIR);
+  const { friends, meetups, photos } = contents;
+  return {
+    friends: friends.length,
+    meetups: meetups.length,
+    photos: photos.length,
+    flaws,
+    losses: found.losses,
+  };
+}

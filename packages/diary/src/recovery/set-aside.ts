@@ -1,0 +1,50 @@
+import { finishOrDiscard } from "../backup/sink.ts";
+import { countSteps, type Task } from "../backup/task.ts";
+import { createArchiveWriter } from "../backup/zip-writer.ts";
+import type { Context } from "../context.ts";
+import type { BackupSink } from "../ports.ts";
+
+/** Damaged databases that were set aside, and the photos that only they refer to. */
+export interface SetAside {
+  exists(): Promise<boolean>;
+  /** One ZIP of the files as they are. Finishes the sink, or discards it on failure. */
+  exportTo(sink: BackupSink, task?: Task): Promise<void>;
+  delete(): Promise<void>;
+}
+
+async function photosLeftBehind({ repository, photoFiles }: Context): Promise<string[]> {
+  const createdAt = Date.parse((await repository.milestones.get("created")) ?? "");
+  const owned = new Set(await repository.photos.listFiles());
+  return (await photoFiles.list())
+    .filter(({ fileUri, writtenAt }) => writtenAt < createdAt && !owned.has(fileUri))
+    .map((file) => file.fileUri);
+}
+
+async function writeFiles(context: Context, sink: BackupSink, task: Task): Promise<void> {
+  const { shelf, photoFiles, clock } = context;
+  const files = [
+    ...(await shelf.list()).map((path) => ({ path, store: shelf })),
+    ...(await photosLeftBehind(context)).map((path) => ({ path, store: photoFiles })),
+  ];
+  const archive = createArchiveWriter(sink, new Date(clock()));
+  const step = countSteps(task, files.length);
+  for (const { path, store } of files) {
+    const bytes = await store.read(path);
+    if (bytes) await archive.add(path, bytes, "stored");
+    step();
+  }
+  await archive.finish();
+}
+
+export function createSetAside(context: Context): SetAside {
+  const { shelf, photoRemover } = context;
+  return {
+    exists: async () => (await shelf.list()).length > 0,
+    exportTo: (sink, task = {}) =>
+      photoRemover.holding(() => finishOrDiscard(sink, () => writeFiles(context, sink, task))),
+    delete: async () => {
+      await photoRemover.removeUnowned(await photosLeftBehind(context));
+      await shelf.clear();
+    },
+  };
+}

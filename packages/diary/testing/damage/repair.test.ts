@@ -1,0 +1,211 @@
+import { randomUUID } from "node:crypto";
+import { readFileSync, statSync } from "node:fs";
+import { dirname, join } from "node:path";
+import { MIGRATIONS } from "@meetup/storage/testing";
+import { unzipSync } from "fflate";
+import { describe, expect, test } from "vitest";
+import { eraseClosedDiary, openDiary, setDiaryAside } from "../../src/index.ts";
+import { createMemorySink } from "../memory-backups.ts";
+import { MINA } from "../small-diary.ts";
+import { purposeId } from "../test-diary.ts";
+import { PAGE, phoneWith } from "./damaged-phone.ts";
+
+const fixture = (format) => join(import.meta.dirname, "../upgrades/fixtures", `format-${format}`);
+const LATEST = fixture(MIGRATIONS.length);
+const NO_LOSSES = {
+  meetups: 0,
+  memos: 0,
+  friendNames: 0,
+  purposeLabels: 0,
+  photos: 0,
+  profile: false,
+};
+
+const meetupWith = (memo) => ({
+  id: randomUUID(),
+  startAt: "2027-01-02T10:00",
+  friendIds: [MINA.id],
+  purposeId: purposeId("Meal"),
+  place: "",
+  memo,
+  photos: [],
+});
+
+async function repairAndRead(phone) {
+  const diary = await phone.repair();
+  await diary.close();
+  return { ...(await phone.contents()), losses: diary.repair.losses };
+}
+
+describe.each(MIGRATIONS.map((_, index) => index + 1))("format %i", (format) => {
+  test("with its header and schema gone, it is repaired whole, draft included", async () => {
+    const sound = await phoneWith(fixture(format)).contents();
+    const phone = phoneWith(fixture(format));
+    phone.zeroPage(1);
+    await expect(openDiary(phone.device)).rejects.toMatchObject({ reason: "damaged" });
+
+    const diary = await phone.repair();
+    expect(diary.repair).toMatchObject({ meetups: 2, photos: 3, flaws: [], losses: NO_LOSSES });
+    expect(await diary.drafts.latestId()).not.toBeNull();
+    await diary.close();
+    expect(await phone.contents()).toEqual(sound);
+  });
+
+  test("whichever page is zeroed, every meetup keeps its time and its friends", async () => {
+    const sound = await phoneWith(fixture(format)).contents();
+    const times = ({ meetups }) => meetups.map(({ id, startAt }) => [id, startAt]);
+    for (let page = 1; page <= statSync(join(fixture(format), "diary.db")).size / PAGE; page++) {
+      const phone = phoneWith(fixture(format));
+      phone.zeroPage(page);
+      const repaired = await repairAndRead(phone);
+      expect(times(repaired)).toEqual(times(sound));
+      expect(repaired.meetupFriends).toEqual(sound.meetupFriends);
+      expect(repaired.photos.map(({ id }) => id)).toEqual(sound.photos.map(({ id }) => id));
+    }
+  });
+});
+
+test("meetups whose page is lost come back from the indexes, without their memos", async () => {
+  const phone = phoneWith(LATEST);
+  const { meetups } = await phone.contents();
+  phone.zeroPage(phone.rootOf("meetups"));
+  expect(await repairAndRead(phone)).toMatchObject({
+    meetups: meetups.map((meetup) => ({ ...meetup, memo: "", updatedAt: meetup.createdAt })),
+    losses: { ...NO_LOSSES, memos: 2 },
+  });
+});
+
+test("friends, purposes and a profile that are lost get stand-ins, and are counted", async () => {
+  const phone = phoneWith(LATEST);
+  ["friends", "purposes", "profile"].map(phone.rootOf).forEach(phone.zeroPage);
+  const { friends, purposes, profile, losses } = await repairAndRead(phone);
+  expect(friends.map(({ name }) => name).sort()).toEqual(["? 1", "? 2"]);
+  expect(purposes.filter(({ builtIn }) => !builtIn)).toMatchObject([{ label: "? 1" }]);
+  expect(profile.name).toBe("Me");
+  expect(losses).toEqual({ ...NO_LOSSES, friendNames: 2, purposeLabels: 1, profile: true });
+});
+
+test("saves that are only in the log are repaired, and deleted meetups stay deleted", async () => {
+  const running = phoneWith(LATEST);
+  const diary = await openDiary(running.device);
+  const meetups = Array.from({ length: 40 }, (_, n) =>
+    meetupWith(`기억 ${n} `.repeat(n * 8).trim()),
+  );
+  for (const meetup of meetups) await diary.meetups.save(meetup);
+  for (const { id } of meetups.slice(10, 30)) await diary.meetups.delete(id);
+  await diary.meetups.save(meetupWith("The latest"));
+  const killed = phoneWith(dirname(running.path));
+  await diary.close();
+
+  expect(statSync(`${killed.path}-wal`).size).toBeGreaterThan(0);
+  expect(await repairAndRead(killed)).toEqual({ ...(await running.contents()), losses: NO_LOSSES });
+});
+
+test("a long memo keeps the part before its lost page", async () => {
+  const phone = phoneWith(LATEST);
+  const diary = await openDiary(phone.device);
+  const meetup = meetupWith(`${"🙂".repeat(1990)}The End`);
+  await diary.meetups.save(meetup);
+  await diary.close();
+  phone.zeroPage(Math.ceil(readFileSync(phone.path).indexOf("The End") / PAGE));
+
+  const { meetups, losses } = await repairAndRead(phone);
+  expect(meetups.find(({ id }) => id === meetup.id).memo).toMatch(/^(🙂){500,1989}\uFFFD?$/u);
+  expect(losses.memos).toBe(1);
+});
+
+test("a file of random bytes, or one cut short, still leads to a sound diary", async () => {
+  const noise = (bytes) => bytes.map((_, at) => (at % PAGE ? (at * 7919) % 251 : 13));
+  for (const change of [noise, (bytes) => bytes.subarray(0, 7 * PAGE + 99)]) {
+    const phone = phoneWith(LATEST);
+    phone.spoil(change);
+    await expect(repairAndRead(phone)).resolves.toMatchObject({ profile: { id: "me" } });
+  }
+});
+
+test.each([
+  ["copying it", "shelf", "write"],
+  ["removing it", "databaseFiles", "remove"],
+  ["reading the copy", "photoFiles", "list"],
+  ["marking the repair done", "shelf", "remove"],
+])("a repair that stops while %s loses nothing", async (_, port, method) => {
+  const phone = phoneWith(LATEST);
+  const sound = await phone.contents();
+  phone.zeroPage(1);
+  const stop = () => Promise.reject(new Error("No space left on device"));
+  const failing = { ...phone.device, [port]: { ...phone.device[port], [method]: stop } };
+  await expect(setDiaryAside(failing).then(() => openDiary(failing))).rejects.toThrow();
+
+  const diary = await openDiary(phone.device).catch(phone.repair);
+  expect(diary.repair.meetups).toBe(2);
+  await diary.close();
+  expect(await phone.contents()).toEqual(sound);
+  const next = await openDiary(phone.device);
+  expect(next.repair).toBeNull();
+  await next.close();
+});
+
+test("a diary set aside is exported as it was, with the photos that lost their meetup", async () => {
+  const phone = phoneWith(LATEST);
+  const { photos } = await phone.contents();
+  ["photos", "photosByMeetup"].map(phone.rootOf).forEach(phone.zeroPage);
+  const damaged = new Uint8Array(readFileSync(phone.path));
+  const diary = await phone.repair();
+  expect(diary.repair.losses.photos).toBe(3);
+  await diary.sweep();
+
+  const sink = createMemorySink();
+  await diary.setAside.exportTo(sink);
+  const { "1/diary.db": database, ...others } = unzipSync(sink.bytes());
+  expect(Buffer.compare(database, damaged)).toBe(0);
+  expect(Object.keys(others).sort()).toEqual(photos.map(({ fileUri }) => fileUri).sort());
+
+  await diary.setAside.delete();
+  expect(await diary.setAside.exists()).toBe(false);
+  // The draft's.
+  expect(await phone.device.photoFiles.list()).toHaveLength(1);
+  await diary.close();
+});
+
+describe("Delete all data", () => {
+  async function expectFirstLaunch(phone) {
+    expect(await phone.contents()).toMatchObject({
+      friends: [],
+      meetups: [],
+      profile: { name: "Me" },
+    });
+    expect(await phone.device.photoFiles.list()).toEqual([]);
+    expect(await phone.device.shelf.list()).toEqual([]);
+    expect(readFileSync(phone.path).includes("Mina")).toBe(false);
+  }
+
+  test("works whichever page is zeroed, and removes a diary set aside", async () => {
+    for (let page = 1; page <= statSync(join(LATEST, "diary.db")).size / PAGE; page++) {
+      const phone = phoneWith(LATEST);
+      await phone.device.shelf.write("1/diary.db", Uint8Array.of(1));
+      phone.zeroPage(page);
+      const diary = await openDiary(phone.device).catch(() => null);
+      if (diary) {
+        await diary.erase();
+        expect(await diary.profile.get()).toMatchObject({ name: "Me" });
+        await diary.close();
+      } else await eraseClosedDiary(phone.device);
+      if (!diary) await (await openDiary(phone.device)).close();
+      await expectFirstLaunch(phone);
+    }
+  });
+
+  test("works on a disk too full for the transaction", async () => {
+    const phone = phoneWith(LATEST);
+    const first = await phone.device.connect();
+    const connections = [first];
+    const connect = async () => connections.pop() ?? phone.device.connect();
+    const diary = await openDiary({ ...phone.device, connect });
+    first.beforeStatement = (statement) => {
+      if (statement === "COMMIT") throw new Error("Error code 13: database or disk is full");
+    };
+    await diary.erase();
+    await diary.close();
+    await expectFirstLaunch(phone);
+  });
+});
