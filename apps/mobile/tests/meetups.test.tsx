@@ -60,7 +60,7 @@ test("the list is grouped by month, turns round, and searches as the user types"
 test("a friend on a meetup leads to all the meetups with them", async () => {
   await launchWithThreeMeetups();
   await press(/Park/);
-  await press("Meetups with Joon");
+  await press("Joon");
   expect(places()).toEqual(["Park", "Market"]);
 });
 

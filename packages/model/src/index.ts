@@ -42,7 +42,12 @@ export {
   type FriendDraft,
 } from "./forms/character-form.ts";
 export type { Checked, Problem, Problems } from "./forms/check.ts";
-export { blankMeetupDraft, draftOfMeetup, sameMeetupDraft } from "./forms/meetup-draft.ts";
+export {
+  blankMeetupDraft,
+  draftOfMeetup,
+  sameMeetupDraft,
+  type MeetupPreset,
+} from "./forms/meetup-draft.ts";
 export {
   checkMeetup,
   meetupDraftSchema,
@@ -99,6 +104,17 @@ export {
   type WholeMeetup,
 } from "./restore/differences.ts";
 export { planRestore } from "./restore/plan.ts";
+export {
+  overdueFriends,
+  RHYTHM_DAYS,
+  rhythmOf,
+  roughAge,
+  roughGap,
+  type FriendHistory,
+  type OverdueFriend,
+  type Rhythm,
+  type RoughSpan,
+} from "./rhythm.ts";
 export { foldText } from "./search/fold.ts";
 export { markMatches, type TextRun } from "./search/marks.ts";
 export { matchesSearch, searchable, searchPhrase, searchWords } from "./search/search.ts";

@@ -74,7 +74,7 @@ export function Navigation({ unfinished }: { unfinished: EditorRoute[] }): React
           options={{ presentation: "transparentModal", animation: "fade" }}
         />
         <Stack.Screen name="FriendEditor" getComponent={() => FriendEditorScreen} />
-        <Stack.Screen name="FriendMeetups" getComponent={() => FriendMeetupsScreen} />
+        <Stack.Screen name="Friend" getComponent={() => FriendMeetupsScreen} />
         <Stack.Screen name="MyCharacter" getComponent={() => MyCharacterScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="PurposeEditor" getComponent={() => PurposeEditorScreen} />

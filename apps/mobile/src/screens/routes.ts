@@ -1,4 +1,4 @@
-import type { CharacterDraft, DateKey, FriendDraft } from "@meetup/model";
+import type { CharacterDraft, DateKey, FriendDraft, MeetupPreset } from "@meetup/model";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
@@ -15,10 +15,11 @@ export type StackRoutes = {
   Meetup: { meetupId: string; photoIndex?: number };
   /** Full screen. It keeps the `Meetup` screen whose key is `openerKey` on the same photo. */
   Photos: { meetupId: string; photoIndex: number; openerKey: string };
-  /** With `newOn`, a blank meetup on that day; without, its draft or what is stored. */
+  /** With `newOn`, a new meetup on that day; without, its draft or what is stored. */
   MeetupEditor: {
     meetupId: string;
     newOn?: DateKey;
+    preset?: MeetupPreset;
     focus?: "memo";
     /** To be ticked once they are saved, in the editor that a launch reopened above this one. */
     newFriendId?: string;
@@ -32,7 +33,7 @@ export type StackRoutes = {
     /** What it held when the app was closed. */
     draft?: CharacterDraft;
   };
-  FriendMeetups: { friendId: string };
+  Friend: { friendId: string };
   MyCharacter: undefined;
   Settings: undefined;
   /** A new purpose, if none has the id yet. */

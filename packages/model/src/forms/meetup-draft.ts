@@ -2,6 +2,9 @@ import type { MeetupDetail } from "../views.ts";
 import { dateKeyOf, timeOfDayOf, type DateKey, type WallTime } from "../wall-time.ts";
 import type { MeetupDraft } from "./meetup-form.ts";
 
+/** What a new meetup can start with. */
+export type MeetupPreset = Partial<Pick<MeetupDraft, "friendIds" | "purposeId" | "place">>;
+
 function startingTime(day: DateKey, now: WallTime): string {
   if (day !== dateKeyOf(now)) return "18:00";
   const time = timeOfDayOf(now);

@@ -12,11 +12,13 @@ import { useText } from "../../text/catalogue";
 import type { ScreenProps } from "../routes";
 import { askToDeleteFriend } from "./ask-to-delete-friend";
 import { CharacterForm } from "./CharacterForm";
+import { useOpenFriend } from "./use-open-friend";
 
-export function FriendEditorScreen({ navigation, route }: ScreenProps<"FriendEditor">): ReactNode {
+export function FriendEditorScreen({ route }: ScreenProps<"FriendEditor">): ReactNode {
   const text = useText();
   const { friendId, name = "", meetup, draft } = route.params;
   const dispatch = useAppDispatch();
+  const openFriend = useOpenFriend();
   const { drafts } = useDiary();
   const { data: everyone } = useRecentFriendsQuery();
   const { data: links = 0 } = useFriendLinksQuery(friendId);
@@ -25,10 +27,7 @@ export function FriendEditorScreen({ navigation, route }: ScreenProps<"FriendEdi
   const friend = everyone.find(({ id }) => id === friendId);
   const others = everyone.filter((other) => other !== friend);
   const link = friend && links > 0 && (
-    <Button
-      label={text.friends.seeMeetups(links)}
-      onPress={() => navigation.navigate("FriendMeetups", { friendId })}
-    />
+    <Button label={text.friends.seeMeetups(links)} onPress={() => openFriend(friendId)} />
   );
   return (
     <CharacterForm

@@ -8,8 +8,6 @@ import { RADIUS, SPACE } from "../../theme/tokens";
 
 interface Props extends Pick<PressableProps, "onPress"> {
   name: string;
-  /** For a screen reader, where the name alone would not say what a tap does. */
-  label?: string;
   tone?: Tone;
   width: number;
   /** Makes it a checkbox. */
@@ -18,19 +16,11 @@ interface Props extends Pick<PressableProps, "onPress"> {
 }
 
 /** A picture over a name. */
-export function FriendTile({
-  name,
-  label = name,
-  tone,
-  width,
-  isChecked,
-  onPress,
-  children,
-}: Props): ReactNode {
+export function FriendTile({ name, tone, width, isChecked, onPress, children }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Touch
-      label={label}
+      label={name}
       role={isChecked === undefined ? "button" : "checkbox"}
       aria-checked={isChecked}
       onPress={onPress}

@@ -1,24 +1,23 @@
 import type { FriendFace, MetFriend } from "@meetup/model";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { FriendSummary } from "../../components/FriendSummary";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { SPACE } from "../../theme/tokens";
+import { useOpenFriend } from "../friends/use-open-friend";
 
-/** Leads to that friend's meetups. */
 export function MetFriendLine({ friend, days }: { friend: MetFriend; days: string }): ReactNode {
   const text = useText();
-  const { id: friendId, name, lastMetAt } = friend;
-  const navigation = useNavigation();
+  const { id, name, lastMetAt } = friend;
+  const openFriend = useOpenFriend();
   const lastMet = text.stats.lastMet(useFormats().shortDate(lastMetAt));
   return (
     <Touch
       label={`${name}, ${lastMet}, ${days}`}
-      onPress={() => navigation.navigate("FriendMeetups", { friendId })}
+      onPress={() => openFriend(id)}
       style={styles.line}
     >
       <FriendSummary friend={friend} detail={lastMet} />
@@ -30,10 +29,11 @@ export function MetFriendLine({ friend, days }: { friend: MetFriend; days: strin
 }
 
 export function NewFriendLine({ friend }: { friend: FriendFace }): ReactNode {
+  const openFriend = useOpenFriend();
   return (
-    <View style={styles.line}>
+    <Touch label={friend.name} onPress={() => openFriend(friend.id)} style={styles.line}>
       <FriendSummary friend={friend} />
-    </View>
+    </Touch>
   );
 }
 

@@ -17,6 +17,7 @@ import { purposes } from "./purposes";
 import { reminders } from "./reminders";
 import { review } from "./review";
 import { repair } from "./repair";
+import { rhythm } from "./rhythm";
 import { setAside } from "./set-aside";
 import { settings } from "./settings";
 import { stats } from "./stats";
@@ -43,6 +44,7 @@ export const en = {
   reminders,
   review,
   repair,
+  rhythm,
   setAside,
   settings,
   stats,

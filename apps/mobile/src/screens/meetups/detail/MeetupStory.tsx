@@ -1,5 +1,4 @@
-import type { FriendFace, MeetupDetail } from "@meetup/model";
-import { StackActions, useNavigation } from "@react-navigation/native";
+import type { MeetupDetail } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Character } from "../../../components/Character";
@@ -10,6 +9,7 @@ import { useFormats } from "../../../text/formats";
 import { purposeName } from "../../../text/wording";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";
+import { useOpenFriend } from "../../friends/use-open-friend";
 import { FriendTile } from "../FriendTile";
 import { FRIEND_TILE_GAP, useFriendColumns } from "../use-friend-columns";
 
@@ -20,14 +20,10 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
   const text = useText();
   const { startAt, place, purposeId, purposeLabel, friends, memo } = meetup;
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openFriend = useOpenFriend();
   const { fullDate, time } = useFormats();
   const { width } = useFriendColumns();
   const isPlanned = useIsPlanned(startAt);
-
-  function showMeetupsWith({ id }: FriendFace): void {
-    navigation.dispatch(StackActions.push("FriendMeetups", { friendId: id }));
-  }
 
   return (
     <>
@@ -60,9 +56,8 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
           <FriendTile
             key={friend.id}
             name={friend.name}
-            label={text.list.withFriend(friend.name)}
             width={width}
-            onPress={() => showMeetupsWith(friend)}
+            onPress={() => openFriend(friend.id)}
           >
             <Character look={friend} size={FACE_SIZE} />
           </FriendTile>

@@ -8,10 +8,9 @@ import { useEditorStart } from "./use-editor-start";
 
 export function MeetupEditorScreen({ route }: ScreenProps<"MeetupEditor">): ReactNode {
   const text = useText();
-  const { meetupId, newOn, focus } = route.params;
-  const start = useEditorStart(meetupId, newOn);
+  const start = useEditorStart(route.params);
   if (typeof start === "object")
-    return <MeetupForm start={start} isMemoWanted={focus === "memo"} />;
+    return <MeetupForm start={start} isMemoWanted={route.params.focus === "memo"} />;
   return (
     <NotReady title={text.editor.editTitle}>
       {start === "gone" && <EmptyNote message={text.notices.meetupGone} />}

@@ -1,8 +1,9 @@
-import { blankMeetupDraft, draftOfMeetup, type DateKey, type MeetupDraft } from "@meetup/model";
+import { blankMeetupDraft, draftOfMeetup, type MeetupDraft } from "@meetup/model";
 import { useId, useState } from "react";
 import { useStore } from "react-redux";
 import { useMeetupWithDraftQuery } from "../../../state/queries/meetups";
 import type { AppState } from "../../../state/store";
+import type { StackRoutes } from "../../routes";
 
 export interface EditorStart {
   draft: MeetupDraft;
@@ -14,11 +15,11 @@ export interface EditorStart {
 type Outcome = EditorStart | "gone" | undefined;
 
 /** What the editor opens with, once it has been read. Later changes to the diary don't move it. */
-export function useEditorStart(meetupId: string, newOn: DateKey | undefined): Outcome {
+export function useEditorStart({ meetupId, newOn, preset }: StackRoutes["MeetupEditor"]): Outcome {
   const store = useStore<AppState>();
   const [outcome, setOutcome] = useState<Outcome>(() => {
     if (newOn === undefined) return undefined;
-    const draft = blankMeetupDraft(meetupId, newOn, store.getState().now);
+    const draft = { ...blankMeetupDraft(meetupId, newOn, store.getState().now), ...preset };
     return { draft, untouched: draft, isNew: true };
   });
 

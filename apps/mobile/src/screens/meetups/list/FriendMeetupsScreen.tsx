@@ -8,7 +8,7 @@ import type { ScreenProps } from "../../routes";
 import { MeetupList } from "./MeetupList";
 
 /** By id, so that a namesake's meetups stay out. */
-export function FriendMeetupsScreen({ route }: ScreenProps<"FriendMeetups">): ReactNode {
+export function FriendMeetupsScreen({ route }: ScreenProps<"Friend">): ReactNode {
   const text = useText();
   const { friendId } = route.params;
   const { currentData: friend } = useFriendQuery(friendId);

@@ -1,0 +1,93 @@
+import { byName, compareKeys } from "./names.ts";
+import type { Friend } from "./records/friend.ts";
+import type { FriendFace } from "./views.ts";
+import { daysBetween, type DateKey } from "./wall-time.ts";
+
+/** How many of the latest days met a rhythm is taken from. */
+export const RHYTHM_DAYS = 11;
+const LEAST_DAYS_MET = 3;
+const LEAST_DAYS_UNSEEN = 14;
+const DAYS_OF_REST = 30;
+const MOST_OVERDUE = 3;
+
+export interface Rhythm {
+  lastMetOn: DateKey;
+  daysUnseen: number;
+  /** In days, and perhaps a half. Null until you have met on three days. */
+  usualGap: number | null;
+}
+
+export interface FriendHistory extends FriendFace, Pick<Friend, "archivedAt" | "restedOn"> {
+  /** At least the latest `RHYTHM_DAYS`, in any order. Plans are not among them. */
+  daysMet: readonly DateKey[];
+  hasPlan: boolean;
+  /** Meetups in the last 365 days. */
+  yearCount: number;
+}
+
+export interface OverdueFriend extends FriendHistory, Rhythm {
+  usualGap: number;
+}
+
+function median(values: readonly number[]): number {
+  const sorted = [...values].sort((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return ((sorted[Math.floor(middle)] ?? 0) + (sorted[Math.ceil(middle)] ?? 0)) / 2;
+}
+
+/** Null for someone not met yet. A day counts once, and days after `today` not at all. */
+export function rhythmOf(daysMet: readonly DateKey[], today: DateKey): Rhythm | null {
+  const days = [...new Set(daysMet)]
+    .filter((day) => day <= today)
+    .sort()
+    .slice(-RHYTHM_DAYS);
+  const lastMetOn = days.at(-1);
+  if (lastMetOn === undefined) return null;
+  const gaps = days.slice(1).map((day, index) => daysBetween(days[index] ?? day, day));
+  return {
+    lastMetOn,
+    daysUnseen: daysBetween(lastMetOn, today),
+    usualGap: days.length < LEAST_DAYS_MET ? null : median(gaps),
+  };
+}
+
+function isLeftAlone({ hasPlan, archivedAt, restedOn }: FriendHistory, today: DateKey): boolean {
+  const isResting = restedOn !== null && daysBetween(restedOn, today) < DAYS_OF_REST;
+  return hasPlan || archivedAt !== null || isResting;
+}
+
+/** "It's been a while": the few who have gone unseen for long, by their own rhythm. */
+export function overdueFriends(friends: readonly FriendHistory[], today: DateKey): OverdueFriend[] {
+  return friends
+    .flatMap((friend) => {
+      const rhythm = isLeftAlone(friend, today) ? null : rhythmOf(friend.daysMet, today);
+      if (!rhythm?.usualGap) return [];
+      const { daysUnseen, usualGap } = rhythm;
+      const isOverdue = daysUnseen >= Math.max(LEAST_DAYS_UNSEEN, usualGap * 2);
+      return isOverdue ? { ...friend, ...rhythm, usualGap } : [];
+    })
+    .sort(
+      (a, b) => b.yearCount - a.yearCount || compareKeys(b.lastMetOn, a.lastMetOn) || byName(a, b),
+    )
+    .slice(0, MOST_OVERDUE);
+}
+
+/** A length of time as a person would say it. */
+export interface RoughSpan {
+  unit: "day" | "week" | "month" | "year";
+  count: number;
+}
+
+const DAYS_IN = { day: 1, week: 7, month: 365 / 12, year: 365 };
+
+/** Time that has passed, in whole units and never overstated: 13 days, 9 weeks, 5 months. */
+export function roughAge(days: number): RoughSpan {
+  const unit = days < 14 ? "day" : days < 70 ? "week" : days < 730 ? "month" : "year";
+  return { unit, count: Math.floor(days / DAYS_IN[unit]) };
+}
+
+/** A usual gap, to the nearest unit: six to ten days are a week. */
+export function roughGap(days: number): RoughSpan {
+  const unit = days < 5.5 ? "day" : days < 24.5 ? "week" : days < 335 ? "month" : "year";
+  return { unit, count: Math.round(days / DAYS_IN[unit]) };
+}
