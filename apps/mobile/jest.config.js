@@ -20,6 +20,7 @@ const NEED_BABEL = [
   "react-redux",
   "react-error-boundary",
   "d3-",
+  "htmlparser2|entities|dom(handler|utils|elementtype|-serializer)",
   "@zip\\.js",
 ];
 

@@ -9,7 +9,7 @@ export {
   type ParsedFile,
   type ZippedFile,
 } from "./formats.ts";
-export { collect, type ImportFile } from "./plan/collect.ts";
+export { collect, nameKey, type ImportFile } from "./plan/collect.ts";
 export { NO_CHOICES, type Choices, type Person } from "./plan/people.ts";
 export {
   planImport,

@@ -7,6 +7,7 @@ import { UnderDaySheet } from "../screens/calendar/day/UnderDaySheet";
 import { YearScreen } from "../screens/calendar/year/YearScreen";
 import { FriendEditorScreen } from "../screens/friends/FriendEditorScreen";
 import { MyCharacterScreen } from "../screens/friends/MyCharacterScreen";
+import { ImportScreen } from "../screens/import/ImportScreen";
 import { MeetupScreen } from "../screens/meetups/detail/MeetupScreen";
 import { MeetupEditorScreen } from "../screens/meetups/editor/MeetupEditorScreen";
 import { FriendMeetupsScreen } from "../screens/meetups/list/FriendMeetupsScreen";
@@ -77,6 +78,7 @@ export function Navigation({ unfinished }: { unfinished: EditorRoute[] }): React
         <Stack.Screen name="Friend" getComponent={() => FriendMeetupsScreen} />
         <Stack.Screen name="MyCharacter" getComponent={() => MyCharacterScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Import" getComponent={() => ImportScreen} />
         <Stack.Screen name="PurposeEditor" getComponent={() => PurposeEditorScreen} />
       </Stack.Navigator>
       {isReady && <BrowserBack />}

@@ -36,6 +36,8 @@ export type StackRoutes = {
   Friend: { friendId: string };
   MyCharacter: undefined;
   Settings: undefined;
+  /** Of the file that `pickFile` has just been given. */
+  Import: undefined;
   /** A new purpose, if none has the id yet. */
   PurposeEditor: { purposeId: string };
 };

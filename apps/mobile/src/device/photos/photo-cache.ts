@@ -1,6 +1,6 @@
 // The picker and the resizer each leave their files in a cache folder of their own.
 import { Directory, File, Paths } from "expo-file-system";
-import { deleteIfThere } from "../files";
+import { deleteIfThere, writeWhole } from "../files";
 
 const pickerFolder = (): Directory => new Directory(Paths.cache, "ImagePicker");
 const resizerFolder = (): Directory => new Directory(Paths.cache, "ImageManipulator");
@@ -26,6 +26,14 @@ export function clearPhotoCache(): void {
   mayHoldLeftovers = false;
   tryToDelete(pickerFolder());
   tryToDelete(resizerFolder());
+}
+
+/** Beside the picker's own copies, so that one which a kill leaves behind goes with them. */
+export async function writePickedCopy(name: string, bytes: Uint8Array): Promise<string> {
+  clearPhotoCache();
+  const file = new File(pickerFolder(), name);
+  await writeWhole(file, bytes);
+  return file.uri;
 }
 
 /** Only ever inside the picker's folder: Android can also hand over the user's own file. */

@@ -2,7 +2,7 @@ import type { PickedPhoto } from "@meetup/diary";
 import { chooseFiles } from "../choose-files.web";
 import { formatFor, shrinkPhoto } from "./photo-resizer";
 
-function fromFile(file: File): PickedPhoto {
+export function fromFile(file: File): PickedPhoto {
   const format = formatFor(file.type);
   const url = URL.createObjectURL(file);
   return {

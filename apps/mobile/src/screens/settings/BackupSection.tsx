@@ -8,6 +8,7 @@ import { useAppDispatch } from "../../state/hooks";
 import { useBackupStatusQuery } from "../../state/queries/backups";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
+import { useBringIn } from "../import/use-bring-in";
 import { SetAsideRows } from "./SetAsideRows";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
@@ -15,6 +16,7 @@ import { SettingsSection } from "./SettingsSection";
 export function BackupSection(): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
+  const { startImport } = useBringIn();
   const formats = useFormats();
   const { lastMadeAt, newerMeetups = 0 } = useBackupStatusQuery().data ?? {};
   const last = lastMadeAt && wallTimeAt(Date.parse(lastMadeAt), readTimeZone());
@@ -40,6 +42,12 @@ export function BackupSection(): ReactNode {
           title={text.backup.restoreFrom}
           tone="accent"
           onPress={() => void dispatch(startRestore())}
+        />
+        <SettingsRow
+          title={text.importing.title}
+          detail={text.importing.sources}
+          tone="accent"
+          onPress={() => void startImport()}
         />
         <SetAsideRows />
       </BackupFlow>

@@ -7,6 +7,7 @@ import { erase } from "./erase";
 import { failure } from "./failure";
 import { flaws } from "./flaws";
 import { friends } from "./friends";
+import { importing } from "./importing";
 import { list } from "./list";
 import { meetups } from "./meetups";
 import { notices } from "./notices";
@@ -34,6 +35,7 @@ export const en = {
   failure,
   flaws,
   friends,
+  importing,
   list,
   meetups,
   notices,

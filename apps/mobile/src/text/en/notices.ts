@@ -15,4 +15,7 @@ export const notices = {
   backupFailed: "Couldn't back up",
   restored: "Diary restored",
   restoreFailed: "Couldn't restore",
+  jobRunning: "Wait for the backup or restore to finish.",
+  fileUnreadable: "Couldn't open that file",
+  photosUnread: "Some photos couldn't be opened, so their meetups came in without them.",
 };

@@ -4,5 +4,6 @@ export const undo = {
     meetupDeleted: "Meetup deleted",
     friendDeleted: "Friend deleted",
     purposeDeleted: "Purpose deleted",
+    imported: "Meetups imported",
   },
 };

@@ -10,6 +10,7 @@ import { useToday } from "../../../state/hooks";
 import { useMeetupPages } from "../../../state/queries/meetups";
 import { useText } from "../../../text/catalogue";
 import { READING_WIDTH, SPACE } from "../../../theme/tokens";
+import { BringInOffer } from "../../import/BringInOffer";
 import { useAddMeetup } from "../use-add-meetup";
 import { MeetupList } from "./MeetupList";
 import { OrderButton } from "./OrderButton";
@@ -30,6 +31,7 @@ export function MeetupsScreen(): ReactNode {
     return (
       <Screen header={<Header title={text.common.tabs.Meetups} />}>
         <EmptyNote message={text.list.empty} action={add} />
+        <BringInOffer />
       </Screen>
     );
   }

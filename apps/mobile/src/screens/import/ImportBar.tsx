@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Announcement } from "../../components/Announcement";
+import { Button } from "../../components/Button";
+import { BAR_TEXT_SCALE } from "../../components/Header";
+import { ProgressBar } from "../../components/ProgressBar";
+import { useText } from "../../text/catalogue";
+import { READING_WIDTH, SPACE } from "../../theme/tokens";
+
+interface Props {
+  count: number;
+  /** Why the last tap imported nothing. */
+  obstacle: string | undefined;
+  percent: number | null;
+  onImport(): void;
+}
+
+/** Fixed under the page, so that the last step is never a long scroll away. */
+export function ImportBar({ count, obstacle, percent, onImport }: Props): ReactNode {
+  const { importing } = useText();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { paddingBottom: bottom + SPACE.l }]}>
+      {percent === null ? (
+        <>
+          {obstacle && <Announcement message={obstacle} />}
+          <Button
+            look="filled"
+            label={importing.start(count)}
+            maxTextScale={BAR_TEXT_SCALE}
+            onPress={onImport}
+          />
+        </>
+      ) : (
+        <>
+          <Announcement message={importing.keepOpen} tone="secondary" />
+          <ProgressBar label={importing.writing} percent={percent} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    width: "100%",
+    maxWidth: READING_WIDTH,
+    alignSelf: "center",
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingTop: SPACE.s,
+  },
+});

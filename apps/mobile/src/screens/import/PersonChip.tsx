@@ -1,0 +1,52 @@
+import type { Person } from "@meetup/import";
+import type { ReactNode } from "react";
+import { Character } from "../../components/Character";
+import { Text } from "../../components/Text";
+import { Touch } from "../../components/Touch";
+import { useText } from "../../text/catalogue";
+import { themedStyles } from "../../theme/theme";
+import { RADIUS, SPACE } from "../../theme/tokens";
+
+export function PersonChip({ person, onPress }: { person: Person; onPress(): void }): ReactNode {
+  const styles = useStyles();
+  const { importing } = useText();
+  const { isTicked, look, entryCount } = person;
+  const name = person.isTooLong ? person.written : person.name;
+  return (
+    <Touch
+      role="checkbox"
+      label={importing.person(name, entryCount)}
+      aria-checked={isTicked}
+      onPress={onPress}
+      style={[styles.chip, isTicked && styles.ticked]}
+    >
+      {isTicked && <Character look={look} size={24} />}
+      <Text
+        kind="caption"
+        tone={isTicked ? "accent" : "text"}
+        numberOfLines={1}
+        style={styles.name}
+      >
+        {name}
+      </Text>
+      <Text kind="caption" tone="secondary">
+        {entryCount}
+      </Text>
+    </Touch>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  chip: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.s - 2,
+    paddingHorizontal: SPACE.l - 2,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADIUS.round,
+  },
+  ticked: { paddingLeft: SPACE.s, borderColor: palette.accent, backgroundColor: palette.selection },
+  name: { flexShrink: 1 },
+}));

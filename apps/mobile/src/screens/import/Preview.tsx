@@ -1,0 +1,58 @@
+import type { ImportPlan, PlannedMeetup } from "@meetup/import";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Field } from "../../components/Field";
+import { Text } from "../../components/Text";
+import { useText } from "../../text/catalogue";
+import { themedStyles } from "../../theme/theme";
+import { RADIUS, SPACE } from "../../theme/tokens";
+import { PreviewRow } from "./PreviewRow";
+import { Remarks } from "./Remarks";
+
+const ROWS = 2;
+
+function latestOf(meetups: readonly PlannedMeetup[]): PlannedMeetup[] {
+  const latest: PlannedMeetup[] = [];
+  for (const meetup of meetups) {
+    const at = latest.findIndex(({ entry }) => entry.startAt < meetup.entry.startAt);
+    if (at >= 0 || latest.length < ROWS) latest.splice(at < 0 ? ROWS : at, 0, meetup);
+    latest.length = Math.min(latest.length, ROWS);
+  }
+  return latest;
+}
+
+export function Preview({ plan }: { plan: ImportPlan }): ReactNode {
+  const styles = useStyles();
+  const { importing } = useText();
+  const { meetups, friends, newPurposes, photoCount } = plan;
+  const known = friends.filter(({ friendId }) => friendId).map(({ name }) => name);
+  const totals = [
+    importing.totals(meetups.length, friends.length - known.length, newPurposes.length, photoCount),
+    known.length > 0 ? importing.alreadyFriends(known) : "",
+  ];
+  return (
+    <Field label={importing.preview}>
+      {meetups.length > 0 && (
+        <View style={styles.card}>
+          {latestOf(meetups).map((meetup, at) => (
+            <PreviewRow key={at} meetup={meetup} />
+          ))}
+        </View>
+      )}
+      <Text kind="caption">{meetups.length > 0 ? totals.join(" ").trim() : importing.nothing}</Text>
+      <Remarks remarks={plan.remarks} />
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    gap: SPACE.l,
+    marginBottom: SPACE.xs,
+    padding: SPACE.m,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.card,
+  },
+}));

@@ -1,0 +1,48 @@
+import type { PlannedMeetup } from "@meetup/import";
+import { byName, firstLineOf, yearOf, type MeetupSummary } from "@meetup/model";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { MeetupGlance } from "../../components/MeetupGlance";
+import { Text } from "../../components/Text";
+import { useFormats } from "../../text/formats";
+import { SPACE } from "../../theme/tokens";
+
+function summaryOf({ entry, friends, purpose }: PlannedMeetup): MeetupSummary {
+  return {
+    id: "",
+    createdAt: "",
+    startAt: entry.startAt,
+    place: entry.place,
+    purposeId: purpose.id ?? "",
+    purposeLabel: purpose.label,
+    memoLine: firstLineOf(entry.memo),
+    coverUri: null,
+    friends: friends
+      .flatMap(({ key, name, look }) => (look ? { id: key, name, ...look } : []))
+      .sort(byName),
+  };
+}
+
+/** As the Meetups list will show it, but with its month and year, which is where a misreading shows. */
+export function PreviewRow({ meetup }: { meetup: PlannedMeetup }): ReactNode {
+  const { startAt } = meetup.entry;
+  return (
+    <View style={styles.row}>
+      <View style={styles.day}>
+        <Text kind="small" tone="secondary">
+          {useFormats().shortMonth(startAt)}
+        </Text>
+        <Text kind="title">{Number(startAt.slice(8, 10))}</Text>
+        <Text kind="small" tone="secondary">
+          {yearOf(startAt)}
+        </Text>
+      </View>
+      <MeetupGlance meetup={summaryOf(meetup)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: SPACE.m },
+  day: { minWidth: 36, alignItems: "center" },
+});

@@ -1,0 +1,40 @@
+import type { ImportPlan, Mention } from "@meetup/import";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { SomeOf } from "../../components/SomeOf";
+import { Text } from "../../components/Text";
+import { useText } from "../../text/catalogue";
+import { useFormats } from "../../text/formats";
+import { Disclosure } from "./Disclosure";
+
+const EXCERPT_LENGTH = 200;
+
+/** What is left out or shortened, and why. Each line unfolds into its entries. */
+export function Remarks({ remarks }: Pick<ImportPlan, "remarks">): ReactNode {
+  const { importing } = useText();
+  const formats = useFormats();
+  const lineOf = ({ row, startAt, memo }: Mention): string =>
+    [
+      row && importing.row(row),
+      startAt && formats.shortDate(startAt),
+      memo.slice(0, EXCERPT_LENGTH).replace(/\s+/g, " "),
+    ]
+      .filter(Boolean)
+      .join(" · ");
+
+  return (
+    <View>
+      {[...remarks].map(([remark, mentions]) => (
+        <Disclosure key={remark} title={importing.remarks[remark](mentions.length)}>
+          <SomeOf items={mentions} atFirst={5}>
+            {(mention, at) => (
+              <Text key={at} kind="small" tone="secondary" numberOfLines={2}>
+                {lineOf(mention)}
+              </Text>
+            )}
+          </SomeOf>
+        </Disclosure>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import type { BackupSource, Diary, OpenImport } from "@meetup/diary";
+import type { Choices } from "@meetup/import";
+import { pickBackupFile } from "../device/backup/backup-files";
+import { noteFailure } from "../device/failures/failure-log";
+import { tapLightly } from "../device/haptics";
+import { photoFromBytes } from "../device/photos/photo-from-bytes";
+import type { Catalogue } from "../text/catalogue";
+import { purposeName } from "../text/wording";
+import { tablesChanged, type Table } from "./cache";
+import { isJobRunning, runJob } from "./jobs";
+import { showNotice } from "./notice";
+import type { AppThunk } from "./store";
+import { offerUndo } from "./undoable";
+
+const CHANGED: readonly Table[] = ["friends", "purposes", "meetups"];
+
+// An open file can't travel in a route.
+const picked = new WeakMap<Diary, BackupSource>();
+
+/** Resolves to whether the user chose one. `takePickedFile` then hands it over. */
+export function pickFile(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, diary) => {
+    if (isJobRunning(diary)) dispatch(showNotice("jobRunning"));
+    let source: BackupSource | null = null;
+    await dispatch(
+      runJob(async () => {
+        source = await pickBackupFile().catch((error: unknown) => {
+          noteFailure("import", error);
+          dispatch(showNotice("fileUnreadable"));
+          return null;
+        });
+      }),
+    );
+    if (source) picked.set(diary, source);
+    return source !== null;
+  };
+}
+
+/** The caller closes it. */
+export const takePickedFile =
+  (): AppThunk<BackupSource | undefined> => (_dispatch, _getState, diary) => {
+    const source = picked.get(diary);
+    picked.delete(diary);
+    return source;
+  };
+
+export function readImport(
+  source: BackupSource,
+  text: Catalogue,
+  signal: AbortSignal,
+): AppThunk<Promise<OpenImport | null>> {
+  return (_dispatch, _getState, diary) =>
+    diary.openImport(
+      source,
+      { purposeName: ({ id, label }) => purposeName(text, id, label), photoFrom: photoFromBytes },
+      { signal },
+    );
+}
+
+/** Resolves to whether it was stored. The user has been told of a failure. */
+export function writeImport(
+  opened: OpenImport,
+  choices: Choices,
+  showPercent: (percent: number) => void,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch) => {
+    let isStored = false;
+    await dispatch(
+      runJob(async (job) => {
+        try {
+          const { offer, unreadPhotos } = await opened.write(choices, job.track(showPercent));
+          isStored = true;
+          tapLightly();
+          dispatch(tablesChanged(CHANGED));
+          dispatch(offerUndo({ offer, changed: CHANGED, message: "imported" }));
+          if (unreadPhotos > 0) dispatch(showNotice("photosUnread"));
+        } catch (error) {
+          if (job.signal.aborted) return;
+          noteFailure("import", error);
+          dispatch(showNotice("saveFailed"));
+        }
+      }),
+    );
+    return isStored;
+  };
+}

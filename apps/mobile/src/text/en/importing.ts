@@ -1,0 +1,121 @@
+import type { ImportKind, ImportProblem, Remark } from "@meetup/import";
+import { PHOTO_LIMIT, TEXT_LIMITS } from "@meetup/model";
+import { listOf, meetupCount, photoCount, plural } from "./grammar";
+
+const entries = (count: number): string => plural(count, "1 entry", `${count} entries`);
+const entriesHave = (count: number): string =>
+  plural(count, "1 entry has", `${count} entries have`);
+const andLeftOut = (count: number): string => plural(count, "and is left out", "and are left out");
+
+const SOURCES: Record<ImportKind, string> = {
+  spreadsheet: "Spreadsheet",
+  daylio: "Daylio",
+  calendar: "Calendar",
+};
+const SAVE_AS_CSV = "In your spreadsheet app, choose Save As or Export, and then CSV UTF-8.";
+
+const REFUSALS: Record<Exclude<ImportProblem["cause"], "strayQuote">, string> = {
+  unknown:
+    "Choose a spreadsheet saved as CSV with columns for the date and friends, an export from Daylio, or a calendar's .ics file.",
+  empty: "There are no entries in it.",
+  notUtf8: `It isn't UTF-8 text. ${SAVE_AS_CSV}`,
+  workbook: `It is a workbook, such as Excel's. ${SAVE_AS_CSV}`,
+  damaged: "It is damaged, cut short or locked with a password. Export it again.",
+  unreadable: "It couldn't be read. Copy it to this device, then try again.",
+  tooLarge:
+    "It holds more than an import can take, which is 50 MB of text. Split it into smaller files.",
+  tooManyEntries:
+    "It has more than 100,000 entries, counting each repeat of an event. Split it into smaller files.",
+};
+
+const remarks: Record<Remark, (count: number) => string> = {
+  nobody: (n) => `${entriesHave(n)} nobody in ${plural(n, "it", "them")} ${andLeftOut(n)}`,
+  alreadyHere: (n) => `${entries(n)} ${plural(n, "is", "are")} already in your diary`,
+  noDate: (n) => `${entriesHave(n)} no date that can be read ${andLeftOut(n)}`,
+  extraCells: (n) => `${entriesHave(n)} more cells than there are columns ${andLeftOut(n)}`,
+  cancelled: (n) => `${entries(n)} ${plural(n, "was", "were")} cancelled ${andLeftOut(n)}`,
+  notYetBegun: (n) =>
+    `${entries(n)} ${plural(n, "repeats", "repeat")} only after today ${andLeftOut(n)}`,
+  unreadable: (n) => `${entries(n)} couldn't be read ${andLeftOut(n)}`,
+  unreadTime: (n) => `${entriesHave(n)} a time that can't be read, so 6 in the evening is used`,
+  longPlace: (n) => `${entriesHave(n)} a long place, which is shortened and kept whole in the memo`,
+  longMemo: (n) => `${entriesHave(n)} a memo that is shortened to ${TEXT_LIMITS.memo} characters`,
+  longLabel: (n) =>
+    `${entriesHave(n)} a purpose of more than ${TEXT_LIMITS.label} characters, which goes into the memo`,
+  manyPhotos: (n) => `${entriesHave(n)} more than ${PHOTO_LIMIT} photos, and the rest are left out`,
+  missingPhoto: (n) => `${entriesHave(n)} a photo that isn't in the file`,
+};
+
+export const importing = {
+  title: "Import",
+  sources: "From Daylio, a spreadsheet or a calendar",
+  reading: "Reading the file…",
+  writing: "Importing…",
+  keepOpen: "Nothing is added until all of it is in.",
+  refused: "This file can't be imported",
+  refusal: (problem: ImportProblem): string =>
+    problem.cause === "strayQuote"
+      ? `Row ${problem.row} has a quotation mark that is never closed. Remove it, or save the file again from a spreadsheet app.`
+      : REFUSALS[problem.cause],
+  chooseAnother: "Choose another file",
+
+  /** `years` are the first and the last, or the only one. */
+  source: (kind: ImportKind, count: number, years: readonly number[]): string =>
+    [SOURCES[kind], entries(count), years.join(" to ")].filter(Boolean).join(" · "),
+  questions: {
+    spreadsheet: "Who was there?",
+    daylio: "Which of these are people?",
+    calendar: "Who did you meet?",
+  },
+  hints: {
+    spreadsheet: "Each row with one of them becomes a meetup.",
+    daylio: "Each entry with one of them becomes a meetup.",
+    calendar: "Each event with one of them, as a guest or in its title, becomes a meetup.",
+  },
+  people: "People",
+  others: { spreadsheet: "Others", daylio: "Other activities", calendar: "Guests" },
+  activities: "Activities",
+  all: "All",
+  none: "None",
+  allOf: (group: string): string => `All of ${group}`,
+  noneOf: (group: string): string => `None of ${group}`,
+  person: (name: string, count: number): string => `${name}, ${entries(count)}`,
+  name: "Name",
+  addName: "Add name",
+  longNames: `A name can have ${TEXT_LIMITS.name} characters, so these are shortened.`,
+  nameFor: (written: string): string => `Name for ${written}`,
+
+  whichDay: (cell: string): string => `Which day is ${cell}?`,
+  dayRequired: "Choose the day, so that every date is read the same way",
+  columns: "Columns",
+  columnsRead: (read: readonly string[], unread: readonly string[]): string =>
+    [
+      read.length > 0 && `Reading ${listOf(read)}.`,
+      unread.length > 0 && `Leaving out ${listOf(unread)}.`,
+    ]
+      .filter(Boolean)
+      .join(" "),
+  column: (position: number): string => `Column ${position}`,
+  columnAs: (heading: string, role: string): string => `${heading} → ${role}`,
+  unused: "Leave out",
+
+  preview: "What you will get",
+  nothing: "Nothing yet.",
+  totals: (meetups: number, friends: number, purposes: number, photos: number): string =>
+    `${listOf(
+      [
+        meetupCount(meetups),
+        photos > 0 && photoCount(photos),
+        friends > 0 && plural(friends, "1 new friend", `${friends} new friends`),
+        purposes > 0 && plural(purposes, "1 new purpose", `${purposes} new purposes`),
+      ].filter((part) => part !== false),
+    )}.`,
+  alreadyFriends: (names: readonly string[]): string =>
+    names.length > 3
+      ? `${names.length} of your friends are already here.`
+      : `${listOf(names)} ${plural(names.length, "is", "are")} already here.`,
+  remarks,
+  row: (number: number): string => `Row ${number}`,
+  start: (count: number): string => `Import ${meetupCount(count)}`,
+  nothingToImport: "There is nothing to add. Tick somebody, or see what is left out.",
+};

@@ -1,0 +1,126 @@
+// On iOS and Android.
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { calendarOf, eventOf } from "@meetup/import/testing";
+import { screen } from "@testing-library/react-native";
+import { daylioBackup } from "../../../packages/diary/testing/imports";
+import {
+  database,
+  disk,
+  filePicker,
+  fillIn,
+  launchApp,
+  launchWith,
+  press,
+  resizer,
+} from "./support";
+import { copyFixtureBackup } from "./support/backups";
+import { cachedFiles, storedPictures } from "./support/photos";
+
+async function choose(content, button = "Import") {
+  writeFileSync(join(disk.shared(), "file"), content);
+  filePicker.willChoose("file");
+  await press(button);
+}
+
+const column = (query) => database.query(query).map((row) => Object.values(row)[0]);
+const starts = () => column("SELECT startAt FROM meetups ORDER BY startAt");
+const names = () => column("SELECT name FROM friends ORDER BY name");
+
+test("Daylio's photos go through the resizer, Cancel stops the import, and Undo takes it back", async () => {
+  const picture = Buffer.from(JSON.stringify({ scene: "beach", width: 4000, height: 3000 }));
+  const days = [
+    { at: "2024-03-06T09:05", activities: ["Ava", "coffee"], photos: ["a"] },
+    { at: "2020-01-05", activities: ["Theo"] },
+    { at: "2020-01-04", activities: ["work"], note: "A long day" },
+  ];
+  await launchApp();
+  await press("Meetups", "tab");
+  await choose(daylioBackup(days, { Friends: ["Ava", "Theo"] }, { a: picture }));
+  expect(await screen.findByText("Daylio · 3 entries · 2020 to 2024")).toBeOnTheScreen();
+  await press("Import 0 meetups");
+  expect(screen.getByText(/nothing to add/)).toBeOnTheScreen();
+  await press("All of Friends");
+  expect(screen.getByText("2 meetups, 1 photo and 2 new friends.")).toBeOnTheScreen();
+  await press("1 entry has nobody in it and is left out");
+  expect(screen.getByText("Jan 4, 2020 · A long day")).toBeOnTheScreen();
+
+  resizer.pause();
+  await press("Import 2 meetups");
+  expect(screen.getByRole("progressbar")).toBeOnTheScreen();
+  await press("Cancel");
+  await resizer.resume();
+  expect([starts(), storedPictures()]).toEqual([[], []]);
+
+  await press("Import 2 meetups");
+  expect(await screen.findByRole("button", { name: /Ava/ })).toBeOnTheScreen();
+  expect(starts()).toEqual(["2020-01-05T18:00", "2024-03-06T09:05"]);
+  expect(storedPictures()).toMatchObject([{ scene: "beach", width: 1600, height: 1200 }]);
+  expect(cachedFiles()).toEqual([]);
+
+  await press("Undo");
+  expect([starts(), names(), storedPictures()]).toEqual([[], [], []]);
+});
+
+test("a spreadsheet's dates, columns and long names can be corrected, and a failed write keeps that", async () => {
+  await launchApp();
+  await press("Settings");
+  await choose("Date;Mates\n03/04/2024;Christopher Alexander Smith");
+  await press(/^Mates/);
+  await press("Friends", "radio");
+  await press("Import 1 meetup");
+  expect(screen.getByText(/Choose the day/)).toBeOnTheScreen();
+  await press("Mar 4, 2024", "radio");
+  await fillIn(/^Name for Christopher/, "");
+  await press("Import 1 meetup");
+  expect(starts()).toEqual([]);
+
+  await fillIn(/^Name for Christopher/, "Chris");
+  database.failNextWrite();
+  await press("Import 1 meetup");
+  expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+  await press("Import 1 meetup");
+  expect([starts(), names()]).toEqual([["2024-03-04T18:00"], ["Chris"]]);
+});
+
+test("a calendar finds friends and added names in its titles", async () => {
+  await launchWith({ friends: ["Mina"] });
+  await press("Settings");
+  await choose(
+    calendarOf([
+      eventOf("DTSTART:20240306T030000Z", "SUMMARY:Mina's party", "DESCRIPTION:<b>Cake</b>"),
+      eventOf(
+        "DTSTART:20240307T190000",
+        "RRULE:FREQ=MONTHLY;BYDAY=1TH;COUNT=2",
+        "SUMMARY:Chess with Theo",
+      ),
+    ]),
+  );
+  expect(await screen.findByText("1 meetup. Mina is already here.")).toBeOnTheScreen();
+  await fillIn("Name", "Theo");
+  await press("Add name");
+  expect(screen.getByRole("checkbox", { name: "Theo, 2 entries" })).toBeChecked();
+  await press("Import 3 meetups");
+  expect(starts()).toEqual(["2024-03-05T19:00", "2024-03-07T19:00", "2024-04-04T19:00"]);
+});
+
+test("a refused file says how to save it, and one of our own backups goes to the restore", async () => {
+  await launchApp();
+  await press("Meetups", "tab");
+  await choose(Buffer.from("Date,Who\n2024-03-05,Émile", "latin1"));
+  expect(await screen.findByText(/isn't UTF-8.*CSV UTF-8/)).toBeOnTheScreen();
+  filePicker.willChoose(copyFixtureBackup());
+  await press("Choose another file");
+  await press("Restore");
+  expect(await screen.findByText("Diary restored")).toBeOnTheScreen();
+  expect(cachedFiles()).toEqual([]);
+});
+
+test("an empty diary offers Restore too", async () => {
+  await launchApp();
+  await press("Meetups", "tab");
+  filePicker.willChoose(copyFixtureBackup());
+  await press("Restore from backup");
+  await press("Restore");
+  expect(starts()).toHaveLength(2);
+});
