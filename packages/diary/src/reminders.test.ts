@@ -60,6 +60,19 @@ test("acceptance 7: deleting the meetup cancels its reminder", async () => {
   expect(reminders.state.cancelled).toHaveLength(1);
 });
 
+test("turning reminders on asks for permission, if a meetup is waiting for one", async () => {
+  const { diary, reminders, plan, pending } = await open();
+  reminders.state.permission = "undetermined";
+  await diary.profile.save({ reminderEnabled: false });
+  await plan();
+  await diary.profile.save({ name: "Sol" });
+  expect(reminders.state.timesAsked).toBe(0);
+
+  await diary.profile.save({ reminderEnabled: true });
+  await expect.poll(pending).toHaveLength(1);
+  expect(reminders.state.timesAsked).toBe(1);
+});
+
 test("permission is asked at the first save that needs it, and a refusal schedules nothing", async () => {
   const { diary, reminders, addMeetup, plan, pending, state } = await open();
   Object.assign(reminders.state, { permission: "undetermined", answer: "denied" });

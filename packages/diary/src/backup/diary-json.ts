@@ -1,6 +1,7 @@
 import { timestampField, type DiaryContents, type DiaryRecords } from "@meetup/model";
 import { z } from "zod";
-import { fieldsSchema, mendContents, type MendedContents } from "./mend.ts";
+import { fieldsSchema } from "./mend-list.ts";
+import { mendContents, type MendedContents } from "./mend.ts";
 import { BackupError } from "./problems.ts";
 import { BACKUP_FORMAT, upgradeJson } from "./upgrades.ts";
 

@@ -14,12 +14,13 @@ import {
   PROFILE_ID,
   profileSchema,
   purposeSchema,
+  TEXT_LIMITS,
   type DiaryContents,
   type DiaryRecords,
   type Meetup,
 } from "@meetup/model";
-import { z } from "zod";
 import type { Flaw, RecordKind } from "./flaws.ts";
+import { fieldsSchema, mendList, type Rules } from "./mend-list.ts";
 import {
   friendSpares,
   linkSpares,
@@ -28,7 +29,6 @@ import {
   profileSpares,
   purposeSpares,
   type Fields,
-  type Spares,
 } from "./spares.ts";
 
 /** Records as a damaged database, or an edited `diary.json`, may hold them. */
@@ -39,39 +39,11 @@ export interface MendedContents {
   flaws: Flaw[];
 }
 
-interface Rules<Item> {
-  schema: z.ZodType<Item>;
-  spares?: Spares<NoInfer<Item>>;
-  /** Fields that must agree, and are replaced together if they don't. */
-  pair?: { fields: (keyof NoInfer<Item> & string)[]; agrees(item: NoInfer<Item>): boolean };
-  keyOf(item: NoInfer<Item>): string;
-  /** Whether what it refers to exists. */
-  fits?(item: Item): boolean;
-}
-
-export const fieldsSchema = z.record(z.string(), z.unknown()).catch({});
-const NAME_LENGTH = 50;
 const idOf = ({ id }: { id: string }): string => id;
 
-function repaired<Item>(
-  { schema, spares, pair }: Rules<Item>,
-  value: unknown,
-  now: string,
-): Item | undefined {
-  const fields = fieldsSchema.parse(value);
-  const spare: Fields = spares?.(fields, now) ?? {};
-  const withSpares = (base: Fields, names: readonly string[]): Fields => ({
-    ...base,
-    ...Object.fromEntries(names.map((name) => [name, spare[name]])),
-  });
-  const issues = schema.safeParse(fields).error?.issues ?? [];
-  const patched = withSpares(
-    fields,
-    issues.map(({ path }) => String(path[0])),
-  );
-  const { data } = schema.safeParse(patched);
-  if (!data || !pair || pair.agrees(data)) return data;
-  return schema.safeParse(withSpares(patched, pair.fields)).data;
+function nameOf(text: unknown): string {
+  const letters = typeof text === "string" ? Array.from(text.slice(0, 2 * TEXT_LIMITS.place)) : [];
+  return letters.slice(0, TEXT_LIMITS.place).join("");
 }
 
 /** Whatever the records are, the result restores. Sound ones pass unchanged, and in their order. */
@@ -82,34 +54,16 @@ export function mendContents(raw: RawContents, now: string): MendedContents {
   function note(kind: RecordKind, fate: Flaw["fate"], record: unknown): void {
     const own = fieldsSchema.parse(record);
     const { name, label, place, startAt }: Fields = meetupsById.get(own.meetupId) ?? own;
-    const text = name ?? label ?? place;
     flaws.push({
       kind,
       fate,
-      name:
-        typeof text === "string"
-          ? Array.from(text.slice(0, 2 * NAME_LENGTH))
-              .slice(0, NAME_LENGTH)
-              .join("")
-          : "",
+      name: nameOf(name ?? label ?? place),
       startAt: meetupSchema.shape.startAt.safeParse(startAt).data ?? null,
     });
   }
 
   function mend<Item>(kind: RecordKind, values: readonly unknown[], rules: Rules<Item>): Item[] {
-    const items = new Map<string, Item>();
-    for (const value of values) {
-      const { data } = rules.schema.safeParse(value);
-      const isSound = data !== undefined && rules.pair?.agrees(data) !== false;
-      const item = isSound ? data : repaired(rules, value, now);
-      if (item === undefined || items.has(rules.keyOf(item)) || rules.fits?.(item) === false) {
-        note(kind, "leftOut", value);
-        continue;
-      }
-      if (!isSound) note(kind, "repaired", item);
-      items.set(rules.keyOf(item), item);
-    }
-    return [...items.values()];
+    return mendList(values, rules, now, (fate, record) => note(kind, fate, record));
   }
 
   const [profile = { ...DEFAULT_PREFERENCES, id: PROFILE_ID, createdAt: now }] = mend(

@@ -1,49 +1,23 @@
 import {
   compareWithBackup,
-  photosOnlyIn,
-  pickedSide,
   planRestore,
   type Comparison,
-  type Difference,
+  type Photo,
   type Picks,
 } from "@meetup/model";
 import type { Context } from "../context.ts";
 import type { BackupSource } from "../ports.ts";
 import type { Flaw } from "./flaws.ts";
 import { openBackup } from "./open-backup.ts";
+import { checkPhotos, copyPhotos, filesToCopy, readStock } from "./restore-photos.ts";
 import {
-  checkPhotos,
-  copyPhotos,
-  filesToCopy,
-  readStock,
-  refillsOf,
-  type PhotoStock,
-} from "./restore-photos.ts";
+  createReview,
+  NO_PICKS,
+  summarise,
+  type RestoreReview,
+  type RestoreSummary,
+} from "./review.ts";
 import type { Task } from "./task.ts";
-
-/** What a restore will do, or has done. The first four are what it adds. */
-export interface RestoreSummary {
-  friends: number;
-  purposes: number;
-  meetups: number;
-  photos: number;
-  /** Of those photos, the ones that the backup has no picture for. */
-  photosWithoutFile: number;
-  /** Photos already in the diary that get their lost picture back. */
-  refilledPhotos: number;
-  /** Meetups already in the diary that get a deleted friend or purpose back. */
-  rejoinedMeetups: number;
-  /** Of the records that differ, those that get the backup's version and those that don't. */
-  taken: number;
-  kept: number;
-  /** The diary's photos that the versions taken lack. They are deleted. */
-  droppedPhotos: number;
-}
-
-export interface RestoreReview {
-  summary: RestoreSummary;
-  differences: readonly Difference[];
-}
 
 export interface CheckedBackup {
   exportedAt: string;
@@ -54,7 +28,9 @@ export interface CheckedBackup {
   restore(task?: Task, picks?: Picks): Promise<RestoreSummary>;
 }
 
-const NO_PICKS: Picks = new Map();
+function photosOf(comparison: Comparison, picks: Picks): readonly Photo[] {
+  return planRestore(comparison, picks).records.photos;
+}
 
 /** Throws a `BackupError` for a file that can't be restored. Checking writes nothing. */
 export async function checkBackup(
@@ -66,48 +42,8 @@ export async function checkBackup(
   const backup = await openBackup(source);
   const stockAtCheck = await readStock(context);
   const checked = await checkPhotos(context, backup, stockAtCheck, checkTask);
-  const diaryAtCheck = await repository.contents.readHere();
-
-  function summarise(comparison: Comparison, picks: Picks, stock: PhotoStock): RestoreSummary {
-    const photos = comparison.meetups.flatMap((whole) => whole.photos);
-    const versions = comparison.differences.filter(({ kind }) => kind !== "namesake");
-    const taken = versions.filter((difference) => pickedSide(difference, picks) === "backup");
-    return {
-      friends: comparison.friends.length,
-      purposes: comparison.purposes.length,
-      meetups: comparison.meetups.length,
-      photos: photos.length,
-      photosWithoutFile: photos.filter(({ fileUri }) => !checked.usable.has(fileUri)).length,
-      refilledPhotos: refillsOf(checked, stock).length,
-      rejoinedMeetups: comparison.rejoined.length,
-      taken: taken.length,
-      kept: versions.length - taken.length,
-      droppedPhotos: taken.flatMap((one) =>
-        one.kind === "meetup" ? photosOnlyIn(one.diary, one.backup) : [],
-      ).length,
-    };
-  }
-
-  let compared = {
-    picks: NO_PICKS,
-    comparison: compareWithBackup(diaryAtCheck, backup.contents, NO_PICKS),
-  };
-  function review(picks = NO_PICKS): RestoreReview {
-    const isStale = compared.comparison.differences.some(
-      (one) =>
-        one.kind === "namesake" && pickedSide(one, picks) !== pickedSide(one, compared.picks),
-    );
-    if (isStale)
-      compared = { picks, comparison: compareWithBackup(diaryAtCheck, backup.contents, picks) };
-    const { comparison } = compared;
-    return {
-      summary: summarise(comparison, picks, stockAtCheck),
-      differences: comparison.differences,
-    };
-  }
-
-  const photosOf = (comparison: Comparison, picks: Picks) =>
-    planRestore(comparison, picks).records.photos;
+  const diary = await repository.contents.readHere();
+  const review = createReview(diary, backup.contents, checked, stockAtCheck);
 
   // Files first, then one transaction: until it commits, new files are strays that nothing shows.
   async function restore(task: Task = {}, picks = NO_PICKS): Promise<RestoreSummary> {
@@ -129,9 +65,9 @@ export async function checkBackup(
     const late = filesToCopy(photosOf(comparison, picks), checked, stock).filter(
       (uri) => !copied.has(uri),
     );
-    await copyPhotos(context, backup, late, {}).catch(() => undefined);
+    await copyPhotos(context, backup, late, {}).catch(context.noting("restore"));
     await photoRemover.removeUnowned([...released, ...copies]);
-    return summarise(comparison, picks, stock);
+    return summarise(comparison, picks, checked, stock);
   }
 
   return { exportedAt: backup.exportedAt, flaws: backup.flaws, review, restore };
