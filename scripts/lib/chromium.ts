@@ -6,6 +6,27 @@ import { runProgram } from "./run-program.ts";
 
 const PROGRAM_NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
 
+const UNWANTED_FEATURES = [
+  // Each window would load its own toolbar as web pages, for a quarter of the cost of a launch.
+  "InitialWebUI",
+  "PreloadTopChromeWebUI",
+  "SpareRendererForSitePerProcess",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxFullPopup",
+  "WebUIOmniboxPopup",
+  "WebUIReloadButton",
+  // This list replaces Playwright's, so it repeats what matters from that one.
+  "AimEnabled",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsUpgrades",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+];
+
 /** A phone with a touch screen. Its zone is far from UTC, so a date read as UTC shows. */
 export const phone = {
   viewport: { width: 390, height: 844 },
@@ -50,6 +71,7 @@ export async function chromiumOptions(): Promise<LaunchOptions> {
       "--disable-component-update",
       // With no graphics card, Chromium would emulate one, which costs more than drawing plainly.
       "--disable-gpu",
+      `--disable-features=${UNWANTED_FEATURES.join()}`,
       "--disable-quic",
       "--disable-sync",
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
