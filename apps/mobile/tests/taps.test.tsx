@@ -11,6 +11,7 @@ import {
   press,
   settle,
 } from "./support";
+import { chooseBackup, copyFixtureBackup } from "./support/backups";
 import { tapAt, wait } from "./support/finger";
 
 const button = (name) => screen.getByRole("button", { name });
@@ -67,6 +68,16 @@ test("a second tap neither answers a dialog nor falls through one", async () => 
   await tapAt(button(/Mina$/), 50, 700);
   await settle();
   expect(buttonNames(/Mina$|Joon$|^Edit$/)).toEqual([expect.stringMatching(/Mina$/)]);
+});
+
+test("a double tap on Restore doesn't cancel it", async () => {
+  await launchWith({});
+  await press("Settings");
+  await chooseBackup(copyFixtureBackup());
+  const release = database.holdAnswers();
+  await doubleTap("Restore", "Cancel");
+  await settle(release);
+  expect(screen.getByText("Diary restored")).toBeVisible();
 });
 
 test("no tap moves a chip in the cast", async () => {
