@@ -59,7 +59,7 @@ export function createPhotoImporter(context: Context): PhotoImporter {
       if (!isWanted()) return null;
       onStart();
       return picked.shrink();
-    }).catch(() => null);
+    }).catch(context.noting("photos"));
     picked.release();
     if (!isWanted()) return;
     if (!shrunk) return onEnd(HEIC.test(picked.name) ? "unreadableHeic" : "unreadable");

@@ -20,7 +20,8 @@ export interface ReminderKeeper {
 export function createReminderKeeper(context: Context): ReminderKeeper {
   const { reminders, repository, clock, timeZone } = context;
   const queue = createQueue();
-  const inTurn = (task: () => Promise<void>): Promise<void> => queue(task).catch(() => undefined);
+  const note = (error: unknown): void => void context.noting("reminders")(error);
+  const inTurn = (task: () => Promise<void>): Promise<void> => queue(task).catch(note);
   const settle = (): Promise<void> => inTurn(() => settleReminders(context));
 
   // Outside the queue, as the question can stay on screen for any length of time.
@@ -42,12 +43,12 @@ export function createReminderKeeper(context: Context): ReminderKeeper {
   }
 
   async function settleAndAsk(saved?: Pick<Meetup, "startAt" | "memo">): Promise<void> {
-    await Promise.allSettled([settle(), askIfOwed(saved)]);
+    await Promise.all([settle(), askIfOwed(saved).catch(note)]);
   }
 
   return {
     permission: reminders.permission,
-    requestPermission: () => ask().catch(() => undefined),
+    requestPermission: () => ask().catch(note),
     settle,
     settleAfterSaving: settleAndAsk,
     settleAndAsk: () => settleAndAsk(),

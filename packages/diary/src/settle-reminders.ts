@@ -15,7 +15,7 @@ export function listCandidates(
 
 /** Brings the system's reminders, and the diary's record of them, in line with the rules. */
 export async function settleReminders(context: Context): Promise<void> {
-  const { repository, reminders, reminderText } = context;
+  const { repository, reminders, reminderText, noting } = context;
   const { reminderEnabled, reminderDelayHours } = await repository.profile.get();
   const isOn = reminderEnabled && (await reminders.permission()) === "granted";
   const pending = await reminders.pending();
@@ -42,7 +42,7 @@ export async function settleReminders(context: Context): Promise<void> {
   const staying = new Set(inSystem.filter(shouldStay).map((reminder) => reminder.reminderId));
   for (const { reminderId } of inSystem) {
     // If this fails, the reminder is found again next time.
-    if (!staying.has(reminderId)) await reminders.cancel(reminderId).catch(() => undefined);
+    if (!staying.has(reminderId)) await reminders.cancel(reminderId).catch(noting("reminders"));
   }
   const isInPlace = ({ reminderId }: ReminderRecord): boolean =>
     reminderId !== null && staying.has(reminderId);
@@ -63,7 +63,7 @@ export async function settleReminders(context: Context): Promise<void> {
   for (const { meetup, fireAt } of wanted.filter((want) => !isInPlace(want.meetup))) {
     const reminderId = await reminders
       .schedule(meetup.id, fireAt, reminderText(meetup.place))
-      .catch(() => null);
+      .catch(noting("reminders"));
     if (reminderId === null) continue;
     changed.set(meetup.id, {
       ...meetup,

@@ -17,7 +17,10 @@ export interface Undo {
   withdraw(): Promise<void>;
 }
 
-export function createUndo({ repository, photoRemover }: Context, reminders: ReminderKeeper): Undo {
+export function createUndo(
+  { repository, photoRemover, noting }: Context,
+  reminders: ReminderKeeper,
+): Undo {
   let open: { letGo(): Promise<void> } | null = null;
 
   async function withdraw(): Promise<void> {
@@ -47,7 +50,7 @@ export function createUndo({ repository, photoRemover }: Context, reminders: Rem
       if (open !== own) return;
       await withdraw();
       // What a full disk refuses is done at the next launch.
-      await repository.scrub().catch(() => undefined);
+      await repository.scrub().catch(noting("scrub"));
     }
 
     async function takeBack(): Promise<void> {

@@ -44,7 +44,7 @@ export function causesOf(error: unknown): unknown[] {
 // On every platform expo-sqlite gives SQLite's result code only inside its message. Code 1 is any
 // mistake in a query, and ours are sound, so a name that is missing is missing from the file.
 const DAMAGED =
-  /Error code (11|26):|Error code 1: (no such (table|column)|unsupported file format)/;
+  /Error code (11|26):|Error code 1: .*(no such (table|column)|unsupported file format)/;
 const FULL = /Error code 13:|quota|no (device )?space|out of space|enough space/i;
 
 export function faultOf(error: unknown): Fault | null {

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
+import { noting } from "../device/failures/failure-log";
 import { onReminderTap } from "../device/reminders/reminders";
 import { STORAGE } from "../device/storage-place";
 import { useAppDispatch, useDiary } from "../state/hooks";
@@ -14,7 +15,7 @@ export function ReminderTaps(): null {
   useEffect(() => {
     async function open(meetupId: string): Promise<void> {
       // If the read fails, the editor says so.
-      const isGone = (await diary.meetups.get(meetupId).catch(() => undefined)) === null;
+      const isGone = await diary.meetups.get(meetupId).then((meetup) => !meetup, noting("read"));
       if (!isGone) {
         // Any other editor stays underneath. If this one is already open, it is returned to.
         navigation.navigate("MeetupEditor", { meetupId, focus: "memo" }, { pop: true });

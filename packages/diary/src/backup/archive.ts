@@ -20,7 +20,7 @@ export interface BackupReport {
   losses?: Losses;
 }
 
-interface Holdings extends Pick<Device, "bookStyle" | "timeZone"> {
+interface Holdings extends Pick<Device, "bookStyle" | "timeZone" | "noting"> {
   contents: RawContents;
   photoFiles: Pick<PhotoFiles, "read">;
   exportedAt: string;
@@ -28,7 +28,7 @@ interface Holdings extends Pick<Device, "bookStyle" | "timeZone"> {
 
 /** Writes only what a restore accepts, and reports the rest. The caller finishes the sink. */
 export async function writeArchive(
-  { contents: raw, photoFiles, exportedAt, bookStyle, timeZone }: Holdings,
+  { contents: raw, photoFiles, exportedAt, bookStyle, timeZone, noting }: Holdings,
   sink: BackupSink,
   task: Task,
 ): Promise<BackupReport> {
@@ -44,7 +44,7 @@ export async function writeArchive(
   const meetups = new Map(contents.meetups.map((meetup) => [meetup.id, meetup]));
   const carried = new Set<string>();
   for (const { fileUri, meetupId } of contents.photos) {
-    const bytes = await photoFiles.read(fileUri).catch(() => null);
+    const bytes = await photoFiles.read(fileUri).catch(noting("backup"));
     const health = bytes && bytes.length <= BACKUP_LIMITS.photoBytes ? healthOf(bytes) : "blank";
     if (bytes && health !== "blank") {
       await archive.add(fileUri, bytes, "stored");

@@ -21,7 +21,7 @@ export interface PhotoSource {
  * `photos` before its file is written, so that after a failure the caller knows what to remove.
  */
 export async function copyPhotos(
-  { photoFiles, newId }: Context,
+  { photoFiles, newId, noting }: Context,
   { source, intake }: PhotoSource,
   uses: ImportRecords["photoUses"],
   photos: Photo[],
@@ -34,9 +34,9 @@ export async function copyPhotos(
     const places = waiting.get(name);
     if (!places) continue;
     waiting.delete(name);
-    const bytes = size <= BACKUP_LIMITS.photoBytes ? await read().catch(() => null) : null;
+    const bytes = size <= BACKUP_LIMITS.photoBytes ? await read().catch(noting("import")) : null;
     const picked = bytes && (await intake(bytes));
-    const shrunk = await picked?.shrink().catch(() => null);
+    const shrunk = await picked?.shrink().catch(noting("import"));
     picked?.release();
     if (shrunk === "unstored") throw new WriteError(new Error("A resized photo can't be saved"));
     if (picked && shrunk) {

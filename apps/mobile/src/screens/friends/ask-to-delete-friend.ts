@@ -1,5 +1,6 @@
 import type { FriendFace } from "@meetup/model";
 import { confirm } from "../../device/confirm";
+import { noting } from "../../device/failures/failure-log";
 import { showNotice } from "../../state/notice";
 import { deleteFriend } from "../../state/queries/friends";
 import type { Write } from "../../state/write";
@@ -7,7 +8,7 @@ import type { Catalogue } from "../../text/catalogue";
 
 export function askToDeleteFriend({ id, name }: FriendFace, text: Catalogue): Write {
   return async (dispatch, _getState, diary) => {
-    const links = await diary.friends.countLinks(id).catch(() => null);
+    const links = await diary.friends.countLinks(id).catch(noting("read"));
     if (links === null) {
       dispatch(showNotice("readFailed"));
       return false;
