@@ -1,7 +1,10 @@
+import { readFile } from "node:fs/promises";
 import {
+  chooseBackup,
   control,
   expect,
   expectAccessibleInBothThemes,
+  OLD_BACKUP,
   openApp,
   tap,
   test,
@@ -46,6 +49,14 @@ test.describe("on the smallest phone, in light and dark, axe finds nothing and t
       }
     });
   }
+
+  test("in the review of a restore", async ({ page }) => {
+    await openApp(page, { diary: { friends: ["Mina"] } });
+    await tap(page, "Settings");
+    await chooseBackup(page, await readFile(OLD_BACKUP));
+    await expect(page.getByText("Is this the same Mina?")).toBeVisible();
+    await expectUsable(page);
+  });
 
   test("on each tab", async ({ page }) => {
     await openApp(page, { size: 60 });

@@ -1,6 +1,7 @@
 export { expect } from "@playwright/test";
 export { expectAccessible, expectAccessibleInBothThemes } from "./accessibility.ts";
 export { advanceClock, openApp, restartApp } from "./app.ts";
+export { chooseBackup, OLD_BACKUP } from "./backups.ts";
 export { test } from "./fixtures.ts";
 export { choosePhotos, paint, PRIVATE_NOTE, type PickedFile } from "./pictures.ts";
 export { drag, longPress, pinch, swipe } from "./touch.ts";
