@@ -35,7 +35,7 @@ test("acceptance 11: deleting a friend mentions their 2 meetups, which remain", 
   for (const date of ["2027-01-12", "2027-01-13"])
     await logMeetup(page, { friends: ["Mina"], date });
   await tap(page, "Friends", "tab");
-  await swipe(control(page, /^Mina, 2 meetups/), "left");
+  await swipe(control(page, /^Mina, Last met/), "left");
   await tap(page, "Delete");
   await expect(page.getByRole("alertdialog")).toContainText("2 meetups");
   await answer(page, "Delete");

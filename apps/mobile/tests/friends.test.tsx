@@ -35,7 +35,7 @@ test("acceptance 11: deleting a friend mentions their 2 meetups, which remain", 
     ["2027-02-01T10:00", "Mina"],
   ]);
   await press("Friends", "tab");
-  const row = screen.getByRole("button", { name: "Mina, 1 meetup · Last met Jan 12, 2027" });
+  const row = screen.getByRole("button", { name: "Mina, Last met Jan 12, 2027" });
   await fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "delete" } });
   await settle();
   expect(alerts.current().message).toContain("2 meetups");

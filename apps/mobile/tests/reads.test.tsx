@@ -25,7 +25,7 @@ describe("a screen that can't read says so, has a way back, and can try again", 
   test.each([
     ["Meetups", [], tab("Meetups"), null, MEETUP],
     ["Stats", [], tab("Stats"), null, /^Mina, Last met/],
-    ["Friends", [], tab("Friends"), null, /^Mina, 1 meetup/],
+    ["Friends", [], tab("Friends"), null, "1 meetup with Mina"],
     ["Settings", [], tap("Settings"), "Back", "Add purpose"],
     ["the year", [], tap(/show the year$/), "Close", "Jan, 1 meetup in 2027"],
     ["a day", [], tap(/January 12, 2027/), "Close", MEETUP],
@@ -66,7 +66,9 @@ test("a hidden screen reads nothing, and never shows the old name as it catches 
   await launchWithMeetups([["2027-01-12T12:00", "Mina"]]);
   for (const name of ["Meetups", "Stats"]) await press(name, "tab");
   const statements = await database.statementsDuring(() => rename("Mina", "Nina"));
-  expect(statements.filter((sql) => /hasPhotos|purposeLabel|JOIN purposes/.test(sql))).toEqual([]);
+  expect(statements.filter((sql) => /hasPhotos|memoLine|FROM purposes ORDER/.test(sql))).toEqual(
+    [],
+  );
 
   for (const name of ["Meetups", "Stats", "Calendar"]) {
     const answer = database.holdAnswers();
@@ -101,7 +103,7 @@ test("a list reads a page at a time, and is read again in one query however long
 });
 
 test.each([
-  ["Friends", /^Mina, 2 meetups/],
+  ["Friends", /^2 meetups with Mina/],
   ["Stats", /^Mina, Last met Jan 20, 2027, Today/],
 ])("%s is read again when a plan begins, and not each minute", async (name, afterwards) => {
   await launchWithMeetups([

@@ -38,6 +38,7 @@ export interface Diary {
   purposes: Purposes;
   meetups: Meetups;
   drafts: Drafts;
+  albums: Repository["albums"];
   stats: Repository["stats"];
   reminders: Pick<ReminderKeeper, "permission" | "requestPermission" | "settle">;
   backups: Backups;
@@ -94,6 +95,7 @@ export async function openDiary(device: Device): Promise<Diary> {
     purposes: createPurposes(context, undo),
     meetups: createMeetups(context, reminders, undo),
     drafts: createDrafts(context),
+    albums: repository.albums,
     stats: repository.stats,
     reminders,
     backups: createBackups(context, reminders, inTurn),

@@ -1,5 +1,6 @@
 // Named one by one, so that the app evaluates a module only when it first uses it.
 
+export type { Album, AlbumPhoto } from "./album.ts";
 export { castLedBy, castOf, type CastMember } from "./calendar/cast.ts";
 export {
   isDimmed,
@@ -55,6 +56,7 @@ export {
   type ValidMeetup,
 } from "./forms/meetup-form.ts";
 export { checkPurpose, labelTwin, type PurposeDraft } from "./forms/purpose-form.ts";
+export type { Companion, FriendStory, LastMemo, NextPlan } from "./friend-story.ts";
 export { greetingFor, recentSpan, type Activity, type Greeting } from "./greeting.ts";
 export { groupBy } from "./group-by.ts";
 export { COLOR_COUNT, FACE_COUNT, PHOTO_LIMIT, REMINDER_DELAYS, TEXT_LIMITS } from "./limits.ts";

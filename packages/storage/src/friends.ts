@@ -2,14 +2,17 @@ import {
   byName,
   compareKeys,
   NEW_FRIEND,
+  type Companion,
   type Friend,
   type FriendChanges,
   type FriendOverview,
+  type FriendStory,
   type RecentFriend,
   type WallTime,
 } from "@meetup/model";
 import type { Database } from "./database.ts";
 import { deleteDraft } from "./drafts.ts";
+import { readCompanions, readStory } from "./friend-story.ts";
 import { deleteReversibly, type PutBack, type Reversible } from "./reversible.ts";
 import { onlyRow, type Sql } from "./sql.ts";
 import { friendTable, linkTable, putRecords } from "./tables.ts";
@@ -20,6 +23,9 @@ export interface FriendStore {
   /** Most recently met first. It counts nothing, so a long diary does not slow it. */
   listRecent(now: WallTime): Promise<RecentFriend[]>;
   get(id: string): Promise<Friend | null>;
+  story(id: string, now: WallTime): Promise<FriendStory | null>;
+  /** The few who were most often there too, and at least twice. */
+  companions(id: string, now: WallTime): Promise<Companion[]>;
   /** Every linked meetup, planned ones too. */
   countLinks(id: string): Promise<number>;
   save(friend: FriendChanges, savedAt: string): Promise<void>;
@@ -58,6 +64,8 @@ export function createFriendStore(db: Database): FriendStore {
       );
     },
     get: (id) => db.read((sql) => readFriend(sql, id)),
+    story: (id, now) => db.read((sql) => readStory(sql, id, now)),
+    companions: (id, now) => db.read((sql) => readCompanions(sql, id, now)),
     countLinks: async (id) => {
       const query = "SELECT count(*) AS links FROM meetupFriends WHERE friendId = ?";
       return (await db.read((sql) => onlyRow<{ links: number }>(sql, query, [id]))).links;

@@ -6,7 +6,7 @@ import { expect, test } from "vitest";
 import { openMemoryRepository } from "../testing/index.ts";
 
 const NOW = "2027-01-21T12:00";
-const GROWING = "m|meetups|meetupFriends|link|own|photos";
+const GROWING = "m|meetups|meetupFriends|link|own|photos|p";
 
 async function observe(action, size) {
   const repository = await openMemoryRepository();
@@ -31,6 +31,10 @@ const seeks = {
   "a later page, newest first": (r, { meetup }) => r.meetups.list({ order: "newest" }, meetup),
   "a later page, oldest first": (r, { meetup }) => r.meetups.list({ order: "oldest" }, meetup),
   "a friend's meetups": (r, { friendId }) => r.meetups.list({ order: "newest", friendId }, null),
+  "a friend's story": (r, { friendId }) => r.friends.story(friendId, NOW),
+  "a friend's companions": (r, { friendId }) => r.friends.companions(friendId, NOW),
+  "a friend's photos": (r, { friendId }) => r.albums.photos({ friendId }, 60, 60),
+  "a year's photos": (r) => r.albums.photos({ year: 2026 }, 60, 60),
   "the friends list": (r) => r.friends.list(NOW),
   "the editor's friends": (r) => r.friends.listRecent(NOW),
   "a save": (r, { meetup, friendId }) =>

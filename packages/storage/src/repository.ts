@@ -1,4 +1,5 @@
 import type { DiaryContents, DiaryRecords, Stats, StatsPeriod, WallTime } from "@meetup/model";
+import { createAlbumReads, type AlbumReads } from "./albums.ts";
 import { createContentsStore, type ContentsStore } from "./contents.ts";
 import { createDatabase } from "./database.ts";
 import { createDraftStore, type DraftStore } from "./drafts.ts";
@@ -30,6 +31,7 @@ export interface Repository {
   meetups: MeetupReads & MeetupWrites;
   drafts: DraftStore;
   photos: PhotoStore;
+  albums: AlbumReads;
   reminders: ReminderStore;
   milestones: MilestoneStore;
   contents: ContentsStore;
@@ -75,6 +77,7 @@ export async function openRepository(
     meetups: { ...createMeetupReads(db), ...createMeetupWrites(db) },
     drafts: createDraftStore(db),
     photos: createPhotoStore(db),
+    albums: createAlbumReads(db),
     reminders: createReminderStore(db),
     milestones: createMilestoneStore(db),
     contents: createContentsStore(db),

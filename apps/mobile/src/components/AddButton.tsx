@@ -1,4 +1,6 @@
-import type { ReactNode } from "react";
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use, type ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../theme/theme";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { Icon } from "./Icon";
@@ -9,11 +11,18 @@ const SIZE = 56;
 /** The room that a list leaves at its end, so that its last row clears the button. */
 export const ADD_BUTTON_CLEARANCE = SIZE + SPACE.l * 2;
 
+/** The home bar's height, unless the tab bar already keeps the screen clear of it. */
+export function useFootInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
+
 /** The floating "+". */
 export function AddButton({ label, onPress }: { label: string; onPress(): void }): ReactNode {
   const styles = useStyles();
+  const marginBottom = useFootInset();
   return (
-    <Touch label={label} onPress={onPress} style={styles.button}>
+    <Touch label={label} onPress={onPress} style={[styles.button, { marginBottom }]}>
       <Icon name="plus" tone="onAccent" size={30} />
     </Touch>
   );

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { KeyboardScroll } from "../device/keyboard";
 import { READING_WIDTH } from "../theme/tokens";
-import { ADD_BUTTON_CLEARANCE } from "./AddButton";
+import { ADD_BUTTON_CLEARANCE, useFootInset } from "./AddButton";
 
 interface Props<Item> {
   items: readonly Item[];
@@ -11,6 +11,9 @@ interface Props<Item> {
   renderItem(item: Item): ReactElement;
   /** The list goes back to its top whenever this changes. */
   startsOverOn?: string;
+  /** Scrolls with the rows. It is taken to fill the screen, so few rows are drawn with it at first. */
+  header?: ReactElement;
+  onScroll?(offset: number): void;
   onNearEnd?(): void;
 }
 
@@ -20,9 +23,12 @@ export function RowList<Item>({
   keyOf,
   renderItem,
   startsOverOn,
+  header,
+  onScroll,
   onNearEnd,
 }: Props<Item>): ReactNode {
   const list = useRef<FlatList<Item>>(null);
+  const paddingBottom = ADD_BUTTON_CLEARANCE + useFootInset();
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [startsOverOn]);
   return (
@@ -31,12 +37,15 @@ export function RowList<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderItem(item)}
+      ListHeaderComponent={header}
+      initialNumToRender={header ? 3 : 10}
+      onScroll={({ nativeEvent }) => onScroll?.(nativeEvent.contentOffset.y)}
       onEndReached={() => onNearEnd?.()}
       onEndReachedThreshold={2}
       windowSize={5}
       renderScrollComponent={(props) => <KeyboardScroll {...props} />}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.rows}
+      contentContainerStyle={[styles.rows, { paddingBottom }]}
     />
   );
 }
@@ -46,6 +55,5 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: READING_WIDTH,
     alignSelf: "center",
-    paddingBottom: ADD_BUTTON_CLEARANCE,
   },
 });

@@ -14,13 +14,15 @@ interface Props {
   label: string;
   onPress(): void;
   onDelete(): void;
+  /** A control of its own at the row's end. */
+  beside?: ReactNode;
   children: ReactNode;
 }
 
 const ACTION_WIDTH = 96;
 
 /** A list row that slides left to show Delete, which a screen reader offers as an action. */
-export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNode {
+export function SwipeRow({ label, onPress, onDelete, beside, children }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
   const { offset, swipe, isAside, close, press } = useRowSwipe(ACTION_WIDTH);
@@ -41,7 +43,7 @@ export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNo
             </Text>
           </Touch>
         )}
-        <Animated.View style={slide}>
+        <Animated.View style={[styles.slider, slide]}>
           {/* Gesture Handler's Pressable fires so early that a browser's click hits the next screen. */}
           <Press
             role="button"
@@ -49,10 +51,15 @@ export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNo
             accessibilityActions={[{ name: "delete", label: text.common.delete }]}
             onAccessibilityAction={onDelete}
             onPress={() => press(onPress)}
-            style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.row,
+              beside !== undefined && styles.shortened,
+              pressed && styles.pressed,
+            ]}
           >
             <View style={styles.content}>{children}</View>
           </Press>
+          {beside !== undefined && <View style={styles.beside}>{beside}</View>}
         </Animated.View>
       </View>
     </GestureDetector>
@@ -61,9 +68,18 @@ export function SwipeRow({ label, onPress, onDelete, children }: Props): ReactNo
 
 const useStyles = themedStyles((palette) => ({
   window: { overflow: "hidden" },
-  row: { paddingHorizontal: SPACE.l, backgroundColor: palette.page },
+  slider: { flexDirection: "row", backgroundColor: palette.page },
+  row: { flex: 1, paddingHorizontal: SPACE.l },
+  shortened: { paddingRight: 0 },
+  beside: {
+    marginRight: SPACE.l,
+    paddingLeft: SPACE.s,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.divider,
+  },
   pressed: { backgroundColor: palette.bar },
   content: {
+    flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.m,

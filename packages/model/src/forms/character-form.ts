@@ -9,6 +9,8 @@ const characterDraftSchema = z.object({
   name: z.string(),
   colorIndex: colorField,
   faceIndex: faceField,
+  /** Only a friend has one. */
+  note: z.string().optional(),
 });
 
 /** A friend, or the diary's owner, in the editor. */
@@ -23,7 +25,9 @@ export const friendDraftSchema = z.object({
 
 export type FriendDraft = z.infer<typeof friendDraftSchema>;
 
-const characterSchema = friendSchema.pick({ name: true, colorIndex: true, faceIndex: true });
+const characterSchema = friendSchema
+  .pick({ name: true, colorIndex: true, faceIndex: true, note: true })
+  .partial({ note: true });
 
 export function checkCharacter(draft: CharacterDraft): Checked<CharacterDraft> {
   return checkForm(characterSchema, draft);

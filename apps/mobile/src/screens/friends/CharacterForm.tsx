@@ -47,15 +47,14 @@ export function CharacterForm({
   link,
 }: Props): ReactNode {
   const text = useText();
-  const untouched = { name: start.name, colorIndex: start.colorIndex, faceIndex: start.faceIndex };
   const { draft, problems, refusals, change, submit, finish } = useForm({
-    start: kept ?? untouched,
-    untouched,
+    start: kept ?? start,
+    untouched: start,
     place,
     check: checkCharacter,
     save: onSave,
   });
-  const { name, colorIndex, faceIndex } = draft;
+  const { name, colorIndex, faceIndex, note } = draft;
   const { colors, faces } = text.friends;
   const cleanName = cleanLine(name);
   const namesake = takenNames.find((taken) => compareNames(taken, cleanName) === 0);
@@ -101,6 +100,17 @@ export function CharacterForm({
         onChoose={(index) => change({ faceIndex: index })}
         draw={(index) => <Character look={{ colorIndex, faceIndex: index }} size={44} />}
       />
+      {note !== undefined && (
+        <TextField
+          label={text.friends.note}
+          placeholder={text.friends.noteHint}
+          value={note}
+          limit={TEXT_LIMITS.note}
+          error={problemMessage(text.problems.note, problems.note)}
+          onChangeText={(typed) => change({ note: typed })}
+          multiline
+        />
+      )}
       {onDelete && (
         <View style={styles.foot}>
           <Button

@@ -5,7 +5,7 @@ import { NotReady } from "../../components/NotReady";
 import { useAppDispatch, useDiary } from "../../state/hooks";
 import {
   saveFriend,
-  useFriendLinksQuery,
+  useFriendStoryQuery,
   useRecentFriendsQuery,
 } from "../../state/queries/friends";
 import { useText } from "../../text/catalogue";
@@ -21,19 +21,23 @@ export function FriendEditorScreen({ route }: ScreenProps<"FriendEditor">): Reac
   const openFriend = useOpenFriend();
   const { drafts } = useDiary();
   const { data: everyone } = useRecentFriendsQuery();
-  const { data: links = 0 } = useFriendLinksQuery(friendId);
-  if (!everyone) return <NotReady />;
+  const { currentData: story } = useFriendStoryQuery(friendId);
+  if (!everyone || story === undefined) return <NotReady />;
 
-  const friend = everyone.find(({ id }) => id === friendId);
-  const others = everyone.filter((other) => other !== friend);
-  const link = friend && links > 0 && (
-    <Button label={text.friends.seeMeetups(links)} onPress={() => openFriend(friendId)} />
+  const friend = story?.friend;
+  const others = everyone.filter(({ id }) => id !== friendId);
+  const { colorIndex, faceIndex } = friend ?? newCharacter(others);
+  const link = story && (
+    <Button
+      label={text.friendPage.open(story.friend.name, story.meetupCount)}
+      onPress={() => openFriend(friendId)}
+    />
   );
   return (
     <CharacterForm
       key={friendId}
       title={friend ? text.friends.editTitle : text.friends.newTitle}
-      start={friend ?? { ...newCharacter(others), name }}
+      start={{ name: friend?.name ?? name, colorIndex, faceIndex, note: friend?.note ?? "" }}
       kept={draft}
       place={{
         save: (form) => drafts.saveFriend({ id: friendId, form, meetup }),

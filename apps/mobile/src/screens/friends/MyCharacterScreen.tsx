@@ -11,10 +11,11 @@ export function MyCharacterScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { data: profile } = useProfileQuery();
   if (!profile) return <NotReady title={text.friends.myCharacter} />;
+  const { name, colorIndex, faceIndex } = profile;
   return (
     <CharacterForm
       title={text.friends.myCharacter}
-      start={{ ...profile, name: myName(text, profile.name) }}
+      start={{ name: myName(text, name), colorIndex, faceIndex }}
       onSave={(character) => dispatch(savePreferences(character))}
     />
   );

@@ -1,4 +1,4 @@
-import type { FriendFace } from "@meetup/model";
+import type { FriendChanges } from "@meetup/model";
 import { defineRead } from "../read";
 import { writeWithUndo } from "../undoable";
 import { write, type Write } from "../write";
@@ -20,11 +20,19 @@ export const useRecentFriendsQuery = defineRead(
   (diary, _arg, now) => diary.friends.listRecent(now),
 ).use;
 
-export const useFriendLinksQuery = defineRead("friendLinks", ["meetups"], (diary, id: string) =>
-  diary.friends.countLinks(id),
+export const useFriendStoryQuery = defineRead(
+  "friendStory",
+  ["friends", "meetups", "purposes", "clock"],
+  (diary, id: string, now) => diary.friends.story(id, now),
 ).use;
 
-export const saveFriend = (friend: FriendFace): Write =>
+export const useCompanionsQuery = defineRead(
+  "companions",
+  ["friends", "meetups", "clock"],
+  (diary, id: string, now) => diary.friends.companions(id, now),
+).use;
+
+export const saveFriend = (friend: FriendChanges): Write =>
   write(["friends"], (diary) => diary.friends.save(friend));
 
 export const deleteFriend = (id: string): Write =>

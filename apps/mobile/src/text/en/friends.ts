@@ -1,18 +1,19 @@
 import type { Names, Question } from "../shapes";
 import { common, question } from "./common";
-import { meetupCount, plural } from "./grammar";
+import { plural } from "./grammar";
 
 export const friends = {
   add: "Add friend",
   empty: "Create your first friend",
   notMetYet: "Not met yet",
-  history: (count: number, lastMet: string): string =>
-    `${meetupCount(count)} · Last met ${lastMet}`,
+  lastMet: (day: string): string => `Last met ${day}`,
   newTitle: "New friend",
   editTitle: "Edit friend",
   myCharacter: "My character",
   me: "Me",
   name: "Name",
+  note: "Note",
+  noteHint: "Anything to remember next time",
   color: "Color",
   face: "Face",
   colors: [
@@ -44,7 +45,6 @@ export const friends = {
   preview: (color: string, face: string): string => `${color} ${face}`,
   namesake: (name: string): string =>
     `You already have a friend called ${name}. You can have both.`,
-  seeMeetups: (count: number): string => `See ${meetupCount(count)}`,
   deleteQuestion: (name: string, count: number): Question =>
     question(
       `Delete ${name}?`,

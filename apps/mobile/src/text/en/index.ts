@@ -6,6 +6,7 @@ import { editor } from "./editor";
 import { erase } from "./erase";
 import { failure } from "./failure";
 import { flaws } from "./flaws";
+import { friendPage } from "./friend-page";
 import { friends } from "./friends";
 import { importing } from "./importing";
 import { list } from "./list";
@@ -34,6 +35,7 @@ export const en = {
   erase,
   failure,
   flaws,
+  friendPage,
   friends,
   importing,
   list,

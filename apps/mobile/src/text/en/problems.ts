@@ -7,6 +7,10 @@ export const problems = {
     tooLong: `Name can have at most ${TEXT_LIMITS.name} characters`,
     invalid: "Name is not valid",
   },
+  note: {
+    tooLong: `Note can have at most ${TEXT_LIMITS.note} characters`,
+    invalid: "Note is not valid",
+  },
   label: {
     required: "Label is required",
     tooLong: `Label can have at most ${TEXT_LIMITS.label} characters`,

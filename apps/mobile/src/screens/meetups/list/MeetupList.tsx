@@ -1,5 +1,5 @@
 import { monthKeyOf, type MeetupFilter, type MeetupSummary, type MonthKey } from "@meetup/model";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { RowList } from "../../../components/RowList";
 import { Text } from "../../../components/Text";
 import { useMeetupPages } from "../../../state/queries/meetups";
@@ -26,18 +26,19 @@ function MonthHeading({ month }: { month: MonthKey }): ReactNode {
   );
 }
 
-/** Meetups grouped by month, read a page at a time. */
-export function MeetupList({
-  filter,
-  whenEmpty,
-}: {
+interface Props {
   filter: MeetupFilter;
-  whenEmpty: ReactNode;
-}): ReactNode {
+  whenEmpty?: ReactNode;
+  /** Drawn at once, without waiting for the rows. */
+  header?: ReactElement;
+  onScroll?(offset: number): void;
+}
+
+/** Meetups grouped by month, read a page at a time. */
+export function MeetupList({ filter, whenEmpty, header, onScroll }: Props): ReactNode {
   const { meetups, readMore } = useMeetupPages(filter);
-  if (!meetups) return null;
-  const items = withMonthHeadings(meetups);
-  if (items.length === 0) return whenEmpty;
+  const items = withMonthHeadings(meetups ?? []);
+  if (items.length === 0 && !header) return meetups && whenEmpty;
   return (
     <RowList
       items={items}
@@ -46,6 +47,8 @@ export function MeetupList({
       renderItem={(item) =>
         typeof item === "string" ? <MonthHeading month={item} /> : <MeetupRow meetup={item} />
       }
+      header={header}
+      onScroll={onScroll}
       onNearEnd={readMore}
     />
   );

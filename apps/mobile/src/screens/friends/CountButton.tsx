@@ -1,0 +1,51 @@
+import type { FriendOverview } from "@meetup/model";
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { Icon } from "../../components/Icon";
+import { Text } from "../../components/Text";
+import { Touch } from "../../components/Touch";
+import { useText } from "../../text/catalogue";
+import { themedStyles } from "../../theme/theme";
+import { RADIUS, SPACE, TOUCH } from "../../theme/tokens";
+import { useOpenFriend } from "./use-open-friend";
+
+/** On a narrower screen, or with larger text, the number stands alone to leave the name its room. */
+const WORDS_FROM = 350;
+
+/** The end of a friend's row, which opens their page. */
+export function CountButton({ friend }: { friend: FriendOverview }): ReactNode {
+  const styles = useStyles();
+  const text = useText();
+  const openFriend = useOpenFriend();
+  const { width, fontScale } = useWindowDimensions();
+  const { id, name, meetupCount } = friend;
+  return (
+    <Touch
+      label={text.friendPage.open(name, meetupCount)}
+      onPress={() => openFriend(id)}
+      style={styles.target}
+    >
+      <View style={styles.pill}>
+        <Text kind="caption" tone="accent">
+          {width / fontScale < WORDS_FROM ? meetupCount : text.friendPage.count(meetupCount)}
+        </Text>
+        <Icon name="right" size={15} />
+      </View>
+    </Touch>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  target: { flexGrow: 1, justifyContent: "center" },
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xs,
+    minHeight: TOUCH - 4,
+    paddingLeft: SPACE.l - 2,
+    paddingRight: SPACE.s,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADIUS.round,
+  },
+}));

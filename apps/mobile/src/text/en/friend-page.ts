@@ -1,0 +1,19 @@
+import { meetupCount, plural } from "./grammar";
+
+export const friendPage = {
+  open: (name: string, count: number): string => `${meetupCount(count)} with ${name}`,
+  count: meetupCount,
+  since: (count: number, month: string): string =>
+    plural(count, `1 meetup, in ${month}`, `${count} meetups since ${month}`),
+  archived: "Archived",
+  empty: (name: string): string => `Your meetups with ${name} will be here.`,
+  /** `day` is a weekday or a date. */
+  next: (days: number, day: string, time: string, purpose: string): string =>
+    `Next: ${["Today", "Tomorrow"][days] ?? day}, ${time} · ${purpose}`,
+  note: "To remember",
+  lastTime: "Last time",
+  lastMemo: "Last memo",
+  months: "The last 12 months",
+  companions: "Often with",
+  companion: (name: string, count: number): string => `${name}, ${meetupCount(count)} together`,
+};

@@ -1,0 +1,14 @@
+import type { PhotoFile } from "./records/photo.ts";
+import type { MeetupSummary } from "./views.ts";
+
+/** All the photos of one friend or one year: the newest meetup's first, each in its own order. */
+export type Album = { friendId: string } | { year: number };
+
+export interface AlbumPhoto
+  extends
+    PhotoFile,
+    Pick<MeetupSummary, "startAt" | "place" | "purposeId" | "purposeLabel" | "friends"> {
+  meetupId: string;
+  /** Its place among that meetup's photos. */
+  order: number;
+}
