@@ -103,7 +103,7 @@ export async function openDiary(device: Device): Promise<Diary> {
       openImport({ context, undo, reminders, inTurn }, source, aids, task),
     newId: device.newId,
     addRecords: async (records) => repository.addRecords(valid(diaryRecordsSchema, records)),
-    photoTray: (photos) => createPhotoTray(importer, device.newId, photos),
+    photoTray: (photos) => createPhotoTray(importer, device, photos),
     sweep: () => sweepPhotos(context, launchedAt).finally(repository.scrub),
     // It waits for a restore that is under way.
     erase: () => inTurn(() => eraseDiary(context, reminders, undo)),

@@ -1,5 +1,6 @@
 import { PHOTO_LIMIT, withItemAt, type PhotoFile, type WallTime } from "@meetup/model";
 import type { ImportFailure, PhotoImporter, PickedPhoto } from "./photo-import.ts";
+import type { Device } from "./ports.ts";
 
 export interface TrayTile {
   id: string;
@@ -57,7 +58,7 @@ const filesOf = (tiles: readonly TrayTile[]): PhotoFile[] =>
 
 export function createPhotoTray(
   importer: PhotoImporter,
-  newId: () => string,
+  { newId, noting }: Pick<Device, "newId" | "noting">,
   photos: readonly PhotoFile[],
 ): PhotoTray {
   let state: TrayState = {
@@ -118,7 +119,7 @@ export function createPhotoTray(
     if (state.isPicking || offered === 0) return;
     // The draft is stored first, because Android may end the app behind the picker.
     await showAndKeep({ isPicking: true, problems: NO_PROBLEMS, hasLostPhotos: false });
-    const picked = await pick(offered).catch(() => null);
+    const picked = await pick(offered).catch(noting("photos"));
     const fitting = picked?.slice(0, room()) ?? [];
     const surplus = picked?.slice(fitting.length) ?? [];
     for (const photo of surplus) photo.release();
@@ -143,7 +144,7 @@ export function createPhotoTray(
     addFrom,
     recoverFrom: (pick) =>
       addFrom(async () => {
-        const found = await pick().catch(() => []);
+        const found = (await pick().catch(noting("photos"))) ?? [];
         show({ hasLostPhotos: found.length === 0 });
         return found;
       }),

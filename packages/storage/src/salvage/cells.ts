@@ -1,5 +1,5 @@
 import type { SqlValue } from "../sql.ts";
-import { PAGE_BYTES, pagesOf, viewOf, type DatabaseImage } from "./pages.ts";
+import { PAGE_BYTES, viewOf, type Pages } from "./pages.ts";
 
 /** One row of a table, or one entry of an index. */
 export interface Cell {
@@ -9,8 +9,6 @@ export interface Cell {
   values: SqlValue[];
   isWhole: boolean;
 }
-
-type Pages = ReadonlyMap<number, Uint8Array>;
 
 const INDEX_BRANCH = 2;
 const INDEX_LEAF = 10;
@@ -86,8 +84,7 @@ function readPayload(pages: Pages, page: Uint8Array, at: number, size: number): 
  * Every cell that can be read, found without the header, the schema or any tree's upper pages.
  * Nothing that was deleted comes back, as `secure_delete` zeroes the pages that it frees.
  */
-export function readCells(image: DatabaseImage): Cell[] {
-  const pages = pagesOf(image);
+export function readCells(pages: Pages): Cell[] {
   const decoder = new TextDecoder();
   const cells: Cell[] = [];
   for (const page of pages.values()) {

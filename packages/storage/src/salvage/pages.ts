@@ -7,6 +7,9 @@ export interface DatabaseImage {
   log: Uint8Array<ArrayBuffer> | null;
 }
 
+/** By their numbers, from 1. */
+export type Pages = ReadonlyMap<number, Uint8Array>;
+
 /** SQLite's default on every platform. The header that says so may be the part that is lost. */
 export const PAGE_BYTES = 4096;
 
@@ -32,12 +35,19 @@ function applyLog(pages: Map<number, Uint8Array>, log: Uint8Array): void {
   }
 }
 
-/** Each page as of the last commit, by its number. */
-export function pagesOf({ main, log }: DatabaseImage): Map<number, Uint8Array> {
+/** As of the last commit. */
+export function pagesOf({ main, log }: DatabaseImage): Pages {
   const pages = new Map<number, Uint8Array>();
   for (let end = PAGE_BYTES; end <= main.length; end += PAGE_BYTES) {
     pages.set(end / PAGE_BYTES, main.subarray(end - PAGE_BYTES, end));
   }
   if (log) applyLog(pages, log);
   return pages;
+}
+
+/** Whether the header, if it can be believed, counts more pages than there are. */
+export function isCutShort(pages: Pages): boolean {
+  const first = pages.get(1);
+  if (!first || String.fromCharCode(...first.subarray(0, 6)) !== "SQLite") return false;
+  return viewOf(first).getUint32(28) > pages.size;
 }

@@ -6,7 +6,7 @@ import {
   type DiaryRecords,
 } from "@meetup/model";
 import { readCells } from "./cells.ts";
-import type { DatabaseImage } from "./pages.ts";
+import { isCutShort, pagesOf, type DatabaseImage } from "./pages.ts";
 import {
   rebuildMeetups,
   rebuildPhotos,
@@ -27,6 +27,8 @@ export interface Losses {
   /** Photos that are no longer in a meetup. */
   photos: number;
   profile: boolean;
+  /** The end of the file is gone, and with it perhaps every trace of some records. */
+  isCutShort: boolean;
 }
 
 /** Rows that belong to one device, and so to no backup. */
@@ -57,7 +59,8 @@ function findLinks(find: Finder): Found[] {
 
 /** Reads a database of any format that SQLite can't. `fileUris` are the photo files on the device. */
 export function salvage(image: DatabaseImage, fileUris: readonly string[], now: string): Salvage {
-  const find = createFinder(readCells(image));
+  const pages = pagesOf(image);
+  const find = createFinder(readCells(pages));
 
   const meetupRows = find("meetups");
   const rebuilt = rebuildMeetups(find, meetupRows);
@@ -120,6 +123,7 @@ export function salvage(image: DatabaseImage, fileUris: readonly string[], now: 
       purposeLabels: lostPurposes.length,
       photos: allPhotos.length - photos.length,
       profile: !profile,
+      isCutShort: isCutShort(pages),
     },
   };
 }

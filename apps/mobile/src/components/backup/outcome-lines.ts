@@ -15,7 +15,9 @@ const LOSSES = ["meetups", "memos", "friendNames", "purposeLabels", "photos"] as
 
 export function lossLines({ repair }: Catalogue, losses: Losses): string[] {
   const lines = LOSSES.flatMap((kind) => (losses[kind] > 0 ? repair.lost[kind](losses[kind]) : []));
-  return losses.profile ? [...lines, repair.lostProfile] : lines;
+  if (losses.profile) lines.push(repair.lostProfile);
+  if (losses.isCutShort) lines.push(repair.cutShort);
+  return lines;
 }
 
 function changeLines(

@@ -43,6 +43,7 @@ export const repair = {
       plural(count, "1 photo lost its meetup.", `${count} photos lost their meetups.`),
   },
   lostProfile: "Your character and your settings couldn't be read.",
+  cutShort: "The end of the file is gone, so more may be missing than can be counted.",
   restoreAdvice: "An earlier backup can fill the gaps: restore it, and choose its versions.",
   backedUpFromDamage: "The diary's file is damaged, so this is all that could still be read.",
   openDiary: "Open diary",
