@@ -1,7 +1,6 @@
 // On iOS and Android.
 import { fireEvent, screen } from "@testing-library/react-native";
 import {
-  addFriend,
   alerts,
   appState,
   back,
@@ -25,8 +24,7 @@ const checked = (role) =>
   screen.queryAllByRole(role, { checked: true }).map(({ props }) => props.accessibilityLabel);
 
 async function openEditor() {
-  await launchApp();
-  await addFriend("Mina");
+  await launchWith({ friends: ["Mina"] });
   await press("Meetups", "tab");
   await press("Add meetup");
 }
@@ -159,8 +157,7 @@ test("Discard works while writes fail, and the draft never comes back", async ()
 });
 
 test("a place used before is one tap away", async () => {
-  await launchApp();
-  await addFriend("Mina");
+  await launchWith({ friends: ["Mina"] });
   await logMeetup({ friends: ["Mina"], place: "Café Lumière" });
   await press("Add meetup");
   await fillIn("Place", "cafe");
@@ -169,8 +166,7 @@ test("a place used before is one tap away", async () => {
 });
 
 test("the pickers keep the date and time that were chosen, at either end of a day", async () => {
-  await launchApp();
-  await addFriend("Mina");
+  await launchWith({ friends: ["Mina"] });
   for (const time of ["00:15", "23:45"])
     await logMeetup({ friends: ["Mina"], date: "2027-03-14", time });
   await logMeetup({ friends: ["Mina"], date: "2027-03-14", time: "02:30" });

@@ -4,15 +4,14 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { disk, photoLibrary } from "../doubles";
 import { toPath } from "../doubles/file-system/uris";
 import { readPicture } from "../doubles/photos/picture";
-import { launchApp } from "./app";
-import { addFriend, fillMeetup } from "./flows";
+import { fillMeetup } from "./flows";
+import { launchWith } from "./seed";
 import { settle } from "./settle";
 import { press } from "./user";
 
 /** Launches, and leaves a new meetup's editor ready to be saved. */
 export async function startMeetup() {
-  await launchApp();
-  await addFriend("Mina");
+  await launchWith({ friends: ["Mina"] });
   await press("Meetups", "tab");
   await press("Add meetup");
   await fillMeetup({ friends: ["Mina"], purpose: "Coffee" });
