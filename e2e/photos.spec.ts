@@ -205,20 +205,31 @@ test("a slow drag most of the way turns the carousel, and a new width keeps its 
       return inView.map((image) => image.naturalWidth);
     });
 
-  await drag(photo(page, "1 of 3"), { dx: -60, dy: 0 }, { restMs: 400 });
-  await swipe(photo(page, "1 of 3"), "left", 340, { restMs: 400 });
+  async function turnPhoneAndBack(expected) {
+    for (const [width, height] of [
+      [640, 390],
+      [390, 844],
+    ]) {
+      await page.setViewportSize({ width, height });
+      await expect.poll(() => control(page, /^Open photo/).boundingBox()).toMatchObject({ width });
+      await expect.poll(widthInView).toEqual([expected]);
+    }
+  }
+
+  await turnPhoneAndBack(401);
+  await drag(photo(page, "1 of 3"), { dx: -60, dy: 0 }, { stepMs: 60 });
+  await expect.poll(widthInView).toEqual([401]);
+  await swipe(photo(page, "1 of 3"), "left", 340, { stepMs: 60 });
   await expect(page.getByText("2 / 3")).toBeVisible();
   await expect.poll(widthInView).toEqual([402]);
+  await swipe(photo(page, "2 of 3"), "left");
+  await expect(page.getByText("3 / 3")).toBeVisible();
 
-  for (const width of [600, 320]) {
-    await page.setViewportSize({ width, height: 844 });
-    await expect.poll(() => photo(page, "2 of 3").boundingBox()).toMatchObject({ width });
-    await expect.poll(widthInView).toEqual([402]);
-  }
-  await tap(page, "Open photo 2 of 3");
+  await turnPhoneAndBack(403);
+  await tap(page, "Open photo 3 of 3");
   await tap(page, "Previous photo");
   await tap(page, "Close");
-  await expect.poll(widthInView).toEqual([401]);
+  await expect.poll(widthInView).toEqual([402]);
 });
 
 test("black writing on a transparent picture can be read in the dark, and in the viewer", async ({

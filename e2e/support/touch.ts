@@ -15,6 +15,8 @@ interface Finger {
 interface Pace {
   /** How long the fingers rest before they move. */
   holdMs?: number;
+  /** The pause before each step. Past 40 ms, the page measures no speed at all. */
+  stepMs?: number;
   /** How long they rest before they lift. Without a rest, the gesture ends in a fling. */
   restMs?: number;
 }
@@ -44,7 +46,7 @@ async function touch(page: Page, fingers: Finger[], pace: Pace = {}): Promise<vo
   await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: pointsAt(0) });
   await sleep(pace.holdMs ?? 0);
   for (let step = 1; step <= STEPS; step++) {
-    await sleep(FRAME_MS);
+    await sleep(pace.stepMs ?? FRAME_MS);
     const touchPoints = pointsAt(step / STEPS);
     await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints });
   }

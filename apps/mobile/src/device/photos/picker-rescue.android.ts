@@ -17,29 +17,28 @@ async function pickAsFiles(): Promise<PickedPhoto[]> {
   });
 }
 
+/** Gives up on a call that stays unanswered once the user is back in the app. */
+function inTime(picking: Promise<PickedPhoto[]>): Promise<PickedPhoto[]> {
+  return new Promise((resolve, reject) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stopWatching = onForeground(() => {
+      stopWatching();
+      timer = setTimeout(() => {
+        reject(new Error("The photo picker never answered"));
+        picking.then((late) => late.forEach((photo) => photo.release()), reject);
+      }, PATIENCE_MS);
+    });
+    void picking.then(resolve, reject).then(() => {
+      stopWatching();
+      clearTimeout(timer);
+    });
+  });
+}
+
 export async function withRescue(pick: () => Promise<PickedPhoto[]>): Promise<PickedPhoto[]> {
   // The picker is another app's screen, so opening it puts this one in the background.
   let hasOpened = false;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const stops = [
-    onBackground(() => {
-      hasOpened = true;
-      clearTimeout(timer);
-    }),
-  ];
-  const picking = pick();
-  try {
-    const picked = await new Promise<PickedPhoto[]>((resolve, reject) => {
-      function giveUp(): void {
-        reject(new Error("The photo picker never answered"));
-        picking.then((late) => late.forEach((photo) => photo.release()), reject);
-      }
-      stops.push(onForeground(() => (timer = setTimeout(giveUp, PATIENCE_MS))));
-      picking.then(resolve, reject);
-    });
-    return hasOpened || picked.length > 0 ? picked : pickAsFiles();
-  } finally {
-    clearTimeout(timer);
-    for (const stop of stops) stop();
-  }
+  const stopWatching = onBackground(() => (hasOpened = true));
+  const picked = await inTime(pick()).finally(stopWatching);
+  return hasOpened || picked.length > 0 ? picked : pickAsFiles();
 }
