@@ -1,3 +1,4 @@
+import { addDays, FRIEND_ORDERS, orderFriends } from "@meetup/model";
 import { expect, test } from "vitest";
 import { openTestDiary } from "../testing/index.ts";
 
@@ -54,4 +55,71 @@ test("a deleted friend's meetups stay", async () => {
     [],
     ["Joon"],
   ]);
+});
+
+test("the list has each friend's next plan, and three orders", async () => {
+  const { diary, addFriend, addMeetup } = await openTestDiary();
+  const [ava, bo, cy] = [await addFriend("Ava"), await addFriend("Bo"), await addFriend("Cy")];
+  await addFriend("Al");
+  for (const day of ["01-02", "01-03", "03-01", "02-01"])
+    await addMeetup(`2027-${day}T10:00`, [cy]);
+  await addMeetup("2027-01-04T10:00", [ava]);
+  await addMeetup("2027-01-05T10:00", [bo]);
+  const list = await diary.friends.list(NOW);
+  expect(list.map(({ nextPlanAt }) => nextPlanAt)).toEqual([null, null, null, "2027-02-01T10:00"]);
+  expect(FRIEND_ORDERS.map((order) => names(orderFriends(list, order)).join())).toEqual([
+    "Al,Ava,Bo,Cy",
+    "Bo,Ava,Cy,Al",
+    "Cy,Bo,Ava,Al",
+  ]);
+});
+
+test("a friend is overdue by their last eleven days, unless planned, rested or archived", async () => {
+  const { diary, addFriend, addMeetup } = await openTestDiary();
+  const overdue = async (now = NOW) => names(await diary.friends.overdue(now));
+  const [theo, yuki] = [await addFriend("Theo"), await addFriend("Yuki")];
+  for (let week = 0; week < 11; week += 1) {
+    const day = addDays("2027-01-07", -7 * week);
+    await addMeetup(`${day}T10:00`, [theo, yuki]);
+    await addMeetup(`${day}T20:00`, [yuki]);
+  }
+  for (let year = 2000; year < 2020; year += 1) await addMeetup(`${year}-01-01T10:00`, [theo]);
+  expect(await overdue("2027-01-20T23:59")).toEqual([]);
+  expect(await diary.friends.overdue(NOW)).toMatchObject([
+    { name: "Yuki", daysUnseen: 14, usualGap: 7, yearCount: 22 },
+    { name: "Theo", daysUnseen: 14, usualGap: 7, yearCount: 11 },
+  ]);
+
+  await addMeetup("2027-01-21T12:01", [theo]);
+  await diary.friends.rest(yuki);
+  expect(await overdue()).toEqual([]);
+  expect(await overdue("2027-02-19T23:59")).toEqual(["Theo"]);
+  expect(await overdue("2027-02-20T00:00")).toEqual(["Yuki", "Theo"]);
+  await diary.friends.archive(yuki);
+  expect(await overdue("2027-02-20T00:00")).toEqual(["Theo"]);
+});
+
+test("an archived friend keeps their counts, and leaves the unseen lists", async () => {
+  const { diary, addFriend, addMeetup } = await openTestDiary();
+  const cast = await Promise.all(["Earlier", "First", "Last", "Never"].map((it) => addFriend(it)));
+  for (const [index, day] of ["2026-05-01", "2027-01-02", "2027-01-03"].entries())
+    await addMeetup(`${day}T10:00`, [cast[index]]);
+  for (const index of [0, 1, 3]) await diary.friends.archive(cast[index]);
+  expect(await diary.stats("thisMonth", NOW)).toMatchObject({
+    topFriends: [{ name: "Last" }, { name: "First" }],
+    longestUnseen: { name: "Last" },
+    metEarlier: [],
+    neverMet: [],
+  });
+});
+
+test("a list of friends is added whole or not at all, and undone", async () => {
+  const { diary } = await openTestDiary();
+  const list = (...all) =>
+    all.map((name) => ({ id: diary.newId(), name, colorIndex: 0, faceIndex: 0 }));
+  await expect(diary.friends.addAll(list("Ava", "x".repeat(21)))).rejects.toThrow();
+  const offer = await diary.friends.addAll(list("Ava", "Bo"));
+  expect(names(await diary.friends.list(NOW))).toEqual(["Ava", "Bo"]);
+  await offer.undo();
+  expect(await diary.friends.list(NOW)).toEqual([]);
 });

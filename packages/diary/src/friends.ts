@@ -1,21 +1,53 @@
-import { friendChangesSchema, type FriendChanges } from "@meetup/model";
+import {
+  dateKeyOf,
+  friendChangesSchema,
+  friendSchema,
+  mergeSchema,
+  NEW_FRIEND,
+  wallTimeAt,
+  type FriendChanges,
+  type FriendFace,
+  type Merge,
+} from "@meetup/model";
 import type { Repository } from "@meetup/storage";
 import type { Context } from "./context.ts";
 import type { Undo, UndoOffer } from "./undo.ts";
 import { valid } from "./valid.ts";
 
-export interface Friends extends Omit<Repository["friends"], "save" | "delete"> {
+export interface Friends extends Omit<Repository["friends"], "save" | "delete" | "merge"> {
   save(friend: FriendChanges): Promise<void>;
+  /** All or none. */
+  addAll(friends: readonly FriendChanges[]): Promise<UndoOffer>;
+  /** Saves them too. */
+  archive(friend: FriendChanges): Promise<void>;
+  /** Takes them out of "It's been a while" for 30 days. */
+  rest(friend: FriendFace): Promise<void>;
   delete(id: string): Promise<UndoOffer>;
+  merge(merge: Merge): Promise<UndoOffer>;
 }
 
+const NO_RECORDS = { friendMerges: [], purposes: [], meetups: [], meetupFriends: [], photos: [] };
+
 export function createFriends(
-  { repository: { friends }, timestamp }: Context,
+  { repository: { friends, imports }, timestamp, clock, timeZone }: Context,
   undo: Undo,
 ): Friends {
+  const save: Friends["save"] = async (friend) =>
+    friends.save(valid(friendChangesSchema, friend), timestamp());
+
   return {
     ...friends,
-    save: async (friend) => friends.save(valid(friendChangesSchema, friend), timestamp()),
+    save,
+    addAll: async (list) => {
+      const now = timestamp();
+      const added = list.map((friend) =>
+        valid(friendSchema, { ...NEW_FRIEND, ...friend, createdAt: now, updatedAt: now }),
+      );
+      return undo.offer(() => imports.add({ ...NO_RECORDS, friends: added }, () => undefined));
+    },
+    archive: (friend) => save({ ...friend, archivedAt: timestamp() }),
+    rest: (friend) => save({ ...friend, restedOn: dateKeyOf(wallTimeAt(clock(), timeZone())) }),
     delete: (id) => undo.offer(() => friends.delete(id)),
+    merge: (merge) => undo.offer(async () => friends.merge(valid(mergeSchema, merge), timestamp())),
   };
 }

@@ -1,5 +1,12 @@
 // Random things that a user can do, each entered through its form's rules.
-import { checkCharacter, checkMeetup, checkPurpose, REMINDER_DELAYS } from "@meetup/model";
+import {
+  checkCharacter,
+  checkMeetup,
+  checkMerge,
+  checkPurpose,
+  joinNotes,
+  REMINDER_DELAYS,
+} from "@meetup/model";
 import * as fc from "fast-check";
 import type { UndoOffer } from "../src/index.ts";
 import { stateOf, type DiaryState } from "./backup-helpers.ts";
@@ -127,6 +134,16 @@ const remove = fc
     if (record) await settle(await diary[kind].delete(record.id), undoes);
   });
 
+const merge = fc
+  .tuple(fc.nat(9), fc.nat(9), isUndone)
+  .map(([n, m, undoes]): Action => async ({ diary }, { friends }) => {
+    const [friend, heir] = [nth(friends, n), nth(friends, m)];
+    if (!friend || !heir) return;
+    const note = joinNotes(heir.note, friend.note);
+    const form = checkMerge({ friendId: friend.id, intoId: heir.id, note });
+    if (form.ok) await settle(await diary.friends.merge(form.value), undoes);
+  });
+
 export const anyActions = fc.array(
   fc.oneof(
     setCharacter,
@@ -135,6 +152,7 @@ export const anyActions = fc.array(
     { weight: 2, arbitrary: savePurpose },
     { weight: 5, arbitrary: saveMeetup },
     { weight: 3, arbitrary: remove },
+    { weight: 2, arbitrary: merge },
   ),
   { minLength: 3, maxLength: 25, size: "max" },
 );

@@ -55,8 +55,17 @@ export {
   type MeetupDraft,
   type ValidMeetup,
 } from "./forms/meetup-form.ts";
+export { checkMerge, joinNotes, mergeSchema, type Merge } from "./forms/merge-form.ts";
+export { readNames, splitNames } from "./forms/name-list.ts";
 export { checkPurpose, labelTwin, type PurposeDraft } from "./forms/purpose-form.ts";
 export type { Companion, FriendStory, LastMemo, NextPlan } from "./friend-story.ts";
+export {
+  findFriends,
+  FRIEND_ORDERS,
+  isArchived,
+  orderFriends,
+  type FriendOrder,
+} from "./friend-list.ts";
 export { greetingFor, recentSpan, type Activity, type Greeting } from "./greeting.ts";
 export { groupBy } from "./group-by.ts";
 export { COLOR_COUNT, FACE_COUNT, PHOTO_LIMIT, REMINDER_DELAYS, TEXT_LIMITS } from "./limits.ts";

@@ -1,3 +1,4 @@
+import { isArchived } from "./friend-list.ts";
 import { byName, compareKeys } from "./names.ts";
 import type { Purpose } from "./records/purpose.ts";
 import type { FriendFace, FriendOverview } from "./views.ts";
@@ -50,6 +51,7 @@ export interface Stats {
   topFriends: MetFriend[];
   purposes: (PurposeCount & { percent: number })[];
   mostRecent: MetFriend | null;
+  /** This and the two lists below leave out archived friends. */
   longestUnseen: MetFriend | null;
   /** Met before the period but not in it, longest ago first. */
   metEarlier: MetFriend[];
@@ -94,6 +96,7 @@ export function rankTallies(tallies: Tallies, period: StatsPeriod, now: WallTime
       : { ...friend, lastMetAt, daysUnseen: daysBetween(dateKeyOf(lastMetAt), dateKeyOf(now)) },
   );
   const inPeriod = met.filter(({ meetupCount }) => meetupCount > 0).sort(latestFirst);
+  const unseen = met.filter((friend) => !isArchived(friend)).sort(earliestFirst);
 
   // Sorting is stable, so equal counts keep the order that they come in.
   return {
@@ -106,9 +109,11 @@ export function rankTallies(tallies: Tallies, period: StatsPeriod, now: WallTime
       .sort((a, b) => b.count - a.count)
       .map((purpose) => ({ ...purpose, percent: Math.round((purpose.count * 100) / total) })),
     mostRecent: inPeriod[0] ?? null,
-    longestUnseen: [...inPeriod].sort(earliestFirst)[0] ?? null,
-    metEarlier: met.filter(({ meetupCount }) => meetupCount === 0).sort(earliestFirst),
-    neverMet: tallies.friends.filter(({ lastMetAt }) => lastMetAt === null).sort(byName),
+    longestUnseen: unseen.find(({ meetupCount }) => meetupCount > 0) ?? null,
+    metEarlier: unseen.filter(({ meetupCount }) => meetupCount === 0),
+    neverMet: tallies.friends
+      .filter((friend) => friend.lastMetAt === null && !isArchived(friend))
+      .sort(byName),
   };
 }
 

@@ -10,12 +10,16 @@ export type Look = Pick<Friend, "colorIndex" | "faceIndex">;
 
 export type FriendFace = Pick<Friend, "id" | "name" | "colorIndex" | "faceIndex">;
 
-export interface RecentFriend extends FriendFace {
+export interface RecentFriend extends FriendFace, Pick<Friend, "archivedAt"> {
   lastMetAt: WallTime | null;
 }
 
 export interface FriendOverview extends RecentFriend {
   meetupCount: number;
+}
+
+export interface ListedFriend extends FriendOverview {
+  nextPlanAt: WallTime | null;
 }
 
 /** What the calendar needs of a meetup. Here and below, friends are in name order. */

@@ -1,4 +1,4 @@
-import { friendSchema, meetupSchema, photoSchema } from "@meetup/model";
+import { friendSchema, isArchived, meetupSchema, overdueFriends, photoSchema } from "@meetup/model";
 import { expect, test } from "vitest";
 import { sampleDiary } from "./index.ts";
 
@@ -29,4 +29,18 @@ test("the extreme shapes are valid diaries", () => {
   expect(
     meetupFriends.filter(({ meetupId }) => meetupId === meetups[0].id).length,
   ).toBeGreaterThanOrEqual(50);
+});
+
+test("a long diary has notes, overdue friends, an archived one and a merge", () => {
+  const { friends, friendMerges, meetups, meetupFriends } = sampleDiary({ ...options, size: 600 });
+  const days = new Map(meetups.map(({ id, dateKey }) => [id, dateKey]));
+  const histories = friends.map((friend) => {
+    const links = meetupFriends.filter(({ friendId }) => friendId === friend.id);
+    const daysMet = links.map(({ meetupId }) => days.get(meetupId));
+    const hasPlan = daysMet.some((day) => day > options.today);
+    return { ...friend, daysMet, hasPlan, yearCount: links.length };
+  });
+  expect(overdueFriends(histories, options.today).map(({ name }) => name)).toContain("Theo");
+  expect(friends.filter(isArchived)).toMatchObject([{ name: "Omar", note: "Moved to Lisbon." }]);
+  expect(friendMerges).toHaveLength(1);
 });

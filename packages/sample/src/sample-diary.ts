@@ -14,6 +14,7 @@ import {
   type Photo,
   type Purpose,
 } from "@meetup/model";
+import { withStories } from "./friend-stories.ts";
 import { createRandom, type Random } from "./random.ts";
 import { SCENE_SIZE } from "./scenes.ts";
 import { FIRST_NAMES, OCCASIONS } from "./vocabulary.ts";
@@ -36,6 +37,8 @@ export interface SampleOptions {
 
 const PLANNED_DAYS = 12;
 const RECENT_MEETUPS = 150;
+/** In a shorter diary, nobody has had the time to drift. */
+const STORIES_FROM = 250;
 const PARTY_SIZES = [1, 1, 1, 1, 1, 2, 2, 2, 3, 3, 4, 6];
 
 function sampleFriend(random: Random, index: number, createdAt: string): Friend {
@@ -120,5 +123,6 @@ export function sampleDiary(options: SampleOptions): DiaryRecords {
     for (let order = 0; order < photoCount; order += 1)
       photos.push(samplePhoto(random, meetup.id, order));
   }
-  return { friends, friendMerges: [], purposes, meetups, meetupFriends, photos };
+  const records = { friends, friendMerges: [], purposes, meetups, meetupFriends, photos };
+  return size < STORIES_FROM ? records : withStories(records, random, today);
 }

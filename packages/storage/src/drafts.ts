@@ -9,7 +9,7 @@ import { writeReleasingFiles, type ReleasedFiles } from "./photos.ts";
 import type { Sql } from "./sql.ts";
 
 export interface DraftStore {
-  /** Without the friends and the purpose that were deleted since it was stored. */
+  /** Without what was deleted since it was stored, and with merged friends as who they are now. */
   get(meetupId: string): Promise<MeetupDraft | null>;
   latestId(): Promise<string | null>;
   save(draft: MeetupDraft): Promise<ReleasedFiles>;
@@ -19,10 +19,15 @@ export interface DraftStore {
   delete(id: string): Promise<ReleasedFiles>;
 }
 
+const FRIENDS_NOW = `
+  SELECT coalesce(
+    (SELECT id FROM friends WHERE id = value),
+    (SELECT id FROM friendMerges JOIN friends ON id = intoId WHERE friendId = value)
+  ) AS id FROM json_each(form, '$.friendIds')`;
+
 const LIVE_DRAFT = `
   SELECT json_set(form,
-    '$.friendIds', json((SELECT json_group_array(value) FROM json_each(form, '$.friendIds')
-                         WHERE value IN (SELECT id FROM friends))),
+    '$.friendIds', json((SELECT json_group_array(DISTINCT id) FROM (${FRIENDS_NOW}) WHERE id NOTNULL)),
     '$.purposeId', coalesce((SELECT id FROM purposes WHERE id = form ->> 'purposeId'), '')
   ) AS form FROM drafts WHERE id = ? AND kind = 'meetup'`;
 

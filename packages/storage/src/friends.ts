@@ -5,13 +5,17 @@ import {
   type Companion,
   type Friend,
   type FriendChanges,
-  type FriendOverview,
   type FriendStory,
+  type ListedFriend,
+  type Merge,
+  type OverdueFriend,
   type RecentFriend,
   type WallTime,
 } from "@meetup/model";
 import type { Database } from "./database.ts";
 import { deleteDraft } from "./drafts.ts";
+import { readFriendList, readOverdue, RECENT_COLUMNS } from "./friend-list.ts";
+import { mergeFriend, previewMerge, type MergePreview } from "./friend-merges.ts";
 import { readCompanions, readStory } from "./friend-story.ts";
 import { deleteReversibly, type PutBack, type Reversible } from "./reversible.ts";
 import { onlyRow, type Sql } from "./sql.ts";
@@ -19,7 +23,9 @@ import { friendTable, linkTable, putRecords } from "./tables.ts";
 
 export interface FriendStore {
   /** By name, with the meetups up to `now`. */
-  list(now: WallTime): Promise<FriendOverview[]>;
+  list(now: WallTime): Promise<ListedFriend[]>;
+  /** "It's been a while". */
+  overdue(now: WallTime): Promise<OverdueFriend[]>;
   /** Most recently met first. It counts nothing, so a long diary does not slow it. */
   listRecent(now: WallTime): Promise<RecentFriend[]>;
   get(id: string): Promise<Friend | null>;
@@ -30,10 +36,9 @@ export interface FriendStore {
   countLinks(id: string): Promise<number>;
   save(friend: FriendChanges, savedAt: string): Promise<void>;
   delete(id: string): Promise<Reversible>;
+  previewMerge(friendId: string, intoId: string): Promise<MergePreview>;
+  merge(merge: Merge, mergedAt: string): Promise<Reversible>;
 }
-
-const PAST_LINKS = "FROM meetupFriends WHERE friendId = friends.id AND startAt <= ?1";
-const RECENT_COLUMNS = `id, name, colorIndex, faceIndex, (SELECT max(startAt) ${PAST_LINKS}) AS lastMetAt`;
 
 async function readFriend(sql: Sql, id: string): Promise<Friend | null> {
   const [friend] = await friendTable.select(sql, "WHERE id = ?", [id]);
@@ -51,11 +56,8 @@ async function deleteFriend(sql: Sql, id: string): Promise<PutBack> {
 
 export function createFriendStore(db: Database): FriendStore {
   return {
-    list: async (now) => {
-      const query = `SELECT ${RECENT_COLUMNS}, (SELECT count(*) ${PAST_LINKS}) AS meetupCount
-                     FROM friends ORDER BY foldedName`;
-      return (await db.read((sql) => sql.all<FriendOverview>(query, [now]))).sort(byName);
-    },
+    list: (now) => db.read((sql) => readFriendList(sql, now)),
+    overdue: (now) => db.read((sql) => readOverdue(sql, now)),
     listRecent: async (now) => {
       const query = `SELECT ${RECENT_COLUMNS} FROM friends`;
       const friends = await db.read((sql) => sql.all<RecentFriend>(query, [now]));
@@ -77,5 +79,8 @@ export function createFriendStore(db: Database): FriendStore {
         await deleteDraft(sql, changes.id);
       }),
     delete: (id) => deleteReversibly(db, id, (sql) => deleteFriend(sql, id)),
+    previewMerge: (friendId, intoId) => db.read((sql) => previewMerge(sql, friendId, intoId)),
+    merge: (merge, mergedAt) =>
+      deleteReversibly(db, merge.friendId, (sql) => mergeFriend(sql, merge, mergedAt)),
   };
 }

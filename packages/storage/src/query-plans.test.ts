@@ -14,7 +14,11 @@ async function observe(action, size) {
   await repository.addRecords(records);
   const { log, all } = repository.connection;
   log.length = 0;
-  await action(repository, { meetup: records.meetups[20], friendId: records.friends[0].id });
+  await action(repository, {
+    meetup: records.meetups[20],
+    friendId: records.friends[0].id,
+    otherId: records.friends[1].id,
+  });
 
   const statements = log.filter(({ statement }) => !/^(BEGIN|COMMIT)/.test(statement));
   const steps = [];
@@ -36,6 +40,7 @@ const seeks = {
   "a friend's photos": (r, { friendId }) => r.albums.photos({ friendId }, 60, 60),
   "a year's photos": (r) => r.albums.photos({ year: 2026 }, 60, 60),
   "the friends list": (r) => r.friends.list(NOW),
+  "the overdue friends": (r) => r.friends.overdue(NOW),
   "the editor's friends": (r) => r.friends.listRecent(NOW),
   "a save": (r, { meetup, friendId }) =>
     r.meetups.save(
@@ -44,6 +49,8 @@ const seeks = {
     ),
   "deleting a meetup": (r, { meetup }) => r.meetups.delete(meetup.id),
   "deleting a friend": (r, { friendId }) => r.friends.delete(friendId),
+  "merging friends": (r, { friendId, otherId }) =>
+    r.friends.merge({ friendId, intoId: otherId, note: "" }, NOW),
   "deleting a purpose": (r) => r.purposes.delete("custom"),
 };
 

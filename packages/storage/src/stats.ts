@@ -29,7 +29,7 @@ const PURPOSES = `
 
 const LINKS = "FROM meetupFriends WHERE friendId = friends.id";
 const FRIENDS = `
-  SELECT id, name, colorIndex, faceIndex,
+  SELECT id, name, colorIndex, faceIndex, archivedAt,
     (SELECT count(*) ${LINKS} AND startAt BETWEEN ?1 AND ?2) AS meetupCount,
     (SELECT max(startAt) ${LINKS} AND startAt <= ?2) AS lastMetAt
   FROM friends`;

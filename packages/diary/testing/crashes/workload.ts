@@ -21,7 +21,7 @@ import {
   saveWithFiles,
 } from "../small-diary.ts";
 
-export const KINDS = ["save", "delete", "undo", "restore", "import", "migration"] as const;
+export const KINDS = ["save", "delete", "undo", "merge", "restore", "import", "migration"] as const;
 
 export interface Observer {
   /** Before and after each statement, and each write or removal of a photo. */
@@ -125,6 +125,8 @@ export async function runWorkload(
   await step("undo", (await step("delete", diary.meetups.delete(CLIMB.id))).undo());
   await step("undo", (await step("delete", diary.friends.delete(MINA.id))).undo());
   await step("undo", (await step("delete", diary.purposes.delete(CLIMBING.id))).undo());
+  const merge = { friendId: JOON.id, intoId: MINA.id, note: "Both notes" };
+  await step("undo", (await step("merge", diary.friends.merge(merge))).undo());
   await step("delete", (await step("delete", diary.meetups.delete(LUNCH.id))).end());
   await step("restore", restoreInto(diary, backup));
   await step("delete", diary.friends.delete(JOON.id));
@@ -136,6 +138,7 @@ export async function runWorkload(
     "restore",
     restoreInto(diary, backup, ({ kind }) => (kind === "namesake" ? "diary" : "backup")),
   );
+  await step("merge", diary.friends.merge({ ...merge, friendId: fixedId(7) }));
   const daylio = await openFile(diary, makeDaylioBackup(), {
     ...IMPORT_AIDS,
     // As every other photo here, it holds its own id, which is the next one.

@@ -1,0 +1,30 @@
+import { expect, test } from "vitest";
+import { joinNotes } from "./merge-form.ts";
+import { readNames } from "./name-list.ts";
+
+test.each([
+  [" Mina ", ["Mina"]],
+  [" \n\u200b\n, ", []],
+  ["Mina, Joon;Ava\t민준、Sam\n", ["Mina", "Joon", "Ava", "민준", "Sam"]],
+  ["Kim, Mina\r\n\r\nSam\nSam", ["Kim, Mina", "Sam", "Sam"]],
+  ["- [ ] Mina\n• Joon\n-\n12. Ava\n2Pac\nMary-Jo", ["Mina", "Joon", "Ava", "2Pac", "Mary-Jo"]],
+])("%j names %j", (text, names) => {
+  expect(readNames(text)).toEqual({ names, rest: "" });
+});
+
+test("a name that is too long is left over, uncut", () => {
+  const long = "x".repeat(21);
+  expect(readNames(`${long}\nMina\n${long}y`)).toEqual({
+    names: ["Mina"],
+    rest: `${long}\n${long}y`,
+  });
+});
+
+test.each([
+  ["a\n", "b", "a\n\nb"],
+  ["", "b", "b"],
+  ["a", "", "a"],
+  ["a", "a ", "a"],
+])("the notes %j and %j make %j", (kept, added, joined) => {
+  expect(joinNotes(kept, added)).toBe(joined);
+});

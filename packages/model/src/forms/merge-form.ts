@@ -1,0 +1,19 @@
+import type { z } from "zod";
+import { noteField } from "../records/fields.ts";
+import { friendMergeSchema } from "../records/friend.ts";
+import { checkForm, type Checked } from "./check.ts";
+
+/** `friendId` becomes part of `intoId`, whose note is then `note`. */
+export const mergeSchema = friendMergeSchema
+  .extend({ note: noteField })
+  .refine(({ friendId, intoId }) => friendId !== intoId);
+
+export type Merge = z.infer<typeof mergeSchema>;
+
+export const checkMerge = (draft: Merge): Checked<Merge> => checkForm(mergeSchema, draft);
+
+/** Both, whatever their length: the user shortens what doesn't fit. */
+export function joinNotes(kept: string, added: string): string {
+  if (added === "" || added.trim() === kept.trim()) return kept;
+  return kept === "" ? added : `${kept.trimEnd()}\n\n${added.trimStart()}`;
+}

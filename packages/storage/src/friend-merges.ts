@@ -1,0 +1,63 @@
+import type { Merge } from "@meetup/model";
+import type { PutBack } from "./reversible.ts";
+import { onlyRow, type Sql } from "./sql.ts";
+import { friendMergeTable, friendTable, linkTable } from "./tables.ts";
+
+/** Plans count too. */
+export interface MergePreview {
+  /** What the two have between them. */
+  meetupCount: number;
+  /** Those that both are in. */
+  sharedCount: number;
+}
+
+const PREVIEW = `
+  SELECT count(DISTINCT meetupId) AS meetupCount, count(*) - count(DISTINCT meetupId) AS sharedCount
+  FROM meetupFriends WHERE friendId IN (?, ?)`;
+
+// A link that the heir has already is left behind, and goes with its friend.
+const MOVE_LINKS =
+  "UPDATE OR IGNORE meetupFriends SET friendId = ?2 WHERE friendId = ?1 RETURNING meetupId";
+const MOVE_LINKS_BACK = `
+  UPDATE OR IGNORE meetupFriends SET friendId = ?1
+  WHERE friendId = ?2 AND meetupId IN (SELECT value FROM json_each(?3))`;
+
+export function previewMerge(sql: Sql, friendId: string, intoId: string): Promise<MergePreview> {
+  return onlyRow(sql, PREVIEW, [friendId, intoId]);
+}
+
+/** Meetups' drafts need no change: they are read through `friendMerges`. */
+export async function mergeFriend(
+  sql: Sql,
+  { friendId, intoId, note }: Merge,
+  mergedAt: string,
+): Promise<PutBack> {
+  const [friend] = await friendTable.select(sql, "WHERE id = ?", [friendId]);
+  const [heir] = await friendTable.select(sql, "WHERE id = ?", [intoId]);
+  if (!friend || !heir) throw new Error("One of the friends to merge is gone");
+
+  const moved = await sql.all<{ meetupId: string }>(MOVE_LINKS, [friendId, intoId]);
+  const shared = await linkTable.select(sql, "WHERE friendId = ?", [friendId]);
+  const earlier = await friendMergeTable.select(sql, "WHERE intoId = ?", [friendId]);
+  await sql.run("DELETE FROM friends WHERE id = ?", [friendId]);
+  await friendTable.put(sql, [{ ...heir, note, updatedAt: mergedAt }]);
+  await friendMergeTable.put(
+    sql,
+    [...earlier, { friendId }].map((merge) => ({ ...merge, intoId })),
+  );
+
+  return async (later) => {
+    await friendTable.put(later, [friend]);
+    const movedIds = JSON.stringify(moved.map(({ meetupId }) => meetupId));
+    await later.run(MOVE_LINKS_BACK, [friendId, intoId, movedIds]);
+    await linkTable.put(later, shared);
+    await friendMergeTable.put(later, earlier);
+    await later.run("DELETE FROM friendMerges WHERE friendId = ?", [friendId]);
+    // A note that has been edited since stays as it is now.
+    await later.run(
+      `UPDATE friends SET note = ?, updatedAt = iif(updatedAt = ?, ?, updatedAt)
+       WHERE id = ? AND note = ?`,
+      [heir.note, mergedAt, heir.updatedAt, intoId, note],
+    );
+  };
+}
