@@ -34,7 +34,7 @@ test("acceptance 9: the friend met most has the first and larger bubble", async 
   await card(page, "Longest unseen")
     .getByRole("button", { name: /Joon.*30 days/ })
     .tap();
-  await expect(control(page, "Meetups with Joon", "heading")).toBeVisible();
+  await expect(control(page, "Joon", "heading")).toBeVisible();
 });
 
 test("acceptance 10: purposes are ranked, with their percentages", async ({ page }) => {

@@ -32,7 +32,7 @@ describe("a screen that can't read says so, has a way back, and can try again", 
     ["a new meetup", [], tap("Add meetup"), "Cancel", "New friend"],
     ["a meetup", [tab("Meetups")], tap(MEETUP), "Back", "Edit"],
     ["its editor", [tab("Meetups"), tap(MEETUP)], tap("Edit"), "Back", "Save"],
-    ["its friend's meetups", [tab("Meetups"), tap(MEETUP)], tap("Mina"), "Back", MEETUP],
+    ["its friend's page", [tab("Meetups"), tap(MEETUP)], tap("Mina"), "Back", MEETUP],
     ["a friend's editor", [tab("Friends")], tap(/^Mina, /), "Back", "Save"],
   ])("%s", async (_name, before, open, back, wanted) => {
     await launchWithMeetups([["2027-01-12T12:00", "Mina"]]);

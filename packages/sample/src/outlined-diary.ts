@@ -4,13 +4,16 @@ import {
   dateKeyOf,
   FACE_COUNT,
   NEW_FRIEND,
+  photoFileUri,
   type DiaryRecords,
   type Friend,
   type Meetup,
   type MeetupFriend,
+  type Photo,
   type Purpose,
 } from "@meetup/model";
 import { createRandom } from "./random.ts";
+import { SCENE_SIZE } from "./scenes.ts";
 
 interface MeetupOutline extends Partial<Pick<Meetup, "place" | "memo">> {
   startAt: string;
@@ -18,6 +21,8 @@ interface MeetupOutline extends Partial<Pick<Meetup, "place" | "memo">> {
   friends: string[];
   /** A label. One that isn't built in makes a custom purpose. The default is "Coffee". */
   purpose?: string;
+  /** How many. Only the demo edition writes their files. */
+  photos?: number;
 }
 
 /** A diary in the few words that a test cares about. */
@@ -36,6 +41,7 @@ export function outlinedDiary(outline: DiaryOutline): DiaryRecords {
   const purposes: Purpose[] = [];
   const meetups: Meetup[] = [];
   const meetupFriends: MeetupFriend[] = [];
+  const photos: Photo[] = [];
 
   function stamps(index: number): { id: string; createdAt: string; updatedAt: string } {
     const createdAt = new Date(FIRST_LOGGED + index).toISOString();
@@ -61,14 +67,29 @@ export function outlinedDiary(outline: DiaryOutline): DiaryRecords {
 
   for (const friend of outline.friends ?? [])
     addFriend(typeof friend === "string" ? { name: friend } : friend);
-  for (const { friends: names, purpose = "Coffee", ...fields } of outline.meetups ?? []) {
+  for (const {
+    friends: names,
+    purpose = "Coffee",
+    photos: photoCount = 0,
+    ...fields
+  } of outline.meetups ?? []) {
     const rest = { dateKey: dateKeyOf(fields.startAt), purposeId: purposeIdOf(purpose) };
     const meetup = { ...stamps(meetups.length), place: "", memo: "", ...rest, ...fields };
     meetups.push(meetup);
+    for (let order = 0; order < photoCount; order += 1) {
+      const id = random.id();
+      photos.push({
+        id,
+        meetupId: meetup.id,
+        fileUri: photoFileUri(id, "png"),
+        order,
+        ...SCENE_SIZE,
+      });
+    }
     for (const name of names) {
       const friend = friends.find((known) => known.name === name) ?? addFriend({ name });
       meetupFriends.push({ meetupId: meetup.id, friendId: friend.id });
     }
   }
-  return { friends, friendMerges: [], purposes, meetups, meetupFriends, photos: [] };
+  return { friends, friendMerges: [], purposes, meetups, meetupFriends, photos };
 }

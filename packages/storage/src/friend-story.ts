@@ -36,10 +36,10 @@ const STORY = `
     (SELECT json_object(
       'id', id, 'startAt', startAt, 'purposeId', purposeId, 'purposeLabel', purposeLabel) FROM (
       SELECT m.id, m.startAt, m.purposeId, ${PURPOSE_LABEL} ${THEIRS} AND own.startAt > ?2
-      ORDER BY own.startAt, m.createdAt LIMIT 1)) AS nextPlan,
+      ORDER BY own.startAt, m.createdAt, m.id LIMIT 1)) AS nextPlan,
     (SELECT json_object('id', m.id, 'startAt', m.startAt, 'place', m.place, 'memo', m.memo)
       ${THEIRS} AND own.startAt <= ?2 AND m.memo <> ''
-      ORDER BY own.startAt DESC, m.createdAt DESC LIMIT 1) AS lastMemo
+      ORDER BY own.startAt DESC, m.createdAt DESC, m.id DESC LIMIT 1) AS lastMemo
   FROM friends WHERE id = ?1`;
 
 const COMPANIONS = `

@@ -3,20 +3,23 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState, type ReactNode } from "react";
 import { BrowserBack } from "../device/back/BrowserBack";
 import { revealApp } from "../device/host";
+import { AlbumScreen } from "../screens/album/AlbumScreen";
+import { AlbumViewerScreen } from "../screens/album/AlbumViewerScreen";
 import { UnderDaySheet } from "../screens/calendar/day/UnderDaySheet";
 import { YearScreen } from "../screens/calendar/year/YearScreen";
 import { FriendEditorScreen } from "../screens/friends/FriendEditorScreen";
 import { MyCharacterScreen } from "../screens/friends/MyCharacterScreen";
+import { FriendScreen } from "../screens/friends/page/FriendScreen";
 import { ImportScreen } from "../screens/import/ImportScreen";
 import { MeetupScreen } from "../screens/meetups/detail/MeetupScreen";
 import { MeetupEditorScreen } from "../screens/meetups/editor/MeetupEditorScreen";
-import { FriendMeetupsScreen } from "../screens/meetups/list/FriendMeetupsScreen";
 import { PhotosScreen } from "../screens/meetups/photos/PhotosScreen";
 import type { StackRoutes } from "../screens/routes";
 import { PurposeEditorScreen } from "../screens/settings/PurposeEditorScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { useClockWatch } from "../state/queries/clock";
 import { usePalette, useScheme } from "../theme/theme";
+import { PALETTES } from "../theme/tokens";
 import { ReadScope } from "./ReadScope";
 import { ReminderTaps } from "./ReminderTaps";
 import { Tabs } from "./Tabs";
@@ -74,8 +77,23 @@ export function Navigation({ unfinished }: { unfinished: EditorRoute[] }): React
           getComponent={() => PhotosScreen}
           options={{ presentation: "transparentModal", animation: "fade" }}
         />
-        <Stack.Screen name="FriendEditor" getComponent={() => FriendEditorScreen} />
-        <Stack.Screen name="Friend" getComponent={() => FriendMeetupsScreen} />
+        <Stack.Screen
+          name="FriendEditor"
+          getComponent={() => FriendEditorScreen}
+          getId={({ params }) => params.friendId}
+        />
+        <Stack.Screen name="Friend" getComponent={() => FriendScreen} />
+        <Stack.Screen name="Album" getComponent={() => AlbumScreen} />
+        <Stack.Screen
+          name="AlbumViewer"
+          getComponent={() => AlbumViewerScreen}
+          // Not a modal: on iOS, the meetup that its caption opens would become one too.
+          options={{
+            animation: "fade",
+            gestureEnabled: false,
+            contentStyle: { backgroundColor: PALETTES.dark.page },
+          }}
+        />
         <Stack.Screen name="MyCharacter" getComponent={() => MyCharacterScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />

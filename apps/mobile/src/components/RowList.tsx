@@ -38,7 +38,7 @@ export function RowList<Item>({
       keyExtractor={keyOf}
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header}
-      initialNumToRender={header ? 3 : 10}
+      initialNumToRender={header ? 6 : 10}
       onScroll={({ nativeEvent }) => onScroll?.(nativeEvent.contentOffset.y)}
       onEndReached={() => onNearEnd?.()}
       onEndReachedThreshold={2}

@@ -1,4 +1,4 @@
-import type { CharacterDraft, DateKey, FriendDraft, MeetupPreset } from "@meetup/model";
+import type { Album, CharacterDraft, DateKey, FriendDraft, MeetupPreset } from "@meetup/model";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
@@ -34,6 +34,8 @@ export type StackRoutes = {
     draft?: CharacterDraft;
   };
   Friend: { friendId: string };
+  Album: { album: Album };
+  AlbumViewer: { album: Album; index: number };
   MyCharacter: undefined;
   Settings: undefined;
   /** Of the file that `pickFile` has just been given. */

@@ -1,4 +1,11 @@
-import { plainDigits, toUtcDate, type DateKey, type MonthKey, type WallTime } from "@meetup/model";
+import {
+  plainDigits,
+  toUtcDate,
+  yearOf,
+  type DateKey,
+  type MonthKey,
+  type WallTime,
+} from "@meetup/model";
 import { createContext, use } from "react";
 
 export interface DeviceLocale {
@@ -24,10 +31,16 @@ export interface Formats {
   fieldDate: Format;
   /** Jan 12, 2027 */
   shortDate: Format;
+  /** January 12, or in another year than today's, January 12, 2026 */
+  dayNear(time: WallTime | DateKey, today: DateKey): string;
   /** January 2027 */
   monthTitle: Format;
   /** Jan */
   shortMonth: Format;
+  /** J */
+  monthLetter: Format;
+  /** Tuesday */
+  weekday: Format;
   /** Tue */
   shortWeekday: Format;
   /** T */
@@ -73,6 +86,8 @@ export function createFormats(locale: DeviceLocale): Formats {
 
   const hourCycle =
     locale.uses24Hours === undefined ? undefined : locale.uses24Hours ? "h23" : "h12";
+  const monthAndDay = format({ month: "long", day: "numeric" });
+  const longDate = format({ year: "numeric", month: "long", day: "numeric" });
   return {
     locale,
     time: format({ hour: "numeric", minute: "2-digit", hourCycle }),
@@ -80,8 +95,11 @@ export function createFormats(locale: DeviceLocale): Formats {
     dayTitle: format({ weekday: "long", month: "long", day: "numeric" }),
     fieldDate: format({ weekday: "short", year: "numeric", month: "short", day: "numeric" }),
     shortDate: format({ year: "numeric", month: "short", day: "numeric" }),
+    dayNear: (time, today) => (yearOf(time) === yearOf(today) ? monthAndDay : longDate)(time),
     monthTitle: format({ year: "numeric", month: "long" }),
     shortMonth: format({ month: "short" }),
+    monthLetter: format({ month: "narrow" }),
+    weekday: format({ weekday: "long" }),
     shortWeekday: format({ weekday: "short" }),
     weekdayLetter: format({ weekday: "narrow" }),
   };

@@ -1,6 +1,7 @@
 import { castLedBy, castOf, type MonthKey } from "@meetup/model";
 import { useDeferredValue, useEffect, useRef, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { CHIP_TEXT_SCALE } from "../../components/FriendChip";
 import { Text } from "../../components/Text";
 import { useAppSelector } from "../../state/hooks";
 import {
@@ -12,7 +13,7 @@ import {
 import { useFriendQuery } from "../../state/queries/friends";
 import { useText } from "../../text/catalogue";
 import { SPACE, TOUCH } from "../../theme/tokens";
-import { CastChip, CHIP_TEXT_SCALE } from "./CastChip";
+import { CastChip } from "./CastChip";
 
 function Chips({ month }: { month: MonthKey }): ReactNode {
   const text = useText();

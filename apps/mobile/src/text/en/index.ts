@@ -1,3 +1,4 @@
+import { album } from "./album";
 import { backup } from "./backup";
 import { book } from "./book";
 import { calendar } from "./calendar";
@@ -27,6 +28,7 @@ import { undo } from "./undo";
 import { year } from "./year";
 
 export const en = {
+  album,
   backup,
   book,
   calendar,

@@ -4,5 +4,4 @@ export const list = {
   searchHint: "Place, memo, friend or purpose",
   clearSearch: "Clear search",
   order: { newest: "Newest first", oldest: "Oldest first" },
-  withFriend: (name: string): string => `Meetups with ${name}`,
 };

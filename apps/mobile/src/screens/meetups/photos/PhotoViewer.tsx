@@ -1,5 +1,5 @@
 import type { PhotoFile } from "@meetup/model";
-import { useRef, useState, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -17,8 +17,11 @@ import { SPACE } from "../../../theme/tokens";
 import { ViewerControls } from "./ViewerControls";
 
 interface Props {
-  photos: PhotoFile[];
+  count: number;
+  /** Asked only for the photo on show and its neighbours. Undefined while it is read. */
+  photoAt(index: number): PhotoFile | undefined;
   firstIndex: number;
+  caption?: ReactNode;
   onTurn(index: number): void;
   onClose(): void;
 }
@@ -41,7 +44,14 @@ function slide(state: GalleryTransitionState): ViewStyle {
   };
 }
 
-export function PhotoViewer({ photos, firstIndex, onTurn, onClose }: Props): ReactNode {
+export function PhotoViewer({
+  count,
+  photoAt,
+  firstIndex,
+  caption,
+  onTurn,
+  onClose,
+}: Props): ReactNode {
   const text = useText();
   const window = useWindowDimensions();
   const gallery = useRef<GalleryRefType>(null);
@@ -72,14 +82,26 @@ export function PhotoViewer({ photos, firstIndex, onTurn, onClose }: Props): Rea
     else pulled.set(Math.max(translateY, 0));
   }
 
+  function draw(at: number): ReactElement {
+    const photo = photoAt(at);
+    if (!photo) return <View />;
+    return (
+      <Photo
+        fileUri={photo.fileUri}
+        use="zoomable"
+        label={at === index ? text.photos.name(at, count) : undefined}
+        style={fitContainer(photo.width / photo.height, window)}
+      />
+    );
+  }
+
   return (
     <View role="main" onAccessibilityEscape={onClose} style={styles.viewer}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.night, fading]} />
       <View style={styles.gallery}>
         <Gallery
           ref={gallery}
-          data={photos}
-          keyExtractor={(photo) => photo.id}
+          data={Array.from({ length: count }, (_, at) => at)}
           initialIndex={firstIndex}
           windowSize={3}
           gap={SPACE.l}
@@ -90,19 +112,13 @@ export function PhotoViewer({ photos, firstIndex, onTurn, onClose }: Props): Rea
           onPanEnd={finishPan}
           onSwipe={(direction) => direction === "down" && !isZoomed() && onClose()}
           onVerticalPull={pull}
-          renderItem={({ fileUri, width, height }, at) => (
-            <Photo
-              fileUri={fileUri}
-              use="zoomable"
-              label={at === index ? text.photos.name(at, photos.length) : undefined}
-              style={fitContainer(width / height, window)}
-            />
-          )}
+          renderItem={draw}
         />
       </View>
       <ViewerControls
         index={index}
-        count={photos.length}
+        count={count}
+        caption={caption}
         onGoTo={(to) => gallery.current?.setIndex(to)}
         onClose={onClose}
       />

@@ -20,7 +20,8 @@ export function PhotosScreen({ navigation, route }: ScreenProps<"Photos">): Reac
       <StatusBar style="light" />
       <PhotoViewer
         key={photos.length}
-        photos={photos}
+        count={photos.length}
+        photoAt={(index) => photos[index]}
         firstIndex={Math.max(0, Math.min(photoIndex, photos.length - 1))}
         onTurn={turnOpener}
         onClose={navigation.goBack}

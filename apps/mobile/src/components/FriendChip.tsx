@@ -1,0 +1,74 @@
+import type { FriendFace } from "@meetup/model";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { themedStyles } from "../theme/theme";
+import { RADIUS, SPACE } from "../theme/tokens";
+import { Character } from "./Character";
+import type { PressProps } from "./Press";
+import { Text } from "./Text";
+import { Touch } from "./Touch";
+
+export const CHIP_TEXT_SCALE = 1.6;
+
+interface Props extends Pick<PressProps, "onPress" | "accessibilityHint"> {
+  friend: FriendFace;
+  label: string;
+  /** After the name. A word in its place is drawn smaller. */
+  count?: number | string;
+  /** Makes it a toggle. */
+  isOn?: boolean;
+  isDashed?: boolean;
+}
+
+/** A face, a name and a count, in a pill. */
+export function FriendChip({ friend, count, isOn, isDashed, ...touch }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touch
+      {...touch}
+      aria-pressed={isOn}
+      accessibilityState={{ selected: isOn }}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isDashed && styles.dashed, isOn && styles.on]}>
+        <Character look={friend} size={22} />
+        <Text
+          kind="caption"
+          tone={isOn ? "accent" : "text"}
+          numberOfLines={1}
+          maxFontSizeMultiplier={CHIP_TEXT_SCALE}
+          style={styles.name}
+        >
+          {friend.name}
+        </Text>
+        {count !== undefined && (
+          <Text
+            kind={typeof count === "string" ? "small" : "caption"}
+            tone="secondary"
+            maxFontSizeMultiplier={CHIP_TEXT_SCALE}
+          >
+            {count}
+          </Text>
+        )}
+      </View>
+    </Touch>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  target: { justifyContent: "center" },
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.s - 2,
+    minHeight: 34,
+    paddingLeft: SPACE.s - 1,
+    paddingRight: SPACE.m,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADIUS.round,
+  },
+  dashed: { borderStyle: "dashed", borderColor: palette.secondary },
+  on: { borderColor: palette.accent, backgroundColor: palette.selection },
+  name: { maxWidth: 160 },
+}));

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { EmptyNote } from "../../components/EmptyNote";
+import { BackButton, Header } from "../../components/Header";
+import { Screen } from "../../components/Screen";
+import { usePhotoCountQuery } from "../../state/queries/albums";
+import { useFriendQuery } from "../../state/queries/friends";
+import { useText } from "../../text/catalogue";
+import type { ScreenProps } from "../routes";
+import { AlbumGrid } from "./AlbumGrid";
+
+export function AlbumScreen({ route }: ScreenProps<"Album">): ReactNode {
+  const text = useText();
+  const { album } = route.params;
+  const { data: count } = usePhotoCountQuery(album);
+  const friendId = "friendId" in album ? album.friendId : "";
+  const { data: friend } = useFriendQuery(friendId, { skip: friendId === "" });
+  const friendTitle = friend ? text.album.ofFriend(friend.name) : text.album.heading;
+  const title = "year" in album ? text.album.ofYear(album.year) : friendTitle;
+  return (
+    <Screen header={<Header title={title} leading={<BackButton />} />}>
+      {count === 0 && <EmptyNote message={text.album.empty} />}
+      {count !== undefined && count > 0 && <AlbumGrid album={album} count={count} />}
+    </Screen>
+  );
+}

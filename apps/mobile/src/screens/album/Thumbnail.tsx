@@ -1,0 +1,35 @@
+import type { Album, AlbumPhoto } from "@meetup/model";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { Photo } from "../../components/Photo";
+import { Touch } from "../../components/Touch";
+import { useText } from "../../text/catalogue";
+import { useFormats } from "../../text/formats";
+import { meetupTitle } from "../../text/wording";
+
+interface Props {
+  album: Album;
+  index: number;
+  photo: AlbumPhoto;
+  size: number;
+  corner?: number;
+}
+
+/** A square that opens the album's viewer on its photo. */
+export function Thumbnail({ album, index, photo, size, corner }: Props): ReactNode {
+  const text = useText();
+  const navigation = useNavigation();
+  const day = useFormats().shortDate(photo.startAt);
+  return (
+    <Touch
+      label={text.album.open(index, meetupTitle(text, photo), day)}
+      onPress={() => navigation.dispatch(StackActions.push("AlbumViewer", { album, index }))}
+    >
+      <Photo
+        fileUri={photo.fileUri}
+        use="thumbnail"
+        style={{ width: size, height: size, borderRadius: corner }}
+      />
+    </Touch>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { FriendChip } from "../../../components/FriendChip";
+import { Section } from "../../../components/Section";
+import { useCompanionsQuery } from "../../../state/queries/friends";
+import { useText } from "../../../text/catalogue";
+import { SPACE } from "../../../theme/tokens";
+import { useOpenFriend } from "../use-open-friend";
+
+/** Read by itself, once the top of the page is drawn: it looks at every meetup of theirs. */
+export function Companions({ friendId }: { friendId: string }): ReactNode {
+  const text = useText();
+  const openFriend = useOpenFriend();
+  const { data: companions } = useCompanionsQuery(friendId);
+  if (!companions?.length) return null;
+  return (
+    <Section title={text.friendPage.companions}>
+      <View style={styles.chips}>
+        {companions.map((friend) => (
+          <FriendChip
+            key={friend.id}
+            friend={friend}
+            count={friend.sharedCount}
+            label={text.friendPage.companion(friend.name, friend.sharedCount)}
+            onPress={() => openFriend(friend.id)}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACE.s - 2,
+    marginVertical: -SPACE.xs,
+  },
+});

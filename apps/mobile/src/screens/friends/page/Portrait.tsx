@@ -1,0 +1,56 @@
+import type { FriendStory } from "@meetup/model";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Character } from "../../../components/Character";
+import { Text } from "../../../components/Text";
+import { useText } from "../../../text/catalogue";
+import { useFormats } from "../../../text/formats";
+import { artOf } from "../../../theme/character-art";
+import { useScheme } from "../../../theme/theme";
+import { SPACE } from "../../../theme/tokens";
+
+/** The strongest wash of any of the colours on which grey text keeps its contrast, as hex alpha. */
+const WASH = { light: "33", dark: "28" };
+/** With less room than this, for the size of the text, the words go under the character. */
+const SIDE_BY_SIDE_FROM = 260;
+
+/** Their character on a wash of its colour, and how things stand between you. */
+export function Portrait({ story }: { story: FriendStory }): ReactNode {
+  const text = useText();
+  const { monthTitle } = useFormats();
+  const { width, fontScale } = useWindowDimensions();
+  const { friend, meetupCount, firstMetAt, rhythm } = story;
+  const backgroundColor = artOf(friend).color.hex + WASH[useScheme()];
+  const isStacked = width / fontScale < SIDE_BY_SIDE_FROM;
+  const standing = rhythm
+    ? text.rhythm.lastMet(rhythm.daysUnseen, friend.archivedAt === null ? rhythm.usualGap : null)
+    : text.friends.notMetYet;
+  return (
+    <View style={[styles.band, !isStacked && styles.sideBySide, { backgroundColor }]}>
+      <Character look={friend} size={92} />
+      <View style={styles.lines}>
+        <Text role="heading" kind="title" style={styles.name}>
+          {friend.name}
+        </Text>
+        <Text kind="caption">{standing}</Text>
+        {firstMetAt !== null && (
+          <Text kind="small" tone="secondary">
+            {text.friendPage.since(meetupCount, monthTitle(firstMetAt))}
+          </Text>
+        )}
+        {friend.archivedAt !== null && (
+          <Text kind="label" tone="secondary">
+            {text.friendPage.archived}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { gap: SPACE.l, padding: SPACE.l, paddingVertical: SPACE.l + 2 },
+  sideBySide: { flexDirection: "row", alignItems: "center" },
+  lines: { flexShrink: 1, gap: 2 },
+  name: { fontSize: 28, lineHeight: 36, textAlign: "left" },
+});

@@ -1,0 +1,38 @@
+import type { Album, AlbumPhoto } from "@meetup/model";
+import { BRIEFLY, defineRead, type Reading } from "../read";
+
+/** Any number of columns up to six divides it, so a row of the grid never spans two pages. */
+const PAGE = 60;
+/** As many as the widest strip has room for. */
+const NEWEST = 7;
+
+export const usePhotoCountQuery = defineRead(
+  "photoCount",
+  ["meetups", "friends"],
+  (diary, album: Album) => diary.albums.count(album),
+).use;
+
+const usePhotos = defineRead(
+  "albumPhotos",
+  ["meetups", "friends", "purposes"],
+  (diary, { album, offset, limit }: { album: Album; offset: number; limit: number }) =>
+    diary.albums.photos(album, offset, limit),
+  BRIEFLY,
+).use;
+
+export function useNewestPhotos(album: Album): Reading<AlbumPhoto[]> {
+  return usePhotos({ album, offset: 0, limit: NEWEST });
+}
+
+interface AlbumPage {
+  /** By its place in the whole album. Undefined off this page, and while it is read. */
+  photoAt(index: number): AlbumPhoto | undefined;
+  isError: boolean;
+}
+
+/** The page that holds this photo. One that nothing shows any more is soon dropped. */
+export function useAlbumPage(album: Album, index: number): AlbumPage {
+  const offset = Math.floor(Math.max(index, 0) / PAGE) * PAGE;
+  const { currentData, isError } = usePhotos({ album, offset, limit: PAGE });
+  return { photoAt: (at) => currentData?.[at - offset], isError };
+}
