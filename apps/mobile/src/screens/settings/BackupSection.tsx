@@ -26,7 +26,10 @@ export function BackupSection(): ReactNode {
   const newer = last ? text.backup.newerMeetups : text.backup.unsavedMeetups;
 
   return (
-    <SettingsSection title={text.backup.section} note={text.backup.note}>
+    <SettingsSection
+      title={text.backup.section}
+      note={`${text.backup.note}\n${text.importing.sources}`}
+    >
       <SettingsRow
         title={text.backup.lastBackup}
         detail={newerMeetups > 0 ? `${madeAt}\n${newer(newerMeetups)}` : madeAt}
@@ -45,7 +48,6 @@ export function BackupSection(): ReactNode {
         />
         <SettingsRow
           title={text.importing.title}
-          detail={text.importing.sources}
           tone="accent"
           onPress={() => void startImport()}
         />

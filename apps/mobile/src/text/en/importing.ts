@@ -48,7 +48,7 @@ const remarks: Record<Remark, (count: number) => string> = {
 
 export const importing = {
   title: "Import",
-  sources: "From Daylio, a spreadsheet or a calendar",
+  sources: "Import reads Daylio, spreadsheets and calendars.",
   reading: "Reading the file…",
   writing: "Importing…",
   keepOpen: "Nothing is added until all of it is in.",
