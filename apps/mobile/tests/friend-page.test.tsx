@@ -42,7 +42,8 @@ test("one tap from Friends tells where things stand, and + starts a meetup with 
   await launchWith(MINA);
   await openPage("Mina");
   for (const words of [
-    "Last met 6 days ago · usually weekly",
+    "Last met 6 days ago",
+    "Usually weekly",
     "3 meetups since December 2026",
     /^Next: Saturday, 4:00\sPM · Coffee$/,
     "No coriander.",
@@ -98,7 +99,7 @@ test("Stats leads to the page from a bubble, its legend, and a friend not met ye
   await press("Stats", "tab");
   for (const [name, control, role] of [
     ["Mina", "1. Mina, 2 meetups", "img"],
-    ["Joon", "1 meetup with Joon"],
+    ["Joon", "No. 2, Joon, 1 meetup"],
     ["Noor", "Noor"],
   ]) {
     await press(control, role);

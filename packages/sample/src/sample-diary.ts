@@ -33,6 +33,8 @@ export interface SampleOptions {
   crowdedMeetup?: number;
   /** Pads every memo to this many characters. */
   memoLength?: number;
+  /** Puts the first friend in every meetup, and spreads this many photos evenly over them. */
+  bestFriendPhotos?: number;
 }
 
 const PLANNED_DAYS = 12;
@@ -93,7 +95,7 @@ function samplePhoto(random: Random, meetupId: string, order: number): Photo {
  */
 export function sampleDiary(options: SampleOptions): DiaryRecords {
   const { seed, size, today, friendCount = 14, meetupsPerYear = 260 } = options;
-  const { crowdedDay = 0, crowdedMeetup = 0, customPurposes = 0 } = options;
+  const { crowdedDay = 0, crowdedMeetup = 0, customPurposes = 0, bestFriendPhotos } = options;
   const random = createRandom(seed);
   const friends = Array.from({ length: friendCount }, (_, index) =>
     sampleFriend(random, index, `${today}T00:00:00.000Z`),
@@ -115,11 +117,16 @@ export function sampleDiary(options: SampleOptions): DiaryRecords {
     meetups.push(meetup);
 
     const party = new Set(index === 0 ? friends.slice(0, crowdedMeetup) : []);
+    if (bestFriendPhotos !== undefined && friends[0]) party.add(friends[0]);
     for (let n = random.pick(PARTY_SIZES); n > 0; n -= 1) party.add(random.favourite(friends));
     for (const friend of party) meetupFriends.push({ meetupId: meetup.id, friendId: friend.id });
 
     const hasPhotos = day < today && index < RECENT_MEETUPS && random.chance(1 / 3);
-    const photoCount = hasPhotos ? 1 + random.below(3) : 0;
+    const usualCount = hasPhotos ? 1 + random.below(3) : 0;
+    const photoCount =
+      bestFriendPhotos === undefined
+        ? usualCount
+        : Math.ceil(((index + 1) * bestFriendPhotos) / size) - photos.length;
     for (let order = 0; order < photoCount; order += 1)
       photos.push(samplePhoto(random, meetup.id, order));
   }

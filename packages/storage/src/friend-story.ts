@@ -15,7 +15,7 @@ import type { Sql } from "./sql.ts";
 import { friendTable } from "./tables.ts";
 
 const MONTHS_SHOWN = 12;
-const MOST_COMPANIONS = 5;
+const MOST_COMPANIONS = 3;
 
 // Each part walks the friend's own index. ?1 is the friend, and ?2 is now.
 const PAST = "FROM meetupFriends WHERE friendId = ?1 AND startAt <= ?2";

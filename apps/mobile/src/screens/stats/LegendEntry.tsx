@@ -15,7 +15,7 @@ export function LegendEntry({ friend, rank }: { friend: MetFriend; rank: number 
   const { id, name, meetupCount } = friend;
   return (
     <Touch
-      label={text.friendPage.open(name, meetupCount)}
+      label={text.friendPage.ranked(rank, name, meetupCount)}
       onPress={() => openFriend(id)}
       style={styles.entry}
     >

@@ -2,6 +2,8 @@ import { meetupCount, plural } from "./grammar";
 
 export const friendPage = {
   open: (name: string, count: number): string => `${meetupCount(count)} with ${name}`,
+  ranked: (rank: number, name: string, count: number): string =>
+    `No. ${rank}, ${name}, ${meetupCount(count)}`,
   count: meetupCount,
   since: (count: number, month: string): string =>
     plural(count, `1 meetup, in ${month}`, `${count} meetups since ${month}`),

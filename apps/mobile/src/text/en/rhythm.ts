@@ -13,10 +13,9 @@ function howOften(gap: number): string {
 
 // Each number is of days.
 export const rhythm = {
-  lastMet: (unseen: number, gap: number | null = null): string => {
-    const lastMet = `Last met ${["today", "yesterday"][unseen] ?? `${span(roughAge(unseen))} ago`}`;
-    return gap === null ? lastMet : `${lastMet} · usually ${howOften(gap)}`;
-  },
+  lastMet: (unseen: number): string =>
+    `Last met ${["today", "yesterday"][unseen] ?? `${span(roughAge(unseen))} ago`}`,
+  usualGap: (gap: number): string => `Usually ${howOften(gap)}`,
   overdue: (unseen: number, gap: number): string =>
     `${span(roughAge(unseen))} · usually ${howOften(gap)}`,
 };

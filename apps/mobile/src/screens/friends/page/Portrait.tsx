@@ -22,23 +22,27 @@ export function Portrait({ story }: { story: FriendStory }): ReactNode {
   const { friend, meetupCount, firstMetAt, rhythm } = story;
   const backgroundColor = artOf(friend).color.hex + WASH[useScheme()];
   const isStacked = width / fontScale < SIDE_BY_SIDE_FROM;
-  const standing = rhythm
-    ? text.rhythm.lastMet(rhythm.daysUnseen, friend.archivedAt === null ? rhythm.usualGap : null)
-    : text.friends.notMetYet;
+  const isArchived = friend.archivedAt !== null;
+  const usualGap = isArchived ? null : (rhythm?.usualGap ?? null);
   return (
     <View style={[styles.band, !isStacked && styles.sideBySide, { backgroundColor }]}>
-      <Character look={friend} size={92} />
+      <View>
+        <Character look={friend} size={92} />
+      </View>
       <View style={styles.lines}>
         <Text role="heading" kind="title" style={styles.name}>
           {friend.name}
         </Text>
-        <Text kind="caption">{standing}</Text>
+        <Text kind="caption">
+          {rhythm ? text.rhythm.lastMet(rhythm.daysUnseen) : text.friends.notMetYet}
+        </Text>
+        {usualGap !== null && <Text kind="caption">{text.rhythm.usualGap(usualGap)}</Text>}
         {firstMetAt !== null && (
           <Text kind="small" tone="secondary">
             {text.friendPage.since(meetupCount, monthTitle(firstMetAt))}
           </Text>
         )}
-        {friend.archivedAt !== null && (
+        {isArchived && (
           <Text kind="label" tone="secondary">
             {text.friendPage.archived}
           </Text>
@@ -49,7 +53,7 @@ export function Portrait({ story }: { story: FriendStory }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  band: { gap: SPACE.l, padding: SPACE.l, paddingVertical: SPACE.l + 2 },
+  band: { gap: SPACE.l, padding: SPACE.l },
   sideBySide: { flexDirection: "row", alignItems: "center" },
   lines: { flexShrink: 1, gap: 2 },
   name: { fontSize: 28, lineHeight: 36, textAlign: "left" },
