@@ -55,7 +55,7 @@ test("a download that fails says so, and trying again opens the diary", async ({
     await host.change(() => rename(path, `${path}.away`));
     await openApp(page);
     await expect(page.getByRole("heading", { name: /download/ }), String(part)).toBeVisible();
-    await expect(page.getByRole("button")).toHaveText(["Try again"]);
+    await expect(page.getByRole("button")).toHaveText(["Try again", "Show details"]);
 
     await host.change(() => rename(`${path}.away`, path));
     await tap(page, "Try again");
