@@ -58,6 +58,15 @@ test.describe("on the smallest phone, in light and dark, axe finds nothing and t
     await expectUsable(page);
   });
 
+  test("in an import", async ({ page }) => {
+    await openApp(page, { diary: { friends: ["Mina"] } });
+    await tap(page, "Settings");
+    const sheet = "Date,Who,Cost\n03/04/2024,Mina & Christopher Alexander Smith,12\nsoon,Ava,";
+    await chooseBackup(page, Buffer.from(sheet), "Import");
+    for (const line of [/^Columns/, /^Cost/, /no date/, "Import 1 meetup"]) await tap(page, line);
+    await expectUsable(page);
+  });
+
   test("on each tab", async ({ page }) => {
     await openApp(page, { size: 60 });
     for (const tab of ["Meetups", "Stats", "Friends", "Calendar"]) {

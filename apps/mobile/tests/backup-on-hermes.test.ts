@@ -31,7 +31,7 @@ function replaceGlobal(name: string, value: unknown) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
-test("backing up and restoring need no workers, WebAssembly, Blob or native compression", async () => {
+test("backing up, restoring and importing need no workers, WebAssembly, Blob or native compression", async () => {
   for (const name of ABSENT) replaceGlobal(name, undefined);
   // The very streams that Metro puts into a phone's bundle.
   const phone = { queueMicrotask, Promise, TypeError, AbortController };
@@ -57,4 +57,13 @@ test("backing up and restoring need no workers, WebAssembly, Blob or native comp
   expect(await restore(second, "new.zip")).toMatchObject({ meetups: 2, friends: 2, photos: 3 });
   const photosOf = (name: string) => filesIn(join(disk.documents(), name, "photos"));
   expect(photosOf("second")).toEqual(photosOf("first"));
+
+  // The backup's own CSV has the catalogue's headings, which the import must know.
+  const { importInto, daylioBackup, ticking } = require("../../../packages/diary/testing/imports");
+  const { unzipSync } = require("fflate");
+  const csv = unzipSync(readFileSync(join(disk.shared(), "new.zip")))["meetups.csv"];
+  const third = await open("third");
+  expect(await importInto(third, csv)).toMatchObject({ meetups: 2 });
+  const daylio = daylioBackup([{ at: "2024-03-05", activities: ["Ava"], note: "<b>é</b>" }]);
+  expect(await importInto(third, daylio, ticking("ava"))).toMatchObject({ meetups: 1 });
 });

@@ -12,6 +12,7 @@ export const PLAIN_BOOK: BookStyle = {
   friendRemoved: "Friend removed",
   photo: (index, count) => `Photo ${index + 1} of ${count}`,
   purposeName: ({ label }) => label,
+  untitled: ({ label }) => label,
   headings: {
     date: "Date",
     time: "Time",

@@ -26,8 +26,8 @@ const english: Vocabulary = {
   },
   months:
     "January, February, March, April, May, June, July, August, September, October, November, December",
-  beforeNoon: "am, a",
-  afterNoon: "pm, p",
+  beforeNoon: "am, a, morning",
+  afterNoon: "pm, p, afternoon, evening, night",
 };
 
 const korean: Vocabulary = {
@@ -41,7 +41,7 @@ const korean: Vocabulary = {
   },
   months: "",
   beforeNoon: "오전, 아침, 새벽",
-  afterNoon: "오후, 저녁",
+  afterNoon: "오후, 저녁, 밤",
 };
 
 const spanish: Vocabulary = {
@@ -56,7 +56,7 @@ const spanish: Vocabulary = {
   months:
     "enero, febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, octubre, noviembre, diciembre",
   beforeNoon: "mañana, madrugada",
-  afterNoon: "tarde",
+  afterNoon: "tarde, noche",
 };
 
 const VOCABULARIES = [english, korean, spanish];

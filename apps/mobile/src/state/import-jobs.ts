@@ -10,7 +10,7 @@ import { tablesChanged, type Table } from "./cache";
 import { isJobRunning, runJob } from "./jobs";
 import { showNotice } from "./notice";
 import type { AppThunk } from "./store";
-import { offerUndo } from "./undoable";
+import { endUndo, offerUndo } from "./undoable";
 
 const CHANGED: readonly Table[] = ["friends", "purposes", "meetups"];
 
@@ -49,12 +49,15 @@ export function readImport(
   text: Catalogue,
   signal: AbortSignal,
 ): AppThunk<Promise<OpenImport | null>> {
-  return (_dispatch, _getState, diary) =>
-    diary.openImport(
+  return (dispatch, _getState, diary) => {
+    // What it would take back is about to be compared with the file.
+    dispatch(endUndo());
+    return diary.openImport(
       source,
       { purposeName: ({ id, label }) => purposeName(text, id, label), photoFrom: photoFromBytes },
       { signal },
     );
+  };
 }
 
 /** Resolves to whether it was stored. The user has been told of a failure. */

@@ -150,8 +150,8 @@ test("events that can't be used are listed, and spoil no others", async () => {
       eventOf("DTSTART:20240302T190000", "SUMMARY:Mina", "no colon here"),
       eventOf("DTSTART:20240230T190000", "SUMMARY:Mina"),
       eventOf("DTSTART:20280301T190000", "SUMMARY:Mina", "RRULE:FREQ=DAILY"),
-      withMina("DTSTART:20240305T190000"),
-      withMina("DTSTART:20240305T190000"),
+      withMina("DTSTART:20240305T190000", 'X-APPLE-STRUCTURED-LOCATION;X-TITLE="Home'),
+      withMina("DTSTART:20240305T190000", "DTEND:20240305T200000"),
     ]),
     { friends },
   );

@@ -32,6 +32,8 @@ type Property = [
   ...values: unknown[],
 ];
 
+// They are half of an event, and the place where exporters break the syntax.
+const UNUSED_LINES = /\n(?:DTEND|DTSTAMP|CREATED|LAST-MODIFIED|SEQUENCE|TRANSP|ATTACH|X-)[^\n]*/g;
 const STAMP = /^(\d{4}-\d\d-\d\d)(?:T((?:[01]\d|2[0-3]):[0-5]\d))?/;
 const UTC_NAMES = /^(Etc\/)?(UTC|GMT|Z)$/i;
 const NOT_A_PERSON = /^(ROOM|RESOURCE)$/i;
@@ -63,7 +65,7 @@ function ruleOf([, , , value]: Property): ICAL.Recur[] {
 
 /** One VEVENT block. It throws for one that breaks the syntax. */
 export function parseEvent(block: string): CalendarEvent {
-  const [, properties]: [string, Property[]] = ICAL.parse(block);
+  const [, properties]: [string, Property[]] = ICAL.parse(block.replace(UNUSED_LINES, ""));
   const event: CalendarEvent = {
     uid: "",
     start: null,

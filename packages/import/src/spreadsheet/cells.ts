@@ -7,7 +7,7 @@ import { plainText } from "../plain-text.ts";
 const FORMULA = /^'*(?:\s*[=+\-@＝＋－＠]|\t)/;
 const SEPARATOR = /[,;|&\n，、；]/;
 // A name in double quotes is taken whole.
-const NAME = /\s*"((?:[^"]|"")+)"\s*(?=[,;|&\n，、；]|$)|[^,;|&\n，、；]+/g;
+const NAME = / ?"((?:[^"]|"")+)" ?(?=[,;|&\n，、；]|$)|[^,;|&\n，、；]+/g;
 
 /** The friends cell of a meetup whose friends were all removed. It belongs to no language. */
 export const FRIENDS_REMOVED = "(—)";
@@ -31,7 +31,7 @@ export function joinNames(names: readonly string[]): string {
   return names.map((name) => (needsQuotes(name) ? quoted(name) : name)).join(", ");
 }
 
-export function splitNames(cell: string): string[] {
+export function namesInCell(cell: string): string[] {
   if (!cell.includes('"')) return cell.split(SEPARATOR);
   return [...cell.matchAll(NAME)].map(([name, whole]) => whole?.replaceAll('""', '"') ?? name);
 }

@@ -10,7 +10,7 @@ import {
 import { checkedNameList } from "../problems.ts";
 import { remember } from "../remember.ts";
 import type { ColumnRole } from "../vocabulary.ts";
-import { FRIENDS_REMOVED, splitNames, textOfCell } from "./cells.ts";
+import { FRIENDS_REMOVED, namesInCell, textOfCell } from "./cells.ts";
 import { readDate, type WrittenDate } from "./dates.ts";
 import { settleDayOrder } from "./day-order.ts";
 import { columnsOf, withRole } from "./headings.ts";
@@ -61,7 +61,7 @@ export function readSheet(
   // Programs write a bare date as midnight.
   const datesHaveTimes = [...dates.values()].some(({ rest }) => rest && !MIDNIGHT.test(rest));
   const timeIn = remember(readTime);
-  const namesIn = remember(splitNames);
+  const namesIn = remember(namesInCell);
 
   function entryOf(row: Row): Entry | LeftOut {
     const date = dates.get(dateOf(row));

@@ -80,6 +80,7 @@ test.each([
   ["12:15 PM", "12:15"],
   ["11-1pm", "11:00"],
   ["noon", "12:00"],
+  ["7:30 in the evening", "19:30"],
   ["7", "18:00 unreadTime"],
   ["25:00", "18:00 unreadTime"],
   ["evening", "18:00 unreadTime"],

@@ -2,7 +2,7 @@ import type { BookStyle } from "@meetup/diary";
 import { DEFAULT_PREFERENCES, type Look } from "@meetup/model";
 import type { Catalogue } from "../../text/catalogue";
 import { createFormats } from "../../text/formats";
-import { purposeName } from "../../text/wording";
+import { meetupTitle, purposeName } from "../../text/wording";
 import { artOf, INK, LINE_WIDTH } from "../../theme/character-art";
 import { readLocale } from "../locale";
 
@@ -23,6 +23,8 @@ export function bookStyleOf(text: Catalogue): BookStyle {
     friendRemoved: text.meetups.friends([]),
     photo: text.photos.name,
     purposeName: ({ id, label }) => purposeName(text, id, label),
+    untitled: ({ id, label }, friends) =>
+      meetupTitle(text, { place: "", purposeId: id, purposeLabel: label, friends }),
     month: formats.monthTitle,
     weekday: formats.shortWeekday,
     time: formats.time,

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Announcement } from "../../components/Announcement";
 import { Button } from "../../components/Button";
 import { BAR_TEXT_SCALE } from "../../components/Header";
 import { ProgressBar } from "../../components/ProgressBar";
 import { useText } from "../../text/catalogue";
+import { themedStyles } from "../../theme/theme";
 import { READING_WIDTH, SPACE } from "../../theme/tokens";
 
 interface Props {
@@ -18,6 +19,7 @@ interface Props {
 
 /** Fixed under the page, so that the last step is never a long scroll away. */
 export function ImportBar({ count, obstacle, percent, onImport }: Props): ReactNode {
+  const styles = useStyles();
   const { importing } = useText();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -42,13 +44,15 @@ export function ImportBar({ count, obstacle, percent, onImport }: Props): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   bar: {
     width: "100%",
     maxWidth: READING_WIDTH,
     alignSelf: "center",
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,
-    paddingTop: SPACE.s,
+    paddingTop: SPACE.m,
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
   },
-});
+}));

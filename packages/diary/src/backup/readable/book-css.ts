@@ -19,6 +19,7 @@ nav a { padding: .6rem 1rem; border: 1px solid var(--line); border-radius: 2rem;
 header ul { display: flex; flex-wrap: wrap; justify-content: center; gap: 1rem .5rem; margin-top: 2rem; list-style: none }
 li { width: 6rem; font-size: .875rem; line-height: 1.3; break-inside: avoid }
 li svg { display: block; width: 3rem; height: 3rem; margin: 0 auto .25rem }
+li:has(small) { order: 1; width: 12.5rem }
 li small { display: block; white-space: pre-wrap }
 section { margin-top: 4rem; content-visibility: auto; contain-intrinsic-height: auto 5000px; break-before: page }
 h2 { font-size: 3rem; line-height: 1.1 }
@@ -37,6 +38,7 @@ img { display: block; width: auto; max-width: 100%; height: 12rem; object-fit: c
   :root { font-size: 10.5pt; color-scheme: light }
   body { max-width: none; padding: 0; background: none }
   nav { display: none }
+  img { height: 10rem }
   section { margin-top: 0; content-visibility: visible }
 }
 `;

@@ -1,5 +1,5 @@
 import type { ColumnRole } from "@meetup/import";
-import type { Look, MonthKey, Purpose, WallTime } from "@meetup/model";
+import type { FriendFace, Look, MonthKey, Purpose, WallTime } from "@meetup/model";
 
 /** The words, dates and faces of a backup's readable files. They are the app's, in its language. */
 export interface BookStyle {
@@ -14,6 +14,8 @@ export interface BookStyle {
   friendRemoved: string;
   photo(index: number, count: number): string;
   purposeName(purpose: Pick<Purpose, "id" | "label">): string;
+  /** The heading of a meetup with no place. */
+  untitled(purpose: Pick<Purpose, "id" | "label">, friends: FriendFace[]): string;
   /** Of `meetups.csv`. Each must be in the import's vocabulary. */
   headings: Record<ColumnRole, string>;
   month(month: MonthKey): string;

@@ -55,9 +55,8 @@ function articleWriter(
 
   return ({ meetup: { startAt, place, memo }, purpose, friends, photos }) =>
     `<article><time>${weekday(startAt)}<b>${Number(startAt.slice(8, 10))}</b></time>` +
-    (place
-      ? `<small>${clock(startAt)} · ${purposeName(purpose)}</small><h4>${escaped(place)}</h4>`
-      : `<small>${clock(startAt)}</small><h4>${purposeName(purpose)}</h4>`) +
+    `<small>${clock(startAt)} · ${purposeName(purpose)}</small>` +
+    `<h4>${escaped(place || style.untitled(purpose, friends))}</h4>` +
     `<p>${friends.length > 0 ? friends.map(tag).join("") : tag(null)}</p>` +
     (memo && `<blockquote>${escaped(memo.trim())}</blockquote>`) +
     (photos.length > 0 ? `<figure>${photos.map(image).join("")}</figure>` : "") +
