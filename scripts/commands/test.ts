@@ -1,8 +1,13 @@
 // npm test [-- <step> [arguments for its tool]]
+import { join } from "node:path";
+import { cacheDir } from "../lib/paths.ts";
 import { runStepApart } from "../lib/step-apart.ts";
 import { sumTallies, tallyCheck } from "../lib/tally.ts";
 import type { Tally } from "../lib/tally.ts";
 import { testSteps } from "../lib/test-steps.ts";
+
+// The runners start Node again and again on the same files.
+process.env.NODE_COMPILE_CACHE ??= join(cacheDir, "node-compiled");
 
 const [wanted, ...args] = process.argv.slice(2);
 const names = Object.keys(testSteps);
