@@ -54,7 +54,9 @@ test("a length error and its counter agree, and are brought into view", async ({
   await addFriend(page, "Mina");
   await tap(page, "Calendar", "tab");
   await tap(page, "Add meetup");
-  await fillMeetup(page, { memo: `${"m".repeat(2000)}\n` });
+  await fillMeetup(page, { memo: "m".repeat(1960) });
+  await page.keyboard.type(`${"m".repeat(40)}\n`);
+  await expect(page.getByText(/^2,?001 of/)).toBeInViewport({ ratio: 1 });
   await fillMeetup(page, { friends: ["Mina"], purpose: "Coffee" });
   await tap(page, "Save");
   for (const line of [/^Memo can have at most 2,?000/, /^2,?001 of 2,?000$/])

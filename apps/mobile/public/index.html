@@ -62,6 +62,10 @@
       textarea {
         field-sizing: content;
       }
+      /* Room under the caret for a field's counter and error. */
+      :focus-within {
+        scroll-padding-bottom: 80px;
+      }
       input:focus-visible,
       textarea:focus-visible {
         outline: 2px solid light-dark(#1b62d1, #8db8ff);

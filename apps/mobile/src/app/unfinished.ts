@@ -10,10 +10,12 @@ export async function readUnfinished({ drafts }: Diary): Promise<EditorRoute[]> 
   const [latestId, friend] = await Promise.all([drafts.latestId(), drafts.latestFriend()]);
   const routes: EditorRoute[] = [];
   if (friend?.meetup) {
-    const { meetupId } = friend.meetup;
-    // An untouched meetup has no draft, and starts blank again.
-    const newOn = (await drafts.get(meetupId)) ? undefined : friend.meetup.newOn;
-    routes.push({ name: "MeetupEditor", params: { meetupId, newOn, newFriendId: friend.id } });
+    // An untouched meetup has no draft, and starts as it did before.
+    const newOn = (await drafts.get(friend.meetup.meetupId)) ? undefined : friend.meetup.newOn;
+    routes.push({
+      name: "MeetupEditor",
+      params: { ...friend.meetup, newOn, newFriendId: friend.id },
+    });
   } else if (latestId !== null) {
     routes.push({ name: "MeetupEditor", params: { meetupId: latestId } });
   }

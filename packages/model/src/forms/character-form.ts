@@ -4,6 +4,7 @@ import { colorField, faceField } from "../records/fields.ts";
 import { friendSchema } from "../records/friend.ts";
 import type { Look } from "../views.ts";
 import { checkForm, type Checked } from "./check.ts";
+import { meetupDraftSchema } from "./meetup-form.ts";
 
 const characterDraftSchema = z.object({
   name: z.string(),
@@ -20,7 +21,16 @@ export type CharacterDraft = z.infer<typeof characterDraftSchema>;
 export const friendDraftSchema = z.object({
   id: z.string(),
   form: characterDraftSchema,
-  meetup: z.object({ meetupId: z.string(), newOn: z.string().optional() }).optional(),
+  meetup: z
+    .object({
+      meetupId: z.string(),
+      newOn: z.string().optional(),
+      preset: meetupDraftSchema
+        .pick({ friendIds: true, purposeId: true, place: true })
+        .partial()
+        .optional(),
+    })
+    .optional(),
 });
 
 export type FriendDraft = z.infer<typeof friendDraftSchema>;

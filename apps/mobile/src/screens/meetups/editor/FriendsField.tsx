@@ -32,7 +32,7 @@ export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode
   const styles = useStyles();
   const text = useText();
   const navigation = useNavigation();
-  const { meetupId, newOn, newFriendId } = useRoute<ScreenProps<"MeetupEditor">["route"]>().params;
+  const { newFriendId, ...meetup } = useRoute<ScreenProps<"MeetupEditor">["route"]>().params;
   const diary = useDiary();
   const { data: friends = NO_FRIENDS } = useRecentFriendsQuery();
   const { columns, width } = useFriendColumns();
@@ -54,7 +54,7 @@ export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode
   function makeFriend(): void {
     const friendId = diary.newId();
     awaitedId.current = friendId;
-    navigation.navigate("FriendEditor", { friendId, name: filter, meetup: { meetupId, newOn } });
+    navigation.navigate("FriendEditor", { friendId, name: filter, meetup });
     setFilter("");
   }
 
