@@ -2,7 +2,7 @@ import type { GestureResponderEvent, NativeTouchEvent } from "react-native";
 import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from "./double-tap";
 
 let first: NativeTouchEvent | null = null;
-let heldUntil = 0;
+let answeredAt = 0;
 
 // By the touches' own times, which a slow render between them doesn't stretch.
 const follows = (tap: NativeTouchEvent, earlier: NativeTouchEvent): boolean =>
@@ -14,12 +14,13 @@ const follows = (tap: NativeTouchEvent, earlier: NativeTouchEvent): boolean =>
 export function admitTap({ nativeEvent: tap }: GestureResponderEvent, repeats: boolean): boolean {
   // A press by keyboard or screen reader has no place.
   if (!tap.pageX) return true;
-  if (performance.now() < heldUntil || (first && follows(tap, first))) return false;
+  const isHeld = Math.abs(Date.now() - answeredAt) < DOUBLE_TAP_MS;
+  if (isHeld || (first && follows(tap, first))) return false;
   first = repeats ? null : tap;
   return true;
 }
 
 /** After a tap in a system dialog, whose place the app is never told. */
 export function holdTaps(): void {
-  heldUntil = performance.now() + DOUBLE_TAP_MS;
+  answeredAt = Date.now();
 }
