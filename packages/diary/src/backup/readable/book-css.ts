@@ -21,7 +21,7 @@ li { width: 6rem; font-size: .875rem; line-height: 1.3; break-inside: avoid }
 li svg { display: block; width: 3rem; height: 3rem; margin: 0 auto .25rem }
 li:has(small) { order: 1; width: 12.5rem }
 li small { display: block; white-space: pre-wrap }
-section { margin-top: 4rem; content-visibility: auto; contain-intrinsic-height: auto 5000px; break-before: page }
+section { margin-top: 4rem; break-before: page }
 h2 { font-size: 3rem; line-height: 1.1 }
 h3 { margin-top: 2rem; padding-bottom: .5rem; font-size: 1.375rem; break-after: avoid }
 article { position: relative; min-height: 3rem; padding: .875rem 0 .875rem 3.75rem; border-top: 1px solid var(--line); break-inside: avoid }
@@ -39,6 +39,6 @@ img { display: block; width: auto; max-width: 100%; height: 12rem; object-fit: c
   body { max-width: none; padding: 0; background: none }
   nav { display: none }
   img { height: 10rem }
-  section { margin-top: 0; content-visibility: visible }
+  section { margin-top: 0 }
 }
 `;
