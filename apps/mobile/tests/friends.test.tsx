@@ -11,6 +11,7 @@ import {
   launchWith,
   launchWithMeetups,
   press,
+  restartApp,
   settle,
 } from "./support";
 
@@ -35,7 +36,7 @@ test("acceptance 11: deleting a friend mentions their 2 meetups, which remain", 
     ["2027-02-01T10:00", "Mina"],
   ]);
   await press("Friends", "tab");
-  const row = screen.getByRole("button", { name: "Mina, Last met Jan 12, 2027" });
+  const row = screen.getByRole("button", { name: "Mina, Last met Jan 12 · next on Feb 1" });
   await fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "delete" } });
   await settle();
   expect(alerts.current().message).toContain("2 meetups");
@@ -71,4 +72,156 @@ test("a friend is renamed, and deleted, from their editor", async () => {
   await press("Delete");
   await alerts.press("Delete");
   expect(screen.getByText("Create your first friend")).toBeVisible();
+});
+
+const rows = () => buttonNames(/, (Last met|Not met yet)/).map((name) => name.split(",")[0]);
+const stored = (columns = "name") =>
+  database.query(`SELECT ${columns} FROM friends ORDER BY name`).map(Object.values);
+const meetups = (friends, ...days) => days.map((day) => ({ startAt: `${day}T09:00`, friends }));
+
+async function enter(typed) {
+  await fillIn("Name", typed);
+  await fireEvent(screen.getByLabelText("Name"), "submitEditing");
+  await settle();
+}
+
+test("a long list is searched and sorted, and each row says when you last met and next will", async () => {
+  await launchWith({
+    friends: ["Émile", "B", "C", "D", "E", "F", "G"],
+    meetups: [
+      ...meetups(["Zoe"], "2026-03-01", "2026-04-01", "2027-01-23"),
+      ...meetups(["Yuki"], "2027-01-19"),
+    ],
+  });
+  await press("Friends", "tab");
+  expect(buttonNames(/^(Yuki|Zoe),/)).toEqual([
+    "Yuki, Last met yesterday",
+    "Zoe, Last met Apr 1, 2026 · next on Saturday",
+  ]);
+  await press("By name");
+  expect(rows().slice(0, 3)).toEqual(["Yuki", "Zoe", "B"]);
+  await press("By last met");
+  expect(rows().slice(0, 3)).toEqual(["Zoe", "Yuki", "B"]);
+  await press("By most met");
+  expect(rows()[0]).toBe("B");
+  await fillIn("Search", "emi");
+  expect(rows()).toEqual(["Émile"]);
+});
+
+test("an overdue friend leaves the card when a meetup is planned, or when dismissed", async () => {
+  await launchWith({
+    meetups: meetups(["Theo", "Yuki"], "2026-11-04", "2026-11-11", "2026-11-18"),
+  });
+  await press("Friends", "tab");
+  expect(screen.queryByLabelText("Search")).toBeNull();
+  expect(buttonNames(/^Theo, 9 weeks · usually weekly$/)).toHaveLength(1);
+  await press("Plan with Theo");
+  expect(screen.getByRole("checkbox", { name: "Theo" })).toBeChecked();
+  await press("Coffee", "radio");
+  await press("Save");
+  expect(buttonNames(/^Plan with/)).toEqual(["Plan with Yuki"]);
+  await press("Don't suggest Yuki for 30 days");
+  expect(screen.queryByText("It's been a while")).toBeNull();
+});
+
+test("an archived friend is folded away, and in the picker only when searched for", async () => {
+  await launchWith({ friends: ["Ava", "Bo", "Cy"] });
+  await press("Friends", "tab");
+  await press(/^Ava,/);
+  await fillIn("Note", "Moved away");
+  await press("Archive");
+  await press(/^Bo,/);
+  await press("Delete");
+  await alerts.press("Archive");
+  expect(rows()).toEqual(["Cy"]);
+  expect(stored("note").flat()).toEqual(["Moved away", "", ""]);
+  await press("Archived (2)");
+  expect(rows()).toEqual(["Cy", "Ava", "Bo"]);
+  await press(/^Bo,/);
+  await press("Delete");
+  expect(alerts.current().buttons).toEqual(["Cancel", "Delete"]);
+  await alerts.press("Cancel");
+  await press("Unarchive");
+  expect(rows()).toEqual(["Bo", "Cy", "Ava"]);
+
+  await press("Meetups", "tab");
+  await press("Add meetup");
+  expect(screen.queryByRole("checkbox", { name: "Ava" })).toBeNull();
+  await fillIn("Search", "av");
+  await press("Ava", "checkbox");
+  await fillIn("Search", "");
+  expect(screen.getByRole("checkbox", { name: "Ava" })).toBeChecked();
+});
+
+test("a merge says its result, cuts no note, leaves the merged friend's page, and is undone", async () => {
+  const [first, second] = ["a".repeat(300), "b".repeat(300)];
+  await launchWith({
+    friends: ["Ava", { name: "Mina", note: first }, { name: "Mina K", note: second }],
+    meetups: [...meetups(["Mina", "Mina K"], "2027-01-05"), ...meetups(["Mina K"], "2027-01-06")],
+  });
+  await press("Friends", "tab");
+  await press("2 meetups with Mina K");
+  await press("Edit");
+  await press("Merge");
+  await press("Mina, 1 meetup", "radio");
+  expect(screen.getByText(/Mina K becomes part of Mina.* 2 meetups.* counts once/)).toBeVisible();
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue(`${first}\n\n${second}`);
+  await press("Merge");
+  expect(screen.getByText(/the notes pass 500 characters/)).toBeVisible();
+  expect(stored()).toHaveLength(3);
+
+  await fillIn("Note", "a and b");
+  await press("Merge");
+  expect(buttonNames(/with Mina/)).toEqual(["2 meetups with Mina"]);
+  expect(stored("note").flat()).toEqual(["", "a and b"]);
+  await press("Undo");
+  expect(buttonNames(/with Mina/)).toEqual(["1 meetup with Mina", "2 meetups with Mina K"]);
+  expect(stored("note").flat()).toEqual(["", first, second]);
+});
+
+test("on the empty tab, a name and Return makes a character, and a pasted list makes them all", async () => {
+  await launchApp();
+  await press("Friends", "tab");
+  const field = screen.getByLabelText("Name");
+  await enter("Mina");
+  const long = "Somebody whose name is long";
+  await fillIn("Name", `- Joon\n- ${long}\n- Ava\n`);
+  expect(screen.getByLabelText("Name")).toBe(field);
+  expect(field).toHaveDisplayValue(long);
+  expect(screen.getByText(/at most 20 characters/)).toBeVisible();
+  expect(stored("name, colorIndex, faceIndex")).toEqual([
+    ["Ava", 2, 2],
+    ["Joon", 1, 1],
+    ["Mina", 0, 0],
+  ]);
+  await press("Undo");
+  expect(rows()).toEqual(["Mina"]);
+
+  database.failNextWrite();
+  await enter("Bo, Cy");
+  expect(field).toHaveDisplayValue("Bo\nCy");
+  expect(rows()).toEqual(["Mina"]);
+});
+
+test("in Add friend, Return keeps the chosen look and stays ready, with nothing to discard", async () => {
+  await launchWith({ friends: ["Mina"] });
+  await press("Friends", "tab");
+  await press("Add friend");
+  await enter("");
+  expect(screen.getByText("Name is required")).toBeVisible();
+  await press("Berry", "radio");
+  await fillIn("Note", "From work");
+  await enter("Ava");
+  expect(screen.queryByText("Name is required")).toBeNull();
+  await enter("Bo");
+  expect(screen.getByText("Added Bo and 1 more")).toBeVisible();
+  await press("Save");
+  expect(rows()).toEqual(["Ava", "Bo", "Mina"]);
+  expect(stored("colorIndex, note")).toEqual([
+    [10, "From work"],
+    [1, ""],
+    [0, ""],
+  ]);
+  await restartApp();
+  expect(screen.queryByLabelText("Name")).toBeNull();
 });

@@ -8,6 +8,7 @@ import { AlbumViewerScreen } from "../screens/album/AlbumViewerScreen";
 import { UnderDaySheet } from "../screens/calendar/day/UnderDaySheet";
 import { YearScreen } from "../screens/calendar/year/YearScreen";
 import { FriendEditorScreen } from "../screens/friends/FriendEditorScreen";
+import { MergeScreen } from "../screens/friends/merge/MergeScreen";
 import { MyCharacterScreen } from "../screens/friends/MyCharacterScreen";
 import { FriendScreen } from "../screens/friends/page/FriendScreen";
 import { ImportScreen } from "../screens/import/ImportScreen";
@@ -94,6 +95,7 @@ export function Navigation({ unfinished }: { unfinished: EditorRoute[] }): React
             contentStyle: { backgroundColor: PALETTES.dark.page },
           }}
         />
+        <Stack.Screen name="MergeFriend" getComponent={() => MergeScreen} />
         <Stack.Screen name="MyCharacter" getComponent={() => MyCharacterScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />

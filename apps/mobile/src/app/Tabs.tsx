@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { CalendarScreen } from "../screens/calendar/CalendarScreen";
-import { FriendsScreen } from "../screens/friends/FriendsScreen";
+import { FriendsScreen } from "../screens/friends/list/FriendsScreen";
 import { MeetupsScreen } from "../screens/meetups/list/MeetupsScreen";
 import type { TabRoutes } from "../screens/routes";
 import { StatsScreen } from "../screens/stats/StatsScreen";

@@ -2,16 +2,20 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../theme/tokens";
 import { Button } from "./Button";
+import { FewFaces } from "./FewFaces";
 import { Text } from "./Text";
 
 interface Props {
   message: string;
   action?: { label: string; onPress(): void };
+  /** For a whole screen that has yet to be filled. */
+  hasFaces?: boolean;
 }
 
-export function EmptyNote({ message, action }: Props): ReactNode {
+export function EmptyNote({ message, action, hasFaces }: Props): ReactNode {
   return (
     <View style={styles.note}>
+      {hasFaces && <FewFaces />}
       <Text kind="body" tone="secondary" style={styles.message}>
         {message}
       </Text>

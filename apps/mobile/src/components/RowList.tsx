@@ -11,8 +11,10 @@ interface Props<Item> {
   renderItem(item: Item): ReactElement;
   /** The list goes back to its top whenever this changes. */
   startsOverOn?: string;
-  /** Scrolls with the rows. It is taken to fill the screen, so few rows are drawn with it at first. */
+  /** Scrolls with the rows. */
   header?: ReactElement;
+  /** Fewer by default under a header, which is taken to fill the screen. */
+  rowsAtFirst?: number;
   onScroll?(offset: number): void;
   onNearEnd?(): void;
 }
@@ -24,6 +26,7 @@ export function RowList<Item>({
   renderItem,
   startsOverOn,
   header,
+  rowsAtFirst = header ? 6 : 10,
   onScroll,
   onNearEnd,
 }: Props<Item>): ReactNode {
@@ -38,7 +41,7 @@ export function RowList<Item>({
       keyExtractor={keyOf}
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header}
-      initialNumToRender={header ? 6 : 10}
+      initialNumToRender={rowsAtFirst}
       onScroll={({ nativeEvent }) => onScroll?.(nativeEvent.contentOffset.y)}
       onEndReached={() => onNearEnd?.()}
       onEndReachedThreshold={2}

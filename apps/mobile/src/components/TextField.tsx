@@ -15,15 +15,18 @@ interface Props extends Omit<TextInputProps, "maxLength" | "style"> {
   value: string;
   limit: number;
   error?: string;
+  /** The part of the value that the limit is for, if not all. */
+  counted?: string;
 }
 
 const COUNTER_FROM = 0.8;
 
-export function TextField({ label, limit, error, ...input }: Props): ReactNode {
+export function TextField({ label, limit, error, counted, ...input }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
   const box = useInputBox(error !== undefined);
-  const { value, multiline } = input;
+  const { multiline, rows } = input;
+  const value = counted ?? input.value;
   // What would be stored is counted, as the form's rule does. A short text needs no counting.
   const clean = multiline ? cleanMemo : cleanLine;
   const count = value.length < limit * COUNTER_FROM ? 0 : countCharacters(clean(value));
@@ -41,7 +44,7 @@ export function TextField({ label, limit, error, ...input }: Props): ReactNode {
         aria-label={label}
         // The page scrolls instead, which is how the caret is kept above the keyboard.
         scrollEnabled={!multiline}
-        style={[box, styles.input, multiline && styles.lines]}
+        style={[box, styles.input, multiline && styles.lines, multiline && !rows && styles.tall]}
       />
     </Field>
   );
@@ -49,5 +52,6 @@ export function TextField({ label, limit, error, ...input }: Props): ReactNode {
 
 const useStyles = themedStyles((palette) => ({
   input: { fontFamily: SERIF, fontSize: TYPE.body.fontSize, color: palette.text },
-  lines: { minHeight: 104, lineHeight: TYPE.body.lineHeight, textAlignVertical: "top" },
+  tall: { minHeight: 104 },
+  lines: { lineHeight: TYPE.body.lineHeight, textAlignVertical: "top" },
 }));

@@ -36,6 +36,7 @@ export type StackRoutes = {
   Friend: { friendId: string };
   Album: { album: Album };
   AlbumViewer: { album: Album; index: number };
+  MergeFriend: { friendId: string };
   MyCharacter: undefined;
   Settings: undefined;
   /** Of the file that `pickFile` has just been given. */

@@ -33,6 +33,8 @@ export interface Formats {
   shortDate: Format;
   /** January 12, or in another year than today's, January 12, 2026 */
   dayNear(time: WallTime | DateKey, today: DateKey): string;
+  /** Jan 12, or Jan 12, 2026 */
+  shortDayNear: Formats["dayNear"];
   /** January 2027 */
   monthTitle: Format;
   /** Jan */
@@ -86,8 +88,12 @@ export function createFormats(locale: DeviceLocale): Formats {
 
   const hourCycle =
     locale.uses24Hours === undefined ? undefined : locale.uses24Hours ? "h23" : "h12";
-  const monthAndDay = format({ month: "long", day: "numeric" });
-  const longDate = format({ year: "numeric", month: "long", day: "numeric" });
+  function near(month: "long" | "short"): Formats["dayNear"] {
+    const thisYear = format({ month, day: "numeric" });
+    const otherYear = format({ year: "numeric", month, day: "numeric" });
+    return (time, today) => (yearOf(time) === yearOf(today) ? thisYear : otherYear)(time);
+  }
+
   return {
     locale,
     time: format({ hour: "numeric", minute: "2-digit", hourCycle }),
@@ -95,7 +101,8 @@ export function createFormats(locale: DeviceLocale): Formats {
     dayTitle: format({ weekday: "long", month: "long", day: "numeric" }),
     fieldDate: format({ weekday: "short", year: "numeric", month: "short", day: "numeric" }),
     shortDate: format({ year: "numeric", month: "short", day: "numeric" }),
-    dayNear: (time, today) => (yearOf(time) === yearOf(today) ? monthAndDay : longDate)(time),
+    dayNear: near("long"),
+    shortDayNear: near("short"),
     monthTitle: format({ year: "numeric", month: "long" }),
     shortMonth: format({ month: "short" }),
     monthLetter: format({ month: "narrow" }),

@@ -4,7 +4,11 @@ export interface Question {
   message: string;
   confirmLabel: string;
   cancelLabel: string;
+  /** A third button, for a way that destroys nothing. */
+  gentlerLabel?: string;
 }
+
+export type Answer = "confirm" | "gentler" | "cancel";
 
 /** A list that is read by index. A translation must have as many. */
 export type Names = [string, ...string[]];

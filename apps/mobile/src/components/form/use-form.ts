@@ -33,6 +33,8 @@ export interface Form<Draft> {
   problems: Problems<Draft>;
   refusals: number;
   change: Change<Draft>;
+  /** Starts again from this, with nothing to lose. */
+  restart(draft: Draft): void;
   /** Stores the draft now, and not after the usual pause. */
   flush(): Promise<void>;
   /** Refuses the form if it isn't valid. */
@@ -54,8 +56,10 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
   const latest = useRef(draft);
   const phase = useRef<"editing" | "ending" | "left">("editing");
 
-  const [{ isChanged, isStale, keeper, place }] = useState(() => {
-    const { start, untouched = start, isSame = shallowEqual, place } = rules;
+  const [{ isChanged, isStale, keeper, place, setUntouched }] = useState(() => {
+    const { start, isSame = shallowEqual, place } = rules;
+    let { untouched = start } = rules;
+    const setUntouched = (form: Draft): void => void (untouched = form);
     const isChanged = (form: Draft): boolean => untouched === null || !isSame(form, untouched);
     const keeper = createDraftKeeper<Draft>(
       async (form) => (isChanged(form) ? place?.save(form) : place?.discard()),
@@ -63,7 +67,7 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
     );
     // A stored draft can equal the record, once something that it added has been deleted.
     const isStale = start !== untouched && !isChanged(start);
-    return { isChanged, isStale, keeper, place };
+    return { isChanged, isStale, keeper, place, setUntouched };
   });
 
   useEffect(() => {
@@ -121,6 +125,11 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
     problems: shown && !shown.ok ? shown.problems : {},
     refusals,
     change,
+    restart: (next) => {
+      setUntouched(next);
+      setRefusals(0);
+      change(next);
+    },
     flush: keeper.flush,
     validate: () => checkOrRefuse().ok,
     submit: () => {

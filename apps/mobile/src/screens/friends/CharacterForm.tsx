@@ -1,19 +1,11 @@
-import {
-  checkCharacter,
-  cleanLine,
-  compareNames,
-  TEXT_LIMITS,
-  type CharacterDraft,
-} from "@meetup/model";
+import { cleanLine, compareNames, TEXT_LIMITS, type CharacterDraft } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Announcement } from "../../components/Announcement";
-import { Button } from "../../components/Button";
 import { Character } from "../../components/Character";
 import { COLORS } from "../../theme/character-art";
-import type { DraftPlace } from "../../components/form/draft-keeper";
 import { FormScreen } from "../../components/form/FormScreen";
-import { useForm } from "../../components/form/use-form";
+import type { Form } from "../../components/form/use-form";
 import { TextField } from "../../components/TextField";
 import { useText } from "../../text/catalogue";
 import { problemMessage } from "../../text/wording";
@@ -22,45 +14,33 @@ import { LookChoices } from "./LookChoices";
 
 interface Props {
   title: string;
-  start: CharacterDraft;
-  /** An unfinished form to carry on from, and where to store this one. */
-  kept?: CharacterDraft;
-  place?: DraftPlace<CharacterDraft>;
+  form: Form<CharacterDraft>;
   /** Names to point out, though not to refuse. */
   takenNames?: readonly string[];
-  /** Both resolve to whether the editor is done. */
-  onSave(character: CharacterDraft): Promise<boolean>;
-  onDelete?(): Promise<boolean>;
-  /** Across from Delete. */
-  link?: ReactNode;
+  /** In place of the plain one, whose Return saves. */
+  nameField?: ReactNode;
+  onSave?(): void;
+  /** Under the fields. */
+  children?: ReactNode;
 }
 
 /** The editor for a friend, and for the diary's owner. */
 export function CharacterForm({
   title,
-  start,
-  kept,
-  place,
+  form: { draft, problems, refusals, change, submit },
   takenNames = [],
-  onSave,
-  onDelete,
-  link,
+  nameField,
+  onSave = submit,
+  children,
 }: Props): ReactNode {
   const text = useText();
-  const { draft, problems, refusals, change, submit, finish } = useForm({
-    start: kept ?? start,
-    untouched: start,
-    place,
-    check: checkCharacter,
-    save: onSave,
-  });
   const { name, colorIndex, faceIndex, note } = draft;
   const { colors, faces } = text.friends;
   const cleanName = cleanLine(name);
   const namesake = takenNames.find((taken) => compareNames(taken, cleanName) === 0);
 
   return (
-    <FormScreen title={title} refusals={refusals} onSave={submit}>
+    <FormScreen title={title} refusals={refusals} onSave={onSave}>
       <View
         accessible
         role="img"
@@ -70,18 +50,20 @@ export function CharacterForm({
         <Character look={{ colorIndex, faceIndex }} size={112} />
       </View>
       <View style={styles.name}>
-        <TextField
-          label={text.friends.name}
-          value={name}
-          limit={TEXT_LIMITS.name}
-          error={problemMessage(text.problems.name, problems.name)}
-          onChangeText={(typed) => change({ name: typed })}
-          onSubmitEditing={submit}
-          autoFocus={start.name === ""}
-          autoCapitalize="words"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
+        {nameField || (
+          <TextField
+            label={text.friends.name}
+            value={name}
+            limit={TEXT_LIMITS.name}
+            error={problemMessage(text.problems.name, problems.name)}
+            onChangeText={(typed) => change({ name: typed })}
+            onSubmitEditing={submit}
+            autoFocus={name === ""}
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+        )}
         {namesake !== undefined && (
           <Announcement tone="secondary" message={text.friends.namesake(namesake)} />
         )}
@@ -111,17 +93,7 @@ export function CharacterForm({
           multiline
         />
       )}
-      {onDelete && (
-        <View style={styles.foot}>
-          <Button
-            look="danger"
-            icon="trash"
-            label={text.common.delete}
-            onPress={() => finish(onDelete)}
-          />
-          {link}
-        </View>
-      )}
+      {children}
     </FormScreen>
   );
 }
@@ -130,12 +102,4 @@ const styles = StyleSheet.create({
   preview: { alignSelf: "center" },
   name: { gap: SPACE.s },
   swatch: { width: 34, height: 34, borderRadius: RADIUS.round },
-  foot: {
-    flexGrow: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignContent: "flex-end",
-    justifyContent: "space-between",
-    columnGap: SPACE.l,
-  },
 });

@@ -1,4 +1,6 @@
+import { checkCharacter, type CharacterDraft } from "@meetup/model";
 import type { ReactNode } from "react";
+import { useForm } from "../../components/form/use-form";
 import { NotReady } from "../../components/NotReady";
 import { useAppDispatch } from "../../state/hooks";
 import { savePreferences, useProfileQuery } from "../../state/queries/profile";
@@ -8,15 +10,19 @@ import { CharacterForm } from "./CharacterForm";
 
 export function MyCharacterScreen(): ReactNode {
   const text = useText();
-  const dispatch = useAppDispatch();
   const { data: profile } = useProfileQuery();
   if (!profile) return <NotReady title={text.friends.myCharacter} />;
   const { name, colorIndex, faceIndex } = profile;
-  return (
-    <CharacterForm
-      title={text.friends.myCharacter}
-      start={{ name: myName(text, name), colorIndex, faceIndex }}
-      onSave={(character) => dispatch(savePreferences(character))}
-    />
-  );
+  return <MyCharacterForm start={{ name: myName(text, name), colorIndex, faceIndex }} />;
+}
+
+function MyCharacterForm({ start }: { start: CharacterDraft }): ReactNode {
+  const text = useText();
+  const dispatch = useAppDispatch();
+  const form = useForm({
+    start,
+    check: checkCharacter,
+    save: (character) => dispatch(savePreferences(character)),
+  });
+  return <CharacterForm title={text.friends.myCharacter} form={form} />;
 }

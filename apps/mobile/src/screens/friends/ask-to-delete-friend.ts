@@ -1,19 +1,24 @@
-import type { FriendFace } from "@meetup/model";
-import { confirm } from "../../device/confirm";
-import { noting } from "../../device/failures/failure-log";
+import { isArchived, type Friend, type FriendChanges } from "@meetup/model";
+import { ask } from "../../device/ask";
 import { showNotice } from "../../state/notice";
-import { deleteFriend } from "../../state/queries/friends";
+import { archiveFriend, deleteFriend } from "../../state/queries/friends";
 import type { Write } from "../../state/write";
 import type { Catalogue } from "../../text/catalogue";
 
-export function askToDeleteFriend({ id, name }: FriendFace, text: Catalogue): Write {
+/** It offers archiving instead, which also saves `edits`. */
+export function askToDeleteFriend(
+  friend: FriendChanges & Pick<Friend, "archivedAt">,
+  text: Catalogue,
+  edits?: Partial<FriendChanges>,
+): Write {
   return async (dispatch, _getState, diary) => {
-    const links = await diary.friends.countLinks(id).catch(noting("read"));
+    const links = await diary.friends.countLinks(friend.id).catch(() => null);
     if (links === null) {
       dispatch(showNotice("readFailed"));
       return false;
     }
-    const isAgreed = await confirm(text.friends.deleteQuestion(name, links));
-    return isAgreed && dispatch(deleteFriend(id));
+    const answer = await ask(text.friends.deleteQuestion(friend.name, links, !isArchived(friend)));
+    if (answer === "gentler") return dispatch(archiveFriend({ ...friend, ...edits }));
+    return answer === "confirm" && dispatch(deleteFriend(friend.id));
   };
 }

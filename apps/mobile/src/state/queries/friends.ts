@@ -1,4 +1,5 @@
-import type { FriendChanges } from "@meetup/model";
+import type { FriendChanges, FriendFace, FriendMerge, Merge } from "@meetup/model";
+import { showNotice } from "../notice";
 import { defineRead } from "../read";
 import { writeWithUndo } from "../undoable";
 import { write, type Write } from "../write";
@@ -7,10 +8,17 @@ export const useFriendQuery = defineRead("friend", ["friends"], (diary, id: stri
   diary.friends.get(id),
 ).use;
 
-export const useFriendsQuery = defineRead(
-  "friends",
+/** One read, so that "It's been a while" never arrives late and pushes the rows down. */
+export const useFriendListQuery = defineRead(
+  "friendList",
   ["friends", "meetups", "clock"],
-  (diary, _arg, now) => diary.friends.list(now),
+  async (diary, _arg, now) => {
+    const [friends, overdue] = await Promise.all([
+      diary.friends.list(now),
+      diary.friends.overdue(now),
+    ]);
+    return { friends, overdue };
+  },
 ).use;
 
 /** It leaves out the clock, so that tiles never trade places in an open editor. */
@@ -32,8 +40,35 @@ export const useCompanionsQuery = defineRead(
   (diary, id: string, now) => diary.friends.companions(id, now),
 ).use;
 
+export const useMergePreviewQuery = defineRead(
+  "mergePreview",
+  ["friends", "meetups"],
+  (diary, { friendId, intoId }: FriendMerge) => diary.friends.previewMerge(friendId, intoId),
+).use;
+
 export const saveFriend = (friend: FriendChanges): Write =>
   write(["friends"], (diary) => diary.friends.save(friend));
+
+/** A list can be undone, since the wrong text is easily pasted. */
+export function addFriends(friends: readonly FriendChanges[]): Write {
+  const [first, second] = friends;
+  if (first && !second) return saveFriend(first);
+  return writeWithUndo("friendsAdded", ["friends"], (diary) => diary.friends.addAll(friends));
+}
+
+export function archiveFriend(friend: FriendChanges): Write {
+  return async (dispatch) => {
+    const isStored = await dispatch(write(["friends"], (diary) => diary.friends.archive(friend)));
+    if (isStored) dispatch(showNotice("archived"));
+    return isStored;
+  };
+}
+
+export const restFriend = (friend: FriendFace): Write =>
+  write(["friends"], (diary) => diary.friends.rest(friend));
+
+export const mergeFriend = (merge: Merge): Write =>
+  writeWithUndo("friendsMerged", ["friends", "meetups"], (diary) => diary.friends.merge(merge));
 
 export const deleteFriend = (id: string): Write =>
   writeWithUndo("friendDeleted", ["friends"], (diary) => diary.friends.delete(id));

@@ -2,11 +2,38 @@ import type { Names, Question } from "../shapes";
 import { common, question } from "./common";
 import { plural } from "./grammar";
 
+const ARCHIVE = "Archive";
+
+function whatStays(name: string, count: number): string {
+  if (count === 0) return `${name} is in 0 meetups.`;
+  return plural(
+    count,
+    `${name} is in 1 meetup. It stays in your diary, without ${name}.`,
+    `${name} is in ${count} meetups. They stay in your diary, without ${name}.`,
+  );
+}
+
 export const friends = {
   add: "Add friend",
   empty: "Create your first friend",
   notMetYet: "Not met yet",
-  lastMet: (day: string): string => `Last met ${day}`,
+  lastMet: (daysAgo: number, day: string): string =>
+    `Last met ${["today", "yesterday"][daysAgo] ?? day}`,
+  /** Follows the last meetup, after a dot. `day` is a weekday or a date. */
+  nextPlan: (daysAhead: number, day: string): string =>
+    ["planned for today", "planned for tomorrow"][daysAhead] ?? `next on ${day}`,
+  order: { name: "By name", lastMet: "By last met", mostMet: "By most met" },
+  overdue: "It's been a while",
+  plan: "Plan",
+  planWith: (name: string): string => `Plan with ${name}`,
+  rest: (name: string): string => `Don't suggest ${name} for 30 days`,
+  everyone: "Everyone",
+  archive: ARCHIVE,
+  unarchive: "Unarchive",
+  archivedCount: (count: number): string => `Archived (${count})`,
+  addHint: "Press Return to add a name and type the next, or paste a list.",
+  added: (last: string, others: number): string =>
+    others === 0 ? `Added ${last}` : `Added ${last} and ${others} more`,
   newTitle: "New friend",
   editTitle: "Edit friend",
   myCharacter: "My character",
@@ -45,16 +72,14 @@ export const friends = {
   preview: (color: string, face: string): string => `${color} ${face}`,
   namesake: (name: string): string =>
     `You already have a friend called ${name}. You can have both.`,
-  deleteQuestion: (name: string, count: number): Question =>
-    question(
+  deleteQuestion: (name: string, count: number, canArchive: boolean): Question => ({
+    ...question(
       `Delete ${name}?`,
-      count === 0
-        ? `${name} is in 0 meetups.`
-        : plural(
-            count,
-            `${name} is in 1 meetup. It stays in your diary, without ${name}.`,
-            `${name} is in ${count} meetups. They stay in your diary, without ${name}.`,
-          ),
+      canArchive
+        ? `${whatStays(name, count)} Archive them instead to keep everything.`
+        : whatStays(name, count),
       common.delete,
     ),
+    gentlerLabel: canArchive ? ARCHIVE : undefined,
+  }),
 };

@@ -12,6 +12,7 @@ import { friends } from "./friends";
 import { importing } from "./importing";
 import { list } from "./list";
 import { meetups } from "./meetups";
+import { merge } from "./merge";
 import { notices } from "./notices";
 import { permissions } from "./permissions";
 import { photos } from "./photos";
@@ -42,6 +43,7 @@ export const en = {
   importing,
   list,
   meetups,
+  merge,
   notices,
   permissions,
   photos,

@@ -5,6 +5,7 @@ export const notices = {
   draftFailed: "Couldn't keep a draft. Save before you close the app.",
   farTooLong: "That text is far too long, so it wasn't added.",
   meetupGone: "This meetup was deleted.",
+  archived: "Archived. They're at the end of Friends.",
   erased: "All data was deleted",
   eraseFailed: "Couldn't delete your data. Nothing was deleted.",
   deleteFailed: "Couldn't delete it, try again",

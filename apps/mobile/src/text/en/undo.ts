@@ -3,6 +3,8 @@ export const undo = {
   done: {
     meetupDeleted: "Meetup deleted",
     friendDeleted: "Friend deleted",
+    friendsAdded: "Friends added",
+    friendsMerged: "Friends merged",
     purposeDeleted: "Purpose deleted",
     imported: "Meetups imported",
   },

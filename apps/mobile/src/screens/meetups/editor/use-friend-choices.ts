@@ -1,4 +1,4 @@
-import { matchesSearch, searchWords, type RecentFriend } from "@meetup/model";
+import { findFriends, isArchived, type RecentFriend } from "@meetup/model";
 import { useState } from "react";
 
 const MORE_ROWS = 6;
@@ -6,7 +6,7 @@ const MORE_ROWS = 6;
 export interface FriendChoices {
   shown: RecentFriend[];
   hiddenCount: number;
-  /** Whether there are too many friends to show them all. */
+  /** Whether some are not shown: there are too many, or they are archived. */
   needsFilter: boolean;
   filter: string;
   setFilter(filter: string): void;
@@ -27,17 +27,17 @@ export function useFriendChoices(
     setEverChosen([...new Set([...everChosen, ...chosenIds])]);
 
   // The last tile is "New friend".
-  const needsFilter = friends.length >= columns * 3;
-  const room = needsFilter ? rows * columns - 1 : friends.length;
-  const words = searchWords(filter);
+  const isCrowded = friends.length >= columns * 3;
+  const room = isCrowded ? rows * columns - 1 : friends.length;
   const matches =
-    words.length === 0 ? friends : friends.filter(({ name }) => matchesSearch(name, words));
+    findFriends(friends, filter) ??
+    friends.filter((friend) => !isArchived(friend) || everChosen.includes(friend.id));
   const shown = matches.filter(({ id }, rank) => rank < room || everChosen.includes(id));
 
   return {
     shown,
     hiddenCount: matches.length - shown.length,
-    needsFilter,
+    needsFilter: isCrowded || friends.some(isArchived),
     filter,
     setFilter,
     showMore: () => setRows(rows + MORE_ROWS),

@@ -1,13 +1,13 @@
 import type { FriendOverview } from "@meetup/model";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { Icon } from "../../components/Icon";
-import { Text } from "../../components/Text";
-import { Touch } from "../../components/Touch";
-import { useText } from "../../text/catalogue";
-import { themedStyles } from "../../theme/theme";
-import { RADIUS, SPACE, TOUCH } from "../../theme/tokens";
-import { useOpenFriend } from "./use-open-friend";
+import { Icon } from "../../../components/Icon";
+import { Text } from "../../../components/Text";
+import { Touch } from "../../../components/Touch";
+import { useText } from "../../../text/catalogue";
+import { themedStyles } from "../../../theme/theme";
+import { RADIUS, SPACE, TOUCH } from "../../../theme/tokens";
+import { useOpenFriend } from "../use-open-friend";
 
 /** On a narrower screen, or with larger text, the number stands alone to leave the name its room. */
 const WORDS_FROM = 350;

@@ -1,5 +1,5 @@
 import { Appearance } from "react-native";
-import type { Question } from "../text/shapes";
+import type { Answer, Question } from "../text/shapes";
 import { PALETTES, RADIUS, SERIF_BOLD, TOUCH } from "../theme/tokens";
 import { liftShieldInto, shieldSpot } from "./taps/shield.web";
 
@@ -18,12 +18,17 @@ function element<Tag extends keyof HTMLElementTagNameMap>(
 }
 
 /** `Alert` does nothing in a browser. A `<dialog>` brings the focus trap and Escape with it. */
-export function confirm({ title, message, confirmLabel, cancelLabel }: Question): Promise<boolean> {
+export function ask(question: Question): Promise<Answer> {
+  const { title, message, confirmLabel, cancelLabel, gentlerLabel } = question;
   const palette = PALETTES[Appearance.getColorScheme() === "dark" ? "dark" : "light"];
   const buttonCss = `min-height: ${TOUCH}px; padding: 0 12px; border: 0; border-radius: ${RADIUS.control}px;
     background: none; font: inherit; font-size: 16px; font-weight: 600; cursor: pointer`;
-  const no = element("button", `${buttonCss}; color: ${palette.accent}`, cancelLabel);
-  const yes = element("button", `${buttonCss}; color: ${palette.danger}`, confirmLabel);
+  const button = (label: string, color: string): HTMLButtonElement =>
+    element("button", `${buttonCss}; color: ${color}`, label);
+  const buttons = new Map<Answer, HTMLButtonElement>();
+  buttons.set("cancel", button(cancelLabel, palette.accent));
+  if (gentlerLabel) buttons.set("gentler", button(gentlerLabel, palette.accent));
+  buttons.set("confirm", button(confirmLabel, palette.danger));
   const dialog = element(
     "dialog",
     `box-sizing: border-box; width: 320px; padding: 20px 20px 8px; border: 0; overflow-wrap: anywhere;
@@ -34,8 +39,7 @@ export function confirm({ title, message, confirmLabel, cancelLabel }: Question)
     element(
       "div",
       "display: flex; flex-wrap: wrap; justify-content: end; margin-right: -12px",
-      no,
-      yes,
+      ...buttons.values(),
     ),
   );
   dialog.role = "alertdialog";
@@ -45,14 +49,15 @@ export function confirm({ title, message, confirmLabel, cancelLabel }: Question)
   liftShieldInto(dialog);
 
   return new Promise((resolve) => {
-    function answer(isConfirmed: boolean): void {
+    function answer(given: Answer): void {
       dialog.close();
       dialog.remove();
-      resolve(isConfirmed);
+      resolve(given);
     }
-    for (const button of [no, yes]) button.addEventListener("click", shieldSpot);
-    no.addEventListener("click", () => answer(false));
-    yes.addEventListener("click", () => answer(true));
-    dialog.addEventListener("close", () => answer(false));
+    for (const [given, node] of buttons) {
+      node.addEventListener("click", shieldSpot);
+      node.addEventListener("click", () => answer(given));
+    }
+    dialog.addEventListener("close", () => answer("cancel"));
   });
 }

@@ -1,0 +1,50 @@
+import { dateKeyOf, daysBetween, isArchived, type ListedFriend } from "@meetup/model";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { FriendSummary } from "../../../components/FriendSummary";
+import { SwipeRow } from "../../../components/SwipeRow";
+import { useAppDispatch, useToday } from "../../../state/hooks";
+import { useText } from "../../../text/catalogue";
+import { useFormats } from "../../../text/formats";
+import { askToDeleteFriend } from "../ask-to-delete-friend";
+import { CountButton } from "./CountButton";
+
+const WEEK = 7;
+
+/** When you last met, and when you next will. */
+function useStanding(friend: ListedFriend): string {
+  const text = useText();
+  const today = useToday();
+  const { shortDayNear, weekday } = useFormats();
+  const { lastMetAt: last, nextPlanAt: next } = friend;
+  const parts = [
+    last === null
+      ? text.friends.notMetYet
+      : text.friends.lastMet(daysBetween(dateKeyOf(last), today), shortDayNear(last, today)),
+  ];
+  if (next !== null) {
+    const days = daysBetween(today, dateKeyOf(next));
+    parts.push(
+      text.friends.nextPlan(days, days < WEEK ? weekday(next) : shortDayNear(next, today)),
+    );
+  }
+  if (isArchived(friend)) parts.push(text.friendPage.archived);
+  return parts.join(" · ");
+}
+
+export function FriendRow({ friend }: { friend: ListedFriend }): ReactNode {
+  const text = useText();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const standing = useStanding(friend);
+  return (
+    <SwipeRow
+      label={`${friend.name}, ${standing}`}
+      onPress={() => navigation.navigate("FriendEditor", { friendId: friend.id })}
+      onDelete={() => void dispatch(askToDeleteFriend(friend, text))}
+      beside={<CountButton friend={friend} />}
+    >
+      <FriendSummary friend={friend} detail={standing} faceSize={44} />
+    </SwipeRow>
+  );
+}

@@ -1,0 +1,98 @@
+import { addDays, type OverdueFriend } from "@meetup/model";
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { FriendSummary } from "../../../components/FriendSummary";
+import { Icon } from "../../../components/Icon";
+import { Text } from "../../../components/Text";
+import { Touch } from "../../../components/Touch";
+import { useAppDispatch, useToday } from "../../../state/hooks";
+import { restFriend } from "../../../state/queries/friends";
+import { useText } from "../../../text/catalogue";
+import { themedStyles } from "../../../theme/theme";
+import { RADIUS, SPACE, TOUCH } from "../../../theme/tokens";
+import { useAddMeetup } from "../../meetups/use-add-meetup";
+import { useOpenFriend } from "../use-open-friend";
+
+/** With less room than this, as with large text, the buttons go under the name. */
+const ONE_LINE_FROM = 280;
+
+/** The card under "It's been a while". */
+export function Overdue({ friends }: { friends: readonly OverdueFriend[] }): ReactNode {
+  const styles = useStyles();
+  const text = useText();
+  const dispatch = useAppDispatch();
+  const addMeetup = useAddMeetup();
+  const openFriend = useOpenFriend();
+  const tomorrow = addDays(useToday(), 1);
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < ONE_LINE_FROM;
+
+  return (
+    <View style={styles.card}>
+      {friends.map((friend, index) => {
+        const { id, name, daysUnseen, usualGap } = friend;
+        const detail = text.rhythm.overdue(daysUnseen, usualGap);
+        return (
+          <View key={id} style={[styles.row, index > 0 && styles.divided]}>
+            <Touch
+              label={`${name}, ${detail}`}
+              onPress={() => openFriend(id)}
+              style={[styles.who, isStacked && styles.wholeLine]}
+            >
+              <FriendSummary friend={friend} detail={detail} />
+            </Touch>
+            <Touch
+              label={text.friends.planWith(name)}
+              onPress={() => addMeetup(tomorrow, { friendIds: [id] })}
+              style={styles.target}
+            >
+              <View style={styles.plan}>
+                <Text kind="caption" tone="accent">
+                  {text.friends.plan}
+                </Text>
+              </View>
+            </Touch>
+            <Touch
+              label={text.friends.rest(name)}
+              onPress={() => void dispatch(restFriend(friend))}
+              style={[styles.target, styles.rest]}
+            >
+              <Icon name="close" tone="secondary" size={20} />
+            </Touch>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    paddingHorizontal: SPACE.m,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.card,
+  },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingVertical: SPACE.m - 2,
+  },
+  divided: { borderTopWidth: 1, borderTopColor: palette.divider },
+  who: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.m, paddingRight: SPACE.s },
+  wholeLine: { flexBasis: "100%" },
+  target: { alignItems: "center", justifyContent: "center" },
+  rest: { marginRight: -SPACE.m + 2 },
+  plan: {
+    justifyContent: "center",
+    minHeight: TOUCH - 4,
+    paddingHorizontal: SPACE.l - 2,
+    borderWidth: 1,
+    borderColor: palette.accent,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.selection,
+  },
+}));

@@ -1,0 +1,90 @@
+import { checkMerge, joinNotes, TEXT_LIMITS, type Friend } from "@meetup/model";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Announcement } from "../../../components/Announcement";
+import { Button } from "../../../components/Button";
+import { Character } from "../../../components/Character";
+import { useForm } from "../../../components/form/use-form";
+import { Icon } from "../../../components/Icon";
+import { TextField } from "../../../components/TextField";
+import { useAppDispatch } from "../../../state/hooks";
+import { mergeFriend, useFriendQuery, useMergePreviewQuery } from "../../../state/queries/friends";
+import { useText } from "../../../text/catalogue";
+import { themedStyles } from "../../../theme/theme";
+import { RADIUS, SPACE } from "../../../theme/tokens";
+
+interface Props {
+  friend: Friend;
+  heirId: string;
+  onChooseAgain(): void;
+}
+
+/** What the merge will leave, and the button that does it. */
+export function MergeResult({ friend, heirId, onChooseAgain }: Props): ReactNode {
+  const styles = useStyles();
+  const text = useText();
+  const { currentData: heir } = useFriendQuery(heirId);
+  const { currentData: preview } = useMergePreviewQuery({ friendId: friend.id, intoId: heirId });
+  if (!heir || !preview) return null;
+  return (
+    <>
+      <View style={styles.card}>
+        <View style={styles.faces}>
+          <Character look={friend} size={44} />
+          <Icon name="right" tone="secondary" size={20} />
+          <Character look={heir} size={64} />
+        </View>
+        <Announcement
+          tone="text"
+          message={text.merge.result(
+            friend.name,
+            heir.name,
+            preview.meetupCount,
+            preview.sharedCount,
+          )}
+        />
+      </View>
+      <MergeForm friend={friend} heir={heir} />
+      <Button label={text.merge.chooseAgain} onPress={onChooseAgain} />
+    </>
+  );
+}
+
+/** Both notes are in the field. If they don't fit, the user decides what goes. */
+function MergeForm({ friend, heir }: { friend: Friend; heir: Friend }): ReactNode {
+  const text = useText();
+  const dispatch = useAppDispatch();
+  const note = joinNotes(heir.note, friend.note);
+  const { draft, change, submit } = useForm({
+    start: { friendId: friend.id, intoId: heir.id, note },
+    check: checkMerge,
+    save: (merge) => dispatch(mergeFriend(merge)),
+  });
+  return (
+    <>
+      {note !== "" && (
+        <TextField
+          label={text.friends.note}
+          value={draft.note}
+          limit={TEXT_LIMITS.note}
+          error={checkMerge(draft).ok ? undefined : text.merge.notesTooLong}
+          onChangeText={(typed) => change({ note: typed })}
+          multiline
+        />
+      )}
+      <Button look="filled" label={text.merge.action} onPress={submit} />
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    gap: SPACE.m,
+    padding: SPACE.l,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.card,
+  },
+  faces: { flexDirection: "row", alignItems: "center", alignSelf: "center", gap: SPACE.m },
+}));

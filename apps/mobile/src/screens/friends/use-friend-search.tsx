@@ -1,0 +1,27 @@
+import { findFriends, type FriendFace } from "@meetup/model";
+import { useDeferredValue, useState, type ReactNode } from "react";
+import { SearchBox } from "../../components/SearchBox";
+import { useText } from "../../text/catalogue";
+
+const SCREENFUL = 8;
+
+interface FriendSearch<Friend> {
+  /** Nothing, for a list that fits the screen. */
+  box: ReactNode;
+  /** Null while nothing is being searched for. */
+  found: Friend[] | null;
+}
+
+export function useFriendSearch<Friend extends FriendFace>(
+  friends: readonly Friend[],
+): FriendSearch<Friend> {
+  const text = useText();
+  const [typed, setTyped] = useState("");
+  // Typing stays ahead of drawing the results.
+  const search = useDeferredValue(typed);
+  const isWanted = friends.length > SCREENFUL || typed !== "";
+  return {
+    box: isWanted && <SearchBox hint={text.editor.findFriend} value={typed} onChange={setTyped} />,
+    found: findFriends(friends, search),
+  };
+}
