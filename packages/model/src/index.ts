@@ -160,6 +160,7 @@ export {
   timeOfDayOf,
   toUtcDate,
   yearOf,
+  yearsFrom,
   type DateKey,
   type MonthKey,
   type WallSpan,

@@ -3,7 +3,7 @@
 import type { Friend } from "./records/friend.ts";
 import type { Meetup } from "./records/meetup.ts";
 import type { PhotoFile } from "./records/photo.ts";
-import type { WallTime } from "./wall-time.ts";
+import type { WallSpan, WallTime } from "./wall-time.ts";
 
 /** Which character to draw. */
 export type Look = Pick<Friend, "colorIndex" | "faceIndex">;
@@ -54,6 +54,8 @@ export interface MeetupFilter {
   order: ListOrder;
   search?: string;
   friendId?: string;
+  purposeId?: string;
+  span?: WallSpan;
 }
 
 /** The last row of the page before. */

@@ -44,6 +44,10 @@ export function addMonths(month: MonthKey, months: number): MonthKey {
   return monthKeyOf(fromUtcDate(first));
 }
 
+/** Both included. */
+export const yearsFrom = (first: number, last: number): number[] =>
+  Array.from({ length: last - first + 1 }, (_, index) => first + index);
+
 export function daysInMonth(month: MonthKey): number {
   return daysBetween(`${month}-01`, `${addMonths(month, 1)}-01`);
 }

@@ -21,7 +21,7 @@ function matchesWord(word: string): string {
 /** A page starts at a key, not an offset, so the last page of ten years costs what the first does. */
 export async function readMeetupPage(
   sql: Sql,
-  { order, search = "", friendId }: MeetupFilter,
+  { order, search = "", friendId, purposeId, span }: MeetupFilter,
   after: MeetupCursor | null,
   limit = PAGE_SIZE,
 ): Promise<MeetupSummary[]> {
@@ -37,6 +37,8 @@ export async function readMeetupPage(
 
   const conditions = searchWords(search).map((word) => matchesWord(bind(word)));
   if (friendId !== undefined) conditions.push(`own.friendId = ${bind(friendId)}`);
+  if (purposeId !== undefined) conditions.push(`m.purposeId = ${bind(purposeId)}`);
+  if (span) conditions.push(`${time} BETWEEN ${bind(span.from)} AND ${bind(span.to)}`);
   if (after) {
     const cursor = [after.startAt, after.createdAt, after.id].map(bind).join(", ");
     conditions.push(`(${time}, m.createdAt, m.id) ${beyond} (${cursor})`);

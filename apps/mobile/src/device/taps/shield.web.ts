@@ -8,7 +8,8 @@ export function shieldSpot({ clientX, clientY, detail }: MouseEvent): void {
   // A click by keyboard, screen reader or script has no place.
   if (detail === 0) return;
   const patch = document.createElement("div");
-  patch.style.cssText = `position: fixed; z-index: 1; cursor: pointer; padding: ${DOUBLE_TAP_REACH}px;
+  // Above a `Modal`, which is at 9999.
+  patch.style.cssText = `position: fixed; z-index: 10000; cursor: pointer; padding: ${DOUBLE_TAP_REACH}px;
     left: ${clientX - DOUBLE_TAP_REACH}px; top: ${clientY - DOUBLE_TAP_REACH}px`;
   // The focus stays where it is, and a touch that outlasts the patch clicks nothing.
   for (const type of ["mousedown", "touchend"])

@@ -1,9 +1,10 @@
-import { FIRST_YEAR, LAST_YEAR, yearOf } from "@meetup/model";
+import { FIRST_YEAR, LAST_YEAR, yearOf, yearsFrom } from "@meetup/model";
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Header, HeaderAction } from "../../../components/Header";
 import { IconButton } from "../../../components/IconButton";
+import { YearPicker } from "../../../components/period/PeriodPickers";
 import { Screen } from "../../../components/Screen";
 import { showMonth, showToday } from "../../../state/calendar";
 import { useAppDispatch, useAppSelector } from "../../../state/hooks";
@@ -11,7 +12,6 @@ import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import type { ScreenProps } from "../../routes";
 import { TitleButton } from "../TitleButton";
-import { YearChoices } from "./YearChoices";
 import { YearMonths } from "./YearMonths";
 
 export function YearScreen({ navigation }: ScreenProps<"Year">): ReactNode {
@@ -38,7 +38,7 @@ export function YearScreen({ navigation }: ScreenProps<"Year">): ReactNode {
         label={text.year.choose(year)}
         fontSize={19}
         mostSize={22}
-        onPress={() => setIsChoosing(!isChoosing)}
+        onPress={() => setIsChoosing(true)}
       />
       <IconButton label={text.year.next} icon="right" repeats onPress={() => show(year + 1)} />
     </View>
@@ -52,10 +52,14 @@ export function YearScreen({ navigation }: ScreenProps<"Year">): ReactNode {
   );
   return (
     <Screen header={header}>
-      {isChoosing ? (
-        <YearChoices year={year} onChoose={show} />
-      ) : (
-        <YearMonths year={year} onChoose={(month) => leave(showMonth(month))} />
+      <YearMonths year={year} onChoose={(month) => leave(showMonth(month))} />
+      {isChoosing && (
+        <YearPicker
+          years={yearsFrom(FIRST_YEAR, LAST_YEAR)}
+          year={year}
+          onChoose={show}
+          onClose={() => setIsChoosing(false)}
+        />
       )}
     </Screen>
   );

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { themedStyles } from "../../theme/theme";
+import { RADIUS } from "../../theme/tokens";
+import { BAR_TEXT_SCALE } from "../Header";
+import { Text } from "../Text";
+import { Touch } from "../Touch";
+
+export const CHOICE_COLUMNS = 4;
+export const CHOICE_HEIGHT = 48;
+
+interface Props {
+  title: string;
+  label: string;
+  isChosen: boolean;
+  /** Today falls in it. */
+  isPresent: boolean;
+  isOffered?: boolean;
+  onPress(): void;
+}
+
+/** One cell of a grid of years or months. */
+export function PeriodChoice({
+  title,
+  label,
+  isChosen,
+  isPresent,
+  isOffered = true,
+  onPress,
+}: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touch
+      label={label}
+      aria-current={isChosen}
+      disabled={!isOffered}
+      onPress={onPress}
+      style={[styles.choice, isChosen && styles.chosen, !isOffered && styles.absent]}
+    >
+      <Text
+        kind={isPresent ? "strong" : "control"}
+        tone={isPresent || isChosen ? "accent" : "text"}
+        numberOfLines={1}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+      >
+        {title}
+      </Text>
+    </Touch>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  choice: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: `${99.9 / CHOICE_COLUMNS}%`,
+    height: CHOICE_HEIGHT,
+    borderRadius: RADIUS.card,
+  },
+  chosen: { backgroundColor: palette.selection },
+  absent: { opacity: 0.3 },
+}));
