@@ -4,7 +4,6 @@ import { backupOf, memorySource, openTestDiary, restoreInto } from "../../testin
 import { CLIMB, CLIMBING, fixedId, JOON, LUNCH, MINA } from "../../testing/small-diary.ts";
 
 const NEW_MINA = { ...MINA, id: fixedId(90) };
-const NO_RECORDS = { friends: [], purposes: [], meetups: [], meetupFriends: [], photos: [] };
 
 const friendsAt = async (diary, { id }) =>
   (await diary.meetups.get(id)).friends.map((friend) => friend.id).sort();
@@ -97,10 +96,8 @@ describe("a friend who was deleted and made again", () => {
 });
 
 describe("a friend who was merged away", () => {
-  async function merge({ diary }, friendId, intoId) {
-    await diary.friends.delete(friendId);
-    await diary.addRecords({ ...NO_RECORDS, friendMerges: [{ friendId, intoId }] });
-  }
+  const merge = ({ diary }, friendId, intoId) =>
+    diary.friends.merge({ friendId, intoId, note: "" });
 
   test("never comes back: their meetups go to whoever they became, once", async () => {
     const phone = await laterOn();
