@@ -67,6 +67,22 @@ test.describe("on the smallest phone, in light and dark, axe finds nothing and t
     await expectUsable(page);
   });
 
+  test("among overdue and archived friends, and in a merge", async ({ page }) => {
+    const days = ["2026-10-01", "2026-10-08", "2026-10-15"];
+    const meetups = days.map((day) => ({ startAt: `${day}T10:00`, friends: ["Theo", "Yuki"] }));
+    meetups.push({ startAt: "2027-02-01T10:00", friends: ["Yuki"] });
+    const friends = [{ name: "Omar", note: "Moved", archivedAt: "2027-01-01T00:00:00.000Z" }];
+    await openApp(page, { diary: { friends, meetups } });
+    await tap(page, "Friends", "tab");
+    for (const button of ["Archived (1)", /^Omar,/, "Merge"]) {
+      await tap(page, button);
+      await expectUsable(page);
+    }
+    await tap(page, /^Theo,/, "radio");
+    await expect(control(page, "Note", "textbox")).toHaveValue("Moved");
+    await expectUsable(page);
+  });
+
   test("on each tab", async ({ page }) => {
     await openApp(page, { size: 60 });
     for (const tab of ["Meetups", "Stats", "Friends", "Calendar"]) {

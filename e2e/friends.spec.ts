@@ -44,6 +44,22 @@ test("acceptance 11: deleting a friend mentions their 2 meetups, which remain", 
   await expect(control(page, /Friend removed/)).toHaveCount(2);
 });
 
+test("names typed without a pause, or pasted, all become friends, and the field keeps the focus", async ({
+  page,
+}) => {
+  await openApp(page);
+  await tap(page, "Friends", "tab");
+  await expectAccessible(page);
+  await tap(page, "Name", "textbox");
+  await page.keyboard.type("Mina\nJoon\nAva");
+  await page.keyboard.press("ArrowLeft");
+  await page.keyboard.press("Enter");
+  await page.keyboard.insertText("Theo\nYuki");
+  await expect(control(page, /, Not met yet$/)).toHaveText([/Ava/, /Joon/, /Mina/, /Theo/, /Yuki/]);
+  await expect(control(page, "Name", "textbox")).toBeFocused();
+  await expect(control(page, "Name", "textbox")).toHaveValue("");
+});
+
 test("a 20-syllable Hangul name is composed without interruption", async ({ page }) => {
   await openApp(page);
   await tap(page, "Friends", "tab");

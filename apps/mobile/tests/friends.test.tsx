@@ -36,7 +36,7 @@ test("acceptance 11: deleting a friend mentions their 2 meetups, which remain", 
     ["2027-02-01T10:00", "Mina"],
   ]);
   await press("Friends", "tab");
-  const row = screen.getByRole("button", { name: "Mina, Last met Jan 12 · next on Feb 1" });
+  const row = screen.getByRole("button", { name: "Mina, Last met Jan 12, Next on Feb 1" });
   await fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "delete" } });
   await settle();
   expect(alerts.current().message).toContain("2 meetups");
@@ -96,7 +96,7 @@ test("a long list is searched and sorted, and each row says when you last met an
   await press("Friends", "tab");
   expect(buttonNames(/^(Yuki|Zoe),/)).toEqual([
     "Yuki, Last met yesterday",
-    "Zoe, Last met Apr 1, 2026 · next on Saturday",
+    "Zoe, Last met Apr 1, 2026, Next on Saturday",
   ]);
   await press("By name");
   expect(rows().slice(0, 3)).toEqual(["Yuki", "Zoe", "B"]);

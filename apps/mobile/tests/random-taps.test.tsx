@@ -10,7 +10,7 @@ const SEED = Number(process.env.TAP_SEED ?? 1);
 const ROLES = ["button", "checkbox", "radio", "tab"];
 const TEXTS = ["Mina", "Ava", "Park", "민준", "100% 🙂", "", "x".repeat(60)];
 // Among a month of days, these would seldom get their turn.
-const WRITING = /^(Save|Add (meetup|friend|purpose)|New |Edit|Delete$|Undo)/;
+const WRITING = /^(Save|Add (meetup|friend|purpose)|New |Edit|Delete$|Merge|Undo)/;
 
 let state = SEED;
 function below(limit) {
@@ -83,6 +83,7 @@ test(
 
     for (let index = 0; index < STEPS; index++) {
       const [before, wasAdding] = [counts(), isAdding()];
+      const wasMerging = screen.queryByText(en.merge.chooseAgain) !== null;
       const name = await step();
       await settle();
       trail.push(name);
@@ -98,7 +99,7 @@ test(
         expected = before.map((count, table) => count + deleted[table]);
       } else if (name === `(dialog) ${en.erase.second.confirmLabel}`) {
         expected = [0, 0, en.purposes.names.length];
-      } else if (/^\(dialog\) (Delete|Merge)$/.test(name)) {
+      } else if (name === "(dialog) Delete" || (name === "Merge" && wasMerging)) {
         const lost = Math.max(
           0,
           after.findIndex((count, table) => count < before[table]),

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import type { TextInputProps } from "react-native";
 import { useText } from "../text/catalogue";
 import { useInputBox } from "../theme/input-box";
-import { themedStyles } from "../theme/theme";
+import { themedStyles, usePalette } from "../theme/theme";
 import { SERIF, TYPE } from "../theme/tokens";
 import { Field } from "./Field";
 import { LimitedInput } from "./LimitedInput";
@@ -25,6 +25,7 @@ export function TextField({ label, limit, error, counted, ...input }: Props): Re
   const styles = useStyles();
   const text = useText();
   const box = useInputBox(error !== undefined);
+  const { secondary } = usePalette();
   const { multiline, rows } = input;
   const value = counted ?? input.value;
   // What would be stored is counted, as the form's rule does. A short text needs no counting.
@@ -39,6 +40,7 @@ export function TextField({ label, limit, error, counted, ...input }: Props): Re
     <Field label={label} error={error} counter={counter}>
       <LimitedInput
         autoComplete="off"
+        placeholderTextColor={secondary}
         {...input}
         limit={limit}
         aria-label={label}

@@ -42,6 +42,7 @@ export function StatsScreen(): ReactNode {
             {stats.total === 0 ? (
               <EmptyNote
                 message={text.stats.empty[stats.period]}
+                hasFaces
                 action={{ label: text.meetups.add, onPress: () => addMeetup(today) }}
               />
             ) : (

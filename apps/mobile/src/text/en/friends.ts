@@ -19,9 +19,9 @@ export const friends = {
   notMetYet: "Not met yet",
   lastMet: (daysAgo: number, day: string): string =>
     `Last met ${["today", "yesterday"][daysAgo] ?? day}`,
-  /** Follows the last meetup, after a dot. `day` is a weekday or a date. */
+  /** `day` is a weekday or a date. */
   nextPlan: (daysAhead: number, day: string): string =>
-    ["planned for today", "planned for tomorrow"][daysAhead] ?? `next on ${day}`,
+    ["Planned for today", "Planned for tomorrow"][daysAhead] ?? `Next on ${day}`,
   order: { name: "By name", lastMet: "By last met", mostMet: "By most met" },
   overdue: "It's been a while",
   plan: "Plan",
@@ -31,7 +31,7 @@ export const friends = {
   archive: ARCHIVE,
   unarchive: "Unarchive",
   archivedCount: (count: number): string => `Archived (${count})`,
-  addHint: "Press Return to add a name and type the next, or paste a list.",
+  addHint: "Press Return after each name, or paste a list.",
   added: (last: string, others: number): string =>
     others === 0 ? `Added ${last}` : `Added ${last} and ${others} more`,
   newTitle: "New friend",
@@ -76,7 +76,7 @@ export const friends = {
     ...question(
       `Delete ${name}?`,
       canArchive
-        ? `${whatStays(name, count)} Archive them instead to keep everything.`
+        ? `${whatStays(name, count)} Or archive ${name}, and keep everything.`
         : whatStays(name, count),
       common.delete,
     ),

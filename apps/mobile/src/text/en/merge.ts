@@ -5,8 +5,8 @@ function together(count: number, shared: number): string {
   if (count === 0) return "";
   const once = plural(
     shared,
-    " The one that both are in counts once.",
-    ` The ${shared} that both are in count once.`,
+    " The one they share counts once.",
+    ` The ${shared} they share count once.`,
   );
   return ` That makes ${meetupCount(count)}, counting any plans.${shared > 0 ? once : ""}`;
 }

@@ -11,25 +11,25 @@ import { CountButton } from "./CountButton";
 
 const WEEK = 7;
 
-/** When you last met, and when you next will. */
-function useStanding(friend: ListedFriend): string {
+/** A line each: when you last met, when you next will, and whether they are archived. */
+function useStanding(friend: ListedFriend): string[] {
   const text = useText();
   const today = useToday();
   const { shortDayNear, weekday } = useFormats();
   const { lastMetAt: last, nextPlanAt: next } = friend;
-  const parts = [
+  const lines = [
     last === null
       ? text.friends.notMetYet
       : text.friends.lastMet(daysBetween(dateKeyOf(last), today), shortDayNear(last, today)),
   ];
   if (next !== null) {
     const days = daysBetween(today, dateKeyOf(next));
-    parts.push(
+    lines.push(
       text.friends.nextPlan(days, days < WEEK ? weekday(next) : shortDayNear(next, today)),
     );
   }
-  if (isArchived(friend)) parts.push(text.friendPage.archived);
-  return parts.join(" · ");
+  if (isArchived(friend)) lines.push(text.friendPage.archived);
+  return lines;
 }
 
 export function FriendRow({ friend }: { friend: ListedFriend }): ReactNode {
@@ -39,12 +39,12 @@ export function FriendRow({ friend }: { friend: ListedFriend }): ReactNode {
   const standing = useStanding(friend);
   return (
     <SwipeRow
-      label={`${friend.name}, ${standing}`}
+      label={[friend.name, ...standing].join(", ")}
       onPress={() => navigation.navigate("FriendEditor", { friendId: friend.id })}
       onDelete={() => void dispatch(askToDeleteFriend(friend, text))}
       beside={<CountButton friend={friend} />}
     >
-      <FriendSummary friend={friend} detail={standing} faceSize={44} />
+      <FriendSummary friend={friend} detail={standing.join("\n")} faceSize={44} />
     </SwipeRow>
   );
 }

@@ -30,7 +30,7 @@ export function MeetupsScreen(): ReactNode {
   if (everything?.length === 0) {
     return (
       <Screen header={<Header title={text.common.tabs.Meetups} />}>
-        <EmptyNote message={text.list.empty} action={add} />
+        <EmptyNote message={text.list.empty} action={add} hasFaces />
         <BringInOffer />
       </Screen>
     );
