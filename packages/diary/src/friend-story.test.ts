@@ -1,4 +1,4 @@
-import { dateKeyOf, groupBy, rhythmOf } from "@meetup/model";
+import { addDays, dateKeyOf, groupBy, rhythmOf } from "@meetup/model";
 import { outlinedDiary, sampleDiary } from "@meetup/sample";
 import { expect, test } from "vitest";
 import { openTestDiary } from "../testing/index.ts";
@@ -61,6 +61,18 @@ test("every friend's story, companions and photos equal a plain count", async ()
       { year },
       newestFirst.filter(({ startAt }) => startAt.startsWith(`${year}`)),
     );
+});
+
+test("companions are counted in the latest 500 meetups", async () => {
+  const meetups = Array.from({ length: 520 }, (_, at) => ({
+    startAt: `${addDays("2027-01-20", -at)}T12:00`,
+    friends: ["Mina", at < 500 ? "Joon" : "Ava"],
+  }));
+  const records = outlinedDiary({ meetups });
+  const diary = await diaryOf(records);
+  expect(await diary.friends.companions(records.friends[0].id, NOW)).toMatchObject([
+    { name: "Joon", sharedCount: 500 },
+  ]);
 });
 
 test("a plan later today is not yet a day met, nor its memo the last", async () => {

@@ -24,6 +24,9 @@ export interface FriendStory {
   months: MonthCount[];
 }
 
+/** Companions are counted in so many of the latest meetups, so that more cost nothing. */
+export const COMPANION_MEETUPS = 500;
+
 /** Someone who was there too. */
 export interface Companion extends FriendFace {
   sharedCount: number;

@@ -58,7 +58,13 @@ export {
 export { checkMerge, joinNotes, mergeSchema, type Merge } from "./forms/merge-form.ts";
 export { readNames, splitNames } from "./forms/name-list.ts";
 export { checkPurpose, labelTwin, type PurposeDraft } from "./forms/purpose-form.ts";
-export type { Companion, FriendStory, LastMemo, NextPlan } from "./friend-story.ts";
+export {
+  COMPANION_MEETUPS,
+  type Companion,
+  type FriendStory,
+  type LastMemo,
+  type NextPlan,
+} from "./friend-story.ts";
 export {
   findFriends,
   FRIEND_ORDERS,

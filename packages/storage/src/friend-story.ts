@@ -1,6 +1,7 @@
 import {
   addMonths,
   byName,
+  COMPANION_MEETUPS,
   dateKeyOf,
   monthKeyOf,
   RHYTHM_DAYS,
@@ -45,8 +46,8 @@ const STORY = `
 const COMPANIONS = `
   SELECT id, name, colorIndex, faceIndex, sharedCount FROM (
     SELECT link.friendId, count(*) AS sharedCount
-    FROM meetupFriends own CROSS JOIN meetupFriends link ON link.meetupId = own.meetupId
-    WHERE own.friendId = ?1 AND own.startAt <= ?2 AND link.friendId <> ?1
+    FROM (SELECT meetupId ${PAST} ORDER BY startAt DESC LIMIT ${COMPANION_MEETUPS}) latest
+    CROSS JOIN meetupFriends link ON link.meetupId = latest.meetupId WHERE link.friendId <> ?1
     GROUP BY link.friendId HAVING sharedCount > 1
   ) CROSS JOIN friends ON id = friendId`;
 

@@ -77,6 +77,14 @@ test.each(["", "corner mina"])(
   },
 );
 
+test.each(["a friend's photos", "a year's photos"])(
+  "%s are walked in order, and only a page is sorted",
+  async (name) => {
+    const { plan } = await observe(seeks[name], 50);
+    expect(plan.match(/TEMP B-TREE FOR ORDER BY/g)).toHaveLength(1);
+  },
+);
+
 test("friends' counts and place suggestions come from their indexes alone", async () => {
   expect((await observe(seeks["the friends list"], 50)).plan).toMatch(
     /COVERING INDEX meetupFriendsByFriend/,

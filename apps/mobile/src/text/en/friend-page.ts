@@ -17,5 +17,6 @@ export const friendPage = {
   lastMemo: "Last memo",
   months: "The last 12 months",
   companions: "Often with",
+  latestCompanions: (count: number): string => `Often with, in the last ${meetupCount(count)}`,
   companion: (name: string, count: number): string => `${name}, ${meetupCount(count)} together`,
 };

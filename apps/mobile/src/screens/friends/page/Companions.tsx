@@ -1,3 +1,4 @@
+import { COMPANION_MEETUPS } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { FriendChip } from "../../../components/FriendChip";
@@ -7,14 +8,23 @@ import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import { useOpenFriend } from "../use-open-friend";
 
-/** Read by itself, once the top of the page is drawn: it looks at every meetup of theirs. */
-export function Companions({ friendId }: { friendId: string }): ReactNode {
+interface Props {
+  friendId: string;
+  meetupCount: number;
+}
+
+/** Who is often there too. Read by itself, once the top of the page is drawn. */
+export function Companions({ friendId, meetupCount }: Props): ReactNode {
   const text = useText();
   const openFriend = useOpenFriend();
   const { data: companions } = useCompanionsQuery(friendId);
   if (!companions?.length) return null;
+  const title =
+    meetupCount > COMPANION_MEETUPS
+      ? text.friendPage.latestCompanions(COMPANION_MEETUPS)
+      : text.friendPage.companions;
   return (
-    <Section title={text.friendPage.companions}>
+    <Section title={title}>
       <View style={styles.chips}>
         {companions.map((friend) => (
           <FriendChip

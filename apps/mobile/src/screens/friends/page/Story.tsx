@@ -32,7 +32,7 @@ export function Story({ story }: { story: FriendStory }): ReactNode {
         {lastMemo && <MemoLink memo={lastMemo} lastMetOn={rhythm?.lastMetOn} />}
         <PhotoStrip album={{ friendId: friend.id }} />
         {months.some(({ count }) => count > 0) && <MonthBars months={months} look={friend} />}
-        <Companions friendId={friend.id} />
+        <Companions friendId={friend.id} meetupCount={meetupCount} />
         {meetupCount === 0 && !nextPlan && (
           <EmptyNote message={text.friendPage.empty(friend.name)} />
         )}
