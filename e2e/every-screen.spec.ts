@@ -83,6 +83,15 @@ test.describe("on the smallest phone, in light and dark, axe finds nothing and t
     await expectUsable(page);
   });
 
+  test("on a friend's page, and among their photos", async ({ page }) => {
+    await openApp(page, { size: 60 });
+    await tap(page, "Friends", "tab");
+    for (const button of [/meetups with Mina$/, /^All \d+ photos$/, /^Open photo 2,/]) {
+      await tap(page, button);
+      await expectUsable(page);
+    }
+  });
+
   test("on each tab", async ({ page }) => {
     await openApp(page, { size: 60 });
     for (const tab of ["Meetups", "Stats", "Friends", "Calendar"]) {
