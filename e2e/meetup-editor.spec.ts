@@ -99,7 +99,7 @@ test.describe("travelling", () => {
     await browser.send("Emulation.setTimezoneOverride", { timezoneId: "Pacific/Honolulu" });
     await restartApp(page);
     await tap(page, "Meetups", "tab");
-    await tap(page, /Coffee, .*Mina/);
+    await tap(page, /Coffee with Mina/);
     await tap(page, "Edit");
     await fillMeetup(page, { memo: "Aloha" });
     await save(page);

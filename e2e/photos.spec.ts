@@ -33,7 +33,7 @@ async function startMeetup(page) {
 
 async function openMeetup(page) {
   await tap(page, "Meetups", "tab");
-  await tap(page, /Coffee, /);
+  await tap(page, /Coffee with Mina/);
 }
 
 /** Small pictures, which a test tells apart by their width. */
@@ -146,7 +146,7 @@ test("photos are reordered by dragging or with the keyboard, and the first is th
   await expectTiles(page, [403, 405, 402, 401, 404]);
   await tap(page, "Remove photo 2");
   await save(page);
-  await expect.poll(() => widthsIn(control(page, /Coffee, /))).toEqual([403]);
+  await expect.poll(() => widthsIn(control(page, /Coffee with Mina/))).toEqual([403]);
   await expect.poll(() => countFiles(page)).toBe(4);
 });
 

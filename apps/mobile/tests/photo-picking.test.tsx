@@ -45,7 +45,7 @@ describe("access", () => {
     expect(linking.settingsOpened).toBe(1);
 
     await press("Save");
-    expect(screen.getByRole("button", { name: /Coffee, .*Mina/ })).toBeVisible();
+    expect(screen.getByRole("button", { name: /Coffee with Mina/ })).toBeVisible();
     expect(database.query("SELECT id FROM photos")).toEqual([]);
   });
 
@@ -217,7 +217,7 @@ describe("arranging", () => {
     expect(tileScenes()).toEqual(["c.jpg", "a.jpg", "b.jpg"]);
 
     await press("Save");
-    expect(scenesIn(screen.getByRole("button", { name: /Coffee, / }))).toEqual(["c.jpg"]);
+    expect(scenesIn(screen.getByRole("button", { name: /Coffee with Mina/ }))).toEqual(["c.jpg"]);
   });
 
   // Android hit-tests a gesture detector where it was laid out, and not where its child has moved.

@@ -1,32 +1,38 @@
-import { isPlanned, type MeetupSummary } from "@meetup/model";
+import { isPlanned, OTHER_PURPOSE_ID, type MeetupSummary } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAppSelector } from "../state/hooks";
 import { useText } from "../text/catalogue";
 import { useFormats } from "../text/formats";
-import { purposeName } from "../text/wording";
+import { meetupTitle, purposeName } from "../text/wording";
 import { RADIUS, SPACE } from "../theme/tokens";
-import { Character } from "./Character";
+import { Faces, useMoreFaces } from "./Faces";
 import { Photo } from "./Photo";
 import { Text } from "./Text";
-
-const MOST_FACES = 4;
 
 export function useIsPlanned(startAt: string): boolean {
   return useAppSelector((state) => isPlanned(startAt, state.now));
 }
 
+/** When, and whatever the title leaves unsaid. */
+function useFacts({ startAt, place, purposeId, purposeLabel }: MeetupSummary): string[] {
+  const text = useText();
+  const time = useFormats().time(startAt);
+  const purpose = purposeName(text, purposeId, purposeLabel);
+  if (place !== "") return [time, purpose];
+  const { noPlace } = text.meetups;
+  return purposeId === OTHER_PURPOSE_ID ? [time, purpose, noPlace] : [time, noPlace];
+}
+
 /** The name of a card or row: its words in the order shown, so that voice control finds it. */
 export function useMeetupLabel(meetup: MeetupSummary): string {
   const text = useText();
-  const { startAt, purposeId, purposeLabel, place, friends, memoLine } = meetup;
-  const time = useFormats().time(startAt);
-  const planned = useIsPlanned(startAt) ? text.meetups.planned : "";
+  const { startAt, friends, memoLine } = meetup;
   return [
-    time,
-    purposeName(text, purposeId, purposeLabel),
-    planned,
-    text.meetups.place(place),
+    ...useFacts(meetup),
+    useIsPlanned(startAt) && text.meetups.planned,
+    meetupTitle(text, meetup),
+    useMoreFaces(friends),
     text.meetups.friends(friends),
     memoLine,
   ]
@@ -37,33 +43,25 @@ export function useMeetupLabel(meetup: MeetupSummary): string {
 /** The inside of a Day sheet card or a list row. */
 export function MeetupGlance({ meetup }: { meetup: MeetupSummary }): ReactNode {
   const text = useText();
-  const { startAt, place, purposeId, purposeLabel, friends, memoLine, coverUri } = meetup;
-  const time = useFormats().time(startAt);
+  const { startAt, friends, memoLine, coverUri } = meetup;
+  const facts = useFacts(meetup);
   const planned = useIsPlanned(startAt);
-  const faces = friends.length > 0 ? friends.slice(0, MOST_FACES) : [null];
   return (
     <View style={styles.glance}>
       <View style={styles.lines}>
         <Text kind="small" tone="secondary">
-          {`${time} · ${purposeName(text, purposeId, purposeLabel)}`}
+          {facts.join(" · ")}
           {planned && (
             <Text kind="label" tone="accent">
               {` · ${text.meetups.planned}`}
             </Text>
           )}
         </Text>
-        <Text
-          kind="section"
-          tone={place ? "text" : "secondary"}
-          numberOfLines={2}
-          style={styles.written}
-        >
-          {text.meetups.place(place)}
+        <Text kind="section" numberOfLines={2} style={styles.written}>
+          {meetupTitle(text, meetup)}
         </Text>
         <View style={styles.friends}>
-          {faces.map((friend) => (
-            <Character key={friend?.id ?? "removed"} look={friend} size={26} />
-          ))}
+          <Faces friends={friends} />
           <Text
             kind="small"
             tone="secondary"
@@ -88,8 +86,8 @@ const styles = StyleSheet.create({
   glance: { flex: 1, flexDirection: "row", gap: SPACE.m },
   lines: { flex: 1, gap: 2 },
   cover: { width: 76, height: 76, borderRadius: RADIUS.control },
-  friends: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, paddingVertical: SPACE.xs },
-  names: { flex: 1, paddingLeft: SPACE.xs },
+  friends: { flexDirection: "row", alignItems: "center", gap: 2, paddingVertical: SPACE.xs },
+  names: { flex: 1, paddingLeft: SPACE.s - 2 },
   // Right-to-left text would otherwise drift away from the lines around it.
   written: { textAlign: "left" },
 });

@@ -34,7 +34,7 @@ export async function saveMeetupWith(...fileNames: string[]) {
 
 export async function openMeetup() {
   await press("Meetups", "tab");
-  await press(/Coffee, /);
+  await press(/Coffee with Mina/);
 }
 
 /** The native image views inside an element. */

@@ -7,7 +7,7 @@ export const meetups = {
   add: "Add meetup",
   title: "Meetup",
   planned: "Planned",
-  place: (place: string): string => place || "Place not set",
+  noPlace: "Place not set",
   friendRemoved: "Friend removed",
   friends: (friends: readonly FriendFace[]): string =>
     friends.map((friend) => friend.name).join(", ") || meetups.friendRemoved,

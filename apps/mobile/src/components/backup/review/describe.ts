@@ -78,7 +78,7 @@ function meetupDetails({ text, formats }: Wording, own: WholeMeetup, other: Whol
       label: labels.when,
       value: when(formats.fieldDate(startAt), formats.time(startAt)),
     },
-    place !== other.meetup.place && written(labels.place, place, text.meetups.place("")),
+    place !== other.meetup.place && written(labels.place, place, text.meetups.noPlace),
     purposeId !== other.meetup.purposeId && {
       label: labels.purpose,
       value: purposeName(text, purposeId, own.purpose.label),

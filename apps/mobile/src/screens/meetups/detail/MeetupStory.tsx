@@ -6,7 +6,7 @@ import { useIsPlanned } from "../../../components/MeetupGlance";
 import { Text } from "../../../components/Text";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
-import { purposeName } from "../../../text/wording";
+import { meetupTitle, purposeName } from "../../../text/wording";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import { useOpenFriend } from "../../friends/use-open-friend";
@@ -28,15 +28,12 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
   return (
     <>
       <View style={styles.heading}>
-        <Text kind="caption" tone="secondary">{`${fullDate(startAt)} · ${time(startAt)}`}</Text>
-        <Text
-          role="heading"
-          aria-level={2}
-          kind="title"
-          tone={place ? "text" : "secondary"}
-          selectable
-        >
-          {text.meetups.place(place)}
+        <Text kind="caption" tone="secondary">
+          {`${fullDate(startAt)} · ${time(startAt)}`}
+          {place === "" && ` · ${text.meetups.noPlace}`}
+        </Text>
+        <Text role="heading" aria-level={2} kind="title" selectable>
+          {meetupTitle(text, meetup)}
         </Text>
         <View style={styles.tags}>
           <View style={styles.tag}>
