@@ -1,4 +1,4 @@
-import { meetupChangesSchema, type ValidMeetup } from "@meetup/model";
+import { dateKeyOf, meetupChangesSchema, wallTimeAt, type ValidMeetup } from "@meetup/model";
 import type { MeetupReads } from "@meetup/storage";
 import type { Context } from "./context.ts";
 import type { ReminderKeeper } from "./reminder-keeper.ts";
@@ -11,10 +11,12 @@ export interface Meetups extends MeetupReads {
   /** Its photo files must already be written. */
   save(meetup: ValidMeetup): Promise<void>;
   delete(id: string): Promise<UndoOffer>;
+  /** Until tomorrow, `memory` finds none. */
+  hideMemory(): Promise<void>;
 }
 
 export function createMeetups(context: Context, reminders: ReminderKeeper, undo: Undo): Meetups {
-  const { meetups } = context.repository;
+  const { meetups, milestones } = context.repository;
   return {
     ...meetups,
     save: async (changes) => {
@@ -24,5 +26,12 @@ export function createMeetups(context: Context, reminders: ReminderKeeper, undo:
       await context.photoRemover.remove(released);
     },
     delete: (id) => undo.offer(() => meetups.delete(id)),
+    memory: async (today) => {
+      const memory = await meetups.memory(today);
+      const hiddenAt = memory && (await milestones.get("memoryHidden"));
+      const hiddenOn = hiddenAt && dateKeyOf(wallTimeAt(Date.parse(hiddenAt), context.timeZone()));
+      return hiddenOn === today ? null : memory;
+    },
+    hideMemory: () => milestones.save("memoryHidden", context.timestamp()),
   };
 }

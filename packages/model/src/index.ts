@@ -75,6 +75,7 @@ export {
 export { greetingFor, recentSpan, type Activity, type Greeting } from "./greeting.ts";
 export { groupBy } from "./group-by.ts";
 export { COLOR_COUNT, FACE_COUNT, PHOTO_LIMIT, REMINDER_DELAYS, TEXT_LIMITS } from "./limits.ts";
+export { cursorAtMonth, MOST_UNFOLDED_PLANS, otherOrder, type Plans } from "./meetup-list.ts";
 export { byName, compareKeys, compareNames } from "./names.ts";
 export { PHOTO_LONG_EDGE, wallTimeOfExif, withItemAt } from "./photo-intake.ts";
 export { PHOTO_FOLDER, photoFileUri, type PhotoFormat } from "./photo-names.ts";
@@ -132,6 +133,7 @@ export {
   type Rhythm,
   type RoughSpan,
 } from "./rhythm.ts";
+export { withMatchesInView } from "./search/context.ts";
 export { foldText } from "./search/fold.ts";
 export { markMatches, type TextRun } from "./search/marks.ts";
 export { matchesSearch, searchable, searchPhrase, searchWords } from "./search/search.ts";

@@ -56,6 +56,8 @@ export interface MeetupFilter {
   friendId?: string;
   purposeId?: string;
   span?: WallSpan;
+  /** Leaves out what is planned after this time, if there is enough of it to fold. */
+  foldsPlansAt?: WallTime;
 }
 
 /** The last row of the page before. */

@@ -13,6 +13,7 @@ import {
   type WallTime,
 } from "@meetup/model";
 import type { Database } from "./database.ts";
+import { createBrowsingReads, type BrowsingReads } from "./meetup-browsing.ts";
 import {
   FRIENDS_JSON,
   IN_ORDER,
@@ -27,7 +28,7 @@ import { onlyRow } from "./sql.ts";
 import { meetupTable } from "./tables.ts";
 
 /** Each of these is one query. */
-export interface MeetupReads {
+export interface MeetupReads extends BrowsingReads {
   list(filter: MeetupFilter, after: MeetupCursor | null, limit?: number): Promise<MeetupSummary[]>;
   get(id: string): Promise<MeetupDetail | null>;
   onDay(day: DateKey): Promise<MeetupSummary[]>;
@@ -66,6 +67,7 @@ type MarkRow = { startAt: WallTime; hasPhotos: number; friends: string };
 
 export function createMeetupReads(db: Database): MeetupReads {
   return {
+    ...createBrowsingReads(db),
     list: (filter, after, limit) => db.read((sql) => readMeetupPage(sql, filter, after, limit)),
     get: async (id) => {
       const [row] = await db.read((sql) => sql.all<DetailRow>(DETAIL, [id]));

@@ -1,6 +1,6 @@
 // A long diary stays quick only while these go through indexes, in a fixed number of statements.
 
-import { OTHER_PURPOSE_ID, spanOfMonths } from "@meetup/model";
+import { cursorAtMonth, OTHER_PURPOSE_ID, spanOfMonths } from "@meetup/model";
 import { sampleDiary } from "@meetup/sample";
 import { expect, test } from "vitest";
 import { openMemoryRepository } from "../testing/index.ts";
@@ -34,6 +34,9 @@ const seeks = {
   "the greeting": (r) => r.meetups.activity(NOW),
   "a later page, newest first": (r, { meetup }) => r.meetups.list({ order: "newest" }, meetup),
   "a later page, oldest first": (r, { meetup }) => r.meetups.list({ order: "oldest" }, meetup),
+  "a jump past folded plans": (r) =>
+    r.meetups.list({ order: "newest", foldsPlansAt: NOW }, cursorAtMonth("2026-03", "newest")),
+  "on this day": (r) => r.meetups.memory("2027-01-21"),
   "a friend's meetups": (r, { friendId }) => r.meetups.list({ order: "newest", friendId }, null),
   "a friend's story": (r, { friendId }) => r.friends.story(friendId, NOW),
   "a friend's companions": (r, { friendId }) => r.friends.companions(friendId, NOW),

@@ -1,0 +1,91 @@
+import {
+  MOST_UNFOLDED_PLANS,
+  yearOf,
+  type DateKey,
+  type MeetupSummary,
+  type MonthKey,
+  type Plans,
+  type WallTime,
+} from "@meetup/model";
+import type { Database } from "./database.ts";
+import {
+  FRIENDS_JSON,
+  IN_ORDER,
+  parseFriends,
+  SUMMARY_COLUMNS,
+  toSummary,
+  type SummaryRow,
+} from "./meetup-columns.ts";
+import { selectMeetups } from "./meetup-filter.ts";
+import { onlyRow } from "./sql.ts";
+
+/** What stands around the rows of the Meetups list. Each of these is one query. */
+export interface BrowsingReads {
+  /** Null for a diary with no meetup at all. */
+  plans(now: WallTime): Promise<Plans | null>;
+  /** A meetup on this date in an earlier year: one with a photo, else with a memo, else the latest. */
+  memory(today: DateKey): Promise<MeetupSummary | null>;
+  /** Those that have a match, the earliest first. */
+  months(search: string): Promise<MonthKey[]>;
+  countMatches(search: string): Promise<number>;
+  /** False for a meetup that doesn't exist. */
+  isHiddenBy(search: string, id: string): Promise<boolean>;
+}
+
+// The outer join gives a row even when nothing is planned.
+const PLANS = `
+  SELECT total.*, ${FRIENDS_JSON} FROM (
+    SELECT count(*) AS count, EXISTS (SELECT 1 FROM meetups) AS hasMeetups
+    FROM meetups WHERE startAt > ?1
+  ) total LEFT JOIN meetups m ON m.startAt > ?1 ${IN_ORDER} LIMIT ${MOST_UNFOLDED_PLANS + 1}`;
+
+type PlanRow = { count: number; hasMeetups: number; friends: string };
+
+// One look-up in the time index for each year of the diary.
+const MEMORY = `
+  WITH RECURSIVE earlier (year) AS (
+    SELECT ?1 - 1 FROM profile WHERE showsMemories
+    UNION ALL SELECT year - 1 FROM earlier
+    WHERE year > (SELECT CAST(min(startAt) AS INTEGER) FROM meetups)
+  )
+  SELECT ${SUMMARY_COLUMNS} FROM earlier CROSS JOIN meetups m
+    ON m.startAt BETWEEN format('%d%sT00:00', year, ?2) AND format('%d%sT23:59', year, ?2)
+  WHERE NOT EXISTS (
+    SELECT 1 FROM meetupFriends link JOIN friends f ON f.id = link.friendId
+    WHERE link.meetupId = m.id AND f.archivedAt IS NOT NULL)
+  ORDER BY coverUri IS NULL, m.memo = '', m.startAt DESC, m.createdAt, m.id LIMIT 1`;
+
+export function createBrowsingReads(db: Database): BrowsingReads {
+  return {
+    plans: async (now) => {
+      const rows = await db.read((sql) => sql.all<PlanRow>(PLANS, [now]));
+      const [first] = rows;
+      if (!first?.hasMeetups) return null;
+      const friends = rows.flatMap((row) => parseFriends(row.friends));
+      return { count: first.count, friends: [...new Map(friends.map((f) => [f.id, f])).values()] };
+    },
+    memory: async (today) => {
+      const params = [yearOf(today), today.slice(4)];
+      const [row] = await db.read((sql) => sql.all<SummaryRow>(MEMORY, params));
+      return row ? toSummary(row) : null;
+    },
+    months: async (search) => {
+      const { conditions, params } = selectMeetups({ search });
+      const query = `SELECT DISTINCT substr(m.startAt, 1, 7) AS month FROM meetups m
+        WHERE ${conditions.join(" AND ")} ORDER BY month`;
+      const rows = await db.read((sql) => sql.all<{ month: MonthKey }>(query, params));
+      return rows.map(({ month }) => month);
+    },
+    countMatches: async (search) => {
+      const { conditions, params } = selectMeetups({ search });
+      const query = `SELECT count(*) AS count FROM meetups m WHERE ${conditions.join(" AND ")}`;
+      return (await db.read((sql) => onlyRow<{ count: number }>(sql, query, params))).count;
+    },
+    isHiddenBy: async (search, id) => {
+      const { conditions, params, bind } = selectMeetups({ search });
+      const query = `SELECT 1 FROM meetups m
+        WHERE m.id = ${bind(id)} AND NOT (${conditions.join(" AND ")})`;
+      return (await db.read((sql) => sql.all(query, params))).length > 0;
+    },
+  };
+}
