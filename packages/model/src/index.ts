@@ -149,6 +149,13 @@ export {
   type Stats,
   type StatsPeriod,
 } from "./stats.ts";
+export {
+  LATEST_MEETUPS,
+  suggestionsFrom,
+  type Habit,
+  type LatestMeetup,
+  type Suggestions,
+} from "./suggestions.ts";
 export { caseless, cleanLine, cleanMemo, countCharacters, firstLineOf } from "./text.ts";
 export { instantOf, wallTimeAt, type TimeZone } from "./time-zone.ts";
 export type * from "./views.ts";

@@ -1,9 +1,9 @@
 import {
   recentSpan,
-  searchPhrase,
   spanOfDays,
   type Activity,
   type DateKey,
+  type LatestMeetup,
   type MeetupCursor,
   type MeetupDetail,
   type MeetupFilter,
@@ -25,6 +25,7 @@ import {
 } from "./meetup-columns.ts";
 import { readMeetupPage } from "./meetup-pages.ts";
 import { onlyRow } from "./sql.ts";
+import { readLatest, readPlaces } from "./suggestions.ts";
 import { meetupTable } from "./tables.ts";
 
 /** Each of these is one query. */
@@ -35,6 +36,8 @@ export interface MeetupReads extends BrowsingReads {
   /** In time order, for a month or a year of the calendar. */
   marks(span: WallSpan): Promise<MeetupMark[]>;
   activity(now: WallTime): Promise<Activity>;
+  /** The last few that have begun, newest first. */
+  latest(now: WallTime): Promise<LatestMeetup[]>;
   /** Places used before that contain `typed`: those that start with it first, then the latest. */
   places(typed: string): Promise<string[]>;
 }
@@ -55,12 +58,6 @@ const MARKS = `
 const ACTIVITY = `
   SELECT (SELECT count(*) FROM meetups WHERE startAt BETWEEN ?1 AND ?2) AS recentCount,
     EXISTS (SELECT 1 FROM meetups WHERE startAt <= ?2) AS metBefore`;
-
-// Beside max(), SQLite takes `place` from the same row: the latest spelling.
-const PLACES = `
-  SELECT place, max(startAt) AS usedAt FROM meetups
-  WHERE foldedPlace > '' AND instr(foldedPlace, ?1) GROUP BY foldedPlace
-  ORDER BY instr(foldedPlace, ?1) > 1, usedAt DESC LIMIT 6`;
 
 type DetailRow = Omit<MeetupDetail, "friends" | "photos"> & { friends: string; photos: string };
 type MarkRow = { startAt: WallTime; hasPhotos: number; friends: string };
@@ -94,11 +91,7 @@ export function createMeetupReads(db: Database): MeetupReads {
       );
       return { recentCount: row.recentCount, metBefore: row.metBefore === 1 };
     },
-    places: async (typed) => {
-      const rows = await db.read((sql) =>
-        sql.all<{ place: string }>(PLACES, [searchPhrase(typed)]),
-      );
-      return rows.map((row) => row.place);
-    },
+    latest: (now) => db.read((sql) => readLatest(sql, now)),
+    places: (typed) => db.read((sql) => readPlaces(sql, typed)),
   };
 }

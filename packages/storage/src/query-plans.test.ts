@@ -45,6 +45,8 @@ const seeks = {
   "the friends list": (r) => r.friends.list(NOW),
   "the overdue friends": (r) => r.friends.overdue(NOW),
   "the editor's friends": (r) => r.friends.listRecent(NOW),
+  "the editor's habits": (r) => r.meetups.latest(NOW),
+  "the editor's places": (r) => r.meetups.places("a"),
   "a save": (r, { meetup, friendId }) =>
     r.meetups.save(
       { ...meetup, startAt: NOW, purposeId: OTHER_PURPOSE_ID, friendIds: [friendId], photos: [] },
