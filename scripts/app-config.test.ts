@@ -5,6 +5,7 @@ import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
+import * as catalogues from "../apps/mobile/src/text/languages.ts";
 import { expoEnv } from "./lib/expo.ts";
 import { appDir } from "./lib/paths.ts";
 
@@ -67,7 +68,8 @@ function generateAndroid() {
   onTestFinished(() => rmSync(copy, { recursive: true }));
   for (const name of ["app.config.ts", "package.json", "plugins"])
     cpSync(join(appDir, name), join(copy, name), { recursive: true });
-  for (const name of ["assets", "node_modules"]) symlinkSync(join(appDir, name), join(copy, name));
+  for (const name of ["assets", "node_modules", "src"])
+    symlinkSync(join(appDir, name), join(copy, name));
   expo("cli", "prebuild", copy, "--platform", "android", "--no-install");
   return join(copy, "android", "app", "src", "main");
 }
@@ -101,6 +103,16 @@ test("Android hands the diary to a new phone, and on no version to its cloud bac
   expect(await rulesOf("android:fullBackupContent")).toEqual({
     "full-backup-content": { exclude: everything },
   });
+});
+
+test("both systems offer each language for this app alone, and iOS asks for photos in it", () => {
+  const languages = Object.keys(catalogues).sort();
+  expect(ios.infoPlist.CFBundleLocalizations).toEqual(languages);
+  expect(manifest.application[0].$["android:localeConfig"]).toBe("@xml/locales_config");
+  for (const [language, { system, writing }] of Object.entries(catalogues)) {
+    expect(writing.language).toBe(language);
+    expect(config.locales[language].ios.NSPhotoLibraryUsageDescription).toBe(system.photoAccess);
+  }
 });
 
 test("iOS asks for the photo library and nothing else", () => {

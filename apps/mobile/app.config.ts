@@ -1,8 +1,10 @@
 import type { ExpoConfig } from "expo/config";
+import { readSystemTexts } from "./plugins/system-texts.mts";
 
 const APP_ID = "app.friendmeetuplog.diary";
 const PAPER = { light: "#FBF7F0", dark: "#1C1916" };
 const ACCENT = "#1B62D1";
+const TEXTS = readSystemTexts(__dirname);
 
 const config: ExpoConfig = {
   name: "Friend Meetup Log",
@@ -12,6 +14,12 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
+  locales: Object.fromEntries(
+    Object.entries(TEXTS).map(([language, { photoAccess }]) => [
+      language,
+      { ios: { NSPhotoLibraryUsageDescription: photoAccess } },
+    ]),
+  ),
   updates: { enabled: false },
   experiments: { reactCompiler: true, baseUrl: process.env.DIARY_BASE_URL },
   ios: {
@@ -38,13 +46,12 @@ const config: ExpoConfig = {
     "./plugins/with-least-access.ts",
     "./plugins/with-direct-transfer.ts",
     "@react-native-community/datetimepicker",
-    // The words are English, and a mirrored grid would part the numbers from the faces.
-    ["expo-localization", { supportsRTL: false }],
+    // A mirrored grid would part the numbers from the faces. The list turns on the per-app setting.
+    ["expo-localization", { supportsRTL: false, supportedLocales: Object.keys(TEXTS) }],
     [
       "expo-image-picker",
       {
-        photosPermission:
-          "Photos you choose are copied into your diary on this device. The app never uploads them.",
+        photosPermission: TEXTS.en?.photoAccess,
         cameraPermission: false,
         microphonePermission: false,
       },

@@ -1,6 +1,7 @@
 import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { flattenSite } from "../site/flatten.ts";
+import { translatePage } from "../site/translate-page.ts";
 import { writeServiceWorker } from "../site/write-service-worker.ts";
 import { appDir, cacheDir } from "./paths.ts";
 import { runProgram } from "./run-program.ts";
@@ -53,6 +54,7 @@ export async function exportWeb(
   const env = { DIARY_EDITION: edition, DIARY_BASE_URL: "." };
   await exportApp(["web"], dir, [...options, "--max-workers", workers], env);
   await flattenSite(dir);
+  await translatePage(dir);
   await writeServiceWorker(dir);
   return dir;
 }

@@ -53,6 +53,10 @@
           visibility: hidden;
         }
       }
+      /* Korean breaks between words, not between syllables. */
+      html:lang(ko) {
+        word-break: keep-all;
+      }
       /* Each line of a memo takes its own direction, as it does on a phone. */
       [dir="auto"],
       textarea {
@@ -74,12 +78,10 @@
     </style>
   </head>
   <body>
-    <noscript>Friend Meetup Log needs JavaScript. Turn it on and reload this page.</noscript>
+    <!-- An export words these two, in scripts/site/translate-page.ts. -->
+    <noscript></noscript>
     <div id="root">
-      <p id="downloading">
-        The app hasn't finished downloading. If it doesn't open soon, check your connection and
-        reload this page.
-      </p>
+      <p id="downloading"></p>
     </div>
   </body>
 </html>

@@ -42,7 +42,7 @@ test("backing up, restoring and importing need no workers, WebAssembly, Blob or 
   // Only now, as the ZIP library looks at the globals when it loads.
   const { openDiary } = require("@meetup/diary");
   const { createDevice } = require("../src/device/device");
-  const open = (name: string) => openDiary(createDevice({ name, photoRoot: [name] }, en));
+  const open = (name: string) => openDiary(createDevice({ name, photoRoot: [name] }, () => en));
   const [first, second] = [await open("first"), await open("second")];
 
   async function restore(diary, name) {

@@ -4,8 +4,9 @@ const formatsIn = (tag) => createFormats({ tag, firstWeekday: 0, uses24Hours: tr
 const numbersIn = (date) => date.match(/\p{Nd}+/gu);
 
 test.each([
-  ["fa-IR", "January"],
-  ["th-TH", "January"],
+  ["fa-IR", "ژانویه"],
+  ["th-TH", "มกราคม"],
+  ["ps-AF", "January"],
   ["ar-SA", "يناير"],
   ["ar-EG", "يناير"],
   ["he-IL", "ינואר"],
@@ -19,6 +20,22 @@ test.each([
   expect(numbersIn(fullDate("2027-01-12")).sort()).toEqual(["12", "2027"]);
   expect(numbersIn(time("2027-01-12T19:05"))).toEqual(["19", "05"]);
 });
+
+test.each(["fa-IR", "th-TH"])(
+  "in %s, every month and weekday is spelled as CLDR spells it",
+  (tag) => {
+    const { monthTitle, shortMonth, monthLetter, dayTitle } = formatsIn(tag);
+    for (let month = 1; month <= 12; month += 1) {
+      const day = `2027-${String(month).padStart(2, "0")}-12`;
+      const cldr = (options) =>
+        new Date(day).toLocaleDateString(tag, { ...options, calendar: "gregory", timeZone: "UTC" });
+      expect(monthTitle(day)).toContain(`${cldr({ month: "long" })} 2027`);
+      expect(shortMonth(day)).toBe(cldr({ month: "short" }));
+      expect(monthLetter(day)).toBe(cldr({ month: "narrow" }));
+      expect(dayTitle(day)).toContain(`${cldr({ weekday: "long" })} 12 `);
+    }
+  },
+);
 
 test("only a right-to-left date is set apart from the sentence around it", () => {
   expect(formatsIn("he-IL").monthTitle("2027-01")).toBe("\u200e\u2067ינואר 2027\u2069");

@@ -1,19 +1,24 @@
 import { StatusBar } from "expo-status-bar";
-import { useState, type ReactNode } from "react";
+import { useEffect, useMemo, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { KeyboardProvider } from "../device/keyboard";
-import { readLocale } from "../device/locale";
-import { loadCatalogue, TextContext } from "../text/catalogue";
+import { declareLanguage, useLocale } from "../device/locale";
+import { catalogueOf, TextContext } from "../text/catalogue";
 import { createFormats, FormatsContext } from "../text/formats";
 import { SchemeContext } from "../theme/theme";
 import { DiaryGate } from "./DiaryGate";
 
 export function App(): ReactNode {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
-  const [formats] = useState(() => createFormats(readLocale()));
-  const [text] = useState(loadCatalogue);
+  const { language, tag, firstWeekday, uses24Hours } = useLocale();
+  const text = catalogueOf(language);
+  const formats = useMemo(
+    () => createFormats({ tag, firstWeekday, uses24Hours }),
+    [tag, firstWeekday, uses24Hours],
+  );
+  useEffect(() => declareLanguage(language), [language]);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

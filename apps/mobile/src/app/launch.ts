@@ -4,6 +4,7 @@ import { forgetFailures, noting } from "../device/failures/failure-log";
 import { loadFonts } from "../device/fonts";
 import { onBackground, onForeground } from "../device/foreground";
 import { clearPhotoCache, markPhotoCacheStale } from "../device/photos/photo-cache";
+import { openReminderChannel } from "../device/reminders/reminder-channel";
 import { STORAGE } from "../device/storage-place";
 import { tidyBackups } from "../state/backup-jobs";
 import { cache } from "../state/cache";
@@ -19,6 +20,8 @@ export interface Launch {
   diary: Diary;
   store: AppStore;
   unfinished: EditorRoute[];
+  /** For when the language changes. */
+  reword(text: Catalogue): void;
   close(): Promise<void>;
 }
 
@@ -29,8 +32,9 @@ export type Intent = "open" | "repair" | "erase";
 const HOUSEKEEPING_DELAY_MS = 1000;
 
 /** Throws an `OpenError` if the database can't be used. */
-export async function launch(text: Catalogue, intent: Intent): Promise<Launch> {
-  const device = createDevice(STORAGE, text);
+export async function launch(firstText: Catalogue, intent: Intent): Promise<Launch> {
+  let text = firstText;
+  const device = createDevice(STORAGE, () => text);
   markPhotoCacheStale();
   if (intent === "repair") await setDiaryAside(device);
   if (intent === "erase") await eraseClosedDiary(device).then(forgetFailures);
@@ -46,8 +50,12 @@ export async function launch(text: Catalogue, intent: Intent): Promise<Launch> {
   ]);
   const stopSettling = onForeground(settleReminders);
   const stopDiscarding = onBackground(diary.drafts.retryDiscards);
-  const housekeeping = setTimeout(() => {
+  function wordReminders(): void {
     settleReminders();
+    openReminderChannel(text.reminders.channel).catch(noting("reminders"));
+  }
+  const housekeeping = setTimeout(() => {
+    wordReminders();
     diary.sweep().catch(noting("sweep"));
     tidyBackups(diary);
     clearPhotoCache();
@@ -57,6 +65,11 @@ export async function launch(text: Catalogue, intent: Intent): Promise<Launch> {
     diary,
     store,
     unfinished: unfinished ?? [],
+    reword: (next) => {
+      if (next === text) return;
+      text = next;
+      wordReminders();
+    },
     close: () => {
       stopClock();
       stopSettling();

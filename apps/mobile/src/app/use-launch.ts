@@ -7,7 +7,7 @@ import {
   type OpenFailure,
 } from "@meetup/diary";
 import { createQueue } from "@meetup/model";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { noteFailure, noting, onFailure } from "../device/failures/failure-log";
 import { useText } from "../text/catalogue";
 import { launch, type Intent, type Launch } from "./launch";
@@ -31,7 +31,7 @@ export function useLaunch(): Launcher {
   const [attempt, setAttempt] = useState<{ intent: Intent }>({ intent: "open" });
   const [state, setState] = useState<LaunchState>({ phase: "opening", intent: "open" });
   const [fault, setFault] = useState<Fault | null>(null);
-  const [text] = useState(useText());
+  const text = useText();
   const [inTurn] = useState(createQueue);
 
   useEffect(
@@ -48,7 +48,12 @@ export function useLaunch(): Launcher {
   );
 
   useEffect(() => {
-    const launching = inTurn(() => launch(text, attempt.intent));
+    if (state.phase === "open") state.launch.reword(text);
+  }, [state, text]);
+
+  const start = useEffectEvent((intent: Intent) => inTurn(() => launch(text, intent)));
+  useEffect(() => {
+    const launching = start(attempt.intent);
     launching.then(
       (opened) => setState({ phase: "open", launch: opened }),
       (error: unknown) => noteFailure("launch", asOpenError(error)),
@@ -61,7 +66,7 @@ export function useLaunch(): Launcher {
         ),
       ).catch(noting("close"));
     };
-  }, [attempt, inTurn, text]);
+  }, [attempt, inTurn]);
 
   return {
     state,

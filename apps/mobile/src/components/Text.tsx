@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+import { Text as NativeText, type TextProps } from "react-native";
 import { themedStyles } from "../theme/theme";
-import { TYPE } from "../theme/tokens";
+import type { TYPE } from "../theme/tokens";
+import { useType } from "../theme/type";
 
 export type Tone = "text" | "secondary" | "accent" | "onAccent" | "danger";
 
@@ -11,11 +12,16 @@ interface Props extends TextProps {
 }
 
 export function Text({ kind, tone = "text", style, ...rest }: Props): ReactNode {
+  const kinds = useType();
   const tones = useTones();
-  return <NativeText {...rest} style={[kinds[kind], tones[tone], style]} />;
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      {...rest}
+      style={[kinds[kind], tones[tone], style]}
+    />
+  );
 }
-
-const kinds = StyleSheet.create(TYPE);
 
 const useTones = themedStyles((palette) => ({
   text: { color: palette.text },

@@ -4,7 +4,8 @@ import type { TextInputProps } from "react-native";
 import { useText } from "../text/catalogue";
 import { useInputBox } from "../theme/input-box";
 import { themedStyles, usePalette } from "../theme/theme";
-import { SERIF, TYPE } from "../theme/tokens";
+import { TYPE } from "../theme/tokens";
+import { useType } from "../theme/type";
 import { Field } from "./Field";
 import { LimitedInput } from "./LimitedInput";
 import { Text } from "./Text";
@@ -24,6 +25,7 @@ const COUNTER_FROM = 0.8;
 export function TextField({ label, limit, error, counted, ...input }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
+  const { fontFamily } = useType().body;
   const box = useInputBox(error !== undefined);
   const { secondary } = usePalette();
   const { multiline, rows } = input;
@@ -46,14 +48,20 @@ export function TextField({ label, limit, error, counted, ...input }: Props): Re
         aria-label={label}
         // The page scrolls instead, which is how the caret is kept above the keyboard.
         scrollEnabled={!multiline}
-        style={[box, styles.input, multiline && styles.lines, multiline && !rows && styles.tall]}
+        style={[
+          box,
+          styles.input,
+          { fontFamily },
+          multiline && styles.lines,
+          multiline && !rows && styles.tall,
+        ]}
       />
     </Field>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  input: { fontFamily: SERIF, fontSize: TYPE.body.fontSize, color: palette.text },
+  input: { fontSize: TYPE.body.fontSize, color: palette.text },
   tall: { minHeight: 104 },
   lines: { lineHeight: TYPE.body.lineHeight, textAlignVertical: "top" },
 }));

@@ -1,6 +1,9 @@
 import { Appearance } from "react-native";
+import { catalogueOf } from "../text/catalogue";
 import type { Answer, Question } from "../text/shapes";
-import { PALETTES, RADIUS, SERIF_BOLD, TOUCH } from "../theme/tokens";
+import { PALETTES, RADIUS, TOUCH } from "../theme/tokens";
+import { typeOf } from "../theme/type";
+import { readLocale } from "./locale";
 import { liftShieldInto, shieldSpot } from "./taps/shield.web";
 
 // What React Native Web gives the rest of the app.
@@ -21,6 +24,7 @@ function element<Tag extends keyof HTMLElementTagNameMap>(
 export function ask(question: Question): Promise<Answer> {
   const { title, message, confirmLabel, cancelLabel, gentlerLabel } = question;
   const palette = PALETTES[Appearance.getColorScheme() === "dark" ? "dark" : "light"];
+  const { fontFamily, fontWeight = 400 } = typeOf(catalogueOf(readLocale().language)).title;
   const buttonCss = `min-height: ${TOUCH}px; padding: 0 12px; border: 0; border-radius: ${RADIUS.control}px;
     background: none; font: inherit; font-size: 16px; font-weight: 600; cursor: pointer`;
   const button = (label: string, color: string): HTMLButtonElement =>
@@ -34,7 +38,7 @@ export function ask(question: Question): Promise<Answer> {
     `box-sizing: border-box; width: 320px; padding: 20px 20px 8px; border: 0; overflow-wrap: anywhere;
      border-radius: ${RADIUS.card}px; background: ${palette.card}; color: ${palette.text};
      font: 15px/21px ${SANS}; box-shadow: 0 0 0 100vmax ${palette.scrim}`,
-    element("h2", `margin: 0 0 8px; font: 19px/26px ${SERIF_BOLD}, serif`, title),
+    element("h2", `margin: 0 0 8px; font: ${fontWeight} 19px/26px ${fontFamily}, serif`, title),
     element("p", `margin: 0 0 12px; color: ${palette.secondary}`, message),
     element(
       "div",

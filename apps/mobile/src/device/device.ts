@@ -11,15 +11,16 @@ import { createReminders } from "./reminders/reminders";
 import type { StoragePlace } from "./storage-place";
 import { readTimeZone } from "./time-zone";
 
-export function createDevice({ name, photoRoot }: StoragePlace, text: Catalogue): Device {
+/** `text` is asked each time, as the language can change while the diary is open. */
+export function createDevice({ name, photoRoot }: StoragePlace, text: () => Catalogue): Device {
   return {
     connect: () => connectToDatabase(name),
     databaseFiles: createDatabaseFiles(name),
     shelf: createShelf(photoRoot),
     photoFiles: createPhotoFiles(photoRoot),
-    reminders: createReminders(name, text.reminders.channel),
-    reminderText: text.reminders.body,
-    bookStyle: () => bookStyleOf(text),
+    reminders: createReminders(name, () => text().reminders.channel),
+    reminderText: (place) => text().reminders.body(place),
+    bookStyle: () => bookStyleOf(text()),
     clock: () => Date.now(),
     timeZone: readTimeZone,
     newId: () => randomUUID(),

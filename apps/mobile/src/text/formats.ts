@@ -7,8 +7,9 @@ import {
   type WallTime,
 } from "@meetup/model";
 import { createContext, use } from "react";
+import { spellDates } from "./spelled-dates";
 
-export interface DeviceLocale {
+export interface Region {
   tag: string;
   /** 0 is Sunday. */
   firstWeekday: number;
@@ -20,7 +21,7 @@ type Format = (time: WallTime | DateKey | MonthKey) => string;
 
 /** Dates as the device spells them. The examples are American. */
 export interface Formats {
-  locale: DeviceLocale;
+  locale: Region;
   /** 7:00 PM */
   time: Format;
   /** Tuesday, January 12, 2027 */
@@ -60,30 +61,39 @@ function isolated(date: string): string {
   return RIGHT_TO_LEFT.test(date) && /\d/.test(date) ? `\u200e\u2067${date}\u2069` : date;
 }
 
-/** In UTC no zone can shift a wall time. The digits are those of the grid and of every count. */
+/** In UTC no zone can shift a wall time. */
 function formatIn(tag: string, options: Intl.DateTimeFormatOptions): Format {
   const formatter = new Intl.DateTimeFormat(tag, {
     ...options,
     timeZone: "UTC",
     calendar: "gregory",
   });
-  return (time) => isolated(plainDigits(formatter.format(toUtcDate(time))));
+  return (time) => formatter.format(toUtcDate(time));
 }
+
+const isGregorian = (tag: string): boolean =>
+  plainDigits(formatIn(tag, { year: "numeric" })("2020-06")).includes("2020");
 
 /** The grid is Gregorian, but Hermes ignores `calendar` and keeps to the one that a region prefers. */
-function gregorianTag(tag: string): string {
+function gregorianFormats(tag: string): (options: Intl.DateTimeFormatOptions) => Format {
   const language = tag.replace(/-.*/, "");
-  const isGregorian = (candidate: string): boolean =>
-    formatIn(candidate, { year: "numeric" })("2020-06").includes("2020");
-  return [tag, language].find(isGregorian) ?? "en-GB";
+  const fit = [tag, language].find(isGregorian);
+  return (options) => {
+    if (fit || !options.month) return formatIn(fit ?? tag, options);
+    return spellDates(language, options) ?? formatIn("en-GB", options);
+  };
 }
 
-export function createFormats(locale: DeviceLocale): Formats {
-  let tag: string | undefined;
+export function createFormats(locale: Region): Formats {
+  let build: ReturnType<typeof gregorianFormats> | undefined;
   // Each formatter is slow to build, so it waits for its first use.
   function format(options: Intl.DateTimeFormatOptions): Format {
     let built: Format | undefined;
-    return (time) => (built ??= formatIn((tag ??= gregorianTag(locale.tag)), options))(time);
+    return (time) => {
+      built ??= (build ??= gregorianFormats(locale.tag))(options);
+      // The digits are those of the grid and of every count.
+      return isolated(plainDigits(built(time)));
+    };
   }
 
   const hourCycle =

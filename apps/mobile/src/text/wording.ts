@@ -6,12 +6,22 @@ import {
   OTHER_PURPOSE_ID,
   type MeetupSummary,
   type Problem,
+  type Purpose,
 } from "@meetup/model";
 import type { Catalogue } from "./catalogue";
 
 /** A built-in purpose is named by the catalogue, and any other by the user. */
 export function purposeName(text: Catalogue, id: string, label: string): string {
   return text.purposes.names[BUILT_IN_PURPOSES.findIndex((purpose) => purpose.id === id)] ?? label;
+}
+
+/** Each purpose under its stored label, and again under the name that is shown. */
+export function underEveryName(text: Catalogue, purposes: readonly Purpose[]): Purpose[] {
+  const shown = purposes.map((each) => ({
+    ...each,
+    label: purposeName(text, each.id, each.label),
+  }));
+  return [...purposes, ...shown];
 }
 
 export type Titled = Pick<MeetupSummary, "place" | "purposeId" | "purposeLabel" | "friends">;
@@ -32,6 +42,11 @@ export function meetupTitle(
 
 export function myName(text: Catalogue, stored: string): string {
   return stored === DEFAULT_PREFERENCES.name ? text.friends.me : stored;
+}
+
+/** The starting name is stored in one language, so that it can be shown in any. */
+export function storedName(text: Catalogue, name: string): string {
+  return name === text.friends.me ? DEFAULT_PREFERENCES.name : name;
 }
 
 /** The message under a field, from its entry in `text.problems`. */

@@ -4,12 +4,14 @@ import { doubleNativeModule } from "../support/native";
 // Weekdays count from Sunday, which is 1.
 const UNITED_STATES = {
   languageTag: "en-US",
+  furtherLanguages: [] as string[],
   uses24hourClock: false,
   firstWeekday: 1,
   timeZone: process.env.TZ,
 };
 
 let settings = UNITED_STATES;
+const listeners = new Set<() => void>();
 
 export const localization = {
   /**
@@ -19,18 +21,26 @@ export const localization = {
   set(changes: Partial<typeof UNITED_STATES>) {
     settings = { ...settings, ...changes };
   },
+  /** As Android does when a setting changes under a running app. Call it inside `act`. */
+  announce() {
+    for (const listener of listeners) listener();
+  },
 };
 
 doubleNativeModule("ExpoLocalization", {
-  getLocales() {
-    const { language, region = null } = new Intl.Locale(settings.languageTag);
-    return [{ languageTag: settings.languageTag, languageCode: language, regionCode: region }];
-  },
+  getLocales: () =>
+    [settings.languageTag, ...settings.furtherLanguages].map((languageTag) => {
+      const { language, region = null } = new Intl.Locale(languageTag);
+      return { languageTag, languageCode: language, regionCode: region };
+    }),
   getCalendars() {
     const { timeZone, uses24hourClock, firstWeekday } = settings;
     return [{ calendar: "gregory", timeZone, uses24hourClock, firstWeekday }];
   },
-  addListener: () => ({ remove() {} }),
+  addListener(_event: string, listener: () => void) {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  },
 });
 
 // Hermes takes the calendar from the language and region alone, and on iOS the digits too.

@@ -18,7 +18,7 @@ const isAndroid = Platform.OS === "android";
 const fresh = () => ({
   scheduled: [] as Request[],
   presented: [] as Request[],
-  channels: new Set<string>(),
+  channels: new Map<string, string>(),
   lastTap: null as object | null,
 });
 let system = fresh();
@@ -65,6 +65,8 @@ export const notifications = {
   pending: () =>
     upToDate().scheduled.map((request) => ({ text: request.content.body, at: dueAt(request) })),
   showing: () => upToDate().presented.map((request) => request.content.body),
+  /** The names of its categories, in Android's settings. */
+  channels: () => [...system.channels.values()],
   /** Taps the oldest one that shows, whether or not the app is running. */
   tap() {
     const request = upToDate().presented.shift();
@@ -101,7 +103,7 @@ doubleNativeModule("ExpoNotificationPermissionsModule", {
 });
 
 doubleNativeModule("ExpoNotificationChannelManager", {
-  setNotificationChannelAsync: async (id: string) => void system.channels.add(id),
+  setNotificationChannelAsync: async (id: string, { name }) => void system.channels.set(id, name),
 });
 
 doubleNativeModule("ExpoNotificationScheduler", {

@@ -8,7 +8,7 @@ import { launchApp } from "./app";
 
 /** Opens the phone's diary without the app, which must not be running. */
 export async function withDiary<Result>(work: (diary: Diary) => Promise<Result>) {
-  const diary = await openDiary(createDevice(STORAGE, en));
+  const diary = await openDiary(createDevice(STORAGE, () => en));
   const result = await work(diary);
   await diary.close();
   return result;

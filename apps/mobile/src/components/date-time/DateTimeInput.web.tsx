@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useInputBox } from "../../theme/input-box";
 import { usePalette, useScheme } from "../../theme/theme";
-import { SERIF, SPACE, TOUCH, TYPE } from "../../theme/tokens";
+import { SPACE, TOUCH } from "../../theme/tokens";
+import { useType } from "../../theme/type";
 import { FIRST_DAY, LAST_DAY, type DateTimeInputProps } from "../../device/date-time/wall-picker";
 
 /** The browser's own inputs already speak wall-clock text. */
@@ -15,6 +16,7 @@ export function DateTimeInput({
 }: DateTimeInputProps): ReactNode {
   const box = useInputBox(isInvalid);
   const { text } = usePalette();
+  const { fontSize, fontFamily } = useType().body;
   const colorScheme = useScheme();
   return (
     <View style={[box, { paddingHorizontal: 0, paddingVertical: 0 }]}>
@@ -35,7 +37,7 @@ export function DateTimeInput({
           background: "none",
           color: text,
           colorScheme,
-          font: `${TYPE.body.fontSize}px ${SERIF}, serif`,
+          font: `${fontSize}px ${fontFamily}, serif`,
         }}
       />
     </View>

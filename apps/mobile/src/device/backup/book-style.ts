@@ -17,6 +17,7 @@ export function bookStyleOf(text: Catalogue): BookStyle {
   const formats = createFormats(readLocale());
   return {
     ...words,
+    language: text.writing.language,
     title: (name) => (name === DEFAULT_PREFERENCES.name ? unnamedTitle : title(name)),
     madeOn: (day) => madeOn(formats.shortDate(day)),
     friends: text.common.tabs.Friends,

@@ -46,7 +46,7 @@ async function cancel(reminderId: string): Promise<void> {
 }
 
 /** The system keeps one list for the whole app, so each diary marks its own with `scope`. */
-export function createReminders(scope: string, channelName: string): Reminders {
+export function createReminders(scope: string, channelName: () => string): Reminders {
   setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -63,7 +63,7 @@ export function createReminders(scope: string, channelName: string): Reminders {
   return {
     schedule: async (meetupId, fireAt, text) => {
       if ((await permission()) !== "granted") return null;
-      const channelId = await openReminderChannel(channelName);
+      const channelId = await openReminderChannel(channelName());
       return scheduleNotificationAsync({
         identifier: idOf(scope, meetupId, fireAt),
         content: { body: text, sound: true },
@@ -77,7 +77,7 @@ export function createReminders(scope: string, channelName: string): Reminders {
     },
     permission,
     requestPermission: async () => {
-      await openReminderChannel(channelName);
+      await openReminderChannel(channelName());
       await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
       return permission();
     },

@@ -5,7 +5,7 @@ import { NotReady } from "../../components/NotReady";
 import { useAppDispatch } from "../../state/hooks";
 import { savePreferences, useProfileQuery } from "../../state/queries/profile";
 import { useText } from "../../text/catalogue";
-import { myName } from "../../text/wording";
+import { myName, storedName } from "../../text/wording";
 import { CharacterForm } from "./CharacterForm";
 
 export function MyCharacterScreen(): ReactNode {
@@ -22,7 +22,8 @@ function MyCharacterForm({ start }: { start: CharacterDraft }): ReactNode {
   const form = useForm({
     start,
     check: checkCharacter,
-    save: (character) => dispatch(savePreferences(character)),
+    save: (character) =>
+      dispatch(savePreferences({ ...character, name: storedName(text, character.name) })),
   });
   return <CharacterForm title={text.friends.myCharacter} form={form} />;
 }

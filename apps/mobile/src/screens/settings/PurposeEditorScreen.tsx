@@ -9,7 +9,7 @@ import { TextField } from "../../components/TextField";
 import { useAppDispatch } from "../../state/hooks";
 import { savePurpose, usePurposesQuery } from "../../state/queries/purposes";
 import { useText } from "../../text/catalogue";
-import { problemMessage } from "../../text/wording";
+import { problemMessage, underEveryName } from "../../text/wording";
 import type { ScreenProps } from "../routes";
 import { askToDeletePurpose } from "./ask-to-delete-purpose";
 
@@ -24,7 +24,12 @@ function PurposeForm({ id, purposes }: { id: string; purposes: readonly Purpose[
   const [storedLabel] = useState(purposes.find((purpose) => purpose.id === id)?.label);
   const { draft, problems, refusals, change, submit, finish } = useForm({
     start: { id, label: storedLabel ?? "" },
-    check: (purpose) => checkPurpose(purpose, purposes),
+    // A label from before a change of language may match a built-in name, and can stay.
+    check: (purpose) =>
+      checkPurpose(
+        purpose,
+        purpose.label === storedLabel ? purposes : underEveryName(text, purposes),
+      ),
     save: (purpose) => dispatch(savePurpose(purpose)),
   });
   const isNew = storedLabel === undefined;

@@ -2,7 +2,6 @@ import { friendCount, meetupCount } from "./grammar";
 
 /** The readable files in a backup. */
 export const book = {
-  language: "en",
   title: (name: string): string => `${name}'s diary`,
   unnamedTitle: "My diary",
   totals: (meetups: number, friends: number): string =>

@@ -25,7 +25,9 @@ import { rhythm } from "./rhythm";
 import { setAside } from "./set-aside";
 import { settings } from "./settings";
 import { stats } from "./stats";
+import system from "./system.json";
 import { undo } from "./undo";
+import { writing } from "./writing";
 import { year } from "./year";
 
 export const en = {
@@ -56,6 +58,8 @@ export const en = {
   setAside,
   settings,
   stats,
+  system,
   undo,
+  writing,
   year,
 };

@@ -1,0 +1,3 @@
+// One line for each folder. A language is evaluated only when it is read from here.
+
+export { en } from "./en";
