@@ -11,6 +11,12 @@ import {
 const card = (page: Page, title: string) => control(page, title, "region");
 const widthOf = async (page: Page, name: string) =>
   (await control(page, name, "img").boundingBox())?.width ?? 0;
+const measure = (node) => ({
+  left: node.getBoundingClientRect().left,
+  right: node.getBoundingClientRect().right,
+  isCut: node.scrollWidth > node.clientWidth,
+  isOnDisc: getComputedStyle(node).backgroundColor !== "rgba(0, 0, 0, 0)",
+});
 
 test.use({ edition: "demo" });
 
@@ -42,7 +48,10 @@ test("acceptance 10: purposes are ranked, with their percentages", async ({ page
   const meetups = ["Meal", "Coffee", "Coffee"].map((purpose) => ({ ...meetup, purpose }));
   await openApp(page, { diary: { meetups } });
   await tap(page, "Stats", "tab");
-  await expect(card(page, "Purposes").getByRole("listitem")).toHaveText(["Coffee267%", "Meal133%"]);
+  await expect(card(page, "Purposes").getByRole("button")).toHaveText([
+    "Coffee2 meetups67%",
+    "Meal1 meetup33%",
+  ]);
 });
 
 test.describe("a diary of years", () => {
@@ -62,5 +71,47 @@ test.describe("a diary of years", () => {
       expect(Math.min(x, 320 - x - width)).toBeGreaterThan(16);
     }
     await expectAccessibleInBothThemes(page);
+
+    for (const name of [/choose a period/, "2026", /^1\. .*%$/]) await tap(page, name);
+    await expect(control(page, "December 2026", "heading")).toBeVisible();
+    await expectAccessibleInBothThemes(page);
+  });
+});
+
+test.describe("in Vietnamese, with long names", () => {
+  test.use({ locale: "vi-VN", viewport: { width: 320, height: 568 } });
+
+  test("counts stand apart from months and ranks, and faces keep their size", async ({ page }) => {
+    const friends = ["W".repeat(20), "Bartholomew Kingsley", "Jo"];
+    const meetups = Array.from({ length: 11 }, (_, n) => ({
+      startAt: `2026-10-${10 + n}T10:00`,
+      friends: friends.slice(0, 1 + (n % 3)),
+    }));
+    await openApp(page, { diary: { meetups } });
+    await tap(page, /show the year/);
+    await tap(page, "Previous year");
+    const [name, count] = await Promise.all(
+      [0, 1].map((at) =>
+        control(page, /11 meetups in 2026/)
+          .locator("[dir=auto]")
+          .nth(at)
+          .evaluate(measure),
+      ),
+    );
+    expect(name.isCut).toBe(false);
+    expect(count.left - name.right).toBeGreaterThanOrEqual(4);
+    expect([name.isOnDisc, count.isOnDisc]).toEqual([false, true]);
+
+    await tap(page, "Close");
+    await tap(page, "Stats", "tab");
+    await tap(page, "All time", "radio");
+    const first = control(page, /^No. 1,/);
+    await expect(first).toHaveText(`1.${friends[0]}11`);
+    expect((await first.getByText("11").evaluate(measure)).isOnDisc).toBe(true);
+    for (const line of await page.getByRole("region").getByRole("button", { name: /WWW/ }).all()) {
+      const face = await line.locator("svg").boundingBox();
+      expect(face.width).toBeCloseTo(face.height);
+      expect(await line.evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);
+    }
   });
 });

@@ -40,6 +40,7 @@ export interface Diary {
   drafts: Drafts;
   albums: Repository["albums"];
   stats: Repository["stats"];
+  year: Repository["year"];
   reminders: Pick<ReminderKeeper, "permission" | "requestPermission" | "settle">;
   backups: Backups;
   /** Null for one of our own backups. Throws an `ImportError` for a file that it can't read. */
@@ -97,6 +98,7 @@ export async function openDiary(device: Device): Promise<Diary> {
     drafts: createDrafts(context),
     albums: repository.albums,
     stats: repository.stats,
+    year: repository.year,
     reminders,
     backups: createBackups(context, reminders, inTurn),
     openImport: (source, aids, task = {}) =>

@@ -107,8 +107,8 @@ test("an archived friend keeps their counts, and leaves the unseen lists", async
   for (const index of [0, 1, 3]) await diary.friends.archive(cast[index]);
   expect(await diary.stats("thisMonth", NOW)).toMatchObject({
     topFriends: [{ name: "Last" }, { name: "First" }],
-    longestUnseen: { name: "Last" },
-    metEarlier: [],
+    longestUnseen: [{ name: "Last" }],
+    unseenLonger: [],
     neverMet: [],
   });
 });

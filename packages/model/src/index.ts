@@ -23,7 +23,13 @@ export {
   monthNumber,
   type GridDay,
 } from "./calendar/month-grid.ts";
-export { monthsOfYear, type YearMonth } from "./calendar/year.ts";
+export {
+  daysOfYear,
+  monthsOfYear,
+  reviewYear,
+  type YearDay,
+  type YearReview,
+} from "./calendar/year.ts";
 export { packBubbles, type Bubble } from "./bubbles.ts";
 export type { DiaryContents } from "./contents.ts";
 export { isFarTooLong } from "./far-too-long.ts";
@@ -138,17 +144,24 @@ export { foldText } from "./search/fold.ts";
 export { markMatches, type TextRun } from "./search/marks.ts";
 export { matchesSearch, searchable, searchPhrase, searchWords } from "./search/search.ts";
 export {
+  countByWeek,
   countByYear,
-  periodMonths,
-  periodSpan,
   rankTallies,
-  STATS_PERIODS,
+  type FriendTally,
   type MetFriend,
   type MonthCount,
   type PurposeCount,
   type Stats,
-  type StatsPeriod,
 } from "./stats.ts";
+export {
+  monthBeside,
+  monthsBetween,
+  periodAt,
+  periodSpan,
+  STATS_PERIODS,
+  type Period,
+  type StatsPeriod,
+} from "./stats-period.ts";
 export {
   LATEST_MEETUPS,
   suggestionsFrom,

@@ -1,21 +1,10 @@
+import { monthGrid } from "./calendar/month-grid.ts";
 import { isArchived } from "./friend-list.ts";
 import { byName, compareKeys } from "./names.ts";
 import type { Purpose } from "./records/purpose.ts";
+import type { Period } from "./stats-period.ts";
 import type { FriendFace, FriendOverview } from "./views.ts";
-import {
-  addMonths,
-  dateKeyOf,
-  daysBetween,
-  FIRST_YEAR,
-  monthKeyOf,
-  yearOf,
-  type MonthKey,
-  type WallSpan,
-  type WallTime,
-} from "./wall-time.ts";
-
-export const STATS_PERIODS = ["thisMonth", "lastThreeMonths", "thisYear", "allTime"] as const;
-export type StatsPeriod = (typeof STATS_PERIODS)[number];
+import { yearOf, type MonthKey, type WallSpan, type WallTime } from "./wall-time.ts";
 
 const TOP_FRIENDS = 10;
 
@@ -28,59 +17,47 @@ export interface PurposeCount extends Pick<Purpose, "id" | "label"> {
   count: number;
 }
 
+/** `meetupCount` is for the period, and `lastMetAt` is their last meetup by its end. */
+export interface FriendTally extends FriendOverview {
+  /** Their last meetup by now, which may lie after a past period. */
+  lastSeenAt: WallTime | null;
+}
+
 /** What storage counts for a period. */
 export interface Tallies {
+  /** All time starts with the diary's earliest meetup. */
+  period: Period;
+  span: WallSpan;
+  /** The diary's first past meetup, in the period or not. */
+  earliest: WallTime | null;
+  /** With none left out. */
   months: MonthCount[];
+  /** For a single month, the count on each day up to today. */
+  days: number[];
   /** In their `sortOrder`. */
   purposes: PurposeCount[];
-  /** Everyone. `meetupCount` is for the period; `lastMetAt` may lie before it. */
-  friends: FriendOverview[];
+  friends: FriendTally[];
 }
 
-export interface MetFriend extends FriendOverview {
+export interface MetFriend extends FriendTally {
   lastMetAt: WallTime;
-  /** Calendar days since then. */
-  daysUnseen: number;
+  lastSeenAt: WallTime;
 }
 
-export interface Stats {
-  period: StatsPeriod;
+export interface Stats extends Omit<Tallies, "friends"> {
   total: number;
-  /** Up to this month, with none left out. */
-  months: MonthCount[];
   topFriends: MetFriend[];
   purposes: (PurposeCount & { percent: number })[];
-  mostRecent: MetFriend | null;
-  /** This and the two lists below leave out archived friends. */
-  longestUnseen: MetFriend | null;
-  /** Met before the period but not in it, longest ago first. */
-  metEarlier: MetFriend[];
+  /** Of those met in the period, with everyone who is tied. */
+  mostRecent: MetFriend[];
+  /** Likewise. This and the two lists below leave out archived friends. */
+  longestUnseen: MetFriend[];
+  /** Not met after the period, and really unseen for longer than those, longest first. */
+  unseenLonger: MetFriend[];
   neverMet: FriendFace[];
 }
 
-/** A period ends now, so it never holds a planned meetup. */
-export function periodSpan(period: StatsPeriod, now: WallTime): WallSpan {
-  const firstMonths: Record<StatsPeriod, MonthKey> = {
-    thisMonth: monthKeyOf(now),
-    lastThreeMonths: addMonths(monthKeyOf(now), -2),
-    thisYear: `${yearOf(now)}-01`,
-    allTime: `${FIRST_YEAR}-01`,
-  };
-  return { from: `${firstMonths[period]}-01T00:00`, to: now };
-}
-
-/** The months of a period's graph. All time starts with the diary's earliest meetup. */
-export function periodMonths(
-  period: StatsPeriod,
-  now: WallTime,
-  earliest: WallTime | null,
-): MonthKey[] {
-  const from = period === "allTime" ? (earliest ?? now) : periodSpan(period, now).from;
-  const months: MonthKey[] = [];
-  for (let month = monthKeyOf(from); month <= monthKeyOf(now); month = addMonths(month, 1))
-    months.push(month);
-  return months;
-}
+const isMet = (friend: FriendTally): friend is MetFriend => friend.lastMetAt !== null;
 
 const latestFirst = (a: MetFriend, b: MetFriend): number =>
   compareKeys(b.lastMetAt, a.lastMetAt) || byName(a, b);
@@ -88,31 +65,33 @@ const latestFirst = (a: MetFriend, b: MetFriend): number =>
 const earliestFirst = (a: MetFriend, b: MetFriend): number =>
   compareKeys(a.lastMetAt, b.lastMetAt) || byName(a, b);
 
-export function rankTallies(tallies: Tallies, period: StatsPeriod, now: WallTime): Stats {
+const tiedForFirst = (ranked: MetFriend[]): MetFriend[] =>
+  ranked.filter(({ lastMetAt }) => lastMetAt === ranked[0]?.lastMetAt);
+
+export function rankTallies({ friends, ...tallies }: Tallies): Stats {
   const total = tallies.months.reduce((sum, { count }) => sum + count, 0);
-  const met = tallies.friends.flatMap(({ lastMetAt, ...friend }) =>
-    lastMetAt === null
-      ? []
-      : { ...friend, lastMetAt, daysUnseen: daysBetween(dateKeyOf(lastMetAt), dateKeyOf(now)) },
-  );
+  const met = friends.filter(isMet);
   const inPeriod = met.filter(({ meetupCount }) => meetupCount > 0).sort(latestFirst);
   const unseen = met.filter((friend) => !isArchived(friend)).sort(earliestFirst);
+  const longestUnseen = tiedForFirst(unseen.filter(({ meetupCount }) => meetupCount > 0));
 
   // Sorting is stable, so equal counts keep the order that they come in.
   return {
-    period,
+    ...tallies,
     total,
-    months: tallies.months,
     topFriends: [...inPeriod].sort((a, b) => b.meetupCount - a.meetupCount).slice(0, TOP_FRIENDS),
     purposes: tallies.purposes
       .filter(({ count }) => count > 0)
       .sort((a, b) => b.count - a.count)
       .map((purpose) => ({ ...purpose, percent: Math.round((purpose.count * 100) / total) })),
-    mostRecent: inPeriod[0] ?? null,
-    longestUnseen: unseen.find(({ meetupCount }) => meetupCount > 0) ?? null,
-    metEarlier: unseen.filter(({ meetupCount }) => meetupCount === 0),
-    neverMet: tallies.friends
-      .filter((friend) => friend.lastMetAt === null && !isArchived(friend))
+    mostRecent: tiedForFirst(inPeriod),
+    longestUnseen,
+    unseenLonger: unseen.filter(
+      ({ lastMetAt, lastSeenAt }) =>
+        lastMetAt === lastSeenAt && longestUnseen.every((other) => lastSeenAt < other.lastSeenAt),
+    ),
+    neverMet: friends
+      .filter((friend) => friend.lastSeenAt === null && !isArchived(friend))
       .sort(byName),
   };
 }
@@ -122,4 +101,28 @@ export function countByYear(months: readonly MonthCount[]): { year: number; coun
   for (const { month, count } of months)
     counts.set(yearOf(month), (counts.get(yearOf(month)) ?? 0) + count);
   return [...counts].map(([year, count]) => ({ year, count }));
+}
+
+export interface WeekCount {
+  /** Days of the month. */
+  first: number;
+  last: number;
+  /** Null for a week that has yet to begin. */
+  count: number | null;
+}
+
+/** A week for each row of the month's calendar. */
+export function countByWeek(
+  month: MonthKey,
+  days: readonly number[],
+  firstWeekday: number,
+): WeekCount[] {
+  const weeks: WeekCount[] = [];
+  for (const { number, row } of monthGrid(month, firstWeekday)) {
+    const week = (weeks[row] ??= { first: number, last: number, count: null });
+    const count = days[number - 1];
+    week.last = number;
+    if (count !== undefined) week.count = (week.count ?? 0) + count;
+  }
+  return weeks;
 }

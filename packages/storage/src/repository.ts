@@ -1,4 +1,12 @@
-import type { DiaryContents, DiaryRecords, Stats, StatsPeriod, WallTime } from "@meetup/model";
+import type {
+  DiaryContents,
+  DiaryRecords,
+  MonthKey,
+  Stats,
+  StatsPeriod,
+  WallTime,
+  YearReview,
+} from "@meetup/model";
 import { createAlbumReads, type AlbumReads } from "./albums.ts";
 import { createContentsStore, type ContentsStore } from "./contents.ts";
 import { createDatabase } from "./database.ts";
@@ -22,6 +30,7 @@ import { scrubIfDue } from "./scrub.ts";
 import type { SqlConnection } from "./sql.ts";
 import { readStats } from "./stats.ts";
 import { putRecords } from "./tables.ts";
+import { readYear } from "./year.ts";
 
 /** Every write is one transaction, and throws a `WriteError` if it fails. */
 export interface Repository {
@@ -36,7 +45,9 @@ export interface Repository {
   milestones: MilestoneStore;
   contents: ContentsStore;
   imports: ImportStore;
-  stats(period: StatsPeriod, now: WallTime): Promise<Stats>;
+  /** With a `month`, of the past period that lies there. */
+  stats(period: StatsPeriod, now: WallTime, month?: MonthKey): Promise<Stats>;
+  year(year: number, now: WallTime): Promise<YearReview>;
   addRecords(records: DiaryRecords): Promise<void>;
   /** Leaves no deleted text readable in the files. It rewrites them, if anything was deleted. */
   scrub(): Promise<void>;
@@ -82,7 +93,8 @@ export async function openRepository(
     milestones: createMilestoneStore(db),
     contents: createContentsStore(db),
     imports: createImportStore(db),
-    stats: (period, now) => readStats(db, period, now),
+    stats: (period, now, month) => readStats(db, period, now, month),
+    year: (year, now) => readYear(db, year, now),
     addRecords: (records) => db.write((sql) => putRecords(sql, records)),
     scrub: () => scrubIfDue(db),
     erase: (erasedAt) => eraseDatabase(db, erasedAt),

@@ -18,6 +18,7 @@ import { PhotosScreen } from "../screens/meetups/photos/PhotosScreen";
 import type { StackRoutes } from "../screens/routes";
 import { PurposeEditorScreen } from "../screens/settings/PurposeEditorScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { PurposeMeetupsScreen } from "../screens/stats/PurposeMeetupsScreen";
 import { useClockWatch } from "../state/queries/clock";
 import { usePalette, useScheme } from "../theme/theme";
 import { PALETTES } from "../theme/tokens";
@@ -96,6 +97,7 @@ export function Navigation({ unfinished }: { unfinished: EditorRoute[] }): React
           }}
         />
         <Stack.Screen name="MergeFriend" getComponent={() => MergeScreen} />
+        <Stack.Screen name="PurposeMeetups" getComponent={() => PurposeMeetupsScreen} />
         <Stack.Screen name="MyCharacter" getComponent={() => MyCharacterScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />

@@ -1,5 +1,6 @@
 import type { Look } from "@meetup/model";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { artOf, INK, LINE_WIDTH, VIEW_BOX } from "../theme/character-art";
 
@@ -7,7 +8,7 @@ import { artOf, INK, LINE_WIDTH, VIEW_BOX } from "../theme/character-art";
 export function Character({ look, size }: { look: Look | null; size: number }): ReactNode {
   const { color, face } = artOf(look);
   return (
-    <Svg width={size} height={size} viewBox={VIEW_BOX} aria-hidden>
+    <Svg width={size} height={size} viewBox={VIEW_BOX} aria-hidden style={styles.whole}>
       <Path d={face.body} fill={color.hex} />
       {face.fill !== "" && <Path d={face.fill} fill={INK} />}
       {face.line !== "" && (
@@ -23,3 +24,6 @@ export function Character({ look, size }: { look: Look | null; size: number }): 
     </Svg>
   );
 }
+
+// A browser would let a long name beside it squeeze the face.
+const styles = StyleSheet.create({ whole: { flexShrink: 0 } });

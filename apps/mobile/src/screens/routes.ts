@@ -1,4 +1,12 @@
-import type { Album, CharacterDraft, DateKey, FriendDraft, MeetupPreset } from "@meetup/model";
+import type {
+  Album,
+  CharacterDraft,
+  DateKey,
+  FriendDraft,
+  MeetupPreset,
+  Period,
+  WallSpan,
+} from "@meetup/model";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
@@ -37,6 +45,7 @@ export type StackRoutes = {
   Album: { album: Album };
   AlbumViewer: { album: Album; index: number };
   MergeFriend: { friendId: string };
+  PurposeMeetups: { purposeId: string; period: Period; span: WallSpan };
   MyCharacter: undefined;
   Settings: undefined;
   /** Of the file that `pickFile` has just been given. */

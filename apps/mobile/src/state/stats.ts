@@ -1,14 +1,20 @@
-import type { StatsPeriod } from "@meetup/model";
+import type { MonthKey, StatsPeriod } from "@meetup/model";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { diaryErased } from "./events";
 
-const firstPeriod = (): StatsPeriod => "thisMonth";
+export interface PeriodChoice {
+  kind: StatsPeriod;
+  /** Where a past period lies. Without it, the period follows the clock. */
+  month?: MonthKey;
+}
+
+const firstChoice = (): PeriodChoice => ({ kind: "thisMonth" });
 
 export const statsPeriodSlice = createSlice({
   name: "statsPeriod",
-  initialState: firstPeriod,
-  reducers: { periodChosen: (_period, { payload }: PayloadAction<StatsPeriod>) => payload },
-  extraReducers: (builder) => builder.addCase(diaryErased, firstPeriod),
+  initialState: firstChoice,
+  reducers: { periodChosen: (_choice, { payload }: PayloadAction<PeriodChoice>) => payload },
+  extraReducers: (builder) => builder.addCase(diaryErased, firstChoice),
 });
 
 export const { periodChosen } = statsPeriodSlice.actions;

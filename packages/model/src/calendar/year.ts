@@ -1,28 +1,112 @@
-import type { MeetupMark } from "../views.ts";
-import { isPlanned, monthKeyOf, type MonthKey, type WallTime } from "../wall-time.ts";
-import { metDays, type MetDays } from "./met-days.ts";
+import { groupBy } from "../group-by.ts";
+import { byName, compareKeys } from "../names.ts";
+import type { FriendFace } from "../views.ts";
+import {
+  dateKeyOf,
+  isPlanned,
+  monthKeyOf,
+  type DateKey,
+  type MonthKey,
+  type WallTime,
+} from "../wall-time.ts";
+import type { CastMember } from "./cast.ts";
 import { monthAt } from "./month-grid.ts";
+
+/** What storage reads for a year. Times are in order, and include plans. */
+export interface YearTimes {
+  year: number;
+  times: WallTime[];
+  /** Everyone with a meetup in the year. */
+  friends: { friend: FriendFace; times: WallTime[]; wasMetBefore: boolean }[];
+  hasEarlierMeetups: boolean;
+}
+
+export interface YearReview extends Pick<YearTimes, "year" | "times"> {
+  asOf: WallTime;
+  /** These two leave out plans. */
+  total: number;
+  friendCount: number;
+  /** The most met first. */
+  cast: (CastMember & { times: WallTime[] })[];
+  /** First met in this year, in that order. In the diary's first year, nobody counts as new. */
+  newcomers: FriendFace[];
+}
+
+export function reviewYear(
+  { year, times, friends, hasEarlierMeetups }: YearTimes,
+  now: WallTime,
+): YearReview {
+  const countPast = (all: WallTime[]): number => all.filter((time) => !isPlanned(time, now)).length;
+  const members = [...friends]
+    .sort((a, b) => byName(a.friend, b.friend))
+    .map((member) => {
+      const count = countPast(member.times);
+      return { ...member, count, hasPlanned: count < member.times.length };
+    });
+  const met = members.filter(({ count }) => count > 0);
+  const firstTime = (member: { times: WallTime[] }): WallTime => member.times[0] ?? "";
+  return {
+    year,
+    times,
+    asOf: now,
+    total: countPast(times),
+    friendCount: met.length,
+    cast: members.sort((a, b) => b.count - a.count),
+    newcomers: met
+      .filter(({ wasMetBefore }) => hasEarlierMeetups && !wasMetBefore)
+      .sort((a, b) => compareKeys(firstTime(a), firstTime(b)))
+      .map(({ friend }) => friend),
+  };
+}
 
 export interface YearMonth {
   month: MonthKey;
   /** Meetups that have begun; with a spotlight, only that friend's. */
   count: number;
-  days: MetDays;
 }
 
-export function monthsOfYear(
-  year: number,
-  marks: readonly MeetupMark[],
-  now: WallTime,
-  spotlightId: string | null,
-): YearMonth[] {
-  const isCounted = ({ startAt, friends }: MeetupMark): boolean =>
-    !isPlanned(startAt, now) &&
-    (spotlightId === null || friends.some(({ id }) => id === spotlightId));
+function litTimes({ times, cast }: YearReview, spotlightId: string | null): WallTime[] {
+  if (spotlightId === null) return times;
+  return cast.find(({ friend }) => friend.id === spotlightId)?.times ?? [];
+}
 
+export function monthsOfYear(review: YearReview, spotlightId: string | null): YearMonth[] {
+  const past = litTimes(review, spotlightId).filter((time) => !isPlanned(time, review.asOf));
+  const byMonth = groupBy(past, monthKeyOf);
   return Array.from({ length: 12 }, (_, index) => {
-    const month = monthAt(year * 12 + index);
-    const own = marks.filter(({ startAt }) => monthKeyOf(startAt) === month);
-    return { month, count: own.filter(isCounted).length, days: metDays(own, now) };
+    const month = monthAt(review.year * 12 + index);
+    return { month, count: byMonth.get(month)?.length ?? 0 };
   });
+}
+
+export interface YearDay {
+  /** The friend in the spotlight, or else the day's first. Null if they were all removed. */
+  lead: FriendFace | null;
+  /** Whether all of its meetups are. */
+  isPlanned: boolean;
+  isDimmed: boolean;
+}
+
+/** The days that have a meetup. */
+export function daysOfYear(review: YearReview, spotlightId: string | null): Map<DateKey, YearDay> {
+  const leads = new Map<WallTime, FriendFace>();
+  // Backwards by name, so that the first of those at one time is set last.
+  for (const { friend, times } of [...review.cast].sort((a, b) => byName(b.friend, a.friend)))
+    for (const time of times) leads.set(time, friend);
+
+  const days = new Map<DateKey, YearDay>();
+  const isDimmed = spotlightId !== null;
+  for (const time of review.times) {
+    const key = dateKeyOf(time);
+    const day = days.get(key) ?? { lead: null, isPlanned: isPlanned(time, review.asOf), isDimmed };
+    day.lead ??= leads.get(time) ?? null;
+    days.set(key, day);
+  }
+
+  const spotlit = review.cast.find(({ friend }) => friend.id === spotlightId);
+  for (const time of spotlit?.times ?? []) {
+    const day = days.get(dateKeyOf(time));
+    if (day && spotlit) Object.assign(day, { lead: spotlit.friend, isDimmed: false });
+  }
+  return days;
 }

@@ -1,38 +1,25 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
+import { BAR_TEXT_SCALE } from "../../components/Header";
 import { useText } from "../../text/catalogue";
 import { usePalette } from "../../theme/theme";
 import { TYPE } from "../../theme/tokens";
+import { placeTicks, spacingOf, type Bar } from "./bar-layout";
 import { useCardWidth } from "./StatsCard";
-
-interface Bar {
-  /** What a screen reader calls it. */
-  name: string;
-  /** The short name under it. */
-  tick: string;
-  /** Null leaves its place blank. */
-  count: number | null;
-}
 
 interface Props {
   title: string;
   bars: readonly Bar[];
+  /** A shorter tick, for when the bars' own don't fit. */
+  briefOf?(index: number): string;
   /** The index of the bar that stands out from the others. */
   chosen?: number;
 }
 
-const TEXT_ROW = 18;
 const TALLEST = 84;
-const BASE = TEXT_ROW + TALLEST;
+const BASE = 20 + TALLEST;
 const WIDEST = 48;
-const LETTER = 6.6;
-const LABEL_GAP = 2;
-const LABEL = {
-  fontSize: TYPE.tab.fontSize,
-  fontFamily: "system-ui",
-  textAnchor: "middle",
-} as const;
 
 function outline(centre: number, width: number, height: number): string {
   if (height === 0) return "";
@@ -41,50 +28,53 @@ function outline(centre: number, width: number, height: number): string {
   return `M${centre - width / 2} ${BASE}v${-side}q0 ${-r} ${r} ${-r}h${top}q${r} 0 ${r} ${r}v${side}z`;
 }
 
-/** The bars are one path, and only the labels that have room are drawn. */
-export function BarGraph({ title, bars, chosen }: Props): ReactNode {
+/** The bars are one path. Each has its count above it, where the counts fit. */
+export function BarGraph({ title, bars, briefOf, chosen }: Props): ReactNode {
   const text = useText();
   const { accent, outline: line, secondary, text: ink } = usePalette();
   const width = useCardWidth();
+  const fontSize = TYPE.tab.fontSize * Math.min(useWindowDimensions().fontScale, BAR_TEXT_SCALE);
+  const label = { fontSize, fontFamily: "system-ui", textAnchor: "middle" } as const;
+  const lineHeight = fontSize + 3;
+
   const slot = width / bars.length;
+  const centreOf = (index: number): number => slot * (index + 0.5);
   const most = Math.max(1, ...bars.map(({ count }) => count ?? 0));
-  const placed = bars.map((bar, index) => {
-    const centre = slot * (index + 0.5);
-    const height = bar.count ? Math.max(2, (bar.count / most) * TALLEST) : 0;
-    return { ...bar, centre, height, path: outline(centre, Math.min(slot * 0.7, WIDEST), height) };
-  });
-
-  /** Every bar if the longest text fits, else every second or third, counted from the last. */
-  function withRoomFor(letters: number): typeof placed {
-    const room = letters * LETTER;
-    const step = Math.ceil((room + LABEL_GAP) / slot);
-    return placed.filter(
-      ({ centre }, index) =>
-        (placed.length - 1 - index) % step === 0 && Math.min(centre, width - centre) >= room * 0.4,
-    );
-  }
-
-  const numbered = withRoomFor(`${most}`.length).filter(({ height }) => height > 0);
+  const heights = bars.map(({ count }) => (count ? Math.max(2, (count / most) * TALLEST) : 0));
+  const paths = heights.map((height, index) =>
+    outline(centreOf(index), Math.min(slot * 0.7, WIDEST), height),
+  );
+  const full = bars.map(({ tick }) => tick);
+  const ticks = placeTicks(full, briefOf, slot, fontSize);
+  const lines = ticks.some((tick) => tick.line > 0) ? 2 : 1;
+  const counts = bars.map(({ count }) => `${count ?? 0}`);
+  const countSpacing = spacingOf(counts, slot, fontSize);
   const spoken = bars.filter(({ count }) => count !== null);
 
   return (
     <View accessible role="img" aria-label={text.stats.graph(title, spoken)}>
-      <Svg width={width} height={BASE + TEXT_ROW} aria-hidden>
+      <Svg width={width} height={Math.ceil(BASE + lineHeight * lines + 5)} aria-hidden>
         <Path d={`M0 ${BASE + 0.5}H${width}`} stroke={line} />
-        <Path
-          d={placed.map(({ path }) => path).join("")}
-          fill={accent}
-          fillOpacity={chosen === undefined ? 1 : 0.4}
-        />
-        {chosen !== undefined && <Path d={placed[chosen]?.path} fill={accent} />}
-        {numbered.map(({ name, centre, height, count }) => (
-          <SvgText key={name} {...LABEL} x={centre} y={BASE - height - 5} fill={ink}>
-            {count}
-          </SvgText>
-        ))}
-        {withRoomFor(Math.max(...bars.map(({ tick }) => tick.length))).map((bar) => (
-          <SvgText key={bar.name} {...LABEL} x={bar.centre} y={BASE + 15} fill={secondary}>
-            {bar.tick}
+        <Path d={paths.join("")} fill={accent} fillOpacity={chosen === undefined ? 1 : 0.4} />
+        {chosen !== undefined && <Path d={paths[chosen]} fill={accent} />}
+        {heights.map(
+          (height, index) =>
+            height > 0 &&
+            (bars.length - 1 - index) % countSpacing === 0 && (
+              <SvgText key={index} {...label} x={centreOf(index)} y={BASE - height - 5} fill={ink}>
+                {counts[index]}
+              </SvgText>
+            ),
+        )}
+        {ticks.map((tick) => (
+          <SvgText
+            key={tick.index}
+            {...label}
+            x={centreOf(tick.index)}
+            y={BASE + 1 + lineHeight * (tick.line + 1)}
+            fill={secondary}
+          >
+            {tick.label}
           </SvgText>
         ))}
       </Svg>

@@ -1,26 +1,44 @@
-import type { FriendFace, MetFriend } from "@meetup/model";
+import {
+  dateKeyOf,
+  daysBetween,
+  type FriendFace,
+  type MetFriend,
+  type WallTime,
+} from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { FriendSummary } from "../../components/FriendSummary";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
+import { useToday } from "../../state/hooks";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { SPACE } from "../../theme/tokens";
 import { useOpenFriend } from "../friends/use-open-friend";
 
-export function MetFriendLine({ friend, days }: { friend: MetFriend; days: string }): ReactNode {
+interface Props {
+  friend: MetFriend;
+  wordDays(days: number): string;
+}
+
+/** Days are counted to today. Somebody met again after a past period is never called unseen. */
+export function MetFriendLine({ friend, wordDays }: Props): ReactNode {
   const text = useText();
-  const { id, name, lastMetAt } = friend;
+  const today = useToday();
   const openFriend = useOpenFriend();
-  const lastMet = text.stats.lastMet(useFormats().shortDate(lastMetAt));
+  const { id, name, lastMetAt, lastSeenAt } = friend;
+  const date = useFormats().shortDate(lastMetAt);
+  const daysSince = (time: WallTime): number => daysBetween(dateKeyOf(time), today);
+  const [detail, days] =
+    lastSeenAt === lastMetAt
+      ? [text.stats.lastMet(date), wordDays(daysSince(lastMetAt))]
+      : [
+          text.stats.metAgain(date, daysSince(lastSeenAt)),
+          text.stats.daysAgo(daysSince(lastMetAt)),
+        ];
   return (
-    <Touch
-      label={`${name}, ${lastMet}, ${days}`}
-      onPress={() => openFriend(id)}
-      style={styles.line}
-    >
-      <FriendSummary friend={friend} detail={lastMet} />
+    <Touch label={`${name}, ${detail}, ${days}`} onPress={() => openFriend(id)} style={styles.line}>
+      <FriendSummary friend={friend} detail={detail} />
       <Text kind="caption" style={styles.days}>
         {days}
       </Text>

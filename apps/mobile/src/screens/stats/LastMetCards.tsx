@@ -1,81 +1,72 @@
-import type { FriendFace, MetFriend, Stats } from "@meetup/model";
-import { useState, type ReactNode } from "react";
+import type { MetFriend, Stats } from "@meetup/model";
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Button } from "../../components/Button";
+import { SomeOf } from "../../components/SomeOf";
 import { Text } from "../../components/Text";
 import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 import { MetFriendLine, NewFriendLine } from "./FriendLine";
 import { StatsCard } from "./StatsCard";
+import { usePeriodName } from "./use-period-name";
 
 const FIRST_FEW = 3;
-const MORE = 20;
+/** Everyone who is tied shows at once, short of a wedding. */
+const MOST_TIED = 20;
+
+function linesOf(
+  friends: readonly MetFriend[],
+  atFirst: number,
+  wordDays: (days: number) => string,
+): ReactNode {
+  return (
+    <SomeOf items={friends} atFirst={atFirst}>
+      {(friend, index) => <MetFriendLine key={index} friend={friend} wordDays={wordDays} />}
+    </SomeOf>
+  );
+}
 
 /** Who was met last, who was met longest ago, and who never. */
 export function LastMetCards({ stats }: { stats: Stats }): ReactNode {
   const styles = useStyles();
   const text = useText();
-  const { period, mostRecent, longestUnseen, metEarlier, neverMet } = stats;
-  const unseenLine = (friend: MetFriend): ReactNode => (
-    <MetFriendLine key={friend.id} friend={friend} days={text.stats.days(friend.daysUnseen)} />
-  );
+  const { period, mostRecent, longestUnseen, unseenLonger, neverMet } = stats;
+  const name = usePeriodName(period);
   return (
     <>
-      {mostRecent && (
+      {mostRecent.length > 0 && (
         <StatsCard title={text.stats.mostRecent}>
-          <MetFriendLine friend={mostRecent} days={text.stats.daysAgo(mostRecent.daysUnseen)} />
+          {linesOf(mostRecent, MOST_TIED, text.stats.daysAgo)}
         </StatsCard>
       )}
-      {(longestUnseen !== null || metEarlier.length > 0) && (
+      {longestUnseen.length + unseenLonger.length > 0 && (
         <StatsCard title={text.stats.longestUnseen}>
-          {longestUnseen && (
+          {unseenLonger.length > 0 && (
             <View style={styles.group}>
               <Text kind="label" tone="secondary">
-                {text.stats.amongMet[period]}
+                {period.isPast ? text.stats.past.notSince : text.stats.metEarlier[period.kind]}
               </Text>
-              {unseenLine(longestUnseen)}
+              {linesOf(unseenLonger, FIRST_FEW, text.stats.days)}
             </View>
           )}
-          {metEarlier.length > 0 && (
-            <View style={[styles.group, longestUnseen !== null && styles.divided]}>
+          {longestUnseen.length > 0 && (
+            <View style={[styles.group, unseenLonger.length > 0 && styles.divided]}>
               <Text kind="label" tone="secondary">
-                {text.stats.metEarlier[period]}
+                {period.isPast ? text.stats.past.amongMet(name) : text.stats.amongMet[period.kind]}
               </Text>
-              <FirstFew friends={metEarlier} lineOf={unseenLine} />
+              {linesOf(longestUnseen, MOST_TIED, text.stats.days)}
             </View>
           )}
         </StatsCard>
       )}
       {neverMet.length > 0 && (
         <StatsCard title={text.friends.notMetYet}>
-          <FirstFew
-            friends={neverMet}
-            lineOf={(friend) => <NewFriendLine key={friend.id} friend={friend} />}
-          />
+          <SomeOf items={neverMet} atFirst={FIRST_FEW}>
+            {(friend) => <NewFriendLine key={friend.id} friend={friend} />}
+          </SomeOf>
         </StatsCard>
       )}
     </>
-  );
-}
-
-interface FewProps<Friend> {
-  friends: readonly Friend[];
-  lineOf(friend: Friend): ReactNode;
-}
-
-function FirstFew<Friend extends FriendFace>({ friends, lineOf }: FewProps<Friend>): ReactNode {
-  const styles = useStyles();
-  const text = useText();
-  const [shown, setShown] = useState(FIRST_FEW);
-  const hidden = friends.length - shown;
-  return (
-    <View style={styles.group}>
-      {friends.slice(0, shown).map(lineOf)}
-      {hidden > 0 && (
-        <Button label={text.common.showMore(hidden)} onPress={() => setShown(shown + MORE)} />
-      )}
-    </View>
   );
 }
 

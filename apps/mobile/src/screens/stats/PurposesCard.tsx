@@ -1,41 +1,47 @@
 import type { Stats } from "@meetup/model";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "../../components/Text";
+import { Touch } from "../../components/Touch";
 import { useText } from "../../text/catalogue";
 import { purposeName } from "../../text/wording";
 import { themedStyles } from "../../theme/theme";
 import { RADIUS, SPACE, TOUCH } from "../../theme/tokens";
 import { StatsCard } from "./StatsCard";
 
-export function PurposesCard({ purposes }: Pick<Stats, "purposes">): ReactNode {
+export function PurposesCard({ stats: { purposes, period, span } }: { stats: Stats }): ReactNode {
   const styles = useStyles();
   const text = useText();
+  const navigation = useNavigation();
   return (
     <StatsCard title={text.stats.purposes}>
-      <View role="list" style={styles.list}>
+      <View>
         {purposes.map(({ id, label, count, percent }, index) => (
-          <View
-            key={id}
-            accessible
-            role="listitem"
-            aria-label={`${text.stats.ranked(index + 1, purposeName(text, id, label), count)}, ${text.stats.percent(percent)}`}
+          <Touch
+            key={index}
+            label={text.stats.rankedPurpose(
+              index + 1,
+              purposeName(text, id, label),
+              count,
+              percent,
+            )}
+            onPress={() => navigation.navigate("PurposeMeetups", { purposeId: id, period, span })}
+            style={styles.row}
           >
-            <View style={styles.words}>
-              <Text kind="excerpt" style={styles.label}>
-                {purposeName(text, id, label)}
-              </Text>
-              <Text kind="small" tone="secondary">
-                {count}
-              </Text>
-              <Text kind="label" style={styles.percent}>
-                {text.stats.percent(percent)}
-              </Text>
-            </View>
+            <Text kind="excerpt" style={styles.label}>
+              {purposeName(text, id, label)}
+            </Text>
+            <Text kind="small" tone="accent">
+              {text.stats.count(count)}
+            </Text>
+            <Text kind="label" style={styles.percent}>
+              {text.stats.percent(percent)}
+            </Text>
             <View style={styles.track}>
               <View style={[styles.share, { width: `${percent}%` }]} />
             </View>
-          </View>
+          </Touch>
         ))}
       </View>
     </StatsCard>
@@ -43,10 +49,15 @@ export function PurposesCard({ purposes }: Pick<Stats, "purposes">): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  list: { gap: SPACE.m },
-  words: { flexDirection: "row", alignItems: "baseline", gap: SPACE.xs },
-  label: { flex: 1, textAlign: "left" },
-  percent: { minWidth: TOUCH, textAlign: "right" },
-  track: { marginTop: SPACE.xs, borderRadius: RADIUS.round, backgroundColor: palette.selection },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    gap: SPACE.xs,
+    paddingBottom: SPACE.m,
+  },
+  label: { flexGrow: 1, flexShrink: 1, maxWidth: "100%", textAlign: "left" },
+  percent: { minWidth: TOUCH - SPACE.xs, textAlign: "right" },
+  track: { width: "100%", borderRadius: RADIUS.round, backgroundColor: palette.selection },
   share: { height: 6, minWidth: 6, borderRadius: RADIUS.round, backgroundColor: palette.accent },
 }));

@@ -1,7 +1,7 @@
-import { STATS_PERIODS } from "@meetup/model";
+import { STATS_PERIODS, type Stats } from "@meetup/model";
 import { useScrollToTop } from "@react-navigation/native";
 import { useRef, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View, type ScrollViewInstance } from "react-native";
+import { ScrollView, StyleSheet, type ScrollViewInstance } from "react-native";
 import { EmptyNote } from "../../components/EmptyNote";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
@@ -14,16 +14,44 @@ import { READING_WIDTH, SPACE } from "../../theme/tokens";
 import { useAddMeetup } from "../meetups/use-add-meetup";
 import { BubblesCard } from "./BubblesCard";
 import { LastMetCards } from "./LastMetCards";
+import { PeriodBar } from "./PeriodBar";
 import { PurposesCard } from "./PurposesCard";
 import { TotalCard } from "./TotalCard";
+import { usePeriodName } from "./use-period-name";
+
+function NoMeetups({ stats: { period, earliest } }: { stats: Stats }): ReactNode {
+  const text = useText();
+  const today = useToday();
+  const addMeetup = useAddMeetup();
+  const name = usePeriodName(period);
+  if (period.isPast) return <EmptyNote message={text.stats.past.empty(name)} />;
+  return (
+    <EmptyNote
+      message={text.stats.empty[period.kind]}
+      hasFaces={earliest === null}
+      action={{ label: text.meetups.add, onPress: () => addMeetup(today) }}
+    />
+  );
+}
+
+function Cards({ stats }: { stats: Stats }): ReactNode {
+  const { period, earliest, total, topFriends } = stats;
+  return (
+    <>
+      {(earliest !== null || period.isPast) && <PeriodBar shown={period} earliest={earliest} />}
+      {total === 0 ? <NoMeetups stats={stats} /> : <TotalCard stats={stats} />}
+      {topFriends.length > 0 && <BubblesCard friends={topFriends} />}
+      {total > 0 && <PurposesCard stats={stats} />}
+      <LastMetCards stats={stats} />
+    </>
+  );
+}
 
 export function StatsScreen(): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
-  const addMeetup = useAddMeetup();
-  const period = useAppSelector((state) => state.statsPeriod);
-  const today = useToday();
-  const { data: stats } = useStatsQuery(period);
+  const choice = useAppSelector((state) => state.statsPeriod);
+  const { data: stats } = useStatsQuery(choice);
   const page = useRef<ScrollViewInstance>(null);
   useScrollToTop(page);
 
@@ -33,28 +61,11 @@ export function StatsScreen(): ReactNode {
         <Segments
           label={text.stats.period}
           options={STATS_PERIODS}
-          chosen={period}
-          labelOf={(option) => text.stats.periods[option]}
-          onChoose={(option) => dispatch(periodChosen(option))}
+          chosen={choice.kind}
+          labelOf={(kind) => text.stats.periods[kind]}
+          onChoose={(kind) => dispatch(periodChosen({ kind }))}
         />
-        {stats && (
-          <View key={stats.period} style={styles.cards}>
-            {stats.total === 0 ? (
-              <EmptyNote
-                message={text.stats.empty[stats.period]}
-                hasFaces
-                action={{ label: text.meetups.add, onPress: () => addMeetup(today) }}
-              />
-            ) : (
-              <>
-                <TotalCard stats={stats} />
-                {stats.topFriends.length > 0 && <BubblesCard friends={stats.topFriends} />}
-                <PurposesCard purposes={stats.purposes} />
-              </>
-            )}
-            <LastMetCards stats={stats} />
-          </View>
-        )}
+        {stats && <Cards stats={stats} />}
       </ScrollView>
     </Screen>
   );
@@ -69,5 +80,4 @@ const styles = StyleSheet.create({
     gap: SPACE.m,
     padding: SPACE.l,
   },
-  cards: { flexGrow: 1, gap: SPACE.m },
 });

@@ -27,13 +27,6 @@ const greeting = defineRead("greeting", ["meetups", "clock"], async (diary, _arg
 export const useMonthQuery = monthMarks.use;
 export const useGreetingQuery = greeting.use;
 
-export const useYearMarksQuery = defineRead(
-  "yearMarks",
-  ["meetups", "friends"],
-  (diary, year: number) => diary.meetups.marks(spanOfMonths(`${year}-01`, `${year}-12`)),
-  BRIEFLY,
-).use;
-
 export const useDayMeetupsQuery = defineRead(
   "dayMeetups",
   ["meetups", "friends", "purposes"],

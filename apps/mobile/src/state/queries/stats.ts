@@ -1,8 +1,15 @@
-import type { StatsPeriod } from "@meetup/model";
-import { defineRead } from "../read";
+import { BRIEFLY, defineRead } from "../read";
+import type { PeriodChoice } from "../stats";
 
 export const useStatsQuery = defineRead(
   "stats",
   ["meetups", "friends", "purposes", "clock"],
-  (diary, period: StatsPeriod, now) => diary.stats(period, now),
+  (diary, { kind, month }: PeriodChoice, now) => diary.stats(kind, now, month),
+).use;
+
+export const useYearQuery = defineRead(
+  "year",
+  ["meetups", "friends", "clock"],
+  (diary, year: number, now) => diary.year(year, now),
+  BRIEFLY,
 ).use;

@@ -1,5 +1,7 @@
 import { meetupCount, plural } from "./grammar";
 
+const daysAgo = (days: number): string => plural(days, "1 day ago", `${days} days ago`);
+
 export const stats = {
   period: "Period",
   periods: {
@@ -8,6 +10,18 @@ export const stats = {
     thisYear: "This year",
     allTime: "All time",
   },
+  earlier: "Earlier",
+  later: "Later",
+  choose: (period: string): string => `${period}, choose a period`,
+  between: (first: string, firstYear: number, last: string, year: number): string =>
+    firstYear === year ? `${first} – ${last} ${year}` : `${first} ${firstYear} – ${last} ${year}`,
+  since: (month: string): string => `Since ${month}`,
+  /** For a period that is over. `period` is a month, a range of months or a year. */
+  past: {
+    empty: (period: string): string => `No meetups in ${period}`,
+    amongMet: (period: string): string => `Of those met in ${period}`,
+    notSince: "Not met since",
+  },
   empty: {
     thisMonth: "No meetups this month",
     lastThreeMonths: "No meetups in the last 3 months",
@@ -15,6 +29,12 @@ export const stats = {
     allTime: "No meetups so far",
   },
   total: "Total meetups",
+  byWeek: "Meetups by week",
+  weekName: (first: number, last: number): string =>
+    first === last ? `Day ${first}` : `Days ${first} to ${last}`,
+  weekTick: (first: number, last: number): string =>
+    first === last ? `${first}` : `${first}–${last}`,
+  yearTick: (year: number): string => `’${String(year).slice(2)}`,
   byMonth: "Meetups by month",
   byYear: "Meetups by year",
   graph: (title: string, bars: readonly { name: string; count: number | null }[]): string =>
@@ -25,7 +45,12 @@ export const stats = {
   topFriends: "Met most often",
   ranked: (rank: number, name: string, count: number): string =>
     `${rank}. ${name}, ${meetupCount(count)}`,
+  rank: (rank: number): string => `${rank}.`,
   purposes: "Purposes",
+  rankedPurpose: (rank: number, name: string, count: number, percent: number): string =>
+    `${rank}. ${name}, ${meetupCount(count)}, ${percent}%`,
+  count: meetupCount,
+  noneLeft: "No meetups are left here",
   percent: (percent: number): string => `${percent}%`,
   mostRecent: "Most recently met",
   longestUnseen: "Longest unseen",
@@ -41,8 +66,9 @@ export const stats = {
     thisYear: "Met before, but not this year",
     allTime: "Met before, but not so far",
   },
-  daysAgo: (days: number): string =>
-    days === 0 ? "Today" : plural(days, "1 day ago", `${days} days ago`),
+  daysAgo: (days: number): string => (days === 0 ? "Today" : daysAgo(days)),
   days: (days: number): string => plural(days, "1 day", `${days} days`),
   lastMet: (date: string): string => `Last met ${date}`,
+  metAgain: (date: string, days: number): string =>
+    `Met ${date}, and again ${days === 0 ? "today" : daysAgo(days)}`,
 };

@@ -1,4 +1,4 @@
-import { meetupCount } from "./grammar";
+import { friendCount, meetupCount } from "./grammar";
 
 export const year = {
   previous: "Previous year",
@@ -6,6 +6,9 @@ export const year = {
   choose: (year: number): string => `${year}, choose a year`,
   pickYear: "Choose a year",
   pickMonth: "Choose a month",
+  totals: (meetups: number, friends: number): string =>
+    friends === 0 ? meetupCount(meetups) : `${meetupCount(meetups)} with ${friendCount(friends)}`,
+  newcomers: "New this year",
   month: (name: string, year: number, count: number): string =>
     `${name}, ${meetupCount(count)} in ${year}`,
 };

@@ -1,69 +1,102 @@
-import { monthsOfYear, type MonthKey } from "@meetup/model";
+import {
+  daysOfYear,
+  GRID_COLUMNS,
+  GRID_ROWS,
+  monthKeyOf,
+  monthsOfYear,
+  type MonthKey,
+  type YearReview,
+} from "@meetup/model";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { CountBadge } from "../../../components/CountBadge";
+import { CHIP_TEXT_SCALE } from "../../../components/FriendChip";
+import { Text } from "../../../components/Text";
+import { Touch } from "../../../components/Touch";
 import { useColumns } from "../../../components/use-columns";
-import { useSpotlitFriend, useSteadyNow, useYearMarksQuery } from "../../../state/queries/calendar";
-import { READING_WIDTH, SPACE } from "../../../theme/tokens";
-import { CastChip } from "../CastChip";
-import { SmallMonth } from "./SmallMonth";
+import { useToday } from "../../../state/hooks";
+import { useText } from "../../../text/catalogue";
+import { useFormats } from "../../../text/formats";
+import { roughWidth } from "../../../theme/text-width";
+import { usePalette } from "../../../theme/theme";
+import { READING_WIDTH, SPACE, TYPE } from "../../../theme/tokens";
+import { Drawing } from "../grid/Drawing";
+import { drawDots } from "./draw-dots";
+
+const GAP = SPACE.m;
+const BADGE_ROOM = 32;
 
 interface Props {
-  year: number;
+  review: YearReview;
+  spotlightId: string | null;
   onChoose(month: MonthKey): void;
 }
 
-/** Twelve small months, under the chip of the friend in the spotlight. */
-export function YearMonths({ year, onChoose }: Props): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+/** One picture of all the days, under twelve buttons. */
+export function YearMonths({ review, spotlightId, onChoose }: Props): ReactNode {
+  const text = useText();
+  const palette = usePalette();
+  const today = useToday();
+  const { locale, shortMonth } = useFormats();
   const window = useWindowDimensions();
-  // Three across, or two where large text needs the room.
-  const least = Math.min(window.width, READING_WIDTH) / (window.fontScale > 1.5 ? 3 : 4);
-  const { width } = useColumns(least, SPACE.m);
-  const { currentData: marks } = useYearMarksQuery(year);
-  const now = useSteadyNow(marks);
-  const friend = useSpotlitFriend();
-  const spotlightId = friend?.id ?? null;
-  const months = monthsOfYear(year, marks ?? [], now, spotlightId);
-  const count = months.reduce((sum, month) => sum + month.count, 0);
+  const named = monthsOfYear(review, spotlightId).map((own) => ({
+    ...own,
+    name: shortMonth(own.month),
+  }));
+
+  // Three across, or two where long names or large text need the room.
+  const scale = Math.min(window.fontScale, CHIP_TEXT_SCALE);
+  const widest = Math.max(...named.map(({ name }) => roughWidth(name, TYPE.section.fontSize)));
+  const least = Math.max(
+    Math.min(window.width, READING_WIDTH) / 4,
+    Math.min((widest + BADGE_ROOM) * scale, window.width / 2.4),
+  );
+  const { columns, width } = useColumns(least, GAP);
+  const pitch = width / GRID_COLUMNS;
+  const heading = TYPE.section.lineHeight * scale + SPACE.xs;
+  const height = Math.ceil(heading + pitch * GRID_ROWS + SPACE.xs);
+
+  const months = named.map((own, index) => {
+    const [x, top] = [(index % columns) * (width + GAP), Math.floor(index / columns) * height];
+    return { ...own, top, corner: { x, y: top + heading } };
+  });
+  const days = daysOfYear(review, spotlightId);
+  const scene = { days, today, firstWeekday: locale.firstWeekday, pitch };
 
   return (
-    <ScrollView contentContainerStyle={[styles.page, { paddingBottom: bottom + SPACE.s }]}>
-      {friend && (
-        <View style={styles.spotlight}>
-          <CastChip member={{ friend, count, hasPlanned: false }} isOn />
-        </View>
-      )}
-      <View style={styles.months}>
-        {months.map((month, index) => (
-          <SmallMonth
-            key={index}
-            {...month}
-            width={width}
-            spotlightId={spotlightId}
-            onPress={() => onChoose(month.month)}
-          />
-        ))}
-      </View>
-    </ScrollView>
+    <View>
+      <Drawing
+        layers={drawDots(months, scene, palette)}
+        width={columns * (width + GAP) - GAP}
+        height={Math.ceil(months.length / columns) * height}
+      />
+      {months.map(({ month, name, count, corner, top }, index) => (
+        <Touch
+          key={index}
+          label={text.year.month(name, review.year, count)}
+          onPress={() => onChoose(month)}
+          style={[
+            styles.month,
+            { left: corner.x, top, width, height, paddingBottom: height - heading + SPACE.xs },
+          ]}
+        >
+          <Text
+            kind="section"
+            tone={month === monthKeyOf(today) ? "accent" : "text"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={CHIP_TEXT_SCALE}
+            style={styles.name}
+          >
+            {name}
+          </Text>
+          {count > 0 && <CountBadge count={count} />}
+        </Touch>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: {
-    flexGrow: 1,
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: READING_WIDTH,
-    paddingHorizontal: SPACE.l,
-    paddingTop: SPACE.s,
-  },
-  spotlight: { flexDirection: "row" },
-  months: {
-    flexGrow: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignContent: "space-around",
-    columnGap: SPACE.m,
-  },
+  month: { position: "absolute", flexDirection: "row", alignItems: "center", gap: SPACE.s - 2 },
+  name: { flexShrink: 1 },
 });

@@ -12,7 +12,7 @@ import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import type { ScreenProps } from "../../routes";
 import { TitleButton } from "../TitleButton";
-import { YearMonths } from "./YearMonths";
+import { YearPage } from "./YearPage";
 
 export function YearScreen({ navigation }: ScreenProps<"Year">): ReactNode {
   const text = useText();
@@ -52,7 +52,7 @@ export function YearScreen({ navigation }: ScreenProps<"Year">): ReactNode {
   );
   return (
     <Screen header={header}>
-      <YearMonths year={year} onChoose={(month) => leave(showMonth(month))} />
+      <YearPage year={year} onChoose={(month) => leave(showMonth(month))} />
       {isChoosing && (
         <YearPicker
           years={yearsFrom(FIRST_YEAR, LAST_YEAR)}

@@ -1,40 +1,49 @@
-import { isDimmed, type GridDay, type MetDays } from "@meetup/model";
+import { monthGrid, type DateKey, type MonthKey, type YearDay } from "@meetup/model";
 import { artOf } from "../../../theme/character-art";
 import type { Palette } from "../../../theme/tokens";
+import type { Point } from "../grid/geometry";
 import { createLayers, strengthOf, type Layer } from "../grid/layers";
 import { circle } from "../grid/outlines";
 
-export interface DotScene {
-  days: MetDays;
-  today: string;
-  spotlightId: string | null;
+interface DotScene {
+  days: ReadonlyMap<DateKey, YearDay>;
+  today: DateKey;
+  firstWeekday: number;
   /** The distance from one dot to the next. */
   pitch: number;
 }
 
-/** A speck for each day, and a dot in the first friend's colour for each day with a meetup. */
+/** A stroke of no length, which its round ends make a disc. */
+const dot = ({ x, y }: Point): string => `M${x} ${y}h.01`;
+
+/** A speck for each day, and a dot in a friend's colour for each day with a meetup. */
 export function drawDots(
-  grid: readonly GridDay[],
-  { days, today, spotlightId, pitch }: DotScene,
+  months: readonly { month: MonthKey; corner: Point }[],
+  { days, today, firstWeekday, pitch }: DotScene,
   palette: Palette,
 ): Layer[] {
   const layers = createLayers();
-  for (const { day, row, column } of grid) {
-    const middle = { x: (column + 0.5) * pitch, y: (row + 0.5) * pitch };
-    const met = days.get(day);
-    if (met) {
-      const lead = met.faces.find((face) => face?.id === spotlightId) ?? met.faces[0] ?? null;
-      const color = artOf(lead).color.hex;
-      const opacity = strengthOf(false, isDimmed(met, spotlightId));
-      const radius = pitch * (day === today ? 0.3 : 0.39);
-      // A planned day is a ring, still to be filled in.
-      if (met.isPlanned) layers.add(circle(middle, radius - 1), { color, opacity, width: 2 });
-      else layers.add(circle(middle, radius), { color, opacity });
-    } else {
-      layers.add(circle(middle, pitch * 0.12), { color: palette.outline, opacity: 1 });
+  const along = (start: number, steps: number): number =>
+    Math.round((start + (steps + 0.5) * pitch) * 10) / 10;
+  let specks = "";
+  for (const { month, corner } of months) {
+    for (const { day, row, column } of monthGrid(month, firstWeekday)) {
+      const middle = { x: along(corner.x, column), y: along(corner.y, row) };
+      const met = days.get(day);
+      if (met) {
+        const color = artOf(met.lead).color.hex;
+        const opacity = strengthOf(false, met.isDimmed);
+        const width = pitch * (day === today ? 0.6 : 0.8);
+        // A planned day is a ring, still to be filled in.
+        if (met.isPlanned) layers.add(circle(middle, width / 2 - 1), { color, opacity, width: 2 });
+        else layers.add(dot(middle), { color, opacity, width });
+      } else specks += dot(middle);
+      if (day === today) {
+        const ring = { color: palette.accent, opacity: 1, width: 1.5 };
+        layers.add(circle(middle, pitch / 2 - 1), ring);
+      }
     }
-    if (day === today)
-      layers.add(circle(middle, pitch / 2 - 1), { color: palette.accent, opacity: 1, width: 1.5 });
   }
+  layers.add(specks, { color: palette.outline, opacity: 1, width: pitch * 0.24 });
   return layers.list();
 }

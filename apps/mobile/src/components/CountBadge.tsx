@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { themedStyles } from "../theme/theme";
+import { RADIUS, SPACE } from "../theme/tokens";
+import { CHIP_TEXT_SCALE } from "./FriendChip";
+import { Text } from "./Text";
+
+/** A count on a disc, so that it can't be read as part of the name, date or rank beside it. */
+export function CountBadge({ count }: { count: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Text kind="tab" maxFontSizeMultiplier={CHIP_TEXT_SCALE} style={styles.badge}>
+      {count}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  badge: {
+    flexShrink: 0,
+    minWidth: 22,
+    padding: SPACE.xs,
+    paddingHorizontal: SPACE.xs + 1,
+    borderRadius: RADIUS.card,
+    overflow: "hidden",
+    backgroundColor: palette.divider,
+    fontWeight: "600",
+    textAlign: "center",
+  },
+}));

@@ -1,0 +1,46 @@
+import { castLedBy, type CastMember } from "@meetup/model";
+import { useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { useFriendQuery } from "../../../state/queries/friends";
+import { READING_WIDTH, SPACE } from "../../../theme/tokens";
+import { CastChip } from "../CastChip";
+
+const NARROWEST_CHIP = 76;
+
+interface Props {
+  cast: readonly CastMember[];
+  spotlightId: string | null;
+}
+
+/** The year's friends. Those out of view are drawn as the row is scrolled towards them. */
+export function YearCast({ cast, spotlightId }: Props): ReactNode {
+  const width = Math.min(useWindowDimensions().width, READING_WIDTH);
+  const [reach, setReach] = useState(Math.ceil(width / NARROWEST_CHIP));
+  // Whoever had the spotlight when the year opened comes first, so no tap moves a chip.
+  const [leaderId] = useState(spotlightId);
+  const leader = useFriendQuery(leaderId ?? "", { skip: leaderId === null }).currentData;
+  const members = leader ? castLedBy(cast, leader) : cast;
+  if (members.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent: { contentOffset } }) =>
+        setReach(Math.max(reach, Math.ceil((contentOffset.x + width * 3) / NARROWEST_CHIP)))
+      }
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      {members.slice(0, reach).map((member) => (
+        <CastChip key={member.friend.id} member={member} isOn={member.friend.id === spotlightId} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, marginHorizontal: -SPACE.l, marginVertical: -SPACE.xs },
+  chips: { gap: SPACE.s - 2, paddingHorizontal: SPACE.l },
+});

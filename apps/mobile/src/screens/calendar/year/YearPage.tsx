@@ -1,0 +1,59 @@
+import type { MonthKey } from "@meetup/model";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CHIP_TEXT_SCALE } from "../../../components/FriendChip";
+import { Text } from "../../../components/Text";
+import { useSpotlightId } from "../../../state/queries/calendar";
+import { useYearQuery } from "../../../state/queries/stats";
+import { useText } from "../../../text/catalogue";
+import { READING_WIDTH, SPACE } from "../../../theme/tokens";
+import { PhotoStrip } from "../../album/PhotoStrip";
+import { Newcomers } from "./Newcomers";
+import { YearCast } from "./YearCast";
+import { YearMonths } from "./YearMonths";
+
+interface Props {
+  year: number;
+  onChoose(month: MonthKey): void;
+}
+
+/** A part with nothing to show is left out, so an empty year is only its months. */
+export function YearPage({ year, onChoose }: Props): ReactNode {
+  const text = useText();
+  const { bottom } = useSafeAreaInsets();
+  const spotlightId = useSpotlightId();
+  const { data: review } = useYearQuery(year);
+  if (!review) return null;
+
+  return (
+    <ScrollView contentContainerStyle={[styles.page, { paddingBottom: bottom + SPACE.l }]}>
+      {review.total > 0 && (
+        <Text
+          role="heading"
+          aria-level={2}
+          kind="title"
+          maxFontSizeMultiplier={CHIP_TEXT_SCALE}
+          style={styles.totals}
+        >
+          {text.year.totals(review.total, review.friendCount)}
+        </Text>
+      )}
+      <YearCast key={review.year} cast={review.cast} spotlightId={spotlightId} />
+      <YearMonths review={review} spotlightId={spotlightId} onChoose={onChoose} />
+      {review.newcomers.length > 0 && <Newcomers friends={review.newcomers} />}
+      {review.times.length > 0 && <PhotoStrip album={{ year: review.year }} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: READING_WIDTH,
+    gap: SPACE.l,
+    padding: SPACE.l,
+  },
+  totals: { fontSize: 20, lineHeight: 28, marginBottom: -SPACE.s },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { EmptyNote } from "../../components/EmptyNote";
+import { BackButton, BAR_TEXT_SCALE, Header } from "../../components/Header";
+import { NotReady } from "../../components/NotReady";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { usePurposesQuery } from "../../state/queries/purposes";
+import { useText } from "../../text/catalogue";
+import { purposeName } from "../../text/wording";
+import { MeetupList } from "../meetups/list/MeetupList";
+import type { ScreenProps } from "../routes";
+import { usePeriodName } from "./use-period-name";
+
+/** The meetups behind one line of the purposes' ranking. */
+export function PurposeMeetupsScreen({ route }: ScreenProps<"PurposeMeetups">): ReactNode {
+  const text = useText();
+  const { purposeId, period, span } = route.params;
+  const periodName = usePeriodName(period);
+  const purpose = usePurposesQuery().data?.find(({ id }) => id === purposeId);
+  if (!purpose) return <NotReady />;
+
+  const line = { numberOfLines: 1, maxFontSizeMultiplier: BAR_TEXT_SCALE, style: styles.line };
+  const title = (
+    <>
+      <Text role="heading" kind="section" {...line}>
+        {purposeName(text, purposeId, purpose.label)}
+      </Text>
+      <Text kind="small" tone="secondary" {...line}>
+        {periodName}
+      </Text>
+    </>
+  );
+  return (
+    <Screen header={<Header title={title} leading={<BackButton />} />}>
+      <MeetupList
+        filter={{ order: "newest", purposeId, span }}
+        whenEmpty={<EmptyNote message={text.stats.noneLeft} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ line: { textAlign: "center" } });

@@ -1,0 +1,61 @@
+import { countByYear, type MonthCount } from "@meetup/model";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { Text } from "../../components/Text";
+import { useText } from "../../text/catalogue";
+import { themedStyles } from "../../theme/theme";
+import { SPACE } from "../../theme/tokens";
+import { BarGraph } from "./BarGraph";
+import { MonthGraph } from "./MonthGraph";
+import { StepButton } from "./StepButton";
+
+/** A long diary gets a bar for each year, and the months of one year at a time. */
+export function YearGraphs({ months }: { months: readonly MonthCount[] }): ReactNode {
+  const styles = useStyles();
+  const text = useText();
+  const years = countByYear(months);
+  const [wanted, setWanted] = useState(Infinity);
+  const chosen = Math.min(wanted, years.length - 1);
+  const year = years[chosen]?.year ?? 0;
+  const bars = years.map((bar) => ({ name: `${bar.year}`, tick: `${bar.year}`, count: bar.count }));
+
+  return (
+    <>
+      <BarGraph
+        title={text.stats.byYear}
+        bars={bars}
+        briefOf={(index) => text.stats.yearTick(years[index]?.year ?? 0)}
+        chosen={chosen}
+      />
+      <View style={styles.stepper}>
+        <StepButton
+          label={text.stats.earlierYear}
+          icon="left"
+          isAtEnd={chosen === 0}
+          onPress={() => setWanted(chosen - 1)}
+        />
+        <Text kind="label" tone="secondary" aria-live="polite" style={styles.year}>
+          {text.stats.monthsOf(year)}
+        </Text>
+        <StepButton
+          label={text.stats.laterYear}
+          icon="right"
+          isAtEnd={chosen === years.length - 1}
+          onPress={() => setWanted(chosen + 1)}
+        />
+      </View>
+      <MonthGraph months={months} year={year} />
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  stepper: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginBottom: -SPACE.s,
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
+  },
+  year: { flex: 1, textAlign: "center" },
+}));
