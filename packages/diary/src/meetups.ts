@@ -1,4 +1,12 @@
-import { dateKeyOf, meetupChangesSchema, wallTimeAt, type ValidMeetup } from "@meetup/model";
+import {
+  dateKeyOf,
+  meetupChangesSchema,
+  suggestionsFrom,
+  type Suggestions,
+  type WallTime,
+  wallTimeAt,
+  type ValidMeetup,
+} from "@meetup/model";
 import type { MeetupReads } from "@meetup/storage";
 import type { Context } from "./context.ts";
 import type { ReminderKeeper } from "./reminder-keeper.ts";
@@ -8,6 +16,7 @@ import { valid } from "./valid.ts";
 // Rows commit first. Only then do files and reminders go.
 
 export interface Meetups extends MeetupReads {
+  suggestions(now: WallTime): Promise<Suggestions>;
   /** Its photo files must already be written. */
   save(meetup: ValidMeetup): Promise<void>;
   delete(id: string): Promise<UndoOffer>;
@@ -16,9 +25,13 @@ export interface Meetups extends MeetupReads {
 }
 
 export function createMeetups(context: Context, reminders: ReminderKeeper, undo: Undo): Meetups {
-  const { meetups, milestones } = context.repository;
+  const { meetups, friends, milestones } = context.repository;
   return {
     ...meetups,
+    suggestions: async (now) => {
+      const [everyone, latest] = await Promise.all([friends.listRecent(now), meetups.latest(now)]);
+      return suggestionsFrom(everyone, latest, dateKeyOf(now));
+    },
     save: async (changes) => {
       const meetup = valid(meetupChangesSchema, changes);
       const released = await meetups.save(meetup, context.timestamp());
