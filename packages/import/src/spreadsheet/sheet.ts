@@ -19,6 +19,7 @@ import type { Row, Table } from "./table.ts";
 import { readTime } from "./times.ts";
 
 const SAMPLE_ROWS = 30;
+const SAMPLE_LENGTH = 80;
 const MIDNIGHT = /^\D*(00?:00|12:00(:00)?\s*am)[0:.+]*\D*$/;
 
 /** By their headings, except that the date is wherever the dates are. */
@@ -90,7 +91,9 @@ export function readSheet(
     };
   }
 
-  const samples = headings.map((_, at) => rows.find(({ cells }) => cells[at])?.cells[at] ?? "");
+  const samples = headings.map(
+    (_, at) => rows.find(({ cells }) => cells[at])?.cells[at]?.slice(0, SAMPLE_LENGTH) ?? "",
+  );
   return {
     kind: "spreadsheet",
     sheet: { columns: layout.columns, dayOrder, headings, samples, question },

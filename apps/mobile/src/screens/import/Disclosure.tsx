@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
+import { useText } from "../../text/catalogue";
 import { SPACE } from "../../theme/tokens";
 
 interface Props {
@@ -14,11 +15,12 @@ interface Props {
 
 /** A line that unfolds. */
 export function Disclosure({ title, detail, startsOpen = false, children }: Props): ReactNode {
+  const { writing } = useText();
   const [isOpen, setIsOpen] = useState(startsOpen);
   return (
     <View>
       <Touch
-        label={detail ? `${title}, ${detail}` : title}
+        label={detail ? writing.series([title, detail]) : title}
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
         style={styles.line}

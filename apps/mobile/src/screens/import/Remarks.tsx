@@ -11,16 +11,16 @@ const EXCERPT_LENGTH = 200;
 
 /** What is left out or shortened, and why. Each line unfolds into its entries. */
 export function Remarks({ remarks }: Pick<ImportPlan, "remarks">): ReactNode {
-  const { importing } = useText();
+  const { importing, writing } = useText();
   const formats = useFormats();
   const lineOf = ({ row, startAt, memo }: Mention): string =>
-    [
-      row && importing.row(row),
-      startAt && formats.shortDate(startAt),
-      memo.slice(0, EXCERPT_LENGTH).replace(/\s+/g, " "),
-    ]
-      .filter(Boolean)
-      .join(" · ");
+    writing.line(
+      [
+        row ? importing.row(row) : "",
+        startAt ? formats.shortDate(startAt) : "",
+        memo.slice(0, EXCERPT_LENGTH).replace(/\s+/g, " "),
+      ].filter(Boolean),
+    );
 
   return (
     <View>
