@@ -1,4 +1,10 @@
-import { MOST_UNFOLDED_PLANS, searchWords, type MeetupFilter } from "@meetup/model";
+import {
+  BUILT_IN_PURPOSES,
+  matchesSearch,
+  MOST_UNFOLDED_PLANS,
+  searchWords,
+  type MeetupFilter,
+} from "@meetup/model";
 import type { SqlValue } from "./sql.ts";
 
 /** The parts of a query over the `meetups m` that pass a filter. */
@@ -15,17 +21,26 @@ export interface Selection {
 
 const YEAR = /^\d{4}$/;
 
+function builtInIdsWith(word: string, names: readonly string[] = []): string {
+  return BUILT_IN_PURPOSES.filter(({ label }, index) =>
+    matchesSearch(names[index] ?? label, [word]),
+  )
+    .map(({ id }) => id)
+    .join();
+}
+
 // The first EXISTS runs once, and spares a look-up per meetup when no friend has the word.
-function matchesWord(word: string): string {
+function matchesWord(word: string, builtInIds: string): string {
   const friendIds = `SELECT id FROM friends WHERE instr(foldedName, ${word})`;
   return `instr(m.foldedPlace, ${word}) OR instr(m.foldedMemo, ${word})
-    OR +m.purposeId IN (SELECT id FROM purposes WHERE instr(foldedLabel, ${word}))
+    OR +m.purposeId IN (
+      SELECT id FROM purposes WHERE iif(builtIn, instr(${builtInIds}, id), instr(foldedLabel, ${word})))
     OR (EXISTS (${friendIds}) AND EXISTS (
       SELECT 1 FROM meetupFriends WHERE meetupId = m.id AND +friendId IN (${friendIds})))`;
 }
 
 export function selectMeetups(filter: Omit<MeetupFilter, "order">): Selection {
-  const { search = "", friendId, purposeId, span, foldsPlansAt } = filter;
+  const { search = "", builtInNames, friendId, purposeId, span, foldsPlansAt } = filter;
   const params: SqlValue[] = [];
   const bind = (value: SqlValue): string => `?${params.push(value)}`;
 
@@ -39,7 +54,8 @@ export function selectMeetups(filter: Omit<MeetupFilter, "order">): Selection {
   const words = searchWords(search).map((word) => {
     const bound = bind(word);
     const inYear = YEAR.test(word) ? `substr(m.startAt, 1, 4) = ${bound} OR ` : "";
-    conditions.push(`(${inYear}${matchesWord(bound)})`);
+    const builtInIds = bind(builtInIdsWith(word, builtInNames));
+    conditions.push(`(${inYear}${matchesWord(bound, builtInIds)})`);
     return bound;
   });
   if (friendId !== undefined) conditions.push(`own.friendId = ${bind(friendId)}`);

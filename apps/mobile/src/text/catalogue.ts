@@ -1,9 +1,9 @@
 import { createContext, use } from "react";
+import type { Catalogue } from "./en";
 import type { Region } from "./formats";
 import * as catalogues from "./languages";
 
-/** Every word that a user sees. English gives the shape, so a language that lacks one fails to compile. */
-export type Catalogue = typeof catalogues.en;
+export type { Catalogue };
 
 export type Language = keyof typeof catalogues;
 

@@ -63,3 +63,6 @@ export const en = {
   writing,
   year,
 };
+
+/** Every word that a user sees. English gives the shape, so a language that lacks one fails to compile. */
+export type Catalogue = typeof en;

@@ -7,6 +7,7 @@ export const BOOK_CSS = `
 body { max-width: 42rem; margin: 0 auto; padding: 0 1.25rem 4rem; background: var(--page); color: var(--text);
   font: 1rem/1.5 system-ui, sans-serif; overflow-wrap: anywhere }
 h1, h2, h3, h4, blockquote, time b { font-family: Lora, "Iowan Old Style", Georgia, serif; font-weight: 600 }
+html:lang(ko) { word-break: keep-all }
 h1, h2, h3, h4, p, blockquote, ul { margin: 0; padding: 0 }
 h1, h4, blockquote, li, span { unicode-bidi: plaintext }
 small, time, header p { color: var(--soft) }
