@@ -7,6 +7,7 @@ const LAYERS = ["app", "screens", "components", "state", "device", "theme", "tex
 /** These only draw, or only compute. Any other package is for src/device/ until it is listed. */
 const FREE_TO_USE = [
   "@gorhom/bottom-sheet",
+  "@legendapp/list/*",
   "@meetup/diary",
   "@meetup/import",
   "@meetup/model",

@@ -92,6 +92,19 @@ test.describe("on the smallest phone, in light and dark, axe finds nothing and t
     }
   });
 
+  test("through the Meetups list", async ({ page }) => {
+    await openApp(page, { size: 600 });
+    await tap(page, "Meetups", "tab");
+    await expect(control(page, /ago today/)).toBeVisible();
+    await expect(control(page, /^Coming up/)).toBeVisible();
+    await expectUsable(page);
+    await control(page, "Search", "textbox").fill("mina the");
+    await expect(page.getByText(/meetups match/)).toBeVisible();
+    await expectUsable(page);
+    await tap(page, "January 2027, choose a month");
+    await expectUsable(page);
+  });
+
   test("on each tab", async ({ page }) => {
     await openApp(page, { size: 60 });
     for (const tab of ["Meetups", "Stats", "Friends", "Calendar"]) {

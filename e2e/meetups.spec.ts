@@ -38,10 +38,10 @@ test.describe("a long list", () => {
     await tap(page, "Meetups", "tab");
     const rows = control(page, /^\w+ \d+, \d+:\d\d/);
     const newest = await rows.first().getAttribute("aria-label");
-    await tap(page, "Oldest first");
+    await tap(page, "Newest first");
     await expect(rows.first()).not.toHaveAttribute("aria-label", newest);
     const oldest = await rows.first().getAttribute("aria-label");
-    await tap(page, "Newest first");
+    await tap(page, "Oldest first");
     await expect(rows.first()).toHaveAttribute("aria-label", newest);
 
     await swipe(rows.nth(3), "up", 300);
@@ -51,5 +51,62 @@ test.describe("a long list", () => {
       await page.mouse.wheel(0, 1500);
       await expect(control(page, oldest)).toBeInViewport({ timeout: 200 });
     }).toPass({ intervals: [0] });
+  });
+
+  test("its heading sticks and jumps, and from there it scrolls both ways without a lurch", async ({
+    page,
+  }) => {
+    const meetups = Array.from({ length: 400 }, (_, at) => ({
+      startAt: new Date(Date.UTC(2017, 0, 1 + at * 7, 12)).toISOString().slice(0, 16),
+      friends: ["Mina"],
+      place: `Week ${at}.`,
+      memo: at % 3 === 0 ? "A taller row" : "",
+    }));
+    await openApp(page, { diary: { meetups } });
+    await tap(page, "Meetups", "tab");
+    const heading = (month) => control(page, `${month}, choose a month`);
+    const topOf = async (target) => Math.round((await target.boundingBox()).y);
+    const top = await topOf(heading("August 2024"));
+    await page.mouse.move(150, 400);
+    await page.mouse.wheel(0, 200);
+    await expect(control(page, /Week 399\./)).not.toBeInViewport({ ratio: 0.1 });
+    expect(await topOf(heading("August 2024"))).toBe(top);
+
+    for (const button of ["August 2024, choose a month", "2020", "June 2020"])
+      await tap(page, button);
+    await expect.poll(() => topOf(heading("June 2020"))).toBe(top);
+    await expect(control(page, /Week 182\./)).toBeInViewport({ ratio: 1 });
+
+    // Two more pages arrive above, while the rows in view move only as far as the wheel did.
+    for (let week = 182; week < 250; week += 1) {
+      const row = control(page, new RegExp(`Week ${week + 1}\\.`));
+      await page.mouse.wheel(0, (await topOf(row)) - 300);
+      await expect.poll(() => topOf(row), { intervals: [20] }).toBe(300);
+    }
+    await expect(async () => {
+      await page.mouse.wheel(0, 600);
+      await expect(control(page, /Week 120\./)).toBeInViewport({ timeout: 50 });
+    }).toPass({ intervals: [0] });
+  });
+
+  test("one row at a time is swiped open, and none that scrolls into view", async ({ page }) => {
+    await openApp(page, { size: 70 });
+    const revealed = control(page, "Delete");
+    for (const [tab, name] of [
+      ["Friends", /, Last met/],
+      ["Meetups", /^\w+ \d+, \d+:\d\d/],
+    ]) {
+      await tap(page, tab, "tab");
+      const [first, second] = [control(page, name).nth(0), control(page, name).nth(1)];
+      await swipe(first, "left", 120);
+      await expect(revealed).toHaveCount(1);
+      await swipe(second, "left", 120);
+      await expect.poll(async () => (await first.boundingBox()).x).toBe(0);
+      await expect(revealed).toHaveCount(1);
+      expect((await second.boundingBox()).x).toBeLessThan(-90);
+    }
+    await page.mouse.move(150, 400);
+    await page.mouse.wheel(0, 2500);
+    await expect(revealed).toHaveCount(0);
   });
 });

@@ -3,7 +3,9 @@ import {
   alerts,
   buttonNames,
   clock,
+  database,
   fillIn,
+  flip,
   keyboard,
   launchWith,
   logMeetup,
@@ -13,6 +15,9 @@ import {
 
 const places = () =>
   buttonNames(/, Coffee, /).map((name) => name.replace("Planned, ", "").split(", ")[3]);
+
+const months = () => buttonNames(/choose a month$/).map((name) => name.split(",")[0]);
+const marks = () => screen.queryAllByTestId("match").map(({ props }) => props.children);
 
 const CAFE = { startAt: "2027-01-12T10:00", friends: ["Mina"], place: "Café" };
 const MARKET = { startAt: "2026-12-24T10:00", friends: ["Joon"], place: "Market" };
@@ -43,13 +48,14 @@ test("acceptance 12: an added, an edited and a deleted meetup stay so after a re
 
 test("the list is grouped by month, turns round, and searches as the user types", async () => {
   await launchWithThreeMeetups();
-  expect(
-    screen.getAllByRole("heading", { name: /^\w+ 20\d\d$/ }).map((node) => node.props.children),
-  ).toEqual(["January 2027", "December 2026"]);
-  await press("Oldest first");
+  expect(months()).toEqual(["January 2027", "December 2026"]);
+  await press("Newest first");
+  expect(buttonNames(/est first/)).toEqual(["Oldest first"]);
   expect(places()).toEqual(["Market", "Café", "Park"]);
   await fillIn("Search", "mina CAFE");
   expect(places()).toEqual(["Café"]);
+  expect(marks()).toEqual(["Café", "Mina"]);
+  expect(screen.getByText("1 meetup matches")).toBeVisible();
   expect(keyboard.covers(screen.getByRole("button", { name: /Café/ }))).toBe(false);
   await fillIn("Search", "zzz");
   expect(screen.getByText("No meetups match your search")).toBeVisible();
@@ -69,4 +75,103 @@ test("a planned meetup loses its mark when its time comes", async () => {
   expect(buttonNames(/Planned/)).toHaveLength(1);
   await clock.advance(30);
   expect(buttonNames(/Planned/)).toHaveLength(0);
+});
+
+test("a meetup that is saved while a search hides it is acknowledged", async () => {
+  await launchWithThreeMeetups();
+  await fillIn("Search", "park");
+  const note = () => screen.queryByText("Meetup saved. Your search hides it.");
+  await logMeetup({ friends: ["Mina"], place: "Park gate" });
+  expect(note()).toBeNull();
+  await logMeetup({ friends: ["Mina"], place: "Bakery" });
+  await press("Open");
+  expect(screen.getByRole("heading", { name: "Bakery" })).toBeVisible();
+  await press("Back");
+  expect(note()).toBeVisible();
+  await fillIn("Search", "market");
+  expect(note()).toBeNull();
+});
+
+test("a fourth plan folds them all, until their line is tapped or another is saved", async () => {
+  const plan = (day) => ({
+    startAt: `2027-02-0${day}T10:00`,
+    friends: ["Mina"],
+    place: `Plan ${day}`,
+  });
+  await launchWith({ meetups: [CAFE, ...[1, 2, 3, 4].map(plan)] });
+  await press("Meetups", "tab");
+  expect(places()).toEqual(["Café"]);
+  await press("Coming up, 4 plans");
+  expect(places()).toEqual(["Plan 4", "Plan 3", "Plan 2", "Plan 1", "Café"]);
+  await press("Coming up, 4 plans");
+  await logMeetup({ friends: ["Mina"], time: "09:00", place: "Past" });
+  expect(places()).toEqual(["Past", "Café"]);
+  await logMeetup({ friends: ["Mina"], time: "23:00", place: "Tonight" });
+  expect(screen.getByRole("button", { name: "Coming up, 5 plans" })).toBeExpanded();
+  expect(places()).toContain("Tonight");
+
+  await press("Coming up, 5 plans");
+  await clock.set("2027-02-01T10:00");
+  expect(buttonNames(/^Coming up/)).toEqual([]);
+  expect(places().slice(0, 4)).toEqual(["Plan 4", "Plan 3", "Plan 2", "Plan 1"]);
+});
+
+test("a month of ten years ago is three taps away, and only the pages around it are read", async () => {
+  const meetups = Array.from({ length: 240 }, (_, at) => ({
+    startAt: new Date(Date.UTC(2007, at, 5, 12)).toISOString().slice(0, 16),
+    friends: ["Mina"],
+    place: `Place ${at}`,
+  }));
+  await launchWith({ meetups: meetups.filter(({ startAt }) => !startAt.startsWith("2017-04")) });
+  await press("Meetups", "tab");
+  await press("December 2026, choose a month");
+  await press("2017");
+  expect(screen.getByRole("button", { name: "April 2017" })).toBeDisabled();
+  const statements = await database.statementsDuring(() => press("March 2017"));
+  expect(statements).toEqual([expect.stringMatching(/\) > \(/), expect.stringMatching(/\) < \(/)]);
+  expect(places().join()).toContain("Place 124,Place 122,Place 121");
+  expect(months()).not.toContain("December 2026");
+
+  await press("Meetups", "tab");
+  expect(months()[0]).toBe("December 2026");
+});
+
+test("on this day opens its meetup, and is hidden for the day or in Settings", async () => {
+  const card = () => buttonNames(/ago today/);
+  await launchWith({
+    meetups: [
+      { startAt: "2025-01-20T18:00", friends: ["Mina"], place: "Old town" },
+      { startAt: "2026-01-21T18:00", friends: ["Joon"], place: "Harbour", memo: "Windy" },
+    ],
+  });
+  await press("Meetups", "tab");
+  await press("2 years ago today, Old town, Mina");
+  expect(screen.getByRole("heading", { name: "Old town" })).toBeVisible();
+  await press("Back");
+  await press("Hide for today");
+  await restartApp();
+  await press("Meetups", "tab");
+  expect(card()).toEqual([]);
+
+  await clock.set("2027-01-21T00:00");
+  expect(card()).toEqual(["1 year ago today, Harbour, Windy, Joon"]);
+  await press("Calendar", "tab");
+  await press("Settings");
+  await flip("On this day");
+  await press("Back");
+  await press("Meetups", "tab");
+  expect(card()).toEqual([]);
+});
+
+test("Show more in the editor reveals as many friends as it says", async () => {
+  await launchWith({ friends: Array.from({ length: 60 }, (_, at) => `Friend ${at}`) });
+  await press("Add meetup");
+  const tiles = () => screen.getAllByRole("checkbox").length;
+  for (let taps = 0; taps < 2; taps += 1) {
+    const [button] = buttonNames(/^Show more/);
+    const before = tiles();
+    await press(button);
+    expect(button).toBe(`Show more (${tiles() - before})`);
+  }
+  expect(tiles()).toBe(60);
 });

@@ -23,8 +23,9 @@ export function Faces({ friends }: { friends: readonly FriendFace[] }): ReactNod
   if (friends.length === 0) return <Character look={null} size={FACE_SIZE} />;
   return (
     <>
-      {friends.slice(0, MOST_FACES).map((friend) => (
-        <Character key={friend.id} look={friend} size={FACE_SIZE} />
+      {/* By place, so that a recycled row keeps its elements. */}
+      {friends.slice(0, MOST_FACES).map((friend, place) => (
+        <Character key={place} look={friend} size={FACE_SIZE} />
       ))}
       {more !== "" && (
         <Text kind="label" maxFontSizeMultiplier={MOST_TEXT_SCALE} style={styles.more}>

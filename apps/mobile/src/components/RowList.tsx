@@ -1,62 +1,84 @@
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { useScrollToTop } from "@react-navigation/native";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { FlatList, StyleSheet } from "react-native";
-import { KeyboardScroll } from "../device/keyboard";
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { renderListScroll } from "../device/keyboard";
 import { READING_WIDTH } from "../theme/tokens";
 import { ADD_BUTTON_CLEARANCE, useFootInset } from "./AddButton";
 
-interface Props<Item> {
+export interface RowListProps<Item> {
   items: readonly Item[];
   keyOf(item: Item): string;
+  /** What it returns is used again for other items of the same kind, so it may keep no state. */
   renderItem(item: Item): ReactElement;
+  kindOf?(item: Item): string;
+  /** About how high a row is. */
+  rowHeight: number;
+  /** Items that stay at the top until the next of them arrives. */
+  stickyIndices?: number[];
+  /** The list opens on this item, and keeps its place as items are added above. */
+  opensAt?: number;
   /** The list goes back to its top whenever this changes. */
   startsOverOn?: string;
   /** Scrolls with the rows. */
   header?: ReactElement;
-  /** Fewer by default under a header, which is taken to fill the screen. */
-  rowsAtFirst?: number;
+  /** About how high it is, so that rows far below it aren't drawn at first. */
+  headerHeight?: number;
   onScroll?(offset: number): void;
+  onNearStart?(): void;
   onNearEnd?(): void;
 }
 
-/** A long list that keeps only the rows near the screen, and whose end clears the keyboard. */
-export function RowList<Item>({
-  items,
-  keyOf,
-  renderItem,
-  startsOverOn,
-  header,
-  rowsAtFirst = header ? 6 : 10,
-  onScroll,
-  onNearEnd,
-}: Props<Item>): ReactNode {
-  const list = useRef<FlatList<Item>>(null);
+/** A long list that draws only the rows near the screen, and whose end clears the keyboard. */
+export function RowList<Item>(props: RowListProps<Item>): ReactNode {
+  const { items, renderItem, stickyIndices, opensAt, startsOverOn, onScroll } = props;
+  const list = useRef<LegendListRef>(null);
   const paddingBottom = ADD_BUTTON_CLEARANCE + useFootInset();
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [startsOverOn]);
+
+  const [firstIndex] = useState(opensAt);
+  const startedOn = useRef(startsOverOn);
+  useLayoutEffect(() => {
+    if (startedOn.current === startsOverOn) return;
+    startedOn.current = startsOverOn;
+    void list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [startsOverOn]);
+
   return (
-    <FlatList
+    <LegendList
       ref={list}
       data={items}
-      keyExtractor={keyOf}
+      keyExtractor={props.keyOf}
       renderItem={({ item }) => renderItem(item)}
-      ListHeaderComponent={header}
-      initialNumToRender={rowsAtFirst}
-      onScroll={({ nativeEvent }) => onScroll?.(nativeEvent.contentOffset.y)}
-      onEndReached={() => onNearEnd?.()}
-      onEndReachedThreshold={2}
-      windowSize={5}
-      renderScrollComponent={(props) => <KeyboardScroll {...props} />}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.rows, { paddingBottom }]}
+      extraData={renderItem}
+      recycleItems
+      getItemType={props.kindOf}
+      estimatedItemSize={props.rowHeight}
+      stickyHeaderIndices={stickyIndices}
+      initialScrollIndex={firstIndex}
+      maintainVisibleContentPosition={{
+        data: opensAt !== undefined,
+        // A heading moves away from its rows when more of them come in under it.
+        shouldRestorePosition: (_item, index) => !stickyIndices?.includes(index),
+      }}
+      ListHeaderComponent={props.header}
+      estimatedHeaderSize={props.headerHeight}
+      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
+      onStartReached={props.onNearStart}
+      onStartReachedThreshold={1}
+      onEndReached={props.onNearEnd}
+      onEndReachedThreshold={1}
+      renderScrollComponent={renderListScroll}
+      style={FILL}
+      contentContainerStyle={{ ...COLUMN, paddingBottom }}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  rows: {
-    width: "100%",
-    maxWidth: READING_WIDTH,
-    alignSelf: "center",
-  },
-});
+// Plain objects: in a browser the list hands them straight to its own elements.
+const FILL = { flex: 1 };
+const COLUMN = {
+  width: "100%",
+  maxWidth: READING_WIDTH,
+  marginLeft: "auto",
+  marginRight: "auto",
+} as const;

@@ -11,6 +11,8 @@ import { Touch } from "./Touch";
 import { useRowSwipe } from "./use-row-swipe";
 
 interface Props {
+  /** Of what it shows. */
+  id: string;
   label: string;
   onPress(): void;
   onDelete(): void;
@@ -22,10 +24,10 @@ interface Props {
 const ACTION_WIDTH = 96;
 
 /** A list row that slides left to show Delete, which a screen reader offers as an action. */
-export function SwipeRow({ label, onPress, onDelete, beside, children }: Props): ReactNode {
+export function SwipeRow({ id, label, onPress, onDelete, beside, children }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
-  const { offset, swipe, isAside, close, press } = useRowSwipe(ACTION_WIDTH);
+  const { offset, swipe, isAside, close, press } = useRowSwipe(id, ACTION_WIDTH);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   function askToDelete(): void {

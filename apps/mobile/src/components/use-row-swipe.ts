@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffectEvent, useLayoutEffect, useState } from "react";
 import type { PanGesture } from "react-native-gesture-handler";
 import { clamp, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -19,8 +19,16 @@ interface RowSwipe {
   press(act: () => void): void;
 }
 
+/** The row that was swiped last, in any list. */
+let latest: { offset: SharedValue<number>; close(): void } | undefined;
+
+function takeTurn(row: typeof latest): void {
+  if (latest?.offset !== row?.offset) latest?.close();
+  latest = row;
+}
+
 /** One gesture and one value a row. Gesture Handler's Swipeable made a list far slower to draw. */
-export function useRowSwipe(width: number): RowSwipe {
+export function useRowSwipe(id: string, width: number): RowSwipe {
   const offset = useSharedValue(0);
   const wasDragged = useSharedValue(false);
   const [isAside, setIsAside] = useState(false);
@@ -34,6 +42,21 @@ export function useRowSwipe(width: number): RowSwipe {
     );
   }
 
+  const close = (): void => slide(0);
+
+  function comeAside(): void {
+    takeTurn({ offset, close });
+    setIsAside(true);
+  }
+
+  // A list hands the row on to another item, which starts closed.
+  const reset = useEffectEvent(() => {
+    if (!isAside) return;
+    offset.set(0);
+    close();
+  });
+  useLayoutEffect(() => reset(), [id]);
+
   const swipe = usePanInPage({
     // A closed row leaves a swipe to the right alone, for the iPhone's way back.
     activeOffsetX: isAside ? [-10, 10] : -10,
@@ -45,7 +68,7 @@ export function useRowSwipe(width: number): RowSwipe {
     onActivate: () => {
       "worklet";
       wasDragged.set(true);
-      scheduleOnRN(setIsAside, true);
+      scheduleOnRN(comeAside);
     },
     onUpdate: ({ changeX }) => {
       "worklet";
@@ -60,9 +83,12 @@ export function useRowSwipe(width: number): RowSwipe {
   function press(act: () => void): void {
     // A mouse drag ends in a click, which is no press.
     if (wasDragged.get()) wasDragged.set(false);
-    else if (isAside) slide(0);
-    else act();
+    else if (isAside) close();
+    else {
+      takeTurn(undefined);
+      act();
+    }
   }
 
-  return { offset, swipe, isAside, close: () => slide(0), press };
+  return { offset, swipe, isAside, close, press };
 }

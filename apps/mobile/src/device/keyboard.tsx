@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import type { ScrollViewProps } from "react-native";
 import {
   KeyboardAwareScrollView,
@@ -19,4 +19,9 @@ export function KeyboardScroll(props: ScrollViewProps & { ref?: Ref<ScrollHandle
       {...props}
     />
   );
+}
+
+/** What a list scrolls in, so that its last rows can be brought above the keyboard. */
+export function renderListScroll(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <KeyboardScroll {...props} keyboardShouldPersistTaps="handled" />;
 }

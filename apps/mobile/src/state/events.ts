@@ -3,7 +3,9 @@
 import type { ValidMeetup } from "@meetup/model";
 import { createAction } from "@reduxjs/toolkit";
 
-export const meetupSaved = createAction<Pick<ValidMeetup, "startAt" | "friendIds">>("meetupSaved");
+export const meetupSaved = createAction<
+  Pick<ValidMeetup, "id" | "startAt" | "friendIds"> & { isPlan: boolean }
+>("meetupSaved");
 
 /** A slice that remembers anything the user chose goes back to its start on this. */
 export const diaryErased = createAction("diaryErased");

@@ -1,5 +1,5 @@
 import type { Diary } from "@meetup/diary";
-import { dateKeyOf, type DateKey, type WallTime } from "@meetup/model";
+import { dateKeyOf, isPlanned, type DateKey, type WallTime } from "@meetup/model";
 import { createContext, use } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import type { AppDispatch, AppState } from "./store";
@@ -9,6 +9,8 @@ export const useAppSelector = useSelector.withTypes<AppState>();
 
 export const useNow = (): WallTime => useAppSelector((state) => state.now);
 export const useToday = (): DateKey => useAppSelector((state) => dateKeyOf(state.now));
+export const useIsPlanned = (startAt: WallTime): boolean =>
+  useAppSelector((state) => isPlanned(startAt, state.now));
 
 export const DiaryContext = createContext<Diary | null>(null);
 

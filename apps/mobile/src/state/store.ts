@@ -8,6 +8,7 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit";
 import { backupSlice } from "./backup";
+import { browsingSlice } from "./browsing";
 import { cache, revisionsSlice } from "./cache";
 import { calendarSlice } from "./calendar";
 import { clockSlice } from "./clock";
@@ -24,6 +25,7 @@ const reducer = combineSlices(
   noticeSlice,
   undoSlice,
   calendarSlice,
+  browsingSlice,
 );
 
 export type AppState = ReturnType<typeof reducer>;

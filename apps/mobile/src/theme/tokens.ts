@@ -9,6 +9,7 @@ const light = {
   accent: "#1B62D1",
   onAccent: "#FFFFFF",
   selection: "#E4ECF8",
+  mark: "#FBE7A1",
   danger: "#B00020",
   scrim: "rgba(31, 27, 23, 0.32)",
 };
@@ -29,6 +30,7 @@ export const PALETTES: Record<Scheme, Palette> = {
     accent: "#8DB8FF",
     onAccent: "#12203A",
     selection: "#27334A",
+    mark: "#5A4716",
     danger: "#FF8F9A",
     scrim: "rgba(0, 0, 0, 0.55)",
   },

@@ -1,12 +1,12 @@
-// Jest has no layout engine. Here each View reports one rough layout when it mounts: the size that
+// Jest has no layout engine. Here each view reports one rough layout when it mounts: the size that
 // its style gives, or else the window's width, and the window's height if it fills its parent.
 // For an exact size, use `fireEvent(view, "layout", …)`.
-import { Dimensions, StyleSheet, View } from "react-native";
+import { Dimensions, ScrollView, StyleSheet, View } from "react-native";
 
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const ROW_HEIGHT = 56;
 
-View.prototype.componentDidMount = function reportLayout() {
+function reportLayout() {
   if (!this.props.onLayout) return;
   const style = StyleSheet.flatten(this.props.style) ?? {};
   const window = Dimensions.get("window");
@@ -16,7 +16,10 @@ View.prototype.componentDidMount = function reportLayout() {
   const height =
     typeof style.height === "number" ? style.height : fills ? window.height : ROW_HEIGHT;
   this.props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, width, height } }, persist() {} });
-};
+}
+
+View.prototype.componentDidMount = reportLayout;
+ScrollView.prototype.componentDidMount = reportLayout;
 
 export const display = {
   /** The window's size and text scale. Set them before launching the app. */

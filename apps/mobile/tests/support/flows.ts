@@ -2,6 +2,7 @@
 
 import { screen } from "@testing-library/react-native";
 import { datePicker } from "../doubles";
+import { depthOf } from "./lists";
 import { fillIn, press } from "./user";
 
 /** From any tab. Ends on the Friends tab. */
@@ -51,5 +52,6 @@ export async function logMeetup(fields: MeetupFields) {
 export function buttonNames(name: RegExp): string[] {
   return screen
     .queryAllByRole("button", { name })
+    .sort((a, b) => depthOf(a) - depthOf(b))
     .map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
 }

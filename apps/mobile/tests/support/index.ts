@@ -3,5 +3,6 @@ export { killApp, launchApp, restartApp } from "./app";
 export { settle } from "./settle";
 export { fillIn, press } from "./user";
 export { addFriend, buttonNames, fillMeetup, logMeetup } from "./flows";
+export { scrollToEnd } from "./lists";
 export { flip } from "./switches";
 export { launchWith, launchWithMeetups, withDiary } from "./seed";

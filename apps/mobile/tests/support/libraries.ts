@@ -16,7 +16,9 @@ Object.setPrototypeOf(require("react-native"), {});
 
 // The bottom sheet gives these harmless warnings at every opening.
 const SHEET_NOISE = /Dependencies should only be used on the web|find the scrollable node handle/;
+// So does the list, as nothing here has its true height.
+const LIST_NOISE = /No unused container available|initial scroll aborted/;
 const { warn } = console;
 console.warn = (...args) => {
-  if (!SHEET_NOISE.test(String(args[0]))) warn(...args);
+  if (![SHEET_NOISE, LIST_NOISE].some((noise) => noise.test(String(args[0])))) warn(...args);
 };

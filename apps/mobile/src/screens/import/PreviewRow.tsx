@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { MeetupGlance } from "../../components/MeetupGlance";
 import { Text } from "../../components/Text";
+import { useGlance } from "../../components/use-glance";
 import { useFormats } from "../../text/formats";
 import { SPACE } from "../../theme/tokens";
 
@@ -26,6 +27,7 @@ function summaryOf({ entry, friends, purpose }: PlannedMeetup): MeetupSummary {
 /** As the Meetups list will show it, but with its month and year, which is where a misreading shows. */
 export function PreviewRow({ meetup }: { meetup: PlannedMeetup }): ReactNode {
   const { startAt } = meetup.entry;
+  const glance = useGlance(summaryOf(meetup));
   return (
     <View style={styles.row}>
       <View style={styles.day}>
@@ -37,7 +39,7 @@ export function PreviewRow({ meetup }: { meetup: PlannedMeetup }): ReactNode {
           {yearOf(startAt)}
         </Text>
       </View>
-      <MeetupGlance meetup={summaryOf(meetup)} />
+      <MeetupGlance glance={glance} />
     </View>
   );
 }

@@ -1,17 +1,16 @@
 import { REMINDER_DELAYS, type Preferences } from "@meetup/model";
-import { startTransition, useOptimistic, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Field } from "../../components/Field";
 import { Segments } from "../../components/Segments";
 import { Text } from "../../components/Text";
 import { abilities } from "../../device/abilities";
-import { useAppDispatch } from "../../state/hooks";
-import { savePreferencesAndReread } from "../../state/queries/profile";
 import { useText } from "../../text/catalogue";
 import { SPACE } from "../../theme/tokens";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
 import { Toggle } from "./Toggle";
+import { usePreferences } from "./use-preferences";
 
 interface Props {
   stored: Preferences;
@@ -21,17 +20,7 @@ interface Props {
 
 export function ReminderSection({ stored, isBlocked }: Props): ReactNode {
   const text = useText();
-  const dispatch = useAppDispatch();
-  // A switch that waited for the database would spring back first.
-  const [shown, show] = useOptimistic(stored);
-
-  function change(changes: Partial<Preferences>): void {
-    startTransition(async () => {
-      show((before) => ({ ...before, ...changes }));
-      await dispatch(savePreferencesAndReread(changes));
-    });
-  }
-
+  const [shown, change] = usePreferences(stored);
   return (
     <SettingsSection
       title={text.settings.reminders}

@@ -11,6 +11,7 @@ import { myName } from "../../text/wording";
 import type { ScreenProps } from "../routes";
 import { BackupSection } from "./BackupSection";
 import { EraseSection } from "./EraseSection";
+import { MemorySection } from "./MemorySection";
 import { PermissionSection } from "./PermissionSection";
 import { PurposeSection } from "./PurposeSection";
 import { ReminderSection } from "./ReminderSection";
@@ -41,6 +42,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
 
             isBlocked={permissions.notifications === "denied"}
           />
+          <MemorySection stored={profile} />
           <PurposeSection purposes={purposes} />
           <PermissionSection permissions={permissions} />
           <EraseSection />

@@ -1,6 +1,4 @@
-import { PAGE_SIZE } from "@meetup/diary";
-import type { MeetupFilter, MeetupSummary, ValidMeetup } from "@meetup/model";
-import { useState } from "react";
+import { isPlanned, type ValidMeetup } from "@meetup/model";
 import { meetupSaved } from "../events";
 import { BRIEFLY, defineRead } from "../read";
 import { writeWithUndo } from "../undoable";
@@ -25,38 +23,12 @@ export const usePlacesQuery = defineRead("places", ["meetups"], (diary, typed: s
   diary.meetups.places(typed),
 ).use;
 
-/** The head of a list. Scrolling adds a page to it; after a change it is read whole, in one query. */
-const useFirstMeetups = defineRead<MeetupSummary[], { filter: MeetupFilter; count: number }>(
-  "firstMeetups",
-  ["meetups", "friends", "purposes"],
-  async (diary, { filter, count }, _now, cached) => {
-    const known = cached({ filter, count: count - PAGE_SIZE }) ?? [];
-    const rest = await diary.meetups.list(filter, known.at(-1) ?? null, count - known.length);
-    return [...known, ...rest];
-  },
-  BRIEFLY,
-).use;
-
-interface MeetupPages {
-  meetups: MeetupSummary[] | undefined;
-  /** Undefined at the end of the list, and while a page is being read. */
-  readMore: (() => void) | undefined;
-}
-
-export function useMeetupPages(filter: MeetupFilter): MeetupPages {
-  const key = JSON.stringify(filter);
-  const [wanted, setWanted] = useState({ key, count: PAGE_SIZE });
-  if (wanted.key !== key) setWanted({ key, count: PAGE_SIZE });
-  const { count } = wanted;
-  const { data, currentData } = useFirstMeetups({ filter, count });
-  const readMore = (): void => setWanted({ key, count: count + PAGE_SIZE });
-  return { meetups: data, readMore: currentData?.length === count ? readMore : undefined };
-}
-
 export function saveMeetup(meetup: ValidMeetup): Write {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const isSaved = await dispatch(write(["meetups"], (diary) => diary.meetups.save(meetup)));
-    if (isSaved) dispatch(meetupSaved({ startAt: meetup.startAt, friendIds: meetup.friendIds }));
+    const { id, startAt, friendIds } = meetup;
+    const isPlan = isPlanned(startAt, getState().now);
+    if (isSaved) dispatch(meetupSaved({ id, startAt, friendIds, isPlan }));
     return isSaved;
   };
 }

@@ -1,7 +1,19 @@
+import { plural } from "./grammar";
+
 export const list = {
   empty: "No meetups yet",
   noMatch: "No meetups match your search",
-  searchHint: "Place, memo, friend or purpose",
+  matches: (count: number): string => plural(count, "1 meetup matches", `${count} meetups match`),
+  savedButHidden: "Meetup saved. Your search hides it.",
+  openSaved: "Open",
+  searchHint: "Place, memo, friend or year",
   clearSearch: "Clear search",
   order: { newest: "Newest first", oldest: "Oldest first" },
+  jump: (month: string): string => `${month}, choose a month`,
+  comingUp: "Coming up",
+  comingUpName: (count: number): string =>
+    `Coming up, ${plural(count, "1 plan", `${count} plans`)}`,
+  yearsAgo: (years: number): string =>
+    plural(years, "1 year ago today", `${years} years ago today`),
+  hideMemory: "Hide for today",
 };

@@ -1,24 +1,25 @@
 import type { MeetupSummary } from "@meetup/model";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { MeetupGlance, useIsPlanned, useMeetupLabel } from "../../../components/MeetupGlance";
+import { MeetupGlance } from "../../../components/MeetupGlance";
 import { Touch } from "../../../components/Touch";
+import { useGlance } from "../../../components/use-glance";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 
 export function DayCard({ meetup }: { meetup: MeetupSummary }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const label = useMeetupLabel(meetup);
-  const isPlanned = useIsPlanned(meetup.startAt);
+  const glance = useGlance(meetup);
+  const isPlanned = glance.planned !== "";
 
   function open(): void {
     navigation.dispatch(StackActions.push("Meetup", { meetupId: meetup.id }));
   }
 
   return (
-    <Touch label={label} onPress={open} style={[styles.card, isPlanned && styles.planned]}>
-      <MeetupGlance meetup={meetup} />
+    <Touch label={glance.label} onPress={open} style={[styles.card, isPlanned && styles.planned]}>
+      <MeetupGlance glance={glance} />
     </Touch>
   );
 }
@@ -26,6 +27,7 @@ export function DayCard({ meetup }: { meetup: MeetupSummary }): ReactNode {
 const useStyles = themedStyles((palette) => ({
   card: {
     flexDirection: "row",
+    gap: SPACE.m,
     paddingHorizontal: SPACE.l - 2,
     paddingVertical: SPACE.m,
     borderWidth: 1,

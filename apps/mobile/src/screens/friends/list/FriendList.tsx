@@ -61,7 +61,8 @@ export function FriendList({ friends, overdue, order, intro }: Props): ReactNode
       items={found ?? rows}
       keyOf={(row) => (row === FOLD ? row : row.id)}
       header={header}
-      rowsAtFirst={10}
+      kindOf={(row) => (row === FOLD ? row : "friend")}
+      rowHeight={70}
       startsOverOn={order}
       renderItem={(row) =>
         row === FOLD ? (

@@ -39,6 +39,7 @@ export function FriendRow({ friend }: { friend: ListedFriend }): ReactNode {
   const standing = useStanding(friend);
   return (
     <SwipeRow
+      id={friend.id}
       label={[friend.name, ...standing].join(", ")}
       onPress={() => navigation.navigate("FriendEditor", { friendId: friend.id })}
       onDelete={() => void dispatch(askToDeleteFriend(friend, text))}

@@ -49,7 +49,7 @@ export function MergeScreen({ route, navigation }: ScreenProps<"MergeFriend">): 
         <RowList
           items={found ?? others}
           keyOf={({ id }) => id}
-          rowsAtFirst={10}
+          rowHeight={64}
           header={
             <View style={styles.header}>
               {question}

@@ -5,6 +5,7 @@ const MORE_ROWS = 6;
 
 export interface FriendChoices {
   shown: RecentFriend[];
+  /** How many `showMore` would add. */
   hiddenCount: number;
   /** Whether some are not shown: there are too many, or they are archived. */
   needsFilter: boolean;
@@ -32,11 +33,13 @@ export function useFriendChoices(
   const matches =
     findFriends(friends, filter) ??
     friends.filter((friend) => !isArchived(friend) || everChosen.includes(friend.id));
-  const shown = matches.filter(({ id }, rank) => rank < room || everChosen.includes(id));
+  const within = (tiles: number): RecentFriend[] =>
+    matches.filter(({ id }, rank) => rank < tiles || everChosen.includes(id));
+  const shown = within(room);
 
   return {
     shown,
-    hiddenCount: matches.length - shown.length,
+    hiddenCount: within(room + MORE_ROWS * columns).length - shown.length,
     needsFilter: isCrowded || friends.some(isArchived),
     filter,
     setFilter,

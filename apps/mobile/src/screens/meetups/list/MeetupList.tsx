@@ -1,30 +1,11 @@
-import { monthKeyOf, type MeetupFilter, type MeetupSummary, type MonthKey } from "@meetup/model";
+import type { MeetupFilter } from "@meetup/model";
 import type { ReactElement, ReactNode } from "react";
-import { RowList } from "../../../components/RowList";
-import { Text } from "../../../components/Text";
-import { useMeetupPages } from "../../../state/queries/meetups";
-import { useFormats } from "../../../text/formats";
-import { themedStyles } from "../../../theme/theme";
-import { SPACE } from "../../../theme/tokens";
-import { MeetupRow } from "./MeetupRow";
+import { useMeetupPages } from "../../../state/queries/meetup-pages";
+import { withMonthHeadings } from "./items";
+import { MeetupItems } from "./MeetupItems";
 
-type Item = MeetupSummary | MonthKey;
-
-function withMonthHeadings(meetups: readonly MeetupSummary[]): Item[] {
-  return meetups.flatMap((meetup, index) => {
-    const month = monthKeyOf(meetup.startAt);
-    return meetups[index - 1]?.startAt.startsWith(month) ? [meetup] : [month, meetup];
-  });
-}
-
-function MonthHeading({ month }: { month: MonthKey }): ReactNode {
-  const styles = useStyles();
-  return (
-    <Text role="heading" aria-level={2} kind="label" tone="secondary" style={styles.month}>
-      {useFormats().monthTitle(month)}
-    </Text>
-  );
-}
+/** A header is taken to fill most of the screen. */
+const HEADER_HEIGHT = 600;
 
 interface Props {
   filter: MeetupFilter;
@@ -34,26 +15,18 @@ interface Props {
   onScroll?(offset: number): void;
 }
 
-/** Meetups grouped by month, read a page at a time. */
+/** Some of the diary's meetups, grouped by month and read a page at a time. */
 export function MeetupList({ filter, whenEmpty, header, onScroll }: Props): ReactNode {
-  const { meetups, readMore } = useMeetupPages(filter);
-  const items = withMonthHeadings(meetups ?? []);
-  if (items.length === 0 && !header) return meetups && whenEmpty;
+  const { stretch, readBelow } = useMeetupPages({ filter });
+  const items = stretch ? withMonthHeadings(stretch) : [];
+  if (items.length === 0 && !header) return stretch && whenEmpty;
   return (
-    <RowList
+    <MeetupItems
       items={items}
-      startsOverOn={`${filter.order} ${filter.search}`}
-      keyOf={(item) => (typeof item === "string" ? item : item.id)}
-      renderItem={(item) =>
-        typeof item === "string" ? <MonthHeading month={item} /> : <MeetupRow meetup={item} />
-      }
       header={header}
+      headerHeight={header && HEADER_HEIGHT}
       onScroll={onScroll}
-      onNearEnd={readMore}
+      onNearEnd={readBelow}
     />
   );
 }
-
-const useStyles = themedStyles(() => ({
-  month: { paddingHorizontal: SPACE.l, paddingTop: SPACE.l, paddingBottom: SPACE.xs },
-}));

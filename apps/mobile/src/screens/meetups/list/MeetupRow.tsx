@@ -1,30 +1,32 @@
 import type { MeetupSummary } from "@meetup/model";
-import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { MeetupGlance, useMeetupLabel } from "../../../components/MeetupGlance";
+import { MeetupGlance } from "../../../components/MeetupGlance";
 import { SwipeRow } from "../../../components/SwipeRow";
 import { Text } from "../../../components/Text";
+import { useGlance } from "../../../components/use-glance";
+import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
-import { useDeleteMeetup } from "../use-delete-meetup";
 
-export function MeetupRow({ meetup }: { meetup: MeetupSummary }): ReactNode {
+interface Props {
+  meetup: MeetupSummary;
+  words: readonly string[] | undefined;
+  onOpen(id: string): void;
+  onDelete(meetup: MeetupSummary): unknown;
+}
+
+export function MeetupRow({ meetup, words, onOpen, onDelete }: Props): ReactNode {
   const { id, startAt } = meetup;
-  const navigation = useNavigation();
-  const deleteMeetup = useDeleteMeetup();
   const weekday = useFormats().shortWeekday(startAt);
   const day = Number(startAt.slice(8, 10));
-  const label = useMeetupLabel(meetup);
-
-  function open(): void {
-    navigation.dispatch(StackActions.push("Meetup", { meetupId: id }));
-  }
-
+  const { series } = useText().writing;
+  const glance = useGlance(meetup);
   return (
     <SwipeRow
-      label={`${weekday} ${day}, ${label}`}
-      onPress={open}
-      onDelete={() => void deleteMeetup(meetup)}
+      id={id}
+      label={series([`${weekday} ${day}`, glance.label])}
+      onPress={() => onOpen(id)}
+      onDelete={() => onDelete(meetup)}
     >
       <View style={styles.day}>
         <Text kind="small" tone="secondary">
@@ -32,7 +34,7 @@ export function MeetupRow({ meetup }: { meetup: MeetupSummary }): ReactNode {
         </Text>
         <Text kind="title">{day}</Text>
       </View>
-      <MeetupGlance meetup={meetup} />
+      <MeetupGlance glance={glance} words={words} />
     </SwipeRow>
   );
 }

@@ -7,27 +7,31 @@ import { Header } from "../../../components/Header";
 import { Screen } from "../../../components/Screen";
 import { SearchBox } from "../../../components/SearchBox";
 import { useToday } from "../../../state/hooks";
-import { useMeetupPages } from "../../../state/queries/meetups";
+import { useListHeadQuery } from "../../../state/queries/browsing";
 import { useText } from "../../../text/catalogue";
 import { READING_WIDTH, SPACE } from "../../../theme/tokens";
 import { BringInOffer } from "../../import/BringInOffer";
 import { useAddMeetup } from "../use-add-meetup";
-import { MeetupList } from "./MeetupList";
 import { OrderButton } from "./OrderButton";
+import { HiddenSave, MatchCount } from "./SearchNotes";
+import { useBrowsing } from "./use-browsing";
+import { WholeList } from "./WholeList";
 
 export function MeetupsScreen(): ReactNode {
   const text = useText();
   const [order, setOrder] = useState<ListOrder>("newest");
   const [typed, setTyped] = useState("");
   // Typing stays ahead of drawing the results.
-  const search = useDeferredValue(typed.trim());
+  const deferred = useDeferredValue(typed.trim());
+  const isTooLong = countCharacters(deferred) > TEXT_LIMITS.search;
+  const search = isTooLong ? "" : deferred;
   const today = useToday();
   const addMeetup = useAddMeetup();
   const add = { label: text.meetups.add, onPress: () => addMeetup(today) };
 
-  // This also keeps the unfiltered list in the cache, for when the search is cleared.
-  const { meetups: everything } = useMeetupPages({ order, search: "" });
-  if (everything?.length === 0) {
+  const { data: head } = useListHeadQuery();
+  const { stretch, ...browsing } = useBrowsing(order, search);
+  if (head?.plans === null) {
     return (
       <Screen header={<Header title={text.common.tabs.Meetups} />}>
         <EmptyNote message={text.list.empty} action={add} hasFaces />
@@ -36,8 +40,7 @@ export function MeetupsScreen(): ReactNode {
     );
   }
 
-  const isTooLong = countCharacters(search) > TEXT_LIMITS.search;
-
+  const found = stretch?.below.length ? stretch.start.filter.search : undefined;
   return (
     <Screen
       header={
@@ -49,14 +52,12 @@ export function MeetupsScreen(): ReactNode {
     >
       <View style={styles.search}>
         <SearchBox hint={text.list.searchHint} value={typed} onChange={setTyped} />
+        {search !== "" && <HiddenSave key={search} search={search} />}
+        {found ? <MatchCount search={found} /> : null}
       </View>
-      {isTooLong ? (
-        <EmptyNote message={text.problems.search.tooLong} />
-      ) : (
-        <MeetupList
-          filter={{ order, search }}
-          whenEmpty={<EmptyNote message={text.list.noMatch} />}
-        />
+      {isTooLong && <EmptyNote message={text.problems.search.tooLong} />}
+      {!isTooLong && head && stretch && (
+        <WholeList {...browsing} stretch={stretch} plans={head.plans} memory={head.memory} />
       )}
       <AddButton {...add} />
     </Screen>

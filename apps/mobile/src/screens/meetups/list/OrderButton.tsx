@@ -1,4 +1,4 @@
-import type { ListOrder } from "@meetup/model";
+import { otherOrder, type ListOrder } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
@@ -6,7 +6,7 @@ import { BAR_TEXT_SCALE } from "../../../components/Header";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 
-/** Names the order that a tap switches to. */
+/** Names the present order, which a tap turns round. */
 export function OrderButton({
   order,
   onChange,
@@ -15,14 +15,13 @@ export function OrderButton({
   onChange(order: ListOrder): void;
 }): ReactNode {
   const text = useText();
-  const other = order === "newest" ? "oldest" : "newest";
   return (
     <View style={styles.place}>
       <Button
         icon="sort"
-        label={text.list.order[other]}
+        label={text.list.order[order]}
         maxTextScale={BAR_TEXT_SCALE}
-        onPress={() => onChange(other)}
+        onPress={() => onChange(otherOrder(order))}
       />
     </View>
   );

@@ -1,0 +1,61 @@
+import type { Plans } from "@meetup/model";
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { CountBadge } from "../../../components/CountBadge";
+import { Faces } from "../../../components/Faces";
+import { Icon } from "../../../components/Icon";
+import { Text } from "../../../components/Text";
+import { Touch } from "../../../components/Touch";
+import { showPlans } from "../../../state/browsing";
+import { useAppDispatch } from "../../../state/hooks";
+import { useText } from "../../../text/catalogue";
+import { themedStyles } from "../../../theme/theme";
+import { SPACE } from "../../../theme/tokens";
+
+const MOST_FACES = 3;
+/** With less room than this, counted in points of ordinary text, the words need the whole line. */
+const ROOM_FOR_FACES = 280;
+
+/** The line that plans fold into, with the first faces to be met. */
+export function ComingUp({ plans, isOpen }: { plans: Plans; isOpen: boolean }): ReactNode {
+  const styles = useStyles();
+  const text = useText();
+  const dispatch = useAppDispatch();
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <Touch
+      label={text.list.comingUpName(plans.count)}
+      aria-expanded={isOpen}
+      onPress={() => dispatch(showPlans(!isOpen))}
+      style={styles.line}
+    >
+      <Text kind="strong" style={styles.title}>
+        {text.list.comingUp}
+      </Text>
+      <CountBadge count={plans.count} />
+      <View style={styles.faces}>
+        {width / fontScale > ROOM_FOR_FACES && (
+          <Faces friends={plans.friends.slice(0, MOST_FACES)} />
+        )}
+      </View>
+      <View style={isOpen && styles.turned}>
+        <Icon name="down" tone="secondary" size={20} />
+      </View>
+    </Touch>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.s,
+    marginHorizontal: SPACE.l,
+    paddingVertical: SPACE.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.divider,
+  },
+  title: { flexShrink: 1 },
+  faces: { flexGrow: 1, flexDirection: "row", justifyContent: "flex-end", gap: 2 },
+  turned: { transform: [{ rotate: "180deg" }] },
+}));

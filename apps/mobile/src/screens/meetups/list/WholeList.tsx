@@ -1,0 +1,79 @@
+import {
+  isPlanned,
+  MOST_UNFOLDED_PLANS,
+  searchWords,
+  type MeetupSummary,
+  type MonthKey,
+  type Plans,
+} from "@meetup/model";
+import { useState, type ReactNode } from "react";
+import { EmptyNote } from "../../../components/EmptyNote";
+import { useAppSelector } from "../../../state/hooks";
+import type { MeetupPages, Stretch } from "../../../state/queries/meetup-pages";
+import { useText } from "../../../text/catalogue";
+import { ComingUp } from "./ComingUp";
+import { indexAfter, withMonthHeadings } from "./items";
+import { MeetupItems } from "./MeetupItems";
+import { MemoryCard } from "./MemoryCard";
+import { MonthJump } from "./MonthJump";
+
+interface Props extends MeetupPages {
+  stretch: Stretch;
+  plans: Plans;
+  memory: MeetupSummary | null;
+  onJump(month: MonthKey): void;
+}
+
+/** The list of the Meetups tab: "Coming up", a memory, and months that lead to any other. */
+export function WholeList(props: Props): ReactNode {
+  const { stretch, plans, memory, readAbove, readBelow, onJump } = props;
+  const { filter, jump } = stretch.start;
+  const { order, search = "" } = filter;
+  const text = useText();
+  const [pressedMonth, setPressedMonth] = useState<MonthKey | null>(null);
+  const showsPlans = useAppSelector(({ browsing }) => browsing.showsPlans);
+  const words = searchWords(search);
+
+  const hasHead = search === "" && stretch.reachesTop;
+  const hasFold = hasHead && order === "newest" && plans.count > MOST_UNFOLDED_PLANS;
+  const rows = withMonthHeadings(stretch);
+  // Unfolded plans follow their own line, and the memory follows them.
+  const afterPlans = useAppSelector(({ now }) =>
+    hasFold ? indexAfter(rows, (meetup) => isPlanned(meetup.startAt, now)) : 0,
+  );
+  const items = [
+    ...(hasFold ? [<ComingUp key="plans" plans={plans} isOpen={showsPlans} />] : []),
+    ...rows.slice(0, afterPlans),
+    ...(hasHead && memory ? [<MemoryCard key="memory" meetup={memory} />] : []),
+    ...rows.slice(afterPlans),
+  ];
+  if (items.length === 0) return search !== "" && <EmptyNote message={text.list.noMatch} />;
+
+  function choose(month: MonthKey): void {
+    setPressedMonth(null);
+    onJump(month);
+  }
+
+  return (
+    <>
+      <MeetupItems
+        key={jump?.serial}
+        items={items}
+        words={words.length > 0 ? words : undefined}
+        opensAt={jump && Math.max(0, items.indexOf(jump.month))}
+        startsOverOn={`${order} ${search}`}
+        onPressMonth={setPressedMonth}
+        onNearStart={readAbove}
+        onNearEnd={readBelow}
+      />
+      {pressedMonth !== null && (
+        <MonthJump
+          search={search}
+          month={pressedMonth}
+          onChoose={choose}
+          onClose={() => setPressedMonth(null)}
+        />
+      )}
+    </>
+  );
+}
