@@ -54,9 +54,10 @@ test("names typed without a pause, or pasted, all become friends, and the field 
   await page.keyboard.type("Mina\nJoon\nAva");
   await page.keyboard.press("ArrowLeft");
   await page.keyboard.press("Enter");
+  await expect(control(page, /^Ava,/)).toBeVisible();
+  await expect(control(page, "Name", "textbox")).toBeFocused();
   await page.keyboard.insertText("Theo\nYuki");
   await expect(control(page, /, Not met yet$/)).toHaveText([/Ava/, /Joon/, /Mina/, /Theo/, /Yuki/]);
-  await expect(control(page, "Name", "textbox")).toBeFocused();
   await expect(control(page, "Name", "textbox")).toHaveValue("");
 });
 

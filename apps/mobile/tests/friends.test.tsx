@@ -179,6 +179,22 @@ test("a merge says its result, cuts no note, leaves the merged friend's page, an
   expect(stored("note").flat()).toEqual(["", first, second]);
 });
 
+test("an editor that was open beneath a merge saves both notes", async () => {
+  await launchWith({
+    friends: [
+      { name: "Mina", note: "Old" },
+      { name: "Min", note: "Other" },
+    ],
+    meetups: meetups(["Mina", "Min"], "2027-01-05", "2027-01-06"),
+  });
+  await press("Friends", "tab");
+  for (const name of [/^Mina,/, "2 meetups with Mina", /^Min, /, "Edit", "Merge"])
+    await press(name);
+  await press(/^Mina/, "radio");
+  for (const name of ["Merge", "Back", "Save"]) await press(name);
+  expect(stored("note")).toEqual([["Old\n\nOther"]]);
+});
+
 test("on the empty tab, a name and Return makes a character, and a pasted list makes them all", async () => {
   await launchApp();
   await press("Friends", "tab");

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useText } from "../text/catalogue";
@@ -47,22 +47,18 @@ export function Header({ title, leading, trailing }: Props): ReactNode {
   );
 }
 
-interface ActionProps {
-  label: string;
-  onPress(): void;
+interface ActionProps extends Pick<
+  ComponentProps<typeof Button>,
+  "label" | "onPress" | "icon" | "repeats"
+> {
   isMain?: boolean;
 }
 
-export function HeaderAction({ label, onPress, isMain = false }: ActionProps): ReactNode {
+export function HeaderAction({ isMain = false, ...button }: ActionProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.action}>
-      <Button
-        label={label}
-        onPress={onPress}
-        look={isMain ? "strong" : "plain"}
-        maxTextScale={BAR_TEXT_SCALE}
-      />
+      <Button {...button} look={isMain ? "strong" : "plain"} maxTextScale={BAR_TEXT_SCALE} />
     </View>
   );
 }

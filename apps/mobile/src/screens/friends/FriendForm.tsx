@@ -18,6 +18,7 @@ import { FriendActions } from "./FriendActions";
 import { JustAdded } from "./quick-add/JustAdded";
 import { NamesField } from "./quick-add/NamesField";
 import { useQuickAdd, withNamesBack } from "./quick-add/use-quick-add";
+import { useMergedNote } from "./use-merged-note";
 
 interface Props {
   params: StackRoutes["FriendEditor"];
@@ -50,6 +51,7 @@ export function FriendForm({ params, story, others }: Props): ReactNode {
   });
   const { draft, problems, change } = form;
   const { added, add } = useQuickAdd(others);
+  useMergedNote(note, change);
 
   async function addAndStay(typed: string): Promise<void> {
     const { names, rest } = readNames(typed);

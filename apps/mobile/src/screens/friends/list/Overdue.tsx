@@ -35,7 +35,7 @@ export function Overdue({ friends }: { friends: readonly OverdueFriend[] }): Rea
         return (
           <View key={id} style={[styles.row, index > 0 && styles.divided]}>
             <Touch
-              label={`${name}, ${detail}`}
+              label={text.writing.series([name, detail])}
               onPress={() => openFriend(id)}
               style={[styles.who, isStacked && styles.wholeLine]}
             >

@@ -1,10 +1,7 @@
 import { FRIEND_ORDERS, type FriendOrder } from "@meetup/model";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/Button";
-import { BAR_TEXT_SCALE } from "../../../components/Header";
+import { HeaderAction } from "../../../components/Header";
 import { useText } from "../../../text/catalogue";
-import { SPACE } from "../../../theme/tokens";
 
 interface Props {
   order: FriendOrder;
@@ -16,16 +13,11 @@ export function SortButton({ order, onChange }: Props): ReactNode {
   const text = useText();
   const next = FRIEND_ORDERS[FRIEND_ORDERS.indexOf(order) + 1] ?? FRIEND_ORDERS[0];
   return (
-    <View style={styles.place}>
-      <Button
-        icon="sort"
-        label={text.friends.order[order]}
-        maxTextScale={BAR_TEXT_SCALE}
-        onPress={() => onChange(next)}
-        repeats
-      />
-    </View>
+    <HeaderAction
+      icon="sort"
+      label={text.friends.order[order]}
+      onPress={() => onChange(next)}
+      repeats
+    />
   );
 }
-
-const styles = StyleSheet.create({ place: { paddingHorizontal: SPACE.m } });

@@ -16,11 +16,12 @@ interface Props {
 
 export function MergeChoice({ friend, isChosen, onPress }: Props): ReactNode {
   const styles = useStyles();
-  const detail = useText().merge.choice(friend.meetupCount, isArchived(friend));
+  const text = useText();
+  const detail = text.merge.choice(friend.meetupCount, isArchived(friend));
   return (
     <Touch
       role="radio"
-      label={`${friend.name}, ${detail}`}
+      label={text.writing.series([friend.name, detail])}
       aria-checked={isChosen}
       onPress={onPress}
       style={styles.row}
