@@ -1,5 +1,6 @@
 import { purposeSchema } from "@meetup/model";
 import type { Repository } from "@meetup/storage";
+import { z } from "zod/mini";
 import type { Context } from "./context.ts";
 import type { Undo, UndoOffer } from "./undo.ts";
 import { valid } from "./valid.ts";
@@ -12,7 +13,7 @@ export function createPurposes({ repository: { purposes } }: Context, undo: Undo
   return {
     ...purposes,
     save: async (purpose) =>
-      purposes.save(valid(purposeSchema.pick({ id: true, label: true }), purpose)),
+      purposes.save(valid(z.pick(purposeSchema, { id: true, label: true }), purpose)),
     delete: (id) => undo.offer(() => purposes.delete(id)),
   };
 }

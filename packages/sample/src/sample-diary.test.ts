@@ -20,9 +20,9 @@ test("the extreme shapes are valid diaries", () => {
     crowdedMeetup: 50,
     memoLength: 2000,
   });
-  expect(friendSchema.array().parse(friends)).toHaveLength(1000);
-  expect(meetupSchema.array().parse(meetups)[0].memo).toHaveLength(2000);
-  expect(photoSchema.array().parse(photos).length).toBeGreaterThan(0);
+  expect(friends.map((it) => friendSchema.parse(it))).toHaveLength(1000);
+  expect(meetups.map((it) => meetupSchema.parse(it))[0].memo).toHaveLength(2000);
+  expect(photos.map((it) => photoSchema.parse(it)).length).toBeGreaterThan(0);
   expect(meetups.filter(({ dateKey }) => dateKey === "2027-01-20").length).toBeGreaterThanOrEqual(
     30,
   );

@@ -1,5 +1,5 @@
 import { timestampField, type DiaryContents, type DiaryRecords } from "@meetup/model";
-import { z } from "zod";
+import { z } from "zod/mini";
 import { fieldsSchema } from "./mend-list.ts";
 import { mendContents, type MendedContents } from "./mend.ts";
 import { BackupError } from "./problems.ts";
@@ -16,7 +16,7 @@ export function encodeDiary(contents: DiaryContents, exportedAt: string): Uint8A
   return new TextEncoder().encode(`${JSON.stringify(json, null, 2)}\n`);
 }
 
-const formatSchema = z.int().min(1);
+const formatSchema = z.int().check(z.gte(1));
 
 function parseJson(bytes: Uint8Array): unknown {
   try {

@@ -1,9 +1,9 @@
-import { z } from "zod";
+import { z } from "zod/mini";
 import type { Flaw } from "./flaws.ts";
 import type { Fields, Spares } from "./spares.ts";
 
 export interface Rules<Item> {
-  schema: z.ZodType<Item>;
+  schema: z.ZodMiniType<Item>;
   spares?: Spares<NoInfer<Item>>;
   /** Fields that must agree, and are replaced together if they don't. */
   pair?: { fields: (keyof NoInfer<Item> & string)[]; agrees(item: NoInfer<Item>): boolean };
@@ -13,7 +13,7 @@ export interface Rules<Item> {
 }
 
 /** Anything but an object has no fields. */
-export const fieldsSchema = z.record(z.string(), z.unknown()).catch({});
+export const fieldsSchema = z.catch(z.record(z.string(), z.unknown()), {});
 
 function repaired<Item>(
   { schema, spares, pair }: Rules<Item>,

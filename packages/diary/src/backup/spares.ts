@@ -18,7 +18,7 @@ import {
   type Profile,
   type Purpose,
 } from "@meetup/model";
-import type { z } from "zod";
+import type { z } from "zod/mini";
 import { crc32 } from "./crc32.ts";
 
 export type Fields = Record<string, unknown>;
@@ -28,10 +28,10 @@ const NAMELESS = "?";
 /** No valid text is longer, in code units. */
 const LONGEST_TEXT = 100_000;
 
-const passes = (rule: z.ZodType, value: unknown): boolean => rule.safeParse(value).success;
+const passes = (rule: z.ZodMiniType, value: unknown): boolean => rule.safeParse(value).success;
 
 /** As much of the text as the rule allows. */
-function shortened(rule: z.ZodType, value: unknown, otherwise: string): string {
+function shortened(rule: z.ZodMiniType, value: unknown, otherwise: string): string {
   const letters = typeof value === "string" ? Array.from(value.trim().slice(0, LONGEST_TEXT)) : [];
   let [fits, tooLong] = [0, letters.length + 1];
   while (tooLong - fits > 1) {

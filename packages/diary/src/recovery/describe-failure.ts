@@ -1,5 +1,5 @@
 import { causesOf } from "@meetup/storage";
-import { z } from "zod";
+import { z } from "zod/mini";
 
 const LONGEST_MESSAGE = 200;
 
@@ -8,13 +8,13 @@ const QUOTED = /(["“„«「{[]|(?<!\p{L})['‘]).*(["”“»」}\]]|['’](?
 const PATH = /(?<!\S)(?!I\/O)\S*\/.*/s;
 
 const codesSchema = z.object({
-  code: z.string().optional().catch(undefined),
-  problem: z.object({ cause: z.string() }).optional().catch(undefined),
+  code: z.catch(z.optional(z.string()), undefined),
+  problem: z.catch(z.optional(z.object({ cause: z.string() })), undefined),
 });
 
 function describe(error: unknown): string {
   if (!(error instanceof Error)) return `A thrown ${typeof error}`;
-  if (error instanceof z.ZodError) {
+  if (error instanceof z.core.$ZodError) {
     return `Invalid ${error.issues.map(({ path, code }) => `${path.join(".")} (${code})`)[0]}`;
   }
   const { code, problem } = codesSchema.parse(error);

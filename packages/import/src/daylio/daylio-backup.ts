@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/mini";
 import { dayKey, twoDigits } from "../day-key.ts";
 import {
   BLANK_ENTRY,
@@ -15,9 +15,11 @@ const PHOTO_ASSET = 1;
 
 const backupSchema = z.object({
   dayEntries: z.array(z.unknown()),
-  tags: z.array(z.object({ id: z.number(), name: z.string(), id_tag_group: z.number().nullish() })),
-  tag_groups: z.array(z.object({ id: z.number(), name: z.string() })).nullish(),
-  assets: z.array(z.object({ id: z.number(), type: z.number(), checksum: z.string() })).nullish(),
+  tags: z.array(
+    z.object({ id: z.number(), name: z.string(), id_tag_group: z.nullish(z.number()) }),
+  ),
+  tag_groups: z.nullish(z.array(z.object({ id: z.number(), name: z.string() }))),
+  assets: z.nullish(z.array(z.object({ id: z.number(), type: z.number(), checksum: z.string() }))),
 });
 
 const entrySchema = z.object({
@@ -26,12 +28,12 @@ const entrySchema = z.object({
   month: z.int(),
   day: z.int(),
   /** -1 in an entry with no time. */
-  hour: z.int().max(23).default(-1),
-  minute: z.int().max(59).default(0),
-  note_title: z.string().nullish(),
-  note: z.string().nullish(),
-  tags: z.array(z.number()).nullish(),
-  assets: z.array(z.number()).nullish(),
+  hour: z._default(z.int().check(z.lte(23)), -1),
+  minute: z._default(z.int().check(z.lte(59)), 0),
+  note_title: z.nullish(z.string()),
+  note: z.nullish(z.string()),
+  tags: z.nullish(z.array(z.number())),
+  assets: z.nullish(z.array(z.number())),
 });
 
 function decode(base64: string): z.infer<typeof backupSchema> {

@@ -2,7 +2,7 @@
 
 import { meetupSchema, PHOTO_LIMIT, purposeSchema, TEXT_LIMITS } from "@meetup/model";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
-import type { z } from "zod";
+import type { z } from "zod/mini";
 import { joinLines, type Change, type Entry, type ImportKind } from "../entry.ts";
 import { remember } from "../remember.ts";
 
@@ -11,7 +11,7 @@ const ELLIPSIS = "…";
 const UNITS_PER_CHARACTER = 16;
 
 /** The clean text, or null if it is too long. */
-export function fitted(text: string, field: z.ZodType<string>, limit: number): string | null {
+export function fitted(text: string, field: z.ZodMiniType<string>, limit: number): string | null {
   if (text.length > limit * UNITS_PER_CHARACTER * 10) return null;
   const { data, error } = field.safeParse(text);
   return data ?? (error?.issues.some(({ message }) => message === "tooLong") ? null : "");
@@ -21,7 +21,7 @@ export function fitted(text: string, field: z.ZodType<string>, limit: number): s
 export function shortened(
   text: string,
   ending: string,
-  field: z.ZodType<string>,
+  field: z.ZodMiniType<string>,
   limit: number,
 ): string {
   const start = text.trimStart().slice(0, limit * UNITS_PER_CHARACTER);

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/mini";
 import { COLOR_COUNT, FACE_COUNT } from "../limits.ts";
 import { colorField, faceField } from "../records/fields.ts";
 import { friendSchema } from "../records/friend.ts";
@@ -11,7 +11,7 @@ const characterDraftSchema = z.object({
   colorIndex: colorField,
   faceIndex: faceField,
   /** Only a friend has one. */
-  note: z.string().optional(),
+  note: z.optional(z.string()),
 });
 
 /** A friend, or the diary's owner, in the editor. */
@@ -21,23 +21,23 @@ export type CharacterDraft = z.infer<typeof characterDraftSchema>;
 export const friendDraftSchema = z.object({
   id: z.string(),
   form: characterDraftSchema,
-  meetup: z
-    .object({
+  meetup: z.optional(
+    z.object({
       meetupId: z.string(),
-      newOn: z.string().optional(),
-      preset: meetupDraftSchema
-        .pick({ friendIds: true, purposeId: true, place: true })
-        .partial()
-        .optional(),
-    })
-    .optional(),
+      newOn: z.optional(z.string()),
+      preset: z.optional(
+        z.partial(z.pick(meetupDraftSchema, { friendIds: true, purposeId: true, place: true })),
+      ),
+    }),
+  ),
 });
 
 export type FriendDraft = z.infer<typeof friendDraftSchema>;
 
-const characterSchema = friendSchema
-  .pick({ name: true, colorIndex: true, faceIndex: true, note: true })
-  .partial({ note: true });
+const characterSchema = z.partial(
+  z.pick(friendSchema, { name: true, colorIndex: true, faceIndex: true, note: true }),
+  { note: true },
+);
 
 export function checkCharacter(draft: CharacterDraft): Checked<CharacterDraft> {
   return checkForm(characterSchema, draft);

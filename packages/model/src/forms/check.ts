@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import type { z } from "zod/mini";
 
 const PROBLEMS = ["required", "tooLong", "tooMany", "invalid", "outOfRange", "duplicate"] as const;
 
@@ -10,7 +10,7 @@ export type Checked<Draft, Value = Draft> =
 
 /** The clean value of a form, or the first problem of each field. */
 export function checkForm<Draft extends object, Value>(
-  schema: z.ZodType<Value>,
+  schema: z.ZodMiniType<Value>,
   draft: Draft,
 ): Checked<Draft, Value> {
   const result = schema.safeParse(draft);

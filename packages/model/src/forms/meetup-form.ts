@@ -1,6 +1,13 @@
-import { z } from "zod";
+import { z } from "zod/mini";
 import { PHOTO_LIMIT } from "../limits.ts";
-import { dateField, idField, memoField, placeField, timeField } from "../records/fields.ts";
+import {
+  dateField,
+  idField,
+  memoField,
+  placeField,
+  required,
+  timeField,
+} from "../records/fields.ts";
 import { photoFileSchema } from "../records/photo.ts";
 import { checkForm, type Checked } from "./check.ts";
 
@@ -14,24 +21,25 @@ export const meetupDraftSchema = z.object({
   place: z.string(),
   photos: z.array(photoFileSchema),
   /** While the picker is open or a photo is in progress, neither of which outlives the app. */
-  awaitsPhotos: z.boolean().optional(),
+  awaitsPhotos: z.optional(z.boolean()),
   memo: z.string(),
 });
 
 export type MeetupDraft = z.infer<typeof meetupDraftSchema>;
 
-const validMeetupSchema = z
-  .object({
+const validMeetupSchema = z.pipe(
+  z.object({
     id: idField,
-    friendIds: z.array(idField).min(1, "required"),
-    purposeId: z.string().min(1, "required"),
+    friendIds: z.array(idField).check(required),
+    purposeId: z.string().check(required),
     date: dateField,
     time: timeField,
     place: placeField,
-    photos: z.array(photoFileSchema).max(PHOTO_LIMIT, "tooMany"),
+    photos: z.array(photoFileSchema).check(z.maxLength(PHOTO_LIMIT, "tooMany")),
     memo: memoField,
-  })
-  .transform(({ date, time, ...rest }) => ({ ...rest, startAt: `${date}T${time}` }));
+  }),
+  z.transform(({ date, time, ...rest }) => ({ ...rest, startAt: `${date}T${time}` })),
+);
 
 export type ValidMeetup = z.infer<typeof validMeetupSchema>;
 

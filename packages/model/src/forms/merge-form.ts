@@ -1,12 +1,12 @@
-import type { z } from "zod";
+import { z } from "zod/mini";
 import { noteField } from "../records/fields.ts";
 import { friendMergeSchema } from "../records/friend.ts";
 import { checkForm, type Checked } from "./check.ts";
 
 /** `friendId` becomes part of `intoId`, whose note is then `note`. */
-export const mergeSchema = friendMergeSchema
-  .extend({ note: noteField })
-  .refine(({ friendId, intoId }) => friendId !== intoId);
+export const mergeSchema = z
+  .extend(friendMergeSchema, { note: noteField })
+  .check(z.refine(({ friendId, intoId }) => friendId !== intoId));
 
 export type Merge = z.infer<typeof mergeSchema>;
 

@@ -1,10 +1,11 @@
+import { z } from "zod/mini";
 import { purposeSchema, type Purpose } from "../records/purpose.ts";
 import { caseless } from "../text.ts";
 import { checkForm, type Checked } from "./check.ts";
 
 export type PurposeDraft = Pick<Purpose, "id" | "label">;
 
-const draftSchema = purposeSchema.pick({ id: true, label: true });
+const draftSchema = z.pick(purposeSchema, { id: true, label: true });
 
 /** The other purpose that has this label, whatever the case. */
 export function labelTwin(draft: PurposeDraft, purposes: readonly Purpose[]): Purpose | undefined {

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/mini";
 import { PHOTO_LIMIT } from "../limits.ts";
 import { friendMergeSchema, friendSchema } from "./friend.ts";
 import { meetupFriendSchema, meetupSchema } from "./meetup.ts";
@@ -18,7 +18,9 @@ export const diaryRecordsSchema = z.object({
   purposes: z.array(purposeSchema),
   meetups: z.array(meetupSchema),
   meetupFriends: z.array(meetupFriendSchema),
-  photos: z.array(photoSchema.refine(isNamedById)).refine(fitTheirMeetups, "tooMany"),
+  photos: z
+    .array(photoSchema.check(z.refine(isNamedById)))
+    .check(z.refine(fitTheirMeetups, "tooMany")),
 });
 
 type Lists = z.infer<typeof diaryRecordsSchema>;

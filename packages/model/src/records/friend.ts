@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/mini";
 import {
   colorField,
   dateField,
@@ -15,17 +15,18 @@ export const friendSchema = z.object({
   colorIndex: colorField,
   faceIndex: faceField,
   note: noteField,
-  archivedAt: timestampField.nullable(),
+  archivedAt: z.nullable(timestampField),
   /** The day on which "It's been a while" was last dismissed for them. */
-  restedOn: dateField.nullable(),
+  restedOn: z.nullable(dateField),
   createdAt: timestampField,
   updatedAt: timestampField,
 });
 
 /** What a save is given. A field that it leaves out stays as it is. */
-export const friendChangesSchema = friendSchema
-  .omit({ createdAt: true, updatedAt: true })
-  .partial({ note: true, archivedAt: true, restedOn: true });
+export const friendChangesSchema = z.partial(
+  z.omit(friendSchema, { createdAt: true, updatedAt: true }),
+  { note: true, archivedAt: true, restedOn: true },
+);
 
 /** A friend who was merged away, kept so that no restore brings them back. */
 export const friendMergeSchema = z.object({ friendId: idField, intoId: idField });

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/mini";
 import { PHOTO_LIMIT } from "../limits.ts";
 import {
   dateField,
@@ -23,12 +23,13 @@ export const meetupSchema = z.object({
 });
 
 /** What a save is given. */
-export const meetupChangesSchema = meetupSchema
-  .omit({ dateKey: true, createdAt: true, updatedAt: true })
-  .extend({
+export const meetupChangesSchema = z.extend(
+  z.omit(meetupSchema, { dateKey: true, createdAt: true, updatedAt: true }),
+  {
     friendIds: z.array(idField),
-    photos: z.array(photoFileSchema.refine(isNamedById)).max(PHOTO_LIMIT),
-  });
+    photos: z.array(photoFileSchema.check(z.refine(isNamedById))).check(z.maxLength(PHOTO_LIMIT)),
+  },
+);
 
 export const meetupFriendSchema = z.object({ meetupId: idField, friendId: idField });
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/mini";
 import { photoFileUri } from "../photo-names.ts";
 import { idField } from "./fields.ts";
 
@@ -6,14 +6,14 @@ export const photoSchema = z.object({
   id: idField,
   meetupId: idField,
   /** Relative to the app's document directory, whose own path changes between installs. */
-  fileUri: z.string().min(1),
-  width: z.int().positive(),
-  height: z.int().positive(),
-  order: z.int().min(0),
+  fileUri: z.string().check(z.minLength(1)),
+  width: z.int().check(z.positive()),
+  height: z.int().check(z.positive()),
+  order: z.int().check(z.gte(0)),
 });
 
 /** A stored image on its own; a list of them gives the order. */
-export const photoFileSchema = photoSchema.omit({ meetupId: true, order: true });
+export const photoFileSchema = z.omit(photoSchema, { meetupId: true, order: true });
 
 /** Whether the file's name is the one that its id gives. */
 export const isNamedById = ({ id, fileUri }: PhotoFile): boolean =>

@@ -1,9 +1,9 @@
-import { z } from "zod";
+import { z } from "zod/mini";
 import { REMINDER_DELAYS } from "../limits.ts";
 import { colorField, faceField, nameField, timestampField } from "./fields.ts";
 
 export const profileSchema = z.object({
-  id: z.string().min(1),
+  id: z.string().check(z.minLength(1)),
   name: nameField,
   colorIndex: colorField,
   faceIndex: faceField,
@@ -14,7 +14,9 @@ export const profileSchema = z.object({
   createdAt: timestampField,
 });
 
-export const preferenceChangesSchema = profileSchema.omit({ id: true, createdAt: true }).partial();
+export const preferenceChangesSchema = z.partial(
+  z.omit(profileSchema, { id: true, createdAt: true }),
+);
 
 export type Profile = z.infer<typeof profileSchema>;
 /** The part of the profile that its owner chooses. */

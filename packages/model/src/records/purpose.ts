@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/mini";
 import { idField, labelField } from "./fields.ts";
 
 export const purposeSchema = z.object({
