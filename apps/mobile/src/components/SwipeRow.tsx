@@ -16,8 +16,8 @@ interface Props {
   label: string;
   onPress(): void;
   onDelete(): void;
-  /** A control of its own at the row's end. */
-  beside?: ReactNode;
+  /** A control of its own at the row's end. It acts through `press`, so that a swipe is no tap. */
+  beside?(press: (act: () => void) => void): ReactNode;
   children: ReactNode;
 }
 
@@ -61,7 +61,7 @@ export function SwipeRow({ id, label, onPress, onDelete, beside, children }: Pro
           >
             <View style={styles.content}>{children}</View>
           </Press>
-          {beside !== undefined && <View style={styles.beside}>{beside}</View>}
+          {beside !== undefined && <View style={styles.beside}>{beside(press)}</View>}
         </Animated.View>
       </View>
     </GestureDetector>

@@ -7,24 +7,23 @@ import { Touch } from "../../../components/Touch";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE, TOUCH } from "../../../theme/tokens";
-import { useOpenFriend } from "../use-open-friend";
+
+interface Props {
+  friend: FriendOverview;
+  onPress(): void;
+}
 
 /** On a narrower screen, or with larger text, the number stands alone to leave the name its room. */
 const WORDS_FROM = 350;
 
 /** The end of a friend's row, which opens their page. */
-export function CountButton({ friend }: { friend: FriendOverview }): ReactNode {
+export function CountButton({ friend, onPress }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
-  const openFriend = useOpenFriend();
   const { width, fontScale } = useWindowDimensions();
-  const { id, name, meetupCount } = friend;
+  const { name, meetupCount } = friend;
   return (
-    <Touch
-      label={text.friendPage.open(name, meetupCount)}
-      onPress={() => openFriend(id)}
-      style={styles.target}
-    >
+    <Touch label={text.friendPage.open(name, meetupCount)} onPress={onPress} style={styles.target}>
       <View style={styles.pill}>
         <Text kind="caption" tone="accent">
           {width / fontScale < WORDS_FROM ? meetupCount : text.friendPage.count(meetupCount)}

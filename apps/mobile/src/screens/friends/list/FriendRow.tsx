@@ -7,6 +7,7 @@ import { useAppDispatch, useToday } from "../../../state/hooks";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { askToDeleteFriend } from "../ask-to-delete-friend";
+import { useOpenFriend } from "../use-open-friend";
 import { CountButton } from "./CountButton";
 
 const WEEK = 7;
@@ -36,14 +37,17 @@ export function FriendRow({ friend }: { friend: ListedFriend }): ReactNode {
   const text = useText();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const openFriend = useOpenFriend();
   const standing = useStanding(friend);
   return (
     <SwipeRow
       id={friend.id}
-      label={[friend.name, ...standing].join(", ")}
+      label={text.writing.series([friend.name, ...standing])}
       onPress={() => navigation.navigate("FriendEditor", { friendId: friend.id })}
       onDelete={() => void dispatch(askToDeleteFriend(friend, text))}
-      beside={<CountButton friend={friend} />}
+      beside={(press) => (
+        <CountButton friend={friend} onPress={() => press(() => openFriend(friend.id))} />
+      )}
     >
       <FriendSummary friend={friend} detail={standing.join("\n")} faceSize={44} />
     </SwipeRow>
