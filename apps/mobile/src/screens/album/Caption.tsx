@@ -20,7 +20,7 @@ export function Caption({ photo }: { photo: AlbumPhoto }): ReactNode {
   const title = meetupTitle(text, photo);
   return (
     <Touch
-      label={`${day}, ${title}`}
+      label={text.writing.series([day, title])}
       accessibilityHint={text.album.captionHint}
       onPress={() => openMeetup(photo.meetupId, photo.order)}
       style={styles.target}

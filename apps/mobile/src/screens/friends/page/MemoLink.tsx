@@ -20,11 +20,15 @@ export function MemoLink({ memo: { id, startAt, place, memo }, lastMetOn }: Prop
   const openMeetup = useOpenMeetup();
   const day = useFormats().dayNear(startAt, useToday());
   const { lastTime, lastMemo } = text.friendPage;
-  const heading = [dateKeyOf(startAt) === lastMetOn ? lastTime : lastMemo, day, place]
-    .filter(Boolean)
-    .join(" · ");
+  const heading = text.writing.line(
+    [dateKeyOf(startAt) === lastMetOn ? lastTime : lastMemo, day, place].filter(Boolean),
+  );
   return (
-    <Touch label={`${heading}, ${memo}`} onPress={() => openMeetup(id)} style={styles.memo}>
+    <Touch
+      label={text.writing.series([heading, memo])}
+      onPress={() => openMeetup(id)}
+      style={styles.memo}
+    >
       <Text kind="label" tone="secondary">
         {heading}
       </Text>
