@@ -22,7 +22,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: SPACE.xs + 1,
     borderRadius: RADIUS.card,
     overflow: "hidden",
-    backgroundColor: palette.divider,
+    backgroundColor: `${palette.outline}A0`,
     fontWeight: "600",
     textAlign: "center",
   },

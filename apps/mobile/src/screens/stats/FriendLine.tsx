@@ -1,13 +1,8 @@
-import {
-  dateKeyOf,
-  daysBetween,
-  type FriendFace,
-  type MetFriend,
-  type WallTime,
-} from "@meetup/model";
+import { dateKeyOf, daysBetween, type FriendFace, type MetFriend } from "@meetup/model";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { FriendSummary } from "../../components/FriendSummary";
+import { BAR_TEXT_SCALE } from "../../components/Header";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { useToday } from "../../state/hooks";
@@ -28,20 +23,27 @@ export function MetFriendLine({ friend, wordDays }: Props): ReactNode {
   const openFriend = useOpenFriend();
   const { id, name, lastMetAt, lastSeenAt } = friend;
   const date = useFormats().shortDate(lastMetAt);
-  const daysSince = (time: WallTime): number => daysBetween(dateKeyOf(time), today);
+  const isRoomy = useWindowDimensions().fontScale > BAR_TEXT_SCALE;
+  const count = daysBetween(dateKeyOf(lastMetAt), today);
   const [detail, days] =
     lastSeenAt === lastMetAt
-      ? [text.stats.lastMet(date), wordDays(daysSince(lastMetAt))]
-      : [
-          text.stats.metAgain(date, daysSince(lastSeenAt)),
-          text.stats.daysAgo(daysSince(lastMetAt)),
-        ];
+      ? [text.stats.lastMet(date), wordDays(count)]
+      : [text.stats.metAgain(date), text.stats.daysAgo(count)];
   return (
-    <Touch label={`${name}, ${detail}, ${days}`} onPress={() => openFriend(id)} style={styles.line}>
-      <FriendSummary friend={friend} detail={detail} />
-      <Text kind="caption" style={styles.days}>
-        {days}
-      </Text>
+    <Touch
+      label={text.writing.series([name, detail, days])}
+      onPress={() => openFriend(id)}
+      style={styles.line}
+    >
+      <FriendSummary
+        friend={friend}
+        detail={isRoomy ? text.writing.line([detail, days]) : detail}
+      />
+      {!isRoomy && (
+        <Text kind="caption" style={styles.days}>
+          {days}
+        </Text>
+      )}
     </Touch>
   );
 }

@@ -1,7 +1,8 @@
 import type { Stats } from "@meetup/model";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import { BAR_TEXT_SCALE } from "../../components/Header";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { useText } from "../../text/catalogue";
@@ -14,6 +15,7 @@ export function PurposesCard({ stats: { purposes, period, span } }: { stats: Sta
   const styles = useStyles();
   const text = useText();
   const navigation = useNavigation();
+  const isRoomy = useWindowDimensions().fontScale > BAR_TEXT_SCALE;
   return (
     <StatsCard title={text.stats.purposes}>
       <View>
@@ -29,7 +31,7 @@ export function PurposesCard({ stats: { purposes, period, span } }: { stats: Sta
             onPress={() => navigation.navigate("PurposeMeetups", { purposeId: id, period, span })}
             style={styles.row}
           >
-            <Text kind="excerpt" style={styles.label}>
+            <Text kind="excerpt" style={isRoomy ? styles.labelAbove : styles.label}>
               {purposeName(text, id, label)}
             </Text>
             <Text kind="small" tone="accent">
@@ -53,10 +55,12 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",
+    justifyContent: "space-between",
     gap: SPACE.xs,
     paddingBottom: SPACE.m,
   },
-  label: { flexGrow: 1, flexShrink: 1, maxWidth: "100%", textAlign: "left" },
+  label: { flex: 1, textAlign: "left" },
+  labelAbove: { width: "100%", textAlign: "left" },
   percent: { minWidth: TOUCH - SPACE.xs, textAlign: "right" },
   track: { width: "100%", borderRadius: RADIUS.round, backgroundColor: palette.selection },
   share: { height: 6, minWidth: 6, borderRadius: RADIUS.round, backgroundColor: palette.accent },

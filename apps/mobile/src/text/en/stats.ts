@@ -1,7 +1,5 @@
 import { meetupCount, plural } from "./grammar";
 
-const daysAgo = (days: number): string => plural(days, "1 day ago", `${days} days ago`);
-
 export const stats = {
   period: "Period",
   periods: {
@@ -66,9 +64,9 @@ export const stats = {
     thisYear: "Met before, but not this year",
     allTime: "Met before, but not so far",
   },
-  daysAgo: (days: number): string => (days === 0 ? "Today" : daysAgo(days)),
+  daysAgo: (days: number): string =>
+    days === 0 ? "Today" : plural(days, "1 day ago", `${days} days ago`),
   days: (days: number): string => plural(days, "1 day", `${days} days`),
   lastMet: (date: string): string => `Last met ${date}`,
-  metAgain: (date: string, days: number): string =>
-    `Met ${date}, and again ${days === 0 ? "today" : daysAgo(days)}`,
+  metAgain: (date: string): string => `Met ${date}, and since`,
 };

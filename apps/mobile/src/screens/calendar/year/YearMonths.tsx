@@ -52,6 +52,8 @@ export function YearMonths({ review, spotlightId, onChoose }: Props): ReactNode 
     Math.min((widest + BADGE_ROOM) * scale, window.width / 2.4),
   );
   const { columns, width } = useColumns(least, GAP);
+  // A name stops growing before it would be cut short.
+  const nameScale = Math.max(1, Math.min(CHIP_TEXT_SCALE, (width - BADGE_ROOM * scale) / widest));
   const pitch = width / GRID_COLUMNS;
   const heading = TYPE.section.lineHeight * scale + SPACE.xs;
   const height = Math.ceil(heading + pitch * GRID_ROWS + SPACE.xs);
@@ -84,7 +86,7 @@ export function YearMonths({ review, spotlightId, onChoose }: Props): ReactNode 
             kind="section"
             tone={month === monthKeyOf(today) ? "accent" : "text"}
             numberOfLines={1}
-            maxFontSizeMultiplier={CHIP_TEXT_SCALE}
+            maxFontSizeMultiplier={nameScale}
             style={styles.name}
           >
             {name}
