@@ -5,7 +5,7 @@ import { connectToSqlite, MIGRATIONS, openMemoryRepository } from "@meetup/stora
 import { describe, expect, onTestFinished, test } from "vitest";
 import { openDiary } from "../../src/index.ts";
 import { databaseIn, diskDevice } from "../disk-diary.ts";
-import { openTestDiary, restoreInto } from "../index.ts";
+import { backupOf, memorySource, openTestDiary, restoreInto } from "../index.ts";
 import { bytesOf, CLIMB, CLIMBING, DRAFT, JOON, LUNCH, MINA } from "../small-diary.ts";
 
 const FIXTURES = join(import.meta.dirname, "fixtures");
@@ -43,22 +43,37 @@ test("every format has its fixtures", () => {
   expect(readdirSync(FIXTURES).sort()).toEqual(expected.sort());
 });
 
-describe.each(readdirSync(FIXTURES))("%s", (format) => {
-  async function openCopy() {
-    const folder = mkdtempSync(join(tmpdir(), "diary-upgrade-"));
-    cpSync(join(FIXTURES, format), folder, { recursive: true });
-    const device = diskDevice(folder);
-    const diary = await openDiary(device);
-    const sql = connectToSqlite(databaseIn(folder));
-    onTestFinished(async () => {
-      await Promise.all([diary.close(), sql.close()]);
-      rmSync(folder, { recursive: true });
-    });
-    return { diary, sql, photoFiles: device.photoFiles };
-  }
+async function openCopy(format, changes = "") {
+  const folder = mkdtempSync(join(tmpdir(), "diary-upgrade-"));
+  cpSync(join(FIXTURES, format), folder, { recursive: true });
+  const before = connectToSqlite(databaseIn(folder));
+  await before.exec(changes).finally(before.close);
+  const device = diskDevice(folder);
+  const diary = await openDiary(device);
+  const sql = connectToSqlite(databaseIn(folder));
+  onTestFinished(async () => {
+    await Promise.all([diary.close(), sql.close()]);
+    rmSync(folder, { recursive: true });
+  });
+  return { diary, sql, photoFiles: device.photoFiles };
+}
 
+test("the spaces that format 1 kept make no difference between a diary and its own backup", async () => {
+  const { diary } = await openCopy(
+    "format-1",
+    `UPDATE profile SET name = 'Sol  Lee';
+     UPDATE friends SET name = '山田\u3000太郎' WHERE id = '${MINA.id}';
+     UPDATE purposes SET label = 'Rock\u00a0wall' WHERE NOT builtIn;
+     UPDATE meetups SET place = 'Café  Ünye' WHERE id = '${LUNCH.id}'`,
+  );
+  expect(await diary.meetups.get(LUNCH.id)).toMatchObject({ place: LUNCH.place, ...STAMPS });
+  const { review } = await diary.backups.check(memorySource(await backupOf(diary)));
+  expect(review().differences).toEqual([]);
+});
+
+describe.each(readdirSync(FIXTURES))("%s", (format) => {
   test("its database opens whole", async () => {
-    const { diary, sql, photoFiles } = await openCopy();
+    const { diary, sql, photoFiles } = await openCopy(format);
     await expectSmallDiary(diary, photoFiles);
     expect(await diary.drafts.latestId()).toBe(DRAFT.id);
     expect(await diary.drafts.get(DRAFT.id)).toEqual(DRAFT);
@@ -71,7 +86,7 @@ describe.each(readdirSync(FIXTURES))("%s", (format) => {
   });
 
   test("its database ends with a new diary's schema, so no released migration was edited", async () => {
-    const { sql } = await openCopy();
+    const { sql } = await openCopy(format);
     const { connection } = await openMemoryRepository();
     expect(await sql.all(SCHEMA)).toEqual(await connection.all(SCHEMA));
   });

@@ -1,5 +1,5 @@
 import type { Sql } from "../sql.ts";
-import { refoldText } from "./refold.ts";
+import { cleanLines, refoldText } from "./rewrite-text.ts";
 
 const CHANGES = `
   ALTER TABLE profile ADD COLUMN showsMemories INTEGER NOT NULL DEFAULT 1;
@@ -29,5 +29,6 @@ const CHANGES = `
 
 export async function toFormat2(sql: Sql): Promise<void> {
   await sql.exec(CHANGES);
+  await cleanLines(sql);
   await refoldText(sql);
 }
