@@ -11,6 +11,7 @@ test.each([
     "Call to function 'NativeStatement.runAsync' has been rejected.\n→ Caused by: Error code 11: malformed database schema (friends)",
   ],
   ["damaged", "Error code 1: no such column: memo"],
+  ["damaged", "Error code 1: malformed JSON"],
   ["damaged", "Error code 1: unsupported file format"],
   ["full", "Error code 13: database or disk is full"],
   ["full", "java.io.IOException: write failed: ENOSPC (No space left on device)"],
@@ -45,11 +46,15 @@ test("a description has none of the user's words", async () => {
     new Error("The file “Mina’s party.zip” couldn’t be opened."),
     new Error("Can't open content://media/Trip with Mina.jpg"),
     new TypeError("Cannot read property 'Mina' of undefined"),
+    new Error("Mina party.HEIC: open failed: EACCES"),
+    new Error('Unexpected value "We met Mina at the'),
+    new Error("Invalid input `Mina`"),
     "Mina",
   ];
   const descriptions = errors.map(describeFailure);
   expect(descriptions.join()).not.toMatch(/Mina|party|trip/i);
   expect(descriptions[0]).toContain("Invalid name");
   expect(descriptions[2]).toContain("BackupError damaged");
+  expect(descriptions[6]).toContain("open failed: EACCES");
   expect(descriptions[3]).toContain("couldn’t be opened");
 });
