@@ -42,9 +42,10 @@ export function causesOf(error: unknown): unknown[] {
 }
 
 // On every platform expo-sqlite gives SQLite's result code only inside its message. Code 1 is any
-// mistake in a query, and ours are sound, so a name that is missing is missing from the file.
+// mistake in a query, and ours are sound, so a missing name or broken JSON is the file's. Code 8 is a
+// file that can't be written to, which among the app's own files only a damaged header makes it.
 const DAMAGED =
-  /Error code (11|26):|Error code 1: .*(no such (table|column)|unsupported file format)/;
+  /Error code (8|11|26):|Error code 1: .*(no such (table|column)|unsupported file format|malformed JSON)/;
 const FULL = /Error code 13:|quota|no (device )?space|out of space|enough space/i;
 
 export function faultOf(error: unknown): Fault | null {

@@ -1,6 +1,7 @@
 import { PROFILE_ID } from "@meetup/model";
 import type { Database } from "./database.ts";
 import { DamageError, OpenError } from "./errors.ts";
+import { checkIntegrity } from "./integrity.ts";
 import type { Migration } from "./migrations/index.ts";
 import { seed } from "./seed.ts";
 import { onlyRow, type Sql } from "./sql.ts";
@@ -14,6 +15,9 @@ const INSPECT = `
   SELECT user_version AS format, (SELECT count(*) FROM sqlite_schema) AS objects
   FROM pragma_user_version`;
 
+/** No newer app is more formats ahead, so a higher number is a damaged one. */
+const FURTHEST_AHEAD = 10_000;
+
 /** A file with a sound header can still hold damaged tables, or somebody else's. */
 async function checkProfile(sql: Sql): Promise<void> {
   const rows = await sql.all("SELECT name FROM profile WHERE id = ?", [PROFILE_ID]);
@@ -21,8 +25,7 @@ async function checkProfile(sql: Sql): Promise<void> {
 }
 
 async function checkEveryPage(sql: Sql): Promise<void> {
-  const { quick_check } = await onlyRow<{ quick_check: string }>(sql, "PRAGMA quick_check(1)");
-  if (quick_check !== "ok") throw new DamageError(quick_check);
+  await checkIntegrity(sql);
   const broken = await sql.all("PRAGMA foreign_key_check");
   if (broken.length > 0) throw new DamageError(`${broken.length} links lead nowhere`);
 }
@@ -36,11 +39,12 @@ export async function prepareDatabase(
   const { format, objects } = await db.read((sql) =>
     onlyRow<{ format: number; objects: number }>(sql, INSPECT),
   );
-  if (format > migrations.length) throw new OpenError("newer");
+  const isNoFormat = format < 0 || format > migrations.length + FURTHEST_AHEAD;
+  if (format > migrations.length && !isNoFormat) throw new OpenError("newer");
   const isBlank = objects === 0;
-  if (format < 0 || isBlank !== (format === 0)) throw new DamageError("It is in no diary's format");
+  if (isNoFormat || isBlank !== (format === 0)) throw new DamageError("It is in no diary's format");
   if (!isBlank) await db.read(checkProfile);
-  // Reading the whole file is too slow for every launch, but an upgrade must not rewrite damage.
+  // An upgrade must not rewrite damage.
   if (!isBlank && format < migrations.length) await db.read(checkEveryPage);
 
   await db.read((sql) => sql.exec(SETTINGS));

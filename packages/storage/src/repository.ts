@@ -15,6 +15,7 @@ import { eraseDatabase } from "./erase.ts";
 import { asOpenError } from "./errors.ts";
 import { createFriendStore, type FriendStore } from "./friends.ts";
 import { createImportStore, type ImportStore } from "./imports.ts";
+import { checkIntegrity } from "./integrity.ts";
 import { createMeetupReads, type MeetupReads } from "./meetup-reads.ts";
 import { createMeetupWrites, type MeetupWrites } from "./meetup-writes.ts";
 import { MIGRATIONS, type Migration } from "./migrations/index.ts";
@@ -52,6 +53,8 @@ export interface Repository {
   /** Leaves no deleted text readable in the files. It rewrites them, if anything was deleted. */
   scrub(): Promise<void>;
   erase(erasedAt: string): Promise<void>;
+  /** Throws if the file is damaged anywhere. */
+  checkIntegrity(): Promise<void>;
   /** Runs `work` while nothing writes to the database's files. */
   whileIdle<Result>(work: () => Promise<Result>): Promise<Result>;
   refill(contents: DiaryContents, deviceRows: DeviceRows): Promise<void>;
@@ -98,6 +101,7 @@ export async function openRepository(
     addRecords: (records) => db.write((sql) => putRecords(sql, records)),
     scrub: () => scrubIfDue(db),
     erase: (erasedAt) => eraseDatabase(db, erasedAt),
+    checkIntegrity: () => db.read(checkIntegrity),
     whileIdle: db.read,
     refill: (contents, deviceRows) => db.write((sql) => refill(sql, contents, deviceRows)),
     startOver: (connect, createdAt) =>

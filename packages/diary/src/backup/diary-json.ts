@@ -7,6 +7,10 @@ import { BACKUP_FORMAT, upgradeJson } from "./upgrades.ts";
 
 export const DIARY_JSON = "diary.json";
 
+/** In any folder and any case, as a backup may have been zipped again. */
+export const isDiaryJson = (path: string): boolean =>
+  `/${path}`.toLowerCase().endsWith(`/${DIARY_JSON}`);
+
 export interface DiaryJson extends MendedContents {
   exportedAt: string;
 }

@@ -145,11 +145,14 @@ test.each([
   ["zeroed", (jpeg) => jpeg.fill(0), "missing", 2],
   ["cut short", (jpeg) => jpeg.subarray(0, 500), "damaged", 3],
   ["zeroed at its end", (jpeg) => jpeg.fill(0, 512), "damaged", 3],
+  ["zeroed in its middle", (jpeg) => jpeg.fill(0, 4096, 3 * 4096), "damaged", 3],
 ])(
   "a photo that was %s is reported, and a good backup refills it",
   async (_, wear, fate, photos) => {
     const { diary, photoFiles } = await smallDiaryWithBackup();
-    const jpeg = new Uint8Array([0xff, 0xd8, 0xff, ...Array(1000).fill(7), 0xff, 0xd9]);
+    const jpeg = new Uint8Array([0xff, 0xd8, 0xff, ...Array(30_000).fill(7), 0xff, 0xd9]);
+    // A plain area of the picture.
+    jpeg.fill(0, 16_000, 26_000);
     const [good, bad] = [createMemorySink(), createMemorySink()];
     await photoFiles.write(COVER.fileUri, jpeg);
     expect((await diary.backups.backUp(good)).flaws).toEqual([]);

@@ -1,6 +1,6 @@
 import type { Photo } from "@meetup/model";
 import type { BackupSource } from "../ports.ts";
-import { decodeDiary, DIARY_JSON, type DiaryJson } from "./diary-json.ts";
+import { decodeDiary, DIARY_JSON, isDiaryJson, type DiaryJson } from "./diary-json.ts";
 import { BACKUP_LIMITS } from "./limits.ts";
 import { BackupError } from "./problems.ts";
 import { countSteps, type Task } from "./task.ts";
@@ -31,7 +31,7 @@ async function listFiles(source: BackupSource): Promise<{ json: ArchiveFile; fil
   let hasRival = false;
   for await (const file of filesIn(source)) {
     files.push({ name: file.name, size: file.size });
-    if (!`/${file.name}`.toLowerCase().endsWith(`/${DIARY_JSON}`)) continue;
+    if (!isDiaryJson(file.name)) continue;
     if (json && depthOf(file) > depthOf(json)) continue;
     hasRival = json !== undefined && depthOf(file) === depthOf(json);
     json = file;

@@ -1,6 +1,6 @@
 // A failing disk, or a power cut, leaves a file cut short or with zeros in place of its bytes.
 
-/** `blank`: no picture is left in it. `damaged`: it starts as one, and lacks its end. */
+/** `blank`: no picture is left in it. `damaged`: it starts as one, and lacks a part. */
 export type PhotoHealth = "sound" | "damaged" | "blank";
 
 const FORMATS = [
@@ -11,15 +11,37 @@ const FORMATS = [
 const EDGE = 32;
 /** Smaller than any disk sector. */
 const STRIDE = 127;
+/** What a file system loses at once. */
+const BLOCK = 4096;
+/** A picture's own zeros may lie next to a lost block, but hardly this many. */
+const SLACK = 4;
 
 const hasAt = (bytes: Uint8Array, mark: readonly number[], at: number): boolean =>
   mark.every((byte, index) => bytes[at + index] === byte);
 
+const isZero = (bytes: Uint8Array, from: number, to: number): boolean =>
+  bytes.subarray(from, to).every((byte) => byte === 0);
+
+/** A plain area of a picture is a long run of zeros too, but not one of just whole blocks. */
+function hasLostBlocks(bytes: Uint8Array): boolean {
+  for (let from = BLOCK; from < bytes.length; from += BLOCK) {
+    let to = from;
+    while (to < bytes.length && isZero(bytes, to, to + BLOCK)) to += BLOCK;
+    if (to > from && !isZero(bytes, from - SLACK, from) && !isZero(bytes, to, to + SLACK)) {
+      return true;
+    }
+    from = to;
+  }
+  return false;
+}
+
 export function healthOf(bytes: Uint8Array): PhotoHealth {
-  if (bytes.subarray(0, EDGE).every((byte) => byte === 0)) return "blank";
+  if (isZero(bytes, 0, EDGE)) return "blank";
   const format = FORMATS.find(({ start }) => hasAt(bytes, start, 0));
+  if (!format) return "sound";
   const tail = bytes.subarray(-EDGE);
-  return !format || tail.some((_, at) => hasAt(tail, format.end, at)) ? "sound" : "damaged";
+  const hasEnd = tail.some((_, at) => hasAt(tail, format.end, at));
+  return hasEnd && !hasLostBlocks(bytes) ? "sound" : "damaged";
 }
 
 function isWornCopy(worn: Uint8Array, whole: Uint8Array): boolean {

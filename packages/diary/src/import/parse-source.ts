@@ -8,7 +8,7 @@ import {
   SIGNATURE_BYTES,
   type ParsedFile,
 } from "@meetup/import";
-import { DIARY_JSON } from "../backup/diary-json.ts";
+import { isDiaryJson } from "../backup/diary-json.ts";
 import type { Context } from "../context.ts";
 import type { BackupSource } from "../ports.ts";
 import { zippedFiles } from "./archive.ts";
@@ -38,7 +38,7 @@ export async function parseSource(
     return parseText(await readStart(source, source.size), present);
   }
   for await (const { name } of zippedFiles(source)) {
-    if (`/${name}`.endsWith(`/${DIARY_JSON}`)) return null;
+    if (isDiaryJson(name)) return null;
   }
   return parseArchive(zippedFiles(source), present);
 }

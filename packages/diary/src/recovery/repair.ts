@@ -3,6 +3,7 @@ import type { Flaw } from "../backup/flaws.ts";
 import { mendContents, type RawContents } from "../backup/mend.ts";
 import type { Context } from "../context.ts";
 import type { Device } from "../ports.ts";
+import { sizeOf } from "./photo-size.ts";
 
 /** What a repaired diary has, and what it lacks. */
 export interface RepairReport {
@@ -19,9 +20,17 @@ export const UNFINISHED_REPAIR = "unfinished";
 const mainIn = (folder: number): string => `${folder}/diary.db`;
 const logIn = (folder: number): string => `${mainIn(folder)}-wal`;
 
+const SQUARE = { width: 1, height: 1 };
+
 async function salvageFrom(context: Context, image: DatabaseImage): Promise<Salvage> {
-  const fileUris = (await context.photoFiles.list()).map((file) => file.fileUri);
-  return salvage(image, fileUris, context.timestamp());
+  const { photoFiles, timestamp, noting } = context;
+  const fileUris = (await photoFiles.list()).map((file) => file.fileUri);
+  const found = salvage(image, fileUris, timestamp());
+  for (const photo of found.contents.photos.filter(({ width }) => width === undefined)) {
+    const bytes = await photoFiles.read(`${photo.fileUri}`).catch(noting("photos"));
+    Object.assign(photo, (bytes && sizeOf(bytes)) ?? SQUARE);
+  }
+  return found;
 }
 
 /** The whole diary, or as much of it as a damaged file still holds. */
@@ -30,6 +39,7 @@ export async function readOrSalvage(
 ): Promise<{ contents: RawContents; losses?: Losses }> {
   const { repository, databaseFiles, noting } = context;
   try {
+    await repository.checkIntegrity();
     return { contents: await repository.contents.read() };
   } catch (error) {
     if (faultOf(error) !== "damaged") throw error;
@@ -47,7 +57,8 @@ export async function setDiaryAside({ databaseFiles, shelf }: Device): Promise<v
   const taken = await shelf.list();
   let folder = 1;
   while (taken.includes(mainIn(folder))) folder += 1;
-  if (log?.length) await shelf.write(logIn(folder), log);
+  // The log of an attempt that failed would take this database back to that day.
+  await (log?.length ? shelf.write(logIn(folder), log) : shelf.remove(logIn(folder)));
   await shelf.write(mainIn(folder), main);
   await shelf.write(UNFINISHED_REPAIR, Uint8Array.of(folder));
   await databaseFiles.remove();

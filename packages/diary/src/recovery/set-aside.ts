@@ -37,7 +37,7 @@ async function writeFiles(context: Context, sink: BackupSink, task: Task): Promi
 }
 
 export function createSetAside(context: Context): SetAside {
-  const { shelf, photoRemover } = context;
+  const { shelf, photoRemover, repository, noting } = context;
   return {
     exists: async () => (await shelf.list()).length > 0,
     exportTo: (sink, task = {}) =>
@@ -45,6 +45,8 @@ export function createSetAside(context: Context): SetAside {
     delete: async () => {
       await photoRemover.removeUnowned(await photosLeftBehind(context));
       await shelf.clear();
+      // No earlier diary is left to own a file, so a sweep may take strays of any age.
+      await repository.milestones.save("created", new Date(0).toISOString()).catch(noting("sweep"));
     },
   };
 }

@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { readFileSync, statSync } from "node:fs";
 import { dirname, join } from "node:path";
+import { paintScenes } from "@meetup/sample";
 import { MIGRATIONS } from "@meetup/storage/testing";
 import { unzipSync } from "fflate";
 import { describe, expect, test } from "vitest";
-import { eraseClosedDiary, openDiary, setDiaryAside } from "../../src/index.ts";
+import { eraseClosedDiary, faultOf, openDiary, setDiaryAside } from "../../src/index.ts";
 import { createMemorySink } from "../memory-backups.ts";
-import { MINA } from "../small-diary.ts";
+import { LUNCH, MINA } from "../small-diary.ts";
 import { purposeId } from "../test-diary.ts";
 import { PAGE, phoneWith } from "./damaged-phone.ts";
 
@@ -113,6 +114,64 @@ test("a long memo keeps the part before its lost page", async () => {
   const { meetups, losses } = await repairAndRead(phone);
   expect(meetups.find(({ id }) => id === meetup.id).memo).toMatch(/^(🙂){500,1989}\uFFFD?$/u);
   expect(losses.memos).toBe(1);
+});
+
+test.each(["photos", "photosByMeetup", "meetupsInOrder", "friends"])(
+  "a flipped bit that hides a row of %s from every query is found by a backup",
+  async (name) => {
+    const phone = phoneWith(LATEST);
+    const cellCount = (phone.rootOf(name) - 1) * PAGE + 4;
+    phone.spoil((bytes) => bytes.fill(bytes[cellCount] - 1, cellCount, cellCount + 1));
+    const diary = await openDiary(phone.device);
+    const report = await diary.backups.backUp(createMemorySink()).finally(diary.close);
+    expect(report).toMatchObject({ friends: 2, meetups: 2, photos: 3, losses: { meetups: 0 } });
+  },
+);
+
+test("a header that forbids writing is damage, and is repaired", async () => {
+  const phone = phoneWith(LATEST);
+  const sound = await phone.contents();
+  phone.spoil((bytes) => bytes.fill(3, 18, 19));
+  const diary = await openDiary(phone.device);
+  expect(await diary.friends.save(MINA).catch(faultOf).finally(diary.close)).toBe("damaged");
+  expect(await repairAndRead(phone)).toEqual({ ...sound, losses: NO_LOSSES });
+});
+
+test("photos whose records are lost get their size back from their files", async () => {
+  const phone = phoneWith(LATEST);
+  const [jpeg, png] = LUNCH.photos;
+  const segments = "ffd8 ffe1 0006 ffc0 0000 ffc2 0011 08 04b0 0640";
+  const header = Buffer.from(segments.replaceAll(" ", ""), "hex");
+  await phone.device.photoFiles.write(jpeg.fileUri, Buffer.concat([header], 99));
+  await phone.device.photoFiles.write(png.fileUri, paintScenes()[0]);
+  phone.zeroPage(phone.rootOf("photos"));
+  const { photos } = await repairAndRead(phone);
+  expect(photos.map(({ width, height }) => `${width}x${height}`)).toEqual([
+    "1600x1200",
+    "480x360",
+    "1x1",
+  ]);
+});
+
+test("the log of a repair that failed does not undo what was saved since", async () => {
+  const phone = phoneWith(LATEST);
+  const diary = await openDiary(phone.device);
+  await diary.friends.save({ ...MINA, name: "Earlier" });
+  await phone.device.shelf.write("1/diary.db-wal", readFileSync(`${phone.path}-wal`));
+  await diary.friends.save({ ...MINA, name: "Later" });
+  await diary.close();
+  expect((await repairAndRead(phone)).friends[0].name).toBe("Later");
+});
+
+test("once the diary set aside is deleted, a sweep takes the photos of a deleted meetup", async () => {
+  const phone = phoneWith(LATEST);
+  const killed = await phone.repair();
+  await killed.setAside.delete();
+  await killed.meetups.delete(LUNCH.id);
+  await killed.close();
+  const diary = await openDiary(phone.device);
+  await diary.sweep().finally(diary.close);
+  expect(await phone.device.photoFiles.read(LUNCH.photos[0].fileUri)).toBeNull();
 });
 
 test("a file of random bytes leads to a new diary", async () => {

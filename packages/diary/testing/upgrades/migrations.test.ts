@@ -53,7 +53,7 @@ test("migrations run in order, once each", async () => {
 });
 
 test("a migration that fails halfway undoes the whole upgrade, and a fix carries on", async () => {
-  const faulty = `${SHOUT}; DROP TABLE notes; SELECT json('{')`;
+  const faulty = `${SHOUT}; DROP TABLE notes; SELECT zeroblob(1e12)`;
   await expect(open([ADD_NOTES, faulty])).rejects.toMatchObject({ reason: "unreadable" });
   expect(await inspect()).toEqual({ format: LATEST, name: "Mina", hasNotes: 0 });
 
@@ -107,6 +107,11 @@ function foreignDatabase(version) {
 
 test.each([
   ["from a newer app", "newer", () => withSql((sql) => sql.exec("PRAGMA user_version = 99"))],
+  [
+    "of no possible format",
+    "damaged",
+    () => withSql((sql) => sql.exec("PRAGMA user_version = 65538")),
+  ],
   ["of another app", "damaged", () => foreignDatabase(0)],
   ["of another app that counts its formats as we do", "damaged", () => foreignDatabase(LATEST)],
   ["that is no database", "damaged", () => writeFileSync(path, "Dear diary, ".repeat(99))],

@@ -31,7 +31,7 @@ export function rebuildMeetups(find: Finder, rows: readonly Found[]): Found[] {
   });
 }
 
-/** A photo's size is in no index, and only shapes its frame, so these are framed as squares. */
+/** They come without their size, which is in no index. */
 export function rebuildPhotos(
   find: Finder,
   rows: readonly Found[],
@@ -44,11 +44,7 @@ export function rebuildPhotos(
       .filter((fileUri) => files.has(fileUri))
       .map((fileUri) => ({ ...key, fileUri })),
   );
-  return tracesOf(rows, [...named, ...find("photosByMeetup")]).map((trace) => ({
-    ...trace,
-    width: 1,
-    height: 1,
-  }));
+  return tracesOf(rows, [...named, ...find("photosByMeetup")]);
 }
 
 /** Stand-ins named "? 1", "? 2" and so on keep a lost friend's meetups together. */

@@ -36,7 +36,10 @@ export type DeviceRows = Record<"drafts" | "milestones", readonly Found[]>;
 
 export interface Salvage {
   /** In today's format, but unchecked: any record may break its rules. */
-  contents: Record<keyof DiaryRecords, object[]> & { profile: object };
+  contents: Record<Exclude<keyof DiaryRecords, "photos">, object[]> & {
+    profile: object;
+    photos: Found[];
+  };
   deviceRows: DeviceRows;
   losses: Losses;
 }
