@@ -32,7 +32,9 @@ export function ReadScope({
   children: ReactNode;
 }): ReactNode {
   const sight = useSight(routeKey);
-  const latest = useAppSelector((state) => (sight === "hidden" ? null : state.revisions));
+  const [isPaused, setPaused] = useState(false);
+  const isStill = isPaused || sight === "hidden";
+  const latest = useAppSelector((state) => (isStill ? null : state.revisions));
   const store = useStore<AppState>();
   const [seen, setSeen] = useState(() => ({
     sight,
@@ -60,7 +62,7 @@ export function ReadScope({
 
   return (
     <SightContext value={sight}>
-      <ReaderContext value={{ revisions, report }}>
+      <ReaderContext value={{ revisions, setPaused, report }}>
         <TroubleContext value={trouble}>{children}</TroubleContext>
       </ReaderContext>
     </SightContext>

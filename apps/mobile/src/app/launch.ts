@@ -7,7 +7,6 @@ import { clearPhotoCache, markPhotoCacheStale } from "../device/photos/photo-cac
 import { openReminderChannel } from "../device/reminders/reminder-channel";
 import { STORAGE } from "../device/storage-place";
 import { tidyBackups } from "../state/backup-jobs";
-import { cache } from "../state/cache";
 import { runClock } from "../state/clock";
 import { readCalendarAhead } from "../state/queries/calendar";
 import { createStore, type AppStore } from "../state/store";
@@ -75,7 +74,6 @@ export async function launch(firstText: Catalogue, intent: Intent): Promise<Laun
       stopSettling();
       stopDiscarding();
       clearTimeout(housekeeping);
-      store.dispatch(cache.util.resetApiState());
       return diary.close();
     },
   };

@@ -1,8 +1,8 @@
 import type { Look } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import { artOf, INK, LINE_WIDTH, VIEW_BOX } from "../theme/character-art";
+import { Path, Svg } from "./svg";
 
 /** Decorative: the control or text beside it carries the name. */
 export function Character({ look, size }: { look: Look | null; size: number }): ReactNode {

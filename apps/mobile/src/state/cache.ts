@@ -1,5 +1,4 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query";
 
 /**
  * A read names the tables that it draws on; a write names the tables that it changed. "clock"
@@ -24,10 +23,3 @@ export const revisionsSlice = createSlice({
 });
 
 export const { tablesChanged } = revisionsSlice.actions;
-
-/** The results of reads, each under its argument and revision. `defineRead` adds to it. */
-export const cache = createApi({
-  reducerPath: "reads",
-  baseQuery: fakeBaseQuery<"failed">(),
-  endpoints: () => ({}),
-});

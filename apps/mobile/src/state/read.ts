@@ -1,12 +1,19 @@
 import type { Diary } from "@meetup/diary";
 import type { WallTime } from "@meetup/model";
-import { copyWithStructuralSharing, skipToken } from "@reduxjs/toolkit/query";
-import { use, useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
-import { noteFailure } from "../device/failures/failure-log";
-import { cache, type Revisions, type Table } from "./cache";
-import { useAppDispatch, useAppSelector } from "./hooks";
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+} from "react";
+import { createAnswers, type Answers, type Hold } from "./answers";
+import type { Revisions, Table } from "./cache";
+import { useAppDispatch, useAppSelector, useDiary } from "./hooks";
+import { keepUnchanged } from "./keep-unchanged";
 import { ReaderContext } from "./reader";
-import type { AppState, AppThunk } from "./store";
+import type { AppThunk } from "./store";
 
 /** A result that depends on `now` names the "clock" table. `cached` is this read for another argument. */
 type Query<Arg, Data> = (
@@ -36,11 +43,6 @@ export interface Read<Arg, Data> {
   fetch(arg: Arg): AppThunk<Promise<Data | undefined>>;
 }
 
-interface Ask<Arg> {
-  arg: Arg;
-  revision: number;
-}
-
 interface Held<Data> {
   key: string;
   revision: number;
@@ -52,9 +54,11 @@ interface Held<Data> {
 /** Long enough to page back and forth, short enough that a long browse holds little. */
 export const BRIEFLY = 5;
 
+const keyOf = (arg: unknown): string => JSON.stringify([arg]);
+
 /** A cached read of the diary, which a screen in view makes again when one of `tables` changes. */
 export function defineRead<Data, Arg = void>(
-  name: string,
+  _name: string,
   tables: readonly Table[],
   read: Query<Arg, Data>,
   keepSeconds = 60,
@@ -62,43 +66,34 @@ export function defineRead<Data, Arg = void>(
   const revisionOf = (revisions: Revisions): number =>
     tables.reduce((sum, table) => sum + revisions[table], 0);
 
-  const endpoint = cache.injectEndpoints({
-    endpoints: (build) => ({
-      [name]: build.query<Data, Ask<Arg>>({
-        keepUnusedDataFor: keepSeconds,
-        // RTK Query has no type parameters for the state and `extra`; `createStore` sets both.
-        queryFn: ({ arg, revision }, { extra, getState }) => {
-          const state = getState() as AppState;
-          const cached = (other: Arg): Data | undefined =>
-            entryOf(state, { arg: other, revision }).data;
-          return read(extra as Diary, arg, state.now, cached).then(
-            (data) => ({ data }),
-            (error: unknown) => {
-              noteFailure("read", error);
-              return { error: "failed" as const };
-            },
-          );
-        },
-      }),
-    }),
-  }).endpoints[name];
-  if (!endpoint) throw new Error(`The read ${name} was not added`);
-  const { initiate, select } = endpoint;
+  const byDiary = new WeakMap<Diary, Answers<Data>>();
+  function answersFor(diary: Diary): Answers<Data> {
+    const answers = byDiary.get(diary) ?? createAnswers<Data>(keepSeconds);
+    byDiary.set(diary, answers);
+    return answers;
+  }
 
-  function entryOf(state: AppState, ask: Ask<Arg>): { data?: Data; isError: boolean } {
-    return select(ask)(state);
+  function ask(arg: Arg, revision: number): AppThunk<Hold<Data>> {
+    return (_dispatch, getState, diary) => {
+      const answers = answersFor(diary);
+      const cached = (other: Arg): Data | undefined => answers.get(revision + keyOf(other))?.data;
+      return answers.hold(revision + keyOf(arg), () => read(diary, arg, getState().now, cached));
+    };
   }
 
   function useRead(arg: Arg, { skip = false, isOptional = false }: Options = {}): Reading<Data> {
     const dispatch = useAppDispatch();
+    const answers = answersFor(useDiary());
     const reader = use(ReaderContext);
     const revision = useAppSelector((state) => revisionOf(reader?.revisions ?? state.revisions));
-    const key = JSON.stringify([arg]);
-    const selectEntry = select(skip ? skipToken : { arg, revision });
-    const result = useAppSelector((state) => selectEntry(state).data);
-    const isError = useAppSelector((state) => selectEntry(state).isError);
+    const key = keyOf(arg);
+    const answer = useSyncExternalStore(answers.subscribe, () =>
+      skip ? undefined : answers.get(revision + key),
+    );
+    const result = answer?.data;
+    const isError = answer?.isError ?? false;
 
-    const subscribe = useEffectEvent(() => dispatch(initiate({ arg, revision })).unsubscribe);
+    const subscribe = useEffectEvent(() => dispatch(ask(arg, revision)).release);
     useEffect(() => (skip ? undefined : subscribe()), [key, revision, skip]);
 
     const [before, hold] = useState<Held<Data>>();
@@ -107,7 +102,7 @@ export function defineRead<Data, Arg = void>(
       result !== undefined &&
       (result !== held?.result || key !== held.key || revision !== held.revision)
     ) {
-      held = { key, revision, result, data: copyWithStructuralSharing(before?.data, result) };
+      held = { key, revision, result, data: keepUnchanged(before?.data, result) };
       hold(held);
     }
 
@@ -122,9 +117,9 @@ export function defineRead<Data, Arg = void>(
   return {
     use: useRead,
     fetch: (arg) => async (dispatch, getState) => {
-      const reading = dispatch(initiate({ arg, revision: revisionOf(getState().revisions) }));
-      const { data } = await reading;
-      reading.unsubscribe();
+      const { answered, release } = dispatch(ask(arg, revisionOf(getState().revisions)));
+      const { data } = await answered;
+      release();
       return data;
     },
   };

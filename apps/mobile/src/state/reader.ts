@@ -8,6 +8,8 @@ export type Trouble = "failed" | "stale";
 export interface Reader {
   /** They stand still while the screen is hidden, and so do its reads. */
   revisions: Revisions;
+  /** Holds the revisions still, for a screen that is about to write and leave. */
+  setPaused(isPaused: boolean): void;
   /** The trouble lasts until the returned function is called. */
   report(trouble: Trouble): () => void;
 }

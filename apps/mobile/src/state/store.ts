@@ -9,7 +9,7 @@ import {
 } from "@reduxjs/toolkit";
 import { backupSlice } from "./backup";
 import { browsingSlice } from "./browsing";
-import { cache, revisionsSlice } from "./cache";
+import { revisionsSlice } from "./cache";
 import { calendarSlice } from "./calendar";
 import { clockSlice } from "./clock";
 import { noticeSlice } from "./notice";
@@ -17,7 +17,6 @@ import { statsPeriodSlice } from "./stats";
 import { undoSlice } from "./undo";
 
 const reducer = combineSlices(
-  cache,
   revisionsSlice,
   backupSlice,
   statsPeriodSlice,
@@ -36,15 +35,13 @@ export type AppThunk<Result> = ThunkAction<Result, AppState, Diary, UnknownActio
 export function createStore(diary: Diary): AppStore {
   return configureStore({
     reducer,
-    // The development checks walk the whole cache on every action.
+    // The development checks would walk all of a backup's review on every action.
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: diary },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(cache.middleware),
-    // By default a finished read waits for the next frame before it reaches the screen.
-    enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),
+      }),
     devTools: false,
   });
 }

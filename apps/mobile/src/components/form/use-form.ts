@@ -1,12 +1,13 @@
 import type { Checked, Problems } from "@meetup/model";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { use, useEffect, useRef, useState } from "react";
 import { shallowEqual } from "react-redux";
 import { confirm } from "../../device/confirm";
 import { noting } from "../../device/failures/failure-log";
 import { onBackground } from "../../device/foreground";
 import { useAppDispatch } from "../../state/hooks";
 import { showNotice } from "../../state/notice";
+import { ReaderContext } from "../../state/reader";
 import { useText } from "../../text/catalogue";
 import { createDraftKeeper, type DraftPlace } from "./draft-keeper";
 
@@ -50,6 +51,7 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
   const text = useText();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const reader = use(ReaderContext);
   const [draft, setDraft] = useState(rules.start);
   const [refusals, setRefusals] = useState(0);
   // Work that outlasts a render, such as a save, reads the form from here.
@@ -89,9 +91,12 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
   async function end(ending: Ending, leave: () => void): Promise<void> {
     if (phase.current !== "editing") return;
     phase.current = "ending";
+    // What the ending changes would be read again, ahead of the screen that comes next.
+    reader?.setPaused(true);
     const isDone = await ending();
     phase.current = isDone ? "left" : "editing";
     if (isDone) leave();
+    else reader?.setPaused(false);
   }
 
   async function discard(): Promise<boolean> {

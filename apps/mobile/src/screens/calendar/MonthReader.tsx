@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useAppSelector } from "../../state/hooks";
 import { useMonthMarks, useMonthQuery } from "../../state/queries/calendar";
 
-// One further than is drawn, so that the next neighbour has its faces as soon as it is needed.
-const AROUND = [1, -1, 2, -2];
+const AROUND = [1, -1];
 
 function Kept({ month }: { month: MonthKey }): null {
   useMonthMarks(month);

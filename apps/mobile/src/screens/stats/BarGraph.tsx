@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import Svg, { Path, Text as SvgText } from "react-native-svg";
+import { Path, Svg, SvgText } from "../../components/svg";
 import { BAR_TEXT_SCALE } from "../../components/Header";
 import { useText } from "../../text/catalogue";
 import { usePalette } from "../../theme/theme";
