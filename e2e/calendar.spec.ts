@@ -211,13 +211,54 @@ test.describe("on the sample diary", () => {
     await openApp(page, { size: 20, crowdedDay: 20 });
     await day(page, "January 19").tap();
     await expect(cards(page)).toHaveCount(20);
+    await expect(sheet(page).getByText("20 meetups")).toBeInViewport();
     await expect(cards(page).nth(2)).toBeInViewport();
     await swipe(cards(page).nth(2), "up", 300);
     await expect(cards(page).first()).not.toBeInViewport();
     await expect(sheet(page).getByRole("heading")).toBeInViewport();
     await expect(control(page, "Add meetup here")).toBeInViewport();
+
+    const arrowTop = async () => (await control(page, "Next day").boundingBox()).y;
+    const before = await arrowTop();
+    await tap(page, "Next day");
+    await expect(sheet(page).getByText("No meetups this day")).toBeInViewport();
+    await expect(sheet(page).getByRole("heading")).toHaveText("Wednesday, January 20");
+    await expect.poll(arrowTop).toBeCloseTo(before, 0);
+    await tap(page, "Previous day");
+    await expect(cards(page).first()).toBeInViewport({ ratio: 1 });
     await cards(page).last().tap();
     await expect(control(page, "Edit")).toBeVisible();
+  });
+
+  test("on the shortest phone, in the dark, no day, chip or planned face is lost", async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 548 });
+    await page.emulateMedia({ colorScheme: "dark" });
+    const friends = Array.from({ length: 20 }, (_, n) => `Friend ${String.fromCharCode(65 + n)}`);
+    const meetups = [
+      { startAt: "2027-01-12T10:00", friends },
+      { startAt: "2027-01-30T10:00", friends: ["Planned"] },
+    ];
+    await openApp(page, { diary: { friends: ["Planned"], meetups } });
+    await expect(month(page).locator('path[fill="#F4796B"]')).toHaveAttribute("fill-opacity", "1");
+    const last = await day(page, "January 30").boundingBox();
+    expect((await control(page, "Add meetup").boundingBox()).y).toBeGreaterThan(
+      last.y + last.height,
+    );
+
+    const scrollTo = (left) =>
+      page.getByTestId("cast").evaluate((strip, x) => (strip.scrollLeft = x), left);
+    const spotlit = page.getByRole("button", { name: /^Friend/, pressed: true });
+    await tap(page, /^Friend D/);
+    for (const left of [2000, 0]) {
+      await scrollTo(left);
+      await expect.poll(async () => (await leftEdge(spotlit)) < 10).toBe(left > 0);
+      await expect(spotlit).toBeInViewport({ ratio: 1 });
+    }
+    await expectAccessible(page);
+    await spotlit.tap();
+    await expect(spotlit).toHaveCount(0);
   });
 
   test("a long press opens the editor on that day, and touches nothing in it", async ({ page }) => {

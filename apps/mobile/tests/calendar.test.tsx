@@ -224,13 +224,18 @@ describe("moving", () => {
     expect(selectedDay()).toBe("Friday, January 22, 2027");
   });
 
-  test("after a save the calendar shows that meetup's month", async () => {
-    await launchWithMeetups([["2027-01-02T12:00", "Mina"]]);
-    await press("Tuesday, January 5, 2027");
-    await press("Add meetup here");
+  test("it turns to a meetup saved from it, and stays put for one saved from another tab", async () => {
+    await launchWithMeetups([["2026-11-02T12:00", "Mina"]]);
+    await press("Add meetup");
     await fillMeetup({ date: "2025-06-07" });
     await savedDay();
     expect(button("Saturday, June 7, 2025, with Mina")).toBeOnTheScreen();
+    expect(page("2025-06")).toContainElement(screen.getByTestId("arriving-face", HIDDEN));
+
+    await press("Meetups", "tab");
+    for (const name of [/Meetup with Mina/, "Edit", "Save", "Back"]) await press(name);
+    await press("Calendar", "tab");
+    expect(shownMonth()).toBe("June 2025");
   });
 
   test("the neighbouring months are drawn, and each turn of the page is one query", async () => {
@@ -326,6 +331,34 @@ describe("the Day sheet", () => {
       await alerts.press("Delete");
     }
     expect(screen.getByText("No meetups this day")).toBeOnTheScreen();
+  });
+
+  test("steps from day to day, across a month, and counts a day's meetups", async () => {
+    await launchWithMeetups(Array.from({ length: 14 }, () => ["2026-12-31T12:00", "Mina"]));
+    await press("Friday, January 1, 2027");
+    await press("Previous day");
+    expect(screen.getByRole("heading", { name: "Thursday, December 31, 2026" })).toBeOnTheScreen();
+    expect(screen.getByText("14 meetups")).toBeOnTheScreen();
+    await press("Previous day");
+    await press("Add meetup here");
+    expect(await savedDay()).toBe("2026-12-30");
+    await press("Next day");
+    expect(buttonNames(CARD)).toHaveLength(14);
+    await press("Close");
+    expect([shownMonth(), selectedDay()]).toEqual([
+      "December 2026",
+      "Thursday, December 31, 2026, with Mina",
+    ]);
+  });
+
+  test("follows a meetup that is saved to another day", async () => {
+    await launchWithMeetups([["2027-01-02T12:00", "Mina"]]);
+    await press("Tuesday, January 5, 2027");
+    await press("Add meetup here");
+    await fillMeetup({ date: "2025-06-07" });
+    await savedDay();
+    expect(screen.getByRole("heading", { name: "Saturday, June 7, 2025" })).toBeOnTheScreen();
+    expect(buttonNames(CARD)).toHaveLength(1);
   });
 
   test("a long press skips it and opens the editor on that day", async () => {

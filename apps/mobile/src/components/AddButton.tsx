@@ -7,6 +7,7 @@ import { Icon } from "./Icon";
 import { Touch } from "./Touch";
 
 const SIZE = 56;
+const SMALL_SIZE = 46;
 
 /** The room that a list leaves at its end, so that its last row clears the button. */
 export const ADD_BUTTON_CLEARANCE = SIZE + SPACE.l * 2;
@@ -17,12 +18,22 @@ export function useFootInset(): number {
   return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
 }
 
+interface Props {
+  label: string;
+  onPress(): void;
+  isSmall?: boolean;
+}
+
 /** The floating "+". */
-export function AddButton({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+export function AddButton({ label, onPress, isSmall }: Props): ReactNode {
   const styles = useStyles();
   const marginBottom = useFootInset();
   return (
-    <Touch label={label} onPress={onPress} style={[styles.button, { marginBottom }]}>
+    <Touch
+      label={label}
+      onPress={onPress}
+      style={[styles.button, isSmall && styles.small, { marginBottom }]}
+    >
       <Icon name="plus" tone="onAccent" size={30} />
     </Touch>
   );
@@ -41,4 +52,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.accent,
     boxShadow: "0 3px 8px rgba(0, 0, 0, 0.22)",
   },
+  small: { bottom: SPACE.xs, width: SMALL_SIZE, height: SMALL_SIZE },
 }));

@@ -1,4 +1,5 @@
 import {
+  addDays,
   addMonths,
   dateKeyOf,
   isDiaryMonth,
@@ -44,7 +45,15 @@ function turnTo(state: CalendarState, month: MonthKey): void {
   state.month = month;
   state.selectedDay = state.today;
   state.openDay = null;
-  state.arrival = null;
+  if (!state.arrival?.day.startsWith(month)) state.arrival = null;
+}
+
+function openOn(state: CalendarState, day: DateKey): void {
+  const month = monthKeyOf(day);
+  if (!isDiaryMonth(month)) return;
+  if (month !== state.month) turnTo(state, month);
+  state.selectedDay = day;
+  state.openDay = day;
 }
 
 export const calendarSlice = createSlice({
@@ -61,9 +70,9 @@ export const calendarSlice = createSlice({
     selectDay: (state, { payload }: PayloadAction<DateKey>) => {
       state.selectedDay = payload;
     },
-    openDay: (state, { payload }: PayloadAction<DateKey>) => {
-      state.selectedDay = payload;
-      state.openDay = payload;
+    openDay: (state, { payload }: PayloadAction<DateKey>) => openOn(state, payload),
+    stepDay: (state, { payload }: PayloadAction<1 | -1>) => {
+      if (state.openDay !== null) openOn(state, addDays(state.openDay, payload));
     },
     closeDay: (state) => {
       state.openDay = null;
@@ -96,8 +105,9 @@ export const calendarSlice = createSlice({
         selectedDay: today,
       }))
       .addCase(meetupSaved, (state, { payload: { startAt, friendIds } }) => {
-        turnTo(state, monthKeyOf(startAt));
-        state.arrival = { day: dateKeyOf(startAt), friendIds: [...friendIds] };
+        const day = dateKeyOf(startAt);
+        if (state.openDay !== null) openOn(state, day);
+        state.arrival = { day, friendIds: [...friendIds] };
       });
   },
 });
@@ -108,6 +118,7 @@ export const {
   showToday,
   selectDay,
   openDay,
+  stepDay,
   closeDay,
   toggleSpotlight,
   endArrival,

@@ -1,6 +1,6 @@
 import { castLedBy, castOf, type MonthKey } from "@meetup/model";
-import { useDeferredValue, useEffect, useRef, type ReactNode } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { useDeferredValue, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { CHIP_TEXT_SCALE } from "../../components/FriendChip";
 import { Text } from "../../components/Text";
 import { useAppSelector } from "../../state/hooks";
@@ -13,11 +13,10 @@ import {
 import { useFriendQuery } from "../../state/queries/friends";
 import { useText } from "../../text/catalogue";
 import { SPACE, TOUCH } from "../../theme/tokens";
-import { CastChip } from "./CastChip";
+import { CastStrip } from "./CastStrip";
 
 function Chips({ month }: { month: MonthKey }): ReactNode {
   const text = useText();
-  const list = useRef<FlatList>(null);
   const marks = useMonthMarks(month);
   const now = useSteadyNow(marks);
   const spotlightId = useSpotlightId();
@@ -29,8 +28,6 @@ function Chips({ month }: { month: MonthKey }): ReactNode {
   const isLeftOut = spotlit && !led.some(({ friend }) => friend.id === spotlit.id);
   const cast = isLeftOut ? castLedBy(led, spotlit) : led;
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [month]);
-
   if (cast.length === 0) {
     return (
       marks && (
@@ -39,27 +36,14 @@ function Chips({ month }: { month: MonthKey }): ReactNode {
           tone="secondary"
           numberOfLines={1}
           maxFontSizeMultiplier={CHIP_TEXT_SCALE}
-          style={styles.chips}
+          style={styles.note}
         >
           {text.calendar.noCast}
         </Text>
       )
     );
   }
-  return (
-    <FlatList
-      ref={list}
-      horizontal
-      data={cast}
-      extraData={spotlightId}
-      keyExtractor={({ friend }) => friend.id}
-      renderItem={({ item }) => <CastChip member={item} isOn={item.friend.id === spotlightId} />}
-      initialNumToRender={6}
-      windowSize={3}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
-    />
-  );
+  return <CastStrip month={month} cast={cast} spotlightId={spotlightId} />;
 }
 
 /** The month's friends. Its height is fixed, so that the grid beneath never moves. */
@@ -77,5 +61,5 @@ export function Cast({ isCompact }: { isCompact: boolean }): ReactNode {
 const styles = StyleSheet.create({
   row: { height: TOUCH, justifyContent: "center" },
   roomy: { marginBottom: SPACE.s - 2 },
-  chips: { gap: SPACE.s - 2, paddingHorizontal: SPACE.l },
+  note: { paddingHorizontal: SPACE.l },
 });

@@ -21,7 +21,7 @@ export function FloatingActions({ isCompact }: { isCompact: boolean }): ReactNod
   const selectedDay = useAppSelector(({ calendar }) => calendar.selectedDay);
   const isAway = useAppSelector(({ calendar }) => calendar.month !== monthKeyOf(calendar.today));
   return (
-    <View style={[styles.corner, isCompact && styles.lower]}>
+    <View style={[styles.corner, isCompact && styles.compact]}>
       {isAway && (
         <Touch
           label={text.calendar.today}
@@ -33,7 +33,11 @@ export function FloatingActions({ isCompact }: { isCompact: boolean }): ReactNod
           </Text>
         </Touch>
       )}
-      <AddButton label={text.meetups.add} onPress={() => addMeetup(selectedDay)} />
+      <AddButton
+        label={text.meetups.add}
+        isSmall={isCompact}
+        onPress={() => addMeetup(selectedDay)}
+      />
     </View>
   );
 }
@@ -48,7 +52,7 @@ const useStyles = themedStyles((palette) => ({
     paddingRight: 84,
     pointerEvents: "box-none",
   },
-  lower: { bottom: -SPACE.m },
+  compact: { height: 54, paddingRight: 72 },
   today: {
     justifyContent: "center",
     paddingHorizontal: SPACE.l + 2,

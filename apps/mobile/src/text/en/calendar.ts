@@ -26,6 +26,9 @@ export const calendar = {
   castMember: ({ friend, count, hasPlanned }: CastMember): string =>
     `${friend.name}, ${count === 0 && hasPlanned ? "planned" : meetupCount(count)}`,
   spotlightHint: "Highlights their days",
+  previousDay: "Previous day",
+  nextDay: "Next day",
+  dayCount: (count: number): string => meetupCount(count),
   emptyDay: "No meetups this day",
   addHere: "Add meetup here",
 };

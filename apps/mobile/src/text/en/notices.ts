@@ -4,6 +4,7 @@ export const notices = {
   readFailed: "Couldn't read the diary, try again",
   draftFailed: "Couldn't keep a draft. Save before you close the app.",
   farTooLong: "That text is far too long, so it wasn't added.",
+  meetupAdded: "The new meetup is in your diary",
   meetupGone: "This meetup was deleted.",
   archived: "Archived. They're at the end of Friends.",
   erased: "All data was deleted",

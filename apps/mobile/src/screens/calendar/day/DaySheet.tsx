@@ -1,7 +1,6 @@
 import BottomSheet, {
-  BottomSheetFooter,
   BottomSheetScrollView,
-  type BottomSheetFooterProps,
+  type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
 import { yearOf, type DateKey } from "@meetup/model";
 import { useIsFocused } from "@react-navigation/native";
@@ -20,7 +19,8 @@ import { themedStyles } from "../../../theme/theme";
 import { RADIUS, READING_WIDTH, SPACE, TOUCH } from "../../../theme/tokens";
 import { DayCard } from "./DayCard";
 import { Scrim } from "./Scrim";
-import { FOOT_HEIGHT, Grip, SheetFoot, SheetHead } from "./SheetEdges";
+import { SheetFoot, useFootHeight } from "./SheetFoot";
+import { Grip, SheetHead } from "./SheetHead";
 
 const SLIDE = { duration: 240 };
 const HEAD_STAYS = [0];
@@ -32,30 +32,29 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
   const dispatch = useAppDispatch();
   const isInView = useIsFocused();
   const { width, height } = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const footHeight = useFootHeight();
+  const today = useToday();
   const { dayTitle, fullDate } = useFormats();
-  const title = (yearOf(day) === yearOf(useToday()) ? dayTitle : fullDate)(day);
-  const { data, isError } = useDayMeetupsQuery(day);
+  const { data, currentData, isError } = useDayMeetupsQuery(day);
   const meetups = isError ? undefined : data;
   const sheet = useRef<BottomSheet>(null);
+  const cards = useRef<BottomSheetScrollViewMethods>(null);
+  // It waits for each read, so as to go straight to its height, and to title the cards that it shows.
+  const [shownDay, setShownDay] = useState<DateKey | null>(null);
+  if (shownDay !== day && (currentData || isError)) setShownDay(day);
 
   const close = (): void => void dispatch(closeDay());
-  const footer = (props: BottomSheetFooterProps): ReactNode => (
-    <BottomSheetFooter {...props}>
-      <SheetFoot day={day} />
-    </BottomSheetFooter>
-  );
 
+  useEffect(() => cards.current?.scrollTo({ y: 0, animated: false }), [shownDay]);
   useEffect(() => (isOpen ? sheet.current?.expand() : sheet.current?.close()), [isOpen]);
   useEffect(
     () => (isOpen && isInView ? onDismissKey(() => dispatch(closeDay())) : undefined),
     [dispatch, isOpen, isInView],
   );
 
-  // It waits for the read, so as to rise straight to its height.
-  const [hasRisen, setHasRisen] = useState(false);
-  if (!hasRisen && (data || isError)) setHasRisen(true);
-  if (!hasRisen) return null;
+  if (shownDay === null) return null;
+  const title = (yearOf(shownDay) === yearOf(today) ? dayTitle : fullDate)(shownDay);
   return (
     <View
       role="dialog"
@@ -73,15 +72,15 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
         backdropComponent={Scrim}
         backgroundComponent={null}
         handleComponent={Grip}
-        footerComponent={footer}
+        footerComponent={SheetFoot}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
         style={[styles.sheet, { marginHorizontal: Math.max(0, (width - READING_WIDTH) / 2) }]}
       >
-        <BottomSheetScrollView stickyHeaderIndices={HEAD_STAYS}>
-          <SheetHead title={title} onClose={close} />
-          <View style={[styles.cards, { paddingBottom: FOOT_HEIGHT + bottom }]}>
+        <BottomSheetScrollView ref={cards} stickyHeaderIndices={HEAD_STAYS}>
+          <SheetHead title={title} count={meetups?.length ?? 0} onClose={close} />
+          <View style={[styles.cards, { paddingBottom: footHeight }]}>
             {meetups?.map((meetup) => (
               <DayCard key={meetup.id} meetup={meetup} />
             ))}

@@ -1,17 +1,12 @@
 import type { DateKey } from "@meetup/model";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { reach } from "../../../components/reach";
 import { useAppSelector } from "../../../state/hooks";
 import { DaySheet } from "./DaySheet";
 
 // Time enough for the sheet to slide away.
 const LINGER_MS = 400;
-
-// Only a browser knows `inert`, which also keeps its keyboard out.
-const reach = (isReachable: boolean): object => ({
-  "aria-hidden": !isReachable,
-  inert: !isReachable,
-});
 
 /** Lets the Day sheet cover its children, header and tab bar included, and puts them out of reach. */
 export function UnderDaySheet({ children }: { children: ReactNode }): ReactNode {
@@ -33,7 +28,7 @@ export function UnderDaySheet({ children }: { children: ReactNode }): ReactNode 
       </View>
       {day !== null && (
         <View {...reach(isOpen)} style={[StyleSheet.absoluteFill, !isOpen && styles.leaving]}>
-          <DaySheet key={day} day={day} isOpen={isOpen} />
+          <DaySheet day={day} isOpen={isOpen} />
         </View>
       )}
     </>

@@ -2,7 +2,7 @@ import { GRID_ROWS, type GridDay } from "@meetup/model";
 import type { ReactNode } from "react";
 import { Text, type TextStyle } from "react-native";
 import { useText } from "../../../text/catalogue";
-import { themedStyles, usePalette } from "../../../theme/theme";
+import { themedStyles, useScheme } from "../../../theme/theme";
 import { ArrivingFaces } from "./ArrivingFaces";
 import { drawMonth, type Overflow, type Scene } from "./draw-month";
 import { Drawing } from "./Drawing";
@@ -22,9 +22,9 @@ interface Props extends Scene {
 export function MonthFaces({ grid, geometry, days, spotlightId, arrival }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
-  const palette = usePalette();
+  const scheme = useScheme();
   const scene = { geometry, days, spotlightId, arrival };
-  const { layers, overflows, arriving } = drawMonth(grid, scene, palette);
+  const { layers, overflows, arriving } = drawMonth(grid, scene, scheme);
   return (
     <>
       {layers.length > 0 && (

@@ -2,7 +2,7 @@ import { isDimmed, shownFaces, type FriendFace, type GridDay, type MetDays } fro
 import { artOf, INK, LINE_WIDTH } from "../../../theme/character-art";
 import { ICONS } from "../../../components/Icon";
 import type { Arrival } from "../../../state/calendar";
-import type { Palette } from "../../../theme/tokens";
+import { PALETTES, type Scheme } from "../../../theme/tokens";
 import { badgeOf, seatsOn, stageOf, type Geometry, type Square } from "./geometry";
 import { createLayers, strengthOf, type Layer } from "./layers";
 import { circle, placed, roundedSquare } from "./outlines";
@@ -38,8 +38,9 @@ const ICON_GRID = 24;
 export function drawMonth(
   grid: readonly GridDay[],
   { geometry, days, spotlightId, arrival }: Scene,
-  palette: Palette,
+  scheme: Scheme,
 ): MonthDrawing {
+  const palette = PALETTES[scheme];
   const [below, above] = [createLayers(), createLayers()];
   const overflows: Overflow[] = [];
   const arriving: ArrivingFace[] = [];
@@ -48,7 +49,8 @@ export function drawMonth(
     const met = days.get(place.day);
     if (!met) continue;
     const dimmed = isDimmed(met, spotlightId);
-    const opacity = strengthOf(met.isPlanned, dimmed);
+    // Fading turns a colour pale on paper, but muddy on a dark page, where the dashes are enough.
+    const opacity = strengthOf(met.isPlanned && scheme === "light", dimmed);
     const markPaint = { color: palette.secondary, opacity: dimmed ? 0.3 : 1, width: 1 };
     const stage = stageOf(geometry, place);
     const faces = shownFaces(met, spotlightId);

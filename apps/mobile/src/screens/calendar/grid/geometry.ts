@@ -32,7 +32,7 @@ const textScaleOf = (fontScale: number): number => Math.min(fontScale, MOST_TEXT
 
 /** Below this the page scrolls, and the faces shrink no further. */
 export const leastGridHeight = (fontScale: number): number =>
-  GRID_ROWS * (35 + 19 * textScaleOf(fontScale));
+  GRID_ROWS * (34 + 19 * textScaleOf(fontScale));
 
 export const gridInset = (width: number): number => (width < 360 ? 4 : 8);
 

@@ -2,9 +2,9 @@ import type { PhotoTray } from "@meetup/diary";
 import { checkMeetup, sameMeetupDraft, type MeetupDraft, type PhotoFile } from "@meetup/model";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, type Form } from "../../../components/form/use-form";
-import { useAppDispatch, useDiary } from "../../../state/hooks";
-import { saveMeetup } from "../../../state/queries/meetups";
+import { useDiary } from "../../../state/hooks";
 import type { EditorStart } from "./use-editor-start";
+import { useSaveMeetup } from "./use-save-meetup";
 
 export type Change = Form<MeetupDraft>["change"];
 
@@ -12,9 +12,10 @@ export type Change = Form<MeetupDraft>["change"];
 export function useMeetupForm({
   draft: start,
   untouched,
+  isNew,
 }: EditorStart): [Form<MeetupDraft>, PhotoTray] {
   const diary = useDiary();
-  const dispatch = useAppDispatch();
+  const save = useSaveMeetup(isNew);
   const [tray] = useState(() => diary.photoTray(start.photos));
   const form = useForm({
     start,
@@ -25,7 +26,7 @@ export function useMeetupForm({
       discard: () => diary.drafts.discard(start.id),
     },
     check: checkMeetup,
-    save: (meetup) => dispatch(saveMeetup(meetup)),
+    save,
   });
 
   // At once, so that each new file has an owner, and each removed one goes.

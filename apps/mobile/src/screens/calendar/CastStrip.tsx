@@ -1,0 +1,94 @@
+import type { CastMember, MonthKey } from "@meetup/model";
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { FlatList, useWindowDimensions, View, type ViewInstance } from "react-native";
+import { reach } from "../../components/reach";
+import { themedStyles } from "../../theme/theme";
+import { SPACE } from "../../theme/tokens";
+import { CastChip } from "./CastChip";
+
+interface Props {
+  month: MonthKey;
+  cast: readonly CastMember[];
+  spotlightId: string | null;
+}
+
+/** Where the spotlit chip is held, once it has reached that edge. */
+interface Pin {
+  friendId: string;
+  edge: "left" | "right";
+}
+
+const GAP = SPACE.s - 2;
+
+/** The chips, which scroll. The spotlit one sticks to the edge, since it explains the dimmed days. */
+export function CastStrip({ month, cast, spotlightId }: Props): ReactNode {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const list = useRef<FlatList>(null);
+  const spotlitChip = useRef<ViewInstance>(null);
+  const [pin, setPin] = useState<Pin | null>(null);
+  if (pin && pin.friendId !== spotlightId) setPin(null);
+  const pinned = pin && cast.find(({ friend }) => friend.id === spotlightId);
+
+  function follow(): void {
+    if (spotlightId === null) return;
+    const pinTo = (edge: Pin["edge"]): void =>
+      setPin((held) => (held?.edge === edge ? held : { friendId: spotlightId, edge }));
+    // The list doesn't draw a chip that is far out of view.
+    if (spotlitChip.current === null && !pinned) pinTo("right");
+    spotlitChip.current?.measureInWindow((x, _y, width) => {
+      if (width > 0 && x < GAP) pinTo("left");
+      else if (x + width > window.width - GAP) pinTo("right");
+      else setPin(null);
+    });
+  }
+
+  const followChange = useEffectEvent(follow);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [month]);
+  useEffect(() => {
+    if (spotlightId === null) return undefined;
+    const frame = requestAnimationFrame(() => followChange());
+    return () => cancelAnimationFrame(frame);
+  }, [cast, spotlightId]);
+
+  function renderChip({ item }: { item: CastMember }): ReactNode {
+    const isOn = item.friend.id === spotlightId;
+    return (
+      <View ref={isOn ? spotlitChip : null} collapsable={false} {...reach(!(isOn && pinned))}>
+        <CastChip member={item} isOn={isOn} />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <FlatList
+        ref={list}
+        testID="cast"
+        horizontal
+        data={cast}
+        keyExtractor={({ friend }) => friend.id}
+        renderItem={renderChip}
+        initialNumToRender={6}
+        windowSize={3}
+        onScroll={follow}
+        onContentSizeChange={follow}
+        scrollEventThrottle={16}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      />
+      {pinned && (
+        <View style={[styles.pinned, styles[pin.edge]]}>
+          <CastChip member={pinned} isOn />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  chips: { gap: GAP, paddingHorizontal: SPACE.l },
+  pinned: { position: "absolute", paddingHorizontal: GAP, backgroundColor: palette.page },
+  left: { left: 0 },
+  right: { right: 0 },
+}));

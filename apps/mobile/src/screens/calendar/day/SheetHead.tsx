@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { BAR_TEXT_SCALE } from "../../../components/Header";
+import { IconButton } from "../../../components/IconButton";
+import { Text } from "../../../components/Text";
+import { useText } from "../../../text/catalogue";
+import { themedStyles } from "../../../theme/theme";
+import { RADIUS, SPACE } from "../../../theme/tokens";
+
+export function Grip(): ReactNode {
+  return <View style={useStyles().grip} />;
+}
+
+interface Props {
+  title: string;
+  /** Said from two on, since the sheet may end exactly between two cards. */
+  count: number;
+  onClose(): void;
+}
+
+/** It stays put while the cards scroll. */
+export function SheetHead({ title, count, onClose }: Props): ReactNode {
+  const styles = useStyles();
+  const text = useText();
+  return (
+    <View style={styles.head}>
+      <View style={styles.words}>
+        <Text
+          role="heading"
+          aria-live="polite"
+          kind="section"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {count > 1 && (
+          <Text kind="small" tone="secondary" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            {text.calendar.dayCount(count)}
+          </Text>
+        )}
+      </View>
+      <IconButton label={text.common.close} icon="close" tone="secondary" onPress={onClose} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  grip: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginTop: SPACE.s,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.outline,
+  },
+  head: {
+    flexDirection: "row",
+    alignItems: "center",
+    padding: SPACE.xs,
+    paddingLeft: SPACE.l,
+    backgroundColor: palette.page,
+  },
+  words: { flex: 1, paddingVertical: SPACE.xs },
+  title: { fontSize: 19 },
+}));
