@@ -13,6 +13,7 @@ import {
   launchApp,
   launchWith,
   logMeetup,
+  photoLibrary,
   press,
   restartApp,
   settle,
@@ -50,6 +51,97 @@ test("four taps log a meetup, and a second tap on Save adds no other", async () 
     expect.stringMatching(/^Wed 20, 10:00\sAM, Place not set, Coffee with Mina, Mina$/),
   ]);
   expect(haptics.played).toHaveLength(1);
+});
+
+describe("logging what was done before", () => {
+  const GROUP = ["Ava", "Joon", "Mina", "Noor", "Sam", "Theo"];
+  const CLIMBING = { friends: GROUP, purpose: "Climbing", place: "The wall", memo: "Blue route" };
+  const HABIT = `Climbing · The wall, with ${GROUP.join(", ")}`;
+  const meetups = [
+    { startAt: "2027-01-01T09:00", friends: ["Yuki"] },
+    { startAt: "2027-01-02T09:00", friends: ["Yuki"] },
+    { startAt: "2027-01-05T19:00", ...CLIMBING },
+    { startAt: "2027-01-12T19:00", ...CLIMBING },
+  ];
+  const form = () => [
+    checked("checkbox"),
+    checked("radio"),
+    screen.getByLabelText("Place").props.value,
+  ];
+  const today = () =>
+    database.query("SELECT startAt, place, memo FROM meetups WHERE dateKey = '2027-01-20'");
+  const LOGGED = [{ startAt: "2027-01-20T10:00", place: "The wall", memo: "" }];
+
+  test("a habit takes three taps, and its card counts the faces left out", async () => {
+    await launchWith({ meetups });
+    for (const name of ["Add meetup", HABIT, "Save"]) await press(name);
+    expect(today()).toEqual(LOGGED);
+    await press(/January 20,/);
+    expect(buttonNames(/Climbing/)).toEqual([expect.stringContaining("The wall, +2, Ava, Joon")]);
+    expect(screen.getByText("+2")).toBeOnTheScreen();
+    await press(/Climbing/);
+    await press("Edit");
+    expect(screen.queryByText("Same again")).toBeNull();
+  });
+
+  test("habits stay put, replace each other, spare a typed place, and can be taken back", async () => {
+    await launchWith({ meetups });
+    await press("Add meetup");
+    await press(HABIT);
+    expect(form()).toEqual([GROUP, ["Climbing"], "The wall"]);
+    await press("Coffee, with Yuki");
+    expect(form()).toEqual([["Yuki"], ["Coffee"], ""]);
+    expect(buttonNames(/, with /)).toEqual([HABIT, "Coffee, with Yuki"]);
+    await press("Coffee, with Yuki");
+    expect(form()).toEqual([[], [], ""]);
+    await fillIn("Place", "Pier");
+    await press("Coffee, with Yuki");
+    expect(form()).toEqual([["Yuki"], ["Coffee"], "Pier"]);
+  });
+
+  test("Again starts one today with the friends, purpose and place, and no more", async () => {
+    await launchWith({ meetups });
+    for (const name of [/January 12/, /Climbing/]) await press(name);
+    expect(buttonNames(/^Add /)).toEqual([]);
+    await press("Again");
+    expect(form()).toEqual([GROUP, ["Climbing"], "The wall"]);
+    await press("Save");
+    expect(screen.getByText("The new meetup is in your diary")).toBeVisible();
+    expect(today()).toEqual(LOGGED);
+  });
+});
+
+test("New purpose keeps the form and chooses the purpose, unless it is cancelled", async () => {
+  await openEditor();
+  expect(screen.queryByText("Same again")).toBeNull();
+  await fillMeetup({ friends: ["Mina"], purpose: "Coffee", memo: "First try" });
+  await press("New purpose");
+  await press("Cancel");
+  expect(checked("radio")).toEqual(["Coffee"]);
+  await press("New purpose");
+  await fillIn("Label", "Climbing");
+  await press("Save");
+  expect([memo(), checked("radio")]).toEqual(["First try", ["Climbing"]]);
+  expect(screen.getAllByText(/^(Photos|Memo)$/).map(({ props }) => props.children)).toEqual([
+    "Memo",
+    "Photos",
+  ]);
+});
+
+test("a bare meetup is titled by what and who, and offers a memo or photos", async () => {
+  await launchWith({ meetups: [{ startAt: "2027-01-12T10:00", friends: ["Mina"] }] });
+  for (const name of [/January 12/, /Coffee with Mina/]) await press(name);
+  expect(screen.getByRole("heading", { name: "Coffee with Mina" })).toBeVisible();
+  expect(screen.getByText(/ · Place not set$/)).toBeVisible();
+  await press("Add a memo");
+  expect(screen.getByLabelText("Memo").props.autoFocus).toBe(true);
+  await press("Cancel");
+  photoLibrary.add("a.jpg");
+  await press("Add photos");
+  await photoLibrary.choose("a.jpg");
+  await press("Save");
+  expect(database.query("SELECT id FROM photos")).toHaveLength(1);
+  expect(buttonNames(/^Add /)).toEqual([]);
 });
 
 test("a failed write says so and keeps the form, and Save then works", async () => {

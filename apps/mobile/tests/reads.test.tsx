@@ -11,7 +11,7 @@ const putBack = () => TABLES.forEach((it) => database.query(`ALTER TABLE x${it} 
 
 const tab = (name) => () => press(name, "tab");
 const tap = (name) => () => press(name);
-const MEETUP = /Coffee with Mina/;
+const MEETUP = /Meetup with Mina/;
 
 async function rename(from, to) {
   await press("Friends", "tab");

@@ -52,7 +52,10 @@ export type { Checked, Problem, Problems } from "./forms/check.ts";
 export {
   blankMeetupDraft,
   draftOfMeetup,
+  isHabitOf,
+  presetOf,
   sameMeetupDraft,
+  toggleHabit,
   type MeetupPreset,
 } from "./forms/meetup-draft.ts";
 export {

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { themedStyles } from "../theme/theme";
 import { RADIUS, SPACE } from "../theme/tokens";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 
@@ -9,9 +10,11 @@ interface Props {
   onPress(): void;
   /** Makes it one of a group of radio buttons. */
   isChosen?: boolean;
+  /** It makes one more chip, and so is dashed, with a "+". */
+  adds?: boolean;
 }
 
-export function Chip({ label, onPress, isChosen }: Props): ReactNode {
+export function Chip({ label, onPress, isChosen, adds }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Touch
@@ -19,9 +22,10 @@ export function Chip({ label, onPress, isChosen }: Props): ReactNode {
       role={isChosen === undefined ? "button" : "radio"}
       aria-checked={isChosen}
       onPress={onPress}
-      style={[styles.chip, isChosen && styles.chosen]}
+      style={[styles.chip, isChosen && styles.chosen, adds && styles.adding]}
     >
-      <Text kind="caption" tone={isChosen ? "accent" : "text"} numberOfLines={1}>
+      {adds && <Icon name="plus" size={16} />}
+      <Text kind="caption" tone={isChosen || adds ? "accent" : "text"} numberOfLines={1}>
         {label}
       </Text>
     </Touch>
@@ -39,4 +43,10 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.round,
   },
   chosen: { borderColor: palette.accent, backgroundColor: palette.selection },
+  adding: {
+    flexDirection: "row",
+    gap: SPACE.xs,
+    borderStyle: "dashed",
+    borderColor: palette.accent,
+  },
 }));

@@ -16,6 +16,8 @@ interface Props {
   onSave(): void;
   /** Fixed, under the header. */
   banner?: ReactNode;
+  /** For when its last field is the one wanted. */
+  opensAtEnd?: boolean;
   children: ReactNode;
 }
 
@@ -23,13 +25,28 @@ interface Props {
 const ERROR_AT = 0.4;
 
 /** Save is never disabled: tapping it is how the user learns what is missing. */
-export function FormScreen({ title, refusals, onSave, banner, children }: Props): ReactNode {
+export function FormScreen({
+  title,
+  refusals,
+  onSave,
+  banner,
+  opensAtEnd,
+  children,
+}: Props): ReactNode {
   const text = useText();
   const navigation = useNavigation();
   const room = useWindowDimensions().height * ERROR_AT;
   const page = useRef<ScrollHandle>(null);
   const fields = useRef<ViewInstance>(null);
   const revealed = useRef(0);
+  const hasOpened = useRef(false);
+
+  function showEnd(): void {
+    // The fields may still be waiting for a read.
+    if (!children || hasOpened.current) return;
+    hasOpened.current = true;
+    page.current?.scrollToEnd({ animated: false });
+  }
 
   function reveal(field: ViewInstance): void {
     if (revealed.current === refusals || !fields.current) return;
@@ -50,7 +67,7 @@ export function FormScreen({ title, refusals, onSave, banner, children }: Props)
     <Screen header={header}>
       {banner}
       <Page ref={page}>
-        <View ref={fields} style={styles.fields}>
+        <View ref={fields} onLayout={opensAtEnd ? showEnd : undefined} style={styles.fields}>
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </Page>

@@ -21,7 +21,6 @@ export const useFriendListQuery = defineRead(
   },
 ).use;
 
-/** It leaves out the clock, so that tiles never trade places in an open editor. */
 export const useRecentFriendsQuery = defineRead(
   "recentFriends",
   ["friends", "meetups"],

@@ -1,6 +1,13 @@
+import type { FriendFace } from "@meetup/model";
+import { meetups } from "./meetups";
+
 export const editor = {
   newTitle: "New meetup",
   editTitle: "Edit meetup",
+  sameAgain: "Same again",
+  /** `what` is a purpose and any place. */
+  habit: (what: string, friends: readonly FriendFace[]): string =>
+    `${what}, with ${meetups.friends(friends)}`,
   friends: "Friends",
   newFriend: "New friend",
   findFriend: "Find a friend",

@@ -8,6 +8,8 @@ export const meetups = {
   title: "Meetup",
   planned: "Planned",
   noPlace: "Place not set",
+  again: "Again",
+  offers: { memo: "Add a memo", photos: "Add photos" },
   friendRemoved: "Friend removed",
   friends: (friends: readonly FriendFace[]): string =>
     friends.map((friend) => friend.name).join(", ") || meetups.friendRemoved,

@@ -1,3 +1,4 @@
+import { presetOf } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
@@ -5,16 +6,22 @@ import { EmptyNote } from "../../../components/EmptyNote";
 import { BackButton, Header, HeaderAction } from "../../../components/Header";
 import { Page } from "../../../components/Page";
 import { Screen } from "../../../components/Screen";
+import { useToday } from "../../../state/hooks";
 import { useMeetupQuery } from "../../../state/queries/meetups";
 import { useText } from "../../../text/catalogue";
+import { SPACE } from "../../../theme/tokens";
 import type { ScreenProps } from "../../routes";
+import { useAddMeetup } from "../use-add-meetup";
 import { useDeleteMeetup } from "../use-delete-meetup";
 import { PhotoCarousel } from "../photos/PhotoCarousel";
+import { KeepsakeOffers } from "./KeepsakeOffers";
 import { MeetupStory } from "./MeetupStory";
 
 export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): ReactNode {
   const text = useText();
   const { meetupId, photoIndex = 0 } = route.params;
+  const today = useToday();
+  const addMeetup = useAddMeetup();
   const deleteMeetup = useDeleteMeetup();
   const { currentData: meetup } = useMeetupQuery(meetupId);
 
@@ -46,7 +53,13 @@ export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): Reac
       {meetup && (
         <Page cover={cover}>
           <MeetupStory meetup={meetup} />
+          {meetup.memo === "" && !cover && <KeepsakeOffers meetupId={meetupId} />}
           <View style={styles.foot}>
+            <Button
+              icon="again"
+              label={text.meetups.again}
+              onPress={() => addMeetup(today, presetOf(meetup))}
+            />
             <Button
               look="danger"
               icon="trash"
@@ -61,5 +74,11 @@ export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): Reac
 }
 
 const styles = StyleSheet.create({
-  foot: { flexGrow: 1, alignItems: "flex-start", justifyContent: "flex-end" },
+  foot: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: SPACE.xl,
+    marginTop: "auto",
+  },
 });

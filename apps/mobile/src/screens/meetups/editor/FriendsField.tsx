@@ -1,6 +1,6 @@
 import type { RecentFriend } from "@meetup/model";
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useEffect, useRef, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Character } from "../../../components/Character";
@@ -8,33 +8,30 @@ import { Field } from "../../../components/Field";
 import { Icon } from "../../../components/Icon";
 import { SearchBox } from "../../../components/SearchBox";
 import { Text } from "../../../components/Text";
-import { useDiary } from "../../../state/hooks";
-import { useRecentFriendsQuery } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS } from "../../../theme/tokens";
 import type { ScreenProps } from "../../routes";
 import { FriendTile } from "../FriendTile";
 import { FRIEND_TILE_GAP, useFriendColumns } from "../use-friend-columns";
+import { useAwaited } from "./use-awaited";
 import { useFriendChoices } from "./use-friend-choices";
 import type { Change } from "./use-meetup-form";
 
 interface Props {
+  friends: readonly RecentFriend[];
   chosenIds: readonly string[];
   isMissing: boolean;
   change: Change;
 }
 
 const FACE_SIZE = 42;
-const NO_FRIENDS: readonly RecentFriend[] = [];
 
-export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode {
+export function FriendsField({ friends, chosenIds, isMissing, change }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
   const navigation = useNavigation();
   const { newFriendId, ...meetup } = useRoute<ScreenProps<"MeetupEditor">["route"]>().params;
-  const diary = useDiary();
-  const { data: friends = NO_FRIENDS } = useRecentFriendsQuery();
   const { columns, width } = useFriendColumns();
   const { shown, hiddenCount, needsFilter, filter, setFilter, showMore } = useFriendChoices(
     friends,
@@ -42,19 +39,14 @@ export function FriendsField({ chosenIds, isMissing, change }: Props): ReactNode
     columns,
   );
 
-  // The friend being made through "New friend", who is ticked as soon as they exist.
-  const awaitedId = useRef(newFriendId);
-  useEffect(() => {
-    const made = friends.find(({ id }) => id === awaitedId.current);
-    if (!made) return;
-    awaitedId.current = undefined;
-    change(({ friendIds }) => ({ friendIds: [...friendIds, made.id] }));
-  }, [friends, change]);
+  const awaitFriend = useAwaited(
+    friends,
+    (id) => change(({ friendIds }) => ({ friendIds: [...friendIds, id] })),
+    newFriendId,
+  );
 
   function makeFriend(): void {
-    const friendId = diary.newId();
-    awaitedId.current = friendId;
-    navigation.navigate("FriendEditor", { friendId, name: filter, meetup });
+    navigation.navigate("FriendEditor", { friendId: awaitFriend(), name: filter, meetup });
     setFilter("");
   }
 

@@ -1,32 +1,30 @@
-import { TEXT_LIMITS } from "@meetup/model";
 import type { ReactNode } from "react";
 import { FormScreen } from "../../../components/form/FormScreen";
-import { TextField } from "../../../components/TextField";
+import { usePurposesQuery } from "../../../state/queries/purposes";
+import { useSuggestionsQuery } from "../../../state/queries/suggestions";
 import { useText } from "../../../text/catalogue";
-import { problemMessage } from "../../../text/wording";
+import type { StackRoutes } from "../../routes";
 import { PhotoBar } from "../photos/PhotoBar";
-import { PhotosField } from "../photos/PhotosField";
 import { usePhotoWait } from "../photos/use-photo-wait";
 import { useRecoveredPick } from "../photos/use-recovered-pick";
-import { FriendsField } from "./FriendsField";
-import { PlaceField } from "./PlaceField";
-import { PurposeField } from "./PurposeField";
+import { MeetupFields } from "./MeetupFields";
 import type { EditorStart } from "./use-editor-start";
 import { useMeetupForm } from "./use-meetup-form";
-import { WhenFields } from "./WhenFields";
 
-interface Props {
+interface Props extends Pick<StackRoutes["MeetupEditor"], "focus"> {
   start: EditorStart;
-  isMemoWanted: boolean;
+  offersHabits: boolean;
 }
 
-/** Each field gets only its own part of the draft, so a keystroke redraws only that field. */
-export function MeetupForm({ start, isMemoWanted }: Props): ReactNode {
+/** The fields wait for their reads and arrive together, so none is pushed down by those above it. */
+export function MeetupForm({ start, focus, offersHabits }: Props): ReactNode {
   const text = useText();
   const [{ draft, problems, refusals, change, validate, submit }, tray] = useMeetupForm(start);
   const title = start.isNew ? text.editor.newTitle : text.editor.editTitle;
   const { isWaiting, afterPhotos } = usePhotoWait(tray);
   useRecoveredPick(tray, start.draft.awaitsPhotos === true);
+  const { data: suggested } = useSuggestionsQuery();
+  const { data: purposes } = usePurposesQuery();
 
   return (
     <FormScreen
@@ -34,33 +32,21 @@ export function MeetupForm({ start, isMemoWanted }: Props): ReactNode {
       refusals={refusals}
       onSave={() => validate() && afterPhotos(submit)}
       banner={<PhotoBar tray={tray} isSaveWaiting={isWaiting} />}
+      opensAtEnd={focus === "photos"}
     >
-      <FriendsField
-        chosenIds={draft.friendIds}
-        isMissing={problems.friendIds !== undefined}
-        change={change}
-      />
-      <PurposeField chosenId={draft.purposeId} problem={problems.purposeId} change={change} />
-      <WhenFields
-        date={draft.date}
-        time={draft.time}
-        dateProblem={problems.date}
-        timeProblem={problems.time}
-        change={change}
-      />
-      <PlaceField place={draft.place} problem={problems.place} change={change} />
-      <PhotosField tray={tray} newMeetupDate={start.isNew ? draft.date : null} change={change} />
-      <TextField
-        // A reminder can be tapped while this editor is open, and only a new input takes focus.
-        key={String(isMemoWanted)}
-        label={text.editor.memo}
-        value={draft.memo}
-        limit={TEXT_LIMITS.memo}
-        error={problemMessage(text.problems.memo, problems.memo)}
-        onChangeText={(memo) => change({ memo })}
-        autoFocus={isMemoWanted}
-        multiline
-      />
+      {suggested && purposes && (
+        <MeetupFields
+          draft={draft}
+          problems={problems}
+          change={change}
+          suggested={suggested}
+          purposes={purposes}
+          offersHabits={offersHabits}
+          tray={tray}
+          isNew={start.isNew}
+          focus={focus}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -1,7 +1,8 @@
 import { TEXT_LIMITS, type Problem } from "@meetup/model";
 import { useState, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Chip } from "../../../components/Chip";
+import { Strip } from "../../../components/Strip";
 import { TextField } from "../../../components/TextField";
 import { usePlacesQuery } from "../../../state/queries/meetups";
 import { useText } from "../../../text/catalogue";
@@ -39,17 +40,11 @@ export function PlaceField({ place, problem, change }: Props): ReactNode {
         enterKeyHint="done"
       />
       {suggestions && suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.strip}
-          contentContainerStyle={styles.chips}
-        >
+        <Strip>
           {suggestions.map((known) => (
             <Chip key={known} label={known} onPress={() => enter(known, false)} />
           ))}
-        </ScrollView>
+        </Strip>
       )}
     </View>
   );
@@ -57,6 +52,4 @@ export function PlaceField({ place, problem, change }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.s },
-  strip: { marginHorizontal: -SPACE.l },
-  chips: { gap: SPACE.s, paddingHorizontal: SPACE.l },
 });

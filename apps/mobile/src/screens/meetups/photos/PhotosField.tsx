@@ -15,13 +15,14 @@ interface Props {
   tray: PhotoTray;
   /** Null for a saved meetup, which is never offered its first photo's date. */
   newMeetupDate: string | null;
+  isWanted: boolean;
   change: Change;
 }
 
-export function PhotosField({ tray, newMeetupDate, change }: Props): ReactNode {
+export function PhotosField({ tray, newMeetupDate, isWanted, change }: Props): ReactNode {
   const text = useText();
   const { tiles, isPicking, problems } = useSyncExternalStore(tray.subscribe, tray.state);
-  const { isDenied, addPhotos } = useAddPhotos(tray);
+  const { isDenied, addPhotos } = useAddPhotos(tray, isWanted);
   const { fieldDate, time } = useFormats();
   const takenAt = tiles[0]?.takenAt ?? null;
   const isOffered =

@@ -1,5 +1,5 @@
 import type { PhotoTray, PickedPhoto } from "@meetup/diary";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Keyboard } from "react-native";
 import { onForeground } from "../../../device/foreground";
 import { photoPermission, requestPhotoPermission } from "../../../device/photos/photo-permission";
@@ -12,7 +12,8 @@ interface AddPhotos {
   addPhotos(): void;
 }
 
-export function useAddPhotos(tray: PhotoTray): AddPhotos {
+/** With `isWanted`, the picker opens at once. */
+export function useAddPhotos(tray: PhotoTray, isWanted: boolean): AddPhotos {
   const text = useText();
   const [isDenied, setIsDenied] = useState(false);
 
@@ -32,12 +33,19 @@ export function useAddPhotos(tray: PhotoTray): AddPhotos {
     return isGranted ? pickPhotos(room, text.photos.unnamed) : [];
   }
 
-  return {
-    isDenied,
-    addPhotos: () => {
-      // The keyboard would cover the new tiles, or the banner.
-      Keyboard.dismiss();
-      void tray.addFrom(askAndPick);
-    },
-  };
+  function addPhotos(): void {
+    // The keyboard would cover the new tiles, or the banner.
+    Keyboard.dismiss();
+    void tray.addFrom(askAndPick);
+  }
+
+  const addAtOnce = useEffectEvent(addPhotos);
+  useEffect(() => {
+    if (!isWanted) return undefined;
+    // The form opens its tray after this effect.
+    const frame = requestAnimationFrame(() => addAtOnce());
+    return () => cancelAnimationFrame(frame);
+  }, [isWanted]);
+
+  return { isDenied, addPhotos };
 }

@@ -1,0 +1,41 @@
+import { isHabitOf, toggleHabit, type Habit, type MeetupPreset, type Purpose } from "@meetup/model";
+import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+import { Field } from "../../../components/Field";
+import { Strip } from "../../../components/Strip";
+import { useText } from "../../../text/catalogue";
+import { purposeName } from "../../../text/wording";
+import { HabitCard } from "./HabitCard";
+import type { Change } from "./use-meetup-form";
+
+interface Props extends Required<MeetupPreset> {
+  habits: readonly Habit[];
+  purposes: readonly Purpose[];
+  change: Change;
+}
+
+/** Of the window: the next card peeps out, however long a place is. */
+const MOST_SHARE = 0.7;
+
+/** "Same again". It stays as it is after a tap, so that nothing moves under the finger. */
+export function HabitsField({ habits, purposes, change, ...chosen }: Props): ReactNode {
+  const text = useText();
+  const { width } = useWindowDimensions();
+  const labelOf = (id: string): string => purposes.find((one) => one.id === id)?.label ?? "";
+  return (
+    <Field label={text.editor.sameAgain}>
+      <Strip>
+        {habits.map((habit, rank) => (
+          <HabitCard
+            key={rank}
+            habit={habit}
+            purpose={purposeName(text, habit.purposeId, labelOf(habit.purposeId))}
+            isOn={isHabitOf(chosen, habit)}
+            mostWidth={width * MOST_SHARE}
+            onPress={() => change((draft) => toggleHabit(draft, habit, habits))}
+          />
+        ))}
+      </Strip>
+    </Field>
+  );
+}
