@@ -15,6 +15,7 @@ export type Omission =
   | "noDate"
   | "extraCells"
   | "cancelled"
+  | "declined"
   | "notYetBegun"
   | "unreadable";
 

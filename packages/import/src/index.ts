@@ -9,7 +9,8 @@ export {
   type ParsedFile,
   type ZippedFile,
 } from "./formats.ts";
-export { collect, nameKey, type ImportFile } from "./plan/collect.ts";
+export { distinctNames, nameKey } from "./namesakes.ts";
+export { collect, type ImportFile } from "./plan/collect.ts";
 export { NO_CHOICES, type Choices, type Person } from "./plan/people.ts";
 export {
   planImport,

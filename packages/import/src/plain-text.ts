@@ -1,10 +1,12 @@
 import { Parser } from "htmlparser2";
-import { BLOCKS, HIDDEN, INLINE, MARKUP, TAG_START } from "./markup.ts";
+import { BLOCKS, HIDDEN, INLINE, MARKUP, TAG_END, TAG_START } from "./markup.ts";
 
 // As in "<mina@example.com>" or "a<b".
 const PLAIN_BRACKET = new RegExp(`<(?!${TAG_START})`, "gi");
+// As in "?a=1&region=2", where the parser would find a "®".
+const PLAIN_AMPERSAND = /&(?!#?\w+;)/g;
 // The parser's stack of open tags costs more the deeper it is, so tags that say nothing go first.
-const SILENT_TAG = new RegExp(`</?(?!(?:br|a|td)\\b)(?:${INLINE})(?:\\s[^<>]*)?/?>`, "gi");
+const SILENT_TAG = new RegExp(`</?(?!(?:br|a|td)\\b)(?:${INLINE})${TAG_END}`, "gi");
 const IS_BLOCK = new RegExp(`^(?:${BLOCKS})$`);
 const IS_HIDDEN = new RegExp(`^(?:${HIDDEN})$`);
 // Far more than a memo holds, so the rest would be shortened away in any case.
@@ -41,6 +43,12 @@ export function plainText(note: string): string {
       if (!/^(https?:|www\.)/.test(shown)) parts.push(` (${link.address})`);
     },
   });
-  parser.end(note.slice(0, MOST_MARKUP).replace(PLAIN_BRACKET, "&lt;").replace(SILENT_TAG, ""));
+  parser.end(
+    note
+      .slice(0, MOST_MARKUP)
+      .replace(PLAIN_AMPERSAND, "&amp;")
+      .replace(PLAIN_BRACKET, "&lt;")
+      .replace(SILENT_TAG, ""),
+  );
   return parts.join("").replaceAll("\u00a0", " ").trim() + note.slice(MOST_MARKUP);
 }

@@ -1,6 +1,12 @@
-import { dateKeyOf, fromUtcDate, toUtcDate, wallTimeAt, type TimeZone } from "@meetup/model";
+import {
+  dateKeyOf,
+  fromUtcDate,
+  remember,
+  toUtcDate,
+  wallTimeAt,
+  type TimeZone,
+} from "@meetup/model";
 import type { Present } from "./entry.ts";
-import { remember } from "./remember.ts";
 
 const WEEK_MS = 7 * 86_400_000;
 

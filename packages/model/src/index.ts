@@ -88,6 +88,8 @@ export { cursorAtMonth, MOST_UNFOLDED_PLANS, otherOrder, type Plans } from "./me
 export { byName, compareKeys, compareNames } from "./names.ts";
 export { PHOTO_LONG_EDGE, wallTimeOfExif, withItemAt } from "./photo-intake.ts";
 export { PHOTO_FOLDER, photoFileUri, type PhotoFormat } from "./photo-names.ts";
+export { remember } from "./remember.ts";
+export { fitted, shortened } from "./records/shorten.ts";
 export { createQueue, type Queue } from "./queue.ts";
 export { diaryRecordsSchema, type DiaryRecords } from "./records/diary-records.ts";
 export { timestampField } from "./records/fields.ts";

@@ -11,6 +11,8 @@ import {
   photoFileUri,
   PROFILE_ID,
   purposeSchema,
+  shortened,
+  TEXT_LIMITS,
   type Friend,
   type Meetup,
   type MeetupFriend,
@@ -25,21 +27,12 @@ export type Fields = Record<string, unknown>;
 export type Spares<Item> = (fields: Fields, now: string) => Record<keyof Item, unknown>;
 
 const NAMELESS = "?";
-/** No valid text is longer, in code units. */
-const LONGEST_TEXT = 100_000;
 
 const passes = (rule: z.ZodMiniType, value: unknown): boolean => rule.safeParse(value).success;
 
 /** As much of the text as the rule allows. */
-function shortened(rule: z.ZodMiniType, value: unknown, otherwise: string): string {
-  const letters = typeof value === "string" ? Array.from(value.trim().slice(0, LONGEST_TEXT)) : [];
-  let [fits, tooLong] = [0, letters.length + 1];
-  while (tooLong - fits > 1) {
-    const length = (fits + tooLong) >> 1;
-    if (passes(rule, letters.slice(0, length).join(""))) fits = length;
-    else tooLong = length;
-  }
-  return letters.slice(0, fits).join("") || otherwise;
+function kept(value: unknown, rule: z.ZodMiniType<string>, limit: number): string {
+  return typeof value === "string" ? shortened(value, "", rule, limit) : "";
 }
 
 /** The same for the same bad id, so that links still lead to it and a second restore adds nothing. */
@@ -52,24 +45,24 @@ function spareId(id: unknown): string | undefined {
 export const profileSpares: Spares<Profile> = ({ name }, now) => ({
   ...DEFAULT_PREFERENCES,
   id: PROFILE_ID,
-  name: shortened(friendSchema.shape.name, name, DEFAULT_PREFERENCES.name),
+  name: kept(name, friendSchema.shape.name, TEXT_LIMITS.name) || DEFAULT_PREFERENCES.name,
   createdAt: now,
 });
 
 export const friendSpares: Spares<Friend> = ({ id, name, note }, now) => ({
   ...NEW_FRIEND,
   id: spareId(id),
-  name: shortened(friendSchema.shape.name, name, NAMELESS),
+  name: kept(name, friendSchema.shape.name, TEXT_LIMITS.name) || NAMELESS,
   colorIndex: 0,
   faceIndex: 0,
-  note: shortened(friendSchema.shape.note, note, ""),
+  note: kept(note, friendSchema.shape.note, TEXT_LIMITS.note),
   createdAt: now,
   updatedAt: now,
 });
 
 export const purposeSpares: Spares<Purpose> = ({ id, label }) => ({
   id: spareId(id),
-  label: shortened(purposeSchema.shape.label, label, NAMELESS),
+  label: kept(label, purposeSchema.shape.label, TEXT_LIMITS.label) || NAMELESS,
   builtIn: false,
   sortOrder: 0,
 });
@@ -84,9 +77,9 @@ export const meetupSpares: Spares<Meetup> = (fields, now) => {
     id: spareId(fields.id),
     startAt,
     dateKey: startAt && dateKeyOf(startAt),
-    place: shortened(shape.place, fields.place, ""),
+    place: kept(fields.place, shape.place, TEXT_LIMITS.place),
     purposeId: OTHER_PURPOSE_ID,
-    memo: shortened(shape.memo, fields.memo, ""),
+    memo: kept(fields.memo, shape.memo, TEXT_LIMITS.memo),
     createdAt: now,
     updatedAt: now,
   };

@@ -26,3 +26,9 @@ export function createAttendeeNamer(
       .filter(({ address, hasDeclined }) => !hasDeclined && !owners.has(address))
       .map(({ address, name }) => name || (names.get(address) ?? nameInAddress(address)));
 }
+
+/** Google keeps the invitations that its user turned down. */
+export function wasDeclined({ attendees }: CalendarEvent, owners: ReadonlySet<string>): boolean {
+  const invited = attendees.filter(({ address }) => owners.has(address));
+  return invited.length > 0 && invited.every(({ hasDeclined }) => hasDeclined);
+}

@@ -39,6 +39,39 @@ test("a repeating event yields its days up to today, less the removed, moved and
   ).toEqual(["2026-12-10T21:30", "2026-12-22T12:00", "2027-01-02T21:30", "2027-01-21T21:30"]);
 });
 
+test("a change to an occurrence and all that follow moves, retitles or cancels each of them", async () => {
+  const onward = (day) => `RECURRENCE-ID;RANGE=THISANDFUTURE:${day}T190000`;
+  const { rows } = await preview(
+    calendarOf([
+      withMina("DTSTART:20240304T190000", "RRULE:FREQ=WEEKLY"),
+      withMina(onward("20240401"), "STATUS:CANCELLED"),
+      eventOf("UID:1", "SUMMARY:Mina late", onward("20240318"), "DTSTART:20240319T203000"),
+    ]),
+    { friends },
+  );
+  expect(rows.sort()).toEqual([
+    "2024-03-04T19:00 | Mina | Other |  | Mina",
+    "2024-03-11T19:00 | Mina | Other |  | Mina",
+    "2024-03-19T20:30 | Mina | Other |  | Mina late",
+    "2024-03-26T20:30 | Mina | Other |  | Mina late",
+  ]);
+});
+
+test("an invitation that the calendar's owner declined is listed, and is no meetup", async () => {
+  const answered = (day, answer) =>
+    withMina(`DTSTART:${day}T190000`, `ATTENDEE;PARTSTAT=${answer}:mailto:me@example.com`);
+  const { rows, counts } = await preview(
+    calendarOf([
+      "X-WR-CALNAME:me@example.com",
+      answered("20240304", "DECLINED"),
+      answered("20240305", "NEEDS-ACTION"),
+    ]),
+    { friends },
+  );
+  expect(rows).toEqual(["2024-03-05T19:00 | Mina | Other |  | Mina"]);
+  expect(counts).toEqual({ declined: 1 });
+});
+
 const OUTLOOK_ZONE = `BEGIN:VTIMEZONE
 TZID:Korea Standard Time
 BEGIN:STANDARD

@@ -1,4 +1,4 @@
-import { addDays, dateKeyOf, type WallTime } from "@meetup/model";
+import { addDays, dateKeyOf, groupBy, remember, type WallTime } from "@meetup/model";
 import { dayKey } from "../day-key.ts";
 import {
   BLANK_ENTRY,
@@ -12,10 +12,11 @@ import {
 } from "../entry.ts";
 import { plainText } from "../plain-text.ts";
 import { checkEntryCount, ImportError } from "../problems.ts";
-import { createAttendeeNamer } from "./attendees.ts";
+import { createAttendeeNamer, wasDeclined } from "./attendees.ts";
 import { blocksOf } from "./blocks.ts";
 import { parseEvent, type CalendarEvent } from "./event.ts";
 import { createExpander } from "./repeats.ts";
+import { followChanges } from "./series.ts";
 import { createZoneConverter, UTC, type Stamp } from "./zones.ts";
 
 // Parsing costs many times an event's length, and no real one comes near this.
@@ -49,15 +50,6 @@ function* parseAll(blocks: readonly string[]): Generator<LeftOut | null, Calenda
   return [...events.values()];
 }
 
-/** For each repeating event's id, the occurrences that were moved or cancelled. */
-function replacedIn(events: readonly CalendarEvent[]): Map<string, Stamp[]> {
-  const replaced = new Map<string, Stamp[]>();
-  for (const { uid, replaces } of events) {
-    if (replaces && !replaced.get(uid)?.push(replaces)) replaced.set(uid, [replaces]);
-  }
-  return replaced;
-}
-
 /** `calendars` are unfolded. */
 export function readCalendars(calendars: readonly string[], { today, fromUtc }: Present): Reader {
   const blocks: string[] = [];
@@ -72,50 +64,69 @@ export function readCalendars(calendars: readonly string[], { today, fromUtc }: 
   // In UTC, the device's today can run into tomorrow.
   const last = `${addDays(today, 1)}T23:59`;
 
-  function startAtOf({ zone, isWholeDay }: Stamp, time: WallTime): WallTime {
+  function startAtOf({ time, zone, isWholeDay }: Stamp): WallTime {
     if (isWholeDay) return `${dateKeyOf(time)}T${USUAL_TIME}`;
     return zone === UTC ? fromUtc(time) : time;
   }
 
+  function omissionOf(event: CalendarEvent): Omission | null {
+    if (event.isCancelled) return "cancelled";
+    return wasDeclined(event, owners) ? "declined" : null;
+  }
+
   function* read(): Generator<Entry | LeftOut | null> {
     const events = yield* parseAll(blocks);
-    const replaced = replacedIn(events);
+    const changesTo = groupBy(
+      events.filter(({ replaces }) => replaces),
+      ({ uid }) => uid,
+    );
     const namesOf = createAttendeeNamer(events, owners);
-    const expand = createExpander(createZoneConverter(zones));
+    const inZone = createZoneConverter(zones);
+    const expand = createExpander(inZone);
 
-    function* repeatsOf(
-      event: CalendarEvent,
-      start: Stamp,
-      entry: Entry,
-    ): Generator<Entry | LeftOut> {
-      const removed = [...event.removedDates, ...(replaced.get(event.uid) ?? [])];
+    function undated(event: CalendarEvent): Omit<Entry, "startAt"> {
+      const { title, location: place, categories: labels } = event;
+      const memo = joinLines(title.trim(), plainText(event.description));
+      return { ...BLANK_ENTRY, names: namesOf(event), title, labels, place, memo };
+    }
+
+    function* repeatsOf(series: CalendarEvent, first: Stamp): Generator<Entry | LeftOut> {
+      const changes = changesTo.get(series.uid) ?? [];
+      const removed = [
+        ...series.removedDates,
+        ...changes.flatMap(({ replaces }) => replaces ?? []),
+      ];
+      const entryOf = remember((event: CalendarEvent) =>
+        omissionOf(event) ? null : undated(event),
+      );
       try {
-        for (const time of expand(event, start, removed, last)) {
-          const startAt = startAtOf(start, time);
-          if (dateKeyOf(startAt) <= today) yield { ...entry, startAt };
+        const follow = followChanges(series, first, changes, inZone);
+        for (const time of expand(series, first, removed, last)) {
+          const { event, start } = follow(time);
+          const [entry, startAt] = [entryOf(event), startAtOf(start)];
+          if (entry && dateKeyOf(startAt) <= today) yield { ...entry, startAt };
         }
       } catch (error) {
         if (error instanceof ImportError) throw error;
-        yield leftOut("unreadable", entry.title, entry.startAt);
+        yield leftOut("unreadable", series.title, startAtOf(first));
       }
     }
 
     for (const event of events) {
-      const { title, location: place, categories: labels, replaces } = event;
+      const { title, replaces } = event;
       const start = event.start ?? replaces;
       if (!start || !isRealDay(start.time)) {
         yield leftOut("noDate", title);
         continue;
       }
-      const startAt = startAtOf(start, start.time);
-      const memo = joinLines(title.trim(), plainText(event.description));
-      const entry = { ...BLANK_ENTRY, startAt, names: namesOf(event), title, labels, place, memo };
+      const startAt = startAtOf(start);
+      const omission = omissionOf(event);
       const repeats = !replaces && event.rules.length + event.addedDates.length > 0;
-      if (event.isCancelled) yield leftOut("cancelled", title, startAt);
+      if (omission) yield leftOut(omission, title, startAt);
       else if ((repeats || replaces) && dateKeyOf(startAt) > today) {
         yield leftOut("notYetBegun", title, startAt);
-      } else if (repeats) yield* repeatsOf(event, start, entry);
-      else yield entry;
+      } else if (repeats) yield* repeatsOf(event, start);
+      else yield { ...undated(event), startAt };
     }
   }
 

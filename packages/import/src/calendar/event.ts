@@ -13,6 +13,8 @@ export interface CalendarEvent {
   start: Stamp | null;
   /** The occurrence of a repeating event that this one replaces. */
   replaces: Stamp | null;
+  /** Whether it changes all that follow in the same way. */
+  replacesLater: boolean;
   rules: ICAL.Recur[];
   addedDates: Stamp[];
   removedDates: Stamp[];
@@ -70,6 +72,7 @@ export function parseEvent(block: string): CalendarEvent {
     uid: "",
     start: null,
     replaces: null,
+    replacesLater: false,
     rules: [],
     addedDates: [],
     removedDates: [],
@@ -89,8 +92,10 @@ export function parseEvent(block: string): CalendarEvent {
     else if (name === "location") event.location = text;
     else if (name === "status") event.isCancelled = text.toUpperCase() === "CANCELLED";
     else if (name === "dtstart") event.start = stampsOf(property)[0] ?? null;
-    else if (name === "recurrence-id") event.replaces = stampsOf(property)[0] ?? null;
-    else if (name === "rrule") event.rules.push(...ruleOf(property));
+    else if (name === "recurrence-id") {
+      event.replaces = stampsOf(property)[0] ?? null;
+      event.replacesLater = textOf(property[1].range).toUpperCase() === "THISANDFUTURE";
+    } else if (name === "rrule") event.rules.push(...ruleOf(property));
     else if (name === "rdate") event.addedDates.push(...stampsOf(property));
     else if (name === "exdate") event.removedDates.push(...stampsOf(property));
     else if (name === "categories") event.categories.push(...property.slice(3).map(textOf));

@@ -1,6 +1,12 @@
-import { fromUtcDate, instantOf, toUtcDate, wallTimeAt, type WallTime } from "@meetup/model";
+import {
+  fromUtcDate,
+  instantOf,
+  remember,
+  toUtcDate,
+  wallTimeAt,
+  type WallTime,
+} from "@meetup/model";
 import ICAL from "ical.js";
-import { remember } from "../remember.ts";
 
 export const UTC = "UTC";
 

@@ -1,7 +1,7 @@
+import { remember } from "@meetup/model";
 import { BLANK_ENTRY, joinLines, USUAL_TIME, type Reader } from "../entry.ts";
 import { plainText } from "../plain-text.ts";
 import { checkedNameList } from "../problems.ts";
-import { remember } from "../remember.ts";
 import { readDate } from "../spreadsheet/dates.ts";
 import { settleDayOrder } from "../spreadsheet/day-order.ts";
 import type { Row, Table } from "../spreadsheet/table.ts";

@@ -1,14 +1,12 @@
-import { cleanLine, FIRST_YEAR, foldText, LAST_YEAR, yearOf, type WallSpan } from "@meetup/model";
+import { FIRST_YEAR, LAST_YEAR, remember, yearOf, type WallSpan } from "@meetup/model";
 import type { Entry, ImportKind, LeftOut, Reader } from "../entry.ts";
+import { nameKey, spellingOf, type Spelling } from "../namesakes.ts";
 import { checkEntryCount, checkSize, checkValues, ImportError } from "../problems.ts";
-import { remember } from "../remember.ts";
 import type { Sheet } from "../spreadsheet/layout.ts";
 import { wordsOf } from "../words.ts";
 import { createFitter } from "./fit.ts";
 
 export interface CollectedEntry extends Entry {
-  /** Keys of `ImportFile.names`. */
-  names: readonly string[];
   titleWords: readonly string[];
 }
 
@@ -19,34 +17,22 @@ export interface ImportFile {
   entries: readonly CollectedEntry[];
   leftOut: readonly LeftOut[];
   span: WallSpan | null;
-  /** As first written, by the key that ignores case and accents. */
-  names: ReadonlyMap<string, string>;
-  /** The title of each name's group, in the file's order of groups. */
+  /** For each of the entries' names, in the order in which they first appear. */
+  spellings: ReadonlyMap<string, Spelling | null>;
+  /** The title of each group by `nameKey`, in the file's order of groups. */
   groups: ReadonlyMap<string, string>;
 }
 
 const ENTRIES_PER_PAUSE = 500;
-// Nobody's name is longer, and cleaning a run of combining marks is slow.
-const LONGEST_NAME = 300;
 const LONGEST_TITLE = 1000;
-
-const cleanName = (name: string): string => cleanLine(name.slice(0, LONGEST_NAME));
-export const nameKey = (name: string): string => foldText(cleanName(name));
 
 /** It calls `pause` now and then, which can let the screen draw, or throw to cancel. */
 export async function collect(reader: Reader, pause: () => Promise<void>): Promise<ImportFile> {
   const entries: CollectedEntry[] = [];
   const leftOut: LeftOut[] = [];
-  const names = new Map<string, string>();
+  const spellings = new Map<string, Spelling | null>();
   const fit = createFitter(reader.kind);
   const wordsIn = remember((title: string) => wordsOf(title.slice(0, LONGEST_TITLE)));
-  const keyOf = remember((name: string) => {
-    const key = nameKey(name);
-    // People write a dash or a question mark for nobody.
-    if (/^[\s\-–—?.]*$/.test(key)) return "";
-    if (!names.has(key)) checkEntryCount(names.set(key, cleanName(name)).size);
-    return key;
-  });
 
   let span: WallSpan | null = null;
   let [steps, characters, nameCount] = [0, 0, 0];
@@ -62,8 +48,10 @@ export async function collect(reader: Reader, pause: () => Promise<void>): Promi
       const { startAt, memo, place, title } = entry;
       checkSize((characters += memo.length + place.length));
       checkValues((nameCount += entry.names.length));
-      const keys = [...new Set(entry.names.map(keyOf))].filter(Boolean);
-      entries.push({ ...entry, names: keys, titleWords: wordsIn(title) });
+      for (const name of entry.names) {
+        if (!spellings.has(name)) checkEntryCount(spellings.set(name, spellingOf(name)).size);
+      }
+      entries.push({ ...entry, titleWords: wordsIn(title) });
       span ??= { from: startAt, to: startAt };
       if (startAt < span.from) span.from = startAt;
       if (startAt > span.to) span.to = startAt;
@@ -76,5 +64,13 @@ export async function collect(reader: Reader, pause: () => Promise<void>): Promi
       members.map((name) => [nameKey(name), title] as const),
     ),
   );
-  return { kind: reader.kind, sheet: reader.sheet ?? null, entries, leftOut, span, names, groups };
+  return {
+    kind: reader.kind,
+    sheet: reader.sheet ?? null,
+    entries,
+    leftOut,
+    span,
+    spellings,
+    groups,
+  };
 }

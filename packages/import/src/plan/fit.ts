@@ -1,41 +1,17 @@
 // Brings an entry within a meetup's limits, and notes each thing that it changes.
 
-import { meetupSchema, PHOTO_LIMIT, purposeSchema, TEXT_LIMITS } from "@meetup/model";
-import { splitGraphemes } from "unicode-segmenter/grapheme";
-import type { z } from "zod/mini";
+import {
+  fitted,
+  meetupSchema,
+  PHOTO_LIMIT,
+  purposeSchema,
+  remember,
+  shortened,
+  TEXT_LIMITS,
+} from "@meetup/model";
 import { joinLines, type Change, type Entry, type ImportKind } from "../entry.ts";
-import { remember } from "../remember.ts";
 
 const ELLIPSIS = "…";
-// No character that people use is longer, so text beyond this can't be part of a fitting start.
-const UNITS_PER_CHARACTER = 16;
-
-/** The clean text, or null if it is too long. */
-export function fitted(text: string, field: z.ZodMiniType<string>, limit: number): string | null {
-  if (text.length > limit * UNITS_PER_CHARACTER * 10) return null;
-  const { data, error } = field.safeParse(text);
-  return data ?? (error?.issues.some(({ message }) => message === "tooLong") ? null : "");
-}
-
-/** As much of `text` as fits with `ending` after it. */
-export function shortened(
-  text: string,
-  ending: string,
-  field: z.ZodMiniType<string>,
-  limit: number,
-): string {
-  const start = text.trimStart().slice(0, limit * UNITS_PER_CHARACTER);
-  const characters: string[] = [];
-  const room = limit - [...splitGraphemes(ending)].length;
-  for (const character of splitGraphemes(start)) {
-    if (characters.length >= room) break;
-    characters.push(character);
-  }
-  for (let count = characters.length; ; count = Math.floor(count / 2)) {
-    const result = fitted(characters.slice(0, count).join("").trimEnd() + ending, field, limit);
-    if (result !== null || count === 0) return result ?? "";
-  }
-}
 
 export function createFitter(kind: ImportKind): (entry: Entry) => Entry {
   const { place: placeField, memo: memoField } = meetupSchema.shape;

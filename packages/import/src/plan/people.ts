@@ -1,16 +1,18 @@
 import {
   COLOR_COUNT,
   FACE_COUNT,
+  fitted,
   friendSchema,
   newCharacter,
+  shortened,
   TEXT_LIMITS,
   type Friend,
   type Look,
   type Problem,
 } from "@meetup/model";
+import { createFriendFinder, nameKey, withNumber, type Spelling } from "../namesakes.ts";
 import { createPhraseFinder } from "../words.ts";
-import { nameKey, type CollectedEntry, type ImportFile } from "./collect.ts";
-import { fitted, shortened } from "./fit.ts";
+import type { CollectedEntry, ImportFile } from "./collect.ts";
 
 /** What the user has said about the people of a file. The keys are `Person.key`. */
 export interface Choices {
@@ -31,6 +33,8 @@ export interface Person {
   written: string;
   /** As the diary will have it. */
   name: string;
+  /** Among namesakes, if the file tells them apart. */
+  number: number | null;
   /** Equal for people who become the same friend. */
   identity: string;
   isTooLong: boolean;
@@ -55,16 +59,6 @@ export interface People {
 
 const fittedName = (name: string): string | null =>
   fitted(name, friendSchema.shape.name, TEXT_LIMITS.name);
-
-/** Of namesakes, one who is not archived, and then the one spelled exactly so. */
-function friendFinder(friends: readonly Friend[]): (name: string) => Friend | undefined {
-  const ordered = [...friends]
-    .reverse()
-    .sort((a, b) => Number(!a.archivedAt) - Number(!b.archivedAt));
-  const byName = new Map(ordered.map((friend) => [friend.name, friend]));
-  const byKey = new Map(ordered.map((friend) => [nameKey(friend.name), friend]));
-  return (name) => byName.get(name) ?? byKey.get(nameKey(name));
-}
 
 /** Two long names that start alike must stay two people. */
 function nameShortener(taken: Iterable<string>): (name: string) => string {
@@ -101,36 +95,53 @@ function giveLooks(people: readonly Person[], friends: readonly Look[], { ticks 
 }
 
 export function findPeople(file: ImportFile, friends: readonly Friend[], choices: Choices): People {
-  const findFriend = friendFinder(friends);
-  const shorten = nameShortener(file.names.keys());
+  const { find, needsSpelling } = createFriendFinder(friends);
+  const isCalendar = file.kind === "calendar";
   const added = new Set(choices.added.map(nameKey));
-  const inTitles =
-    file.kind === "calendar" ? [...friends.map(({ name }) => name), ...choices.added] : [];
-  const names = new Map([...inTitles.map((name) => [nameKey(name), name] as const), ...file.names]);
+
+  // The spellings of a name are one person. A title's words are folded, so a calendar's always are.
+  const keys = new Map<string, string>();
+  const names = new Map<string, Spelling>();
+  for (const [text, spelling] of file.spellings) {
+    if (!spelling) continue;
+    const { written, folded, number } = spelling;
+    const isApart = !isCalendar && (number !== null || needsSpelling(spelling));
+    const key = isApart ? withNumber(written, number ?? "") : folded;
+    keys.set(text, key);
+    if (!names.has(key)) names.set(key, spelling);
+  }
+  const shorten = nameShortener(names.keys());
+  const inTitles = (isCalendar ? [...friends.map(({ name }) => name), ...choices.added] : []).map(
+    (written): [string, Spelling] => {
+      const folded = nameKey(written);
+      return [folded, { written, folded, number: null }];
+    },
+  );
 
   const byKey = new Map<string, Person>();
-  for (const [key, written] of names) {
+  for (const [key, { written, folded, number }] of new Map([...inTitles, ...names])) {
     const whole = fittedName(written);
     if (whole === "") continue;
     const short = whole ?? shorten(written);
     const wanted = choices.edits.get(key) ?? short;
     const valid = wanted === whole ? whole : fittedName(wanted);
-    const friend = findFriend(valid || short);
+    const friend = find(valid || short, number);
     const name = friend?.name ?? (valid || short);
     const isTickedByDefault =
-      file.kind === "spreadsheet" || added.has(key) || Boolean(findFriend(short));
+      file.kind === "spreadsheet" || added.has(key) || Boolean(find(short, number));
     byKey.set(key, {
       key,
       written,
       name,
-      identity: nameKey(name),
+      number,
+      identity: friend?.id ?? (number ? key : nameKey(name)),
       isTooLong: whole === null,
       problem: valid === null ? "tooLong" : valid === "" ? "required" : null,
       friendId: friend?.id ?? null,
       look: friend ? { colorIndex: friend.colorIndex, faceIndex: friend.faceIndex } : null,
       isTicked: choices.ticks.get(key) ?? isTickedByDefault,
       isTickedByDefault,
-      group: file.groups.get(key) ?? null,
+      group: file.groups.get(folded) ?? null,
       entryCount: 0,
     });
   }
@@ -138,16 +149,17 @@ export function findPeople(file: ImportFile, friends: readonly Friend[], choices
   // Attendees are looked for too. They are friends after one import, and a second must agree.
   const everyone = [...byKey.values()];
   const findInTitle = createPhraseFinder(
-    file.kind !== "calendar"
+    !isCalendar
       ? []
       : (["written", "name"] as const).flatMap((form) =>
           everyone.map((each) => [each[form], each] as const),
         ),
   );
-  function castOf({ names: keys, titleWords }: CollectedEntry): Person[] {
-    const listed = keys.map((key) => byKey.get(key)).filter((person) => person !== undefined);
-    const cast =
-      titleWords.length > 0 ? [...new Set([...listed, ...findInTitle(titleWords)])] : listed;
+  function castOf(entry: CollectedEntry): Person[] {
+    const listed = entry.names.map((text) => byKey.get(keys.get(text) ?? ""));
+    const cast = [...new Set([...listed, ...findInTitle(entry.titleWords)])].filter(
+      (person) => person !== undefined,
+    );
     for (const person of cast) person.entryCount += 1;
     return cast;
   }

@@ -18,6 +18,18 @@ test("a name matches a friend whatever its case and accents, and new people look
   expect(new Set(friends.map(({ look }) => look.faceIndex)).size).toBe(3);
 });
 
+test("friends whom only an accent tells apart each keep their own meetups", async () => {
+  const { meetups } = await preview(sheet("Hùng", "Hưng", "Hưng & Hùng", "hung"), {
+    friends: [friendCalled("Hùng"), friendCalled("Hưng")],
+  });
+  expect(meetups.map(({ friends }) => friends.map(({ friendId }) => friendId).join())).toEqual([
+    "id of Hùng",
+    "id of Hưng",
+    "id of Hưng,id of Hùng",
+    "id of Hùng",
+  ]);
+});
+
 test("long names stay apart when shortened, and can be edited, also into a friend's", async () => {
   const text = sheet("Christopher Alexander Smith", "Christopher Alexander Jones");
   const { people } = await preview(text);

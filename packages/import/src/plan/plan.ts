@@ -1,7 +1,7 @@
-import type { Friend, WallTime } from "@meetup/model";
+import { remember, type Friend, type WallTime } from "@meetup/model";
 import type { Change, Entry, Mention, Omission } from "../entry.ts";
-import { remember } from "../remember.ts";
-import { nameKey, type ImportFile } from "./collect.ts";
+import { nameKey } from "../namesakes.ts";
+import type { ImportFile } from "./collect.ts";
 import { findPeople, type Choices, type Person } from "./people.ts";
 import { createPurposeChooser, type KnownPurpose, type PlannedPurpose } from "./purposes.ts";
 
@@ -33,15 +33,18 @@ export interface ImportPlan {
   remarks: Map<Remark, Mention[]>;
 }
 
-// By name, as a file can't tell namesakes apart.
-const signatureOf = (startAt: WallTime, identities: Iterable<string>): string =>
-  `${startAt}\n${[...identities].sort().join("\n")}`;
+// By name, as most files can't tell namesakes apart.
+const signatureOf = (startAt: WallTime, nameKeys: readonly string[]): string =>
+  `${startAt}\n${[...new Set(nameKeys)].sort().join("\n")}`;
 
 function signaturesOf({ friends, meetups }: DiaryFacts): Set<string> {
-  const identities = new Map(friends.map(({ id, name }) => [id, nameKey(name)]));
+  const nameKeys = new Map(friends.map(({ id, name }) => [id, nameKey(name)]));
   return new Set(
     meetups.map(({ startAt, friendIds }) =>
-      signatureOf(startAt, new Set(friendIds.map((id) => identities.get(id) ?? id))),
+      signatureOf(
+        startAt,
+        friendIds.map((id) => nameKeys.get(id) ?? id),
+      ),
     ),
   );
 }
@@ -50,10 +53,11 @@ function signaturesOf({ friends, meetups }: DiaryFacts): Set<string> {
 export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices): ImportPlan {
   const { people, casts } = findPeople(file, diary.friends, choices);
   const ticked = people.filter(({ isTicked }) => isTicked);
-  const tickedKeys = new Set(ticked.map(({ key }) => key));
+  const tickedKeys = new Set(ticked.map(({ written }) => nameKey(written)));
   const byIdentity = new Map([...ticked].reverse().map((person) => [person.identity, person]));
   const isPerson = remember((label: string) => tickedKeys.has(nameKey(label)));
   const purposeOf = createPurposeChooser(file.kind, diary.purposes, isPerson);
+  const keyOf = remember(({ name }: Person) => nameKey(name));
   const inDiary = signaturesOf(diary);
 
   const remarks = new Map<Remark, Mention[]>();
@@ -72,8 +76,7 @@ export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices
     }
     if (cast.size === 0 && !entry.friendsRemoved) return note("nobody", entry);
     const meetup = { entry, friends: [...cast], purpose: purposeOf(entry) };
-    const identities = meetup.friends.map(({ identity }) => identity);
-    if (inDiary.size > 0 && inDiary.has(signatureOf(entry.startAt, identities))) {
+    if (inDiary.size > 0 && inDiary.has(signatureOf(entry.startAt, meetup.friends.map(keyOf)))) {
       return note("alreadyHere", entry);
     }
     meetups.push(meetup);

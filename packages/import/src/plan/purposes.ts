@@ -1,6 +1,5 @@
-import { caseless, foldText, OTHER_PURPOSE_ID, type Purpose } from "@meetup/model";
+import { caseless, foldText, OTHER_PURPOSE_ID, remember, type Purpose } from "@meetup/model";
 import type { ImportKind } from "../entry.ts";
-import { remember } from "../remember.ts";
 import { createPhraseFinder } from "../words.ts";
 import type { CollectedEntry } from "./collect.ts";
 

@@ -1,12 +1,12 @@
 import {
   dateKeyOf,
   NEW_FRIEND,
+  remember,
   type DiaryRecords,
   type Friend,
   type Meetup,
   type MeetupFriend,
 } from "@meetup/model";
-import { remember } from "../remember.ts";
 import type { Person } from "./people.ts";
 import type { ImportPlan } from "./plan.ts";
 import type { PlannedPurpose } from "./purposes.ts";
@@ -29,13 +29,14 @@ export function recordsOf(plan: ImportPlan, { newId, now, firstSortOrder }: Stam
   const friendIdOf = remember(({ friendId }: Person) => friendId ?? newId());
   const purposeIdOf = remember(({ id }: PlannedPurpose) => id ?? newId());
   const timestampAfter = remember((ms: number) => new Date(now + ms).toISOString());
-  const stamps = { createdAt: timestampAfter(0), updatedAt: timestampAfter(0) };
 
   const friends = plan.friends.flatMap((person): Friend[] => {
-    const { name, look, friendId } = person;
+    const { name, number, look, friendId } = person;
+    // Namesakes are numbered from the oldest, so the next import agrees with this one.
+    const createdAt = timestampAfter(number ?? 0);
     return friendId || !look
       ? []
-      : [{ ...NEW_FRIEND, id: friendIdOf(person), name, ...look, ...stamps }];
+      : [{ ...NEW_FRIEND, id: friendIdOf(person), name, ...look, createdAt, updatedAt: createdAt }];
   });
   const purposes = plan.newPurposes.map((purpose, index) => ({
     id: purposeIdOf(purpose),

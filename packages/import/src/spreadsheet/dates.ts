@@ -28,7 +28,7 @@ const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:[t ](\d\d):?(\d\d)(?::?\d\d)?(z?))?$/;
 const SERIAL = /^(\d{5})(?:[.,](\d+))?$/;
 const NUMERIC = /(?<![\d:])(\d{1,4})\s*([-./년年])\s*(\d{1,2})\s*[-./월月]\s*(\d{1,4})(?![\d:])/;
 const CLOCK =
-  /(?<!\d)\d{1,2}(?::\d\d(?::\d\d(?:\.\d+)?)?|(?=\s*[ap]\.?m\b))(?:\s*[ap]\.?\s?m\b)?(?:\s*(?:z|utc|gmt)\b)?(?:\s*[+-]\d\d:?\d\d)?/;
+  /(?<!\d)\d{1,2}(?::\d\d(?::\d\d(?:\.\d+)?)?|(?=\s*[ap]\.?m\b))(?:\s*[ap]\.?\s?m\b)?(?:\s*\(?(?:z|utc|gmt)\b)?(?:\s*[+-]\d{1,2}(?::?\d\d)?)?/;
 const SERIAL_ZERO = "1899-12-30";
 
 function certain(day: DateKey | null, rest = ""): WrittenDate | null {
@@ -73,6 +73,8 @@ export function readDate(cell: string): WrittenDate | null {
     ? cell
     : cell
         .normalize("NFKC")
+        // Notion writes a span so.
+        .replace(/→.*/, "")
         .trim()
         .toLowerCase()
         .replace(/[‐-―−]/g, "-");

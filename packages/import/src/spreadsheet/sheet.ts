@@ -1,3 +1,4 @@
+import { remember } from "@meetup/model";
 import {
   BLANK_ENTRY,
   joinLines,
@@ -8,7 +9,6 @@ import {
   type Reader,
 } from "../entry.ts";
 import { checkedNameList } from "../problems.ts";
-import { remember } from "../remember.ts";
 import type { ColumnRole } from "../vocabulary.ts";
 import { FRIENDS_REMOVED, namesInCell, textOfCell } from "./cells.ts";
 import { readDate, type WrittenDate } from "./dates.ts";

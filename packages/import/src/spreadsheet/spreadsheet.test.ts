@@ -67,6 +67,8 @@ test.each([
   ["3/25/2024 7:30 PM", ""],
   ["March 25, 2024 at 7:30 pm", ""],
   ["Mon Mar 25 2024 19:30:00 GMT+0900", ""],
+  ["March 25, 2024 7:30 PM (GMT+9) → 9:00 PM", ""],
+  ["March 26, 2024 2:30 AM (UTC)", ""],
   ["45376.8125", ""],
   ...["7:30 PM", "7:30pm", "7:30\u202fp. m.", "19.30", "19h30", "1930", "0.8125", "오후 7:30"]
     .concat("오후 7시 30분", "19:30:00", "7:30-9pm", "19:30 – 21:00", "1899-12-30 19:30:00")
@@ -79,6 +81,7 @@ test.each([
   ["12 am", "00:00"],
   ["12:15 PM", "12:15"],
   ["11-1pm", "11:00"],
+  ["11:00 am until 1:00 pm", "11:00"],
   ["noon", "12:00"],
   ["7:30 in the evening", "19:30"],
   ["7", "18:00 unreadTime"],
@@ -139,6 +142,17 @@ test("a row with an unquoted comma is listed, and not read askew", async () => {
   const { rows, remarks } = await preview("Date,Who,Where\n2024-03-05,Mina, Joon,Park");
   expect(rows).toEqual([]);
   expect(remarks.get("extraCells")).toMatchObject([{ row: 2 }]);
+});
+
+test.each([
+  ["We saw <A Quiet Place>", "We saw <A Quiet Place>"],
+  [
+    "<p class=x><I Am Sam><br />example.com?a=1&region=2</p>",
+    "<I Am Sam>\nexample.com?a=1&region=2",
+  ],
+])("text that only looks like HTML is kept: %s", async (cell, memo) => {
+  const { meetups } = await preview(`Date,Who,Notes\n2024-03-05,Mina,${cell}`);
+  expect(meetups[0].entry.memo).toBe(memo);
 });
 
 test("a quote in a TSV may be the writer's own", async () => {

@@ -14,8 +14,8 @@ const DAY_FRACTION = /^0?[.,]\d+$/;
 const WITH_COLON = /(?<!\d)(\d{1,2}):(\d\d)(?!\d)/;
 // 7 pm, 19.30, 19h30, 1930, 7시 30분
 const WITHOUT_COLON = /^\D*(\d{1,2}?)(?:[.h시]?\s*(\d\d))?(?:\.\d\d)?\D*$/;
-const RANGE = /\s*(?:[-–—~]|\bto\b)\s*(?=\d)/;
-const UTC = /\d\s*(?:[ap]m\s*)?(?:z|utc|gmt)\b(?!\s*[+-]\d)/;
+const RANGE = /\s*(?:[-–—~]|\b(?:to|till?|until|hasta)\b)\s*(?=\d)/;
+const UTC = /\d\s*(?:[ap]m\s*)?\(?(?:z|utc|gmt)\b(?!\s*[+-]\d)/;
 
 export interface TimeOfDay {
   /** `HH:mm`. */

@@ -1,7 +1,7 @@
-import type { OpenImport } from "@meetup/diary";
+import type { BackupSource, OpenImport } from "@meetup/diary";
 import { ImportError, type ImportProblem, type SheetLayout } from "@meetup/import";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { noteFailure, noting } from "../../device/failures/failure-log";
 import { startRestore } from "../../state/backup-jobs";
 import { useAppDispatch } from "../../state/hooks";
@@ -24,12 +24,16 @@ export function useImportFile(): Reading & { correct(layout: SheetLayout): Promi
   const [reading, setReading] = useState<Reading>({});
   const corrections = useRef(0);
 
+  // The file can be taken only once, so a change of language must not read it again.
+  const read = useEffectEvent((source: BackupSource, signal: AbortSignal) =>
+    dispatch(readImport(source, text, signal)),
+  );
   useEffect(() => {
     const source = dispatch(takePickedFile());
     if (!source) return undefined;
     const controller = new AbortController();
     let isOurs = true;
-    dispatch(readImport(source, text, controller.signal)).then(
+    read(source, controller.signal).then(
       (opened) => {
         if (controller.signal.aborted) return;
         if (opened) return setReading({ opened });
@@ -43,7 +47,7 @@ export function useImportFile(): Reading & { correct(layout: SheetLayout): Promi
       controller.abort();
       if (isOurs) source.close().catch(noting("import"));
     };
-  }, [dispatch, navigation, text]);
+  }, [dispatch, navigation]);
 
   async function correct(layout: SheetLayout): Promise<void> {
     corrections.current += 1;

@@ -34,6 +34,7 @@ const remarks: Record<Remark, (count: number) => string> = {
   noDate: (n) => `${entriesHave(n)} no date that can be read ${andLeftOut(n)}`,
   extraCells: (n) => `${entriesHave(n)} more cells than there are columns ${andLeftOut(n)}`,
   cancelled: (n) => `${entries(n)} ${plural(n, "was", "were")} cancelled ${andLeftOut(n)}`,
+  declined: (n) => `${entries(n)} ${plural(n, "was", "were")} declined by you ${andLeftOut(n)}`,
   notYetBegun: (n) =>
     `${entries(n)} ${plural(n, "repeats", "repeat")} only after today ${andLeftOut(n)}`,
   unreadable: (n) => `${entries(n)} couldn't be read ${andLeftOut(n)}`,

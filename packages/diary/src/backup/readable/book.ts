@@ -2,6 +2,7 @@ import {
   byName,
   groupBy,
   monthKeyOf,
+  remember,
   timeOfDayOf,
   toUtcDate,
   type DiaryContents,
@@ -22,33 +23,17 @@ const ENTITIES: Record<string, string> = { "&": "&amp;", "<": "&lt;", '"': "&quo
 
 const escaped = (text: string): string => text.replace(/[&<"]/g, (mark) => ENTITIES[mark] ?? "");
 
-/** Formatting a date is slow on a phone, so each part is formatted once for each `keyOf`. */
-function once<Value>(
-  keyOf: (value: Value) => string | number,
-  write: (value: Value) => string,
-): (value: Value) => string {
-  const written = new Map<string | number, string>();
-  return (value) => {
-    const key = keyOf(value);
-    let text = written.get(key);
-    if (text === undefined) written.set(key, (text = write(value)));
-    return text;
-  };
-}
-
 function articleWriter(
   style: BookStyle,
   face: (look: Look | null) => string,
 ): (page: Page) => string {
-  const weekday = once((time: WallTime) => toUtcDate(time).getUTCDay(), style.weekday);
-  const clock = once(timeOfDayOf, style.time);
-  const purposeName = once<Page["purpose"]>(
-    ({ id }) => id,
-    (each) => escaped(style.purposeName(each)),
-  );
-  const tag = once<Friend | null>(
-    (friend) => friend?.id ?? "",
-    (friend) => `<span>${face(friend)}${escaped(friend?.name ?? style.friendRemoved)}</span>`,
+  // Formatting a date is slow on a phone.
+  const weekday = remember(style.weekday, (time) => toUtcDate(time).getUTCDay());
+  const clock = remember(style.time, timeOfDayOf);
+  const purposeName = remember((purpose: Page["purpose"]) => escaped(style.purposeName(purpose)));
+  const tag = remember(
+    (friend: Friend | null) =>
+      `<span>${face(friend)}${escaped(friend?.name ?? style.friendRemoved)}</span>`,
   );
   const image = ({ fileUri, width, height }: Photo, at: number, all: Photo[]): string =>
     `<a href="${escaped(fileUri)}"><img loading="lazy" src="${escaped(fileUri)}" width="${width}" height="${height}" alt="${escaped(style.photo(at, all.length))}"></a>`;
@@ -71,13 +56,13 @@ export function bookOf(
   style: BookStyle,
 ): string {
   const symbols: string[] = [];
-  const face = once<Look | null>(
-    (look) => `${look?.colorIndex} ${look?.faceIndex}`,
-    (look) => {
+  const face = remember(
+    (look: Look | null) => {
       const id = `f${symbols.length}`;
       symbols.push(`<symbol id="${id}" viewBox="0 0 48 48">${style.drawFace(look)}</symbol>`);
       return `<svg><use href="#${id}"/></svg>`;
     },
+    (look) => `${look?.colorIndex} ${look?.faceIndex}`,
   );
   const article = articleWriter(style, face);
   const years = [...groupBy(pages, ({ meetup }) => meetup.startAt.slice(0, 4))];

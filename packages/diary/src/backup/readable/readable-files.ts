@@ -12,5 +12,5 @@ export function* readableFiles(
 ): Generator<[name: string, bytes: Uint8Array]> {
   const pages = pagesOf(contents);
   yield [BOOK, new TextEncoder().encode(bookOf(contents, pages, madeAt, style))];
-  yield [MEETUPS_CSV, new TextEncoder().encode(meetupsCsv(pages, style))];
+  yield [MEETUPS_CSV, new TextEncoder().encode(meetupsCsv(contents.friends, pages, style))];
 }

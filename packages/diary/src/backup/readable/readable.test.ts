@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, unzipSync } from "fflate";
 import * as fc from "fast-check";
 import { randomUUID } from "node:crypto";
-import { cleanLine, foldText } from "@meetup/model";
+import { cleanLine } from "@meetup/model";
 import { expect, test } from "vitest";
 import { rezip, smallDiaryWithBackup, stateOf } from "../../../testing/backup-helpers.ts";
 import { importInto } from "../../../testing/imports.ts";
@@ -28,12 +28,11 @@ const awkward = fc
     { maxLength: 2 },
   )
   .chain((start) => fc.constantFrom("", "x", " y", "=1").map((end) => start.join("") + end));
-// A file can't tell a name of only dashes from a dash that stands for nobody.
-const line = awkward.map(cleanLine).filter((text) => /[^\s-]/.test(text));
+const line = awkward.map(cleanLine).filter(Boolean);
 
 test("meetups.csv imports again to the same meetups, and no cell starts a formula", async () => {
   const diaries = fc.record({
-    names: fc.uniqueArray(line, { selector: foldText, maxLength: 3 }),
+    names: fc.array(fc.oneof(line, fc.constantFrom("Mina", "Mína", "-")), { maxLength: 3 }),
     label: line,
     texts: fc.array(fc.record({ place: awkward, memo: awkward }), { minLength: 1, maxLength: 4 }),
   });
@@ -57,6 +56,23 @@ test("meetups.csv imports again to the same meetups, and no cell starts a formul
     }),
     { seed: 1, numRuns: 60 },
   );
+});
+
+test("namesakes stay two people through meetups.csv, also in a later import", async () => {
+  const [phone, other] = [await openTestDiary(), await openTestDiary()];
+  const first = await phone.addFriend("Mina");
+  phone.clock.advanceMinutes(1);
+  const second = await phone.addFriend("Mina");
+  await phone.addMeetup("2026-03-04T10:00", [second]);
+  await phone.addMeetup("2026-03-05T10:00", [first]);
+  await importInto(other.diary, await fileOf(phone, "meetups.csv"));
+  await phone.addMeetup("2026-03-06T10:00", [second]);
+  await importInto(other.diary, await fileOf(phone, "meetups.csv"));
+
+  const { friends, meetupFriends } = await stateOf(other);
+  const [a, b] = friends.map(({ id }) => id);
+  expect(friends.map(({ name }) => name)).toEqual(["Mina", "Mina"]);
+  expect(meetupFriends.map(({ friendId }) => friendId)).toEqual([b, a, b]);
 });
 
 test("the book has a section for each year, shows the user's text as text, and only photos that it has", async () => {
