@@ -42,7 +42,7 @@ const useStyles = themedStyles((palette) => ({
     padding: SPACE.xs,
     overflow: "hidden",
     borderRadius: RADIUS.round,
-    backgroundColor: palette.divider,
+    backgroundColor: palette.outline,
     fontSize: 12,
     textAlign: "center",
   },
