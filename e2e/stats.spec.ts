@@ -85,8 +85,9 @@ test.describe("in Vietnamese, with long names", () => {
     const friends = ["W".repeat(20), "Bartholomew Kingsley", "Jo"];
     const meetups = Array.from({ length: 11 }, (_, n) => ({
       startAt: `2026-10-${10 + n}T10:00`,
-      friends: friends.slice(0, 1 + (n % 3)),
+      friends: [...friends.slice(0, 1 + (n % 3)), `Pal ${n}`],
     }));
+    meetups.push({ startAt: "2025-01-01T10:00", friends: ["Jo"] });
     await openApp(page, { diary: { meetups } });
     await tap(page, /show the year/);
     await tap(page, "Previous year");
@@ -101,6 +102,10 @@ test.describe("in Vietnamese, with long names", () => {
     expect(name.isCut).toBe(false);
     expect(count.left - name.right).toBeGreaterThanOrEqual(4);
     expect([name.isOnDisc, count.isOnDisc]).toEqual([false, true]);
+
+    await control(page, /^Pal 1, /).scrollIntoViewIfNeeded();
+    await tap(page, "Pal 9, 1 meetup");
+    await expect(control(page, /10, 1 meetup in 2026/)).toBeVisible();
 
     await tap(page, "Close");
     await tap(page, "Stats", "tab");

@@ -39,5 +39,5 @@ export function LegendEntry({ friend, rank, onOpen }: Props): ReactNode {
 const styles = StyleSheet.create({
   entry: { flexDirection: "row", alignItems: "center", gap: SPACE.s - 2 },
   rank: { flexShrink: 0, minWidth: 19, textAlign: "right" },
-  name: { flex: 1, textAlign: "left" },
+  name: { flex: 1, minWidth: 0, textAlign: "left" },
 });

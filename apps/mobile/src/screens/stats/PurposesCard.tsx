@@ -59,7 +59,7 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.xs,
     paddingBottom: SPACE.m,
   },
-  label: { flex: 1, textAlign: "left" },
+  label: { flex: 1, minWidth: 0, textAlign: "left" },
   labelAbove: { width: "100%", textAlign: "left" },
   percent: { minWidth: TOUCH - SPACE.xs, textAlign: "right" },
   track: { width: "100%", borderRadius: RADIUS.round, backgroundColor: palette.selection },
