@@ -37,6 +37,14 @@ test.each(["fa-IR", "th-TH"])(
   },
 );
 
+test("a numbered month is only its number under a narrow bar", () => {
+  expect(["ko-KR", "ja-JP", "es-ES"].map((tag) => formatsIn(tag).monthLetter("2027-12"))).toEqual([
+    "12",
+    "12",
+    "D",
+  ]);
+});
+
 test("only a right-to-left date is set apart from the sentence around it", () => {
   expect(formatsIn("he-IL").monthTitle("2027-01")).toBe("\u200e\u2067ינואר 2027\u2069");
   expect(formatsIn("en-US").monthTitle("2027-01")).toBe("January 2027");

@@ -69,7 +69,7 @@ export async function openDiary(device: Device): Promise<Diary> {
     }),
     device.shelf.read(UNFINISHED_REPAIR).catch(device.noting("launch")),
   ]);
-  const repository = await openRepository(connection, timestamp());
+  const repository = await openRepository(connection, timestamp(), undefined, device.builtInNames);
   const photoRemover = createPhotoRemover(repository, device);
   const context: Context = { ...device, repository, photoRemover, timestamp };
   const repair =

@@ -79,6 +79,8 @@ export interface Device {
   photoFiles: PhotoFiles;
   reminders: Reminders;
   reminderText(place: string): string;
+  /** What the built-in purposes are shown as, in their order. Empty leaves their stored labels. */
+  builtInNames(): readonly string[];
   /** Asked for at each backup. */
   bookStyle(): BookStyle;
   /** Epoch milliseconds. */

@@ -55,14 +55,10 @@ describe("a search", () => {
 });
 
 test("a built-in purpose is found by the name that it is shown under, and no other", async () => {
-  const { diary, addMeetup } = await openTestDiary();
+  const { diary, addMeetup } = await openTestDiary({ builtInNames: ["식사", "커피"] });
   await addMeetup("2027-01-01T10:00", [], { purposeId: purposeId("Coffee") });
-  const count = async (search) =>
-    (await diary.meetups.list({ order: "newest", search, builtInNames: ["식사", "커피"] }, null))
-      .length;
-  expect(await Promise.all(["커피", "컾", "ㅋㅍ", "식사", "coffee"].map(count))).toEqual([
-    1, 1, 1, 0, 0,
-  ]);
+  const counts = ["커피", "컾", "ㅋㅍ", "식사", "coffee"].map(diary.meetups.countMatches);
+  expect(await Promise.all(counts)).toEqual([1, 1, 1, 0, 0]);
 });
 
 test("places are suggested at every step of typing Korean, and by their initials", async () => {

@@ -47,6 +47,7 @@ export function diskDevice(folder: string): Device {
     photoFiles: diskPhotoFiles(folder),
     reminders: createMemoryReminders(clock),
     reminderText: (place) => `Memo for ${place}`,
+    builtInNames: () => [],
     bookStyle: () => PLAIN_BOOK,
     clock,
     timeZone: () => "UTC",

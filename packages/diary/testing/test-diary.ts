@@ -37,6 +37,7 @@ export function purposeId(label: string): string {
 export async function openTestDiary({
   now = "2027-01-21T12:00",
   path = ":memory:",
+  builtInNames = [] as string[],
 } = {}): Promise<TestDiary> {
   const clock = createTestClock(now);
   const connection = connectToSqlite(path);
@@ -49,6 +50,7 @@ export async function openTestDiary({
     photoFiles,
     reminders,
     reminderText: (place) => `Memo for ${place}`,
+    builtInNames: () => builtInNames,
     bookStyle: () => PLAIN_BOOK,
     clock: clock.now,
     timeZone: clock.zone,

@@ -53,8 +53,6 @@ export type ListOrder = "newest" | "oldest";
 export interface MeetupFilter {
   order: ListOrder;
   search?: string;
-  /** What the built-in purposes are shown as, in their order. A search finds them by these. */
-  builtInNames?: readonly string[];
   friendId?: string;
   purposeId?: string;
   span?: WallSpan;

@@ -16,7 +16,7 @@ import {
   toSummary,
   type SummaryRow,
 } from "./meetup-columns.ts";
-import { selectMeetups } from "./meetup-filter.ts";
+import { selectMeetups, type BuiltInNames } from "./meetup-filter.ts";
 import { onlyRow } from "./sql.ts";
 
 /** What stands around the rows of the Meetups list. Each of these is one query. */
@@ -55,7 +55,7 @@ const MEMORY = `
     WHERE link.meetupId = m.id AND f.archivedAt IS NOT NULL)
   ORDER BY coverUri IS NULL, m.memo = '', m.startAt DESC, m.createdAt, m.id LIMIT 1`;
 
-export function createBrowsingReads(db: Database): BrowsingReads {
+export function createBrowsingReads(db: Database, builtInNames: BuiltInNames): BrowsingReads {
   return {
     plans: async (now) => {
       const rows = await db.read((sql) => sql.all<PlanRow>(PLANS, [now]));
@@ -70,19 +70,19 @@ export function createBrowsingReads(db: Database): BrowsingReads {
       return row ? toSummary(row) : null;
     },
     months: async (search) => {
-      const { conditions, params } = selectMeetups({ search });
+      const { conditions, params } = selectMeetups({ search }, builtInNames);
       const query = `SELECT DISTINCT substr(m.startAt, 1, 7) AS month FROM meetups m
         WHERE ${conditions.join(" AND ")} ORDER BY month`;
       const rows = await db.read((sql) => sql.all<{ month: MonthKey }>(query, params));
       return rows.map(({ month }) => month);
     },
     countMatches: async (search) => {
-      const { conditions, params } = selectMeetups({ search });
+      const { conditions, params } = selectMeetups({ search }, builtInNames);
       const query = `SELECT count(*) AS count FROM meetups m WHERE ${conditions.join(" AND ")}`;
       return (await db.read((sql) => onlyRow<{ count: number }>(sql, query, params))).count;
     },
     isHiddenBy: async (search, id) => {
-      const { conditions, params, bind } = selectMeetups({ search });
+      const { conditions, params, bind } = selectMeetups({ search }, builtInNames);
       const query = `SELECT 1 FROM meetups m
         WHERE m.id = ${bind(id)} AND NOT (${conditions.join(" AND ")})`;
       return (await db.read((sql) => sql.all(query, params))).length > 0;

@@ -19,9 +19,12 @@ export interface Selection {
   bind(this: void, value: SqlValue): string;
 }
 
+/** What the built-in purposes are shown as, in their order. A search finds them by these. */
+export type BuiltInNames = () => readonly string[];
+
 const YEAR = /^\d{4}$/;
 
-function builtInIdsWith(word: string, names: readonly string[] = []): string {
+function builtInIdsWith(word: string, names: readonly string[]): string {
   return BUILT_IN_PURPOSES.filter(({ label }, index) =>
     matchesSearch(names[index] ?? label, [word]),
   )
@@ -39,8 +42,11 @@ function matchesWord(word: string, builtInIds: string): string {
       SELECT 1 FROM meetupFriends WHERE meetupId = m.id AND +friendId IN (${friendIds})))`;
 }
 
-export function selectMeetups(filter: Omit<MeetupFilter, "order">): Selection {
-  const { search = "", builtInNames, friendId, purposeId, span, foldsPlansAt } = filter;
+export function selectMeetups(
+  filter: Omit<MeetupFilter, "order">,
+  builtInNames: BuiltInNames,
+): Selection {
+  const { search = "", friendId, purposeId, span, foldsPlansAt } = filter;
   const params: SqlValue[] = [];
   const bind = (value: SqlValue): string => `?${params.push(value)}`;
 
@@ -54,7 +60,7 @@ export function selectMeetups(filter: Omit<MeetupFilter, "order">): Selection {
   const words = searchWords(search).map((word) => {
     const bound = bind(word);
     const inYear = YEAR.test(word) ? `substr(m.startAt, 1, 4) = ${bound} OR ` : "";
-    const builtInIds = bind(builtInIdsWith(word, builtInNames));
+    const builtInIds = bind(builtInIdsWith(word, builtInNames()));
     conditions.push(`(${inYear}${matchesWord(bound, builtInIds)})`);
     return bound;
   });

@@ -6,7 +6,7 @@ import {
   type MeetupSummary,
 } from "@meetup/model";
 import { SUMMARY_COLUMNS, toSummary, type SummaryRow } from "./meetup-columns.ts";
-import { selectMeetups } from "./meetup-filter.ts";
+import { selectMeetups, type BuiltInNames } from "./meetup-filter.ts";
 import type { Sql } from "./sql.ts";
 
 export const PAGE_SIZE = 30;
@@ -14,11 +14,12 @@ export const PAGE_SIZE = 30;
 /** A page starts at a key, not an offset, so the last page of ten years costs what the first does. */
 export async function readMeetupPage(
   sql: Sql,
+  builtInNames: BuiltInNames,
   filter: MeetupFilter,
   after: MeetupCursor | null,
   limit = PAGE_SIZE,
 ): Promise<MeetupSummary[]> {
-  const { source, time, conditions, words, params, bind } = selectMeetups(filter);
+  const { source, time, conditions, words, params, bind } = selectMeetups(filter, builtInNames);
   const [direction, beyond] = filter.order === "newest" ? ["DESC", "<"] : ["ASC", ">"];
   if (after) {
     const cursor = [after.startAt, after.createdAt, after.id].map(bind).join(", ");

@@ -23,6 +23,7 @@ import {
   toSummary,
   type SummaryRow,
 } from "./meetup-columns.ts";
+import type { BuiltInNames } from "./meetup-filter.ts";
 import { readMeetupPage } from "./meetup-pages.ts";
 import { onlyRow } from "./sql.ts";
 import { readLatest, readPlaces } from "./suggestions.ts";
@@ -62,10 +63,11 @@ const ACTIVITY = `
 type DetailRow = Omit<MeetupDetail, "friends" | "photos"> & { friends: string; photos: string };
 type MarkRow = { startAt: WallTime; hasPhotos: number; friends: string };
 
-export function createMeetupReads(db: Database): MeetupReads {
+export function createMeetupReads(db: Database, builtInNames: BuiltInNames): MeetupReads {
   return {
-    ...createBrowsingReads(db),
-    list: (filter, after, limit) => db.read((sql) => readMeetupPage(sql, filter, after, limit)),
+    ...createBrowsingReads(db, builtInNames),
+    list: (filter, after, limit) =>
+      db.read((sql) => readMeetupPage(sql, builtInNames, filter, after, limit)),
     get: async (id) => {
       const [row] = await db.read((sql) => sql.all<DetailRow>(DETAIL, [id]));
       if (!row) return null;

@@ -16,6 +16,7 @@ import { asOpenError } from "./errors.ts";
 import { createFriendStore, type FriendStore } from "./friends.ts";
 import { createImportStore, type ImportStore } from "./imports.ts";
 import { checkIntegrity } from "./integrity.ts";
+import type { BuiltInNames } from "./meetup-filter.ts";
 import { createMeetupReads, type MeetupReads } from "./meetup-reads.ts";
 import { createMeetupWrites, type MeetupWrites } from "./meetup-writes.ts";
 import { MIGRATIONS, type Migration } from "./migrations/index.ts";
@@ -82,13 +83,14 @@ export async function openRepository(
   connection: SqlConnection,
   openedAt: string,
   migrations: readonly Migration[] = MIGRATIONS,
+  builtInNames: BuiltInNames = () => [],
 ): Promise<Repository> {
   const db = createDatabase(await prepared(connection, migrations, openedAt));
   return {
     profile: createProfileStore(db),
     friends: createFriendStore(db),
     purposes: createPurposeStore(db),
-    meetups: { ...createMeetupReads(db), ...createMeetupWrites(db) },
+    meetups: { ...createMeetupReads(db, builtInNames), ...createMeetupWrites(db) },
     drafts: createDraftStore(db),
     photos: createPhotoStore(db),
     albums: createAlbumReads(db),

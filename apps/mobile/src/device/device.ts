@@ -20,6 +20,7 @@ export function createDevice({ name, photoRoot }: StoragePlace, text: () => Cata
     photoFiles: createPhotoFiles(photoRoot),
     reminders: createReminders(name, () => text().reminders.channel),
     reminderText: (place) => text().reminders.body(place),
+    builtInNames: () => text().purposes.names,
     bookStyle: () => bookStyleOf(text()),
     clock: () => Date.now(),
     timeZone: readTimeZone,

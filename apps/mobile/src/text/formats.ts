@@ -40,7 +40,7 @@ export interface Formats {
   monthTitle: Format;
   /** Jan */
   shortMonth: Format;
-  /** J */
+  /** J, or where months are numbered, the bare number */
   monthLetter: Format;
   /** Tuesday */
   weekday: Format;
@@ -104,6 +104,8 @@ export function createFormats(locale: Region): Formats {
     return (time, today) => (yearOf(time) === yearOf(today) ? thisYear : otherYear)(time);
   }
 
+  const narrowMonth = format({ month: "narrow" });
+
   return {
     locale,
     time: format({ hour: "numeric", minute: "2-digit", hourCycle }),
@@ -115,7 +117,7 @@ export function createFormats(locale: Region): Formats {
     shortDayNear: near("short"),
     monthTitle: format({ year: "numeric", month: "long" }),
     shortMonth: format({ month: "short" }),
-    monthLetter: format({ month: "narrow" }),
+    monthLetter: (time) => narrowMonth(time).replace(/^(\d+)\D+$/, "$1"),
     weekday: format({ weekday: "long" }),
     shortWeekday: format({ weekday: "short" }),
     weekdayLetter: format({ weekday: "narrow" }),

@@ -49,6 +49,10 @@ export function storedName(text: Catalogue, name: string): string {
   return name === text.friends.me ? DEFAULT_PREFERENCES.name : name;
 }
 
+/** For a date that stands as a heading: many languages write their months in lower case. */
+export const capitalised = (date: string): string =>
+  date.replace(/^[a-zà-ӿ]/, (letter) => letter.toUpperCase());
+
 /** The message under a field, from its entry in `text.problems`. */
 export function problemMessage(
   messages: Partial<Record<Problem, string>> & { invalid: string },

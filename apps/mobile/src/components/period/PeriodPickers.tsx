@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useToday } from "../../state/hooks";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
+import { capitalised } from "../../text/wording";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 import { CHOICE_HEIGHT, PeriodChoice } from "./PeriodChoice";
@@ -44,7 +45,7 @@ export function MonthPicker({ years, month, isOffered, onChoose, onClose }: Mont
         {months.map((choice) => (
           <PeriodChoice
             key={choice}
-            title={shortMonth(choice)}
+            title={capitalised(shortMonth(choice))}
             label={monthTitle(choice)}
             isChosen={choice === month}
             isPresent={choice === thisMonth}

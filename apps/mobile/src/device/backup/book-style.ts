@@ -2,7 +2,7 @@ import type { BookStyle } from "@meetup/diary";
 import { DEFAULT_PREFERENCES, type Look } from "@meetup/model";
 import type { Catalogue } from "../../text/catalogue";
 import { createFormats } from "../../text/formats";
-import { meetupTitle, purposeName } from "../../text/wording";
+import { capitalised, meetupTitle, purposeName } from "../../text/wording";
 import { artOf, INK, LINE_WIDTH } from "../../theme/character-art";
 import { readLocale } from "../locale";
 
@@ -26,7 +26,7 @@ export function bookStyleOf(text: Catalogue): BookStyle {
     purposeName: ({ id, label }) => purposeName(text, id, label),
     untitled: ({ id, label }, friends) =>
       meetupTitle(text, { place: "", purposeId: id, purposeLabel: label, friends }),
-    month: formats.monthTitle,
+    month: (month) => capitalised(formats.monthTitle(month)),
     weekday: formats.shortWeekday,
     time: formats.time,
     drawFace,

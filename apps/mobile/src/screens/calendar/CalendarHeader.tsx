@@ -7,6 +7,7 @@ import { stepMonth } from "../../state/calendar";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
+import { capitalised } from "../../text/wording";
 import { TYPE } from "../../theme/tokens";
 import { SettingsButton } from "./SettingsButton";
 import { TitleButton } from "./TitleButton";
@@ -21,7 +22,7 @@ function MonthTitle(): ReactNode {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const month = useAppSelector(({ calendar }) => calendar.month);
-  const title = useFormats().monthTitle(month);
+  const title = capitalised(useFormats().monthTitle(month));
   const letters = Math.max(title.length, LONGEST_ENGLISH_TITLE);
   const fitting = Math.floor((width - CONTROLS_WIDTH) / (letters * LETTER_WIDTH));
   return (

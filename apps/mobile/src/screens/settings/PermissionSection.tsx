@@ -26,7 +26,9 @@ function PermissionRow({ title, permission, onAsk }: RowProps): ReactNode {
     <SettingsRow
       title={title}
       detail={status}
-      label={action && [title, status, action.name].filter(Boolean).join(", ")}
+      label={
+        action && text.writing.series(status ? [title, status, action.name] : [title, action.name])
+      }
       onPress={action?.run}
       trailing={
         action && (

@@ -14,7 +14,10 @@ export function PurposeSection({ purposes }: { purposes: readonly Purpose[] }): 
 
   return (
     <SettingsSection title={text.purposes.title}>
-      <SettingsRow title={text.purposes.builtIn} detail={text.purposes.names.join(", ")} />
+      <SettingsRow
+        title={text.purposes.builtIn}
+        detail={text.writing.series(text.purposes.names)}
+      />
       {purposes
         .filter(({ builtIn }) => !builtIn)
         .map(({ id, label }) => (

@@ -29,7 +29,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
         <Page>
           <BackupSection />
           <SettingsRow
-            label={`${myName(text, profile.name)}, ${text.friends.myCharacter}`}
+            label={text.writing.series([myName(text, profile.name), text.friends.myCharacter])}
             title={myName(text, profile.name)}
             detail={text.friends.myCharacter}
             isWritten

@@ -20,6 +20,7 @@ import { Touch } from "../../components/Touch";
 import { useAppDispatch, useAppSelector, useToday } from "../../state/hooks";
 import { periodChosen } from "../../state/stats";
 import { useText } from "../../text/catalogue";
+import { capitalised } from "../../text/wording";
 import { SPACE } from "../../theme/tokens";
 import { StepButton } from "./StepButton";
 import { usePeriodName } from "./use-period-name";
@@ -35,7 +36,7 @@ export function PeriodBar({ shown, earliest }: Props): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
   const today = useToday();
-  const name = usePeriodName(shown);
+  const name = capitalised(usePeriodName(shown));
   const [isPicking, setIsPicking] = useState(false);
   // Quick taps step on from the last choice, whether or not it has been read.
   const choice = useAppSelector((state) => state.statsPeriod);

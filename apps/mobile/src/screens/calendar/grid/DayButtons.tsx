@@ -40,7 +40,7 @@ function notesOn(
   const aria = { "aria-current": isToday && "date", "aria-pressed": isSelected || undefined };
   return {
     ...aria,
-    accessibilityHint: hints.filter(Boolean).join(", "),
+    accessibilityHint: text.writing.series(hints.filter((hint) => hint !== false)),
     accessibilityState: { selected: isSelected },
   };
 }

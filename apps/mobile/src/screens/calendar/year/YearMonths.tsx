@@ -17,6 +17,7 @@ import { useColumns } from "../../../components/use-columns";
 import { useToday } from "../../../state/hooks";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
+import { capitalised } from "../../../text/wording";
 import { roughWidth } from "../../../theme/text-width";
 import { usePalette } from "../../../theme/theme";
 import { READING_WIDTH, SPACE, TYPE } from "../../../theme/tokens";
@@ -41,7 +42,7 @@ export function YearMonths({ review, spotlightId, onChoose }: Props): ReactNode 
   const window = useWindowDimensions();
   const named = monthsOfYear(review, spotlightId).map((own) => ({
     ...own,
-    name: shortMonth(own.month),
+    name: capitalised(shortMonth(own.month)),
   }));
 
   // Three across, or two where long names or large text need the room.

@@ -6,7 +6,7 @@ import { Text } from "../../../components/Text";
 import { useIsPlanned } from "../../../state/hooks";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
-import { meetupTitle, purposeName } from "../../../text/wording";
+import { capitalised, meetupTitle, purposeName } from "../../../text/wording";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import { useOpenFriend } from "../../friends/use-open-friend";
@@ -24,13 +24,13 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
   const { fullDate, time } = useFormats();
   const { width } = useFriendColumns();
   const isPlanned = useIsPlanned(startAt);
+  const when = [capitalised(fullDate(startAt)), time(startAt)];
 
   return (
     <>
       <View style={styles.heading}>
         <Text kind="caption" tone="secondary">
-          {`${fullDate(startAt)} · ${time(startAt)}`}
-          {place === "" && ` · ${text.meetups.noPlace}`}
+          {text.writing.line(place === "" ? [...when, text.meetups.noPlace] : when)}
         </Text>
         <Text role="heading" aria-level={2} kind="title" selectable>
           {meetupTitle(text, meetup)}

@@ -6,6 +6,7 @@ import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
+import { capitalised } from "../../../text/wording";
 import { themedStyles } from "../../../theme/theme";
 import { SPACE } from "../../../theme/tokens";
 
@@ -18,7 +19,7 @@ interface Props {
 export function MonthHeading({ month, onPress }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
-  const title = useFormats().monthTitle(month);
+  const title = capitalised(useFormats().monthTitle(month));
   if (!onPress) {
     return (
       <Text role="heading" aria-level={2} kind="label" tone="secondary" style={styles.plain}>
