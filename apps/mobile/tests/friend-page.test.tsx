@@ -142,7 +142,12 @@ async function queriesFor(size, photoCount) {
   // Reminders and the sweep come a second after launch.
   await settle();
   const counts = [];
-  for (const name of [`${size} meetups with Mina`, `All ${photoCount} photos`, /^Open photo 2,/])
+  const [meetupsShown, photosShown] = [size, photoCount].map((n) => n.toLocaleString("en-US"));
+  for (const name of [
+    `${meetupsShown} meetups with Mina`,
+    `All ${photosShown} photos`,
+    /^Open photo 2,/,
+  ])
     counts.push((await database.statementsDuring(() => press(name))).length);
   await killApp();
   return counts;

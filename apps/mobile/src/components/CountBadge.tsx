@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useText } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { CHIP_TEXT_SCALE } from "./FriendChip";
@@ -7,9 +8,10 @@ import { Text } from "./Text";
 /** A count on a disc, so that it can't be read as part of the name, date or rank beside it. */
 export function CountBadge({ count }: { count: number }): ReactNode {
   const styles = useStyles();
+  const text = useText();
   return (
     <Text kind="tab" maxFontSizeMultiplier={CHIP_TEXT_SCALE} style={styles.badge}>
-      {count}
+      {text.writing.figure(count)}
     </Text>
   );
 }

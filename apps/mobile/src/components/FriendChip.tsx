@@ -1,6 +1,7 @@
 import type { FriendFace } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useText } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { Character } from "./Character";
@@ -23,6 +24,7 @@ interface Props extends Pick<PressProps, "onPress" | "accessibilityHint"> {
 /** A face, a name and a count, in a pill. */
 export function FriendChip({ friend, count, isOn, isDashed, ...touch }: Props): ReactNode {
   const styles = useStyles();
+  const text = useText();
   return (
     <Touch
       {...touch}
@@ -47,7 +49,7 @@ export function FriendChip({ friend, count, isOn, isDashed, ...touch }: Props): 
             tone="secondary"
             maxFontSizeMultiplier={CHIP_TEXT_SCALE}
           >
-            {count}
+            {typeof count === "string" ? count : text.writing.figure(count)}
           </Text>
         )}
       </View>

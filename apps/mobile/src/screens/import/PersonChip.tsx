@@ -9,7 +9,7 @@ import { RADIUS, SPACE } from "../../theme/tokens";
 
 export function PersonChip({ person, onPress }: { person: Person; onPress(): void }): ReactNode {
   const styles = useStyles();
-  const { importing } = useText();
+  const { importing, writing } = useText();
   const { isTicked, look, entryCount } = person;
   const name = person.isTooLong ? person.written : person.name;
   return (
@@ -30,7 +30,7 @@ export function PersonChip({ person, onPress }: { person: Person; onPress(): voi
         {name}
       </Text>
       <Text kind="caption" tone="secondary">
-        {entryCount}
+        {writing.figure(entryCount)}
       </Text>
     </Touch>
   );

@@ -47,7 +47,7 @@ export function BarGraph({ title, bars, briefOf, chosen }: Props): ReactNode {
   const full = bars.map(({ tick }) => tick);
   const ticks = placeTicks(full, briefOf, slot, fontSize);
   const lines = ticks.some((tick) => tick.line > 0) ? 2 : 1;
-  const counts = bars.map(({ count }) => `${count ?? 0}`);
+  const counts = bars.map(({ count }) => text.writing.figure(count ?? 0));
   const countSpacing = spacingOf(counts, slot, fontSize);
   const spoken = bars.filter(({ count }) => count !== null);
 

@@ -56,7 +56,7 @@ export function FriendBubble({ bubble, rank, onOpen }: Props): ReactNode {
       )}
       {radius >= COUNT_FROM && (
         <Text kind="label" numberOfLines={1} allowFontScaling={false} style={line}>
-          {friend.meetupCount}
+          {text.writing.figure(friend.meetupCount)}
         </Text>
       )}
     </Press>

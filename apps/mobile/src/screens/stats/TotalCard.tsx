@@ -30,7 +30,10 @@ function Graph({ stats: { period, months, days } }: { stats: Stats }): ReactNode
 export function TotalCard({ stats }: { stats: Stats }): ReactNode {
   const text = useText();
   return (
-    <StatsCard title={text.stats.total} aside={<Text kind="title">{stats.total}</Text>}>
+    <StatsCard
+      title={text.stats.total}
+      aside={<Text kind="title">{text.writing.figure(stats.total)}</Text>}
+    >
       <Graph stats={stats} />
     </StatsCard>
   );

@@ -1,8 +1,8 @@
-import { photoCount } from "./grammar";
+import { figure, photoCount } from "./grammar";
 
 export const album = {
   heading: "Photos",
-  all: (count: number): string => `All ${count}`,
+  all: (count: number): string => `All ${figure(count)}`,
   allName: (count: number): string => `All ${photoCount(count)}`,
   ofFriend: (name: string): string => `Photos with ${name}`,
   ofYear: (year: number): string => `Photos of ${year}`,

@@ -1,6 +1,6 @@
 import type { BackupReport, RestoreSummary } from "@meetup/diary";
 import { causeOf } from "./backup-problems";
-import { friendCount, listOf, meetupCount, photoCount, plural } from "./grammar";
+import { figure, friendCount, listOf, meetupCount, photoCount, plural } from "./grammar";
 
 function additions({ meetups, friends, photos, purposes }: RestoreSummary): string {
   return listOf(
@@ -14,9 +14,9 @@ function additions({ meetups, friends, photos, purposes }: RestoreSummary): stri
 }
 
 const lostPhotos = (count: number): string =>
-  plural(count, "1 missing or damaged photo", `${count} missing or damaged photos`);
+  plural(count, "1 missing or damaged photo", `${figure(count)} missing or damaged photos`);
 const differences = (count: number): string =>
-  plural(count, "1 difference", `${count} differences`);
+  plural(count, "1 difference", `${figure(count)} differences`);
 
 export const backup = {
   section: "Backup",
@@ -32,10 +32,14 @@ export const backup = {
     plural(
       count,
       "1 meetup is newer than your last backup",
-      `${count} meetups are newer than your last backup`,
+      `${figure(count)} meetups are newer than your last backup`,
     ),
   unsavedMeetups: (count: number): string =>
-    plural(count, "1 meetup is only on this device", `${count} meetups are only on this device`),
+    plural(
+      count,
+      "1 meetup is only on this device",
+      `${figure(count)} meetups are only on this device`,
+    ),
   /** What the mark on the gear means. */
   hasReport: "The backup has something to report",
   due: "Time to back up",
@@ -76,7 +80,7 @@ export const backup = {
     plural(
       count,
       "1 photo has no file in the backup, and shows as a placeholder.",
-      `${count} photos have no file in the backup, and show as placeholders.`,
+      `${figure(count)} photos have no file in the backup, and show as placeholders.`,
     ),
   cause: causeOf,
   restoreFaults: {

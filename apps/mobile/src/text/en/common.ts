@@ -1,4 +1,5 @@
 import type { Question } from "../shapes";
+import { figure } from "./grammar";
 
 export const common = {
   back: "Back",
@@ -13,7 +14,7 @@ export const common = {
   close: "Close",
   openSettings: "Open settings",
   editWholeText: "Edit the whole text",
-  showMore: (count: number): string => `Show more (${count})`,
+  showMore: (count: number): string => `Show more (${figure(count)})`,
   discardQuestion: {
     title: "Discard your changes?",
     message: "They haven't been saved.",

@@ -1,5 +1,5 @@
 import type { Flaw } from "@meetup/diary";
-import { plural } from "./grammar";
+import { figure, plural } from "./grammar";
 
 function subjectOf({ kind, name }: Flaw, date: string | null): string {
   const quoted = name === "" ? "" : ` “${name}”`;
@@ -31,21 +31,21 @@ export const flaws = {
       plural(
         count,
         "1 photo is missing from this device or unreadable, so it isn't in the backup.",
-        `${count} photos are missing from this device or unreadable, so they aren't in the backup.`,
+        `${figure(count)} photos are missing from this device or unreadable, so they aren't in the backup.`,
       ),
     damaged: (count: number): string =>
       plural(
         count,
         "1 photo is damaged, and is in the backup as it is.",
-        `${count} photos are damaged, and are in the backup as they are.`,
+        `${figure(count)} photos are damaged, and are in the backup as they are.`,
       ),
     repaired: (count: number): string =>
-      plural(count, "1 record had to be repaired.", `${count} records had to be repaired.`),
+      plural(count, "1 record had to be repaired.", `${figure(count)} records had to be repaired.`),
     leftOut: (count: number): string =>
       plural(
         count,
         "1 record is beyond repair, and is left out.",
-        `${count} records are beyond repair, and are left out.`,
+        `${figure(count)} records are beyond repair, and are left out.`,
       ),
   },
   keepEarlier: "Keep your earlier backups: restoring one can bring these back.",

@@ -1,4 +1,4 @@
-import { meetupCount, plural } from "./grammar";
+import { figure, meetupCount, plural } from "./grammar";
 
 export const friendPage = {
   open: (name: string, count: number): string => `${meetupCount(count)} with ${name}`,
@@ -6,7 +6,7 @@ export const friendPage = {
     `No. ${rank}, ${name}, ${meetupCount(count)}`,
   count: meetupCount,
   since: (count: number, month: string): string =>
-    plural(count, `1 meetup, in ${month}`, `${count} meetups since ${month}`),
+    plural(count, `1 meetup, in ${month}`, `${figure(count)} meetups since ${month}`),
   archived: "Archived",
   empty: (name: string): string => `Your meetups with ${name} will be here.`,
   /** `day` is a weekday or a date. */

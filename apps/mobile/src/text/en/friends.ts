@@ -1,6 +1,6 @@
 import type { Names, Question } from "../shapes";
 import { common, question } from "./common";
-import { plural } from "./grammar";
+import { figure, plural } from "./grammar";
 
 const ARCHIVE = "Archive";
 
@@ -9,7 +9,7 @@ function whatStays(name: string, count: number): string {
   return plural(
     count,
     `${name} is in 1 meetup. It stays in your diary, without ${name}.`,
-    `${name} is in ${count} meetups. They stay in your diary, without ${name}.`,
+    `${name} is in ${figure(count)} meetups. They stay in your diary, without ${name}.`,
   );
 }
 
@@ -30,10 +30,10 @@ export const friends = {
   everyone: "Everyone",
   archive: ARCHIVE,
   unarchive: "Unarchive",
-  archivedCount: (count: number): string => `Archived (${count})`,
+  archivedCount: (count: number): string => `Archived (${figure(count)})`,
   addHint: "Press Return after each name, or paste a list.",
   added: (last: string, others: number): string =>
-    others === 0 ? `Added ${last}` : `Added ${last} and ${others} more`,
+    others === 0 ? `Added ${last}` : `Added ${last} and ${figure(others)} more`,
   newTitle: "New friend",
   editTitle: "Edit friend",
   myCharacter: "My character",

@@ -1,10 +1,10 @@
 import type { ImportKind, ImportProblem, Remark } from "@meetup/import";
 import { PHOTO_LIMIT, TEXT_LIMITS } from "@meetup/model";
-import { listOf, meetupCount, photoCount, plural } from "./grammar";
+import { figure, listOf, meetupCount, photoCount, plural } from "./grammar";
 
-const entries = (count: number): string => plural(count, "1 entry", `${count} entries`);
+const entries = (count: number): string => plural(count, "1 entry", `${figure(count)} entries`);
 const entriesHave = (count: number): string =>
-  plural(count, "1 entry has", `${count} entries have`);
+  plural(count, "1 entry has", `${figure(count)} entries have`);
 const andLeftOut = (count: number): string => plural(count, "and is left out", "and are left out");
 
 const SOURCES: Record<ImportKind, string> = {
@@ -107,13 +107,13 @@ export const importing = {
       [
         meetupCount(meetups),
         photos > 0 && photoCount(photos),
-        friends > 0 && plural(friends, "1 new friend", `${friends} new friends`),
-        purposes > 0 && plural(purposes, "1 new purpose", `${purposes} new purposes`),
+        friends > 0 && plural(friends, "1 new friend", `${figure(friends)} new friends`),
+        purposes > 0 && plural(purposes, "1 new purpose", `${figure(purposes)} new purposes`),
       ].filter((part) => part !== false),
     )}.`,
   alreadyFriends: (names: readonly string[]): string =>
     names.length > 3
-      ? `${names.length} of your friends are already here.`
+      ? `${figure(names.length)} of your friends are already here.`
       : `${listOf(names)} ${plural(names.length, "is", "are")} already here.`,
   remarks,
   row: (number: number): string => `Row ${number}`,

@@ -1,9 +1,10 @@
-import { plural } from "./grammar";
+import { figure, plural } from "./grammar";
 
 export const list = {
   empty: "No meetups yet",
   noMatch: "No meetups match your search",
-  matches: (count: number): string => plural(count, "1 meetup matches", `${count} meetups match`),
+  matches: (count: number): string =>
+    plural(count, "1 meetup matches", `${figure(count)} meetups match`),
   savedButHidden: "Meetup saved. Your search hides it.",
   openSaved: "Open",
   searchHint: "Place, memo, friend or year",
@@ -12,7 +13,7 @@ export const list = {
   jump: (month: string): string => `${month}, choose a month`,
   comingUp: "Coming up",
   comingUpName: (count: number): string =>
-    `Coming up, ${plural(count, "1 plan", `${count} plans`)}`,
+    `Coming up, ${plural(count, "1 plan", `${figure(count)} plans`)}`,
   yearsAgo: (years: number): string =>
     plural(years, "1 year ago today", `${years} years ago today`),
   hideMemory: "Hide for today",

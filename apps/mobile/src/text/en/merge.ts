@@ -1,12 +1,12 @@
 import { TEXT_LIMITS } from "@meetup/model";
-import { meetupCount, plural } from "./grammar";
+import { figure, meetupCount, plural } from "./grammar";
 
 function together(count: number, shared: number): string {
   if (count === 0) return "";
   const once = plural(
     shared,
     " The one they share counts once.",
-    ` The ${shared} they share count once.`,
+    ` The ${figure(shared)} they share count once.`,
   );
   return ` That makes ${meetupCount(count)}, counting any plans.${shared > 0 ? once : ""}`;
 }

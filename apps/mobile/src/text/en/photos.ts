@@ -1,14 +1,14 @@
 import type { TrayProblems } from "@meetup/diary";
 import { PHOTO_LIMIT } from "@meetup/model";
-import { plural } from "./grammar";
+import { figure, plural } from "./grammar";
 
 // Each `index` counts from 0.
 export const photos = {
   field: "Photos",
   add: "Add photo",
-  name: (index: number, count: number): string => `Photo ${index + 1} of ${count}`,
+  name: (index: number, count: number): string => `Photo ${figure(index + 1)} of ${figure(count)}`,
   unnamed: (index: number): string => `photo ${index + 1}`,
-  position: (index: number, count: number): string => `${index + 1} / ${count}`,
+  position: (index: number, count: number): string => `${figure(index + 1)} / ${figure(count)}`,
   missing: "Photo missing",
   missingName: (name: string): string => `${name}, missing`,
 

@@ -1,6 +1,6 @@
 import type { RepairReport } from "@meetup/diary";
 import { question } from "./common";
-import { friendCount, listOf, meetupCount, photoCount, plural } from "./grammar";
+import { figure, friendCount, listOf, meetupCount, photoCount, plural } from "./grammar";
 
 export const repair = {
   action: "Set it aside and repair",
@@ -25,22 +25,22 @@ export const repair = {
       plural(
         count,
         "1 meetup may have lost its memo.",
-        `${count} meetups may have lost their memos.`,
+        `${figure(count)} meetups may have lost their memos.`,
       ),
     friendNames: (count: number): string =>
       plural(
         count,
         "1 friend lost their name, and is called “? 1”.",
-        `${count} friends lost their names, and are called “? 1”, “? 2” and so on.`,
+        `${figure(count)} friends lost their names, and are called “? 1”, “? 2” and so on.`,
       ),
     purposeLabels: (count: number): string =>
       plural(
         count,
         "1 purpose lost its name, and is called “? 1”.",
-        `${count} purposes lost their names, and are called “? 1”, “? 2” and so on.`,
+        `${figure(count)} purposes lost their names, and are called “? 1”, “? 2” and so on.`,
       ),
     photos: (count: number): string =>
-      plural(count, "1 photo lost its meetup.", `${count} photos lost their meetups.`),
+      plural(count, "1 photo lost its meetup.", `${figure(count)} photos lost their meetups.`),
   },
   lostProfile: "Your character and your settings couldn't be read.",
   cutShort: "The end of the file is gone, so more may be missing than can be counted.",

@@ -1,18 +1,23 @@
 import type { RestoreSummary } from "@meetup/diary";
-import { photoCount, plural } from "./grammar";
+import { figure, photoCount, plural } from "./grammar";
 
 /** The review of a restore, where the diary and the backup differ. */
 export const review = {
   title: "Restore",
   heading: (date: string): string => `Backup of ${date}`,
-  differences: (count: number): string => plural(count, "1 difference", `${count} differences`),
+  differences: (count: number): string =>
+    plural(count, "1 difference", `${figure(count)} differences`),
   pickHint: "Pick the version that you want. The other is not kept in your diary.",
   keepAll: "Keep all mine",
   takeAll: "Take all from the backup",
   tally: ({ kept, taken }: RestoreSummary): string =>
-    `${kept} kept · ${taken} taken from the backup`,
+    `${figure(kept)} kept · ${figure(taken)} taken from the backup`,
   dropsPhotos: (count: number): string =>
-    plural(count, "This deletes 1 of your photos.", `This deletes ${count} of your photos.`),
+    plural(
+      count,
+      "This deletes 1 of your photos.",
+      `This deletes ${figure(count)} of your photos.`,
+    ),
 
   sides: { diary: "In your diary", backup: "In the backup" },
   /** A version's name for a screen reader. */
@@ -48,11 +53,11 @@ export const review = {
   noMemo: "No memo",
   noNote: "No note",
   photos: (count: number): string => (count === 0 ? "No photos" : photoCount(count)),
-  reordered: (count: number): string => `The same ${count} photos, in another order`,
+  reordered: (count: number): string => `The same ${figure(count)} photos, in another order`,
   deletesPhotos: (count: number): string =>
     plural(
       count,
       "Taking this version deletes 1 photo that it lacks.",
-      `Taking this version deletes ${count} photos that it lacks.`,
+      `Taking this version deletes ${figure(count)} photos that it lacks.`,
     ),
 };

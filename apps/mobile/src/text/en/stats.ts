@@ -1,4 +1,4 @@
-import { meetupCount, plural } from "./grammar";
+import { figure, meetupCount, plural } from "./grammar";
 
 export const stats = {
   period: "Period",
@@ -36,7 +36,7 @@ export const stats = {
   byMonth: "Meetups by month",
   byYear: "Meetups by year",
   graph: (title: string, bars: readonly { name: string; count: number | null }[]): string =>
-    `${title}. ${bars.map(({ name, count }) => `${name}: ${count}`).join(", ")}`,
+    `${title}. ${bars.map(({ name, count }) => `${name}: ${figure(count ?? 0)}`).join(", ")}`,
   monthsOf: (year: number): string => `${year}, by month`,
   earlierYear: "Earlier year",
   laterYear: "Later year",
@@ -65,8 +65,8 @@ export const stats = {
     allTime: "Met before, but not so far",
   },
   daysAgo: (days: number): string =>
-    days === 0 ? "Today" : plural(days, "1 day ago", `${days} days ago`),
-  days: (days: number): string => plural(days, "1 day", `${days} days`),
+    days === 0 ? "Today" : plural(days, "1 day ago", `${figure(days)} days ago`),
+  days: (days: number): string => plural(days, "1 day", `${figure(days)} days`),
   lastMet: (date: string): string => `Last met ${date}`,
   metAgain: (date: string): string => `Met ${date}, and since`,
 };

@@ -22,11 +22,12 @@ export function CountButton({ friend, onPress }: Props): ReactNode {
   const text = useText();
   const { width, fontScale } = useWindowDimensions();
   const { name, meetupCount } = friend;
+  const wordsFor = width / fontScale < WORDS_FROM ? text.writing.figure : text.friendPage.count;
   return (
     <Touch label={text.friendPage.open(name, meetupCount)} onPress={onPress} style={styles.target}>
       <View style={styles.pill}>
         <Text kind="caption" tone="accent">
-          {width / fontScale < WORDS_FROM ? meetupCount : text.friendPage.count(meetupCount)}
+          {wordsFor(meetupCount)}
         </Text>
         <Icon name="right" size={15} />
       </View>
