@@ -50,6 +50,20 @@ test.describe("on the smallest phone, in light and dark, axe finds nothing and t
     });
   }
 
+  test("while logging a habit, and on the bare meetup that it makes", async ({ page }) => {
+    const friends = ["Ava", "Joon", "Mina", "Noor", "Sam", "Theo"];
+    const meetups = ["05", "12"].map((day) => ({ startAt: `2027-01-${day}T19:00`, friends }));
+    await openApp(page, { diary: { meetups } });
+    for (const steps of [
+      ["Add meetup", /^Coffee, with/],
+      ["Save", /January 20,/],
+      [/Coffee with/],
+    ]) {
+      for (const step of steps) await tap(page, step);
+      await expectUsable(page);
+    }
+  });
+
   test("in the review of a restore", async ({ page }) => {
     await openApp(page, { diary: { friends: ["Mina"] } });
     await tap(page, "Settings");
