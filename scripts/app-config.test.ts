@@ -1,6 +1,14 @@
 // What a native build will be allowed to do, read from the config without any native SDK.
 import { execFileSync } from "node:child_process";
-import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import {
+  cpSync,
+  globSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from "node:fs";
 import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -66,7 +74,12 @@ test("an Android release build may only vibrate, remind and, up to Android 12, r
 function generateAndroid() {
   const copy = mkdtempSync(join(tmpdir(), "diary-android-"));
   onTestFinished(() => rmSync(copy, { recursive: true }));
-  for (const name of ["app.config.ts", "package.json", "plugins"])
+  const { _internal, mods: _mods, ...settings } = config;
+  // Drawing the icons would take most of the time.
+  const withoutImages = (_, value) =>
+    typeof value === "string" && value.endsWith(".png") ? undefined : value;
+  writeFileSync(join(copy, "app.json"), JSON.stringify({ expo: settings }, withoutImages));
+  for (const name of ["package.json", "plugins"])
     cpSync(join(appDir, name), join(copy, name), { recursive: true });
   for (const name of ["assets", "node_modules", "src"])
     symlinkSync(join(appDir, name), join(copy, name));

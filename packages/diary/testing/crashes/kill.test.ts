@@ -34,6 +34,8 @@ function fingerprint(folder) {
 }
 
 const root = mkdtempSync(join(tmpdir(), "diary-kill-"));
+// Most of a victim's life would go on compiling the same modules.
+const env = { ...process.env, NODE_COMPILE_CACHE: join(root, "compiled") };
 const backupPath = join(root, "backup.zip");
 /** The database before the first step and after each, in a run that nobody kills. */
 const states = [];
@@ -46,6 +48,8 @@ beforeAll(async () => {
   const folder = mkdtempSync(join(root, "whole-"));
   let pending = 0;
   states.push(fingerprint(folder));
+  // A killed process stores no compiled code, so one is left to load it all and end.
+  spawnSync(process.execPath, [join(import.meta.dirname, "workload.ts")], { env });
   await runWorkload(folder, backup, {
     onMoment: () => (pending += 1),
     onDone: (kind) => {
@@ -65,7 +69,7 @@ test.each(POINTS)(
     const folder = mkdtempSync(join(root, "killed-"));
     const victim = join(import.meta.dirname, "victim.ts");
     const args = [victim, folder, backupPath, candidates[choice % candidates.length], delay];
-    const { signal, stdout, stderr } = spawnSync(process.execPath, args, { encoding: "utf8" });
+    const { signal, stdout, stderr } = spawnSync(process.execPath, args, { encoding: "utf8", env });
     expect(signal, stderr).toBe("SIGKILL");
 
     // On a copy, so that the app below is the first to meet what the kill left behind.
