@@ -40,10 +40,9 @@ export function createMeetups(context: Context, reminders: ReminderKeeper, undo:
     },
     delete: (id) => undo.offer(() => meetups.delete(id)),
     memory: async (today) => {
-      const memory = await meetups.memory(today);
-      const hiddenAt = memory && (await milestones.get("memoryHidden"));
+      const hiddenAt = await milestones.get("memoryHidden");
       const hiddenOn = hiddenAt && dateKeyOf(wallTimeAt(Date.parse(hiddenAt), context.timeZone()));
-      return hiddenOn === today ? null : memory;
+      return hiddenOn === today ? null : meetups.memory(today);
     },
     hideMemory: () => milestones.save("memoryHidden", context.timestamp()),
   };

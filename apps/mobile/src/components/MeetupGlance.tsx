@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { useText } from "../text/catalogue";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { Faces } from "./Faces";
@@ -7,6 +7,9 @@ import { marked } from "./Marked";
 import { Photo } from "./Photo";
 import { Text } from "./Text";
 import type { Glance } from "./use-glance";
+
+/** Past this scale of text, the cover gives most of its room to the words. */
+const LARGE_TEXT = 1.5;
 
 interface Props {
   glance: Glance;
@@ -47,7 +50,13 @@ export function MeetupGlance({ glance, words }: Props): ReactNode {
           </Text>
         )}
       </View>
-      {coverUri !== null && <Photo fileUri={coverUri} use="thumbnail" style={styles.cover} />}
+      {coverUri !== null && (
+        <Photo
+          fileUri={coverUri}
+          use="thumbnail"
+          style={[styles.cover, PixelRatio.getFontScale() > LARGE_TEXT && styles.small]}
+        />
+      )}
     </>
   );
 }
@@ -60,8 +69,16 @@ const styles = StyleSheet.create({
     height: 76,
     borderRadius: RADIUS.control,
   },
-  friends: { flexDirection: "row", alignItems: "center", gap: 2, paddingVertical: SPACE.xs },
-  names: { flex: 1, paddingLeft: SPACE.s - 2, textAlign: "left" },
+  small: { width: 40, height: 40 },
+  friends: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 2,
+    paddingVertical: SPACE.xs,
+  },
+  // With no room beside the faces, the names go below them.
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 56, paddingLeft: SPACE.s - 2, textAlign: "left" },
   // Right-to-left text would otherwise drift away from the lines around it.
   written: { textAlign: "left" },
 });

@@ -59,7 +59,7 @@ export function SwipeRow({ id, label, onPress, onDelete, beside, children }: Pro
               pressed && styles.pressed,
             ]}
           >
-            <View style={styles.content}>{children}</View>
+            {children}
           </Press>
           {beside !== undefined && <View style={styles.beside}>{beside(press)}</View>}
         </Animated.View>
@@ -71,24 +71,24 @@ export function SwipeRow({ id, label, onPress, onDelete, beside, children }: Pro
 const useStyles = themedStyles((palette) => ({
   window: { overflow: "hidden" },
   slider: { flexDirection: "row", backgroundColor: palette.page },
-  row: { flex: 1, paddingHorizontal: SPACE.l },
-  shortened: { paddingRight: 0 },
+  row: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.m,
+    marginHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.divider,
+  },
+  shortened: { marginRight: 0 },
   beside: {
     marginRight: SPACE.l,
     paddingLeft: SPACE.s,
     borderBottomWidth: 1,
     borderBottomColor: palette.divider,
   },
-  pressed: { backgroundColor: palette.bar },
-  content: {
-    flexGrow: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.m,
-    paddingVertical: SPACE.m,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
-  },
+  pressed: { opacity: 0.55 },
   delete: {
     position: "absolute",
     top: 0,

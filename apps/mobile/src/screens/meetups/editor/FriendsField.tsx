@@ -33,7 +33,7 @@ export function FriendsField({ friends, chosenIds, isMissing, change }: Props): 
   const navigation = useNavigation();
   const { newFriendId, ...meetup } = useRoute<ScreenProps<"MeetupEditor">["route"]>().params;
   const { columns, width } = useFriendColumns();
-  const { shown, hiddenCount, needsFilter, filter, setFilter, showMore } = useFriendChoices(
+  const { shown, moreCount, needsFilter, filter, setFilter, showMore } = useFriendChoices(
     friends,
     chosenIds,
     columns,
@@ -89,7 +89,7 @@ export function FriendsField({ friends, chosenIds, isMissing, change }: Props): 
           </View>
         </FriendTile>
       </View>
-      {hiddenCount > 0 && <Button label={text.common.showMore(hiddenCount)} onPress={showMore} />}
+      {moreCount > 0 && <Button label={text.common.showMore(moreCount)} onPress={showMore} />}
     </Field>
   );
 }

@@ -6,7 +6,7 @@ const MORE_ROWS = 6;
 export interface FriendChoices {
   shown: RecentFriend[];
   /** How many `showMore` would add. */
-  hiddenCount: number;
+  moreCount: number;
   /** Whether some are not shown: there are too many, or they are archived. */
   needsFilter: boolean;
   filter: string;
@@ -39,7 +39,7 @@ export function useFriendChoices(
 
   return {
     shown,
-    hiddenCount: within(room + MORE_ROWS * columns).length - shown.length,
+    moreCount: within(room + MORE_ROWS * columns).length - shown.length,
     needsFilter: isCrowded || friends.some(isArchived),
     filter,
     setFilter,
