@@ -1,4 +1,5 @@
 import { DatabaseSync } from "node:sqlite";
+import { remember } from "@meetup/model";
 import {
   openRepository,
   type Repository,
@@ -30,6 +31,8 @@ function likeExpo<Result>(call: () => Result): Result {
 /** Real SQLite, set up as expo-sqlite hands it over: foreign keys off. */
 export function connectToSqlite(path = ":memory:"): TestConnection {
   const sqlite = new DatabaseSync(path, { enableForeignKeyConstraints: false });
+  // Kept for reuse, as in the app.
+  const prepare = remember((statement: string) => sqlite.prepare(statement));
   let commitFails = false;
 
   function announce(statement: string, params: SqlValue[] = []): void {
@@ -53,14 +56,12 @@ export function connectToSqlite(path = ":memory:"): TestConnection {
     },
     run: async (statement, params = []) => {
       announce(statement, params);
-      likeExpo(() => sqlite.prepare(statement).run(...params));
+      likeExpo(() => prepare(statement).run(...params));
     },
     all: async <Row>(statement: string, params: SqlValue[] = []) => {
       announce(statement, params);
       // As with any driver, the query's author vouches for the shape of its rows.
-      return likeExpo(() => sqlite.prepare(statement).all(...params)).map(
-        (row) => ({ ...row }) as Row,
-      );
+      return likeExpo(() => prepare(statement).all(...params)).map((row) => ({ ...row }) as Row);
     },
     close: async () => sqlite.close(),
   };
