@@ -38,6 +38,8 @@ export interface Formats {
   shortDayNear: Formats["dayNear"];
   /** January 2027 */
   monthTitle: Format;
+  /** January */
+  monthName: Format;
   /** Jan */
   shortMonth: Format;
   /** J, or where months are numbered, the bare number */
@@ -116,6 +118,7 @@ export function createFormats(locale: Region): Formats {
     dayNear: near("long"),
     shortDayNear: near("short"),
     monthTitle: format({ year: "numeric", month: "long" }),
+    monthName: format({ month: "long" }),
     shortMonth: format({ month: "short" }),
     monthLetter: (time) => narrowMonth(time).replace(/^(\d+)\D+$/, "$1"),
     weekday: format({ weekday: "long" }),

@@ -5,12 +5,12 @@ import { BAR_TEXT_SCALE } from "../Header";
 import { Text } from "../Text";
 import { Touch } from "../Touch";
 
-export const CHOICE_COLUMNS = 4;
 export const CHOICE_HEIGHT = 48;
 
 interface Props {
   title: string;
   label: string;
+  columns: number;
   isChosen: boolean;
   /** Today falls in it. */
   isPresent: boolean;
@@ -22,6 +22,7 @@ interface Props {
 export function PeriodChoice({
   title,
   label,
+  columns,
   isChosen,
   isPresent,
   isOffered = true,
@@ -34,12 +35,18 @@ export function PeriodChoice({
       aria-current={isChosen}
       disabled={!isOffered}
       onPress={onPress}
-      style={[styles.choice, isChosen && styles.chosen, !isOffered && styles.absent]}
+      style={[
+        styles.choice,
+        { width: `${99.9 / columns}%` },
+        isChosen && styles.chosen,
+        !isOffered && styles.absent,
+      ]}
     >
       <Text
         kind={isPresent ? "strong" : "control"}
         tone={isPresent || isChosen ? "accent" : "text"}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={BAR_TEXT_SCALE}
       >
         {title}
@@ -52,7 +59,6 @@ const useStyles = themedStyles((palette) => ({
   choice: {
     alignItems: "center",
     justifyContent: "center",
-    width: `${99.9 / CHOICE_COLUMNS}%`,
     height: CHOICE_HEIGHT,
     borderRadius: RADIUS.card,
   },

@@ -32,7 +32,7 @@ interface MonthProps extends Pick<YearChoice, "years"> {
 /** Years above months, so that any month is two taps away. */
 export function MonthPicker({ years, month, isOffered, onChoose, onClose }: MonthProps): ReactNode {
   const styles = useStyles();
-  const { shortMonth, monthTitle } = useFormats();
+  const { monthName, monthTitle } = useFormats();
   const thisMonth = monthKeyOf(useToday());
   const [year, setYear] = useState(yearOf(month));
   const months = Array.from({ length: 12 }, (_, index) => monthAt(year * 12 + index));
@@ -45,7 +45,8 @@ export function MonthPicker({ years, month, isOffered, onChoose, onClose }: Mont
         {months.map((choice) => (
           <PeriodChoice
             key={choice}
-            title={capitalised(shortMonth(choice))}
+            title={capitalised(monthName(choice))}
+            columns={3}
             label={monthTitle(choice)}
             isChosen={choice === month}
             isPresent={choice === thisMonth}

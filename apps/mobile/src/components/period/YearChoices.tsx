@@ -8,7 +8,9 @@ import {
 } from "react-native";
 import { useToday } from "../../state/hooks";
 import { READING_WIDTH, SPACE } from "../../theme/tokens";
-import { CHOICE_COLUMNS, CHOICE_HEIGHT, PeriodChoice } from "./PeriodChoice";
+import { CHOICE_HEIGHT, PeriodChoice } from "./PeriodChoice";
+
+const COLUMNS = 4;
 
 export interface YearChoice {
   /** The earliest first. */
@@ -23,7 +25,7 @@ export function YearChoices({ years, year, onChoose }: YearChoice): ReactNode {
   const list = useRef<ScrollViewInstance>(null);
 
   function centre({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const middle = (Math.floor(years.indexOf(year) / CHOICE_COLUMNS) + 0.5) * CHOICE_HEIGHT;
+    const middle = (Math.floor(years.indexOf(year) / COLUMNS) + 0.5) * CHOICE_HEIGHT;
     list.current?.scrollTo({ y: Math.max(0, middle - layout.height / 2), animated: false });
   }
 
@@ -34,6 +36,7 @@ export function YearChoices({ years, year, onChoose }: YearChoice): ReactNode {
           key={choice}
           title={String(choice)}
           label={String(choice)}
+          columns={COLUMNS}
           isChosen={choice === year}
           isPresent={choice === thisYear}
           onPress={() => onChoose(choice)}
