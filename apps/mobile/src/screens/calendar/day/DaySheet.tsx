@@ -47,7 +47,7 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
   const close = (): void => void dispatch(closeDay());
 
   useEffect(() => cards.current?.scrollTo({ y: 0, animated: false }), [shownDay]);
-  useEffect(() => (isOpen ? sheet.current?.expand() : sheet.current?.close()), [isOpen]);
+  useEffect(() => (isOpen ? undefined : sheet.current?.close()), [isOpen]);
   useEffect(
     () => (isOpen && isInView ? onDismissKey(() => dispatch(closeDay())) : undefined),
     [dispatch, isOpen, isInView],
@@ -68,7 +68,7 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
         enablePanDownToClose
         maxDynamicContentSize={height - top - TOUCH - SPACE.xl}
         animationConfigs={SLIDE}
-        onClose={close}
+        onClose={isOpen ? close : undefined}
         backdropComponent={Scrim}
         backgroundComponent={null}
         handleComponent={Grip}

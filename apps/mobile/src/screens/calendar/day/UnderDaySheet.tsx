@@ -15,6 +15,9 @@ export function UnderDaySheet({ children }: { children: ReactNode }): ReactNode 
   // A closed sheet stays while it slides, but the calendar takes touches again at once.
   const [day, setDay] = useState<DateKey | null>(null);
   if (isOpen && openDay !== day) setDay(openDay);
+  // Each opening has a new sheet, which the end of the last one's slide can't close.
+  const [opening, setOpening] = useState({ count: 0, isOpen });
+  if (opening.isOpen !== isOpen) setOpening({ count: opening.count + Number(isOpen), isOpen });
   useEffect(() => {
     if (isOpen) return undefined;
     const timer = setTimeout(() => setDay(null), LINGER_MS);
@@ -28,7 +31,7 @@ export function UnderDaySheet({ children }: { children: ReactNode }): ReactNode 
       </View>
       {day !== null && (
         <View {...reach(isOpen)} style={[StyleSheet.absoluteFill, !isOpen && styles.leaving]}>
-          <DaySheet day={day} isOpen={isOpen} />
+          <DaySheet key={opening.count} day={day} isOpen={isOpen} />
         </View>
       )}
     </>
