@@ -1,11 +1,9 @@
 import { COMPANION_MEETUPS } from "@meetup/model";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ChipSection } from "../../../components/ChipSection";
 import { FriendChip } from "../../../components/FriendChip";
-import { Section } from "../../../components/Section";
 import { useCompanionsQuery } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";
-import { SPACE } from "../../../theme/tokens";
 import { useOpenFriend } from "../use-open-friend";
 
 interface Props {
@@ -24,27 +22,16 @@ export function Companions({ friendId, meetupCount }: Props): ReactNode {
       ? text.friendPage.latestCompanions(COMPANION_MEETUPS)
       : text.friendPage.companions;
   return (
-    <Section title={title}>
-      <View style={styles.chips}>
-        {companions.map((friend) => (
-          <FriendChip
-            key={friend.id}
-            friend={friend}
-            count={friend.sharedCount}
-            label={text.friendPage.companion(friend.name, friend.sharedCount)}
-            onPress={() => openFriend(friend.id)}
-          />
-        ))}
-      </View>
-    </Section>
+    <ChipSection title={title}>
+      {companions.map((friend) => (
+        <FriendChip
+          key={friend.id}
+          friend={friend}
+          count={friend.sharedCount}
+          label={text.friendPage.companion(friend.name, friend.sharedCount)}
+          onPress={() => openFriend(friend.id)}
+        />
+      ))}
+    </ChipSection>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: SPACE.s - 2,
-    marginVertical: -SPACE.xs,
-  },
-});
