@@ -181,17 +181,17 @@ test("everyone tied is shown, the longest unseen lead, and days are counted to t
 test.each([
   ["en-GB", 390, "Jan Feb Mar Apr May Jun Jul Aug Sept Oct Nov Dec"],
   ["en-GB", 320, "J F M A M J J A S O N D"],
-  ["ko-KR", 320, "1월 2월 3월 4월 5월 6월 7월 8월 9월 10월 11월 12월"],
+  ["ko-KR", 320, "1 2 3 4 5 6 7 8 9 10 11 12"],
 ])("in %s at %i points, every bar is named", async (languageTag, width, ticks) => {
   localization.set({ languageTag });
   display.set({ width });
   await launchWithMeetups([
-    ["2017-03-04T10:00", "Mina"],
+    ["2012-03-04T10:00", "Mina"],
     ["2027-01-04T10:00", "Mina"],
   ]);
   await openStats("All time");
   expect(labelsOf(/by month/).join(" ")).toBe(`1 ${ticks}`);
-  expect(labelsOf(/by year/)).toHaveLength(2 + 11);
+  expect(labelsOf(/by year/)).toHaveLength(2 + 16);
 });
 
 test("the year shows its totals, cast, newcomers and photos, and an empty one only months", async () => {
