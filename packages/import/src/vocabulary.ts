@@ -8,6 +8,8 @@ export type ColumnRole = (typeof COLUMN_ROLES)[number];
 export interface Vocabulary {
   /** Likeliest first. They must include the headings that the language writes in `meetups.csv`. */
   headings: Record<ColumnRole, string>;
+  /** A heading that has one of these is none of the above, as with "Time spent". */
+  misleading: string;
   /** From January. A month is also known by its first three letters or more. */
   months: string;
   beforeNoon: string;
@@ -19,11 +21,12 @@ const english: Vocabulary = {
     date: "date, when, datetime, timestamp, start date, day",
     time: "time, start time, hour, start",
     friends:
-      "friends, friend, who, with, with whom, people, person, attendees, guests, participants, company, names, name",
+      "friends, friend, who, with, with whom, met with, who I met, people, person, attendees, guests, participants, company, names, name",
     place: "place, where, location, venue, address, places, spot",
     purpose: "purpose, activity, category, occasion, type, kind, why, reason, what, label, tag",
-    memo: "memo, notes, note, comments, comment, description, details, remarks, title, subject, text",
+    memo: "memo, notes, note, comments, comment, description, details, remarks, title, subject, text, what we talked about",
   },
+  misleading: "spent, duration, end, paid, number of, last name",
   months:
     "January, February, March, April, May, June, July, August, September, October, November, December",
   beforeNoon: "am, a, morning",
@@ -39,6 +42,7 @@ const korean: Vocabulary = {
     purpose: "목적, 활동, 종류, 분류",
     memo: "메모, 내용, 비고, 노트, 제목",
   },
+  misleading: "소요, 종료, 끝난",
   months: "",
   beforeNoon: "오전, 아침, 새벽",
   afterNoon: "오후, 저녁, 밤",
@@ -53,6 +57,7 @@ const spanish: Vocabulary = {
     purpose: "motivo, propósito, actividad, categoría, tipo, plan",
     memo: "nota, notas, comentarios, comentario, descripción, título",
   },
+  misleading: "duración, fin, pagó, número de",
   months:
     "enero, febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, octubre, noviembre, diciembre",
   beforeNoon: "mañana, madrugada",

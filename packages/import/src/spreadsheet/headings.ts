@@ -11,16 +11,22 @@ const SHARED_ROLES: readonly ColumnRole[] = ["friends", "memo"];
 const INEXACT = 100;
 const LONGEST_HEADING = 60;
 
+const phraseOf = (text: string): string => ` ${wordsOf(text).join(" ")} `;
+
+const MISLEADING = wordLists(({ misleading }) => misleading)
+  .flat()
+  .map(phraseOf);
 const KNOWN = COLUMN_ROLES.flatMap((role) =>
   wordLists(({ headings }) => headings[role]).flatMap((list) =>
-    list.map((heading, rank) => ({ role, rank, phrase: ` ${wordsOf(heading).join(" ")} ` })),
+    list.map((heading, rank) => ({ role, rank, phrase: phraseOf(heading) })),
   ),
 );
 
 function matchesOf(heading: string, column: number): ({ column: number } & (typeof KNOWN)[0])[] {
   if (heading.length > LONGEST_HEADING) return [];
   const bare = heading.replace(/\(.*\)|\d+/g, " ").replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2");
-  const text = ` ${wordsOf(bare).join(" ")} `;
+  const text = phraseOf(bare);
+  if (MISLEADING.some((phrase) => text.includes(phrase))) return [];
   const joined = text.replaceAll(" ", "");
   return KNOWN.flatMap((known) => {
     if (joined === known.phrase.replaceAll(" ", "")) return { ...known, column };
@@ -41,6 +47,13 @@ export function columnsOf(headings: readonly string[]): Columns {
     firstRanks.set(role, first ?? rank);
   }
   return columns;
+}
+
+/** How much a row looks like a header: 0 unless it names two roles, and most for exact headings. */
+export function headerScore(cells: readonly string[]): number {
+  const roles = new Set(columnsOf(cells).filter(Boolean)).size;
+  const exact = cells.flatMap(matchesOf).filter(({ rank }) => rank < INEXACT);
+  return roles > 1 ? roles + 2 * new Set(exact.map(({ role }) => role)).size : 0;
 }
 
 /** After the user's correction. A role that only one column can have moves to that column. */

@@ -20,17 +20,22 @@ import { readTime } from "./times.ts";
 
 const SAMPLE_ROWS = 30;
 const SAMPLE_LENGTH = 80;
+const FIVE_FIGURES = /^\s*\d{5}\b/;
 const MIDNIGHT = /^\D*(00?:00|12:00(:00)?\s*am)[0:.+]*\D*$/;
 
 /** By their headings, except that the date is wherever the dates are. */
 export function guessLayout({ headings, rows }: Table): SheetLayout {
   const columns = columnsOf(headings);
   const sample = rows.slice(0, SAMPLE_ROWS);
+  const named = columns.indexOf("date");
+  // A price passes for Excel's number of a day, so no such number overrules a heading.
+  const isDate = (cell: string, at: number): boolean =>
+    readDate(cell) !== null && (named < 0 || at === named || !FIVE_FIGURES.test(cell));
   const counts = headings.map(
-    (_, at) => sample.filter((row) => readDate(row.cells[at] ?? "")).length,
+    (_, at) => sample.filter(({ cells }) => isDate(cells[at] ?? "", at)).length,
   );
   const most = Math.max(...counts);
-  const isRight = most === 0 || (counts[columns.indexOf("date")] ?? 0) * 2 >= most;
+  const isRight = most === 0 || (counts[named] ?? 0) * 2 >= most;
   return {
     columns: isRight ? columns : withRole(columns, counts.indexOf(most), "date"),
     dayOrder: null,

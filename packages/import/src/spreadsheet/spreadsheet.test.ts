@@ -71,7 +71,14 @@ test.each([
   ["March 26, 2024 2:30 AM (UTC)", ""],
   ["45376.8125", ""],
   ...["7:30 PM", "7:30pm", "7:30\u202fp. m.", "19.30", "19h30", "1930", "0.8125", "오후 7:30"]
-    .concat("오후 7시 30분", "19:30:00", "7:30-9pm", "19:30 – 21:00", "1899-12-30 19:30:00")
+    .concat(
+      "오후 7시 30분",
+      "저녁 7시 반",
+      "19:30:00",
+      "7:30-9pm",
+      "19:30 – 21:00",
+      "1899-12-30 19:30:00",
+    )
     .map((time) => ["2024-03-25", time]),
 ])("half past seven as %s %s", async (date, time) => {
   expect(await startOf(date, time)).toBe("2024-03-25T19:30");
@@ -136,6 +143,18 @@ test("a file without a header loses no row, and the user says who is where", asy
 test("several columns of friends are all read", async () => {
   const { rows } = await preview("Name,Date,Friend 1,Friend 2\nPicnic,2024-03-05,Mina | Sam,Joon");
   expect(rows).toEqual(["2024-03-05T18:00 | Mina + Sam + Joon | Other"]);
+});
+
+test.each([
+  ["Date,Who,Time spent\n2024-03-05,Mina,2:30", "date,friends,"],
+  ["Date,Who,End time\n2024-03-05,Mina,22:00", "date,friends,"],
+  ["Date,Who paid,Who came\n2024-03-05,Me,Mina", "date,,friends"],
+  ["Date,Name,Met with\n2024-03-05,Picnic,Mina", "date,,friends"],
+  ["Date,First name,Last name\n2024-03-05,Mina,Kim", "date,friends,"],
+  ["Date,Who,Cost\nMarch 5,Mina,25000", "date,friends,"],
+  ["Date,Who,A,B\n2024-03-05,Mina,,\n,first time,new place,what a day", "date,friends,,"],
+])("a column or a row that only looks the part is not taken for it: %j", async (text, columns) => {
+  expect((await preview(text)).file.sheet.columns.join()).toBe(columns);
 });
 
 test("a row with an unquoted comma is listed, and not read askew", async () => {

@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 import { checkEntryCount, checkSeparators, ImportError } from "../problems.ts";
 import { readDate } from "./dates.ts";
-import { columnsOf } from "./headings.ts";
+import { headerScore } from "./headings.ts";
 
 export interface Row {
   /** As a spreadsheet numbers it. */
@@ -58,12 +58,10 @@ function startOf(text: string, delimiter: string): Start {
     return rows.push({ number, cells: cells.slice(0, MOST_COLUMNS) }) < HEAD.rows;
   });
   const wide = rows.filter(({ cells }) => cells.filter(isFilled).length > 1);
-  const known = wide.map((row) =>
-    hasDate(row) ? 0 : new Set(columnsOf(row.cells)).add(null).size - 1,
-  );
+  const known = wide.map((row) => (hasDate(row) ? 0 : headerScore(row.cells)));
   const mostKnown = Math.max(0, ...known);
   const firstDated = wide.findIndex(hasDate);
-  const isNamed = mostKnown > 1 && (firstDated < 0 || known.indexOf(mostKnown) < firstDated + 3);
+  const isNamed = mostKnown > 0 && (firstDated < 0 || known.indexOf(mostKnown) < firstDated + 3);
   const at = isNamed ? known.indexOf(mostKnown) : firstDated - 1;
   const [header, first] = [wide[at], wide[at + 1]];
   const width = (header ?? first)?.cells.length;

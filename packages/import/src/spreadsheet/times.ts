@@ -14,6 +14,7 @@ const DAY_FRACTION = /^0?[.,]\d+$/;
 const WITH_COLON = /(?<!\d)(\d{1,2}):(\d\d)(?!\d)/;
 // 7 pm, 19.30, 19h30, 1930, 7시 30분
 const WITHOUT_COLON = /^\D*(\d{1,2}?)(?:[.h시]?\s*(\d\d))?(?:\.\d\d)?\D*$/;
+const HALF_PAST = /시\s*반/;
 const RANGE = /\s*(?:[-–—~]|\b(?:to|till?|until|hasta)\b)\s*(?=\d)/;
 const UTC = /\d\s*(?:[ap]m\s*)?\(?(?:z|utc|gmt)\b(?!\s*[+-]\d)/;
 
@@ -65,7 +66,7 @@ function startOfRange(start: string, end: string): [number, number] | null {
 export function readTime(cell: string): TimeOfDay | null {
   if (PLAIN.test(cell)) return { time: cell, isUtc: false };
   if (cell.length > 80) return null;
-  const text = cell.normalize("NFKC").trim().toLowerCase();
+  const text = cell.normalize("NFKC").trim().toLowerCase().replace(HALF_PAST, "시 30");
   const named = DAY_FRACTION.test(text)
     ? timeOfFraction(Number(text.replace(",", ".")))
     : NAMED_TIMES.get(text);
