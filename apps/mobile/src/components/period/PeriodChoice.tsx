@@ -48,6 +48,7 @@ export function PeriodChoice({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        style={styles.title}
       >
         {title}
       </Text>
@@ -62,6 +63,8 @@ const useStyles = themedStyles((palette) => ({
     height: CHOICE_HEIGHT,
     borderRadius: RADIUS.card,
   },
+  // The hook of a J would be cut off.
+  title: { paddingHorizontal: 2 },
   chosen: { backgroundColor: palette.selection },
   absent: { opacity: 0.3 },
 }));
