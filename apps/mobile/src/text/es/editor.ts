@@ -1,0 +1,18 @@
+import type { Catalogue } from "../en";
+import { meetups } from "./meetups";
+
+export const editor: Catalogue["editor"] = {
+  newTitle: "Nuevo encuentro",
+  editTitle: "Editar encuentro",
+  sameAgain: "Lo de siempre",
+  habit: (what, friends) => `${what}, con ${meetups.friends(friends)}`,
+  friends: "Amigos",
+  newFriend: "Nuevo amigo",
+  findFriend: "Buscar a un amigo",
+  noFriendFound: "No hay nadie con ese nombre",
+  purpose: "Motivo",
+  date: "Fecha",
+  time: "Hora",
+  place: "Lugar",
+  memo: "Nota",
+};

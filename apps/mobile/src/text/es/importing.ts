@@ -1,0 +1,122 @@
+import type { ImportKind, ImportProblem } from "@meetup/import";
+import { PHOTO_LIMIT, TEXT_LIMITS } from "@meetup/model";
+import type { Catalogue } from "../en";
+import { counted, figure, listOf, meetupCount, photoCount, plural } from "./grammar";
+
+const entries = (count: number): string => counted(count, "entrada");
+const entriesHave = (count: number): string => counted(count, "entrada tiene", "entradas tienen");
+const leftOut = (count: number): string =>
+  `${plural(count, "Se omite", "Se omiten")} ${entries(count)}`;
+
+const SOURCES: Record<ImportKind, string> = {
+  spreadsheet: "Hoja de cálculo",
+  daylio: "Daylio",
+  calendar: "Calendario",
+};
+const SAVE_AS_CSV =
+  "En tu app de hojas de cálculo, elige Guardar como o Exportar, y luego CSV UTF-8.";
+
+const REFUSALS: Record<Exclude<ImportProblem["cause"], "strayQuote">, string> = {
+  unknown:
+    "Elige una hoja de cálculo en CSV con columnas de fecha y amigos, una exportación de Daylio o el archivo .ics de un calendario.",
+  empty: "No contiene ninguna entrada.",
+  notUtf8: `No es texto UTF-8. ${SAVE_AS_CSV}`,
+  workbook: `Es un libro, como los de Excel. ${SAVE_AS_CSV}`,
+  damaged: "Está dañado, incompleto o protegido con contraseña. Vuelve a exportarlo.",
+  unreadable: "No se pudo leer. Cópialo a este dispositivo y vuelve a intentarlo.",
+  tooLarge:
+    "Supera los 50 MB de texto que admite una importación. Divídelo en archivos más pequeños.",
+  tooManyEntries:
+    "Tiene más de 100 000 entradas, contando cada repetición de un evento. Divídelo en archivos más pequeños.",
+};
+
+export const importing: Catalogue["importing"] = {
+  title: "Importar",
+  sources: "Puedes importar de Daylio, hojas de cálculo y calendarios.",
+  reading: "Leyendo el archivo…",
+  writing: "Importando…",
+  keepOpen: "No se añade nada hasta que esté todo.",
+  refused: "Este archivo no se puede importar",
+  refusal: (problem) =>
+    problem.cause === "strayQuote"
+      ? `La fila ${problem.row} tiene unas comillas sin cerrar. Quítalas o vuelve a guardar el archivo desde una app de hojas de cálculo.`
+      : REFUSALS[problem.cause],
+  chooseAnother: "Elegir otro archivo",
+
+  source: (kind, count, years) =>
+    [SOURCES[kind], entries(count), years.join(" a ")].filter(Boolean).join(" · "),
+  questions: {
+    spreadsheet: "¿Quién estuvo?",
+    daylio: "¿Cuáles son personas?",
+    calendar: "¿A quién viste?",
+  },
+  hints: {
+    spreadsheet: "Cada fila con alguna de estas personas será un encuentro.",
+    daylio: "Cada entrada con alguna de ellas será un encuentro.",
+    calendar:
+      "Cada evento con alguna de estas personas, entre los invitados o en el título, será un encuentro.",
+  },
+  people: "Personas",
+  others: { spreadsheet: "Otros", daylio: "Otras actividades", calendar: "Invitados" },
+  activities: "Actividades",
+  all: "Todo",
+  none: "Nada",
+  allOf: (group) => `Todo en ${group}`,
+  noneOf: (group) => `Nada en ${group}`,
+  person: (name, count) => `${name}, ${entries(count)}`,
+  name: "Nombre",
+  addName: "Añadir nombre",
+  longNames: `Un nombre puede tener ${TEXT_LIMITS.name} caracteres, así que estos se acortan.`,
+  nameFor: (written) => `Nombre para ${written}`,
+
+  whichDay: (cell) => `¿Qué día es ${cell}?`,
+  dayRequired: "Elige el día, para leer todas las fechas de la misma forma",
+  columns: "Columnas",
+  columnsRead: (read, unread) =>
+    [
+      read.length > 0 && `${plural(read.length, "Se lee", "Se leen")} ${listOf(read)}.`,
+      unread.length > 0 && `${plural(unread.length, "Se omite", "Se omiten")} ${listOf(unread)}.`,
+    ]
+      .filter(Boolean)
+      .join(" "),
+  column: (position) => `Columna ${position}`,
+  columnAs: (heading, role) => `${heading} → ${role}`,
+  unused: "Omitir",
+
+  preview: "Lo que se añadirá",
+  nothing: "Nada por ahora.",
+  totals: (meetups, friends, purposes, photos) => {
+    const parts = [
+      meetupCount(meetups),
+      photos > 0 && photoCount(photos),
+      friends > 0 && counted(friends, "amigo nuevo", "amigos nuevos"),
+      purposes > 0 && counted(purposes, "motivo nuevo", "motivos nuevos"),
+    ];
+    return `${listOf(parts.filter((part) => part !== false))}.`;
+  },
+  alreadyFriends: (names) =>
+    names.length > 3
+      ? `${figure(names.length)} de tus amigos ya están aquí.`
+      : `${listOf(names)} ya ${plural(names.length, "está", "están")} aquí.`,
+  remarks: {
+    nobody: (n) => `${leftOut(n)} sin ninguna persona`,
+    alreadyHere: (n) => `${entries(n)} ya ${plural(n, "está", "están")} en tu diario`,
+    noDate: (n) => `${leftOut(n)} sin una fecha legible`,
+    extraCells: (n) => `${leftOut(n)} con más celdas que columnas`,
+    cancelled: (n) => `${leftOut(n)} ${plural(n, "cancelada", "canceladas")}`,
+    declined: (n) => `${leftOut(n)} que rechazaste`,
+    notYetBegun: (n) =>
+      `${leftOut(n)} que solo se ${plural(n, "repite", "repiten")} después de hoy`,
+    unreadable: (n) => `${leftOut(n)} ${plural(n, "ilegible", "ilegibles")}`,
+    unreadTime: (n) => `${entriesHave(n)} una hora ilegible, así que se usan las 6 de la tarde`,
+    longPlace: (n) => `${entriesHave(n)} un lugar largo, que se acorta y queda completo en la nota`,
+    longMemo: (n) => `${entriesHave(n)} una nota que se acorta a ${TEXT_LIMITS.memo} caracteres`,
+    longLabel: (n) =>
+      `${entriesHave(n)} un motivo de más de ${TEXT_LIMITS.label} caracteres, que pasa a la nota`,
+    manyPhotos: (n) => `${entriesHave(n)} más de ${PHOTO_LIMIT} fotos, y las demás se omiten`,
+    missingPhoto: (n) => `${entriesHave(n)} una foto que no está en el archivo`,
+  },
+  row: (number) => `Fila ${number}`,
+  start: (count) => `Importar ${meetupCount(count)}`,
+  nothingToImport: "No hay nada que añadir. Marca a alguien o revisa lo que se omite.",
+};

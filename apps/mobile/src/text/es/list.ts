@@ -1,0 +1,18 @@
+import type { Catalogue } from "../en";
+import { counted } from "./grammar";
+
+export const list: Catalogue["list"] = {
+  empty: "Aún no hay encuentros",
+  noMatch: "Ningún encuentro coincide con tu búsqueda",
+  matches: (count) => counted(count, "resultado"),
+  savedButHidden: "Encuentro guardado. Tu búsqueda lo oculta.",
+  openSaved: "Abrir",
+  searchHint: "Lugar, nota, amigo o año",
+  clearSearch: "Borrar la búsqueda",
+  order: { newest: "Más recientes", oldest: "Más antiguos" },
+  jump: (month) => `${month}, elegir un mes`,
+  comingUp: "Próximamente",
+  comingUpName: (count) => `Próximamente, ${counted(count, "plan", "planes")}`,
+  yearsAgo: (years) => `Hoy hace ${counted(years, "año")}`,
+  hideMemory: "Ocultar por hoy",
+};

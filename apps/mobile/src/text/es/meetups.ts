@@ -1,0 +1,26 @@
+import type { Catalogue } from "../en";
+import { common, question } from "./common";
+import { listOf } from "./grammar";
+
+export const meetups: Catalogue["meetups"] = {
+  add: "Añadir encuentro",
+  title: "Encuentro",
+  planned: "Planeado",
+  noPlace: "Sin lugar",
+  again: "Repetir",
+  offers: { memo: "Añadir una nota", photos: "Añadir fotos" },
+  friendRemoved: "Amigo eliminado",
+  friends: (friends) => friends.map((friend) => friend.name).join(", ") || meetups.friendRemoved,
+  untitled: (purpose, names) => {
+    const what = purpose ?? "Encuentro";
+    if (names.length === 0) return what;
+    const named = names.length > 3 ? [...names.slice(0, 2), `${names.length - 2} más`] : names;
+    return `${what} con ${listOf(named)}`;
+  },
+  deleteQuestion: (title, day) =>
+    question(
+      "¿Eliminar este encuentro?",
+      `Se eliminará «${title}», del ${day}, con su nota y sus fotos.`,
+      common.delete,
+    ),
+};

@@ -1,0 +1,56 @@
+import type { Catalogue } from "../en";
+import { counted, figure, photoCount, plural } from "./grammar";
+
+const stateOf = (isOn: boolean): string => (isOn ? "Activado" : "Desactivado");
+
+export const review: Catalogue["review"] = {
+  title: "Restaurar",
+  heading: (date) => `Copia del ${date}`,
+  differences: (count) => counted(count, "diferencia"),
+  pickHint: "Elige la versión que quieras. La otra no se guardará en tu diario.",
+  keepAll: "Conservar las mías",
+  takeAll: "Usar las de la copia",
+  tally: ({ kept, taken }) => `${figure(kept)} de tu diario · ${figure(taken)} de la copia`,
+  dropsPhotos: (count) =>
+    `${plural(count, "Se eliminará", "Se eliminarán")} ${figure(count)} de tus fotos.`,
+
+  sides: { diary: "En tu diario", backup: "En la copia" },
+  version: (side, details) => [side, ...details].join(", "),
+  detail: (label, value) => `${label}: ${value}`,
+  kinds: { setting: "Ajuste", friend: "Amigo", purpose: "Motivo" },
+  meetupOn: (date) => `Encuentro · ${date}`,
+  titles: {
+    character: "Mi personaje",
+    reminders: "Recordatorios de notas",
+    memories: "Un día como hoy",
+  },
+
+  namesake: {
+    title: (name) => `¿${name} es la misma persona?`,
+    sides: { diary: "La misma persona", backup: "Dos personas distintas" },
+    diary: "Los encuentros de la copia pasan a la persona que ya tienes.",
+    backup: "La persona de la copia se añade junto a la tuya.",
+  },
+
+  labels: {
+    when: "Fecha y hora",
+    place: "Lugar",
+    purpose: "Motivo",
+    friends: "Amigos",
+    memo: "Nota",
+    note: "Apuntes",
+  },
+  when: (date, time) => `${date}, ${time}`,
+  look: (name, color, face) => `${name} (${color}, ${face})`,
+  on: stateOf(true),
+  off: stateOf(false),
+  remindsAfter: (isOn, hours) =>
+    `${stateOf(isOn)}, ${counted(hours, "hora")} después de un encuentro`,
+  archived: "En Archivados",
+  notArchived: "Sin archivar",
+  noMemo: "Sin nota",
+  noNote: "Sin apuntes",
+  photos: (count) => (count === 0 ? "Sin fotos" : photoCount(count)),
+  reordered: (count) => `Las mismas ${figure(count)} fotos, en otro orden`,
+  deletesPhotos: (count) => `Al elegir esta versión, pierdes ${photoCount(count)} que no incluye.`,
+};

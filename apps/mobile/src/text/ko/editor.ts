@@ -1,0 +1,19 @@
+import type { Catalogue } from "../en";
+import { marked } from "./grammar";
+import { meetups } from "./meetups";
+
+export const editor: Catalogue["editor"] = {
+  newTitle: "새 만남",
+  editTitle: "만남 수정",
+  sameAgain: "지난번처럼",
+  habit: (what, friends) => `${what}, ${marked(meetups.friends(friends), "과")} 함께`,
+  friends: "친구",
+  newFriend: "새 친구",
+  findFriend: "친구 찾기",
+  noFriendFound: "그런 이름의 친구가 없어요",
+  purpose: "목적",
+  date: "날짜",
+  time: "시간",
+  place: "장소",
+  memo: "메모",
+};

@@ -1,0 +1,26 @@
+import type { Catalogue } from "../en";
+import { common, question } from "./common";
+import { listOf, marked } from "./grammar";
+
+export const meetups: Catalogue["meetups"] = {
+  add: "만남 추가",
+  title: "만남",
+  planned: "예정",
+  noPlace: "장소 없음",
+  again: "또 만나기",
+  offers: { memo: "메모 추가", photos: "사진 추가" },
+  friendRemoved: "삭제된 친구",
+  friends: (friends) => listOf(friends.map((friend) => friend.name)) || meetups.friendRemoved,
+  untitled: (purpose, names) => {
+    if (names.length === 0) return purpose ?? "만남";
+    const named =
+      names.length > 3 ? `${listOf(names.slice(0, 2))} 외 ${names.length - 2}명` : listOf(names);
+    return purpose === null ? `${marked(named, "과")}의 만남` : `${marked(named, "과")} ${purpose}`;
+  },
+  deleteQuestion: (title, day) =>
+    question(
+      "이 만남을 삭제할까요?",
+      `${day}의 ‘${title}’ 기록이 메모, 사진과 함께 삭제돼요.`,
+      common.delete,
+    ),
+};

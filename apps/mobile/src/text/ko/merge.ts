@@ -1,0 +1,20 @@
+import { TEXT_LIMITS } from "@meetup/model";
+import type { Catalogue } from "../en";
+import { figure, marked, timesMet } from "./grammar";
+
+function together(count: number, shared: number): string {
+  if (count === 0) return "";
+  const once = shared > 0 ? ` 둘 다 있는 만남 ${figure(shared)}개는 한 번씩만 계산해요.` : "";
+  return ` 예정된 약속까지 만남은 모두 ${figure(count)}개가 돼요.${once}`;
+}
+
+export const merge: Catalogue["merge"] = {
+  action: "합치기",
+  title: "친구 합치기",
+  question: (name) => `${marked(name, "과")} 같은 사람은 누구인가요?`,
+  choice: (count, isArchived) => (isArchived ? `${timesMet(count)} · 보관됨` : timesMet(count)),
+  chooseAgain: "다른 친구 선택",
+  result: (name, heir, count, shared) =>
+    `${name}의 기록을 ${heir}에게 합쳐요. 이름과 캐릭터는 ${heir}의 것이 남아요.${together(count, shared)}`,
+  notesTooLong: `노트를 합치면 ${TEXT_LIMITS.note}자를 넘어요. 줄인 뒤에 합쳐 주세요.`,
+};
