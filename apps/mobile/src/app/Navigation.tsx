@@ -25,6 +25,7 @@ import { PALETTES } from "../theme/tokens";
 import { ReadScope } from "./ReadScope";
 import { ReminderTaps } from "./ReminderTaps";
 import { Tabs } from "./Tabs";
+import { UndoBar } from "./undo/UndoBar";
 import type { EditorRoute } from "./unfinished";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -105,6 +106,7 @@ export function Navigation({ unfinished }: { unfinished: EditorRoute[] }): React
       </Stack.Navigator>
       {isReady && <BrowserBack />}
       {isReady && <ReminderTaps />}
+      {isReady && <UndoBar />}
     </NavigationContainer>
   );
 }

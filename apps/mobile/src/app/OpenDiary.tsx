@@ -8,7 +8,6 @@ import { RepairedScreen } from "./failure/RepairedScreen";
 import type { Launch } from "./launch";
 import { Navigation } from "./Navigation";
 import { Notice } from "./Notice";
-import { UndoBar } from "./UndoBar";
 
 export function OpenDiary({ launch: { diary, store, unfinished } }: { launch: Launch }): ReactNode {
   // After a crash the app starts on the calendar, in case the reopened draft was the cause.
@@ -30,7 +29,6 @@ export function OpenDiary({ launch: { diary, store, unfinished } }: { launch: La
             <Navigation unfinished={hasCrashed ? [] : unfinished} />
           )}
         </ErrorBoundary>
-        <UndoBar />
         <Notice />
       </Provider>
     </DiaryContext>

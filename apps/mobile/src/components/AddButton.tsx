@@ -7,7 +7,7 @@ import { Icon } from "./Icon";
 import { Touch } from "./Touch";
 
 const SIZE = 56;
-const SMALL_SIZE = 46;
+export const SMALL_ADD_BUTTON = 46;
 
 /** The room that a list leaves at its end, so that its last row clears the button. */
 export const ADD_BUTTON_CLEARANCE = SIZE + SPACE.l * 2;
@@ -52,5 +52,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.accent,
     boxShadow: "0 3px 8px rgba(0, 0, 0, 0.22)",
   },
-  small: { bottom: SPACE.xs, width: SMALL_SIZE, height: SMALL_SIZE },
+  small: { bottom: SPACE.xs, width: SMALL_ADD_BUTTON, height: SMALL_ADD_BUTTON },
 }));

@@ -44,6 +44,7 @@ export function Button({ label, look = "plain", icon, maxTextScale, ...press }: 
 
 const useStyles = themedStyles((palette) => ({
   button: {
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

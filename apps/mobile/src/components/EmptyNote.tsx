@@ -30,7 +30,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACE.l,
-    padding: SPACE.xl,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.xl,
   },
   message: { textAlign: "center" },
 });

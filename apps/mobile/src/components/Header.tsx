@@ -42,7 +42,9 @@ export function Header({ title, leading, trailing }: Props): ReactNode {
           title
         )}
       </View>
-      <View style={[styles.side, styles.end, !isCentred && styles.snug]}>{trailing}</View>
+      <View style={[styles.side, styles.end, isCentred ? !trailing && styles.spare : styles.snug]}>
+        {trailing}
+      </View>
     </View>
   );
 }
@@ -88,6 +90,8 @@ const useStyles = themedStyles((palette) => ({
   },
   end: { justifyContent: "flex-end" },
   snug: { flexGrow: 0, flexBasis: "auto" },
+  // An empty side only centres the title, so it gives way long before the title does.
+  spare: { flexShrink: 100_000, minWidth: SPACE.m },
   title: { flexShrink: 1 },
   edgeTitle: { flexGrow: 1, paddingLeft: SPACE.m },
   action: { paddingHorizontal: SPACE.m },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardScroll, type ScrollHandle } from "../device/keyboard";
 import { READING_WIDTH, SPACE } from "../theme/tokens";
+import { UndoRoom } from "./UndoRoom";
 
 interface Props {
   children: ReactNode;
@@ -22,6 +23,7 @@ export function Page({ children, cover, ref }: Props): ReactNode {
     >
       {cover}
       <View style={[styles.content, { paddingBottom: bottom + SPACE.l }]}>{children}</View>
+      <UndoRoom />
     </KeyboardScroll>
   );
 }

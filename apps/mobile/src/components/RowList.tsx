@@ -75,7 +75,8 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
 }
 
 // Plain objects: in a browser the list hands them straight to its own elements.
-const FILL = { flex: 1 };
+// The z-index keeps the sticky headings' own from lifting them over "+".
+const FILL = { flex: 1, position: "relative", zIndex: 0 } as const;
 const COLUMN = {
   width: "100%",
   maxWidth: READING_WIDTH,

@@ -1,6 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { useRef, type ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { Screen } from "../../components/Screen";
 import { showToday } from "../../state/calendar";
 import { useAppDispatch } from "../../state/hooks";
@@ -11,13 +11,11 @@ import { Greeting } from "./Greeting";
 import { GridFrame } from "./grid/GridFrame";
 import { MonthReader } from "./MonthReader";
 import { Months } from "./Months";
-
-/** On a shorter screen, everything around the grid gives it room. */
-const ROOMY_HEIGHT = 700;
+import { useIsCompact } from "./use-is-compact";
 
 export function CalendarScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const isCompact = useWindowDimensions().height < ROOMY_HEIGHT;
+  const isCompact = useIsCompact();
 
   // A tap on the tab that is already showing.
   useScrollToTop(useRef({ scrollToTop: () => dispatch(showToday()) }));

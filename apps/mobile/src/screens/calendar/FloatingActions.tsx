@@ -5,6 +5,7 @@ import { AddButton } from "../../components/AddButton";
 import { BAR_TEXT_SCALE } from "../../components/Header";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
+import { useIsUndoOffered } from "../../components/UndoRoom";
 import { showToday } from "../../state/calendar";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import { useText } from "../../text/catalogue";
@@ -20,13 +21,14 @@ export function FloatingActions({ isCompact }: { isCompact: boolean }): ReactNod
   const addMeetup = useAddMeetup();
   const selectedDay = useAppSelector(({ calendar }) => calendar.selectedDay);
   const isAway = useAppSelector(({ calendar }) => calendar.month !== monthKeyOf(calendar.today));
+  const isLifted = useIsUndoOffered();
   return (
     <View style={[styles.corner, isCompact && styles.compact]}>
       {isAway && (
         <Touch
           label={text.calendar.today}
           onPress={() => dispatch(showToday())}
-          style={styles.today}
+          style={[styles.today, isLifted && styles.lifted]}
         >
           <Text kind="strong" tone="accent" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {text.calendar.today}
@@ -62,4 +64,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: "0 2px 6px rgba(0, 0, 0, 0.1)",
   },
+  // Above "+", while the Undo bar is beside it.
+  lifted: { position: "absolute", right: SPACE.l, bottom: "100%" },
 }));

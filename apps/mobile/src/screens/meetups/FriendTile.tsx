@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { View, type PressableProps } from "react-native";
+import { PixelRatio, View, type PressableProps } from "react-native";
 import { Icon } from "../../components/Icon";
 import { Text, type Tone } from "../../components/Text";
 import { Touch } from "../../components/Touch";
+import { roughWidth } from "../../theme/text-width";
 import { themedStyles } from "../../theme/theme";
-import { RADIUS, SPACE } from "../../theme/tokens";
+import { RADIUS, SPACE, TYPE } from "../../theme/tokens";
 
 interface Props extends Pick<PressableProps, "onPress"> {
   name: string;
@@ -13,6 +14,12 @@ interface Props extends Pick<PressableProps, "onPress"> {
   /** Makes it a checkbox. */
   isChecked?: boolean;
   children: ReactNode;
+}
+
+/** Smaller type, where the usual would break a word in two. */
+function kindFor(name: string, width: number): "small" | "tab" {
+  const size = TYPE.small.fontSize * PixelRatio.getFontScale();
+  return name.split(" ").every((word) => roughWidth(word, size) <= width) ? "small" : "tab";
 }
 
 /** A picture over a name. */
@@ -27,7 +34,7 @@ export function FriendTile({ name, tone, width, isChecked, onPress, children }: 
       style={[styles.tile, isChecked && styles.checked, { width }]}
     >
       {children}
-      <Text kind="small" tone={tone} numberOfLines={2} style={styles.name}>
+      <Text kind={kindFor(name, width)} tone={tone} numberOfLines={2} style={styles.name}>
         {name}
       </Text>
       {isChecked && (

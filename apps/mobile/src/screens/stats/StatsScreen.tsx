@@ -6,6 +6,7 @@ import { EmptyNote } from "../../components/EmptyNote";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import { Segments } from "../../components/Segments";
+import { UndoRoom } from "../../components/UndoRoom";
 import { useAppDispatch, useAppSelector, useToday } from "../../state/hooks";
 import { useStatsQuery } from "../../state/queries/stats";
 import { periodChosen } from "../../state/stats";
@@ -66,6 +67,7 @@ export function StatsScreen(): ReactNode {
           onChoose={(kind) => dispatch(periodChosen({ kind }))}
         />
         {stats && <Cards stats={stats} />}
+        <UndoRoom />
       </ScrollView>
     </Screen>
   );

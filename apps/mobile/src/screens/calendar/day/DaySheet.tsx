@@ -9,6 +9,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmptyNote } from "../../../components/EmptyNote";
 import { ReadFailure } from "../../../components/ReadFailure";
+import { UndoRoom } from "../../../components/UndoRoom";
 import { onDismissKey } from "../../../device/dismiss-key";
 import { closeDay } from "../../../state/calendar";
 import { useAppDispatch, useToday } from "../../../state/hooks";
@@ -86,6 +87,7 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
             ))}
             {meetups?.length === 0 && <EmptyNote message={text.calendar.emptyDay} />}
             {isError && <ReadFailure />}
+            <UndoRoom />
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

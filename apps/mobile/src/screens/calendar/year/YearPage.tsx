@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CHIP_TEXT_SCALE } from "../../../components/FriendChip";
 import { Text } from "../../../components/Text";
+import { UndoRoom } from "../../../components/UndoRoom";
 import { useSpotlightId } from "../../../state/queries/calendar";
 import { useYearQuery } from "../../../state/queries/stats";
 import { useText } from "../../../text/catalogue";
@@ -43,6 +44,7 @@ export function YearPage({ year, onChoose }: Props): ReactNode {
       <YearMonths review={review} spotlightId={spotlightId} onChoose={onChoose} />
       {review.newcomers.length > 0 && <Newcomers friends={review.newcomers} />}
       {review.times.length > 0 && <PhotoStrip album={{ year: review.year }} />}
+      <UndoRoom />
     </ScrollView>
   );
 }

@@ -36,6 +36,6 @@ export function JustAdded({ friends }: { friends: readonly FriendFace[] }): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 2 },
-  words: { flex: 1, paddingLeft: SPACE.xs },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 2 },
+  words: { flexShrink: 1, paddingLeft: SPACE.xs },
 });

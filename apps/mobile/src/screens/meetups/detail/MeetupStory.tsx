@@ -30,7 +30,8 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
     <>
       <View style={styles.heading}>
         <Text kind="caption" tone="secondary">
-          {text.writing.line(place === "" ? [...when, text.meetups.noPlace] : when)}
+          {text.writing.line(when)}
+          {place === "" && `\n${text.meetups.noPlace}`}
         </Text>
         <Text role="heading" aria-level={2} kind="title" selectable>
           {meetupTitle(text, meetup)}

@@ -1,27 +1,28 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ADD_BUTTON_CLEARANCE } from "../components/AddButton";
-import { Announcement } from "../components/Announcement";
-import { Button } from "../components/Button";
-import { isScreenReaderOn } from "../device/screen-reader";
-import { useAppDispatch, useAppSelector } from "../state/hooks";
-import type { UndoMessage } from "../state/undo";
-import { endUndo, undo } from "../state/undoable";
-import { useText } from "../text/catalogue";
-import { SchemeContext, themedStyles, useScheme } from "../theme/theme";
-import { RADIUS, SPACE } from "../theme/tokens";
+import { Announcement } from "../../components/Announcement";
+import { Button } from "../../components/Button";
+import { BAR_TEXT_SCALE } from "../../components/Header";
+import { UNDO_BAR_HEIGHT } from "../../components/UndoRoom";
+import { isScreenReaderOn } from "../../device/screen-reader";
+import { useAppDispatch, useAppSelector } from "../../state/hooks";
+import type { UndoMessage } from "../../state/undo";
+import { endUndo, undo } from "../../state/undoable";
+import { useText } from "../../text/catalogue";
+import { SchemeContext, themedStyles, useScheme } from "../../theme/theme";
+import { RADIUS, SPACE } from "../../theme/tokens";
+import { useUndoSpot } from "./use-undo-spot";
 
 const OFFER_MS = 10_000;
 const OFFER_WITH_SCREEN_READER_MS = 60_000;
-/** Above the tab bar, and level with "+". */
-const RISE = 72;
 
 function Offer({ message }: { message: UndoMessage }): ReactNode {
   const styles = useStyles();
   const text = useText();
   const dispatch = useAppDispatch();
-  const { bottom, left, right } = useSafeAreaInsets();
+  const { left, right } = useSafeAreaInsets();
+  const spot = useUndoSpot();
   const [length, setLength] = useState(OFFER_MS);
   const [hasFocus, setHasFocus] = useState(false);
 
@@ -41,12 +42,17 @@ function Offer({ message }: { message: UndoMessage }): ReactNode {
       role="status"
       onFocus={() => setHasFocus(true)}
       onBlur={() => setHasFocus(false)}
-      style={[styles.bar, { marginBottom: bottom, marginLeft: left, marginRight: right }]}
+      style={[styles.bar, spot, { marginLeft: left, marginRight: right }]}
     >
       <View style={styles.message}>
-        <Announcement message={text.undo.done[message]} tone="text" />
+        <Announcement message={text.undo.done[message]} tone="text" maxTextScale={BAR_TEXT_SCALE} />
       </View>
-      <Button look="strong" label={text.undo.action} onPress={() => void dispatch(undo())} />
+      <Button
+        look="strong"
+        label={text.undo.action}
+        maxTextScale={BAR_TEXT_SCALE}
+        onPress={() => void dispatch(undo())}
+      />
     </View>
   );
 }
@@ -67,18 +73,15 @@ const useStyles = themedStyles((palette) => ({
   bar: {
     position: "absolute",
     left: SPACE.l,
-    right: ADD_BUTTON_CLEARANCE - SPACE.xs,
-    bottom: RISE,
+    right: SPACE.l,
     maxWidth: 420,
+    minHeight: UNDO_BAR_HEIGHT,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "flex-end",
-    columnGap: SPACE.m,
+    gap: SPACE.s,
     paddingHorizontal: SPACE.l,
-    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.card,
     backgroundColor: palette.page,
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.xs },
+  message: { flex: 1, paddingVertical: SPACE.xs },
 }));

@@ -1,0 +1,57 @@
+import { NavigationContainerRefContext } from "@react-navigation/native";
+import { use, useSyncExternalStore } from "react";
+import type { ViewStyle } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ADD_BUTTON_CLEARANCE, SMALL_ADD_BUTTON } from "../../components/AddButton";
+import { useFootHeight } from "../../screens/calendar/day/SheetFoot";
+import { useIsCompact } from "../../screens/calendar/use-is-compact";
+import { useAppSelector } from "../../state/hooks";
+import { SPACE, TOUCH } from "../../theme/tokens";
+
+const TAB_BAR = 55;
+const IMPORT_BAR = 77;
+const BESIDE_ADD = ADD_BUTTON_CLEARANCE - SPACE.xs;
+
+function useFrontScreen(): string | undefined {
+  const navigator = use(NavigationContainerRefContext);
+  return useSyncExternalStore(
+    (onChange) => navigator?.addListener("state", onChange) ?? (() => undefined),
+    () => navigator?.getCurrentRoute()?.name,
+  );
+}
+
+/** Where the Undo bar hides none of the front screen's controls. */
+export function useUndoSpot(): ViewStyle {
+  const screen = useFrontScreen();
+  const { top, bottom } = useSafeAreaInsets();
+  const isDayOpen = useAppSelector(({ calendar }) => calendar.openDay !== null);
+  const sheetFoot = useFootHeight();
+  const isCompact = useIsCompact();
+  const foot = bottom + SPACE.l;
+
+  switch (screen) {
+    case "Calendar":
+      if (isDayOpen) return { bottom: sheetFoot };
+      if (!isCompact) return { bottom: foot + TAB_BAR, right: BESIDE_ADD };
+      return {
+        bottom: bottom + TAB_BAR + SPACE.xs,
+        right: SMALL_ADD_BUTTON + SPACE.l + SPACE.s,
+        minHeight: SMALL_ADD_BUTTON,
+      };
+    case "Meetups":
+    case "Friends":
+      return { bottom: foot + TAB_BAR, right: BESIDE_ADD };
+    case "Stats":
+      return { bottom: foot + TAB_BAR };
+    case "Friend":
+      return { bottom: foot, right: BESIDE_ADD };
+    case "Import":
+      return { bottom: foot + IMPORT_BAR };
+    case "Photos":
+    case "AlbumViewer":
+      // Beside Close: the caption and the arrows fill the foot.
+      return { top: top + SPACE.xs, left: TOUCH + SPACE.l, minHeight: TOUCH };
+    default:
+      return { bottom: foot };
+  }
+}
