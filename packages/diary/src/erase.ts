@@ -1,5 +1,6 @@
 import { asOpenError, faultOf } from "@meetup/storage";
 import type { Context } from "./context.ts";
+import { disownEarlierPhotos } from "./photo-cleanup.ts";
 import type { Device } from "./ports.ts";
 import type { ReminderKeeper } from "./reminder-keeper.ts";
 import type { Undo } from "./undo.ts";
@@ -17,7 +18,9 @@ async function eraseRows({ repository, timestamp, noting }: Context): Promise<bo
   }
 }
 
-async function eraseFiles({ shelf, photoFiles, photoRemover, noting }: Context): Promise<void> {
+async function eraseFiles(context: Context): Promise<void> {
+  const { shelf, photoFiles, photoRemover, noting } = context;
+  await disownEarlierPhotos(context).catch(noting("erase"));
   await shelf.clear().catch(noting("erase"));
   const files = (await photoFiles.list().catch(noting("erase"))) ?? [];
   await photoRemover.remove(files.map((file) => file.fileUri));

@@ -2,7 +2,13 @@ import type { Database } from "./database.ts";
 import type { Sql } from "./sql.ts";
 
 /** Moments in the life of this database, as ISO timestamps. They stay out of backups. */
-export type Milestone = "created" | "lastBackup" | "characterSet" | "remindersSet" | "memoryHidden";
+export type Milestone =
+  | "created"
+  | "earlierDiaryDeleted"
+  | "lastBackup"
+  | "characterSet"
+  | "remindersSet"
+  | "memoryHidden";
 
 export interface MilestoneStore {
   get(name: Milestone): Promise<string | null>;

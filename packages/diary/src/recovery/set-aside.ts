@@ -2,6 +2,7 @@ import { finishOrDiscard } from "../backup/sink.ts";
 import { countSteps, type Task } from "../backup/task.ts";
 import { createArchiveWriter } from "../backup/zip-writer.ts";
 import type { Context } from "../context.ts";
+import { diaryStart, disownEarlierPhotos } from "../photo-cleanup.ts";
 import type { BackupSink } from "../ports.ts";
 
 /** Damaged databases that were set aside, and the photos that only they refer to. */
@@ -12,11 +13,12 @@ export interface SetAside {
   delete(): Promise<void>;
 }
 
-async function photosLeftBehind({ repository, photoFiles }: Context): Promise<string[]> {
-  const createdAt = Date.parse((await repository.milestones.get("created")) ?? "");
+async function photosLeftBehind(context: Context): Promise<string[]> {
+  const { repository, photoFiles } = context;
+  const start = await diaryStart(context);
   const owned = new Set(await repository.photos.listFiles());
   return (await photoFiles.list())
-    .filter(({ fileUri, writtenAt }) => writtenAt < createdAt && !owned.has(fileUri))
+    .filter(({ fileUri, writtenAt }) => writtenAt < start && !owned.has(fileUri))
     .map((file) => file.fileUri);
 }
 
@@ -37,7 +39,7 @@ async function writeFiles(context: Context, sink: BackupSink, task: Task): Promi
 }
 
 export function createSetAside(context: Context): SetAside {
-  const { shelf, photoRemover, repository, noting } = context;
+  const { shelf, photoRemover } = context;
   return {
     exists: async () => (await shelf.list()).length > 0,
     exportTo: (sink, task = {}) =>
@@ -45,8 +47,7 @@ export function createSetAside(context: Context): SetAside {
     delete: async () => {
       await photoRemover.removeUnowned(await photosLeftBehind(context));
       await shelf.clear();
-      // No earlier diary is left to own a file, so a sweep may take strays of any age.
-      await repository.milestones.save("created", new Date(0).toISOString()).catch(noting("sweep"));
+      await disownEarlierPhotos(context).catch(context.noting("sweep"));
     },
   };
 }

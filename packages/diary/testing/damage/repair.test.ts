@@ -223,6 +223,9 @@ test.each([
 test("a diary set aside is exported as it was, with the photos that lost their meetup", async () => {
   const phone = phoneWith(LATEST);
   const { photos } = await phone.contents();
+  // That an earlier one was deleted says nothing about this one.
+  const earlier = await phone.repair();
+  await earlier.setAside.delete().finally(earlier.close);
   ["photos", "photosByMeetup"].map(phone.rootOf).forEach(phone.zeroPage);
   const damaged = new Uint8Array(readFileSync(phone.path));
   const diary = await phone.repair();
@@ -267,6 +270,18 @@ describe("Delete all data", () => {
       } else await eraseClosedDiary(phone.device);
       await expectFirstLaunch(phone);
     }
+  });
+
+  test("of a repaired diary is finished by the next launch, if it stops among the photos", async () => {
+    const phone = phoneWith(LATEST);
+    await (await phone.repair()).close();
+    const remove = () => Promise.reject(new Error("Stopped"));
+    const photoFiles = { ...phone.device.photoFiles, remove };
+    const stopped = await openDiary({ ...phone.device, photoFiles });
+    await stopped.erase().finally(stopped.close);
+    const next = await openDiary(phone.device);
+    await next.sweep().finally(next.close);
+    await expectFirstLaunch(phone);
   });
 
   test("works on a disk too full for the transaction", async () => {
