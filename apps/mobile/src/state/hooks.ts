@@ -7,7 +7,6 @@ import type { AppDispatch, AppState } from "./store";
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<AppState>();
 
-export const useNow = (): WallTime => useAppSelector((state) => state.now);
 export const useToday = (): DateKey => useAppSelector((state) => dateKeyOf(state.now));
 export const useIsPlanned = (startAt: WallTime): boolean =>
   useAppSelector((state) => isPlanned(startAt, state.now));

@@ -58,7 +58,6 @@ const keyOf = (arg: unknown): string => JSON.stringify([arg]);
 
 /** A cached read of the diary, which a screen in view makes again when one of `tables` changes. */
 export function defineRead<Data, Arg = void>(
-  _name: string,
   tables: readonly Table[],
   read: Query<Arg, Data>,
   keepSeconds = 60,

@@ -35,7 +35,7 @@ export type AppThunk<Result> = ThunkAction<Result, AppState, Diary, UnknownActio
 export function createStore(diary: Diary): AppStore {
   return configureStore({
     reducer,
-    // The development checks would walk all of a backup's review on every action.
+    // The development checks would walk a backup's whole report on every action.
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: diary },

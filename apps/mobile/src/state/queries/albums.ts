@@ -6,14 +6,11 @@ const PAGE = 60;
 /** As many as the widest strip has room for. */
 const NEWEST = 7;
 
-export const usePhotoCountQuery = defineRead(
-  "photoCount",
-  ["meetups", "friends"],
-  (diary, album: Album) => diary.albums.count(album),
+export const usePhotoCountQuery = defineRead(["meetups", "friends"], (diary, album: Album) =>
+  diary.albums.count(album),
 ).use;
 
 const usePhotos = defineRead(
-  "albumPhotos",
   ["meetups", "friends", "purposes"],
   (diary, { album, offset, limit }: { album: Album; offset: number; limit: number }) =>
     diary.albums.photos(album, offset, limit),

@@ -4,7 +4,6 @@ import { write, type Write } from "../write";
 
 /** What heads the Meetups list. `plans` is null in an empty diary. */
 export const useListHeadQuery = defineRead(
-  "listHead",
   ["meetups", "friends", "purposes", "profile", "clock"],
   async (diary, _arg, now) => ({
     plans: await diary.meetups.plans(now),
@@ -13,21 +12,18 @@ export const useListHeadQuery = defineRead(
 ).use;
 
 export const useMonthsQuery = defineRead(
-  "listMonths",
   ["meetups", "friends", "purposes"],
   (diary, search: string) => diary.meetups.months(search),
   BRIEFLY,
 ).use;
 
 export const useMatchCountQuery = defineRead(
-  "matchCount",
   ["meetups", "friends", "purposes"],
   (diary, search: string) => diary.meetups.countMatches(search),
   BRIEFLY,
 ).use;
 
 export const useIsHiddenQuery = defineRead(
-  "isHiddenBySearch",
   ["meetups", "friends", "purposes"],
   (diary, { search, id }: { search: string; id: string }) => diary.meetups.isHiddenBy(search, id),
   BRIEFLY,

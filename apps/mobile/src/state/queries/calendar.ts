@@ -14,13 +14,12 @@ import type { AppThunk } from "../store";
 import { useFriendQuery } from "./friends";
 
 const monthMarks = defineRead(
-  "monthMarks",
   ["meetups", "friends"],
   (diary, month: MonthKey) => diary.meetups.marks(spanOfMonths(month, month)),
   BRIEFLY,
 );
 
-const greeting = defineRead("greeting", ["meetups", "clock"], async (diary, _arg, now) =>
+const greeting = defineRead(["meetups", "clock"], async (diary, _arg, now) =>
   greetingFor(await diary.meetups.activity(now)),
 );
 
@@ -28,7 +27,6 @@ export const useMonthQuery = monthMarks.use;
 export const useGreetingQuery = greeting.use;
 
 export const useDayMeetupsQuery = defineRead(
-  "dayMeetups",
   ["meetups", "friends", "purposes"],
   (diary, day: DateKey) => diary.meetups.onDay(day),
   BRIEFLY,

@@ -10,7 +10,6 @@ import type { AppState, AppThunk } from "../store";
 const KEEP_SECONDS = 120;
 
 const dayMarks = defineRead(
-  "dayMarks",
   ["meetups"],
   (diary, day: DateKey) => diary.meetups.marks(spanOfDays(day, day)),
   KEEP_SECONDS,

@@ -4,13 +4,12 @@ import { defineRead } from "../read";
 import { writeWithUndo } from "../undoable";
 import { write, type Write } from "../write";
 
-export const useFriendQuery = defineRead("friend", ["friends"], (diary, id: string) =>
+export const useFriendQuery = defineRead(["friends"], (diary, id: string) =>
   diary.friends.get(id),
 ).use;
 
 /** One read, so that "It's been a while" never arrives late and pushes the rows down. */
 export const useFriendListQuery = defineRead(
-  "friendList",
   ["friends", "meetups", "clock"],
   async (diary, _arg, now) => {
     const [friends, overdue] = await Promise.all([
@@ -21,26 +20,21 @@ export const useFriendListQuery = defineRead(
   },
 ).use;
 
-export const useRecentFriendsQuery = defineRead(
-  "recentFriends",
-  ["friends", "meetups"],
-  (diary, _arg, now) => diary.friends.listRecent(now),
+export const useRecentFriendsQuery = defineRead(["friends", "meetups"], (diary, _arg, now) =>
+  diary.friends.listRecent(now),
 ).use;
 
 export const useFriendStoryQuery = defineRead(
-  "friendStory",
   ["friends", "meetups", "purposes", "clock"],
   (diary, id: string, now) => diary.friends.story(id, now),
 ).use;
 
 export const useCompanionsQuery = defineRead(
-  "companions",
   ["friends", "meetups", "clock"],
   (diary, id: string, now) => diary.friends.companions(id, now),
 ).use;
 
 export const useMergePreviewQuery = defineRead(
-  "mergePreview",
   ["friends", "meetups"],
   (diary, { friendId, intoId }: FriendMerge) => diary.friends.previewMerge(friendId, intoId),
 ).use;

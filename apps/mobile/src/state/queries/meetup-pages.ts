@@ -40,7 +40,6 @@ export interface Stretch {
 
 /** Scrolling adds a page to a side; after a change each side is read whole, in one query. */
 const useStretch = defineRead<Stretch, Ask>(
-  "meetupStretch",
   ["meetups", "friends", "purposes", "clock"],
   async (diary, ask, now, cached) => {
     const { start, foldsPlans } = ask;

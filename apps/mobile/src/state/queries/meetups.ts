@@ -4,22 +4,19 @@ import { BRIEFLY, defineRead } from "../read";
 import { writeWithUndo } from "../undoable";
 import { write, type Write } from "../write";
 
-export const useMeetupQuery = defineRead(
-  "meetup",
-  ["meetups", "friends", "purposes"],
-  (diary, id: string) => diary.meetups.get(id),
+export const useMeetupQuery = defineRead(["meetups", "friends", "purposes"], (diary, id: string) =>
+  diary.meetups.get(id),
 ).use;
 
 /** A draft changes with no table, so each opening of an editor reads under an id of its own. */
 export const useMeetupWithDraftQuery = defineRead(
-  "meetupWithDraft",
   ["meetups"],
   (diary, { meetupId }: { meetupId: string; openingId: string }) =>
     Promise.all([diary.meetups.get(meetupId), diary.drafts.get(meetupId)]),
   BRIEFLY,
 ).use;
 
-export const usePlacesQuery = defineRead("places", ["meetups"], (diary, typed: string) =>
+export const usePlacesQuery = defineRead(["meetups"], (diary, typed: string) =>
   diary.meetups.places(typed),
 ).use;
 

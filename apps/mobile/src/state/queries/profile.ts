@@ -3,7 +3,7 @@ import { defineRead } from "../read";
 import type { AppThunk } from "../store";
 import { write, type Write } from "../write";
 
-const profile = defineRead("profile", ["profile"], (diary) => diary.profile.get());
+const profile = defineRead(["profile"], (diary) => diary.profile.get());
 
 export const useProfileQuery = profile.use;
 

@@ -3,9 +3,7 @@ import { defineRead } from "../read";
 import { writeWithUndo } from "../undoable";
 import { write, type Write } from "../write";
 
-export const usePurposesQuery = defineRead("purposes", ["purposes"], (diary) =>
-  diary.purposes.list(),
-).use;
+export const usePurposesQuery = defineRead(["purposes"], (diary) => diary.purposes.list()).use;
 
 export const savePurpose = (purpose: PurposeDraft): Write =>
   write(["purposes"], (diary) => diary.purposes.save(purpose));

@@ -2,13 +2,11 @@ import { BRIEFLY, defineRead } from "../read";
 import type { PeriodChoice } from "../stats";
 
 export const useStatsQuery = defineRead(
-  "stats",
   ["meetups", "friends", "purposes", "clock"],
   (diary, { kind, month }: PeriodChoice, now) => diary.stats(kind, now, month),
 ).use;
 
 export const useYearQuery = defineRead(
-  "year",
   ["meetups", "friends", "clock"],
   (diary, year: number, now) => diary.year(year, now),
   BRIEFLY,

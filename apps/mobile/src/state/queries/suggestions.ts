@@ -1,8 +1,6 @@
 import { defineRead } from "../read";
 
 /** It leaves out the clock, so that tiles never trade places in an open editor. */
-export const useSuggestionsQuery = defineRead(
-  "suggestions",
-  ["friends", "meetups"],
-  (diary, _arg, now) => diary.meetups.suggestions(now),
+export const useSuggestionsQuery = defineRead(["friends", "meetups"], (diary, _arg, now) =>
+  diary.meetups.suggestions(now),
 ).use;
