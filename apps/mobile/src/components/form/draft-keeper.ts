@@ -1,4 +1,4 @@
-import { noteFailure } from "../../device/failures/failure-log";
+import { noteFailure, noting } from "../../device/failures/failure-log";
 
 /** Where a form is stored as it changes, so that it survives a restart. */
 export interface DraftPlace<Draft> {
@@ -49,7 +49,7 @@ export function createDraftKeeper<Draft>(
     flush,
     endWith: async (finish) => {
       isEnding = true;
-      isEnding = await finish().catch(() => false);
+      isEnding = (await finish().catch(noting("form"))) ?? false;
       // A warning would replace the message about the failure.
       if (waiting !== undefined) mayWarn = false;
       void flush();

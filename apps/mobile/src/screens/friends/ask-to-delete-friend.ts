@@ -1,5 +1,6 @@
 import { isArchived, type Friend, type FriendChanges } from "@meetup/model";
 import { ask } from "../../device/ask";
+import { noting } from "../../device/failures/failure-log";
 import { showNotice } from "../../state/notice";
 import { archiveFriend, deleteFriend } from "../../state/queries/friends";
 import type { Write } from "../../state/write";
@@ -12,7 +13,7 @@ export function askToDeleteFriend(
   edits?: Partial<FriendChanges>,
 ): Write {
   return async (dispatch, _getState, diary) => {
-    const links = await diary.friends.countLinks(friend.id).catch(() => null);
+    const links = await diary.friends.countLinks(friend.id).catch(noting("read"));
     if (links === null) {
       dispatch(showNotice("readFailed"));
       return false;

@@ -1,5 +1,6 @@
 import type { Permission } from "@meetup/diary";
 import { useEffect, useState } from "react";
+import { noting } from "../../device/failures/failure-log";
 import { onForeground } from "../../device/foreground";
 import { photoPermission } from "../../device/photos/photo-permission";
 import { useDiary } from "../../state/hooks";
@@ -19,8 +20,8 @@ export function usePermissions(): Permissions {
 
   useEffect(() => {
     function read(): void {
-      reminders.permission().then(setNotifications, () => undefined);
-      photoPermission().then(setPhotos, () => undefined);
+      reminders.permission().then(setNotifications, noting("permissions"));
+      photoPermission().then(setPhotos, noting("permissions"));
     }
     read();
     return onForeground(read);
@@ -30,7 +31,7 @@ export function usePermissions(): Permissions {
     reminders
       .requestPermission()
       .then(reminders.permission)
-      .then(setNotifications, () => undefined);
+      .then(setNotifications, noting("permissions"));
   }
   return { notifications, photos, askForNotifications };
 }

@@ -1,6 +1,7 @@
 import type { PhotoTray, PickedPhoto } from "@meetup/diary";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Keyboard } from "react-native";
+import { noting } from "../../../device/failures/failure-log";
 import { onForeground } from "../../../device/foreground";
 import { photoPermission, requestPhotoPermission } from "../../../device/photos/photo-permission";
 import { pickPhotos } from "../../../device/photos/photo-picker";
@@ -22,7 +23,7 @@ export function useAddPhotos(tray: PhotoTray, isWanted: boolean): AddPhotos {
     return onForeground(() => {
       photoPermission().then(
         (permission) => setIsDenied(permission !== "granted"),
-        () => undefined,
+        noting("permissions"),
       );
     });
   }, [isDenied]);
