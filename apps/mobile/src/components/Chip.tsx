@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { chosenStyle } from "../theme/surfaces";
 import { themedStyles } from "../theme/theme";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { Icon } from "./Icon";
@@ -42,7 +43,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
     borderRadius: RADIUS.round,
   },
-  chosen: { borderColor: palette.accent, backgroundColor: palette.selection },
+  chosen: chosenStyle(palette),
   adding: {
     flexDirection: "row",
     gap: SPACE.xs,

@@ -2,6 +2,7 @@ import type { FriendFace } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useText } from "../text/catalogue";
+import { chosenStyle } from "../theme/surfaces";
 import { themedStyles } from "../theme/theme";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { Character } from "./Character";
@@ -71,6 +72,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.round,
   },
   dashed: { borderStyle: "dashed", borderColor: palette.secondary },
-  on: { borderColor: palette.accent, backgroundColor: palette.selection },
+  on: chosenStyle(palette),
   name: { maxWidth: 160 },
 }));

@@ -2,7 +2,8 @@ import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardScroll, type ScrollHandle } from "../device/keyboard";
-import { READING_WIDTH, SPACE } from "../theme/tokens";
+import { READING_COLUMN } from "../theme/surfaces";
+import { SPACE } from "../theme/tokens";
 import { UndoRoom } from "./UndoRoom";
 
 interface Props {
@@ -29,6 +30,6 @@ export function Page({ children, cover, ref }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, width: "100%", maxWidth: READING_WIDTH, alignSelf: "center" },
+  column: { flexGrow: 1, ...READING_COLUMN },
   content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { chosenStyle } from "../theme/surfaces";
 import { themedStyles } from "../theme/theme";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { BAR_TEXT_SCALE } from "./Header";
@@ -61,6 +62,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.control + 4,
   },
   half: { flexBasis: "50%" },
-  chosen: { borderColor: palette.accent, backgroundColor: palette.selection },
+  chosen: chosenStyle(palette),
   label: { textAlign: "center" },
 }));

@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { cardStyle } from "../../theme/surfaces";
 import { Text } from "../Text";
 import { themedStyles } from "../../theme/theme";
-import { RADIUS, SPACE } from "../../theme/tokens";
+import { SPACE } from "../../theme/tokens";
 
 interface Props {
   title: string;
@@ -40,10 +41,7 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.m,
     marginVertical: SPACE.s,
     padding: SPACE.l,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.card,
+    ...cardStyle(palette),
   },
   failure: { borderColor: palette.danger },
   words: { gap: SPACE.xs },

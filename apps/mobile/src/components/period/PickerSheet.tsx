@@ -3,8 +3,9 @@ import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { onDismissKey } from "../../device/dismiss-key";
 import { useText } from "../../text/catalogue";
+import { READING_COLUMN } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";
-import { RADIUS, READING_WIDTH, SPACE } from "../../theme/tokens";
+import { RADIUS, SPACE } from "../../theme/tokens";
 import { BAR_TEXT_SCALE } from "../Header";
 import { IconButton } from "../IconButton";
 import { Press } from "../Press";
@@ -59,9 +60,7 @@ const useStyles = themedStyles((palette) => ({
   outside: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: READING_WIDTH,
+    ...READING_COLUMN,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
     backgroundColor: palette.page,

@@ -7,7 +7,8 @@ import {
   type ScrollViewInstance,
 } from "react-native";
 import { useToday } from "../../state/hooks";
-import { READING_WIDTH, SPACE } from "../../theme/tokens";
+import { READING_COLUMN } from "../../theme/surfaces";
+import { SPACE } from "../../theme/tokens";
 import { CHOICE_HEIGHT, PeriodChoice } from "./PeriodChoice";
 
 const COLUMNS = 4;
@@ -47,12 +48,5 @@ export function YearChoices({ years, year, onChoose }: YearChoice): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  years: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: READING_WIDTH,
-    paddingHorizontal: SPACE.s,
-  },
+  years: { flexDirection: "row", flexWrap: "wrap", ...READING_COLUMN, paddingHorizontal: SPACE.s },
 });

@@ -15,8 +15,9 @@ import { Touch } from "../../components/Touch";
 import { useGreetingQuery } from "../../state/queries/calendar";
 import { useProfileQuery } from "../../state/queries/profile";
 import { useText } from "../../text/catalogue";
+import { cardStyle } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";
-import { RADIUS, SPACE, TOUCH } from "../../theme/tokens";
+import { SPACE, TOUCH } from "../../theme/tokens";
 
 /** Hops when the message changes, once there is somebody to see it. */
 function Hop({ message, children }: { message?: string; children: ReactNode }): ReactNode {
@@ -88,10 +89,7 @@ const useStyles = themedStyles((palette) => ({
     minHeight: TOUCH + 2,
     paddingHorizontal: SPACE.l - 2,
     paddingVertical: SPACE.s,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.card,
+    ...cardStyle(palette),
   },
   compactBubble: { minHeight: 40, paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs },
   tail: {

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Field } from "../../components/Field";
 import { Touch } from "../../components/Touch";
+import { chosenStyle } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";
 import { RADIUS, SPACE } from "../../theme/tokens";
 
@@ -46,5 +47,5 @@ const useStyles = themedStyles((palette) => ({
     borderColor: "transparent",
     borderRadius: RADIUS.control + 4,
   },
-  chosen: { borderColor: palette.accent, backgroundColor: palette.selection },
+  chosen: chosenStyle(palette),
 }));

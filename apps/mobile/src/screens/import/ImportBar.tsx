@@ -6,8 +6,9 @@ import { Button } from "../../components/Button";
 import { BAR_TEXT_SCALE } from "../../components/Header";
 import { ProgressBar } from "../../components/ProgressBar";
 import { useText } from "../../text/catalogue";
+import { READING_COLUMN } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";
-import { READING_WIDTH, SPACE } from "../../theme/tokens";
+import { SPACE } from "../../theme/tokens";
 
 interface Props {
   count: number;
@@ -46,9 +47,7 @@ export function ImportBar({ count, obstacle, percent, onImport }: Props): ReactN
 
 const useStyles = themedStyles((palette) => ({
   bar: {
-    width: "100%",
-    maxWidth: READING_WIDTH,
-    alignSelf: "center",
+    ...READING_COLUMN,
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,
     paddingTop: SPACE.m,

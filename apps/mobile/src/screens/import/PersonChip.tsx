@@ -4,6 +4,7 @@ import { Character } from "../../components/Character";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { useText } from "../../text/catalogue";
+import { chosenStyle } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";
 import { RADIUS, SPACE } from "../../theme/tokens";
 
@@ -47,6 +48,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
     borderRadius: RADIUS.round,
   },
-  ticked: { paddingLeft: SPACE.s, borderColor: palette.accent, backgroundColor: palette.selection },
+  ticked: { paddingLeft: SPACE.s, ...chosenStyle(palette) },
   name: { flexShrink: 1 },
 }));

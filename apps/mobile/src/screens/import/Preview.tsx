@@ -4,8 +4,9 @@ import { View } from "react-native";
 import { Field } from "../../components/Field";
 import { Text } from "../../components/Text";
 import { useText } from "../../text/catalogue";
+import { cardStyle } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";
-import { RADIUS, SPACE } from "../../theme/tokens";
+import { SPACE } from "../../theme/tokens";
 import { PreviewRow } from "./PreviewRow";
 import { Remarks } from "./Remarks";
 
@@ -46,13 +47,5 @@ export function Preview({ plan }: { plan: ImportPlan }): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: {
-    gap: SPACE.l,
-    marginBottom: SPACE.xs,
-    padding: SPACE.m,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.card,
-  },
+  card: { gap: SPACE.l, marginBottom: SPACE.xs, padding: SPACE.m, ...cardStyle(palette) },
 }));

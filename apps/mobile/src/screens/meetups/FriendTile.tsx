@@ -3,6 +3,7 @@ import { PixelRatio, View, type PressableProps } from "react-native";
 import { Icon } from "../../components/Icon";
 import { Text, type Tone } from "../../components/Text";
 import { Touch } from "../../components/Touch";
+import { chosenStyle } from "../../theme/surfaces";
 import { roughWidth } from "../../theme/text-width";
 import { themedStyles } from "../../theme/theme";
 import { RADIUS, SPACE, TYPE } from "../../theme/tokens";
@@ -56,7 +57,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: "transparent",
     borderRadius: RADIUS.control + 4,
   },
-  checked: { borderColor: palette.accent, backgroundColor: palette.selection },
+  checked: chosenStyle(palette),
   name: { maxWidth: "100%", textAlign: "center" },
   tick: {
     position: "absolute",

@@ -2,14 +2,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "../../components/Text";
 import { useColumns } from "../../components/use-columns";
+import { CARD_BORDER, cardStyle } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";
-import { READING_WIDTH, RADIUS, SPACE } from "../../theme/tokens";
-
-const BORDER = 1;
+import { READING_WIDTH, SPACE } from "../../theme/tokens";
 
 /** The width that a drawing has inside a card, known before any layout. */
 export function useCardWidth(): number {
-  return useColumns(READING_WIDTH, 0).width - (SPACE.l + BORDER) * 2;
+  return useColumns(READING_WIDTH, 0).width - (SPACE.l + CARD_BORDER) * 2;
 }
 
 interface Props {
@@ -35,14 +34,7 @@ export function StatsCard({ title, aside, children }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: {
-    gap: SPACE.m,
-    padding: SPACE.l,
-    borderWidth: BORDER,
-    borderColor: palette.outline,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.card,
-  },
+  card: { gap: SPACE.m, padding: SPACE.l, ...cardStyle(palette) },
   top: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -3,7 +3,8 @@ import { pickedSide, type Difference, type Picks, type Side } from "@meetup/mode
 import { useState, type ReactNode } from "react";
 import { FlatList, Modal, StyleSheet } from "react-native";
 import { useText } from "../../../text/catalogue";
-import { READING_WIDTH, SPACE } from "../../../theme/tokens";
+import { READING_COLUMN } from "../../../theme/surfaces";
+import { SPACE } from "../../../theme/tokens";
 import { Header, HeaderAction } from "../../Header";
 import { Screen } from "../../Screen";
 import { DifferenceChoice } from "./DifferenceChoice";
@@ -56,5 +57,5 @@ export function Review({ backup, onRestore, onCancel }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: { width: "100%", maxWidth: READING_WIDTH, alignSelf: "center", padding: SPACE.l },
+  column: { ...READING_COLUMN, padding: SPACE.l },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useText } from "../../../text/catalogue";
+import { cardStyle, chosenStyle } from "../../../theme/surfaces";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import { Text } from "../../Text";
@@ -43,16 +44,8 @@ export function VersionChoice({ title, details, isPicked, onPick }: Props): Reac
 const RING = 18;
 
 const useStyles = themedStyles((palette) => ({
-  version: {
-    flexDirection: "row",
-    gap: SPACE.m,
-    padding: SPACE.m,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.card,
-  },
-  picked: { borderColor: palette.accent, backgroundColor: palette.selection },
+  version: { flexDirection: "row", gap: SPACE.m, padding: SPACE.m, ...cardStyle(palette) },
+  picked: chosenStyle(palette),
   ring: {
     width: RING,
     height: RING,

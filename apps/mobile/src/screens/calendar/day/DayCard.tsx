@@ -4,8 +4,9 @@ import type { ReactNode } from "react";
 import { MeetupGlance } from "../../../components/MeetupGlance";
 import { Touch } from "../../../components/Touch";
 import { useGlance } from "../../../components/use-glance";
+import { cardStyle } from "../../../theme/surfaces";
 import { themedStyles } from "../../../theme/theme";
-import { RADIUS, SPACE } from "../../../theme/tokens";
+import { SPACE } from "../../../theme/tokens";
 
 export function DayCard({ meetup }: { meetup: MeetupSummary }): ReactNode {
   const styles = useStyles();
@@ -30,10 +31,7 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.m,
     paddingHorizontal: SPACE.l - 2,
     paddingVertical: SPACE.m,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.card,
+    ...cardStyle(palette),
   },
   planned: { borderStyle: "dashed", borderColor: palette.secondary },
 }));

@@ -8,7 +8,8 @@ import { UndoRoom } from "../../../components/UndoRoom";
 import { useSpotlightId } from "../../../state/queries/calendar";
 import { useYearQuery } from "../../../state/queries/stats";
 import { useText } from "../../../text/catalogue";
-import { READING_WIDTH, SPACE } from "../../../theme/tokens";
+import { READING_COLUMN } from "../../../theme/surfaces";
+import { SPACE } from "../../../theme/tokens";
 import { PhotoStrip } from "../../album/PhotoStrip";
 import { Newcomers } from "./Newcomers";
 import { YearCast } from "./YearCast";
@@ -50,12 +51,6 @@ export function YearPage({ year, onChoose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: READING_WIDTH,
-    gap: SPACE.l,
-    padding: SPACE.l,
-  },
+  page: { ...READING_COLUMN, gap: SPACE.l, padding: SPACE.l },
   totals: { fontSize: 20, lineHeight: 28, marginBottom: -SPACE.s },
 });

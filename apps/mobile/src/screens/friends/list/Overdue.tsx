@@ -8,6 +8,7 @@ import { Touch } from "../../../components/Touch";
 import { useAppDispatch, useToday } from "../../../state/hooks";
 import { restFriend } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";
+import { cardStyle } from "../../../theme/surfaces";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE, TOUCH } from "../../../theme/tokens";
 import { useAddMeetup } from "../../meetups/use-add-meetup";
@@ -67,13 +68,7 @@ export function Overdue({ friends }: { friends: readonly OverdueFriend[] }): Rea
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: {
-    paddingHorizontal: SPACE.m,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.card,
-  },
+  card: { paddingHorizontal: SPACE.m, ...cardStyle(palette) },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

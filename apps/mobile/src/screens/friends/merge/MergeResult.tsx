@@ -10,8 +10,9 @@ import { TextField } from "../../../components/TextField";
 import { useAppDispatch } from "../../../state/hooks";
 import { mergeFriend, useFriendQuery, useMergePreviewQuery } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";
+import { cardStyle } from "../../../theme/surfaces";
 import { themedStyles } from "../../../theme/theme";
-import { RADIUS, SPACE } from "../../../theme/tokens";
+import { SPACE } from "../../../theme/tokens";
 
 interface Props {
   friend: Friend;
@@ -78,13 +79,6 @@ function MergeForm({ friend, heir }: { friend: Friend; heir: Friend }): ReactNod
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: {
-    gap: SPACE.m,
-    padding: SPACE.l,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.card,
-  },
+  card: { gap: SPACE.m, padding: SPACE.l, ...cardStyle(palette) },
   faces: { flexDirection: "row", alignItems: "center", alignSelf: "center", gap: SPACE.m },
 }));

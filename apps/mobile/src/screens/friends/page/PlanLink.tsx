@@ -7,8 +7,9 @@ import { useToday } from "../../../state/hooks";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { purposeName } from "../../../text/wording";
+import { cardStyle } from "../../../theme/surfaces";
 import { themedStyles } from "../../../theme/theme";
-import { RADIUS, SPACE, TOUCH } from "../../../theme/tokens";
+import { SPACE, TOUCH } from "../../../theme/tokens";
 import { useOpenMeetup } from "../../meetups/use-open-meetup";
 
 const WEEK = 7;
@@ -47,10 +48,7 @@ const useStyles = themedStyles((palette) => ({
     minHeight: TOUCH + 4,
     paddingHorizontal: SPACE.m + 2,
     paddingVertical: SPACE.s,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.card,
+    ...cardStyle(palette),
   },
   line: { flex: 1 },
 }));

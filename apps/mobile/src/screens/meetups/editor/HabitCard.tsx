@@ -5,8 +5,9 @@ import { Character } from "../../../components/Character";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
 import { useText } from "../../../text/catalogue";
+import { cardStyle, chosenStyle } from "../../../theme/surfaces";
 import { themedStyles } from "../../../theme/theme";
-import { RADIUS, SPACE } from "../../../theme/tokens";
+import { SPACE } from "../../../theme/tokens";
 
 interface Props {
   habit: Habit;
@@ -61,12 +62,9 @@ const useStyles = themedStyles((palette) => ({
     minWidth: 88,
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.card,
+    ...cardStyle(palette),
   },
-  on: { borderColor: palette.accent, backgroundColor: palette.selection },
+  on: chosenStyle(palette),
   faces: { flexDirection: "row" },
   words: { textAlign: "left" },
 }));

@@ -10,6 +10,7 @@ import { useAppDispatch, useToday } from "../../../state/hooks";
 import { hideMemory } from "../../../state/queries/browsing";
 import { useText } from "../../../text/catalogue";
 import { meetupTitle } from "../../../text/wording";
+import { cardStyle } from "../../../theme/surfaces";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import { useOpenMeetup } from "../use-open-meetup";
@@ -73,10 +74,7 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.m,
     paddingHorizontal: SPACE.l - 2,
     paddingVertical: SPACE.m,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.card,
+    ...cardStyle(palette),
   },
   stacked: { flexDirection: "column" },
   photo: { width: 80, height: 80, borderRadius: RADIUS.control },
