@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { Icon, type IconName } from "./Icon";
 import type { PressProps } from "./Press";
 import type { Tone } from "./Text";
@@ -9,15 +9,25 @@ interface Props extends Pick<PressProps, "repeats"> {
   label: string;
   icon: IconName;
   tone?: Tone;
+  size?: number;
+  isDisabled?: boolean;
   onPress(): void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ label, icon, tone, ...press }: Props): ReactNode {
+export function IconButton({ icon, tone, size, isDisabled, style, ...touch }: Props): ReactNode {
   return (
-    <Touch label={label} {...press} style={styles.button}>
-      <Icon name={icon} tone={tone} />
+    <Touch
+      {...touch}
+      disabled={isDisabled}
+      style={[styles.button, isDisabled && styles.faded, style]}
+    >
+      <Icon name={icon} tone={isDisabled ? "secondary" : tone} size={size} />
     </Touch>
   );
 }
 
-const styles = StyleSheet.create({ button: { alignItems: "center", justifyContent: "center" } });
+const styles = StyleSheet.create({
+  button: { alignItems: "center", justifyContent: "center" },
+  faded: { opacity: 0.4 },
+});

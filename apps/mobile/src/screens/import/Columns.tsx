@@ -1,8 +1,8 @@
 import { COLUMN_ROLES, withRole, type Sheet, type SheetLayout } from "@meetup/import";
 import type { ReactNode } from "react";
 import { Chip } from "../../components/Chip";
+import { ChipRow } from "../../components/ChipRow";
 import { useText } from "../../text/catalogue";
-import { ChipRow } from "./ChipRow";
 import { Disclosure } from "./Disclosure";
 
 interface Props {

@@ -1,10 +1,10 @@
 import type { Sheet, SheetLayout } from "@meetup/import";
 import type { ReactNode } from "react";
 import { Chip } from "../../components/Chip";
+import { ChipRow } from "../../components/ChipRow";
 import { Field } from "../../components/Field";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
-import { ChipRow } from "./ChipRow";
 
 interface Props {
   sheet: Sheet;

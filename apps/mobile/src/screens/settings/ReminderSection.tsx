@@ -7,9 +7,8 @@ import { Text } from "../../components/Text";
 import { abilities } from "../../device/abilities";
 import { useText } from "../../text/catalogue";
 import { SPACE } from "../../theme/tokens";
-import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
-import { Toggle } from "./Toggle";
+import { ToggleRow } from "./ToggleRow";
 import { usePreferences } from "./use-preferences";
 
 interface Props {
@@ -26,16 +25,11 @@ export function ReminderSection({ stored, isBlocked }: Props): ReactNode {
       title={text.settings.reminders}
       note={abilities.remindsWhileClosed ? undefined : text.settings.needsOpenPage}
     >
-      <SettingsRow
-        title={text.settings.reminderToggle}
-        detail={text.settings.reminderHint}
-        trailing={
-          <Toggle
-            label={text.settings.reminderToggle}
-            isOn={shown.reminderEnabled}
-            onChange={(reminderEnabled) => change({ reminderEnabled })}
-          />
-        }
+      <ToggleRow
+        label={text.settings.reminderToggle}
+        hint={text.settings.reminderHint}
+        isOn={shown.reminderEnabled}
+        onChange={(reminderEnabled) => change({ reminderEnabled })}
       />
       {shown.reminderEnabled && (
         <View style={styles.delay}>

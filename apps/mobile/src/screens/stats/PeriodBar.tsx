@@ -14,6 +14,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { BAR_TEXT_SCALE } from "../../components/Header";
 import { Icon } from "../../components/Icon";
+import { IconButton } from "../../components/IconButton";
 import { MonthPicker, YearPicker } from "../../components/period/PeriodPickers";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
@@ -22,7 +23,6 @@ import { periodChosen } from "../../state/stats";
 import { useText } from "../../text/catalogue";
 import { capitalised } from "../../text/wording";
 import { SPACE } from "../../theme/tokens";
-import { StepButton } from "./StepButton";
 import { usePeriodName } from "./use-period-name";
 
 interface Props {
@@ -56,10 +56,11 @@ export function PeriodBar({ shown, earliest }: Props): ReactNode {
   return (
     <View style={styles.bar}>
       {kind !== "allTime" && (
-        <StepButton
+        <IconButton
           label={text.stats.earlier}
           icon="left"
-          isAtEnd={period.first === FIRST_MONTH}
+          repeats
+          isDisabled={period.first === FIRST_MONTH}
           onPress={() => show(kind, monthBeside(period, -1))}
         />
       )}
@@ -75,10 +76,11 @@ export function PeriodBar({ shown, earliest }: Props): ReactNode {
         <Icon name="down" size={18} />
       </Touch>
       {kind !== "allTime" && (
-        <StepButton
+        <IconButton
           label={text.stats.later}
           icon="right"
-          isAtEnd={!period.isPast}
+          repeats
+          isDisabled={!period.isPast}
           onPress={() => show(kind, monthBeside(period, 1))}
         />
       )}

@@ -1,13 +1,13 @@
 import { countByYear, type MonthCount } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { IconButton } from "../../components/IconButton";
 import { Text } from "../../components/Text";
 import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 import { BarGraph } from "./BarGraph";
 import { MonthGraph } from "./MonthGraph";
-import { StepButton } from "./StepButton";
 
 /** A long diary gets a bar for each year, and the months of one year at a time. */
 export function YearGraphs({ months }: { months: readonly MonthCount[] }): ReactNode {
@@ -28,19 +28,21 @@ export function YearGraphs({ months }: { months: readonly MonthCount[] }): React
         chosen={chosen}
       />
       <View style={styles.stepper}>
-        <StepButton
+        <IconButton
           label={text.stats.earlierYear}
           icon="left"
-          isAtEnd={chosen === 0}
+          repeats
+          isDisabled={chosen === 0}
           onPress={() => setWanted(chosen - 1)}
         />
         <Text kind="label" tone="secondary" aria-live="polite" style={styles.year}>
           {text.stats.monthsOf(year)}
         </Text>
-        <StepButton
+        <IconButton
           label={text.stats.laterYear}
           icon="right"
-          isAtEnd={chosen === years.length - 1}
+          repeats
+          isDisabled={chosen === years.length - 1}
           onPress={() => setWanted(chosen + 1)}
         />
       </View>

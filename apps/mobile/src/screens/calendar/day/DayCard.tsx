@@ -1,5 +1,4 @@
 import type { MeetupSummary } from "@meetup/model";
-import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { MeetupGlance } from "../../../components/MeetupGlance";
 import { Touch } from "../../../components/Touch";
@@ -7,19 +6,19 @@ import { useGlance } from "../../../components/use-glance";
 import { cardStyle } from "../../../theme/surfaces";
 import { themedStyles } from "../../../theme/theme";
 import { SPACE } from "../../../theme/tokens";
+import { useOpenMeetup } from "../../meetups/use-open-meetup";
 
 export function DayCard({ meetup }: { meetup: MeetupSummary }): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openMeetup = useOpenMeetup();
   const glance = useGlance(meetup);
   const isPlanned = glance.planned !== "";
-
-  function open(): void {
-    navigation.dispatch(StackActions.push("Meetup", { meetupId: meetup.id }));
-  }
-
   return (
-    <Touch label={glance.label} onPress={open} style={[styles.card, isPlanned && styles.planned]}>
+    <Touch
+      label={glance.label}
+      onPress={() => openMeetup(meetup.id)}
+      style={[styles.card, isPlanned && styles.planned]}
+    >
       <MeetupGlance glance={glance} />
     </Touch>
   );

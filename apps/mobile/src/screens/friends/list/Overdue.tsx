@@ -2,7 +2,7 @@ import { addDays, type OverdueFriend } from "@meetup/model";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { FriendSummary } from "../../../components/FriendSummary";
-import { Icon } from "../../../components/Icon";
+import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
 import { useAppDispatch, useToday } from "../../../state/hooks";
@@ -53,13 +53,14 @@ export function Overdue({ friends }: { friends: readonly OverdueFriend[] }): Rea
                 </Text>
               </View>
             </Touch>
-            <Touch
+            <IconButton
               label={text.friends.rest(name)}
+              icon="close"
+              tone="secondary"
+              size={20}
               onPress={() => void dispatch(restFriend(friend))}
-              style={[styles.target, styles.rest]}
-            >
-              <Icon name="close" tone="secondary" size={20} />
-            </Touch>
+              style={styles.rest}
+            />
           </View>
         );
       })}

@@ -1,12 +1,11 @@
 import type { Problem, Purpose } from "@meetup/model";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { Chip } from "../../../components/Chip";
+import { ChipRow } from "../../../components/ChipRow";
 import { Field } from "../../../components/Field";
 import { useText } from "../../../text/catalogue";
 import { problemMessage, purposeName } from "../../../text/wording";
-import { SPACE } from "../../../theme/tokens";
 import { useAwaited } from "./use-awaited";
 import type { Change } from "./use-meetup-form";
 
@@ -23,7 +22,7 @@ export function PurposeField({ purposes, chosenId, problem, change }: Props): Re
   const awaitPurpose = useAwaited(purposes, (purposeId) => change({ purposeId }));
   return (
     <Field label={text.editor.purpose} error={problemMessage(text.problems.purpose, problem)}>
-      <View role="radiogroup" aria-label={text.editor.purpose} style={styles.chips}>
+      <ChipRow label={text.editor.purpose}>
         {purposes.map(({ id, label }) => (
           <Chip
             key={id}
@@ -37,11 +36,7 @@ export function PurposeField({ purposes, chosenId, problem, change }: Props): Re
           adds
           onPress={() => navigation.navigate("PurposeEditor", { purposeId: awaitPurpose() })}
         />
-      </View>
+      </ChipRow>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s },
-});

@@ -2,7 +2,7 @@ import { yearOf, type MeetupSummary } from "@meetup/model";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Faces, useMoreFaces } from "../../../components/Faces";
-import { Icon } from "../../../components/Icon";
+import { IconButton } from "../../../components/IconButton";
 import { Photo } from "../../../components/Photo";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
@@ -56,13 +56,14 @@ export function MemoryCard({ meetup }: { meetup: MeetupSummary }): ReactNode {
           )}
         </View>
       </Touch>
-      <Touch
+      <IconButton
         label={text.list.hideMemory}
+        icon="close"
+        tone="secondary"
+        size={20}
         onPress={() => void dispatch(hideMemory())}
         style={styles.hide}
-      >
-        <Icon name="close" tone="secondary" size={20} />
-      </Touch>
+      />
     </View>
   );
 }
@@ -83,11 +84,5 @@ const useStyles = themedStyles((palette) => ({
   when: { paddingRight: SPACE.xl },
   written: { textAlign: "left" },
   faces: { flexDirection: "row", alignItems: "center", gap: 2, paddingVertical: SPACE.xs },
-  hide: {
-    position: "absolute",
-    top: SPACE.m,
-    right: SPACE.l,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  hide: { position: "absolute", top: SPACE.m, right: SPACE.l },
 }));

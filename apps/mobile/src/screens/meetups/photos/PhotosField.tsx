@@ -2,12 +2,12 @@ import type { PhotoTray } from "@meetup/diary";
 import { dateKeyOf, PHOTO_LIMIT, timeOfDayOf } from "@meetup/model";
 import { useSyncExternalStore, type ReactNode } from "react";
 import { Announcement } from "../../../components/Announcement";
+import { Banner } from "../../../components/Banner";
 import { Field } from "../../../components/Field";
 import { openSystemSettings } from "../../../device/system-settings";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import type { Change } from "../editor/use-meetup-form";
-import { Banner } from "./Banner";
 import { PhotoGrid } from "./PhotoGrid";
 import { useAddPhotos } from "./use-add-photos";
 

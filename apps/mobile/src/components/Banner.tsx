@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Announcement } from "../../../components/Announcement";
-import { Button } from "../../../components/Button";
-import { themedStyles } from "../../../theme/theme";
-import { RADIUS, SPACE } from "../../../theme/tokens";
+import { themedStyles } from "../theme/theme";
+import { RADIUS, SPACE } from "../theme/tokens";
+import { Announcement } from "./Announcement";
+import { Button } from "./Button";
 
 interface Props {
   message: string;
