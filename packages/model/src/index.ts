@@ -7,7 +7,6 @@ export {
   lastStart,
   metDays,
   shownFaces,
-  type DayFace,
   type MetDay,
   type MetDays,
 } from "./calendar/met-days.ts";
@@ -116,13 +115,7 @@ export {
   type Profile,
 } from "./records/profile.ts";
 export { purposeSchema, type Purpose } from "./records/purpose.ts";
-export {
-  hasFired,
-  reminderTime,
-  wantedReminders,
-  type ReminderRecord,
-  type ReminderState,
-} from "./reminders.ts";
+export { hasFired, reminderTime, wantedReminders, type ReminderRecord } from "./reminders.ts";
 export { compareWithBackup, type Comparison, type DiaryHere } from "./restore/compare.ts";
 export {
   photosOnlyIn,
@@ -141,12 +134,11 @@ export {
   roughGap,
   type FriendHistory,
   type OverdueFriend,
-  type Rhythm,
   type RoughSpan,
 } from "./rhythm.ts";
 export { withMatchesInView } from "./search/context.ts";
 export { foldText } from "./search/fold.ts";
-export { markMatches, type TextRun } from "./search/marks.ts";
+export { markMatches } from "./search/marks.ts";
 export { matchesSearch, searchable, searchPhrase, searchWords } from "./search/search.ts";
 export {
   countByWeek,
@@ -181,8 +173,8 @@ export {
   addDays,
   addMonths,
   dateKeyOf,
+  dayOfMonth,
   daysBetween,
-  daysInMonth,
   FIRST_YEAR,
   fromUtcDate,
   isPlanned,

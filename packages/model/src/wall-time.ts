@@ -19,6 +19,8 @@ const DAY_MS = 86_400_000;
 export const dateKeyOf = (time: WallTime): DateKey => time.slice(0, 10);
 export const monthKeyOf = (time: WallTime | DateKey): MonthKey => time.slice(0, 7);
 export const yearOf = (time: WallTime | DateKey | MonthKey): number => Number(time.slice(0, 4));
+export const dayOfMonth = (time: WallTime | DateKey): number => Number(time.slice(8, 10));
+
 /** `HH:mm`. */
 export const timeOfDayOf = (time: WallTime): string => time.slice(11);
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { chosenStyle } from "../theme/surfaces";
 import { themedStyles } from "../theme/theme";
 import { RADIUS, SPACE } from "../theme/tokens";
-import { BAR_TEXT_SCALE } from "./Header";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
+import { useIsTextLarge } from "./use-text-room";
 
 interface Props<Option> {
   label: string;
@@ -24,9 +24,9 @@ export function Segments<Option extends string | number>({
   onChoose,
 }: Props<Option>): ReactNode {
   const styles = useStyles();
-  const isRoomy = useWindowDimensions().fontScale > BAR_TEXT_SCALE;
+  const isTextLarge = useIsTextLarge();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, isRoomy && styles.rows]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isTextLarge && styles.rows]}>
       {options.map((option) => (
         <Touch
           key={option}
@@ -34,7 +34,7 @@ export function Segments<Option extends string | number>({
           label={labelOf(option)}
           aria-checked={option === chosen}
           onPress={() => onChoose(option)}
-          style={[styles.segment, isRoomy && styles.half, option === chosen && styles.chosen]}
+          style={[styles.segment, isTextLarge && styles.half, option === chosen && styles.chosen]}
         >
           <Text kind="label" tone={option === chosen ? "accent" : "secondary"} style={styles.label}>
             {labelOf(option)}

@@ -21,7 +21,7 @@ export function bookStyleOf(text: Catalogue): BookStyle {
     title: (name) => (name === DEFAULT_PREFERENCES.name ? unnamedTitle : title(name)),
     madeOn: (day) => madeOn(formats.shortDate(day)),
     friends: text.common.tabs.Friends,
-    friendRemoved: text.meetups.friends([]),
+    friendRemoved: text.meetups.friendRemoved,
     photo: text.photos.name,
     purposeName: ({ id, label }) => purposeName(text, id, label),
     untitled: ({ id, label }, friends) =>

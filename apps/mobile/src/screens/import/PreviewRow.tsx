@@ -1,5 +1,5 @@
 import type { PlannedMeetup } from "@meetup/import";
-import { byName, firstLineOf, yearOf, type MeetupSummary } from "@meetup/model";
+import { byName, dayOfMonth, firstLineOf, yearOf, type MeetupSummary } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { MeetupGlance } from "../../components/MeetupGlance";
@@ -34,7 +34,7 @@ export function PreviewRow({ meetup }: { meetup: PlannedMeetup }): ReactNode {
         <Text kind="small" tone="secondary">
           {useFormats().shortMonth(startAt)}
         </Text>
-        <Text kind="title">{Number(startAt.slice(8, 10))}</Text>
+        <Text kind="title">{dayOfMonth(startAt)}</Text>
         <Text kind="small" tone="secondary">
           {yearOf(startAt)}
         </Text>

@@ -1,10 +1,10 @@
 import { dateKeyOf, daysBetween, type FriendFace, type MetFriend } from "@meetup/model";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { FriendSummary } from "../../components/FriendSummary";
-import { BAR_TEXT_SCALE } from "../../components/Header";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
+import { useIsTextLarge } from "../../components/use-text-room";
 import { useToday } from "../../state/hooks";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
@@ -23,7 +23,7 @@ export function MetFriendLine({ friend, wordDays }: Props): ReactNode {
   const openFriend = useOpenFriend();
   const { id, name, lastMetAt, lastSeenAt } = friend;
   const date = useFormats().shortDate(lastMetAt);
-  const isRoomy = useWindowDimensions().fontScale > BAR_TEXT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const count = daysBetween(dateKeyOf(lastMetAt), today);
   const [detail, days] =
     lastSeenAt === lastMetAt
@@ -37,9 +37,9 @@ export function MetFriendLine({ friend, wordDays }: Props): ReactNode {
     >
       <FriendSummary
         friend={friend}
-        detail={isRoomy ? text.writing.line([detail, days]) : detail}
+        detail={isTextLarge ? text.writing.line([detail, days]) : detail}
       />
-      {!isRoomy && (
+      {!isTextLarge && (
         <Text kind="caption" style={styles.days}>
           {days}
         </Text>

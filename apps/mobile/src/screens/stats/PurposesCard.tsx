@@ -1,10 +1,10 @@
 import type { Stats } from "@meetup/model";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { BAR_TEXT_SCALE } from "../../components/Header";
+import { View } from "react-native";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
+import { useIsTextLarge } from "../../components/use-text-room";
 import { useText } from "../../text/catalogue";
 import { purposeName } from "../../text/wording";
 import { themedStyles } from "../../theme/theme";
@@ -15,7 +15,7 @@ export function PurposesCard({ stats: { purposes, period, span } }: { stats: Sta
   const styles = useStyles();
   const text = useText();
   const navigation = useNavigation();
-  const isRoomy = useWindowDimensions().fontScale > BAR_TEXT_SCALE;
+  const isTextLarge = useIsTextLarge();
   return (
     <StatsCard title={text.stats.purposes}>
       <View>
@@ -31,7 +31,7 @@ export function PurposesCard({ stats: { purposes, period, span } }: { stats: Sta
             onPress={() => navigation.navigate("PurposeMeetups", { purposeId: id, period, span })}
             style={styles.row}
           >
-            <Text kind="excerpt" style={isRoomy ? styles.labelAbove : styles.label}>
+            <Text kind="excerpt" style={isTextLarge ? styles.labelAbove : styles.label}>
               {purposeName(text, id, label)}
             </Text>
             <Text kind="small" tone="accent">

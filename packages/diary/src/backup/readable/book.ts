@@ -1,5 +1,6 @@
 import {
   byName,
+  dayOfMonth,
   groupBy,
   monthKeyOf,
   remember,
@@ -39,7 +40,7 @@ function articleWriter(
     `<a href="${escaped(fileUri)}"><img loading="lazy" src="${escaped(fileUri)}" width="${width}" height="${height}" alt="${escaped(style.photo(at, all.length))}"></a>`;
 
   return ({ meetup: { startAt, place, memo }, purpose, friends, photos }) =>
-    `<article><time>${weekday(startAt)}<b>${Number(startAt.slice(8, 10))}</b></time>` +
+    `<article><time>${weekday(startAt)}<b>${dayOfMonth(startAt)}</b></time>` +
     `<small>${clock(startAt)} · ${purposeName(purpose)}</small>` +
     `<h4>${escaped(place || style.untitled(purpose, friends))}</h4>` +
     `<p>${friends.length > 0 ? friends.map(tag).join("") : tag(null)}</p>` +

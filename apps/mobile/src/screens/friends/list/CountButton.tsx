@@ -1,9 +1,10 @@
 import type { FriendOverview } from "@meetup/model";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
+import { useTextRoom } from "../../../components/use-text-room";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE, TOUCH } from "../../../theme/tokens";
@@ -20,9 +21,8 @@ const WORDS_FROM = 350;
 export function CountButton({ friend, onPress }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
-  const { width, fontScale } = useWindowDimensions();
   const { name, meetupCount } = friend;
-  const wordsFor = width / fontScale < WORDS_FROM ? text.writing.figure : text.friendPage.count;
+  const wordsFor = useTextRoom() < WORDS_FROM ? text.writing.figure : text.friendPage.count;
   return (
     <Touch label={text.friendPage.open(name, meetupCount)} onPress={onPress} style={styles.target}>
       <View style={styles.pill}>

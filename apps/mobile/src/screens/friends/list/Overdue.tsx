@@ -1,10 +1,11 @@
 import { addDays, type OverdueFriend } from "@meetup/model";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { FriendSummary } from "../../../components/FriendSummary";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
+import { useTextRoom } from "../../../components/use-text-room";
 import { useAppDispatch, useToday } from "../../../state/hooks";
 import { restFriend } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";
@@ -25,8 +26,7 @@ export function Overdue({ friends }: { friends: readonly OverdueFriend[] }): Rea
   const addMeetup = useAddMeetup();
   const openFriend = useOpenFriend();
   const tomorrow = addDays(useToday(), 1);
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < ONE_LINE_FROM;
+  const isStacked = useTextRoom() < ONE_LINE_FROM;
 
   return (
     <View style={styles.card}>

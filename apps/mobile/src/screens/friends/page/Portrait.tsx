@@ -1,8 +1,9 @@
-import type { FriendStory } from "@meetup/model";
+import { isArchived, type FriendStory } from "@meetup/model";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Character } from "../../../components/Character";
 import { Text } from "../../../components/Text";
+import { useTextRoom } from "../../../components/use-text-room";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { artOf } from "../../../theme/character-art";
@@ -18,12 +19,10 @@ const SIDE_BY_SIDE_FROM = 260;
 export function Portrait({ story }: { story: FriendStory }): ReactNode {
   const text = useText();
   const { monthTitle } = useFormats();
-  const { width, fontScale } = useWindowDimensions();
   const { friend, meetupCount, firstMetAt, rhythm } = story;
   const backgroundColor = artOf(friend).color.hex + WASH[useScheme()];
-  const isStacked = width / fontScale < SIDE_BY_SIDE_FROM;
-  const isArchived = friend.archivedAt !== null;
-  const usualGap = isArchived ? null : (rhythm?.usualGap ?? null);
+  const isStacked = useTextRoom() < SIDE_BY_SIDE_FROM;
+  const usualGap = isArchived(friend) ? null : (rhythm?.usualGap ?? null);
   return (
     <View style={[styles.band, !isStacked && styles.sideBySide, { backgroundColor }]}>
       <View>
@@ -42,7 +41,7 @@ export function Portrait({ story }: { story: FriendStory }): ReactNode {
             {text.friendPage.since(meetupCount, monthTitle(firstMetAt))}
           </Text>
         )}
-        {isArchived && (
+        {isArchived(friend) && (
           <Text kind="label" tone="secondary">
             {text.friendPage.archived}
           </Text>

@@ -1,11 +1,12 @@
 import type { Plans } from "@meetup/model";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { CountBadge } from "../../../components/CountBadge";
 import { Faces } from "../../../components/Faces";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
+import { useTextRoom } from "../../../components/use-text-room";
 import { showPlans } from "../../../state/browsing";
 import { useAppDispatch } from "../../../state/hooks";
 import { useText } from "../../../text/catalogue";
@@ -13,7 +14,7 @@ import { themedStyles } from "../../../theme/theme";
 import { SPACE } from "../../../theme/tokens";
 
 const MOST_FACES = 3;
-/** With less room than this, counted in points of ordinary text, the words need the whole line. */
+/** With less room than this, the words need the whole line. */
 const ROOM_FOR_FACES = 280;
 
 /** The line that plans fold into, with the first faces to be met. */
@@ -21,7 +22,7 @@ export function ComingUp({ plans, isOpen }: { plans: Plans; isOpen: boolean }): 
   const styles = useStyles();
   const text = useText();
   const dispatch = useAppDispatch();
-  const { width, fontScale } = useWindowDimensions();
+  const showsFaces = useTextRoom() > ROOM_FOR_FACES;
   return (
     <Touch
       label={text.list.comingUpName(plans.count)}
@@ -34,9 +35,7 @@ export function ComingUp({ plans, isOpen }: { plans: Plans; isOpen: boolean }): 
       </Text>
       <CountBadge count={plans.count} />
       <View style={styles.faces}>
-        {width / fontScale > ROOM_FOR_FACES && (
-          <Faces friends={plans.friends.slice(0, MOST_FACES)} />
-        )}
+        {showsFaces && <Faces friends={plans.friends.slice(0, MOST_FACES)} />}
       </View>
       <View style={isOpen && styles.turned}>
         <Icon name="down" tone="secondary" size={20} />

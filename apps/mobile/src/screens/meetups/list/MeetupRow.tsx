@@ -1,4 +1,4 @@
-import type { MeetupSummary } from "@meetup/model";
+import { dayOfMonth, type MeetupSummary } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { MeetupGlance } from "../../../components/MeetupGlance";
@@ -18,7 +18,7 @@ interface Props {
 export function MeetupRow({ meetup, words, onOpen, onDelete }: Props): ReactNode {
   const { id, startAt } = meetup;
   const weekday = useFormats().shortWeekday(startAt);
-  const day = Number(startAt.slice(8, 10));
+  const day = dayOfMonth(startAt);
   const { series } = useText().writing;
   const glance = useGlance(meetup);
   return (

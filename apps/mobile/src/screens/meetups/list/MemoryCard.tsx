@@ -1,11 +1,12 @@
 import { yearOf, type MeetupSummary } from "@meetup/model";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Faces, useMoreFaces } from "../../../components/Faces";
 import { IconButton } from "../../../components/IconButton";
 import { Photo } from "../../../components/Photo";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
+import { useTextRoom } from "../../../components/use-text-room";
 import { useAppDispatch, useToday } from "../../../state/hooks";
 import { hideMemory } from "../../../state/queries/browsing";
 import { useText } from "../../../text/catalogue";
@@ -15,7 +16,7 @@ import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import { useOpenMeetup } from "../use-open-meetup";
 
-/** With less room than this, counted in points of ordinary text, the photo goes above the words. */
+/** With less room than this, the photo goes above the words. */
 const ROOM_FOR_PHOTO = 280;
 
 /** On this day, in an earlier year. */
@@ -25,8 +26,7 @@ export function MemoryCard({ meetup }: { meetup: MeetupSummary }): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
   const openMeetup = useOpenMeetup();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < ROOM_FOR_PHOTO;
+  const isNarrow = useTextRoom() < ROOM_FOR_PHOTO;
   const when = text.list.yearsAgo(yearOf(useToday()) - yearOf(startAt));
   const title = meetupTitle(text, meetup);
   const memo = coverUri === null ? memoLine : "";
