@@ -6,7 +6,7 @@ import {
   type ImagePickerAsset,
 } from "expo-image-picker";
 import { deletePickedCopy, leavingNoCopiesOnFailure } from "./photo-cache";
-import { formatFor, shrinkPhoto } from "./photo-resizer";
+import { shrinkable } from "./photo-resizer";
 import { withRescue } from "./picker-rescue";
 
 /** Names a photo whose file has no name, by its place in the pick. */
@@ -16,12 +16,10 @@ function fromAsset(
   { uri, fileName, mimeType, exif }: ImagePickerAsset,
   unnamed: string,
 ): PickedPhoto {
-  const format = formatFor(mimeType);
   return {
     name: fileName ?? unnamed,
-    format,
     takenAt: wallTimeOfExif(exif?.DateTimeOriginal),
-    shrink: () => shrinkPhoto(uri, format),
+    ...shrinkable(uri, mimeType),
     release: () => deletePickedCopy(uri),
   };
 }

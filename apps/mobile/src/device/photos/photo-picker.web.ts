@@ -1,15 +1,13 @@
 import type { PickedPhoto } from "@meetup/diary";
 import { chooseFiles } from "../choose-files.web";
-import { formatFor, shrinkPhoto } from "./photo-resizer";
+import { shrinkable } from "./photo-resizer";
 
 export function fromFile(file: File): PickedPhoto {
-  const format = formatFor(file.type);
   const url = URL.createObjectURL(file);
   return {
     name: file.name,
-    format,
     takenAt: null,
-    shrink: () => shrinkPhoto(url, format),
+    ...shrinkable(url, file.type),
     release: () => URL.revokeObjectURL(url),
   };
 }

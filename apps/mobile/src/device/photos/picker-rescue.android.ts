@@ -3,7 +3,7 @@
 import type { PickedPhoto } from "@meetup/diary";
 import { File } from "expo-file-system";
 import { onBackground, onForeground } from "../foreground";
-import { formatFor, shrinkPhoto } from "./photo-resizer";
+import { shrinkable } from "./photo-resizer";
 
 /** From the picker closing. All that is left to do by then is to copy the files. */
 const PATIENCE_MS = 20_000;
@@ -11,10 +11,12 @@ const PATIENCE_MS = 20_000;
 /** Through the system's file picker, which hands over the user's own files and no copies. */
 async function pickAsFiles(): Promise<PickedPhoto[]> {
   const { result } = await File.pickFileAsync({ multipleFiles: true, mimeTypes: "image/*" });
-  return (result ?? []).map(({ name, type, uri }) => {
-    const format = formatFor(type);
-    return { name, format, takenAt: null, shrink: () => shrinkPhoto(uri, format), release() {} };
-  });
+  return (result ?? []).map(({ name, type, uri }) => ({
+    name,
+    takenAt: null,
+    ...shrinkable(uri, type),
+    release() {},
+  }));
 }
 
 /** Gives up on a call that stays unanswered once the user is back in the app. */
