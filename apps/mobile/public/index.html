@@ -57,6 +57,22 @@
       html:lang(ko) {
         word-break: keep-all;
       }
+      /* A covered screen, and a tab behind another, keep their layout and cost nothing meanwhile. */
+      @supports (content-visibility: hidden) {
+        [aria-hidden="true"][style*="display: none"],
+        [style*="z-index: -1"] > [aria-hidden="true"] {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+      }
+      /* The Day sheet hangs below its frame, which a focus could otherwise scroll. */
+      [role="dialog"] > div {
+        overflow: clip;
+      }
+      /* A long name beside a face or an icon doesn't squeeze it. */
+      svg {
+        flex-shrink: 0;
+      }
       /* Each line of a memo takes its own direction, as it does on a phone. */
       [dir="auto"],
       textarea {

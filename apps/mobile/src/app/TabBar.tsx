@@ -17,44 +17,55 @@ const TABS: readonly { name: keyof TabRoutes; icon: IconName }[] = [
   { name: "Friends", icon: "people" },
 ];
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const styles = useStyles();
-  const text = useText();
+interface TabProps {
+  name: keyof TabRoutes;
+  icon: IconName;
+  isActive: boolean;
+  navigation: BottomTabBarProps["navigation"];
+}
 
-  function press(name: string): void {
-    const target = state.routes.find((route) => route.name === name)?.key;
+function Tab({ name, icon, isActive, navigation }: TabProps): ReactNode {
+  const styles = useStyles();
+  const label = useText().common.tabs[name];
+  const tone = isActive ? "accent" : "secondary";
+
+  function press(): void {
+    const target = navigation.getState().routes.find((route) => route.name === name)?.key;
     navigation.emit({ type: "tabPress", target, canPreventDefault: true });
     navigation.navigate(name);
   }
 
   return (
+    <Touch
+      role="tab"
+      repeats
+      label={label}
+      aria-selected={isActive}
+      onPress={press}
+      style={styles.tab}
+    >
+      <Icon name={icon} tone={tone} />
+      <Text
+        kind="tab"
+        tone={tone}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        style={isActive && styles.active}
+      >
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const active = state.routes[state.index]?.name;
+  return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, icon }) => {
-          const isActive = state.routes[state.index]?.name === name;
-          const tone = isActive ? "accent" : "secondary";
-          return (
-            <Touch
-              key={name}
-              role="tab"
-              repeats
-              label={text.common.tabs[name]}
-              aria-selected={isActive}
-              onPress={() => press(name)}
-              style={styles.tab}
-            >
-              <Icon name={icon} tone={tone} />
-              <Text
-                kind="tab"
-                tone={tone}
-                maxFontSizeMultiplier={BAR_TEXT_SCALE}
-                style={isActive && styles.active}
-              >
-                {text.common.tabs[name]}
-              </Text>
-            </Touch>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab key={tab.name} {...tab} isActive={tab.name === active} navigation={navigation} />
+        ))}
       </View>
     </View>
   );

@@ -1,6 +1,5 @@
 import type { Look } from "@meetup/model";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { artOf, INK, LINE_WIDTH, VIEW_BOX } from "../theme/character-art";
 import { Path, Svg } from "./svg";
 
@@ -8,7 +7,7 @@ import { Path, Svg } from "./svg";
 export function Character({ look, size }: { look: Look | null; size: number }): ReactNode {
   const { color, face } = artOf(look);
   return (
-    <Svg width={size} height={size} viewBox={VIEW_BOX} aria-hidden style={styles.whole}>
+    <Svg width={size} height={size} viewBox={VIEW_BOX} aria-hidden>
       <Path d={face.body} fill={color.hex} />
       {face.fill !== "" && <Path d={face.fill} fill={INK} />}
       {face.line !== "" && (
@@ -24,6 +23,3 @@ export function Character({ look, size }: { look: Look | null; size: number }): 
     </Svg>
   );
 }
-
-// A browser would let a long name beside it squeeze the face.
-const styles = StyleSheet.create({ whole: { flexShrink: 0 } });

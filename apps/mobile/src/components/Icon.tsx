@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import Svg, { Path } from "react-native-svg";
 import { usePalette } from "../theme/theme";
+import { Path, Svg } from "./svg";
 import type { Tone } from "./Text";
 
 const ring = (x: number, y: number, r: number): string =>

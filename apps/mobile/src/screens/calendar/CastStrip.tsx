@@ -1,10 +1,17 @@
 import type { CastMember, MonthKey } from "@meetup/model";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
-import { FlatList, useWindowDimensions, View, type ViewInstance } from "react-native";
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ScrollViewInstance,
+  type ViewInstance,
+} from "react-native";
 import { reach } from "../../components/reach";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 import { CastChip } from "./CastChip";
+import { useChipsInReach } from "./use-chips-in-reach";
 
 interface Props {
   month: MonthKey;
@@ -24,7 +31,8 @@ const GAP = SPACE.s - 2;
 export function CastStrip({ month, cast, spotlightId }: Props): ReactNode {
   const styles = useStyles();
   const window = useWindowDimensions();
-  const list = useRef<FlatList>(null);
+  const { count, onScroll } = useChipsInReach(window.width, month);
+  const row = useRef<ScrollViewInstance>(null);
   const spotlitChip = useRef<ViewInstance>(null);
   const [pin, setPin] = useState<Pin | null>(null);
   if (pin && pin.friendId !== spotlightId) setPin(null);
@@ -34,7 +42,7 @@ export function CastStrip({ month, cast, spotlightId }: Props): ReactNode {
     if (spotlightId === null) return;
     const pinTo = (edge: Pin["edge"]): void =>
       setPin((held) => (held?.edge === edge ? held : { friendId: spotlightId, edge }));
-    // The list doesn't draw a chip that is far out of view.
+    // The row doesn't draw a chip that is far out of view.
     if (spotlitChip.current === null && !pinned) pinTo("right");
     spotlitChip.current?.measureInWindow((x, _y, width) => {
       if (width > 0 && x < GAP) pinTo("left");
@@ -44,39 +52,43 @@ export function CastStrip({ month, cast, spotlightId }: Props): ReactNode {
   }
 
   const followChange = useEffectEvent(follow);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [month]);
+  useEffect(() => row.current?.scrollTo({ x: 0, animated: false }), [month]);
   useEffect(() => {
     if (spotlightId === null) return undefined;
     const frame = requestAnimationFrame(() => followChange());
     return () => cancelAnimationFrame(frame);
   }, [cast, spotlightId]);
 
-  function renderChip({ item }: { item: CastMember }): ReactNode {
-    const isOn = item.friend.id === spotlightId;
-    return (
-      <View ref={isOn ? spotlitChip : null} collapsable={false} {...reach(!(isOn && pinned))}>
-        <CastChip member={item} isOn={isOn} />
-      </View>
-    );
-  }
-
   return (
     <>
-      <FlatList
-        ref={list}
+      <ScrollView
+        ref={row}
         testID="cast"
         horizontal
-        data={cast}
-        keyExtractor={({ friend }) => friend.id}
-        renderItem={renderChip}
-        initialNumToRender={6}
-        windowSize={3}
-        onScroll={follow}
+        onScroll={(event) => {
+          onScroll(event);
+          follow();
+        }}
         onContentSizeChange={follow}
         scrollEventThrottle={16}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
-      />
+      >
+        {cast.slice(0, count).map((member, place) => {
+          const isOn = member.friend.id === spotlightId;
+          // Keyed by place, so that the next month redraws the chips and mounts none.
+          return (
+            <View
+              key={place}
+              ref={isOn ? spotlitChip : null}
+              collapsable={false}
+              {...reach(!(isOn && pinned))}
+            >
+              <CastChip member={member} isOn={isOn} />
+            </View>
+          );
+        })}
+      </ScrollView>
       {pinned && (
         <View style={[styles.pinned, styles[pin.edge]]}>
           <CastChip member={pinned} isOn />

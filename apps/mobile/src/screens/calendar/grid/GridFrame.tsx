@@ -20,7 +20,7 @@ export function GridFrame({ children }: { children(geometry: Geometry): ReactNod
   const margins = { marginHorizontal: gridInset(width || window.width) };
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // In a browser, a screen that is covered has no size.
+    // In an older browser, a screen that is covered has no size.
     if (layout.width === 0) return;
     setWidth(layout.width);
     setHeight(layout.height);

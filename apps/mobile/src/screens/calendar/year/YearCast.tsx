@@ -4,8 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useFriendQuery } from "../../../state/queries/friends";
 import { READING_WIDTH, SPACE } from "../../../theme/tokens";
 import { CastChip } from "../CastChip";
-
-const NARROWEST_CHIP = 76;
+import { useChipsInReach } from "../use-chips-in-reach";
 
 interface Props {
   cast: readonly CastMember[];
@@ -15,7 +14,7 @@ interface Props {
 /** The year's friends. Those out of view are drawn as the row is scrolled towards them. */
 export function YearCast({ cast, spotlightId }: Props): ReactNode {
   const width = Math.min(useWindowDimensions().width, READING_WIDTH);
-  const [reach, setReach] = useState(Math.ceil(width / NARROWEST_CHIP));
+  const { count, onScroll } = useChipsInReach(width);
   // Whoever had the spotlight when the year opened comes first, so no tap moves a chip.
   const [leaderId] = useState(spotlightId);
   const leader = useFriendQuery(leaderId ?? "", { skip: leaderId === null }).currentData;
@@ -27,13 +26,11 @@ export function YearCast({ cast, spotlightId }: Props): ReactNode {
       horizontal
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={32}
-      onScroll={({ nativeEvent: { contentOffset } }) =>
-        setReach(Math.max(reach, Math.ceil((contentOffset.x + width * 3) / NARROWEST_CHIP)))
-      }
+      onScroll={onScroll}
       style={styles.row}
       contentContainerStyle={styles.chips}
     >
-      {members.slice(0, reach).map((member) => (
+      {members.slice(0, count).map((member) => (
         <CastChip key={member.friend.id} member={member} isOn={member.friend.id === spotlightId} />
       ))}
     </ScrollView>
