@@ -12,8 +12,12 @@ export interface Vocabulary {
   misleading: string;
   /** From January. A month is also known by its first three letters or more. */
   months: string;
+  /** A weekday is also known by its first letters. */
+  weekdays: string;
   beforeNoon: string;
   afterNoon: string;
+  /** Words beside a time that don't say which half of the day it is in. */
+  aroundTime: string;
 }
 
 const english: Vocabulary = {
@@ -29,8 +33,10 @@ const english: Vocabulary = {
   misleading: "spent, duration, end, paid, number of, last name",
   months:
     "January, February, March, April, May, June, July, August, September, October, November, December",
+  weekdays: "monday, tuesday, wednesday, thursday, friday, saturday, sunday",
   beforeNoon: "am, a, morning",
   afterNoon: "pm, p, afternoon, evening, night",
+  aroundTime: "at, from, about, around, approx, ca, ish, sharp, start, o, clock, h, hr, hrs",
 };
 
 const korean: Vocabulary = {
@@ -44,8 +50,10 @@ const korean: Vocabulary = {
   },
   misleading: "소요, 종료, 끝난",
   months: "",
+  weekdays: "월요일, 화요일, 수요일, 목요일, 금요일, 토요일, 일요일",
   beforeNoon: "오전, 아침, 새벽",
   afterNoon: "오후, 저녁, 밤",
+  aroundTime: "시, 분, 초, 약, 쯤, 경, 분쯤, 분경, 분에, 분부터",
 };
 
 const spanish: Vocabulary = {
@@ -60,8 +68,10 @@ const spanish: Vocabulary = {
   misleading: "duración, fin, pagó, número de",
   months:
     "enero, febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, octubre, noviembre, diciembre",
+  weekdays: "lunes, martes, miércoles, jueves, viernes, sábado, domingo",
   beforeNoon: "mañana, madrugada",
   afterNoon: "tarde, noche",
+  aroundTime: "a, la, las, desde, sobre, hacia, horas, hs",
 };
 
 const VOCABULARIES = [english, korean, spanish];

@@ -1,7 +1,7 @@
 import { addDays, foldText, type DateKey } from "@meetup/model";
 import { dayKey } from "../day-key.ts";
 import { wordLists } from "../vocabulary.ts";
-import { timeOfFraction } from "./times.ts";
+import { namesHalfOfDay, timeOfFraction } from "./times.ts";
 
 export const DAY_ORDERS = ["dayFirst", "monthFirst", "yearFirst"] as const;
 export type DayOrder = (typeof DAY_ORDERS)[number];
@@ -55,15 +55,17 @@ function readNumeric(text: string): WrittenDate | null {
 function readWithMonthName(text: string): WrittenDate | null {
   const [clock = ""] = CLOCK.exec(text) ?? [];
   const date = text.replace(clock, " ");
+  const words: string[] = date.match(/\p{L}+/gu) ?? [];
   // The last one, as the Spanish Tuesday is "mar" too.
-  const month = (date.match(/\p{L}+/gu) ?? [])
+  const month = words
     .map((word) => MONTHS.get(foldText(word)))
     .filter((number) => number !== undefined)
     .at(-1);
   const [first, second, third] = date.match(/\d+/g) ?? [];
   if (!month || !first || !second || third) return null;
   const [year, day] = first.length === 4 ? [first, second] : [second, first];
-  return certain(dayKey(fullYear(year), month, Number(day)), clock);
+  const halves = words.filter((word) => word.length > 1 && namesHalfOfDay(word));
+  return certain(dayKey(fullYear(year), month, Number(day)), clock && [clock, ...halves].join(" "));
 }
 
 /** A date as people and spreadsheets write it, or null. It needs a year. */

@@ -69,6 +69,7 @@ test.each([
   ["Mon Mar 25 2024 19:30:00 GMT+0900", ""],
   ["March 25, 2024 7:30 PM (GMT+9) → 9:00 PM", ""],
   ["March 26, 2024 2:30 AM (UTC)", ""],
+  ["25 de marzo de 2024 a las 7:30 de la tarde", ""],
   ["45376.8125", ""],
   ...["7:30 PM", "7:30pm", "7:30\u202fp. m.", "19.30", "19h30", "1930", "0.8125", "오후 7:30"]
     .concat(
@@ -92,11 +93,27 @@ test.each([
   ["noon", "12:00"],
   ["7:30 in the evening", "19:30"],
   ["7", "18:00 unreadTime"],
+  ["下午7:30", "18:00 unreadTime"],
+  ["7:30 nachm.", "18:00 unreadTime"],
+  ["19:30 Uhr", "19:30"],
+  ["at 7:30 CEST", "07:30"],
+  ["07:30:00 GMT+0900 (Korean Standard Time)", "07:30"],
+  ["7시 30분", "07:30"],
   ["25:00", "18:00 unreadTime"],
   ["evening", "18:00 unreadTime"],
 ])("the time %s is %s", async (time, expected) => {
   expect(await startOf("2024-03-25", time)).toBe(`2024-03-25T${expected}`);
 });
+
+test.each([
+  "2024-03-25T07:30:00",
+  "Mon Mar 25 2024 07:30:00 GMT+0900",
+  "March 25, 2024 at 7:30",
+  "25/3/2024 7:30 (Mon)",
+  "2024년 3월 25일 (월) 7:30",
+])("a morning in the date's own cell: %s", async (date) =>
+  expect(await startOf(date)).toBe("2024-03-25T07:30"),
+);
 
 test.each(["2023-02-29", "March 25", "5-7 March 2024", "1850-01-01", "soon", ""])(
   "a row dated '%s' is listed as left out",

@@ -3,6 +3,8 @@ import { wordLists } from "../vocabulary.ts";
 
 const BEFORE_NOON = new Set(wordLists((words) => words.beforeNoon).flat());
 const AFTER_NOON = new Set(wordLists((words) => words.afterNoon).flat());
+const AROUND_TIME = new Set(wordLists((words) => words.aroundTime).flat());
+const WEEKDAYS = wordLists((words) => words.weekdays).flat();
 const NAMED_TIMES = new Map([
   ["noon", "12:00"],
   ["midday", "12:00"],
@@ -17,6 +19,7 @@ const WITHOUT_COLON = /^\D*(\d{1,2}?)(?:[.h시]?\s*(\d\d))?(?:\.\d\d)?\D*$/;
 const HALF_PAST = /시\s*반/;
 const RANGE = /\s*(?:[-–—~]|\b(?:to|till?|until|hasta)\b)\s*(?=\d)/;
 const UTC = /\d\s*(?:[ap]m\s*)?\(?(?:z|utc|gmt)\b(?!\s*[+-]\d)/;
+const ZONE = /^(?:t|z|utc|gmt|[a-z]{1,2}[sde]?t)$/;
 
 export interface TimeOfDay {
   /** `HH:mm`. */
@@ -30,18 +33,26 @@ export function timeOfFraction(fraction: number): string {
   return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 }
 
+export const namesHalfOfDay = (word: string): boolean =>
+  BEFORE_NOON.has(word) || AFTER_NOON.has(word);
+
 /** 0 for the morning, 12 for the afternoon, and null where the text doesn't say. */
 function halfOfDay(text: string): number | null {
   const words: string[] = text.replace(/(?<!\p{L})([ap])\.\s?m\b/u, "$1m").match(/\p{L}+/gu) ?? [];
   // A lone "a" or "p" counts only straight after the digits.
   const word = words
     .reverse()
-    .find(
-      (each) =>
-        (BEFORE_NOON.has(each) || AFTER_NOON.has(each)) &&
-        (each.length > 1 || /\d\s?[ap]$/.test(text)),
-    );
+    .find((each) => namesHalfOfDay(each) && (each.length > 1 || /\d\s?[ap]$/.test(text)));
   return word === undefined ? null : AFTER_NOON.has(word) ? 12 : 0;
+}
+
+/** Such a word may be another language's "in the afternoon". A zone's long name is in brackets. */
+function hasUnknownWord(text: string): boolean {
+  const words: string[] = text.replace(/\(.*time\)/, "").match(/\p{L}+/gu) ?? [];
+  return words.some(
+    (word) =>
+      !AROUND_TIME.has(word) && !ZONE.test(word) && !WEEKDAYS.some((day) => day.startsWith(word)),
+  );
 }
 
 function hourAndMinute(text: string): [number, number] | null {
@@ -50,7 +61,7 @@ function hourAndMinute(text: string): [number, number] | null {
   const half = halfOfDay(text);
   const hours = Number(hour);
   // A bare "7" could be either.
-  if (half === null && minute === undefined && hours <= 12) return null;
+  if (half === null && hours <= 12 && (minute === undefined || hasUnknownWord(text))) return null;
   return [half === null || hours > 12 ? hours : (hours % 12) + half, Number(minute ?? 0)];
 }
 
