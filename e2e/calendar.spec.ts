@@ -162,6 +162,24 @@ test.describe("on the sample diary", () => {
     ]);
   });
 
+  test("behind another tab or screen it keeps its size, and can't take the focus", async ({
+    page,
+  }) => {
+    await openApp(page, { size: 60 });
+    const arrow = await control(page, "Next month").elementHandle();
+    const state = () =>
+      arrow.evaluate((button) => {
+        button.focus();
+        return { width: button.offsetWidth, hasFocus: document.activeElement === button };
+      });
+    await tap(page, "Settings");
+    await expect.poll(state).toEqual({ width: 44, hasFocus: false });
+    await tap(page, "Back");
+    await expect.poll(state).toEqual({ width: 44, hasFocus: true });
+    await control(page, "Stats", "tab").tap();
+    await expect.poll(state).toEqual({ width: 44, hasFocus: false });
+  });
+
   test("the sheet fits its cards, follows changes, and closes by drag, scrim or Escape", async ({
     page,
   }) => {

@@ -2,7 +2,7 @@ import { useNavigationState } from "@react-navigation/native";
 import { createContext, use, useState, type ReactNode } from "react";
 import { useStore } from "react-redux";
 import { TroubleContext } from "../components/Screen";
-import type { Revisions } from "../state/cache";
+import type { Revisions } from "../state/revisions";
 import { useAppSelector } from "../state/hooks";
 import { ReaderContext, type Reader, type Trouble } from "../state/reader";
 import type { AppState } from "../state/store";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { TABLES, tablesChanged } from "../state/cache";
+import { TABLES, tablesChanged } from "../state/revisions";
 import { useAppDispatch } from "../state/hooks";
 import { useText } from "../text/catalogue";
 import { EmptyNote } from "./EmptyNote";

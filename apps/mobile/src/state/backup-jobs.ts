@@ -23,7 +23,7 @@ import {
   type FailureCode,
   type Outcome,
 } from "./backup";
-import { TABLES, tablesChanged } from "./cache";
+import { TABLES, tablesChanged } from "./revisions";
 import { cancelJob, isJobRunning, runJob, type Job } from "./jobs";
 import { showNotice } from "./notice";
 import type { AppDispatch, AppThunk } from "./store";

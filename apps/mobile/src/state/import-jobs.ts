@@ -6,7 +6,7 @@ import { tapLightly } from "../device/haptics";
 import { photoFromBytes } from "../device/photos/photo-from-bytes";
 import type { Catalogue } from "../text/catalogue";
 import { purposeName } from "../text/wording";
-import { tablesChanged, type Table } from "./cache";
+import { tablesChanged, type Table } from "./revisions";
 import { isJobRunning, runJob } from "./jobs";
 import { showNotice } from "./notice";
 import type { AppThunk } from "./store";

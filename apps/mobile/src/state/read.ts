@@ -9,7 +9,7 @@ import {
   useSyncExternalStore,
 } from "react";
 import { createAnswers, type Answers, type Hold } from "./answers";
-import type { Revisions, Table } from "./cache";
+import type { Revisions, Table } from "./revisions";
 import { useAppDispatch, useAppSelector, useDiary } from "./hooks";
 import { keepUnchanged } from "./keep-unchanged";
 import { ReaderContext } from "./reader";

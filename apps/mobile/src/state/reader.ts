@@ -1,5 +1,5 @@
 import { createContext } from "react";
-import type { Revisions } from "./cache";
+import type { Revisions } from "./revisions";
 
 /** A read is stale while it shows what it read before the latest change. */
 export type Trouble = "failed" | "stale";

@@ -9,7 +9,7 @@ import {
 } from "@reduxjs/toolkit";
 import { backupSlice } from "./backup";
 import { browsingSlice } from "./browsing";
-import { revisionsSlice } from "./cache";
+import { revisionsSlice } from "./revisions";
 import { calendarSlice } from "./calendar";
 import { clockSlice } from "./clock";
 import { noticeSlice } from "./notice";

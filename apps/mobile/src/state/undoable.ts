@@ -1,5 +1,5 @@
 import type { Diary, UndoOffer } from "@meetup/diary";
-import type { Table } from "./cache";
+import type { Table } from "./revisions";
 import type { AppThunk } from "./store";
 import { undoClosed, undoOffered, type UndoMessage } from "./undo";
 import { write, type Write } from "./write";

@@ -1,7 +1,7 @@
 import type { Diary } from "@meetup/diary";
 import { noteFailure } from "../device/failures/failure-log";
 import { tapLightly } from "../device/haptics";
-import { tablesChanged, type Table } from "./cache";
+import { tablesChanged, type Table } from "./revisions";
 import { showNotice, type NoticeMessage } from "./notice";
 import type { AppThunk } from "./store";
 

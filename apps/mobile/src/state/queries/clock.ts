@@ -1,7 +1,7 @@
 import { dateKeyOf, spanOfDays, type DateKey, type WallTime } from "@meetup/model";
 import { useEffect } from "react";
 import { useStore } from "react-redux";
-import { tablesChanged } from "../cache";
+import { tablesChanged } from "../revisions";
 import { useAppDispatch } from "../hooks";
 import { defineRead } from "../read";
 import type { AppState, AppThunk } from "../store";

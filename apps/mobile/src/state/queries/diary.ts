@@ -1,5 +1,5 @@
 import { forgetFailures } from "../../device/failures/failure-log";
-import { TABLES } from "../cache";
+import { TABLES } from "../revisions";
 import { diaryErased } from "../events";
 import { write, type Write } from "../write";
 
