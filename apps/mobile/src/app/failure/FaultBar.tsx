@@ -43,7 +43,7 @@ export function FaultBar({ fault, onRepair, onDismiss, children }: Props): React
           ]}
         >
           <View style={styles.words}>
-            <Announcement message={text.failure[fault].title} />
+            <Announcement message={text.failure[fault].title} maxTextScale={BAR_TEXT_SCALE} />
           </View>
           <Button
             look="strong"

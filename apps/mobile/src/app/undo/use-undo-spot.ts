@@ -9,7 +9,6 @@ import { useAppSelector } from "../../state/hooks";
 import { SPACE, TOUCH } from "../../theme/tokens";
 
 const TAB_BAR = 55;
-const IMPORT_BAR = 77;
 const BESIDE_ADD = ADD_BUTTON_CLEARANCE - SPACE.xs;
 
 function useFrontScreen(): string | undefined {
@@ -45,8 +44,6 @@ export function useUndoSpot(): ViewStyle {
       return { bottom: foot + TAB_BAR };
     case "Friend":
       return { bottom: foot, right: BESIDE_ADD };
-    case "Import":
-      return { bottom: foot + IMPORT_BAR };
     case "Photos":
     case "AlbumViewer":
       // Beside Close: the caption and the arrows fill the foot.

@@ -45,5 +45,5 @@ export function Disclosure({ title, detail, startsOpen = false, children }: Prop
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: SPACE.s, paddingVertical: SPACE.xs },
   words: { flex: 1 },
-  content: { gap: SPACE.xs, paddingLeft: SPACE.m, paddingBottom: SPACE.s },
+  content: { gap: SPACE.xs, paddingLeft: SPACE.m, paddingTop: SPACE.xs, paddingBottom: SPACE.s },
 });

@@ -27,7 +27,7 @@ export function ImportBar({ count, obstacle, percent, onImport }: Props): ReactN
     <View style={[styles.bar, { paddingBottom: bottom + SPACE.l }]}>
       {percent === null ? (
         <>
-          {obstacle && <Announcement message={obstacle} />}
+          {obstacle && <Announcement message={obstacle} maxTextScale={BAR_TEXT_SCALE} />}
           <Button
             look="filled"
             label={importing.start(count)}
@@ -37,7 +37,11 @@ export function ImportBar({ count, obstacle, percent, onImport }: Props): ReactN
         </>
       ) : (
         <>
-          <Announcement message={importing.keepOpen} tone="secondary" />
+          <Announcement
+            message={importing.keepOpen}
+            tone="secondary"
+            maxTextScale={BAR_TEXT_SCALE}
+          />
           <ProgressBar label={importing.writing} percent={percent} />
         </>
       )}

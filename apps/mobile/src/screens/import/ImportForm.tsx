@@ -1,8 +1,9 @@
 import type { OpenImport } from "@meetup/diary";
 import { NO_CHOICES, type Choices, type SheetLayout } from "@meetup/import";
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { useDeferredValue, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Page } from "../../components/Page";
+import type { ScrollHandle } from "../../device/keyboard";
 import { useText } from "../../text/catalogue";
 import { problemMessage } from "../../text/wording";
 import { SPACE } from "../../theme/tokens";
@@ -29,11 +30,13 @@ export function ImportForm({ opened, percent, onCorrect, onImport }: Props): Rea
   const { sheet } = file;
   const [choices, setChoices] = useState(NO_CHOICES);
   const [wasRefused, setWasRefused] = useState(false);
+  const page = useRef<ScrollHandle>(null);
+  const asksDay = sheet?.question && !sheet.dayOrder;
   // Typing a name stays ahead of planning a long file.
   const plan = opened.plan(useDeferredValue(choices));
 
   function obstacleIn({ friends, meetups }: typeof plan): string | undefined {
-    if (sheet?.question && !sheet.dayOrder) return text.importing.dayRequired;
+    if (asksDay) return text.importing.dayRequired;
     if (meetups.length === 0) return text.importing.nothingToImport;
     return problemMessage(
       text.problems.name,
@@ -44,12 +47,13 @@ export function ImportForm({ opened, percent, onCorrect, onImport }: Props): Rea
   function submit(): void {
     const isRefused = obstacleIn(opened.plan(choices)) !== undefined;
     setWasRefused(isRefused);
+    if (asksDay) page.current?.scrollTo({ y: 0 });
     if (!isRefused) onImport(choices);
   }
 
   return (
     <>
-      <Page>
+      <Page ref={page}>
         <View style={[styles.form, percent !== null && styles.busy]}>
           <Introduction file={file} />
           {sheet && <DayQuestion sheet={sheet} onChange={onCorrect} />}

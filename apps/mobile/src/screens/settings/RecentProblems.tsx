@@ -14,6 +14,7 @@ export function RecentProblems(): ReactNode {
       <SettingsRow
         title={text.failure.recent}
         detail={isOpen ? text.failure.hideDetails : text.failure.showDetails}
+        tone="accent"
         onPress={() => setIsOpen(!isOpen)}
       />
       {isOpen && <FailureList />}

@@ -23,7 +23,7 @@ export const meetups = {
   deleteQuestion: (title: string, day: string): Question =>
     question(
       "Delete this meetup?",
-      `“${title}” on ${day} goes, with its memo and photos.`,
+      `“${title}” on ${day} will be deleted, with its memo and photos.`,
       common.delete,
     ),
 };

@@ -39,7 +39,12 @@ export function ReviewFoot({ summary, onRestore }: Props): ReactNode {
             </Text>
           </View>
         )}
-        <Button look="filled" label={text.backup.restore} onPress={onRestore} />
+        <Button
+          look="filled"
+          label={text.backup.restore}
+          maxTextScale={BAR_TEXT_SCALE}
+          onPress={onRestore}
+        />
       </View>
     </View>
   );
