@@ -1,14 +1,13 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { BAR_TEXT_SCALE } from "../components/Header";
 import { Icon, type IconName } from "../components/Icon";
 import { Text } from "../components/Text";
 import { Touch } from "../components/Touch";
 import type { TabRoutes } from "../screens/routes";
 import { useText } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";
-import { SPACE } from "../theme/tokens";
+import { BAR_TEXT_SCALE, SPACE } from "../theme/tokens";
 
 const TABS: readonly { name: keyof TabRoutes; icon: IconName }[] = [
   { name: "Calendar", icon: "calendar" },

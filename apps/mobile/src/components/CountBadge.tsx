@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { useText } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";
-import { RADIUS, SPACE } from "../theme/tokens";
-import { CHIP_TEXT_SCALE } from "./FriendChip";
+import { CHIP_TEXT_SCALE, RADIUS, SPACE } from "../theme/tokens";
 import { Text } from "./Text";
 
 /** A count on a disc, so that it can't be read as part of the name, date or rank beside it. */

@@ -4,13 +4,11 @@ import { View } from "react-native";
 import { useText } from "../text/catalogue";
 import { chosenStyle } from "../theme/surfaces";
 import { themedStyles } from "../theme/theme";
-import { RADIUS, SPACE } from "../theme/tokens";
+import { CHIP_TEXT_SCALE, RADIUS, SPACE } from "../theme/tokens";
 import { Character } from "./Character";
 import type { PressProps } from "./Press";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
-
-export const CHIP_TEXT_SCALE = 1.6;
 
 interface Props extends Pick<PressProps, "onPress" | "accessibilityHint"> {
   friend: FriendFace;

@@ -4,13 +4,10 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useText } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";
-import { SPACE, TOUCH } from "../theme/tokens";
+import { BAR_TEXT_SCALE, SPACE, TOUCH } from "../theme/tokens";
 import { Button } from "./Button";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
-
-/** A bar has one line for a title and two actions, so its text grows less than the page's. */
-export const BAR_TEXT_SCALE = 1.3;
 
 interface Props {
   /** Text, or a control that stands in for it. */

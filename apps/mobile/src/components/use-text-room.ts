@@ -1,5 +1,5 @@
 import { useWindowDimensions } from "react-native";
-import { BAR_TEXT_SCALE } from "./Header";
+import { BAR_TEXT_SCALE } from "../theme/tokens";
 
 /** The window's width in points of ordinary text, so large text makes it smaller. */
 export function useTextRoom(): number {

@@ -44,6 +44,10 @@ export const TOUCH = 44;
 /** Forms and lists stop growing here, so that lines stay readable on a tablet. */
 export const READING_WIDTH = 640;
 
+/** A bar has one line for a title and two actions, so its text grows less than the page's. */
+export const BAR_TEXT_SCALE = 1.3;
+export const CHIP_TEXT_SCALE = 1.6;
+
 export const SERIF = "Lora_400Regular";
 export const SERIF_BOLD = "Lora_600SemiBold";
 

@@ -3,12 +3,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../components/Button";
-import { BAR_TEXT_SCALE } from "../../components/Header";
 import { Announcement } from "../../components/Announcement";
 import { confirm } from "../../device/confirm";
 import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
-import { SPACE } from "../../theme/tokens";
+import { BAR_TEXT_SCALE, SPACE } from "../../theme/tokens";
 
 interface Props {
   fault: Fault | null;

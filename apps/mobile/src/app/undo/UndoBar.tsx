@@ -3,7 +3,6 @@ import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Announcement } from "../../components/Announcement";
 import { Button } from "../../components/Button";
-import { BAR_TEXT_SCALE } from "../../components/Header";
 import { UNDO_BAR_HEIGHT } from "../../components/UndoRoom";
 import { isScreenReaderOn } from "../../device/screen-reader";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
@@ -11,7 +10,7 @@ import type { UndoMessage } from "../../state/undo";
 import { endUndo, undo } from "../../state/undoable";
 import { useText } from "../../text/catalogue";
 import { SchemeContext, themedStyles, useScheme } from "../../theme/theme";
-import { RADIUS, SPACE } from "../../theme/tokens";
+import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../theme/tokens";
 import { useUndoSpot } from "./use-undo-spot";
 
 const OFFER_MS = 10_000;

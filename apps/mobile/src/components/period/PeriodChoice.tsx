@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { themedStyles } from "../../theme/theme";
-import { RADIUS } from "../../theme/tokens";
-import { BAR_TEXT_SCALE } from "../Header";
+import { BAR_TEXT_SCALE, RADIUS } from "../../theme/tokens";
 import { Text } from "../Text";
 import { Touch } from "../Touch";
 

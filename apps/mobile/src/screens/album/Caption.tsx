@@ -1,14 +1,13 @@
 import type { AlbumPhoto } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { BAR_TEXT_SCALE } from "../../components/Header";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { meetupTitle } from "../../text/wording";
-import { RADIUS, SPACE } from "../../theme/tokens";
+import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../theme/tokens";
 import { Badge } from "../meetups/photos/Badge";
 import { useOpenMeetup } from "../meetups/use-open-meetup";
 

@@ -1,7 +1,6 @@
 import { castLedBy, castOf, type MonthKey } from "@meetup/model";
 import { useDeferredValue, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { CHIP_TEXT_SCALE } from "../../components/FriendChip";
 import { Text } from "../../components/Text";
 import { useAppSelector } from "../../state/hooks";
 import {
@@ -12,7 +11,7 @@ import {
 } from "../../state/queries/calendar";
 import { useFriendQuery } from "../../state/queries/friends";
 import { useText } from "../../text/catalogue";
-import { SPACE, TOUCH } from "../../theme/tokens";
+import { CHIP_TEXT_SCALE, SPACE, TOUCH } from "../../theme/tokens";
 import { CastStrip } from "./CastStrip";
 
 function Chips({ month }: { month: MonthKey }): ReactNode {

@@ -2,7 +2,6 @@ import { monthKeyOf } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AddButton } from "../../components/AddButton";
-import { BAR_TEXT_SCALE } from "../../components/Header";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { useIsUndoOffered } from "../../components/UndoRoom";
@@ -10,7 +9,7 @@ import { showToday } from "../../state/calendar";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
-import { RADIUS, SPACE } from "../../theme/tokens";
+import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../theme/tokens";
 import { useAddMeetup } from "../meetups/use-add-meetup";
 
 /** "Today" and "+". They sit over the end of the sixth row, which no month reaches. */

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { BAR_TEXT_SCALE } from "../../components/Header";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
-import { SPACE, TOUCH } from "../../theme/tokens";
+import { BAR_TEXT_SCALE, SPACE, TOUCH } from "../../theme/tokens";
 
 interface Props {
   title: string;

@@ -3,12 +3,11 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Announcement } from "../../components/Announcement";
 import { Button } from "../../components/Button";
-import { BAR_TEXT_SCALE } from "../../components/Header";
 import { ProgressBar } from "../../components/ProgressBar";
 import { useText } from "../../text/catalogue";
 import { READING_COLUMN } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";
-import { SPACE } from "../../theme/tokens";
+import { BAR_TEXT_SCALE, SPACE } from "../../theme/tokens";
 
 interface Props {
   count: number;

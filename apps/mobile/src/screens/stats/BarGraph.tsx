@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Path, Svg, SvgText } from "../../components/svg";
-import { BAR_TEXT_SCALE } from "../../components/Header";
 import { useText } from "../../text/catalogue";
 import { usePalette } from "../../theme/theme";
-import { TYPE } from "../../theme/tokens";
+import { BAR_TEXT_SCALE, TYPE } from "../../theme/tokens";
 import { placeTicks, spacingOf, type Bar } from "./bar-layout";
 import { useCardWidth } from "./StatsCard";
 

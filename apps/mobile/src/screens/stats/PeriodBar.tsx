@@ -12,7 +12,6 @@ import {
 } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { BAR_TEXT_SCALE } from "../../components/Header";
 import { Icon } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
 import { MonthPicker, YearPicker } from "../../components/period/PeriodPickers";
@@ -22,7 +21,7 @@ import { useAppDispatch, useAppSelector, useToday } from "../../state/hooks";
 import { periodChosen } from "../../state/stats";
 import { useText } from "../../text/catalogue";
 import { capitalised } from "../../text/wording";
-import { SPACE } from "../../theme/tokens";
+import { BAR_TEXT_SCALE, SPACE } from "../../theme/tokens";
 import { usePeriodName } from "./use-period-name";
 
 interface Props {

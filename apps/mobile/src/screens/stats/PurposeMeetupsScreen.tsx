@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { EmptyNote } from "../../components/EmptyNote";
-import { BackButton, BAR_TEXT_SCALE, Header } from "../../components/Header";
+import { BackButton, Header } from "../../components/Header";
 import { NotReady } from "../../components/NotReady";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { usePurposesQuery } from "../../state/queries/purposes";
 import { useText } from "../../text/catalogue";
 import { purposeName } from "../../text/wording";
+import { BAR_TEXT_SCALE } from "../../theme/tokens";
 import { MeetupList } from "../meetups/list/MeetupList";
 import type { ScreenProps } from "../routes";
 import { usePeriodName } from "./use-period-name";

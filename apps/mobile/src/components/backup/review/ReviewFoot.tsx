@@ -4,9 +4,8 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
-import { READING_WIDTH, SPACE } from "../../../theme/tokens";
+import { BAR_TEXT_SCALE, READING_WIDTH, SPACE } from "../../../theme/tokens";
 import { Button } from "../../Button";
-import { BAR_TEXT_SCALE } from "../../Header";
 import { Text } from "../../Text";
 
 interface Props {

@@ -3,13 +3,12 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../../components/Button";
-import { BAR_TEXT_SCALE } from "../../../components/Header";
 import { IconButton } from "../../../components/IconButton";
 import { stepDay } from "../../../state/calendar";
 import { useAppDispatch, useAppSelector } from "../../../state/hooks";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
-import { SPACE } from "../../../theme/tokens";
+import { BAR_TEXT_SCALE, SPACE } from "../../../theme/tokens";
 import { useAddMeetup } from "../../meetups/use-add-meetup";
 
 /** Large text may take two lines. */

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { BAR_TEXT_SCALE } from "../../../components/Header";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
-import { RADIUS, SPACE } from "../../../theme/tokens";
+import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../../theme/tokens";
 
 export function Grip(): ReactNode {
   return <View style={useStyles().grip} />;

@@ -1,11 +1,10 @@
 import { columnDates, GRID_ROWS } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { useWindowDimensions, View, type LayoutChangeEvent } from "react-native";
-import { BAR_TEXT_SCALE } from "../../../components/Header";
 import { Text } from "../../../components/Text";
 import { useFormats } from "../../../text/formats";
 import { themedStyles } from "../../../theme/theme";
-import { SPACE } from "../../../theme/tokens";
+import { BAR_TEXT_SCALE, SPACE } from "../../../theme/tokens";
 import { gridInset, leastGridHeight, measureGrid, type Geometry } from "./geometry";
 
 const ROWS = Array.from({ length: GRID_ROWS }, (_, row) => row);

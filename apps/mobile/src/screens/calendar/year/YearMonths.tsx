@@ -10,7 +10,6 @@ import {
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CountBadge } from "../../../components/CountBadge";
-import { CHIP_TEXT_SCALE } from "../../../components/FriendChip";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
 import { useColumns } from "../../../components/use-columns";
@@ -20,7 +19,7 @@ import { useFormats } from "../../../text/formats";
 import { capitalised } from "../../../text/wording";
 import { roughWidth } from "../../../theme/text-width";
 import { usePalette } from "../../../theme/theme";
-import { READING_WIDTH, SPACE, TYPE } from "../../../theme/tokens";
+import { CHIP_TEXT_SCALE, READING_WIDTH, SPACE, TYPE } from "../../../theme/tokens";
 import { Drawing } from "../grid/Drawing";
 import { drawDots } from "./draw-dots";
 

@@ -1,14 +1,13 @@
 import type { Look, MonthCount } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { BAR_TEXT_SCALE } from "../../../components/Header";
 import { Section } from "../../../components/Section";
 import { Text } from "../../../components/Text";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { artOf } from "../../../theme/character-art";
 import { themedStyles } from "../../../theme/theme";
-import { SPACE } from "../../../theme/tokens";
+import { BAR_TEXT_SCALE, SPACE } from "../../../theme/tokens";
 
 const TALLEST = 44;
 const SHORTEST = 5;

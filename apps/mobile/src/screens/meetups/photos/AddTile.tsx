@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
-import { BAR_TEXT_SCALE } from "../../../components/Header";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
 import { useText } from "../../../text/catalogue";
 import { themedStyles, usePalette } from "../../../theme/theme";
-import { RADIUS, SPACE } from "../../../theme/tokens";
+import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../../theme/tokens";
 import type { Point } from "./grid";
 
 interface Props {

@@ -1,14 +1,13 @@
 import type { TrayTile } from "@meetup/diary";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { BAR_TEXT_SCALE } from "../../../components/Header";
 import { Icon } from "../../../components/Icon";
 import { Photo } from "../../../components/Photo";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
 import { useText } from "../../../text/catalogue";
 import { themedStyles, usePalette } from "../../../theme/theme";
-import { RADIUS, SPACE } from "../../../theme/tokens";
+import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../../theme/tokens";
 import { Badge } from "./Badge";
 import { BadgeButton } from "./BadgeButton";
 
