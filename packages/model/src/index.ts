@@ -20,6 +20,7 @@ export {
   monthAt,
   monthGrid,
   monthNumber,
+  monthsIn,
   type GridDay,
 } from "./calendar/month-grid.ts";
 export {

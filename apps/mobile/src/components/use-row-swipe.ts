@@ -27,7 +27,7 @@ function takeTurn(row: typeof latest): void {
   latest = row;
 }
 
-/** One gesture and one value a row. Gesture Handler's Swipeable made a list far slower to draw. */
+/** One gesture and one value a row. Gesture Handler's Swipeable is far slower to draw. */
 export function useRowSwipe(id: string, width: number): RowSwipe {
   const offset = useSharedValue(0);
   const wasDragged = useSharedValue(false);

@@ -50,6 +50,9 @@ export const monthNumber = (month: MonthKey): number =>
 export const monthAt = (number: number): MonthKey =>
   `${Math.floor(number / 12)}-${twoDigits((number % 12) + 1)}`;
 
+export const monthsIn = (year: number): MonthKey[] =>
+  Array.from({ length: 12 }, (_, index) => monthAt(year * 12 + index));
+
 export const FIRST_MONTH: MonthKey = `${FIRST_YEAR}-01`;
 export const LAST_MONTH: MonthKey = `${LAST_YEAR}-12`;
 

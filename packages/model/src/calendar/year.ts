@@ -10,7 +10,7 @@ import {
   type WallTime,
 } from "../wall-time.ts";
 import type { CastMember } from "./cast.ts";
-import { monthAt } from "./month-grid.ts";
+import { monthsIn } from "./month-grid.ts";
 
 /** What storage reads for a year. Times are in order, and include plans. */
 export interface YearTimes {
@@ -73,10 +73,7 @@ function litTimes({ times, cast }: YearReview, spotlightId: string | null): Wall
 export function monthsOfYear(review: YearReview, spotlightId: string | null): YearMonth[] {
   const past = litTimes(review, spotlightId).filter((time) => !isPlanned(time, review.asOf));
   const byMonth = groupBy(past, monthKeyOf);
-  return Array.from({ length: 12 }, (_, index) => {
-    const month = monthAt(review.year * 12 + index);
-    return { month, count: byMonth.get(month)?.length ?? 0 };
-  });
+  return monthsIn(review.year).map((month) => ({ month, count: byMonth.get(month)?.length ?? 0 }));
 }
 
 export interface YearDay {

@@ -13,7 +13,7 @@ function countMatched(text: string, words: readonly string[]): number {
 }
 
 /** The line that has the most of the words, from just before the first of them. */
-export function excerptAround(memo: string, words: readonly string[]): string {
+function excerptAround(memo: string, words: readonly string[]): string {
   const lines = memo.split("\n").map((line) => line.trim());
   const counts = lines.map((line) => countMatched(line, words));
   const line = lines[counts.indexOf(Math.max(...counts))] ?? "";

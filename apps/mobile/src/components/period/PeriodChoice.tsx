@@ -32,6 +32,7 @@ export function PeriodChoice({
     <Touch
       label={label}
       aria-current={isChosen}
+      accessibilityState={{ selected: isChosen }}
       disabled={!isOffered}
       onPress={onPress}
       style={[

@@ -1,4 +1,4 @@
-import { monthAt, monthKeyOf, yearOf, type MonthKey } from "@meetup/model";
+import { monthKeyOf, monthsIn, yearOf, type MonthKey } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useToday } from "../../state/hooks";
@@ -35,14 +35,13 @@ export function MonthPicker({ years, month, isOffered, onChoose, onClose }: Mont
   const { monthName, monthTitle } = useFormats();
   const thisMonth = monthKeyOf(useToday());
   const [year, setYear] = useState(yearOf(month));
-  const months = Array.from({ length: 12 }, (_, index) => monthAt(year * 12 + index));
   return (
     <PickerSheet title={useText().year.pickMonth} onClose={onClose}>
       <View style={styles.years}>
         <YearChoices years={years} year={year} onChoose={setYear} />
       </View>
       <View style={styles.months}>
-        {months.map((choice) => (
+        {monthsIn(year).map((choice) => (
           <PeriodChoice
             key={choice}
             title={capitalised(monthName(choice))}

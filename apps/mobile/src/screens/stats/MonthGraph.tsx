@@ -1,4 +1,4 @@
-import { monthsBetween, type MonthCount } from "@meetup/model";
+import { monthsIn, type MonthCount } from "@meetup/model";
 import type { ReactNode } from "react";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
@@ -13,10 +13,7 @@ interface Props {
 export function MonthGraph({ months, year }: Props): ReactNode {
   const text = useText();
   const { monthTitle, shortMonth, monthLetter } = useFormats();
-  const shown =
-    year === undefined
-      ? months.map(({ month }) => month)
-      : monthsBetween(`${year}-01`, `${year}-12`);
+  const shown = year === undefined ? months.map(({ month }) => month) : monthsIn(year);
   const bars = shown.map((month) => ({
     name: monthTitle(month),
     tick: shortMonth(month),

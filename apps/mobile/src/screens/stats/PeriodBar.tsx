@@ -48,8 +48,9 @@ export function PeriodBar({ shown, earliest }: Props): ReactNode {
     setIsPicking(false);
   }
 
+  const firstYear = yearOf(earliest !== null && earliest < period.last ? earliest : period.last);
   const picker = {
-    years: yearsFrom(Math.min(yearOf(earliest ?? today), yearOf(period.last)), yearOf(today)),
+    years: yearsFrom(firstYear, yearOf(today)),
     onClose: () => setIsPicking(false),
   };
   return (

@@ -20,7 +20,7 @@ function relativeSteps(drawing: string): Step[] {
   return svgpath(`M0 0${drawing}`).rel().segments.slice(1);
 }
 
-// svgpath can scale too, but its general matrices took an eighth of the grid's first drawing.
+// svgpath can scale too, but its general matrices slow the grid's first drawing.
 function scaled(steps: readonly Step[], scale: number): string {
   let text = "";
   for (const step of steps) {
