@@ -27,7 +27,7 @@ export function PhotoStrip({ album }: { album: Album }): ReactNode {
         <Text role="heading" aria-level={2} kind="label" tone="secondary">
           {text.album.heading}
         </Text>
-        {count !== undefined && (
+        {count !== undefined && count > 1 && (
           <Touch
             label={text.album.allName(count)}
             onPress={() => navigation.dispatch(StackActions.push("Album", { album }))}
