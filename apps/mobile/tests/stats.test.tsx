@@ -1,5 +1,5 @@
-import { screen, within } from "@testing-library/react-native";
-import { StyleSheet } from "react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import {
   buttonNames,
   clock,
@@ -220,3 +220,16 @@ test("the year shows its totals, cast, newcomers and photos, and an empty one on
   await press("Leo");
   expect(screen.getByRole("heading", { name: "Leo" })).toBeVisible();
 });
+
+test.each([false, true])(
+  "cards out of view wait for a scroll, unless a screen reader is on: %s",
+  async (isOn) => {
+    jest.spyOn(AccessibilityInfo, "isScreenReaderEnabled").mockResolvedValue(isOn);
+    await launchWithMeetups([["2027-01-04T10:00", ..."ABCDEFGHIJ"]]);
+    await openStats();
+    expect(screen.queryByLabelText("Purposes") !== null).toBe(isOn);
+    await fireEvent.scroll(screen.getByLabelText("Period"));
+    await press("All time", "radio");
+    expect(namesIn("Most recently met")).toHaveLength(10);
+  },
+);

@@ -1,18 +1,14 @@
-import { packBubbles, type MetFriend } from "@meetup/model";
+import type { MetFriend } from "@meetup/model";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useText } from "../../text/catalogue";
-import { roughWidth } from "../../theme/text-width";
-import { SPACE, TYPE } from "../../theme/tokens";
+import { SPACE } from "../../theme/tokens";
 import { useOpenFriend } from "../friends/use-open-friend";
 import { FriendBubble } from "./FriendBubble";
 import { LegendEntry } from "./LegendEntry";
-import { StatsCard, useCardWidth } from "./StatsCard";
-
-const ROOM = { maxHeight: 340, maxRadius: 88 };
-/** What a line of the legend needs beside its name. */
-const LEGEND_ROOM = 88;
+import { StatsCard } from "./StatsCard";
+import type { BubbleLayout } from "./use-bubble-layout";
 
 // Keyframes run without JavaScript, unlike an animated value.
 const ENTRANCE = {
@@ -21,19 +17,16 @@ const ENTRANCE = {
   animationTimingFunction: "ease-out",
 } as const;
 
-export function BubblesCard({ friends }: { friends: readonly MetFriend[] }): ReactNode {
+interface Props {
+  friends: readonly MetFriend[];
+  layout: BubbleLayout;
+}
+
+export function BubblesCard({ friends, layout }: Props): ReactNode {
   const text = useText();
   const openFriend = useOpenFriend();
-  const width = useCardWidth();
   const isStill = useReducedMotion();
-  const { fontScale } = useWindowDimensions();
-  const { bubbles, height } = packBubbles(friends, ({ meetupCount }) => meetupCount, {
-    ...ROOM,
-    width,
-  });
-  const widest = Math.max(...friends.map(({ name }) => roughWidth(name, TYPE.excerpt.fontSize)));
-  const hasColumns = (widest + LEGEND_ROOM) * fontScale * 2 + SPACE.l <= width;
-  const columnStarts = hasColumns ? [0, Math.ceil(friends.length / 2)] : [0];
+  const { bubbles, height, columnStarts } = layout;
 
   // Keyed by rank, so that another period changes these elements and makes no new ones.
   return (

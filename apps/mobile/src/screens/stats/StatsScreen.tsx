@@ -1,12 +1,13 @@
 import { STATS_PERIODS, type Stats } from "@meetup/model";
 import { useScrollToTop } from "@react-navigation/native";
-import { useRef, type ReactNode } from "react";
-import { ScrollView, StyleSheet, type ScrollViewInstance } from "react-native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View, type ScrollViewInstance } from "react-native";
 import { EmptyNote } from "../../components/EmptyNote";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import { Segments } from "../../components/Segments";
 import { UndoRoom } from "../../components/UndoRoom";
+import { isScreenReaderOn } from "../../device/screen-reader";
 import { useAppDispatch, useAppSelector, useToday } from "../../state/hooks";
 import { useStatsQuery } from "../../state/queries/stats";
 import { periodChosen } from "../../state/stats";
@@ -18,6 +19,7 @@ import { LastMetCards } from "./LastMetCards";
 import { PeriodBar } from "./PeriodBar";
 import { PurposesCard } from "./PurposesCard";
 import { TotalCard } from "./TotalCard";
+import { useBubbleLayout } from "./use-bubble-layout";
 import { usePeriodName } from "./use-period-name";
 
 function NoMeetups({ stats: { period, earliest } }: { stats: Stats }): ReactNode {
@@ -35,15 +37,23 @@ function NoMeetups({ stats: { period, earliest } }: { stats: Stats }): ReactNode
   );
 }
 
-function Cards({ stats }: { stats: Stats }): ReactNode {
+/** As in a list, the cards that start out of view are drawn once the page is scrolled. */
+function Cards({ stats, areAllWanted }: { stats: Stats; areAllWanted: boolean }): ReactNode {
   const { period, earliest, total, topFriends } = stats;
+  const layout = useBubbleLayout(topFriends);
   return (
     <>
       {(earliest !== null || period.isPast) && <PeriodBar shown={period} earliest={earliest} />}
       {total === 0 ? <NoMeetups stats={stats} /> : <TotalCard stats={stats} />}
-      {topFriends.length > 0 && <BubblesCard friends={topFriends} />}
-      {total > 0 && <PurposesCard stats={stats} />}
-      <LastMetCards stats={stats} />
+      {topFriends.length > 0 && <BubblesCard friends={topFriends} layout={layout} />}
+      {layout.overflows && !areAllWanted ? (
+        <View style={styles.runway} />
+      ) : (
+        <>
+          {total > 0 && <PurposesCard stats={stats} />}
+          <LastMetCards stats={stats} />
+        </>
+      )}
     </>
   );
 }
@@ -55,10 +65,17 @@ export function StatsScreen(): ReactNode {
   const { data: stats } = useStatsQuery(choice);
   const page = useRef<ScrollViewInstance>(null);
   useScrollToTop(page);
+  const [areAllWanted, setAreAllWanted] = useState(false);
+  // A screen reader can jump to any heading.
+  useEffect(() => void isScreenReaderOn().then((isOn) => isOn && setAreAllWanted(true)), []);
 
   return (
     <Screen header={<Header title={text.common.tabs.Stats} />}>
-      <ScrollView ref={page} contentContainerStyle={styles.page}>
+      <ScrollView
+        ref={page}
+        onScroll={areAllWanted ? undefined : () => setAreAllWanted(true)}
+        contentContainerStyle={styles.page}
+      >
         <Segments
           label={text.stats.period}
           options={STATS_PERIODS}
@@ -66,7 +83,7 @@ export function StatsScreen(): ReactNode {
           labelOf={(kind) => text.stats.periods[kind]}
           onChoose={(kind) => dispatch(periodChosen({ kind }))}
         />
-        {stats && <Cards stats={stats} />}
+        {stats && <Cards stats={stats} areAllWanted={areAllWanted} />}
         <UndoRoom />
       </ScrollView>
     </Screen>
@@ -82,4 +99,6 @@ const styles = StyleSheet.create({
     gap: SPACE.m,
     padding: SPACE.l,
   },
+  // A fling carries on over it while the cards are drawn.
+  runway: { height: 400 },
 });
