@@ -7,6 +7,18 @@ import { useText } from "../../text/catalogue";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
 
+function PurposeRow({ purpose }: { purpose: Purpose }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <SettingsRow
+      title={purpose.label}
+      isWritten
+      trailing={<Icon name="right" tone="secondary" size={18} />}
+      onPress={() => navigation.navigate("PurposeEditor", { purposeId: purpose.id })}
+    />
+  );
+}
+
 export function PurposeSection({ purposes }: { purposes: readonly Purpose[] }): ReactNode {
   const text = useText();
   const navigation = useNavigation();
@@ -20,14 +32,8 @@ export function PurposeSection({ purposes }: { purposes: readonly Purpose[] }): 
       />
       {purposes
         .filter(({ builtIn }) => !builtIn)
-        .map(({ id, label }) => (
-          <SettingsRow
-            key={id}
-            title={label}
-            isWritten
-            trailing={<Icon name="right" tone="secondary" size={18} />}
-            onPress={() => navigation.navigate("PurposeEditor", { purposeId: id })}
-          />
+        .map((purpose) => (
+          <PurposeRow key={purpose.id} purpose={purpose} />
         ))}
       <SettingsRow
         title={text.purposes.add}
