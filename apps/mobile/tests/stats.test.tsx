@@ -181,7 +181,7 @@ test("everyone tied is shown, the longest unseen lead, and days are counted to t
 test.each([
   ["en-GB", 390, "Jan Feb Mar Apr May Jun Jul Aug Sept Oct Nov Dec"],
   ["en-GB", 320, "J F M A M J J A S O N D"],
-  ["ko-KR", 320, "1 2 3 4 5 6 7 8 9 10 11 12"],
+  ["ja-JP", 320, "1 2 3 4 5 6 7 8 9 10 11 12"],
 ])("in %s at %i points, every bar is named", async (languageTag, width, ticks) => {
   localization.set({ languageTag });
   display.set({ width });
