@@ -14,27 +14,19 @@ interface Scene {
 }
 
 const DIARY = { now: "2027-01-20T21:00" };
-const DAY = /January 12, 2027/;
 
 const PICTURES: Record<string, Scene[]> = {
   overview: [
     {},
     {
       reach: async (page) => {
-        await tap(page, DAY);
-        await tap(page, /Riverside park/);
+        await tap(page, "Friends", "tab");
+        await tap(page, /meetups with Mina$/);
       },
     },
-    {
-      isDark: true,
-      reach: async (page) => {
-        await tap(page, "Stats", "tab");
-        await tap(page, "Last 3 months", "radio");
-      },
-    },
+    { isDark: true, reach: (page) => tap(page, "Meetups", "tab") },
   ],
   using: [
-    { reach: (page) => tap(page, DAY) },
     {
       reach: async (page) => {
         await tap(page, "Add meetup");
@@ -42,10 +34,16 @@ const PICTURES: Record<string, Scene[]> = {
       },
     },
     {
-      isDark: true,
       reach: async (page) => {
         await tap(page, /show the year/);
         await tap(page, "Previous year");
+      },
+    },
+    {
+      isDark: true,
+      reach: async (page) => {
+        await tap(page, "Stats", "tab");
+        await tap(page, "Last 3 months", "radio");
       },
     },
   ],
