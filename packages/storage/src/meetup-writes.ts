@@ -1,4 +1,4 @@
-import { dateKeyOf, type Meetup, type ValidMeetup, type WallTime } from "@meetup/model";
+import { dateKeyOf, type Meetup, type ValidMeetup } from "@meetup/model";
 import type { Database } from "./database.ts";
 import { deleteDraft } from "./drafts.ts";
 import { writeReleasingFiles, type ReleasedFiles } from "./photos.ts";
@@ -32,10 +32,14 @@ export async function makeWayFor(
   await sql.run(`DELETE FROM photos WHERE meetupId IN ${ids}`, rows);
 }
 
+const BEFORE_SAVING = `
+  SELECT EXISTS (SELECT 1 FROM meetups WHERE id = ?) AS isStored,
+    coalesce(max(createdAt), '') AS latest FROM meetups WHERE startAt = ?`;
+
+type BeforeSaving = { isStored: number; latest: string };
+
 /** `createdAt` orders the meetups at one time, so it moves on even if the clock has gone back. */
-async function afterOthersAt(sql: Sql, startAt: WallTime, savedAt: string): Promise<string> {
-  const query = "SELECT coalesce(max(createdAt), '') AS latest FROM meetups WHERE startAt = ?";
-  const { latest } = await onlyRow<{ latest: string }>(sql, query, [startAt]);
+function createdAfter(latest: string, savedAt: string): string {
   const next = Date.parse(latest) + 1;
   return next > Date.parse(savedAt) ? new Date(next).toISOString() : savedAt;
 }
@@ -59,8 +63,9 @@ export function createMeetupWrites(db: Database): MeetupWrites {
     save: ({ friendIds, photos, ...meetup }, savedAt) =>
       writeReleasingFiles(db, meetup.id, async (sql) => {
         const meetupId = meetup.id;
-        await makeWayFor(sql, [meetup]);
-        const createdAt = await afterOthersAt(sql, meetup.startAt, savedAt);
+        const before = await onlyRow<BeforeSaving>(sql, BEFORE_SAVING, [meetupId, meetup.startAt]);
+        if (before.isStored) await makeWayFor(sql, [meetup]);
+        const createdAt = createdAfter(before.latest, savedAt);
         await putRecords(sql, {
           meetups: [
             { ...meetup, dateKey: dateKeyOf(meetup.startAt), createdAt, updatedAt: savedAt },
