@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { EmptyNote } from "../../../components/EmptyNote";
 import { NotReady } from "../../../components/NotReady";
+import { usePurposesQuery } from "../../../state/queries/purposes";
+import { useSuggestionsQuery } from "../../../state/queries/suggestions";
 import { useText } from "../../../text/catalogue";
 import type { ScreenProps } from "../../routes";
 import { MeetupForm } from "./MeetupForm";
@@ -8,10 +10,22 @@ import { useEditorStart } from "./use-editor-start";
 
 export function MeetupEditorScreen({ route }: ScreenProps<"MeetupEditor">): ReactNode {
   const text = useText();
+  // Reads are answered in turn, so with the meetup last, its form is drawn once, and whole.
+  const { data: suggested } = useSuggestionsQuery();
+  const { data: purposes } = usePurposesQuery();
   const start = useEditorStart(route.params);
   const { focus, preset } = route.params;
-  if (typeof start === "object")
-    return <MeetupForm start={start} focus={focus} offersHabits={start.isNew && !preset} />;
+  if (typeof start === "object") {
+    return (
+      <MeetupForm
+        start={start}
+        suggested={suggested}
+        purposes={purposes}
+        focus={focus}
+        offersHabits={start.isNew && !preset}
+      />
+    );
+  }
   return (
     <NotReady title={text.editor.editTitle}>
       {start === "gone" && <EmptyNote message={text.notices.meetupGone} />}

@@ -1,7 +1,6 @@
+import type { Purpose, Suggestions } from "@meetup/model";
 import type { ReactNode } from "react";
 import { FormScreen } from "../../../components/form/FormScreen";
-import { usePurposesQuery } from "../../../state/queries/purposes";
-import { useSuggestionsQuery } from "../../../state/queries/suggestions";
 import { useText } from "../../../text/catalogue";
 import type { StackRoutes } from "../../routes";
 import { PhotoBar } from "../photos/PhotoBar";
@@ -13,18 +12,18 @@ import { useMeetupForm } from "./use-meetup-form";
 
 interface Props extends Pick<StackRoutes["MeetupEditor"], "focus"> {
   start: EditorStart;
+  suggested: Suggestions | undefined;
+  purposes: readonly Purpose[] | undefined;
   offersHabits: boolean;
 }
 
 /** The fields wait for their reads and arrive together, so none is pushed down by those above it. */
-export function MeetupForm({ start, focus, offersHabits }: Props): ReactNode {
+export function MeetupForm({ start, suggested, purposes, focus, offersHabits }: Props): ReactNode {
   const text = useText();
   const [{ draft, problems, refusals, change, validate, submit }, tray] = useMeetupForm(start);
   const title = start.isNew ? text.editor.newTitle : text.editor.editTitle;
   const { isWaiting, afterPhotos } = usePhotoWait(tray);
   useRecoveredPick(tray, start.draft.awaitsPhotos === true);
-  const { data: suggested } = useSuggestionsQuery();
-  const { data: purposes } = usePurposesQuery();
 
   return (
     <FormScreen
