@@ -32,8 +32,9 @@ export function createReminderKeeper(context: Context): ReminderKeeper {
 
   /** Asks if any meetup, or the one given, is owed a reminder. */
   async function askIfOwed(saved?: Pick<Meetup, "startAt" | "memo">): Promise<void> {
+    if (saved && saved.memo !== "") return;
     const { reminderEnabled, reminderDelayHours } = await repository.profile.get();
-    if (!reminderEnabled || (saved && saved.memo !== "")) return;
+    if (!reminderEnabled) return;
     const [now, zone] = [clock(), timeZone()];
     const isOwed = saved
       ? reminderTime(saved.startAt, reminderDelayHours, zone) > now
