@@ -24,18 +24,23 @@ export function Field({ label, aside, error, counter, children }: Props): ReactN
     if (error !== undefined && view.current) reveal?.(view.current);
   }, [error, reveal]);
 
+  const name = (
+    <Text kind="label" tone={error ? "danger" : "secondary"}>
+      {label}
+    </Text>
+  );
   return (
     <View ref={view} style={styles.field}>
-      <View style={styles.across}>
-        <Text kind="label" tone={error ? "danger" : "secondary"}>
-          {label}
-        </Text>
-        {aside !== undefined && (
+      {aside === undefined ? (
+        name
+      ) : (
+        <View style={styles.across}>
+          {name}
           <Text kind="small" tone="secondary">
             {aside}
           </Text>
-        )}
-      </View>
+        </View>
+      )}
       {children}
       {(error !== undefined || counter) && (
         <View style={styles.across}>
