@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Announcement } from "../../../components/Announcement";
 import { Character } from "../../../components/Character";
 import { Text } from "../../../components/Text";
+import { useIsTextLarge } from "../../../components/use-text-room";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 
@@ -12,6 +13,7 @@ const MOST_FACES = 4;
 /** Under the name: how to add many, and then who has been added. */
 export function JustAdded({ friends }: { friends: readonly FriendFace[] }): ReactNode {
   const text = useText();
+  const isTextLarge = useIsTextLarge();
   const last = friends.at(-1);
   if (!last) {
     return (
@@ -25,7 +27,7 @@ export function JustAdded({ friends }: { friends: readonly FriendFace[] }): Reac
       {friends.slice(-MOST_FACES).map((friend) => (
         <Character key={friend.id} look={friend} size={24} />
       ))}
-      <View style={styles.words}>
+      <View style={isTextLarge ? styles.below : styles.beside}>
         <Announcement
           tone="secondary"
           message={text.friends.added(last.name, friends.length - 1)}
@@ -37,5 +39,6 @@ export function JustAdded({ friends }: { friends: readonly FriendFace[] }): Reac
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 2 },
-  words: { flexShrink: 1, paddingLeft: SPACE.xs },
+  beside: { flex: 1, paddingLeft: SPACE.xs },
+  below: { width: "100%" },
 });
