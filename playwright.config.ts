@@ -1,6 +1,11 @@
 import { defineConfig } from "@playwright/test";
 import { chromiumOptions, phone } from "./scripts/lib/chromium.ts";
 
+const { args = [], ...launch } = await chromiumOptions();
+
+// No test lasts long enough for the optimising compilers to earn back what they cost.
+const V8_FLAGS = "--liftoff-only --no-maglev --no-turbofan --no-flush-bytecode";
+
 export default defineConfig({
   testDir: "e2e",
   outputDir: ".cache/playwright",
@@ -15,7 +20,8 @@ export default defineConfig({
     ...phone,
     // A quarter of the pixels to paint, with the same layout.
     deviceScaleFactor: 1,
-    launchOptions: await chromiumOptions(),
+    // With one process for each site, a new tab finds the app already compiled.
+    launchOptions: { ...launch, args: [...args, "--process-per-site", `--js-flags=${V8_FLAGS}`] },
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
   },

@@ -103,7 +103,9 @@ test.describe("travelling", () => {
     await tap(page, "Edit");
     await fillMeetup(page, { memo: "Aloha" });
     await save(page);
-    await expect(page.getByText(/^Tuesday, January 12, 2027 · 8:00\sAM$/)).toBeVisible();
+    await expect(
+      page.getByText(/^Tuesday, January 12, 2027 · 8:00\sAM · Place not set$/),
+    ).toBeVisible();
   });
 });
 

@@ -101,8 +101,7 @@ test.describe("once installed", () => {
     await untilInstalled(page);
     const session = await context.newCDPSession(page);
     const { installabilityErrors } = await session.send("Page.getInstallabilityErrors");
-    // Every test runs in a private window, where nothing can be installed.
-    expect(installabilityErrors.filter(({ errorId }) => errorId !== "in-incognito")).toEqual([]);
+    expect(installabilityErrors).toEqual([]);
     expect((await session.send("Page.getAppManifest")).manifest.startUrl).toBe(host.url);
     await host.stop();
     await session.send("Network.clearBrowserCache");

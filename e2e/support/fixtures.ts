@@ -1,8 +1,10 @@
 import { existsSync } from "node:fs";
 import { test as base, expect } from "@playwright/test";
+import type { ConsoleMessage, Page, Request, WebError } from "@playwright/test";
 import { webBuildDirs } from "../../scripts/lib/expo.ts";
 import type { Edition } from "../../scripts/lib/expo.ts";
-import { serveFolder } from "../../scripts/lib/serve.ts";
+import { serveFolder, type Site } from "../../scripts/lib/serve.ts";
+import { createProfiles, type Profiles } from "./profiles.ts";
 
 interface Fixtures {
   /** The build under test: `test.use({ edition: "demo" })`. */
@@ -11,15 +13,52 @@ interface Fixtures {
   faults: string[];
 }
 
-export const test = base.extend<Fixtures>({
+interface WorkerFixtures {
+  sites: Map<Edition, Site>;
+  profiles: Profiles;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
   edition: ["release", { option: true }],
 
-  baseURL: async ({ edition }, provide) => {
+  sites: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
+    async ({}, provide) => {
+      const sites = new Map<Edition, Site>();
+      await provide(sites);
+      for (const site of sites.values()) await site.close();
+    },
+    { scope: "worker" },
+  ],
+
+  profiles: [
+    async ({ playwright }, provide) => {
+      const profiles = createProfiles(playwright.chromium);
+      await provide(profiles);
+      await profiles.close();
+    },
+    { scope: "worker" },
+  ],
+
+  baseURL: async ({ edition, sites }, provide) => {
     const dir = webBuildDirs[edition];
     if (!existsSync(dir)) throw new Error(`Build first: npm run build:web -- ${edition}`);
-    const site = await serveFolder(dir);
+    const site = sites.get(edition) ?? (await serveFolder(dir, 0, { maxAge: 3600 }));
+    sites.set(edition, site);
     await provide(site.url);
-    await site.close();
+  },
+
+  context: (
+    { profiles, baseURL, hasTouch, isMobile, locale, serviceWorkers, timezoneId },
+    provide,
+  ) => profiles.lend({ baseURL, hasTouch, isMobile, locale, serviceWorkers, timezoneId }, provide),
+
+  page: async ({ context, colorScheme, permissions, reducedMotion, viewport }, provide) => {
+    if (permissions) await context.grantPermissions(permissions);
+    const page = await context.newPage();
+    if (viewport) await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme, reducedMotion });
+    await provide(page);
   },
 
   faults: [
@@ -29,15 +68,19 @@ export const test = base.extend<Fixtures>({
         const inside = url.startsWith(`${baseURL}`) || /^(blob|data):/.test(url);
         if (!inside) faults.push(`Outside request: ${url}`);
       };
-      context.on("request", (request) => noteIfOutside(request.url()));
-      context.on("page", (page) => page.on("websocket", (socket) => noteIfOutside(socket.url())));
-      context.on("weberror", (error) => faults.push(`Uncaught: ${error.error().stack}`));
+      const onRequest = (request: Request): void => noteIfOutside(request.url());
+      const onPage = (page: Page): Page => page.on("websocket", (it) => noteIfOutside(it.url()));
+      const onError = (error: WebError): number => faults.push(`Uncaught: ${error.error().stack}`);
       // A request that the page's own policy stopped was still attempted.
-      context.on("console", (message) => {
+      const onMessage = (message: ConsoleMessage): void => {
         if (message.text().includes("Content Security Policy")) faults.push(message.text());
-      });
+      };
 
+      context.on("request", onRequest).on("page", onPage);
+      context.on("weberror", onError).on("console", onMessage);
       await provide(faults);
+      context.off("request", onRequest).off("page", onPage);
+      context.off("weberror", onError).off("console", onMessage);
       expect(faults).toEqual([]);
     },
     { auto: true },

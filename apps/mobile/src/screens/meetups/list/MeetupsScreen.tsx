@@ -31,9 +31,12 @@ export function MeetupsScreen(): ReactNode {
 
   const { data: head } = useListHeadQuery();
   const { stretch, ...browsing } = useBrowsing(order, search);
-  if (head?.plans === null) {
+  const title = <Header title={text.common.tabs.Meetups} />;
+  // An empty diary has no search and another button, so neither is drawn on a guess.
+  if (!head) return <Screen header={title} />;
+  if (head.plans === null) {
     return (
-      <Screen header={<Header title={text.common.tabs.Meetups} />}>
+      <Screen header={title}>
         <EmptyNote message={text.list.empty} action={add} hasFaces />
         <BringInOffer />
       </Screen>
@@ -56,7 +59,7 @@ export function MeetupsScreen(): ReactNode {
         {found ? <MatchCount search={found} /> : null}
       </View>
       {isTooLong && <EmptyNote message={text.problems.search.tooLong} />}
-      {!isTooLong && head && stretch && (
+      {!isTooLong && stretch && (
         <WholeList {...browsing} stretch={stretch} plans={head.plans} memory={head.memory} />
       )}
       <AddButton {...add} />
