@@ -231,7 +231,8 @@ test.describe("on the sample diary", () => {
     await expect(cards(page)).toHaveCount(20);
     await expect(sheet(page).getByText("20 meetups")).toBeInViewport();
     await expect(cards(page).nth(2)).toBeInViewport();
-    await swipe(cards(page).nth(2), "up", 300);
+    // With no fling, which the next tap would only stop.
+    await swipe(cards(page).nth(2), "up", 300, { restMs: 150 });
     await expect(cards(page).first()).not.toBeInViewport();
     await expect(sheet(page).getByRole("heading")).toBeInViewport();
     await expect(control(page, "Add meetup here")).toBeInViewport();

@@ -71,7 +71,7 @@ test("the form works from a keyboard", async ({ page }) => {
   await control(page, "Mina", "checkbox").press("Space");
   await control(page, "Meal", "radio").press("Space");
   await control(page, "Save").press("Enter");
-  await expect(control(page, /Meal, .*Mina/)).toBeVisible();
+  await expect(control(page, /Meal with Mina/)).toBeVisible();
 });
 
 for (const timezoneId of ["America/Los_Angeles", "Pacific/Auckland"]) {

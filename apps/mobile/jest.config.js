@@ -61,5 +61,7 @@ module.exports = {
   maxWorkers: 2,
   // The first test of a cold run also waits for Babel.
   testTimeout: 180_000,
+  // A busy machine needs more than the usual half second to end a worker that has nothing left open.
+  workerGracefulExitTimeout: 10_000,
   watchman: false,
 };
