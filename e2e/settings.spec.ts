@@ -51,6 +51,24 @@ test("Settings keeps a new purpose and the reminder toggle, and is accessible", 
   await expectAccessible(page);
 });
 
+test("a phone's browser, which can't show reminders, says so and never asks to", async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    Object.defineProperty(navigator, "userAgent", { value: "Mozilla/5.0 (Linux; Android 10; K)" });
+    Notification.requestPermission = () => (globalThis.wasAsked = Promise.resolve("granted"));
+  });
+  await openApp(page);
+  await addFriend(page, "Mina");
+  await logMeetup(page, { friends: ["Mina"], time: "18:00" });
+  await tap(page, "Calendar", "tab");
+  await tap(page, "Settings");
+  await expect(page.getByText("only while this page is open on a computer")).toBeVisible();
+  await expect(page.getByText("Photo library")).toBeVisible();
+  await expect(page.getByText(/notifications/i)).toHaveCount(0);
+  expect(await page.evaluate(() => "wasAsked" in globalThis)).toBe(false);
+});
+
 test("deleting all data leaves no deleted text in the browser's files", async ({ page }) => {
   await openApp(page);
   await addFriend(page, "Secret friend");

@@ -2,7 +2,7 @@
 
 import { screen } from "@testing-library/react-native";
 import { buttonNames, clock, database, fillIn, press, scrollToEnd, settle } from "./support";
-import { launchWithMeetups } from "./support/seed";
+import { launchWith, launchWithMeetups } from "./support/seed";
 
 const FAILED = "Your diary couldn't be read.";
 const TABLES = ["profile", "friends", "purposes", "meetups"];
@@ -11,6 +11,7 @@ const putBack = () => TABLES.forEach((it) => database.query(`ALTER TABLE x${it} 
 
 const tab = (name) => () => press(name, "tab");
 const tap = (name) => () => press(name);
+const choose = (name) => () => press(name, "radio");
 const MEETUP = /Meetup with Mina/;
 
 async function rename(from, to) {
@@ -34,8 +35,10 @@ describe("a screen that can't read says so, has a way back, and can try again", 
     ["its editor", [tab("Meetups"), tap(MEETUP)], tap("Edit"), "Back", "Save"],
     ["its friend's page", [tab("Meetups"), tap(MEETUP)], tap("Mina"), "Back", MEETUP],
     ["a friend's editor", [tab("Friends")], tap(/^Mina, /), "Back", "Save"],
+    ["a merge", [tab("Friends"), tap(/^Mina, /), tap("Merge")], choose(/^Joon/), "Cancel", "Merge"],
   ])("%s", async (_name, before, open, back, wanted) => {
-    await launchWithMeetups([["2027-01-12T12:00", "Mina"]]);
+    const meetups = [{ startAt: "2027-01-12T12:00", friends: ["Mina"], purpose: "Other" }];
+    await launchWith({ friends: ["Mina", "Joon"], meetups });
     for (const step of before) await step();
     mislay();
     await open();

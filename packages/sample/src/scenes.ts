@@ -15,33 +15,55 @@ const PALETTES = [
 ] as const;
 
 const SUN = 0xfff6dd;
+const SUN_RADIUS = 30;
 
-/** One channel of a colour, laid over what is under it. */
-function cover(under: number, color: number, channel: number, opacity: number): number {
-  const level = (color >> (16 - channel * 8)) & 255;
-  return under + (level - under) * Math.min(1, Math.max(0, opacity));
+// A pixel is one byte: a shade in one of four blends, each from what is behind to what is in front.
+const SHADES = 64;
+const BLENDS = { sky: 0, sun: 1, far: 2, near: 3 };
+
+const shade = (blend: number, share: number): number =>
+  blend * SHADES + Math.round(Math.min(1, share) * (SHADES - 1));
+
+function mix(from: number, to: number, share: number): number[] {
+  return [16, 8, 0].map((shift) => {
+    const [start, end] = [(from >> shift) & 255, (to >> shift) & 255];
+    return Math.round(start + (end - start) * share);
+  });
 }
 
-function paint([top, horizon, far, near]: (typeof PALETTES)[number], shift: number): Bytes {
+function colorTable([top, horizon, far, near]: (typeof PALETTES)[number]): number[] {
+  const behindSun = mix(top, horizon, 0.5).reduce((color, level) => color * 256 + level);
+  const blend = (from: number, to: number): number[] =>
+    Array.from({ length: SHADES }, (_, step) => mix(from, to, step / (SHADES - 1))).flat();
+  return [blend(top, horizon), blend(behindSun, SUN), blend(horizon, far), blend(far, near)].flat();
+}
+
+function paint(shift: number): Bytes {
   const { width, height } = SCENE_SIZE;
-  const ridge = (x: number, level: number, wave: number): number =>
-    height * (level + 0.06 * Math.sin(x / wave + shift * 2));
   // Each row starts with a zero byte: PNG's "no filter".
-  const stride = width * 3 + 1;
+  const stride = width + 1;
   const pixels = new Uint8Array(stride * height);
-  for (let x = 0; x < width; x += 1) {
-    const [farRidge, nearRidge] = [ridge(x, 0.6, 70), ridge(x, 0.8, 110)];
-    for (let y = 0; y < height; y += 1) {
-      const sun = 30 - Math.sqrt((x - 110 - shift * 60) ** 2 + (y - 110) ** 2);
-      for (let channel = 0; channel < 3; channel += 1) {
-        let level = cover(0, top, channel, 1);
-        level = cover(level, horizon, channel, y / (height * 0.6));
-        level = cover(level, SUN, channel, sun);
-        level = cover(level, far, channel, y - farRidge);
-        pixels[y * stride + 1 + x * 3 + channel] = cover(level, near, channel, y - nearRidge);
-      }
+  for (let y = 0; y < height; y += 1)
+    pixels.fill(shade(BLENDS.sky, y / (height * 0.6)), y * stride + 1, (y + 1) * stride);
+
+  for (let y = -SUN_RADIUS; y <= SUN_RADIUS; y += 1) {
+    for (let x = -SUN_RADIUS; x <= SUN_RADIUS; x += 1) {
+      const depth = SUN_RADIUS - Math.hypot(x, y);
+      if (depth > 0) pixels[(110 + y) * stride + 111 + shift * 60 + x] = shade(BLENDS.sun, depth);
     }
   }
+
+  function paintHills(blend: number, level: number, wave: number): void {
+    const solid = shade(blend, 1);
+    for (let x = 0; x < width; x += 1) {
+      const ridge = height * (level + 0.06 * Math.sin(x / wave + shift * 2));
+      const edge = Math.ceil(ridge);
+      pixels[edge * stride + 1 + x] = shade(blend, edge - ridge);
+      for (let y = edge + 1; y < height; y += 1) pixels[y * stride + 1 + x] = solid;
+    }
+  }
+  paintHills(BLENDS.far, 0.6, 70);
+  paintHills(BLENDS.near, 0.8, 110);
   return pixels;
 }
 
@@ -54,13 +76,14 @@ function chunk(type: string, data: ArrayLike<number>): number[] {
 
 /** A few small landscapes as PNG files, for the sample diary's photos to share. */
 export function paintScenes(): Bytes[] {
-  const header = [...uint32(SCENE_SIZE.width), ...uint32(SCENE_SIZE.height), 8, 2, 0, 0, 0];
+  const header = [...uint32(SCENE_SIZE.width), ...uint32(SCENE_SIZE.height), 8, 3, 0, 0, 0];
   return PALETTES.map((palette, index) =>
     Uint8Array.from([
       ...uint32(0x89504e47),
       ...uint32(0x0d0a1a0a),
       ...chunk("IHDR", header),
-      ...chunk("IDAT", zlibSync(paint(palette, index))),
+      ...chunk("PLTE", colorTable(palette)),
+      ...chunk("IDAT", zlibSync(paint(index), { level: 1 })),
       ...chunk("IEND", []),
     ]),
   );

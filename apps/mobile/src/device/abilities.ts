@@ -1,2 +1,2 @@
 /** What the app may promise on this platform. */
-export const abilities = { remindsWhileClosed: true, opensSystemSettings: true };
+export const abilities = { reminds: true, remindsWhileClosed: true, opensSystemSettings: true };

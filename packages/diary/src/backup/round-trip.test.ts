@@ -46,9 +46,10 @@ test("a photo whose bytes contain ZIP signatures is restored byte for byte", asy
   expect(summary.photos).toBe(3);
 });
 
-test("a restored diary is searchable, and its planned meetups get their reminders", async () => {
+test("a restored diary is searchable, and asks to remind of its planned meetups", async () => {
   const { backup } = await smallDiaryWithBackup();
   const { diary, reminders } = await openTestDiary();
+  reminders.state.permission = "undetermined";
   await restoreInto(diary, backup);
 
   const found = await diary.meetups.list({ order: "newest", search: "cafe unye" }, null);

@@ -40,8 +40,9 @@ const GOOGLE = zipSync({
   "__MACOSX/._me.ics": Uint8Array.of(0, 255),
 });
 
-test("a spreadsheet adds friends, purposes and meetups in its own order, and settles reminders", async () => {
+test("a spreadsheet adds friends, purposes and meetups in its own order, and asks to remind", async () => {
   const phone = await openTestDiary();
+  phone.reminders.state.permission = "undetermined";
   const mina = await phone.addFriend("Mína");
   await importInto(phone.diary, SHEET);
   const { friends, purposes, meetups, meetupFriends } = await stateOf(phone);
@@ -49,7 +50,7 @@ test("a spreadsheet adds friends, purposes and meetups in its own order, and set
   expect(purposes.at(-1)).toMatchObject({ label: "Walk", builtIn: false, sortOrder: 8 });
   expect(meetups.map(({ memo }) => memo)).toEqual(["First", "Second", ""]);
   expect(meetupFriends.filter(({ friendId }) => friendId === mina.id)).toHaveLength(2);
-  expect(await phone.reminders.pending()).toMatchObject([{ meetupId: meetups[2].id }]);
+  await expect.poll(phone.reminders.pending).toMatchObject([{ meetupId: meetups[2].id }]);
 });
 
 test("Daylio's backup brings its groups, and the resized photos of the chosen entries", async () => {

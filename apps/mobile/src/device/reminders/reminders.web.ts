@@ -1,4 +1,5 @@
 import type { Permission, Reminders, SystemReminder } from "@meetup/diary";
+import { abilities } from "../abilities";
 
 // A timer stops while the computer sleeps, and overflows after 24 days.
 const LONGEST_WAIT_MS = 60_000;
@@ -12,8 +13,7 @@ interface Entry {
 }
 
 async function permission(): Promise<Permission> {
-  // Safari on an iPhone has no notifications for a page.
-  if (!("Notification" in window)) return "denied";
+  if (!abilities.reminds) return "denied";
   return Notification.permission === "default" ? "undetermined" : Notification.permission;
 }
 

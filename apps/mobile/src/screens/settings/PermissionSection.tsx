@@ -48,11 +48,13 @@ export function PermissionSection({ permissions }: { permissions: Permissions })
       title={text.permissions.title}
       note={abilities.opensSystemSettings ? undefined : text.permissions.inBrowser}
     >
-      <PermissionRow
-        title={text.permissions.notifications}
-        permission={permissions.notifications}
-        onAsk={permissions.askForNotifications}
-      />
+      {abilities.reminds && (
+        <PermissionRow
+          title={text.permissions.notifications}
+          permission={permissions.notifications}
+          onAsk={permissions.askForNotifications}
+        />
+      )}
       <PermissionRow title={text.permissions.photos} permission={permissions.photos} />
     </SettingsSection>
   );

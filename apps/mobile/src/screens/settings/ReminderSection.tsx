@@ -42,7 +42,7 @@ export function ReminderSection({ stored, isBlocked }: Props): ReactNode {
               onChoose={(reminderDelayHours) => change({ reminderDelayHours })}
             />
           </Field>
-          {isBlocked && (
+          {isBlocked && abilities.reminds && (
             <Text kind="small" tone="danger">
               {text.settings.remindersBlocked}
             </Text>
