@@ -1,9 +1,11 @@
 import { readFile } from "node:fs/promises";
+import { sampleDiary } from "@meetup/sample";
 import {
   chooseBackup,
   control,
   expect,
   expectAccessibleInBothThemes,
+  expectTranslated,
   OLD_BACKUP,
   openApp,
   tap,
@@ -12,6 +14,18 @@ import {
 
 const CONTROLS =
   "button, input, textarea, [role=checkbox], [role=radio], [role=switch], [role=tab]";
+
+const SHEET = "Date,Who,Cost\n03/04/2024,Mina & Christopher Alexander Smith,12\nsoon,Ava,";
+
+const sample = sampleDiary({ seed: 1, size: 600, today: "2027-01-20" });
+/** What users wrote in these tours, which no language translates. */
+const WRITTEN = [
+  ...sample.friends.flatMap(({ name, note }) => [name, note]),
+  ...sample.meetups.flatMap(({ place, memo }) => [place, memo]),
+  ...sample.purposes.map(({ label, builtIn }) => (builtIn ? "" : label)),
+  SHEET,
+  "Alexande Moved Sol",
+].join(" ");
 
 async function expectUsable(page) {
   await expectAccessibleInBothThemes(page);
@@ -22,6 +36,7 @@ async function expectUsable(page) {
       .map((node) => `${node.ariaLabel}: ${node.offsetWidth} by ${node.offsetHeight}`),
   );
   expect(tooSmall).toEqual([]);
+  await expectTranslated(page, WRITTEN);
 }
 
 const ROUTES = {
@@ -39,7 +54,7 @@ const ROUTES = {
 
 test.use({ edition: "demo", viewport: { width: 320, height: 568 }, reducedMotion: "reduce" });
 
-test.describe("on the smallest phone, in light and dark, axe finds nothing and targets are 44 points", () => {
+test.describe("on the smallest phone, in each theme and language, axe finds nothing, targets are 44 points and no word is cut", () => {
   for (const [name, buttons] of Object.entries(ROUTES)) {
     test(`through ${name}`, async ({ page }) => {
       await openApp(page, { size: 60 });
@@ -75,8 +90,7 @@ test.describe("on the smallest phone, in light and dark, axe finds nothing and t
   test("in an import", async ({ page }) => {
     await openApp(page, { diary: { friends: ["Mina"] } });
     await tap(page, "Settings");
-    const sheet = "Date,Who,Cost\n03/04/2024,Mina & Christopher Alexander Smith,12\nsoon,Ava,";
-    await chooseBackup(page, Buffer.from(sheet), "Import");
+    await chooseBackup(page, Buffer.from(SHEET), "Import");
     for (const line of [/^Columns/, /^Cost/, /no date/, "Import 1 meetup"]) await tap(page, line);
     await expectUsable(page);
   });
@@ -117,6 +131,16 @@ test.describe("on the smallest phone, in light and dark, axe finds nothing and t
     await expectUsable(page);
     await tap(page, "January 2027, choose a month");
     await expectUsable(page);
+  });
+
+  test("in an earlier year's stats, and among a purpose's meetups", async ({ page }) => {
+    await openApp(page, { size: 60 });
+    await tap(page, "Stats", "tab");
+    await tap(page, "This year", "radio");
+    for (const button of ["Earlier", /^\d\. Coffee,/]) {
+      await tap(page, button);
+      await expectUsable(page);
+    }
   });
 
   test("on each tab", async ({ page }) => {

@@ -3,6 +3,7 @@ export { expectAccessible, expectAccessibleInBothThemes } from "./accessibility.
 export { advanceClock, openApp, restartApp } from "./app.ts";
 export { chooseBackup, OLD_BACKUP } from "./backups.ts";
 export { test } from "./fixtures.ts";
+export { expectTranslated } from "./languages.ts";
 export { choosePhotos, paint, PRIVATE_NOTE, type PickedFile } from "./pictures.ts";
 export { drag, longPress, pinch, swipe } from "./touch.ts";
 export { addFriend, answer, control, fillMeetup, logMeetup, save, tap } from "./flows.ts";
