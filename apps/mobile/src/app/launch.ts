@@ -9,6 +9,7 @@ import { STORAGE } from "../device/storage-place";
 import { tidyBackups } from "../state/backup-jobs";
 import { runClock } from "../state/clock";
 import { readCalendarAhead } from "../state/queries/calendar";
+import { tablesChanged } from "../state/revisions";
 import { createStore, type AppStore } from "../state/store";
 import type { Catalogue } from "../text/catalogue";
 import { edition } from "./edition";
@@ -67,6 +68,8 @@ export async function launch(firstText: Catalogue, intent: Intent): Promise<Laun
     reword: (next) => {
       if (next === text) return;
       text = next;
+      // A search goes by the purposes' names.
+      store.dispatch(tablesChanged(["purposes"]));
       wordReminders();
     },
     close: () => {

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useText } from "../../text/catalogue";
 import { useInputBox } from "../../theme/input-box";
 import { usePalette, useScheme } from "../../theme/theme";
-import { SPACE, TOUCH } from "../../theme/tokens";
+import { SPACE, TOUCH, TYPE } from "../../theme/tokens";
 import { useType } from "../../theme/type";
 import { FIRST_DAY, LAST_DAY, type DateTimeInputProps } from "../../device/date-time/wall-picker";
 
@@ -16,7 +17,9 @@ export function DateTimeInput({
 }: DateTimeInputProps): ReactNode {
   const box = useInputBox(isInvalid);
   const { text } = usePalette();
-  const { fontSize, fontFamily } = useType().body;
+  const { fontFamily } = useType().body;
+  // Other scripts are wider, and half of a small phone must hold the whole date.
+  const { fontSize } = useText().writing.fitsLora ? TYPE.body : TYPE.control;
   const colorScheme = useScheme();
   return (
     <View style={[box, { paddingHorizontal: 0, paddingVertical: 0 }]}>

@@ -30,5 +30,5 @@ export const calendar: Catalogue["calendar"] = {
   nextDay: "Día siguiente",
   dayCount: meetupCount,
   emptyDay: "No hay encuentros este día",
-  addHere: "Añadir encuentro aquí",
+  addHere: "Añadir a este día",
 };

@@ -63,6 +63,6 @@ export const stats: Catalogue["stats"] = {
   },
   daysAgo: (days) => (days === 0 ? "Hoy" : `Hace ${counted(days, "día")}`),
   days: (days) => counted(days, "día"),
-  lastMet: (date) => `Última vez: ${date}`,
-  metAgain: (date) => `El ${date}, y también después`,
+  lastMet: (date) => `El ${date}`,
+  metAgain: (date) => `El ${date}, y después`,
 };

@@ -1,5 +1,5 @@
 import type { Catalogue } from "../en";
-import { listOf, marked, meetupCount, timesMet } from "./grammar";
+import { listOf, marked, meetupCount, timesSpoken } from "./grammar";
 import { meetups } from "./meetups";
 
 export const calendar: Catalogue["calendar"] = {
@@ -24,7 +24,7 @@ export const calendar: Catalogue["calendar"] = {
   noCast: "이번 달에 만나는 친구들이 여기 모여요",
   planned: "예정",
   castMember: ({ friend, count, hasPlanned }) =>
-    `${friend.name}, ${count === 0 && hasPlanned ? "예정" : timesMet(count)}`,
+    `${friend.name}, ${count === 0 && hasPlanned ? "예정" : timesSpoken(count)}`,
   spotlightHint: "이 친구를 만난 날을 표시해요",
   previousDay: "이전 날",
   nextDay: "다음 날",

@@ -1,9 +1,9 @@
 import type { Catalogue } from "../en";
-import { marked, timesMet } from "./grammar";
+import { figure, marked, timesMet, timesSpoken } from "./grammar";
 
 export const friendPage: Catalogue["friendPage"] = {
-  open: (name, count) => `${marked(name, "과")} ${timesMet(count)}`,
-  ranked: (rank, name, count) => `${rank}위, ${name}, ${timesMet(count)}`,
+  open: (name, count) => `${marked(name, "과")}의 만남 ${figure(count)}`,
+  ranked: (rank, name, count) => `순위 ${rank}, ${name}, ${timesSpoken(count)}`,
   count: timesMet,
   since: (count, month) =>
     count === 1 ? `${month}에 1번 만남` : `${month}부터 ${timesMet(count)}`,
@@ -17,5 +17,5 @@ export const friendPage: Catalogue["friendPage"] = {
   months: "최근 12개월",
   companions: "자주 함께한 친구",
   latestCompanions: (count) => `최근 ${count}번의 만남에서 자주 함께한 친구`,
-  companion: (name, count) => `${name}, 함께 ${timesMet(count)}`,
+  companion: (name, count) => `${name}, ${figure(count)} 회 함께 만남`,
 };

@@ -10,6 +10,9 @@ export const photoCount = (count: number): string => `사진 ${figure(count)}장
 /** How often somebody was met. */
 export const timesMet = (count: number): string => `${figure(count)}번 만남`;
 
+/** In a control's name, where the bare number that it shows must be a word of its own. */
+export const timesSpoken = (count: number): string => `${figure(count)} 회 만남`;
+
 export const listOf = (items: readonly string[]): string => items.join(", ");
 
 /** After a final consonant, and after a vowel. */
@@ -28,7 +31,7 @@ function endsInConsonant(word: string): boolean | undefined {
   if (/[가-힣]$/.test(spoken))
     return (spoken.charCodeAt(spoken.length - 1) - FIRST_SYLLABLE) % FINALS > 0;
   if (/([013678lmnㄱ-ㅎ]|ng)$/.test(spoken)) return true;
-  return /([2459aiouyhjsvwxz]|ee)$/.test(spoken) ? false : undefined;
+  return /([2459aiouydfhjrsvwxz]|[aeiou]e)$/.test(spoken) ? false : undefined;
 }
 
 /** The word with the form of the particle that fits it, or with both where that can't be known. */

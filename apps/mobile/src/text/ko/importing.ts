@@ -59,7 +59,7 @@ export const importing: Catalogue["importing"] = {
   none: "모두 해제",
   allOf: (group) => `${group} 모두 선택`,
   noneOf: (group) => `${group} 모두 해제`,
-  person: (name, count) => `${name}, ${entries(count)}`,
+  person: (name, count) => `${name}, ${figure(count)} 개 항목`,
   name: "이름",
   addName: "이름 추가",
   longNames: `이름은 ${TEXT_LIMITS.name}자까지 쓸 수 있어서 아래 이름은 줄였어요.`,

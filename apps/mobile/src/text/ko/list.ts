@@ -12,7 +12,7 @@ export const list: Catalogue["list"] = {
   order: { newest: "최신순", oldest: "오래된 순" },
   jump: (month) => `${month}, 월 선택`,
   comingUp: "다가오는 약속",
-  comingUpName: (count) => `다가오는 약속 ${figure(count)}개`,
+  comingUpName: (count) => `다가오는 약속, ${figure(count)}`,
   yearsAgo: (years) => `${years}년 전 오늘`,
   hideMemory: "오늘은 숨기기",
 };

@@ -1,5 +1,5 @@
 import type { Catalogue } from "../en";
-import { figure, meetupCount, timesMet } from "./grammar";
+import { figure, meetupCount, timesSpoken } from "./grammar";
 
 const shortYear = (year: number): string => `${String(year).slice(2)}년`;
 
@@ -43,11 +43,11 @@ export const stats: Catalogue["stats"] = {
   earlierYear: "이전 해",
   laterYear: "다음 해",
   topFriends: "가장 자주 만난 친구",
-  ranked: (rank, name, count) => `${rank}. ${name}, ${timesMet(count)}`,
+  ranked: (rank, name, count) => `${rank}. ${name}, ${timesSpoken(count)}`,
   rank: (rank) => `${rank}.`,
   purposes: "목적",
   rankedPurpose: (rank, name, count, percent) =>
-    `${rank}. ${name}, ${timesMet(count)}, ${percent}%`,
+    `${rank}. ${name}, ${meetupCount(count)}, ${percent}%`,
   count: meetupCount,
   noneLeft: "남은 만남이 없어요",
   percent: (percent) => `${percent}%`,
@@ -67,6 +67,6 @@ export const stats: Catalogue["stats"] = {
   },
   daysAgo: (days) => (days === 0 ? "오늘" : `${figure(days)}일 전`),
   days: (days) => `${figure(days)}일`,
-  lastMet: (date) => `마지막 만남 ${date}`,
-  metAgain: (date) => `${date}, 그 뒤로도 만남`,
+  lastMet: (date) => `${date}에 만남`,
+  metAgain: (date) => `${date}, 이후에도 만남`,
 };

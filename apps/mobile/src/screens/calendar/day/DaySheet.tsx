@@ -16,6 +16,7 @@ import { useAppDispatch, useToday } from "../../../state/hooks";
 import { useDayMeetupsQuery } from "../../../state/queries/calendar";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
+import { capitalised } from "../../../text/wording";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, READING_WIDTH, SPACE, TOUCH } from "../../../theme/tokens";
 import { DayCard } from "./DayCard";
@@ -55,7 +56,7 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
   );
 
   if (shownDay === null) return null;
-  const title = (yearOf(shownDay) === yearOf(today) ? dayTitle : fullDate)(shownDay);
+  const title = capitalised((yearOf(shownDay) === yearOf(today) ? dayTitle : fullDate)(shownDay));
   return (
     <View
       role="dialog"
