@@ -24,7 +24,7 @@ export function PhotoStrip({ album }: { album: Album }): ReactNode {
   return (
     <View style={styles.strip}>
       <View style={styles.top}>
-        <Text role="heading" aria-level={2} kind="label" tone="secondary">
+        <Text role="heading" aria-level={2} kind="label" tone="secondary" style={styles.heading}>
           {text.album.heading}
         </Text>
         {count !== undefined && count > 1 && (
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
     paddingBottom: SPACE.s,
   },
+  heading: { paddingTop: SPACE.l },
   all: {
     alignItems: "flex-end",
     justifyContent: "flex-end",
