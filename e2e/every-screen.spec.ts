@@ -92,6 +92,7 @@ test.describe("on the smallest phone, in each theme and language, axe finds noth
     await tap(page, "Settings");
     await chooseBackup(page, Buffer.from(SHEET), "Import");
     for (const line of [/^Columns/, /^Cost/, /no date/, "Import 1 meetup"]) await tap(page, line);
+    await expect(page.getByText("Which day is 03/04/2024?")).toBeInViewport();
     await expectUsable(page);
   });
 
