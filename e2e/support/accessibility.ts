@@ -1,21 +1,34 @@
-import { AxeBuilder } from "@axe-core/playwright";
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
 import { expect } from "@playwright/test";
 import type { Page } from "@playwright/test";
+import type Axe from "axe-core";
 
 const WCAG_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 
+const AXE_PATH = createRequire(import.meta.url).resolve("axe-core/axe.min.js");
+
+/** Runs in the page. Null if axe has not been put there yet. */
+async function runAxe(runOnly: string[]): Promise<string[] | null> {
+  const { axe }: Window & { axe?: typeof Axe } = window;
+  if (!axe) return null;
+  const { violations } = await axe.run({ runOnly, resultTypes: ["violations"], selectors: false });
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
+  );
+}
+
+/** `runOnly` names rules or their tags. Axe is put into each page once, as that costs most. */
+export async function findViolations(page: Page, runOnly: string[]): Promise<string[]> {
+  const found = await page.evaluate(runAxe, runOnly);
+  if (found) return found;
+  await page.evaluate(readFileSync(AXE_PATH, "utf8"));
+  return findViolations(page, runOnly);
+}
+
 async function expectNoViolation(page: Page, runOnly: string[]): Promise<void> {
   // Retried, because text that is still fading in has too little contrast.
-  await expect(async () => {
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ runOnly, resultTypes: ["violations"] })
-      .analyze();
-    const findings = violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
-    );
-    expect(findings).toEqual([]);
-  }).toPass({ timeout: 20_000 });
+  await expect.poll(() => findViolations(page, runOnly), { timeout: 30_000 }).toEqual([]);
 }
 
 /** Fails if axe finds a WCAG 2.2 AA violation in what the page shows. */
