@@ -7,22 +7,19 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { EmptyNote } from "../../../components/EmptyNote";
-import { ReadFailure } from "../../../components/ReadFailure";
-import { UndoRoom } from "../../../components/UndoRoom";
 import { onDismissKey } from "../../../device/dismiss-key";
 import { closeDay } from "../../../state/calendar";
 import { useAppDispatch, useToday } from "../../../state/hooks";
 import { useDayMeetupsQuery } from "../../../state/queries/calendar";
-import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { capitalised } from "../../../text/wording";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, READING_WIDTH, SPACE, TOUCH } from "../../../theme/tokens";
-import { DayCard } from "./DayCard";
+import { DayCards } from "./DayCards";
 import { Scrim } from "./Scrim";
-import { SheetFoot, useFootHeight } from "./SheetFoot";
+import { SheetFoot } from "./SheetFoot";
 import { Grip, SheetHead } from "./SheetHead";
+import { ShownMeetupsContext } from "./shown-meetups";
 
 const SLIDE = { duration: 240 };
 const HEAD_STAYS = [0];
@@ -30,12 +27,10 @@ const HEAD_STAYS = [0];
 /** A day's meetups. It is as tall as they need, and scrolls when they need more than there is. */
 export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): ReactNode {
   const styles = useStyles();
-  const text = useText();
   const dispatch = useAppDispatch();
   const isInView = useIsFocused();
   const { width, height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
-  const footHeight = useFootHeight();
   const today = useToday();
   const { dayTitle, fullDate } = useFormats();
   const { data, currentData, isError } = useDayMeetupsQuery(day);
@@ -65,33 +60,28 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
       collapsable={false}
       style={StyleSheet.absoluteFill}
     >
-      <BottomSheet
-        ref={sheet}
-        enablePanDownToClose
-        maxDynamicContentSize={height - top - TOUCH - SPACE.xl}
-        animationConfigs={SLIDE}
-        onClose={isOpen ? close : undefined}
-        backdropComponent={Scrim}
-        backgroundComponent={null}
-        handleComponent={Grip}
-        footerComponent={SheetFoot}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        style={[styles.sheet, { marginHorizontal: Math.max(0, (width - READING_WIDTH) / 2) }]}
-      >
-        <BottomSheetScrollView ref={cards} stickyHeaderIndices={HEAD_STAYS}>
-          <SheetHead title={title} count={meetups?.length ?? 0} onClose={close} />
-          <View style={[styles.cards, { paddingBottom: footHeight }]}>
-            {meetups?.map((meetup) => (
-              <DayCard key={meetup.id} meetup={meetup} />
-            ))}
-            {meetups?.length === 0 && <EmptyNote message={text.calendar.emptyDay} />}
-            {isError && <ReadFailure />}
-            <UndoRoom />
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <ShownMeetupsContext value={{ meetups, isError }}>
+        <BottomSheet
+          ref={sheet}
+          enablePanDownToClose
+          maxDynamicContentSize={height - top - TOUCH - SPACE.xl}
+          animationConfigs={SLIDE}
+          onClose={isOpen ? close : undefined}
+          backdropComponent={Scrim}
+          backgroundComponent={null}
+          handleComponent={Grip}
+          footerComponent={SheetFoot}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          style={[styles.sheet, { marginHorizontal: Math.max(0, (width - READING_WIDTH) / 2) }]}
+        >
+          <BottomSheetScrollView ref={cards} stickyHeaderIndices={HEAD_STAYS}>
+            <SheetHead title={title} onClose={close} />
+            <DayCards />
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </ShownMeetupsContext>
     </View>
   );
 }
@@ -102,5 +92,4 @@ const useStyles = themedStyles((palette) => ({
     borderTopRightRadius: RADIUS.card,
     backgroundColor: palette.page,
   },
-  cards: { gap: SPACE.s, paddingHorizontal: SPACE.l },
 }));

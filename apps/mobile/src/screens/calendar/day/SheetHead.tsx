@@ -1,10 +1,11 @@
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
 import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../../theme/tokens";
+import { ShownMeetupsContext } from "./shown-meetups";
 
 export function Grip(): ReactNode {
   return <View style={useStyles().grip} />;
@@ -12,15 +13,15 @@ export function Grip(): ReactNode {
 
 interface Props {
   title: string;
-  /** Said from two on, since the sheet may end exactly between two cards. */
-  count: number;
   onClose(): void;
 }
 
 /** It stays put while the cards scroll. */
-export function SheetHead({ title, count, onClose }: Props): ReactNode {
+export function SheetHead({ title, onClose }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
+  // Said from two on, since the sheet may end exactly between two cards.
+  const count = use(ShownMeetupsContext).meetups?.length ?? 0;
   return (
     <View style={styles.head}>
       <View style={styles.words}>

@@ -1,0 +1,28 @@
+import { use, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { EmptyNote } from "../../../components/EmptyNote";
+import { ReadFailure } from "../../../components/ReadFailure";
+import { UndoRoom } from "../../../components/UndoRoom";
+import { useText } from "../../../text/catalogue";
+import { SPACE } from "../../../theme/tokens";
+import { DayCard } from "./DayCard";
+import { useFootHeight } from "./SheetFoot";
+import { ShownMeetupsContext } from "./shown-meetups";
+
+export function DayCards(): ReactNode {
+  const text = useText();
+  const footHeight = useFootHeight();
+  const { meetups, isError } = use(ShownMeetupsContext);
+  return (
+    <View style={[styles.cards, { paddingBottom: footHeight }]}>
+      {meetups?.map((meetup) => (
+        <DayCard key={meetup.id} meetup={meetup} />
+      ))}
+      {meetups?.length === 0 && <EmptyNote message={text.calendar.emptyDay} />}
+      {isError && <ReadFailure />}
+      <UndoRoom />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { gap: SPACE.s, paddingHorizontal: SPACE.l } });
