@@ -1,5 +1,6 @@
 import { readdirSync } from "node:fs";
 import { expect, type Page } from "@playwright/test";
+import { findViolations } from "./accessibility.ts";
 
 const TRANSLATIONS = readdirSync("apps/mobile/src/text", { withFileTypes: true })
   .filter((entry) => entry.isDirectory() && entry.name !== "en")
@@ -29,16 +30,6 @@ const RULES = [
   "label-content-name-mismatch",
   "role-img-alt",
 ];
-
-// Left in the page by the English check. Putting it there takes longer than these rules do.
-declare const axe: {
-  run(options: object): Promise<{ violations: { id: string; nodes: { html: string }[] }[] }>;
-};
-
-async function readViolations(runOnly: string[]): Promise<string[]> {
-  const { violations } = await axe.run({ runOnly, resultTypes: ["violations"] });
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-}
 
 /** As a browser does when its language is changed. */
 export async function switchLanguage(page: Page, tag: string): Promise<void> {
@@ -102,7 +93,7 @@ function readWording(own: string[]): Wording {
   };
 }
 
-/** After axe has run: turns an English screen into each other language, checks it, and turns it back. */
+/** Turns an English screen into each other language, checks it, and turns it back. */
 export async function expectTranslated(page: Page, written: string): Promise<void> {
   const own = [...new Set(written.match(/\p{L}+/gu))];
   const { words } = await page.evaluate(readWording, own);
@@ -113,7 +104,7 @@ export async function expectTranslated(page: Page, written: string): Promise<voi
       const { words: found, clipped } = await page.evaluate(readWording, own);
       const leftInEnglish = found.filter((word) => english.includes(word));
       expect({ leftInEnglish, clipped }, language).toEqual({ leftInEnglish: [], clipped: [] });
-      expect(await page.evaluate(readViolations, RULES), language).toEqual([]);
+      expect(await findViolations(page, RULES), language).toEqual([]);
     }).toPass({ timeout: 15_000 });
   }
   await switchLanguage(page, "en-US");

@@ -152,6 +152,22 @@ test("an added name is ticked and looked for in the titles", async () => {
   expect(rows).toEqual(["2024-03-02T19:00 | theo | Other |  | Seminar with Theo"]);
 });
 
+test("a name is found in a Korean title with its particle attached", async () => {
+  const titles = ["민아랑 커피", "지훈이하고 Theo와 등산", "민아네 동네 치과"];
+  const events = titles.map((title, day) =>
+    eventOf(`UID:${day}`, `SUMMARY:${title}`, `DTSTART:2024030${day + 1}T190000`),
+  );
+  const { rows } = await preview(calendarOf(events), { added: ["민아", "지훈", "Theo"] });
+  expect(
+    rows.map((row) =>
+      row
+        .split(" | ")[1]
+        .split(/\P{L}+/u)
+        .sort(),
+    ),
+  ).toEqual([["민아"], ["Theo", "지훈"]]);
+});
+
 test("folded lines, escapes and HTML become plain text, and a long address goes into the memo", async () => {
   const address = "The Old Crown, 188 High Street, Deritend, Birmingham B12 0LD, United Kingdom";
   const text = calendarOf([
