@@ -172,7 +172,7 @@ test("everyone tied is shown, the longest unseen lead, and days are counted to t
   expect(namesIn("Most recently met")).toEqual(["Ava, Last met Dec 21, 2026, 30 days ago"]);
   expect(namesIn("Longest unseen")).toEqual([
     ...earlier,
-    "Mina, Dec 1, 2026, and again since, 50 days ago",
+    "Mina, Met Dec 1, 2026 and later, 50 days ago",
   ]);
   expect(screen.getByText("Of those met in December 2026")).toBeVisible();
   expect(screen.queryByText("Not met yet")).toBeNull();

@@ -68,5 +68,5 @@ export const stats = {
     days === 0 ? "Today" : plural(days, "1 day ago", `${figure(days)} days ago`),
   days: (days: number): string => plural(days, "1 day", `${figure(days)} days`),
   lastMet: (date: string): string => `Last met ${date}`,
-  metAgain: (date: string): string => `${date}, and again since`,
+  metAgain: (date: string): string => `Met ${date} and later`,
 };
