@@ -58,14 +58,17 @@ function isLeftAlone({ hasPlan, archivedAt, restedOn }: FriendHistory, today: Da
 
 /** "It's been a while": the few who have gone unseen for long, by their own rhythm. */
 export function overdueFriends(friends: readonly FriendHistory[], today: DateKey): OverdueFriend[] {
-  return friends
-    .flatMap((friend) => {
-      const rhythm = isLeftAlone(friend, today) ? null : rhythmOf(friend.daysMet, today);
-      if (!rhythm?.usualGap) return [];
-      const { daysUnseen, usualGap } = rhythm;
-      const isOverdue = daysUnseen >= Math.max(LEAST_DAYS_UNSEEN, usualGap * 2);
-      return isOverdue ? { ...friend, ...rhythm, usualGap } : [];
-    })
+  const overdue: OverdueFriend[] = [];
+  // The most met come first, so most friends' rhythms are never worked out.
+  for (const friend of [...friends].sort((a, b) => b.yearCount - a.yearCount)) {
+    if (friend.yearCount < (overdue[MOST_OVERDUE - 1]?.yearCount ?? 0)) break;
+    const rhythm = isLeftAlone(friend, today) ? null : rhythmOf(friend.daysMet, today);
+    if (!rhythm?.usualGap) continue;
+    const { daysUnseen, usualGap } = rhythm;
+    if (daysUnseen >= Math.max(LEAST_DAYS_UNSEEN, usualGap * 2))
+      overdue.push({ ...friend, ...rhythm, usualGap });
+  }
+  return overdue
     .sort(
       (a, b) => b.yearCount - a.yearCount || compareKeys(b.lastMetOn, a.lastMetOn) || byName(a, b),
     )

@@ -37,12 +37,10 @@ export function reviewYear(
   now: WallTime,
 ): YearReview {
   const countPast = (all: WallTime[]): number => all.filter((time) => !isPlanned(time, now)).length;
-  const members = [...friends]
-    .sort((a, b) => byName(a.friend, b.friend))
-    .map((member) => {
-      const count = countPast(member.times);
-      return { ...member, count, hasPlanned: count < member.times.length };
-    });
+  const members = friends.map((member) => {
+    const count = countPast(member.times);
+    return { ...member, count, hasPlanned: count < member.times.length };
+  });
   const met = members.filter(({ count }) => count > 0);
   const firstTime = (member: { times: WallTime[] }): WallTime => member.times[0] ?? "";
   return {
@@ -51,10 +49,10 @@ export function reviewYear(
     asOf: now,
     total: countPast(times),
     friendCount: met.length,
-    cast: members.sort((a, b) => b.count - a.count),
+    cast: members.sort((a, b) => b.count - a.count || byName(a.friend, b.friend)),
     newcomers: met
       .filter(({ wasMetBefore }) => hasEarlierMeetups && !wasMetBefore)
-      .sort((a, b) => compareKeys(firstTime(a), firstTime(b)))
+      .sort((a, b) => compareKeys(firstTime(a), firstTime(b)) || byName(a.friend, b.friend))
       .map(({ friend }) => friend),
   };
 }
@@ -87,9 +85,12 @@ export interface YearDay {
 /** The days that have a meetup. */
 export function daysOfYear(review: YearReview, spotlightId: string | null): Map<DateKey, YearDay> {
   const leads = new Map<WallTime, FriendFace>();
-  // Backwards by name, so that the first of those at one time is set last.
-  for (const { friend, times } of [...review.cast].sort((a, b) => byName(b.friend, a.friend)))
-    for (const time of times) leads.set(time, friend);
+  for (const { friend, times } of review.cast) {
+    for (const time of times) {
+      const lead = leads.get(time);
+      if (!lead || byName(friend, lead) < 0) leads.set(time, friend);
+    }
+  }
 
   const days = new Map<DateKey, YearDay>();
   const isDimmed = spotlightId !== null;
