@@ -138,10 +138,13 @@ test.describe("on the smallest phone, in each theme and language, axe finds noth
     await openApp(page, { size: 60 });
     await tap(page, "Stats", "tab");
     await tap(page, "This year", "radio");
-    for (const button of ["Earlier", /^\d\. Coffee,/]) {
-      await tap(page, button);
-      await expectUsable(page);
-    }
+    await tap(page, "Earlier");
+    // The lower cards are drawn once the page has been scrolled.
+    await page.getByText("Total meetups").evaluate((card) => card.scrollIntoView());
+    await expect(control(page, /^\d\. Coffee,/)).toBeVisible();
+    await expectUsable(page);
+    await tap(page, /^\d\. Coffee,/);
+    await expectUsable(page);
   });
 
   test("on each tab", async ({ page }) => {
