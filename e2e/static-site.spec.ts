@@ -173,7 +173,7 @@ test.describe("once installed", () => {
     await second.close();
 
     await page.reload({ waitUntil: "commit" });
-    await expect(page).toHaveTitle("Newer");
+    await expect(page).toHaveTitle("Newer", { timeout: 30_000 });
     await tap(page, "Friends", "tab");
     await expect(control(page, /^Mina/)).toBeVisible();
     expect(await versionOf(page)).toEqual(NEW);

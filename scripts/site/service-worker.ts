@@ -6,6 +6,7 @@ declare const SITE_FILES: PrecacheEntry[];
 
 interface WorkerEvent {
   data?: unknown;
+  source?: { postMessage(message: string, transfer: []): void };
   waitUntil(work: Promise<void>): void;
 }
 
@@ -21,10 +22,11 @@ declare const self: {
 };
 
 /** Taking over deletes the old version's files, which another open tab may still need. */
-async function takeOverIfAlone(): Promise<void> {
+async function takeOverIfAlone({ source }: WorkerEvent): Promise<void> {
   const pages = await self.clients.matchAll({ includeUncontrolled: true });
   const tabs = pages.filter(({ url }) => url.startsWith(self.registration.scope));
   if (tabs.length === 1) await self.skipWaiting();
+  else source?.postMessage("staying", []);
 }
 
 // Whatever follows a "?" is ignored. Workbox's own option for that misses a "?" that ends the address.
@@ -36,5 +38,5 @@ precacheAndRoute(SITE_FILES, {
 self.addEventListener("activate", (event) => event.waitUntil(self.clients.claim()));
 
 self.addEventListener("message", (event) => {
-  if (event.data === "launching") event.waitUntil(takeOverIfAlone());
+  if (event.data === "launching") event.waitUntil(takeOverIfAlone(event));
 });

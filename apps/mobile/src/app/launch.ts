@@ -3,6 +3,7 @@ import { createDevice } from "../device/device";
 import { forgetFailures, noting } from "../device/failures/failure-log";
 import { loadFonts } from "../device/fonts";
 import { onBackground, onForeground } from "../device/foreground";
+import { untilHostIsReady } from "../device/host";
 import { clearPhotoCache, markPhotoCacheStale } from "../device/photos/photo-cache";
 import { openReminderChannel } from "../device/reminders/reminder-channel";
 import { STORAGE } from "../device/storage-place";
@@ -33,6 +34,7 @@ const HOUSEKEEPING_DELAY_MS = 1000;
 
 /** Throws an `OpenError` if the database can't be used. */
 export async function launch(firstText: Catalogue, intent: Intent): Promise<Launch> {
+  await untilHostIsReady();
   let text = firstText;
   const device = createDevice(STORAGE, () => text);
   markPhotoCacheStale();

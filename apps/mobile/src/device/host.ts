@@ -5,6 +5,9 @@ export function prepareHost(): void {
   void SplashScreen.preventAutoHideAsync();
 }
 
+/** Only a browser has anything to wait for. */
+export async function untilHostIsReady(): Promise<void> {}
+
 export function revealApp(): void {
   SplashScreen.hide();
 }

@@ -33,11 +33,18 @@ function keepTapsAfterSwipes(): void {
   );
 }
 
+let versionChosen: Promise<void> | undefined;
+
 export function prepareHost(): void {
   document.addEventListener("keydown", pressOnSpace);
   keepTapsAfterSwipes();
   followHistory();
-  launchWaitingVersion().catch(() => undefined);
+  versionChosen = launchWaitingVersion().catch(() => undefined);
+}
+
+/** A download while a new version is taking over makes Chromium put that off, to mid-session. */
+export async function untilHostIsReady(): Promise<void> {
+  await versionChosen;
 }
 
 /** A page has no splash screen to take down, but this is when work for later may start. */
