@@ -71,8 +71,16 @@ export function createBrowsingReads(db: Database, builtInNames: BuiltInNames): B
     },
     months: async (search) => {
       const { conditions, params } = selectMeetups({ search }, builtInNames);
-      const query = `SELECT DISTINCT substr(m.startAt, 1, 7) AS month FROM meetups m
-        WHERE ${conditions.join(" AND ")} ORDER BY month`;
+      // From each month's first match it leaps to the next month, which as text lies after a "~".
+      const query = `
+        WITH RECURSIVE found (month) AS (
+          SELECT '0' UNION ALL SELECT (
+            SELECT substr(m.startAt, 1, 7) FROM meetups m
+            WHERE m.startAt > month || '~' AND ${conditions.join(" AND ")}
+            ORDER BY m.startAt LIMIT 1
+          ) FROM found WHERE month IS NOT NULL
+        )
+        SELECT month FROM found WHERE month > '0'`;
       const rows = await db.read((sql) => sql.all<{ month: MonthKey }>(query, params));
       return rows.map(({ month }) => month);
     },

@@ -42,6 +42,7 @@ const seeks = {
   "a friend's companions": (r, { friendId }) => r.friends.companions(friendId, NOW),
   "a friend's photos": (r, { friendId }) => r.albums.photos({ friendId }, 60, 60),
   "a year's photos": (r) => r.albums.photos({ year: 2026 }, 60, 60),
+  "the months to jump to": (r) => r.meetups.months(""),
   "the friends list": (r) => r.friends.list(NOW),
   "the overdue friends": (r) => r.friends.overdue(NOW),
   "the editor's friends": (r) => r.friends.listRecent(NOW),
