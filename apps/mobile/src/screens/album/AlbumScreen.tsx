@@ -3,7 +3,7 @@ import { EmptyNote } from "../../components/EmptyNote";
 import { BackButton, Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import { usePhotoCountQuery } from "../../state/queries/albums";
-import { useFriendQuery } from "../../state/queries/friends";
+import { useFriendIfAny } from "../../state/queries/friends";
 import { useText } from "../../text/catalogue";
 import type { ScreenProps } from "../routes";
 import { AlbumGrid } from "./AlbumGrid";
@@ -12,8 +12,7 @@ export function AlbumScreen({ route }: ScreenProps<"Album">): ReactNode {
   const text = useText();
   const { album } = route.params;
   const { data: count } = usePhotoCountQuery(album);
-  const friendId = "friendId" in album ? album.friendId : "";
-  const { data: friend } = useFriendQuery(friendId, { skip: friendId === "" });
+  const friend = useFriendIfAny("friendId" in album ? album.friendId : null);
   const friendTitle = friend ? text.album.ofFriend(friend.name) : text.album.heading;
   const title = "year" in album ? text.album.ofYear(album.year) : friendTitle;
   return (

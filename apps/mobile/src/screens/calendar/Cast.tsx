@@ -9,7 +9,7 @@ import {
   useSpotlitFriend,
   useSteadyNow,
 } from "../../state/queries/calendar";
-import { useFriendQuery } from "../../state/queries/friends";
+import { useFriendIfAny } from "../../state/queries/friends";
 import { useText } from "../../text/catalogue";
 import { CHIP_TEXT_SCALE, SPACE, TOUCH } from "../../theme/tokens";
 import { CastStrip } from "./CastStrip";
@@ -21,7 +21,7 @@ function Chips({ month }: { month: MonthKey }): ReactNode {
   const spotlightId = useSpotlightId();
   const spotlit = useSpotlitFriend();
   const leaderId = useAppSelector(({ calendar }) => calendar.leaderId);
-  const leader = useFriendQuery(leaderId ?? "", { skip: leaderId === null }).currentData;
+  const leader = useFriendIfAny(leaderId);
   const met = castOf(marks ?? [], now);
   const led = leader ? castLedBy(met, leader) : met;
   const isLeftOut = spotlit && !led.some(({ friend }) => friend.id === spotlit.id);

@@ -12,7 +12,8 @@ import { useAppDispatch, useAppSelector, useToday } from "../../state/hooks";
 import { useStatsQuery } from "../../state/queries/stats";
 import { periodChosen } from "../../state/stats";
 import { useText } from "../../text/catalogue";
-import { READING_WIDTH, SPACE } from "../../theme/tokens";
+import { READING_COLUMN } from "../../theme/surfaces";
+import { SPACE } from "../../theme/tokens";
 import { useAddMeetup } from "../meetups/use-add-meetup";
 import { BubblesCard } from "./BubblesCard";
 import { LastMetCards } from "./LastMetCards";
@@ -93,9 +94,7 @@ export function StatsScreen(): ReactNode {
 const styles = StyleSheet.create({
   page: {
     flexGrow: 1,
-    width: "100%",
-    maxWidth: READING_WIDTH,
-    alignSelf: "center",
+    ...READING_COLUMN,
     gap: SPACE.m,
     padding: SPACE.l,
   },

@@ -11,7 +11,7 @@ import {
 import { useAppSelector } from "../hooks";
 import { BRIEFLY, defineRead } from "../read";
 import type { AppThunk } from "../store";
-import { useFriendQuery } from "./friends";
+import { useFriendIfAny } from "./friends";
 
 const monthMarks = defineRead(
   ["meetups", "friends"],
@@ -56,7 +56,7 @@ export function useSteadyNow(marks: readonly MeetupMark[] | undefined): WallTime
 
 function useSpotlight(): { id: string | null; friend: FriendFace | null | undefined } {
   const id = useAppSelector((state) => state.calendar.spotlightId);
-  return { id, friend: useFriendQuery(id ?? "", { skip: id === null }).currentData };
+  return { id, friend: useFriendIfAny(id) };
 }
 
 /** The spotlight goes out when its friend is deleted. */

@@ -1,4 +1,4 @@
-import type { FriendChanges, FriendFace, FriendMerge, Merge } from "@meetup/model";
+import type { Friend, FriendChanges, FriendFace, FriendMerge, Merge } from "@meetup/model";
 import { showNotice } from "../notice";
 import { defineRead } from "../read";
 import { writeWithUndo } from "../undoable";
@@ -7,6 +7,11 @@ import { write, type Write } from "../write";
 export const useFriendQuery = defineRead(["friends"], (diary, id: string) =>
   diary.friends.get(id),
 ).use;
+
+/** Null for a friend who is gone. Undefined with no id, and until they are read. */
+export function useFriendIfAny(id: string | null): Friend | null | undefined {
+  return useFriendQuery(id ?? "", { skip: id === null }).currentData;
+}
 
 /** One read, so that "It's been a while" never arrives late and pushes the rows down. */
 export const useFriendListQuery = defineRead(

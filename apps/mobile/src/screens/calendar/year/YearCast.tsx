@@ -1,7 +1,7 @@
 import { castLedBy, type CastMember } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
-import { useFriendQuery } from "../../../state/queries/friends";
+import { useFriendIfAny } from "../../../state/queries/friends";
 import { READING_WIDTH, SPACE } from "../../../theme/tokens";
 import { CastChip } from "../CastChip";
 import { useChipsInReach } from "../use-chips-in-reach";
@@ -17,7 +17,7 @@ export function YearCast({ cast, spotlightId }: Props): ReactNode {
   const { count, onScroll } = useChipsInReach(width);
   // Whoever had the spotlight when the year opened comes first, so no tap moves a chip.
   const [leaderId] = useState(spotlightId);
-  const leader = useFriendQuery(leaderId ?? "", { skip: leaderId === null }).currentData;
+  const leader = useFriendIfAny(leaderId);
   const members = leader ? castLedBy(cast, leader) : cast;
   if (members.length === 0) return null;
 

@@ -9,7 +9,8 @@ import { SearchBox } from "../../../components/SearchBox";
 import { useToday } from "../../../state/hooks";
 import { useListHeadQuery } from "../../../state/queries/browsing";
 import { useText } from "../../../text/catalogue";
-import { READING_WIDTH, SPACE } from "../../../theme/tokens";
+import { READING_COLUMN } from "../../../theme/surfaces";
+import { SPACE } from "../../../theme/tokens";
 import { BringInOffer } from "../../import/BringInOffer";
 import { useAddMeetup } from "../use-add-meetup";
 import { OrderButton } from "./OrderButton";
@@ -69,9 +70,7 @@ export function MeetupsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   search: {
-    width: "100%",
-    maxWidth: READING_WIDTH,
-    alignSelf: "center",
+    ...READING_COLUMN,
     paddingHorizontal: SPACE.l,
     paddingTop: SPACE.m,
     paddingBottom: SPACE.xs,

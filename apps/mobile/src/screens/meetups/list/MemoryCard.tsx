@@ -1,20 +1,17 @@
 import { yearOf, type MeetupSummary } from "@meetup/model";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Faces, useMoreFaces } from "../../../components/Faces";
 import { IconButton } from "../../../components/IconButton";
 import { Photo } from "../../../components/Photo";
 import { Text } from "../../../components/Text";
-import { Touch } from "../../../components/Touch";
 import { useTextRoom } from "../../../components/use-text-room";
 import { useAppDispatch, useToday } from "../../../state/hooks";
 import { hideMemory } from "../../../state/queries/browsing";
 import { useText } from "../../../text/catalogue";
 import { meetupTitle } from "../../../text/wording";
-import { cardStyle } from "../../../theme/surfaces";
-import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";
-import { useOpenMeetup } from "../use-open-meetup";
+import { MeetupCard } from "../MeetupCard";
 
 /** With less room than this, the photo goes above the words. */
 const ROOM_FOR_PHOTO = 280;
@@ -22,10 +19,8 @@ const ROOM_FOR_PHOTO = 280;
 /** On this day, in an earlier year. */
 export function MemoryCard({ meetup }: { meetup: MeetupSummary }): ReactNode {
   const { id, startAt, friends, memoLine, coverUri } = meetup;
-  const styles = useStyles();
   const text = useText();
   const dispatch = useAppDispatch();
-  const openMeetup = useOpenMeetup();
   const isNarrow = useTextRoom() < ROOM_FOR_PHOTO;
   const when = text.list.yearsAgo(yearOf(useToday()) - yearOf(startAt));
   const title = meetupTitle(text, meetup);
@@ -33,10 +28,10 @@ export function MemoryCard({ meetup }: { meetup: MeetupSummary }): ReactNode {
   const words = [when, title, useMoreFaces(friends), memo, text.meetups.friends(friends)];
   return (
     <View style={styles.place}>
-      <Touch
+      <MeetupCard
         label={text.writing.series(words.filter(Boolean))}
-        onPress={() => openMeetup(id)}
-        style={[styles.card, isNarrow && styles.stacked]}
+        meetupId={id}
+        style={isNarrow && styles.stacked}
       >
         {coverUri !== null && <Photo fileUri={coverUri} use="thumbnail" style={styles.photo} />}
         <View style={[styles.lines, !isNarrow && styles.beside]}>
@@ -55,7 +50,7 @@ export function MemoryCard({ meetup }: { meetup: MeetupSummary }): ReactNode {
             </Text>
           )}
         </View>
-      </Touch>
+      </MeetupCard>
       <IconButton
         label={text.list.hideMemory}
         icon="close"
@@ -68,15 +63,8 @@ export function MemoryCard({ meetup }: { meetup: MeetupSummary }): ReactNode {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   place: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m },
-  card: {
-    flexDirection: "row",
-    gap: SPACE.m,
-    paddingHorizontal: SPACE.l - 2,
-    paddingVertical: SPACE.m,
-    ...cardStyle(palette),
-  },
   stacked: { flexDirection: "column" },
   photo: { width: 80, height: 80, borderRadius: RADIUS.control },
   lines: { gap: 2 },
@@ -85,4 +73,4 @@ const useStyles = themedStyles((palette) => ({
   written: { textAlign: "left" },
   faces: { flexDirection: "row", alignItems: "center", gap: 2, paddingVertical: SPACE.xs },
   hide: { position: "absolute", top: SPACE.m, right: SPACE.l },
-}));
+});
