@@ -70,6 +70,12 @@ test.describe("a diary of years", () => {
       const { x, width } = (await bubble.boundingBox()) ?? { x: 0, width: 0 };
       expect(Math.min(x, 320 - x - width)).toBeGreaterThan(16);
     }
+
+    // The lower cards wait for a scroll, which the keyboard makes on its way to them.
+    await control(page, /^No. 10,/).focus();
+    await expect(card(page, "Purposes")).toBeAttached();
+    await page.keyboard.press("Tab");
+    await expect(control(page, /^1\. .*%$/)).toBeFocused();
     await expectAccessibleInBothThemes(page);
 
     for (const name of [/choose a period/, "2026", /^1\. .*%$/]) await tap(page, name);
@@ -113,6 +119,8 @@ test.describe("in Vietnamese, with long names", () => {
     const first = control(page, /^No. 1,/);
     await expect(first).toHaveText(`1.${friends[0]}11`);
     expect((await first.getByText("11").evaluate(measure)).isOnDisc).toBe(true);
+    await first.scrollIntoViewIfNeeded();
+    await expect(card(page, "Longest unseen")).toBeAttached();
     for (const line of await page.getByRole("region").getByRole("button", { name: /WWW/ }).all()) {
       const face = await line.locator("svg").boundingBox();
       expect(face.width).toBeCloseTo(face.height);
