@@ -32,8 +32,9 @@ test("the bare app's libraries, which the type check doesn't follow, are all the
   const file = join(rootDir, "bench/diary/bare/BareApp.tsx");
   const names = [...readFileSync(file, "utf8").matchAll(/require\("(.+?)"\)/g)];
   const missing = names.filter(([, name]) => {
-    const isPath = name.startsWith(".");
-    return !existsSync(isPath ? join(file, "..", name) : join(appDir, "node_modules", name));
+    if (name.startsWith(".")) return !existsSync(join(file, "..", name));
+    const [packageName] = /^(@[^/]+\/)?[^/]+/.exec(name);
+    return !existsSync(join(appDir, "node_modules", packageName));
   });
   expect(names).not.toEqual([]);
   expect(missing).toEqual([]);

@@ -5,10 +5,10 @@ import {
   addMonths,
   blankMeetupDraft,
   daysBetween,
-  daysInMonth,
   fromUtcDate,
   toUtcDate,
 } from "./index.ts";
+import { daysInMonth } from "./wall-time.ts";
 
 afterEach(() => vi.unstubAllEnvs());
 
