@@ -1,6 +1,5 @@
-import { Image, type ImageProps } from "expo-image";
 import { useEffect, useState, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 import { usePhotoAddress } from "../device/photos/photo-address";
 import { onPhotoArrived } from "../device/photos/photo-arrivals";
 import { STORAGE } from "../device/storage-place";
@@ -8,18 +7,15 @@ import { useText } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";
 import { SPACE } from "../theme/tokens";
 import { Icon } from "./Icon";
+import { PhotoImage, type PhotoImageProps } from "./PhotoImage";
 import { Text } from "./Text";
 
-/** A photo fills its box. All but `zoomable` are decoded no larger than they are drawn. */
-const USES = {
-  thumbnail: { enforceEarlyResizing: true },
-  page: {},
-  zoomable: { allowDownscaling: false },
-} as const satisfies Record<string, ImageProps>;
+/** Behind the transparent parts of a picture, whose writing is likely to be black. */
+const PAPER = "#FFFFFF";
 
 interface Props {
   fileUri: string;
-  use: keyof typeof USES;
+  use: PhotoImageProps["use"];
   /** Without one, a screen reader passes over it. */
   label?: string;
   style: StyleProp<ViewStyle>;
@@ -69,18 +65,13 @@ function Attempt({ fileUri, use, label, style }: Props): ReactNode {
         </Text>
       )}
       {uri && !isMissing && (
-        <Image
-          {...USES[use]}
-          source={{ uri }}
-          contentFit="cover"
-          // A disk cache would keep a copy of a deleted photo.
-          cachePolicy="memory"
-          loading="eager"
-          accessibilityLabel=""
+        <PhotoImage
+          uri={uri}
+          use={use}
+          backgroundColor={isOnPaper ? PAPER : undefined}
           onError={() => setHasFailed(true)}
           // Only once it has loaded, or a dark screen would flash.
           onLoad={() => setIsOnPaper(fileUri.endsWith(".png"))}
-          style={[StyleSheet.absoluteFill, isOnPaper && styles.paper]}
         />
       )}
     </View>
@@ -95,7 +86,5 @@ const useStyles = themedStyles((palette) => ({
     overflow: "hidden",
     pointerEvents: "none",
   },
-  // Behind the transparent parts of a picture, whose writing is likely to be black.
-  paper: { backgroundColor: "#FFFFFF" },
   ground: { backgroundColor: palette.divider },
 }));
