@@ -36,6 +36,8 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
   useScrollToTop(list);
 
   const [firstIndex] = useState(opensAt);
+  // A list is often only looked at or searched, so until it moves it keeps one row ready, not three.
+  const [hasMoved, setHasMoved] = useState(opensAt !== undefined);
   const startedOn = useRef(startsOverOn);
   useLayoutEffect(() => {
     if (startedOn.current === startsOverOn) return;
@@ -53,6 +55,7 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
       recycleItems
       getItemType={props.kindOf}
       estimatedItemSize={props.rowHeight}
+      drawDistance={hasMoved ? undefined : props.rowHeight}
       stickyHeaderIndices={stickyIndices}
       initialScrollIndex={firstIndex}
       maintainVisibleContentPosition={{
@@ -62,7 +65,10 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
       }}
       ListHeaderComponent={props.header}
       estimatedHeaderSize={props.headerHeight}
-      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
+      onScroll={({ nativeEvent }) => {
+        setHasMoved(true);
+        onScroll?.(nativeEvent.contentOffset.y);
+      }}
       onStartReached={props.onNearStart}
       onStartReachedThreshold={1}
       onEndReached={props.onNearEnd}

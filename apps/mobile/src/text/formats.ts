@@ -1,5 +1,7 @@
 import {
   plainDigits,
+  remember,
+  timeOfDayOf,
   toUtcDate,
   yearOf,
   type DateKey,
@@ -110,7 +112,8 @@ export function createFormats(locale: Region): Formats {
 
   return {
     locale,
-    time: format({ hour: "numeric", minute: "2-digit", hourCycle }),
+    // Every row of a list asks for its time and weekday, and on a phone each call leaves Hermes.
+    time: remember(format({ hour: "numeric", minute: "2-digit", hourCycle }), timeOfDayOf),
     fullDate: format({ weekday: "long", year: "numeric", month: "long", day: "numeric" }),
     dayTitle: format({ weekday: "long", month: "long", day: "numeric" }),
     fieldDate: format({ weekday: "short", year: "numeric", month: "short", day: "numeric" }),
@@ -122,7 +125,7 @@ export function createFormats(locale: Region): Formats {
     shortMonth: format({ month: "short" }),
     monthLetter: (time) => narrowMonth(time).replace(/^(\d+)\D+$/, "$1"),
     weekday: format({ weekday: "long" }),
-    shortWeekday: format({ weekday: "short" }),
+    shortWeekday: remember(format({ weekday: "short" }), (time) => toUtcDate(time).getUTCDay()),
     weekdayLetter: format({ weekday: "narrow" }),
   };
 }
