@@ -11,7 +11,6 @@ export {
   type SqlValue,
 } from "@meetup/storage";
 export type { BackupReport } from "./backup/archive.ts";
-export type { BackupStatus } from "./backup/backups.ts";
 export type { Flaw } from "./backup/flaws.ts";
 export { BackupError, type BackupProblem } from "./backup/problems.ts";
 export type { CheckedBackup } from "./backup/restore.ts";
@@ -23,7 +22,7 @@ export type { ImportAids, OpenImport } from "./import/open-import.ts";
 export type { ImportReport } from "./import/write-import.ts";
 export { eraseClosedDiary } from "./erase.ts";
 export type { PickedPhoto, ShrunkPhoto } from "./photo-import.ts";
-export type { PhotoTray, TrayProblems, TrayState, TrayTile } from "./photo-tray.ts";
+export type { PhotoTray, TrayProblems, TrayTile } from "./photo-tray.ts";
 export type {
   BackupSink,
   BackupSource,
@@ -33,7 +32,6 @@ export type {
   PhotoFiles,
   Reminders,
   Shelf,
-  StoredFile,
   SystemReminder,
 } from "./ports.ts";
 export { describeFailure } from "./recovery/describe-failure.ts";

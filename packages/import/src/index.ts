@@ -19,12 +19,10 @@ export {
   type PlannedMeetup,
   type Remark,
 } from "./plan/plan.ts";
-export type { KnownPurpose } from "./plan/purposes.ts";
 export { recordsOf, type ImportRecords } from "./plan/records.ts";
 export { presentIn } from "./present.ts";
-export { checkSize, IMPORT_LIMITS, ImportError, type ImportProblem } from "./problems.ts";
+export { checkSize, ImportError, type ImportProblem } from "./problems.ts";
 export { guardCell, joinNames, quoted } from "./spreadsheet/cells.ts";
-export type { DayOrder } from "./spreadsheet/dates.ts";
 export { withRole } from "./spreadsheet/headings.ts";
 export type { Sheet, SheetLayout } from "./spreadsheet/layout.ts";
 export { COLUMN_ROLES, type ColumnRole } from "./vocabulary.ts";

@@ -21,7 +21,7 @@ export async function readProfile(sql: Sql): Promise<Profile> {
   return profile;
 }
 
-export function putProfile(sql: Sql, profile: Profile): Promise<void> {
+function putProfile(sql: Sql, profile: Profile): Promise<void> {
   return profileTable.put(sql, [{ ...profile, id: PROFILE_ID }]);
 }
 

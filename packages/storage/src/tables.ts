@@ -95,7 +95,7 @@ type RecordKind = keyof DiaryRecords;
 type RecordOf<Kind extends RecordKind> = DiaryRecords[Kind][number];
 
 /** A table comes after those that it refers to. */
-export const RECORD_TABLES: { [Kind in RecordKind]: Table<RecordOf<Kind>> } = {
+const RECORD_TABLES: { [Kind in RecordKind]: Table<RecordOf<Kind>> } = {
   friends: friendTable,
   friendMerges: friendMergeTable,
   purposes: purposeTable,
