@@ -105,6 +105,25 @@ test("a tap keeps what was typed in that meetup's own editor", async () => {
   expect(screen.getByLabelText("Place")).toHaveDisplayValue("Riverside");
 });
 
+test("a discarded form still saves, if the one beneath it was kept and so both stayed", async () => {
+  await planMeetup();
+  await logMeetup({ friends: ["Mina"], time: "10:06", place: "Pier" });
+  await press(/Pier/);
+  await press("Edit");
+  await clock.advance(70);
+  await notifications.tap();
+  await fillIn("Memo", "Sunny");
+  await press("New friend");
+  await fillIn("Name", "Joon");
+  await notifications.tap();
+  await alerts.press("Discard");
+  await alerts.press("Keep editing");
+
+  await press("Save");
+  expect(screen.getByRole("checkbox", { name: "Joon" })).toBeChecked();
+  expect(screen.getByLabelText("Memo")).toHaveDisplayValue("Sunny");
+});
+
 test("one that is late is left to arrive, and a memo then dismisses it", async () => {
   notifications.minutesLate = 10;
   await planMeetup();

@@ -12,6 +12,8 @@ export interface DraftKeeper<Draft> {
   flush(): Promise<void>;
   /** Writes nothing while `finish` runs, nor after it succeeds, so no finished draft comes back. */
   endWith(finish: () => Promise<boolean>): Promise<boolean>;
+  /** For a form that has ended and is edited all the same. */
+  resume(): void;
 }
 
 const PAUSE_MS = 250;
@@ -55,5 +57,6 @@ export function createDraftKeeper<Draft>(
       void flush();
       return isEnding;
     },
+    resume: () => void (isEnding = false),
   };
 }

@@ -81,7 +81,16 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
     };
   }, [keeper, isStale]);
 
+  /** A discarded form stays on screen if the same step would close another, which the user keeps. */
+  function resumeIfStayed(): void {
+    if (phase.current !== "left" || !navigation.isFocused()) return;
+    phase.current = "editing";
+    keeper.resume();
+    reader?.setPaused(false);
+  }
+
   const change: Change<Draft> = (edit) => {
+    resumeIfStayed();
     const before = latest.current;
     latest.current = { ...before, ...(typeof edit === "function" ? edit(before) : edit) };
     setDraft(latest.current);
@@ -114,6 +123,7 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
   });
 
   function finish(ending: Ending): void {
+    resumeIfStayed();
     // A save that had to wait may find that the user has gone elsewhere.
     if (navigation.isFocused()) void end(() => keeper.endWith(ending), navigation.goBack);
   }
