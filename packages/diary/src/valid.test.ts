@@ -21,6 +21,10 @@ test.each([
   ["the 30th of February", (d) => d.meetups.save({ ...LUNCH, startAt: "2027-02-30T10:00" })],
   ["eleven photos", (d) => d.meetups.save({ ...LUNCH, photos: elevenPhotos })],
   ["a long place, in bulk", (d) => d.addRecords(sampleWith("meetups", { place: "a".repeat(51) }))],
+  [
+    "a link to nobody, in bulk",
+    (d) => d.addRecords(sampleWith("meetupFriends", { friendId: "x" })),
+  ],
   ["a photo's odd path, in bulk", (d) => d.addRecords(sampleWith("photos", { fileUri: "x.jpg" }))],
 ])("%s is refused, and nothing changes", async (_, write) => {
   const phone = await openTestDiary();

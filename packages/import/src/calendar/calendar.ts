@@ -14,7 +14,7 @@ import { plainText } from "../plain-text.ts";
 import { checkEntryCount, ImportError } from "../problems.ts";
 import { createAttendeeNamer, wasDeclined } from "./attendees.ts";
 import { blocksOf } from "./blocks.ts";
-import { parseEvent, type CalendarEvent } from "./event.ts";
+import { createEventParser, type CalendarEvent } from "./event.ts";
 import { createExpander } from "./repeats.ts";
 import { followChanges } from "./series.ts";
 import { createZoneConverter, UTC, type Stamp } from "./zones.ts";
@@ -22,9 +22,9 @@ import { createZoneConverter, UTC, type Stamp } from "./zones.ts";
 // Parsing costs many times an event's length, and no real one comes near this.
 const LONGEST_EVENT = 5_000_000;
 
-function tryToParse(block: string): CalendarEvent | null {
+function tryToParse(block: string, parse: (block: string) => CalendarEvent): CalendarEvent | null {
   try {
-    return block.length > LONGEST_EVENT ? null : parseEvent(block);
+    return block.length > LONGEST_EVENT ? null : parse(block);
   } catch {
     return null;
   }
@@ -40,8 +40,9 @@ function leftOut(omission: Omission, memo: string, startAt: WallTime | null = nu
 /** An event that is in two calendars counts once. */
 function* parseAll(blocks: readonly string[]): Generator<LeftOut | null, CalendarEvent[]> {
   const events = new Map<string, CalendarEvent>();
+  const parse = createEventParser();
   for (const block of blocks) {
-    const event = tryToParse(block);
+    const event = tryToParse(block, parse);
     yield event ? null : leftOut("unreadable", /^SUMMARY:(.*)/m.exec(block)?.[1] ?? "");
     if (!event) continue;
     const { uid, start, replaces, title } = event;

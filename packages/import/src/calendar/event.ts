@@ -1,3 +1,4 @@
+import { remember } from "@meetup/model";
 import ICAL from "ical.js";
 import { UTC, type Stamp } from "./zones.ts";
 
@@ -36,6 +37,9 @@ type Property = [
 
 // They are half of an event, and the place where exporters break the syntax.
 const UNUSED_LINES = /\n(?:DTEND|DTSTAMP|CREATED|LAST-MODIFIED|SEQUENCE|TRANSP|ATTACH|X-)[^\n]*/g;
+// An alarm has attendees of its own.
+const ALARMS = /\nBEGIN:VALARM[^]*?(?:\nEND:VALARM[^\n]*|$)/gi;
+const GUEST_LINES = /\n((?:ATTENDEE|ORGANIZER)[;:][^\r\n]*)[^\n]*/gi;
 const STAMP = /^(\d{4}-\d\d-\d\d)(?:T((?:[01]\d|2[0-3]):[0-5]\d))?/;
 const UTC_NAMES = /^(Etc\/)?(UTC|GMT|Z)$/i;
 const NOT_A_PERSON = /^(ROOM|RESOURCE)$/i;
@@ -65,9 +69,16 @@ function ruleOf([, , , value]: Property): ICAL.Recur[] {
   return typeof value === "object" && value !== null ? [ICAL.Recur.fromData(value)] : [];
 }
 
-/** One VEVENT block. It throws for one that breaks the syntax. */
-export function parseEvent(block: string): CalendarEvent {
-  const [, properties]: [string, Property[]] = ICAL.parse(block.replace(UNUSED_LINES, ""));
+function parseEvent(block: string, guestsOf: (line: string) => Attendee[]): CalendarEvent {
+  const attendees: Attendee[] = [];
+  const rest = block
+    .replace(ALARMS, "")
+    .replace(UNUSED_LINES, "")
+    .replace(GUEST_LINES, (_, line: string) => {
+      attendees.push(...guestsOf(line));
+      return "";
+    });
+  const [, properties]: [string, Property[]] = ICAL.parse(rest);
   const event: CalendarEvent = {
     uid: "",
     start: null,
@@ -81,7 +92,7 @@ export function parseEvent(block: string): CalendarEvent {
     description: "",
     location: "",
     categories: [],
-    attendees: [],
+    attendees,
   };
   for (const property of properties) {
     const [name] = property;
@@ -99,8 +110,13 @@ export function parseEvent(block: string): CalendarEvent {
     else if (name === "rdate") event.addedDates.push(...stampsOf(property));
     else if (name === "exdate") event.removedDates.push(...stampsOf(property));
     else if (name === "categories") event.categories.push(...property.slice(3).map(textOf));
-    else if (name === "attendee" || name === "organizer")
-      event.attendees.push(...attendeeOf(property));
   }
   return event;
+}
+
+/** The result parses one VEVENT block, and throws for one that breaks the syntax. */
+export function createEventParser(): (block: string) => CalendarEvent {
+  // A guest's line is the slowest to parse, and the same in event after event.
+  const guestsOf = remember((line: string) => attendeeOf(ICAL.parse.property(line)));
+  return (block) => parseEvent(block, guestsOf);
 }

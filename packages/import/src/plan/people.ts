@@ -4,6 +4,7 @@ import {
   fitted,
   friendSchema,
   newCharacter,
+  remember,
   shortened,
   TEXT_LIMITS,
   type Friend,
@@ -155,9 +156,11 @@ export function findPeople(file: ImportFile, friends: readonly Friend[], choices
           everyone.map((each) => [each[form], each] as const),
         ),
   );
+  // Entries with the same title share its words.
+  const inTitle = remember(findInTitle);
   function castOf(entry: CollectedEntry): Person[] {
     const listed = entry.names.map((text) => byKey.get(keys.get(text) ?? ""));
-    const cast = [...new Set([...listed, ...findInTitle(entry.titleWords)])].filter(
+    const cast = [...new Set([...listed, ...inTitle(entry.titleWords)])].filter(
       (person) => person !== undefined,
     );
     for (const person of cast) person.entryCount += 1;

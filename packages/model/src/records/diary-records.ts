@@ -1,7 +1,7 @@
 import { z } from "zod/mini";
 import { PHOTO_LIMIT } from "../limits.ts";
 import { friendMergeSchema, friendSchema } from "./friend.ts";
-import { meetupFriendSchema, meetupSchema } from "./meetup.ts";
+import { meetupSchema, type MeetupFriend } from "./meetup.ts";
 import { isNamedById, photoSchema, type Photo } from "./photo.ts";
 import { purposeSchema } from "./purpose.ts";
 
@@ -17,7 +17,8 @@ export const diaryRecordsSchema = z.object({
   friendMerges: z.array(friendMergeSchema),
   purposes: z.array(purposeSchema),
   meetups: z.array(meetupSchema),
-  meetupFriends: z.array(meetupFriendSchema),
+  // A link is two foreign keys, so the database refuses any that is not to valid records.
+  meetupFriends: z.custom<MeetupFriend[]>(Array.isArray),
   photos: z
     .array(photoSchema.check(z.refine(isNamedById)))
     .check(z.refine(fitTheirMeetups, "tooMany")),
