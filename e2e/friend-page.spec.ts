@@ -31,3 +31,28 @@ test("the grid keeps only the photos near the screen, and the viewer swipes from
   await page.goBack();
   await expect(control(page, "Photo 61 of 200", "img")).toBeInViewport();
 });
+
+test("the page draws few meetups below its story, until it is scrolled", async ({ page }) => {
+  const meetups = Array.from({ length: 40 }, (_, at) => ({
+    startAt: `2026-${at < 20 ? 12 : 11}-${30 - (at % 20)}T18:00`,
+    friends: ["Mina"],
+    place: `Place ${at + 1}`,
+    memo: at === 0 ? "A line\n".repeat(50) : "",
+  }));
+  await openApp(page, { diary: { meetups } });
+  await tap(page, "Friends", "tab");
+  await tap(page, "40 meetups with Mina");
+  await control(page, "Mina", "heading").hover();
+  // Longer than the list waits before it draws ahead.
+  await page.waitForTimeout(400);
+  expect(await control(page, /PM.*Place \d/).count()).toBeLessThan(4);
+
+  for (const place of [1, 40]) {
+    await expect(async () => {
+      await page.mouse.wheel(0, 400);
+      await expect(control(page, new RegExp(`PM.*Place ${place}\\b`))).toBeInViewport({
+        timeout: 100,
+      });
+    }).toPass({ intervals: [0] });
+  }
+});

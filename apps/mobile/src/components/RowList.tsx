@@ -28,6 +28,9 @@ export interface RowListProps<Item> {
   onNearEnd?(): void;
 }
 
+/** Asked for any more, Legend List also draws a screenful of rows, however tall its header is. */
+const READY_UNDER_HEADER = 50;
+
 /** A long list that draws only the rows near the screen, and whose end clears the keyboard. */
 export function RowList<Item>(props: RowListProps<Item>): ReactNode {
   const { items, renderItem, stickyIndices, opensAt, startsOverOn, onScroll } = props;
@@ -38,6 +41,7 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
   const [firstIndex] = useState(opensAt);
   // A list is often only looked at or searched, so until it moves it keeps one row ready, not three.
   const [hasMoved, setHasMoved] = useState(opensAt !== undefined);
+  const readyAtRest = props.headerHeight ? READY_UNDER_HEADER : props.rowHeight;
   const startedOn = useRef(startsOverOn);
   useLayoutEffect(() => {
     if (startedOn.current === startsOverOn) return;
@@ -55,7 +59,7 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
       recycleItems
       getItemType={props.kindOf}
       estimatedItemSize={props.rowHeight}
-      drawDistance={hasMoved ? undefined : props.rowHeight}
+      drawDistance={hasMoved ? undefined : readyAtRest}
       stickyHeaderIndices={stickyIndices}
       initialScrollIndex={firstIndex}
       maintainVisibleContentPosition={{
