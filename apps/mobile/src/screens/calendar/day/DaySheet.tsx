@@ -6,6 +6,7 @@ import { yearOf, type DateKey } from "@meetup/model";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { onDismissKey } from "../../../device/dismiss-key";
 import { closeDay } from "../../../state/calendar";
@@ -36,6 +37,7 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
   const { data, currentData, isError } = useDayMeetupsQuery(day);
   const meetups = isError ? undefined : data;
   const sheet = useRef<BottomSheet>(null);
+  const sheetTop = useSharedValue(height);
   const cards = useRef<BottomSheetScrollViewMethods>(null);
   // It waits for each read, so as to go straight to its height, and to title the cards that it shows.
   const [shownDay, setShownDay] = useState<DateKey | null>(null);
@@ -52,6 +54,7 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
 
   if (shownDay === null) return null;
   const title = capitalised((yearOf(shownDay) === yearOf(today) ? dayTitle : fullDate)(shownDay));
+  const margin = Math.max(0, (width - READING_WIDTH) / 2);
   return (
     <View
       role="dialog"
@@ -65,16 +68,16 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
           ref={sheet}
           enablePanDownToClose
           maxDynamicContentSize={height - top - TOUCH - SPACE.xl}
+          animatedPosition={sheetTop}
           animationConfigs={SLIDE}
           onClose={isOpen ? close : undefined}
           backdropComponent={Scrim}
           backgroundComponent={null}
           handleComponent={Grip}
-          footerComponent={SheetFoot}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          style={[styles.sheet, { marginHorizontal: Math.max(0, (width - READING_WIDTH) / 2) }]}
+          style={[styles.sheet, { marginHorizontal: margin }]}
         >
           <BottomSheetScrollView ref={cards} stickyHeaderIndices={HEAD_STAYS}>
             <SheetHead title={title} onClose={close} />
@@ -82,6 +85,7 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
           </BottomSheetScrollView>
         </BottomSheet>
       </ShownMeetupsContext>
+      <SheetFoot sheetTop={sheetTop} margin={margin} />
     </View>
   );
 }
