@@ -7,6 +7,7 @@ import {
   OLD_BACKUP,
   expect,
   expectAccessible,
+  leaveApp,
   openApp,
   restartApp,
   tap,
@@ -134,7 +135,7 @@ test("a render error offers a backup, and Try again", async ({ page }) => {
 /** Overwrites SQLite's header, from a page of the same site that has no database open. */
 async function damageDatabase(page: Page) {
   await page.route("**/blank", (route) => route.fulfill({ contentType: "text/html", body: "" }));
-  await page.goto("./blank");
+  await leaveApp(() => page.goto("./blank"));
   await expect(() =>
     page.evaluate(async () => {
       const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");

@@ -5,6 +5,7 @@ import {
   control,
   expect,
   expectAccessible,
+  leaveApp,
   logMeetup,
   openApp,
   restartApp,
@@ -15,7 +16,7 @@ import {
 
 /** Leaves the app, so that its files are free, and reads every byte that the site has stored. */
 async function storedText(page: Page): Promise<string> {
-  await page.goto("./metadata.json");
+  await leaveApp(() => page.goto("./metadata.json"));
   return page.evaluate(async () => {
     async function read(entry: FileSystemHandle): Promise<string> {
       if (entry instanceof FileSystemFileHandle) return (await entry.getFile()).text();

@@ -1,5 +1,5 @@
 import type { DiaryOutline, SampleOptions } from "@meetup/sample";
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 /** A Wednesday. Times here are wall-clock times in the browser's zone. */
 const START_TIME = "2027-01-20T10:00";
@@ -34,9 +34,14 @@ export async function openApp(
   await waitUntilOpen(page);
 }
 
+/** Leaving a screen steps back in the browser's history, which cancels a load that has just begun. */
+export async function leaveApp(load: () => Promise<unknown>): Promise<void> {
+  await expect(load).toPass({ timeout: 60_000 });
+}
+
 /** Kills the app and opens it again on what it had stored. */
 export async function restartApp(page: Page): Promise<void> {
-  await page.reload();
+  await leaveApp(() => page.reload());
   await waitUntilOpen(page);
 }
 

@@ -1,6 +1,6 @@
 export { expect } from "@playwright/test";
 export { expectAccessible, expectAccessibleInBothThemes } from "./accessibility.ts";
-export { advanceClock, openApp, restartApp } from "./app.ts";
+export { advanceClock, leaveApp, openApp, restartApp } from "./app.ts";
 export { chooseBackup, OLD_BACKUP } from "./backups.ts";
 export { test } from "./fixtures.ts";
 export { expectTranslated } from "./languages.ts";
