@@ -1,5 +1,6 @@
 import { availableParallelism } from "node:os";
 import { join } from "node:path";
+import { compileAhead } from "../site/compile-ahead.ts";
 import { flattenSite } from "../site/flatten.ts";
 import { translatePage } from "../site/translate-page.ts";
 import { writeServiceWorker } from "../site/write-service-worker.ts";
@@ -54,6 +55,7 @@ export async function exportWeb(
   const env = { DIARY_EDITION: edition, DIARY_BASE_URL: "." };
   await exportApp(["web"], dir, [...options, "--max-workers", workers], env);
   await flattenSite(dir);
+  await compileAhead(dir);
   await translatePage(dir);
   await writeServiceWorker(dir);
   return dir;
