@@ -167,7 +167,14 @@ export {
   type LatestMeetup,
   type Suggestions,
 } from "./suggestions.ts";
-export { caseless, cleanLine, cleanMemo, countCharacters, firstLineOf } from "./text.ts";
+export {
+  caseless,
+  cleanLine,
+  cleanMemo,
+  countCharacters,
+  firstLineOf,
+  isLongerThan,
+} from "./text.ts";
 export { instantOf, wallTimeAt, type TimeZone } from "./time-zone.ts";
 export type * from "./views.ts";
 export {

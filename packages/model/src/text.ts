@@ -14,6 +14,10 @@ export function countCharacters(text: string): number {
   return count;
 }
 
+/** Most text is settled by its length, which leaves the segmenter's tables unbuilt. */
+export const isLongerThan = (text: string, limit: number): boolean =>
+  text.length > limit && countCharacters(text) > limit;
+
 /** Direction marks, joiners, fillers and the like, which draw nothing. */
 export const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
 const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;

@@ -1,6 +1,6 @@
 import { z } from "zod/mini";
 import { COLOR_COUNT, FACE_COUNT, TEXT_LIMITS } from "../limits.ts";
-import { cleanLine, cleanMemo, countCharacters } from "../text.ts";
+import { cleanLine, cleanMemo, isLongerThan } from "../text.ts";
 import { FIRST_YEAR, LAST_YEAR, yearOf } from "../wall-time.ts";
 
 // A rule's message is a `Problem` code; the app's string catalogue words it.
@@ -8,7 +8,7 @@ import { FIRST_YEAR, LAST_YEAR, yearOf } from "../wall-time.ts";
 export const required = z.minLength(1, "required");
 
 function within(limit: number): z.core.$ZodCheck<string> {
-  return z.refine((text) => text.length <= limit || countCharacters(text) <= limit, "tooLong");
+  return z.refine((text) => !isLongerThan(text, limit), "tooLong");
 }
 
 function line(limit: number): z.ZodMiniString<string> {

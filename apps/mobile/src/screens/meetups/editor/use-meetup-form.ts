@@ -25,7 +25,8 @@ export function useMeetupForm({
       save: diary.drafts.save,
       discard: () => diary.drafts.discard(start.id),
     },
-    check: checkMeetup,
+    // Naming it here would build its schema, and all of zod, before anything is to be checked.
+    check: (draft) => checkMeetup(draft),
     save,
   });
 

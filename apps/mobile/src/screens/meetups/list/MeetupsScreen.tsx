@@ -1,4 +1,4 @@
-import { countCharacters, TEXT_LIMITS, type ListOrder } from "@meetup/model";
+import { isLongerThan, TEXT_LIMITS, type ListOrder } from "@meetup/model";
 import { useDeferredValue, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AddButton } from "../../../components/AddButton";
@@ -24,7 +24,7 @@ export function MeetupsScreen(): ReactNode {
   const [typed, setTyped] = useState("");
   // Typing stays ahead of drawing the results.
   const deferred = useDeferredValue(typed.trim());
-  const isTooLong = countCharacters(deferred) > TEXT_LIMITS.search;
+  const isTooLong = isLongerThan(deferred, TEXT_LIMITS.search);
   const search = isTooLong ? "" : deferred;
   const today = useToday();
   const addMeetup = useAddMeetup();
