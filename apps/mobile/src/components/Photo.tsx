@@ -71,7 +71,7 @@ function Attempt({ fileUri, use, label, style }: Props): ReactNode {
           backgroundColor={isOnPaper ? PAPER : undefined}
           onError={() => setHasFailed(true)}
           // Only once it has loaded, or a dark screen would flash.
-          onLoad={() => setIsOnPaper(fileUri.endsWith(".png"))}
+          onLoad={fileUri.endsWith(".png") ? () => setIsOnPaper(true) : undefined}
         />
       )}
     </View>

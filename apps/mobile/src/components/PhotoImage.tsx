@@ -14,7 +14,7 @@ export interface PhotoImageProps {
   use: keyof typeof USES;
   /** Behind the transparent parts of the picture. */
   backgroundColor: string | undefined;
-  onLoad(): void;
+  onLoad?(): void;
   onError(): void;
 }
 

@@ -1,9 +1,10 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { useScrollToTop } from "@react-navigation/native";
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { renderListScroll } from "../device/keyboard";
 import { READING_WIDTH } from "../theme/tokens";
 import { ADD_BUTTON_CLEARANCE, useFootInset } from "./AddButton";
+import { useOnChange } from "./use-on-change";
 
 export interface RowListProps<Item> {
   items: readonly Item[];
@@ -42,12 +43,7 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
   // A list is often only looked at or searched, so until it moves it keeps one row ready, not three.
   const [hasMoved, setHasMoved] = useState(opensAt !== undefined);
   const readyAtRest = props.headerHeight ? READY_UNDER_HEADER : props.rowHeight;
-  const startedOn = useRef(startsOverOn);
-  useLayoutEffect(() => {
-    if (startedOn.current === startsOverOn) return;
-    startedOn.current = startsOverOn;
-    void list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [startsOverOn]);
+  useOnChange(startsOverOn, () => list.current?.scrollToOffset({ offset: 0, animated: false }));
 
   return (
     <LegendList

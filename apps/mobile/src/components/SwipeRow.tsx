@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -23,6 +23,14 @@ interface Props {
 
 const ACTION_WIDTH = 96;
 
+/** A recycled row's new content passes by the gesture's and the animation's views, which are slow to redraw. */
+const SidesContext = createContext<Record<"back" | "front", ReactNode>>({
+  back: null,
+  front: null,
+});
+const Back = (): ReactNode => use(SidesContext).back;
+const Front = (): ReactNode => use(SidesContext).front;
+
 /** A list row that slides left to show Delete, which a screen reader offers as an action. */
 export function SwipeRow({ id, label, onPress, onDelete, beside, children }: Props): ReactNode {
   const styles = useStyles();
@@ -35,36 +43,45 @@ export function SwipeRow({ id, label, onPress, onDelete, beside, children }: Pro
     onDelete();
   }
 
+  const back = isAside && (
+    <Touch label={text.common.delete} onPress={askToDelete} style={styles.delete}>
+      <Text kind="strong" tone="onAccent" numberOfLines={1} adjustsFontSizeToFit>
+        {text.common.delete}
+      </Text>
+    </Touch>
+  );
+  const front = (
+    <>
+      {/* Gesture Handler's Pressable fires so early that a browser's click hits the next screen. */}
+      <Press
+        role="button"
+        aria-label={label}
+        accessibilityActions={[{ name: "delete", label: text.common.delete }]}
+        onAccessibilityAction={onDelete}
+        onPress={() => press(onPress)}
+        style={({ pressed }) => [
+          styles.row,
+          beside !== undefined && styles.shortened,
+          pressed && styles.pressed,
+        ]}
+      >
+        {children}
+      </Press>
+      {beside !== undefined && <View style={styles.beside}>{beside(press)}</View>}
+    </>
+  );
+
   return (
-    <GestureDetector gesture={swipe}>
-      <View collapsable={false} style={styles.window}>
-        {isAside && (
-          <Touch label={text.common.delete} onPress={askToDelete} style={styles.delete}>
-            <Text kind="strong" tone="onAccent" numberOfLines={1} adjustsFontSizeToFit>
-              {text.common.delete}
-            </Text>
-          </Touch>
-        )}
-        <Animated.View style={[styles.slider, slide]}>
-          {/* Gesture Handler's Pressable fires so early that a browser's click hits the next screen. */}
-          <Press
-            role="button"
-            aria-label={label}
-            accessibilityActions={[{ name: "delete", label: text.common.delete }]}
-            onAccessibilityAction={onDelete}
-            onPress={() => press(onPress)}
-            style={({ pressed }) => [
-              styles.row,
-              beside !== undefined && styles.shortened,
-              pressed && styles.pressed,
-            ]}
-          >
-            {children}
-          </Press>
-          {beside !== undefined && <View style={styles.beside}>{beside(press)}</View>}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <SidesContext value={{ back, front }}>
+      <GestureDetector gesture={swipe}>
+        <View collapsable={false} style={styles.window}>
+          <Back />
+          <Animated.View style={[styles.slider, slide]}>
+            <Front />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </SidesContext>
   );
 }
 

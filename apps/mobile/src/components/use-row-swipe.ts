@@ -1,7 +1,8 @@
-import { useEffectEvent, useLayoutEffect, useState } from "react";
+import { useState } from "react";
 import type { PanGesture } from "react-native-gesture-handler";
 import { clamp, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { useOnChange } from "./use-on-change";
 import { usePanInPage } from "./use-pan-in-page";
 
 const SLIDE = { duration: 160 };
@@ -50,12 +51,11 @@ export function useRowSwipe(id: string, width: number): RowSwipe {
   }
 
   // A list hands the row on to another item, which starts closed.
-  const reset = useEffectEvent(() => {
+  useOnChange(id, () => {
     if (!isAside) return;
     offset.set(0);
     close();
   });
-  useLayoutEffect(() => reset(), [id]);
 
   const swipe = usePanInPage({
     // A closed row leaves a swipe to the right alone, for the iPhone's way back.

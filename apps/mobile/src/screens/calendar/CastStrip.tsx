@@ -8,6 +8,7 @@ import {
   type ViewInstance,
 } from "react-native";
 import { reach } from "../../components/reach";
+import { useOnChange } from "../../components/use-on-change";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 import { CastChip } from "./CastChip";
@@ -52,7 +53,7 @@ export function CastStrip({ month, cast, spotlightId }: Props): ReactNode {
   }
 
   const followChange = useEffectEvent(follow);
-  useEffect(() => row.current?.scrollTo({ x: 0, animated: false }), [month]);
+  useOnChange(month, () => row.current?.scrollTo({ x: 0, animated: false }));
   useEffect(() => {
     if (spotlightId === null) return undefined;
     const frame = requestAnimationFrame(() => followChange());

@@ -8,6 +8,7 @@ import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useOnChange } from "../../../components/use-on-change";
 import { onDismissKey } from "../../../device/dismiss-key";
 import { closeDay } from "../../../state/calendar";
 import { useAppDispatch, useToday } from "../../../state/hooks";
@@ -45,7 +46,7 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
 
   const close = (): void => void dispatch(closeDay());
 
-  useEffect(() => cards.current?.scrollTo({ y: 0, animated: false }), [shownDay]);
+  useOnChange(shownDay ?? day, () => cards.current?.scrollTo({ y: 0, animated: false }));
   useEffect(() => (isOpen ? undefined : sheet.current?.close()), [isOpen]);
   useEffect(
     () => (isOpen && isInView ? onDismissKey(() => dispatch(closeDay())) : undefined),

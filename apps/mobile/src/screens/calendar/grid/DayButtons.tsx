@@ -6,7 +6,7 @@ import {
   type MetDays,
   type MonthKey,
 } from "@meetup/model";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { type PressableProps } from "react-native";
 import { Press } from "../../../components/Press";
 import { useText, type Catalogue } from "../../../text/catalogue";
@@ -45,7 +45,7 @@ function notesOn(
   };
 }
 
-function DayButton({
+const DayButton = memo(function DayButton({
   day,
   met,
   isToday,
@@ -66,7 +66,7 @@ function DayButton({
       style={({ pressed }) => (pressed ? [styles.day, styles.pressed] : styles.day)}
     />
   );
-}
+});
 
 interface Props extends Actions {
   month: MonthKey;
