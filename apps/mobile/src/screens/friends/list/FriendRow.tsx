@@ -1,4 +1,10 @@
-import { dateKeyOf, daysBetween, isArchived, type ListedFriend } from "@meetup/model";
+import {
+  dateKeyOf,
+  daysBetween,
+  isArchived,
+  type ListedFriend,
+  type WallTime,
+} from "@meetup/model";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { FriendSummary } from "../../../components/FriendSummary";
@@ -18,16 +24,16 @@ function useStanding(friend: ListedFriend): string[] {
   const today = useToday();
   const { shortDayNear, weekday } = useFormats();
   const { lastMetAt: last, nextPlanAt: next } = friend;
+  // The row is narrow, and a line that breaks does so before the date.
+  const date = (time: WallTime): string => shortDayNear(time, today).replaceAll(" ", "\u00a0");
   const lines = [
     last === null
       ? text.friends.notMetYet
-      : text.friends.lastMet(daysBetween(dateKeyOf(last), today), shortDayNear(last, today)),
+      : text.friends.lastMet(daysBetween(dateKeyOf(last), today), date(last)),
   ];
   if (next !== null) {
     const days = daysBetween(today, dateKeyOf(next));
-    lines.push(
-      text.friends.nextPlan(days, days < WEEK ? weekday(next) : shortDayNear(next, today)),
-    );
+    lines.push(text.friends.nextPlan(days, days < WEEK ? weekday(next) : date(next)));
   }
   if (isArchived(friend)) lines.push(text.friendPage.archived);
   return lines;
