@@ -96,7 +96,7 @@ test("a long list is searched and sorted, and each row says when you last met an
   await press("Friends", "tab");
   expect(buttonNames(/^(Yuki|Zoe),/)).toEqual([
     "Yuki, Last met yesterday",
-    "Zoe, Last met Apr 1, 2026, Next on Saturday",
+    "Zoe, Last met Apr\u00a01,\u00a02026, Next on Saturday",
   ]);
   await press("By name");
   expect(rows().slice(0, 3)).toEqual(["Yuki", "Zoe", "B"]);
