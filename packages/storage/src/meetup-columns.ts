@@ -7,9 +7,12 @@ export const IN_ORDER = "ORDER BY m.startAt, m.createdAt, m.id";
 
 export const PURPOSE_LABEL = "(SELECT label FROM purposes WHERE id = m.purposeId) AS purposeLabel";
 
+/** Of `friends f`. */
+export const FACE_JSON = `json_object(
+  'id', f.id, 'name', f.name, 'colorIndex', f.colorIndex, 'faceIndex', f.faceIndex)`;
+
 export const FRIENDS_JSON = `(
-  SELECT json_group_array(json_object(
-    'id', f.id, 'name', f.name, 'colorIndex', f.colorIndex, 'faceIndex', f.faceIndex))
+  SELECT json_group_array(${FACE_JSON})
   FROM meetupFriends link JOIN friends f ON f.id = link.friendId WHERE link.meetupId = m.id
 ) AS friends`;
 
