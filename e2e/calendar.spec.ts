@@ -238,6 +238,8 @@ test.describe("on the sample diary", () => {
     await expect(sheet(page).getByRole("heading")).toBeInViewport();
     await expect(control(page, "Add meetup here")).toBeInViewport();
 
+    const arrowTop = async () => (await control(page, "Next day").boundingBox()).y;
+    const before = await arrowTop();
     // While the sheet changes height, a finger over an arrow finds that arrow in every frame.
     const found = await control(page, "Next day").evaluateHandle((arrow) => {
       const { x, y, width, height } = arrow.getBoundingClientRect();
@@ -252,6 +254,7 @@ test.describe("on the sample diary", () => {
     await tap(page, "Next day");
     await expect(sheet(page).getByText("No meetups this day")).toBeInViewport();
     await expect(sheet(page).getByRole("heading")).toHaveText("Wednesday, January 20");
+    await expect.poll(arrowTop).toBeCloseTo(before, 0);
     await tap(page, "Previous day");
     await expect(cards(page).first()).toBeInViewport({ ratio: 1 });
     expect(await found.evaluate((names) => [...names])).toEqual(["Next day"]);
