@@ -126,6 +126,7 @@ export {
   type Side,
   type WholeMeetup,
 } from "./restore/differences.ts";
+export { differingFields, type ComparedField } from "./restore/differing-fields.ts";
 export { planRestore } from "./restore/plan.ts";
 export {
   overdueFriends,

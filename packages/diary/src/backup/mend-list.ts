@@ -1,10 +1,10 @@
 import { z } from "zod/mini";
 import type { Flaw } from "./flaws.ts";
-import type { Fields, Spares } from "./spares.ts";
+import type { Fields, Fallbacks } from "./fallbacks.ts";
 
 export interface Rules<Item> {
   schema: z.ZodMiniType<Item>;
-  spares?: Spares<NoInfer<Item>>;
+  fallbacks?: Fallbacks<NoInfer<Item>>;
   /** Fields that must agree, and are replaced together if they don't. */
   pair?: { fields: (keyof NoInfer<Item> & string)[]; agrees(item: NoInfer<Item>): boolean };
   keyOf(item: NoInfer<Item>): string;
@@ -16,24 +16,24 @@ export interface Rules<Item> {
 export const fieldsSchema = z.catch(z.record(z.string(), z.unknown()), {});
 
 function repaired<Item>(
-  { schema, spares, pair }: Rules<Item>,
+  { schema, fallbacks, pair }: Rules<Item>,
   value: unknown,
   now: string,
 ): Item | undefined {
   const fields = fieldsSchema.parse(value);
-  const spare: Fields = spares?.(fields, now) ?? {};
-  const withSpares = (base: Fields, names: readonly string[]): Fields => ({
+  const fallback: Fields = fallbacks?.(fields, now) ?? {};
+  const withFallbacks = (base: Fields, names: readonly string[]): Fields => ({
     ...base,
-    ...Object.fromEntries(names.map((name) => [name, spare[name]])),
+    ...Object.fromEntries(names.map((name) => [name, fallback[name]])),
   });
   const issues = schema.safeParse(fields).error?.issues ?? [];
-  const patched = withSpares(
+  const patched = withFallbacks(
     fields,
     issues.map(({ path }) => String(path[0])),
   );
   const { data } = schema.safeParse(patched);
   if (!data || !pair || pair.agrees(data)) return data;
-  return schema.safeParse(withSpares(patched, pair.fields)).data;
+  return schema.safeParse(withFallbacks(patched, pair.fields)).data;
 }
 
 /** The records that keep the rules, or can be made to. `note` hears of each that did not. */

@@ -22,14 +22,14 @@ import {
 import type { Flaw, RecordKind } from "./flaws.ts";
 import { fieldsSchema, mendList, type Rules } from "./mend-list.ts";
 import {
-  friendSpares,
-  linkSpares,
-  meetupSpares,
-  photoSpares,
-  profileSpares,
-  purposeSpares,
+  friendFallbacks,
+  linkFallbacks,
+  meetupFallbacks,
+  photoFallbacks,
+  profileFallbacks,
+  purposeFallbacks,
   type Fields,
-} from "./spares.ts";
+} from "./fallbacks.ts";
 
 /** Records as a damaged database, or an edited `diary.json`, may hold them. */
 export type RawContents = Record<keyof DiaryRecords, readonly unknown[]> & { profile: unknown };
@@ -69,11 +69,11 @@ export function mendContents(raw: RawContents, now: string): MendedContents {
   const [profile = { ...DEFAULT_PREFERENCES, id: PROFILE_ID, createdAt: now }] = mend(
     "profile",
     [raw.profile],
-    { schema: profileSchema, spares: profileSpares, keyOf: idOf },
+    { schema: profileSchema, fallbacks: profileFallbacks, keyOf: idOf },
   );
   const friends = mend("friends", raw.friends, {
     schema: friendSchema,
-    spares: friendSpares,
+    fallbacks: friendFallbacks,
     keyOf: idOf,
   });
   const friendIds = new Set(friends.map(idOf));
@@ -83,13 +83,13 @@ export function mendContents(raw: RawContents, now: string): MendedContents {
   });
   const purposes = mend("purposes", raw.purposes, {
     schema: purposeSchema,
-    spares: purposeSpares,
+    fallbacks: purposeFallbacks,
     keyOf: idOf,
   });
   const purposeIds = new Set([...BUILT_IN_PURPOSES, ...purposes].map(idOf));
   const meetups = mend("meetups", raw.meetups, {
     schema: meetupSchema,
-    spares: meetupSpares,
+    fallbacks: meetupFallbacks,
     pair: { fields: ["dateKey"], agrees: ({ dateKey, startAt }) => dateKey === dateKeyOf(startAt) },
     keyOf: idOf,
   });
@@ -101,13 +101,13 @@ export function mendContents(raw: RawContents, now: string): MendedContents {
   }
   const meetupFriends = mend("meetupFriends", raw.meetupFriends, {
     schema: meetupFriendSchema,
-    spares: linkSpares,
+    fallbacks: linkFallbacks,
     keyOf: ({ meetupId, friendId }) => meetupId + friendId,
     fits: ({ meetupId, friendId }) => meetupsById.has(meetupId) && friendIds.has(friendId),
   });
   const allPhotos = mend("photos", raw.photos, {
     schema: photoSchema,
-    spares: photoSpares,
+    fallbacks: photoFallbacks,
     pair: { fields: ["id", "fileUri"], agrees: isNamedById },
     keyOf: idOf,
     fits: ({ meetupId }) => meetupsById.has(meetupId),

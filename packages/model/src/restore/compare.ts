@@ -1,8 +1,9 @@
 import type { DiaryContents } from "../contents.ts";
 import type { Friend, FriendMerge } from "../records/friend.ts";
-import type { Profile } from "../records/profile.ts";
+import type { Preferences } from "../records/profile.ts";
 import type { Purpose } from "../records/purpose.ts";
-import { differ, type Difference, type Picks, type Side, type WholeMeetup } from "./differences.ts";
+import type { Difference, Picks, Side, WholeMeetup } from "./differences.ts";
+import { differ } from "./differing-fields.ts";
 import { matchFriends } from "./match-friends.ts";
 import { matchMeetups } from "./match-meetups.ts";
 import { matchPurposes } from "./match-purposes.ts";
@@ -23,34 +24,31 @@ export interface Comparison {
   differences: Difference[];
 }
 
-const characterOf = ({ name, colorIndex, faceIndex }: Profile) => ({ name, colorIndex, faceIndex });
-const remindersOf = ({ reminderEnabled, reminderDelayHours }: Profile) => ({
-  reminderEnabled,
-  reminderDelayHours,
-});
-const memoriesOf = ({ showsMemories }: Profile) => ({ showsMemories });
+/** The groups in which the review offers preferences. */
+function groupsOf(preferences: Preferences) {
+  const { name, colorIndex, faceIndex, ...settings } = preferences;
+  const { reminderEnabled, reminderDelayHours, showsMemories, ...ungrouped } = settings;
+  ungrouped satisfies Record<string, never>;
+  return {
+    character: { name, colorIndex, faceIndex },
+    reminders: { reminderEnabled, reminderDelayHours },
+    memories: { showsMemories },
+  };
+}
 
-function comparePreferences(diary: DiaryHere, theirs: Profile): Difference[] {
-  const ours = diary.profile;
-  function versions<Part extends object>(partOf: (profile: Profile) => Part, isSet: boolean) {
+function comparePreferences(diary: DiaryHere, backup: Preferences): Difference[] {
+  const [ours, theirs] = [groupsOf(diary.profile), groupsOf(backup)];
+  function compare<Kind extends keyof typeof ours>(kind: Kind, isSet: boolean) {
     const byDefault: Side = isSet ? "diary" : "backup";
-    return { diary: partOf(ours), backup: partOf(theirs), byDefault };
+    const versions = { diary: ours[kind], backup: theirs[kind] };
+    return differ(ours[kind], theirs[kind]) ? [{ kind, key: kind, ...versions, byDefault }] : [];
   }
-  const differences: Difference[] = [];
-  if (differ(ours, theirs, ["name", "colorIndex", "faceIndex"])) {
-    const character = versions(characterOf, diary.hasSetCharacter);
-    differences.push({ kind: "character", key: "character", ...character });
-  }
-  if (differ(ours, theirs, ["reminderEnabled", "reminderDelayHours"])) {
-    const reminders = versions(remindersOf, diary.hasSetReminders);
-    differences.push({ kind: "reminders", key: "reminders", ...reminders });
-  }
-  if (ours.showsMemories !== theirs.showsMemories) {
+  return [
+    ...compare("character", diary.hasSetCharacter),
+    ...compare("reminders", diary.hasSetReminders),
     // In an empty diary that still has the default, it has had nothing to show.
-    const memories = versions(memoriesOf, !ours.showsMemories || diary.meetups.length > 0);
-    differences.push({ kind: "memories", key: "memories", ...memories });
-  }
-  return differences;
+    ...compare("memories", !diary.profile.showsMemories || diary.meetups.length > 0),
+  ];
 }
 
 /** Of the picks, only those for namesakes bear on the result. */

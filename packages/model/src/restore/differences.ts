@@ -42,10 +42,6 @@ export function photosOnlyIn(version: WholeMeetup, other: WholeMeetup): Photo[] 
   return version.photos.filter(({ id }) => !other.photos.some((photo) => photo.id === id));
 }
 
-export function differ<Item>(a: Item, b: Item, fields: readonly (keyof Item)[]): boolean {
-  return fields.some((field) => a[field] !== b[field]);
-}
-
 export function byId<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }

@@ -2,16 +2,15 @@ import { groupBy } from "../group-by.ts";
 import type { DiaryRecords } from "../records/diary-records.ts";
 import type { Friend, FriendMerge } from "../records/friend.ts";
 import { foldText } from "../search/fold.ts";
-import { byId, differ, type Match, type Picks } from "./differences.ts";
+import { byId, type Match, type Picks } from "./differences.ts";
+import { differ } from "./differing-fields.ts";
 
 type Friends = Pick<DiaryRecords, "friends" | "friendMerges">;
-
-const FIELDS = ["name", "colorIndex", "faceIndex", "note"] as const;
 
 const nameOf = ({ name }: Friend): string => foldText(name);
 
 /** Follows merges until it reaches somebody who is in `friends`. */
-function heirOf(
+function mergedInto(
   id: string,
   merges: ReadonlyMap<string, string>,
   friends: ReadonlyMap<string, Friend>,
@@ -60,7 +59,7 @@ export function matchFriends(
     diary.friends,
     new Set([
       ...backup.friends.map(({ id }) => id),
-      ...mergedAway.map(({ id }) => heirOf(id, merges, ours)?.id),
+      ...mergedAway.map(({ id }) => mergedInto(id, merges, ours)?.id),
     ]),
   );
 
@@ -83,7 +82,7 @@ export function matchFriends(
     if (!ours.has(theirs.id)) match.returning.add((same ?? theirs).id);
     if (!same) {
       match.added.push(theirs);
-    } else if (differ(same, theirs, FIELDS) || !same.archivedAt !== !theirs.archivedAt) {
+    } else if (differ(same, theirs)) {
       match.differences.push({
         kind: "friend",
         key: `friend ${same.id} ${same.updatedAt}`,
@@ -96,8 +95,8 @@ export function matchFriends(
 
   const everyone = new Map([...ours, ...match.resolved]);
   for (const { id } of mergedAway) {
-    const heir = heirOf(id, merges, everyone);
-    if (heir) match.resolved.set(id, heir);
+    const target = mergedInto(id, merges, everyone);
+    if (target) match.resolved.set(id, target);
   }
   const newMerges = backup.friendMerges.filter(
     ({ friendId }) => !wasMerged.has(friendId) && !everyone.has(friendId),

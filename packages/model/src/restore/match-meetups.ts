@@ -3,7 +3,8 @@ import { groupBy } from "../group-by.ts";
 import type { DiaryRecords } from "../records/diary-records.ts";
 import type { Friend } from "../records/friend.ts";
 import type { Purpose } from "../records/purpose.ts";
-import { byId, differ, type Difference, type Match, type WholeMeetup } from "./differences.ts";
+import { byId, type Difference, type Match, type WholeMeetup } from "./differences.ts";
+import { differ } from "./differing-fields.ts";
 
 export interface MeetupMatch {
   added: WholeMeetup[];
@@ -12,8 +13,6 @@ export interface MeetupMatch {
   /** Newest first. */
   differences: Difference[];
 }
-
-const WRITTEN = ["startAt", "place", "memo"] as const;
 
 function wholeMeetups(
   records: DiaryRecords,
@@ -54,20 +53,20 @@ export function matchMeetups(
     ({ id, meetupId }) => (owners.get(id) ?? meetupId) === meetupId,
   );
 
-  function compare(ours: WholeMeetup, theirs: WholeMeetup): "same" | "bereft" | "different" {
+  function compare(ours: WholeMeetup, theirs: WholeMeetup): "same" | "lacksDeleted" | "different" {
     const lost = theirs.friends.filter((friend) => !ours.friends.includes(friend));
     const hasOthers = ours.friends.length + lost.length > theirs.friends.length;
-    if (hasOthers || differ(ours.meetup, theirs.meetup, WRITTEN) || !samePhotos(ours, theirs)) {
+    if (hasOthers || differ(ours.meetup, theirs.meetup) || !samePhotos(ours, theirs)) {
       return "different";
     }
     const hasPurpose = ours.purpose === theirs.purpose;
     if (hasPurpose && lost.length === 0) return "same";
-    const isBereft =
+    const lacksOnlyDeleted =
       ours.meetup.updatedAt === theirs.meetup.updatedAt &&
       lost.every(({ id }) => friends.returning.has(id)) &&
       (hasPurpose ||
         (ours.purpose.id === OTHER_PURPOSE_ID && purposes.returning.has(theirs.purpose.id)));
-    return isBereft ? "bereft" : "different";
+    return lacksOnlyDeleted ? "lacksDeleted" : "different";
   }
 
   const match: MeetupMatch = { added: [], rejoined: [], differences: [] };
@@ -75,7 +74,7 @@ export function matchMeetups(
     const ours = ourById.get(theirs.meetup.id);
     const likeness = ours && compare(ours, theirs);
     if (!ours) match.added.push(theirs);
-    else if (likeness === "bereft") match.rejoined.push(theirs);
+    else if (likeness === "lacksDeleted") match.rejoined.push(theirs);
     else if (likeness === "different") {
       const key = `meetup ${ours.meetup.id} ${ours.meetup.updatedAt}`;
       match.differences.push({

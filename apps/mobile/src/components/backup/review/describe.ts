@@ -1,9 +1,12 @@
 import {
   byName,
+  differingFields,
   photosOnlyIn,
+  type ComparedField,
   type Difference,
   type Friend,
   type Look,
+  type Meetup,
   type PhotoFile,
   type Side,
   type WholeMeetup,
@@ -31,6 +34,16 @@ export interface Wording {
 const only = (details: readonly (Detail | false)[]): Detail[] =>
   details.filter((detail) => detail !== false);
 
+/** In the order of `details`, so that both versions list them alike. */
+function detailsThatDiffer<Item extends object>(
+  details: Record<string, Detail | false>,
+  own: Item,
+  other: Item,
+): (Detail | false)[] {
+  const differing = new Set<PropertyKey>(differingFields(own, other));
+  return Object.entries(details).map(([field, detail]) => differing.has(field) && detail);
+}
+
 const idsOf = (records: readonly { id: string }[]): string => records.map(({ id }) => id).join();
 
 function written(label: string, value: string, blank: string): Detail {
@@ -43,13 +56,17 @@ function character({ friends, review }: Catalogue, name: string, look: Look, oth
   return { value: isAlike ? name : review.look(name, color, face), faces: [look] };
 }
 
-function friendDetails(text: Catalogue, own: Friend, other: Friend): Detail[] {
+function friendDetails({ text }: Wording, own: Friend, other: Friend): Detail[] {
   const { labels, noNote, archived, notArchived } = text.review;
-  return only([
-    character(text, own.name, own, other),
-    own.note !== other.note && written(labels.note, own.note, noNote),
-    !own.archivedAt !== !other.archivedAt && { value: own.archivedAt ? archived : notArchived },
-  ]);
+  const details: Record<ComparedField<Friend>, Detail | false> = {
+    // The character shows these three, whether or not they differ.
+    name: false,
+    colorIndex: false,
+    faceIndex: false,
+    note: written(labels.note, own.note, noNote),
+    archivedAt: { value: own.archivedAt ? archived : notArchived },
+  };
+  return only([character(text, own.name, own, other), ...detailsThatDiffer(details, own, other)]);
 }
 
 function photoDetails(
@@ -73,22 +90,19 @@ function meetupDetails({ text, formats }: Wording, own: WholeMeetup, other: Whol
   const { labels, when, noMemo } = text.review;
   const { startAt, place, purposeId, memo } = own.meetup;
   const friends = [...own.friends].sort(byName);
+  const details: Record<ComparedField<Meetup>, Detail> = {
+    startAt: { label: labels.when, value: when(formats.fieldDate(startAt), formats.time(startAt)) },
+    place: written(labels.place, place, text.meetups.noPlace),
+    purposeId: { label: labels.purpose, value: purposeName(text, purposeId, own.purpose.label) },
+    memo: written(labels.memo, memo, noMemo),
+  };
   return only([
-    startAt !== other.meetup.startAt && {
-      label: labels.when,
-      value: when(formats.fieldDate(startAt), formats.time(startAt)),
-    },
-    place !== other.meetup.place && written(labels.place, place, text.meetups.noPlace),
-    purposeId !== other.meetup.purposeId && {
-      label: labels.purpose,
-      value: purposeName(text, purposeId, own.purpose.label),
-    },
     idsOf(friends) !== idsOf([...other.friends].sort(byName)) && {
       label: labels.friends,
       value: text.meetups.friends(friends),
       faces: friends,
     },
-    memo !== other.meetup.memo && written(labels.memo, memo, noMemo),
+    ...detailsThatDiffer(details, own.meetup, other.meetup),
   ]);
 }
 
@@ -112,7 +126,7 @@ export function detailsOf(wording: Wording, difference: Difference, side: Side):
       return [{ value: text.review.namesake[side], faces }];
     }
     case "friend":
-      return friendDetails(text, difference[side], difference[other]);
+      return friendDetails(wording, difference[side], difference[other]);
     case "purpose":
       return [{ value: difference[side].label, isWritten: true }];
     case "meetup":

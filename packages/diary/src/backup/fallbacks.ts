@@ -1,4 +1,4 @@
-// What stands in for a field that breaks its rules. A record with no spare for one is left out.
+// What stands in for a field that breaks its rules. A record with no fallback for one is left out.
 
 import {
   dateKeyOf,
@@ -24,7 +24,7 @@ import type { z } from "zod/mini";
 import { crc32 } from "./crc32.ts";
 
 export type Fields = Record<string, unknown>;
-export type Spares<Item> = (fields: Fields, now: string) => Record<keyof Item, unknown>;
+export type Fallbacks<Item> = (fields: Fields, now: string) => Record<keyof Item, unknown>;
 
 const NAMELESS = "?";
 
@@ -36,22 +36,22 @@ function kept(value: unknown, rule: z.ZodMiniType<string>, limit: number): strin
 }
 
 /** The same for the same bad id, so that links still lead to it and a second restore adds nothing. */
-function spareId(id: unknown): string | undefined {
+function fallbackId(id: unknown): string | undefined {
   if (typeof id !== "string") return undefined;
   const digits = crc32(new TextEncoder().encode(id)).toString(16).padStart(8, "0");
   return `${digits}-0000-4000-8000-ffffffffffff`;
 }
 
-export const profileSpares: Spares<Profile> = ({ name }, now) => ({
+export const profileFallbacks: Fallbacks<Profile> = ({ name }, now) => ({
   ...DEFAULT_PREFERENCES,
   id: PROFILE_ID,
   name: kept(name, friendSchema.shape.name, TEXT_LIMITS.name) || DEFAULT_PREFERENCES.name,
   createdAt: now,
 });
 
-export const friendSpares: Spares<Friend> = ({ id, name, note }, now) => ({
+export const friendFallbacks: Fallbacks<Friend> = ({ id, name, note }, now) => ({
   ...NEW_FRIEND,
-  id: spareId(id),
+  id: fallbackId(id),
   name: kept(name, friendSchema.shape.name, TEXT_LIMITS.name) || NAMELESS,
   colorIndex: 0,
   faceIndex: 0,
@@ -60,21 +60,21 @@ export const friendSpares: Spares<Friend> = ({ id, name, note }, now) => ({
   updatedAt: now,
 });
 
-export const purposeSpares: Spares<Purpose> = ({ id, label }) => ({
-  id: spareId(id),
+export const purposeFallbacks: Fallbacks<Purpose> = ({ id, label }) => ({
+  id: fallbackId(id),
   label: kept(label, purposeSchema.shape.label, TEXT_LIMITS.label) || NAMELESS,
   builtIn: false,
   sortOrder: 0,
 });
 
-export const meetupSpares: Spares<Meetup> = (fields, now) => {
+export const meetupFallbacks: Fallbacks<Meetup> = (fields, now) => {
   const { shape } = meetupSchema;
   // Its own day if that can be read, or else the day on which it was logged.
   const startAt = [fields.startAt, fields.dateKey, fields.createdAt, now]
     .flatMap((time) => (typeof time === "string" ? [time, `${dateKeyOf(time)}T18:00`] : []))
     .find((time) => passes(shape.startAt, time));
   return {
-    id: spareId(fields.id),
+    id: fallbackId(fields.id),
     startAt,
     dateKey: startAt && dateKeyOf(startAt),
     place: kept(fields.place, shape.place, TEXT_LIMITS.place),
@@ -85,20 +85,20 @@ export const meetupSpares: Spares<Meetup> = (fields, now) => {
   };
 };
 
-export const linkSpares: Spares<MeetupFriend> = ({ meetupId, friendId }) => ({
-  meetupId: spareId(meetupId),
-  friendId: spareId(friendId),
+export const linkFallbacks: Fallbacks<MeetupFriend> = ({ meetupId, friendId }) => ({
+  meetupId: fallbackId(meetupId),
+  friendId: fallbackId(friendId),
 });
 
 /** Nothing refers to a photo's id, so where the two disagree, the name of its file decides. */
-export const photoSpares: Spares<Photo> = (fields) => {
+export const photoFallbacks: Fallbacks<Photo> = (fields) => {
   const [, named, format] =
     /([\da-f-]{36})\.(jpg|png)$/.exec(typeof fields.fileUri === "string" ? fields.fileUri : "") ??
     [];
   const id = [named, fields.id].find((candidate) => passes(meetupSchema.shape.id, candidate));
   return {
     id,
-    meetupId: spareId(fields.meetupId),
+    meetupId: fallbackId(fields.meetupId),
     fileUri: photoFileUri(String(id), format === "png" ? "png" : "jpg"),
     width: PHOTO_LONG_EDGE,
     height: PHOTO_LONG_EDGE,
