@@ -9,8 +9,21 @@ allowBuilds:
 
 patchedDependencies:
   # zip.js can import a custom codec by its address, and Hermes can't compile that expression.
+  # The patch can go when `npm test -- bundles` passes without it.
   "@zip.js/zip.js@2.28.0": patches/@zip.js__zip.js@2.28.0.patch
-  # In a browser: a damaged header never empties a database, a first launch can be cut short, full
-  # storage is an ordinary error, and so is a worker that fails to download. Everywhere: a statement
-  # is asked for its columns once, so none may `SELECT *` from a table that a migration alters.
+
+  # This patch changes only the browser's half of expo-sqlite. It has four concerns, and each can go
+  # when the library passes that concern's tests without it.
+  #
+  # In AccessHandlePoolVFS.js, tested by scripts/web-file-system.test.ts:
+  # - The library empties a file whose header is damaged, which would erase the diary.
+  #   The patch keeps the data, and gives it a new header.
+  # - The library makes its pool of files only when there are none, so a first launch that is cut
+  #   short leaves too few for good. The patch fills the pool at every launch.
+  # - When storage is full the library throws through SQLite, which then refuses every statement.
+  #   The patch returns SQLite's own "disk is full" error.
+  #
+  # In SQLiteModule.ts and WorkerChannel.ts, tested by e2e/static-site.spec.ts:
+  # - The library waits for ever for a worker that failed to download.
+  #   The patch fails the call, so that the app can offer to try again.
   expo-sqlite@58.0.20: patches/expo-sqlite@58.0.20.patch
