@@ -56,7 +56,8 @@ export function matchMeetups(
   function compare(ours: WholeMeetup, theirs: WholeMeetup): "same" | "lacksDeleted" | "different" {
     const lost = theirs.friends.filter((friend) => !ours.friends.includes(friend));
     const hasOthers = ours.friends.length + lost.length > theirs.friends.length;
-    if (hasOthers || differ(ours.meetup, theirs.meetup) || !samePhotos(ours, theirs)) {
+    const withTheirPurpose = { ...ours.meetup, purposeId: theirs.purpose.id };
+    if (hasOthers || differ(withTheirPurpose, theirs.meetup) || !samePhotos(ours, theirs)) {
       return "different";
     }
     const hasPurpose = ours.purpose === theirs.purpose;
