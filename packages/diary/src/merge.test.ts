@@ -17,12 +17,12 @@ async function twoMinas() {
   const joon = await phone.addFriend("Joon");
   await phone.addMeetup("2027-01-02T10:00", [mina]);
   const own = await phone.addMeetup("2027-01-03T10:00", [double, joon]);
-  await phone.addMeetup("2027-01-04T10:00", [mina, double]);
+  const shared = await phone.addMeetup("2027-01-04T10:00", [mina, double]);
   await phone.addMeetup("2027-02-01T10:00", [double]);
   phone.clock.advanceMinutes(1);
   const merge = (friend, heir, note = joinNotes(heir.note ?? "", friend.note)) =>
     phone.diary.friends.merge({ friendId: friend.id, intoId: heir.id, note });
-  return { ...phone, mina, double, joon, own, merge };
+  return { ...phone, mina, double, joon, own, shared, merge };
 }
 
 test("a merge gives what its preview said, with a shared meetup once and both notes", async () => {
@@ -64,6 +64,14 @@ test("Undo keeps what was edited since the merge", async () => {
   await offer.undo();
   expect(await counts(diary)).toEqual(["Joon 1", "Mina 2", "Mina K 1"]);
   expect((await diary.friends.get(mina.id)).note).toBe("Newer");
+});
+
+test("Undo leaves a shared meetup alone once the merged friend has been taken off it", async () => {
+  const { diary, mina, double, joon, shared, merge } = await twoMinas();
+  const offer = await merge(double, mina);
+  await diary.meetups.save({ ...shared, friendIds: [joon.id] });
+  await offer.undo();
+  expect((await diary.meetups.get(shared.id)).friends).toMatchObject([{ name: "Joon" }]);
 });
 
 test("a merge that can't be whole changes nothing", async () => {

@@ -50,7 +50,13 @@ export async function mergeFriend(
     await friendTable.put(later, [friend]);
     const movedIds = JSON.stringify(moved.map(({ meetupId }) => meetupId));
     await later.run(MOVE_LINKS_BACK, [friendId, intoId, movedIds]);
-    await linkTable.put(later, shared);
+    // Whoever took the merged friend off a meetup meant both of them.
+    const links = await linkTable.select(later, "WHERE friendId = ?", [intoId]);
+    const stillLinked = new Set(links.map(({ meetupId }) => meetupId));
+    await linkTable.put(
+      later,
+      shared.filter(({ meetupId }) => stillLinked.has(meetupId)),
+    );
     await friendMergeTable.put(later, earlier);
     await later.run("DELETE FROM friendMerges WHERE friendId = ?", [friendId]);
     // A note that has been edited since stays as it is now.
