@@ -67,7 +67,7 @@ export async function openDiary(device: Device): Promise<Diary> {
     device.connect().catch((error: unknown) => {
       throw asOpenError(error);
     }),
-    device.shelf.read(UNFINISHED_REPAIR).catch(device.noting("launch")),
+    device.setAsideFiles.read(UNFINISHED_REPAIR).catch(device.noting("launch")),
   ]);
   const repository = await openRepository(connection, timestamp(), undefined, device.builtInNames);
   const photoRemover = createPhotoRemover(repository, device);

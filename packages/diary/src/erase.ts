@@ -19,9 +19,9 @@ async function eraseRows({ repository, timestamp, noting }: Context): Promise<bo
 }
 
 async function eraseFiles(context: Context): Promise<void> {
-  const { shelf, photoFiles, photoRemover, noting } = context;
+  const { setAsideFiles, photoFiles, photoRemover, noting } = context;
   await disownEarlierPhotos(context).catch(noting("erase"));
-  await shelf.clear().catch(noting("erase"));
+  await setAsideFiles.clear().catch(noting("erase"));
   const files = (await photoFiles.list().catch(noting("erase"))) ?? [];
   await photoRemover.remove(files.map((file) => file.fileUri));
 }
@@ -54,9 +54,9 @@ export async function eraseDiary(
 
 /** For a diary that won't open. The next `openDiary` is a first launch. */
 export async function eraseClosedDiary(device: Device): Promise<void> {
-  const { databaseFiles, shelf, photoFiles, reminders, noting } = device;
+  const { databaseFiles, setAsideFiles, photoFiles, reminders, noting } = device;
   await databaseFiles.remove();
-  await shelf.clear();
+  await setAsideFiles.clear();
   for (const { fileUri } of await photoFiles.list()) await photoFiles.remove(fileUri);
   await reminders.cancelAll().catch(noting("erase"));
 }

@@ -31,6 +31,9 @@ export interface DatabaseFiles {
 /** Where damaged databases are set aside, by path. */
 export interface Shelf extends Omit<PhotoFiles, "list"> {
   list(): Promise<string[]>;
+  /** These two read and write in parts, as a database may not fit in memory. */
+  open(path: string): Promise<BackupSource | null>;
+  create(path: string): Promise<BackupSink>;
   clear(): Promise<void>;
 }
 
@@ -75,7 +78,7 @@ export interface Reminders {
 export interface Device {
   connect(): Promise<SqlConnection>;
   databaseFiles: DatabaseFiles;
-  shelf: Shelf;
+  setAsideFiles: Shelf;
   photoFiles: PhotoFiles;
   reminders: Reminders;
   reminderText(place: string): string;

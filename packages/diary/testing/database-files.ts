@@ -1,5 +1,14 @@
 import { existsSync, readFileSync, rmSync } from "node:fs";
-import type { DatabaseFiles, Shelf } from "../src/index.ts";
+import type { BackupSource, DatabaseFiles, Shelf } from "../src/index.ts";
+
+function sourceOf(bytes?: Uint8Array | null): BackupSource | null {
+  if (!bytes) return null;
+  return {
+    size: bytes.length,
+    read: async (offset, length) => bytes.slice(offset, offset + length),
+    close: async () => undefined,
+  };
+}
 
 export function databaseFilesAt(path: string): DatabaseFiles {
   const read = (file: string): Uint8Array<ArrayBuffer> | null =>
@@ -12,12 +21,21 @@ export function databaseFilesAt(path: string): DatabaseFiles {
   };
 }
 
-export function createMemoryShelf(): Shelf {
+export function createMemorySetAsideFiles(): Shelf {
   const files = new Map<string, Uint8Array<ArrayBuffer>>();
   return {
     list: async () => [...files.keys()],
     read: async (path) => files.get(path) ?? null,
     write: async (path, bytes) => void files.set(path, bytes),
+    open: async (path) => sourceOf(files.get(path)),
+    create: async (path) => {
+      const parts: Uint8Array[] = [];
+      return {
+        write: async (bytes) => void parts.push(bytes),
+        finish: async () => void files.set(path, new Uint8Array(Buffer.concat(parts))),
+        discard: async () => undefined,
+      };
+    },
     remove: async (path) => void files.delete(path),
     clear: async () => files.clear(),
   };

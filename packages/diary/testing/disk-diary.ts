@@ -13,7 +13,7 @@ import { join } from "node:path";
 import { PHOTO_FOLDER } from "@meetup/model";
 import { connectToSqlite } from "@meetup/storage/testing";
 import type { Device, PhotoFiles } from "../src/index.ts";
-import { createMemoryShelf, databaseFilesAt } from "./database-files.ts";
+import { createMemorySetAsideFiles, databaseFilesAt } from "./database-files.ts";
 import { createMemoryReminders } from "./memory-reminders.ts";
 import { PLAIN_BOOK } from "./plain-book.ts";
 
@@ -43,7 +43,7 @@ export function diskDevice(folder: string): Device {
   return {
     connect: async () => connectToSqlite(databaseIn(folder)),
     databaseFiles: databaseFilesAt(databaseIn(folder)),
-    shelf: createMemoryShelf(),
+    setAsideFiles: createMemorySetAsideFiles(),
     photoFiles: diskPhotoFiles(folder),
     reminders: createMemoryReminders(clock),
     reminderText: (place) => `Memo for ${place}`,

@@ -7,7 +7,7 @@ import {
 } from "@meetup/model";
 import { connectToSqlite, type TestConnection } from "@meetup/storage/testing";
 import { openDiary, type Device, type Diary } from "../src/index.ts";
-import { createMemoryShelf, databaseFilesAt } from "./database-files.ts";
+import { createMemorySetAsideFiles, databaseFilesAt } from "./database-files.ts";
 import { createMemoryPhotoFiles, type MemoryPhotoFiles } from "./memory-photo-files.ts";
 import { createMemoryReminders, type MemoryReminders } from "./memory-reminders.ts";
 import { PLAIN_BOOK } from "./plain-book.ts";
@@ -46,7 +46,7 @@ export async function openTestDiary({
   const device: Device = {
     connect: async () => connection,
     databaseFiles: databaseFilesAt(path),
-    shelf: createMemoryShelf(),
+    setAsideFiles: createMemorySetAsideFiles(),
     photoFiles,
     reminders,
     reminderText: (place) => `Memo for ${place}`,

@@ -5,6 +5,7 @@ import type { Sql } from "./sql.ts";
 export type Milestone =
   | "created"
   | "earlierDiaryDeleted"
+  | "repaired"
   | "lastBackup"
   | "characterSet"
   | "remindersSet"

@@ -6,7 +6,7 @@ import { connectToDatabase } from "./database";
 import { noting } from "./failures/failure-log";
 import { createPhotoFiles } from "./photos/photo-files";
 import { createDatabaseFiles } from "./recovery/database-files";
-import { createShelf } from "./recovery/shelf";
+import { createSetAsideFiles } from "./recovery/set-aside-files";
 import { createReminders } from "./reminders/reminders";
 import type { StoragePlace } from "./storage-place";
 import { readTimeZone } from "./time-zone";
@@ -16,7 +16,7 @@ export function createDevice({ name, photoRoot }: StoragePlace, text: () => Cata
   return {
     connect: () => connectToDatabase(name),
     databaseFiles: createDatabaseFiles(name),
-    shelf: createShelf(photoRoot),
+    setAsideFiles: createSetAsideFiles(photoRoot),
     photoFiles: createPhotoFiles(photoRoot),
     reminders: createReminders(name, () => text().reminders.channel),
     reminderText: (place) => text().reminders.body(place),

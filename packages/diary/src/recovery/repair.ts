@@ -14,7 +14,7 @@ export interface RepairReport {
   losses: Losses;
 }
 
-/** On the shelf from when a diary is set aside until it is repaired. It holds the folder's number. */
+/** A file that exists from when a diary is set aside until it is repaired. It holds the folder's number. */
 export const UNFINISHED_REPAIR = "unfinished";
 
 const mainIn = (folder: number): string => `${folder}/diary.db`;
@@ -49,18 +49,20 @@ export async function readOrSalvage(
 }
 
 /**
- * Moves a closed database to the shelf, and the next `openDiary` repairs it. Photos stay in place.
+ * Moves a closed database aside, and the next `openDiary` repairs it. Photos stay in place.
  * The app may be killed at any step: the database goes only once its copy is known to be whole.
  */
-export async function setDiaryAside({ databaseFiles, shelf }: Device): Promise<void> {
+export async function setDiaryAside({ databaseFiles, setAsideFiles }: Device): Promise<void> {
   const { main, log } = await databaseFiles.read();
-  const taken = await shelf.list();
+  const taken = await setAsideFiles.list();
   let folder = 1;
   while (taken.includes(mainIn(folder))) folder += 1;
   // The log of an attempt that failed would take this database back to that day.
-  await (log?.length ? shelf.write(logIn(folder), log) : shelf.remove(logIn(folder)));
-  await shelf.write(mainIn(folder), main);
-  await shelf.write(UNFINISHED_REPAIR, Uint8Array.of(folder));
+  await (log?.length
+    ? setAsideFiles.write(logIn(folder), log)
+    : setAsideFiles.remove(logIn(folder)));
+  await setAsideFiles.write(mainIn(folder), main);
+  await setAsideFiles.write(UNFINISHED_REPAIR, Uint8Array.of(folder));
   await databaseFiles.remove();
 }
 
@@ -70,12 +72,12 @@ export async function finishRepair(
   unfinished: Uint8Array,
 ): Promise<RepairReport> {
   const [folder = 1] = unfinished;
-  const { repository, shelf, timestamp } = context;
-  const main = (await shelf.read(mainIn(folder))) ?? new Uint8Array();
-  const found = await salvageFrom(context, { main, log: await shelf.read(logIn(folder)) });
+  const { repository, setAsideFiles, timestamp } = context;
+  const main = (await setAsideFiles.read(mainIn(folder))) ?? new Uint8Array();
+  const found = await salvageFrom(context, { main, log: await setAsideFiles.read(logIn(folder)) });
   const { contents, flaws } = mendContents(found.contents, timestamp());
   await repository.refill(contents, found.deviceRows);
-  await shelf.remove(UNFINISHED_REPAIR);
+  await setAsideFiles.remove(UNFINISHED_REPAIR);
   const { friends, meetups, photos } = contents;
   return {
     friends: friends.length,

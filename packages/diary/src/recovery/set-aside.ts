@@ -23,9 +23,9 @@ async function photosLeftBehind(context: Context): Promise<string[]> {
 }
 
 async function writeFiles(context: Context, sink: BackupSink, task: Task): Promise<void> {
-  const { shelf, photoFiles, clock } = context;
+  const { setAsideFiles, photoFiles, clock } = context;
   const files = [
-    ...(await shelf.list()).map((path) => ({ path, store: shelf })),
+    ...(await setAsideFiles.list()).map((path) => ({ path, store: setAsideFiles })),
     ...(await photosLeftBehind(context)).map((path) => ({ path, store: photoFiles })),
   ];
   const archive = createArchiveWriter(sink, new Date(clock()));
@@ -39,14 +39,14 @@ async function writeFiles(context: Context, sink: BackupSink, task: Task): Promi
 }
 
 export function createSetAside(context: Context): SetAside {
-  const { shelf, photoRemover } = context;
+  const { setAsideFiles, photoRemover } = context;
   return {
-    exists: async () => (await shelf.list()).length > 0,
+    exists: async () => (await setAsideFiles.list()).length > 0,
     exportTo: (sink, task = {}) =>
       photoRemover.holding(() => finishOrDiscard(sink, () => writeFiles(context, sink, task))),
     delete: async () => {
       await photoRemover.removeUnowned(await photosLeftBehind(context));
-      await shelf.clear();
+      await setAsideFiles.clear();
       await disownEarlierPhotos(context).catch(context.noting("sweep"));
     },
   };

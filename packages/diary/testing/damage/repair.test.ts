@@ -157,7 +157,7 @@ test("the log of a repair that failed does not undo what was saved since", async
   const phone = phoneWith(LATEST);
   const diary = await openDiary(phone.device);
   await diary.friends.save({ ...MINA, name: "Earlier" });
-  await phone.device.shelf.write("1/diary.db-wal", readFileSync(`${phone.path}-wal`));
+  await phone.device.setAsideFiles.write("1/diary.db-wal", readFileSync(`${phone.path}-wal`));
   await diary.friends.save({ ...MINA, name: "Later" });
   await diary.close();
   expect((await repairAndRead(phone)).friends[0].name).toBe("Later");
@@ -199,10 +199,10 @@ test("meetups that are lost with their indexes are counted from their links", as
 });
 
 test.each([
-  ["copying it", "shelf", "write"],
+  ["copying it", "setAsideFiles", "write"],
   ["removing it", "databaseFiles", "remove"],
   ["reading the copy", "photoFiles", "list"],
-  ["marking the repair done", "shelf", "remove"],
+  ["marking the repair done", "setAsideFiles", "remove"],
 ])("a repair that stops while %s loses nothing", async (_, port, method) => {
   const phone = phoneWith(LATEST);
   const sound = await phone.contents();
@@ -253,14 +253,14 @@ describe("Delete all data", () => {
       profile: { name: "Me" },
     });
     expect(await phone.device.photoFiles.list()).toEqual([]);
-    expect(await phone.device.shelf.list()).toEqual([]);
+    expect(await phone.device.setAsideFiles.list()).toEqual([]);
     expect(readFileSync(phone.path).includes("Mina")).toBe(false);
   }
 
   test("works whichever page is zeroed, and removes a diary set aside", async () => {
     for (let page = 1; page <= statSync(join(LATEST, "diary.db")).size / PAGE; page++) {
       const phone = phoneWith(LATEST);
-      await phone.device.shelf.write("1/diary.db", Uint8Array.of(1));
+      await phone.device.setAsideFiles.write("1/diary.db", Uint8Array.of(1));
       phone.zeroPage(page);
       const diary = await openDiary(phone.device).catch(() => null);
       if (diary) {

@@ -1,4 +1,5 @@
 import type { BackupSink, BackupSource } from "@meetup/diary";
+import { blobSink, blobSource } from "../blobs.web";
 import { chooseFiles } from "../choose-files.web";
 
 export const REFUSES_DOWNLOADS = false;
@@ -8,32 +9,18 @@ const DOWNLOAD_LIFETIME_MS = 10 * 60_000;
 
 /** A download, which starts only when the backup is complete. */
 export async function createBackupFile(name: string): Promise<BackupSink | null> {
-  // A browser keeps blobs outside the page's memory, and on disk when they are many.
-  let parts: Blob[] = [];
-  return {
-    write: async (bytes) => void parts.push(new Blob([bytes.slice()])),
-    finish: async () => {
-      const link = document.createElement("a");
-      link.download = name;
-      link.href = URL.createObjectURL(new Blob(parts, { type: "application/zip" }));
-      link.click();
-      setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFETIME_MS);
-    },
-    discard: async () => {
-      parts = [];
-    },
-  };
+  return blobSink(async (parts) => {
+    const link = document.createElement("a");
+    link.download = name;
+    link.href = URL.createObjectURL(new Blob(parts, { type: "application/zip" }));
+    link.click();
+    setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFETIME_MS);
+  });
 }
 
 export async function pickBackupFile(): Promise<BackupSource | null> {
   const [file] = await chooseFiles();
-  if (!file) return null;
-  return {
-    size: file.size,
-    read: async (offset, length) =>
-      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-    close: async () => undefined,
-  };
+  return file ? blobSource(file) : null;
 }
 
 /** An unfinished download dies with its page. */

@@ -1,5 +1,6 @@
 import type { Shelf } from "@meetup/diary";
 import { Directory, File, Paths } from "expo-file-system";
+import { sinkOf, sourceOf } from "../backup/backup-handles";
 import { deleteIfThere, readIfThere, writeWhole } from "../files";
 
 function pathsIn(folder: Directory): string[] {
@@ -11,13 +12,19 @@ function pathsIn(folder: Directory): string[] {
 }
 
 /** A folder beside the photos. */
-export function createShelf(root: readonly string[]): Shelf {
+export function createSetAsideFiles(root: readonly string[]): Shelf {
   const folder = (): Directory => new Directory(Paths.document, ...root, "set-aside");
   const fileAt = (path: string): File => new File(folder(), path);
   return {
     list: async () => (folder().exists ? pathsIn(folder()) : []),
     read: async (path) => readIfThere(fileAt(path)),
     write: (path, bytes) => writeWhole(fileAt(path), bytes),
+    open: async (path) => (fileAt(path).exists ? sourceOf(fileAt(path)) : null),
+    create: async (path) => {
+      const part = fileAt(`${path}.part`);
+      part.create({ intermediates: true, overwrite: true });
+      return sinkOf(part, () => part.rename(fileAt(path).name));
+    },
     remove: async (path) => deleteIfThere(fileAt(path)),
     clear: async () => deleteIfThere(folder()),
   };
