@@ -38,6 +38,20 @@ test("the database fails once when told to", async () => {
   expect(database.query("SELECT a FROM t")).toEqual([{ a: 2 }]);
 });
 
+test("a full disk fails a transaction at its end, and a new connection with another error", async () => {
+  const db = await openDatabaseAsync("test.db");
+  await db.execAsync("CREATE TABLE t (a)");
+  disk.full = true;
+  await expect(db.runAsync("INSERT INTO t VALUES (1)")).rejects.toThrow(/^Error code 13: /);
+  await db.execAsync("BEGIN");
+  await db.runAsync("INSERT INTO t VALUES (1)");
+  await expect(db.execAsync("COMMIT")).rejects.toThrow(/^database or disk is full$/);
+  expect(await db.getAllAsync("SELECT a FROM t")).toEqual([]);
+
+  const second = await openDatabaseAsync("test.db");
+  await expect(second.getAllAsync("SELECT a FROM t")).rejects.toThrow(/^Error code 10: /);
+});
+
 test("files refuse a copy onto another, a second delete and a full disk", async () => {
   const folder = new Directory(Paths.document, "my photos");
   folder.create();

@@ -1,6 +1,7 @@
 export {
   asOpenError,
   faultOf,
+  NoSpaceError,
   OpenError,
   PAGE_SIZE,
   WriteError,

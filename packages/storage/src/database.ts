@@ -1,5 +1,6 @@
 import { createQueue } from "@meetup/model";
 import { WriteError } from "./errors.ts";
+import { blameSchema } from "./schema-stamp.ts";
 import type { Sql, SqlConnection } from "./sql.ts";
 
 type Work<Result> = (sql: Sql) => Promise<Result>;
@@ -14,10 +15,14 @@ export interface Database {
   close(): Promise<void>;
 }
 
+function perform<Result>(sql: Sql, work: Work<Result>): Promise<Result> {
+  return work(sql).catch((error: unknown) => blameSchema(sql, error));
+}
+
 async function inTransaction<Result>(sql: Sql, work: Work<Result>): Promise<Result> {
   try {
     await sql.exec("BEGIN IMMEDIATE");
-    const result = await work(sql);
+    const result = await perform(sql, work);
     await sql.exec("COMMIT");
     return result;
   } catch (cause) {
@@ -31,7 +36,7 @@ export function createDatabase(first: SqlConnection): Database {
   let connection = first;
   const inTurn = createQueue();
   return {
-    read: (work) => inTurn(() => work(connection)),
+    read: (work) => inTurn(() => perform(connection, work)),
     write: (work) => inTurn(() => inTransaction(connection, work)),
     reconnect: (open) =>
       inTurn(async () => {

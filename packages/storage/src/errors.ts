@@ -11,6 +11,11 @@ export class DamageError extends Error {
   override name = "DamageError";
 }
 
+/** The device has run out of room, though the failure itself didn't say so. */
+export class NoSpaceError extends Error {
+  override name = "NoSpaceError";
+}
+
 /** The two causes of failure that the user can do something about. */
 export type Fault = "damaged" | "full";
 
@@ -41,17 +46,17 @@ export function causesOf(error: unknown): unknown[] {
   return chain;
 }
 
-// On every platform expo-sqlite gives SQLite's result code only inside its message. Code 1 is any
-// mistake in a query, and ours are sound, so a missing name or broken JSON is the file's. Code 8 is a
-// file that can't be written to, which among the app's own files only a damaged header makes it.
+// expo-sqlite gives SQLite's result code only inside a message, and on a phone not for a script such
+// as `COMMIT`, so SQLite's own words count too. Code 8 is a file that can't be written to, which
+// among the app's own files only a damaged header makes it.
 const DAMAGED =
-  /Error code (8|11|26):|Error code 1: .*(no such (table|column)|unsupported file format|malformed JSON)/;
-const FULL = /Error code 13:|quota|no (device )?space|out of space|enough space/i;
+  /Error code (8|11|26):|disk image is malformed|malformed (database schema|JSON)|file is not a database|readonly database|unsupported file format/;
+const FULL = /Error code 13:|disk is full|quota|no (device )?space|out of space|enough space/i;
 
 export function faultOf(error: unknown): Fault | null {
   for (const cause of causesOf(error)) {
     if (cause instanceof DamageError || DAMAGED.test(String(cause))) return "damaged";
-    if (FULL.test(String(cause))) return "full";
+    if (cause instanceof NoSpaceError || FULL.test(String(cause))) return "full";
   }
   return null;
 }

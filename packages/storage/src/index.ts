@@ -2,6 +2,7 @@ export {
   asOpenError,
   causesOf,
   faultOf,
+  NoSpaceError,
   OpenError,
   WriteError,
   type Fault,

@@ -3,6 +3,7 @@ import type { Database } from "./database.ts";
 import { DamageError, OpenError } from "./errors.ts";
 import { checkIntegrity } from "./integrity.ts";
 import type { Migration } from "./migrations/index.ts";
+import { isSchemaAsStamped, stampSchema } from "./schema-stamp.ts";
 import { seed } from "./seed.ts";
 import { onlyRow, type Sql } from "./sql.ts";
 
@@ -54,10 +55,12 @@ export async function prepareDatabase(
   await db.read((sql) => sql.exec("PRAGMA foreign_keys = OFF"));
   // One transaction, so that no database is between formats, or has tables but no profile.
   await db.write(async (sql) => {
+    const wasSound = await isSchemaAsStamped(sql);
     for (const migrate of migrations.slice(format)) await migrate(sql);
     if (isBlank) await seed(sql, openedAt);
     const [broken] = await sql.all<{ table: string }>("PRAGMA foreign_key_check");
     if (broken) throw new Error(`The upgrade leaves a broken link in ${broken.table}`);
+    if (wasSound) await stampSchema(sql);
     await sql.exec(`PRAGMA user_version = ${migrations.length}`);
   });
   await db.read((sql) => sql.exec("PRAGMA foreign_keys = ON"));

@@ -12,19 +12,22 @@ export { MIGRATIONS, type Migration } from "../src/migrations/index.ts";
 export interface TestConnection extends SqlConnection {
   /** Every statement so far, with its parameters. */
   log: { statement: string; params: SqlValue[] }[];
+  /** On a phone, `exec` throws SQLite's message without its result code. */
+  errorTexts: "phone" | "browser";
   /** Runs before each statement; what it throws, the statement throws. */
   beforeStatement: (statement: string) => void;
   /** The next transaction fails at its very end, with all its work to undo. */
   failNextWrite(): void;
 }
 
-/** Throws as expo-sqlite does, with SQLite's result code in the message. */
-function likeExpo<Result>(call: () => Result): Result {
+/** Throws as expo-sqlite does: SQLite's result code is in the message, or nowhere. */
+function likeExpo<Result>(call: () => Result, hasCode = true): Result {
   try {
     return call();
   } catch (error) {
     if (!(error instanceof Error && "errcode" in error)) throw error;
-    throw new Error(`Error code ${Number(error.errcode) & 0xff}: ${error.message}`);
+    const code = hasCode ? `Error code ${Number(error.errcode) & 0xff}: ` : "";
+    throw new Error(code + error.message);
   }
 }
 
@@ -40,19 +43,20 @@ export function connectToSqlite(path = ":memory:"): TestConnection {
     connection.beforeStatement(statement);
     if (commitFails && statement === "COMMIT") {
       commitFails = false;
-      throw new Error("Error code 10: disk I/O error");
+      throw new Error("disk I/O error");
     }
   }
 
   const connection: TestConnection = {
     log: [],
+    errorTexts: "phone",
     beforeStatement: () => undefined,
     failNextWrite: () => {
       commitFails = true;
     },
     exec: async (script) => {
       announce(script);
-      likeExpo(() => sqlite.exec(script));
+      likeExpo(() => sqlite.exec(script), connection.errorTexts === "browser");
     },
     run: async (statement, params = []) => {
       announce(statement, params);

@@ -1,6 +1,6 @@
 // The native half of expo-sqlite's async API, on node:sqlite and real files. The sync API is left
 // out, as the browser build can't use it.
-import { mkdirSync, readdirSync, rmSync } from "node:fs";
+import { existsSync, mkdirSync, readdirSync, rmSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { DatabaseSync } from "node:sqlite";
 import type { SQLInputValue, StatementSync } from "node:sqlite";
@@ -10,7 +10,7 @@ import { disk } from "./disk";
 const WRITE = /(^|;)\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|VACUUM)\b/im;
 
 const connections = new Set<DatabaseSync>();
-let failingWrite: RegExp | undefined;
+let failingWrite: RegExp | "any" | undefined;
 let failingOpen = false;
 let answersHeld: Promise<void> | undefined;
 const statementsRun: string[] = [];
@@ -22,22 +22,20 @@ function connect(path: string) {
   return new DatabaseSync(path, { enableForeignKeyConstraints: false });
 }
 
-function failIfDue(sql: string) {
-  if (!WRITE.test(sql)) return;
-  if (disk.full) throw new Error("Error code 13: database or disk is full");
-  if (!failingWrite?.test(sql)) return;
-  failingWrite = undefined;
-  throw new Error("Error code 10: disk I/O error");
-}
+const diskFull = () => ({ errcode: 13, message: "database or disk is full" });
+const ioError = () => ({ errcode: 10, message: "disk I/O error" });
+
+/** A statement's error has SQLite's result code in it. That of `execAsync` is the bare message. */
+const withCode = ({ errcode, message }) =>
+  errcode ? `Error code ${errcode & 0xff}: ${message}` : message;
+const bare = ({ message }) => message;
 
 /** Node's errors belong to another realm than a test's `Error`. */
-function native<T>(call: () => T) {
+function native<T>(call: () => T, word = withCode) {
   try {
     return call();
   } catch (error) {
-    throw new Error(
-      error.errcode ? `Error code ${error.errcode & 0xff}: ${error.message}` : error.message,
-    );
+    throw new Error(word(error));
   }
 }
 
@@ -63,7 +61,7 @@ class NativeStatement {
     const params = positional ? bound.map(([, value]) => value) : [Object.fromEntries(bound)];
     return owner.use((connection) => {
       statementsRun.push(this.statement.sourceSQL);
-      failIfDue(this.statement.sourceSQL);
+      owner.failIfDue(this.statement.sourceSQL);
       this.rows = Array.from(this.statement.all(...params), (row) => Array.from(row, fromSqlValue));
       const counts = connection.prepare(
         "SELECT changes() AS changes, last_insert_rowid() AS lastInsertRowId",
@@ -82,22 +80,40 @@ class NativeStatement {
 class NativeDatabase {
   connection: DatabaseSync;
   closedByApp = false;
+  hasUncommittedWrites = false;
+  /** Even to read, SQLite must first make the index of its write-ahead log. */
+  lacksLogIndex: boolean;
 
   constructor(path: string) {
     if (failingOpen) {
       failingOpen = false;
       throw new Error(`Could not open database - ${path}`);
     }
+    this.lacksLogIndex = disk.full && !existsSync(`${path}-shm`);
     this.connection = native(() => connect(path));
     connections.add(this.connection);
   }
 
-  async use<T>(call: (connection: DatabaseSync) => T) {
+  async use<T>(call: (connection: DatabaseSync) => T, word = withCode) {
     if (answersHeld) await answersHeld;
     if (this.closedByApp) throw new Error("Access to closed resource");
     // A killed app's code gets no answer, and so goes no further.
     if (!this.connection.isOpen) return new Promise<never>(() => {});
-    return native(() => call(this.connection));
+    return native(() => call(this.connection), word);
+  }
+
+  /** A transaction's writes wait in memory, so the disk refuses them only at `COMMIT`. */
+  failIfDue(sql: string) {
+    if (this.lacksLogIndex) throw ioError();
+    const isWrite = WRITE.test(sql);
+    const { isTransaction } = this.connection;
+    this.hasUncommittedWrites = isTransaction && (this.hasUncommittedWrites || isWrite);
+    const reachesDisk = isTransaction ? sql === "COMMIT" && this.hasUncommittedWrites : isWrite;
+    const isDue = failingWrite === "any" ? reachesDisk : isWrite && failingWrite?.test(sql);
+    if (!isDue && !(reachesDisk && disk.full)) return;
+    if (isDue) failingWrite = undefined;
+    if (isTransaction) this.connection.exec("ROLLBACK");
+    throw isDue ? ioError() : diskFull();
   }
 
   initAsync = async () => {};
@@ -105,9 +121,9 @@ class NativeDatabase {
 
   execAsync = (sql: string) =>
     this.use((connection) => {
-      failIfDue(sql);
+      this.failIfDue(sql);
       connection.exec(sql);
-    });
+    }, bare);
 
   prepareAsync = (target: NativeStatement, sql: string) =>
     this.use((connection) => {
@@ -142,8 +158,8 @@ jest.mock("expo/devtools", () => ({
 }));
 
 export const database = {
-  /** Fails the next statement that writes, or the next such that matches. */
-  failNextWrite: (matching = WRITE) => void (failingWrite = matching),
+  /** Fails the next write as it is committed, or at once the next statement that matches. */
+  failNextWrite: (matching?: RegExp) => void (failingWrite = matching ?? "any"),
   failNextOpen: () => void (failingOpen = true),
 
   /** The app gets no answer until the returned function is called. */

@@ -10,10 +10,17 @@ test.each([
     "damaged",
     "Call to function 'NativeStatement.runAsync' has been rejected.\n→ Caused by: Error code 11: malformed database schema (friends)",
   ],
-  ["damaged", "Error code 1: no such column: memo"],
+  ["damaged", "SQLiteErrorException: database disk image is malformed (at ExpoSQLite)"],
+  ["damaged", "malformed database schema (friends)"],
+  ["damaged", "file is not a database"],
+  ["damaged", "attempt to write a readonly database"],
   ["damaged", "Error code 1: malformed JSON"],
   ["damaged", "Error code 1: unsupported file format"],
   ["full", "Error code 13: database or disk is full"],
+  [
+    "full",
+    "Call to function 'NativeDatabase.execAsync' has been rejected.\n→ Caused by: database or disk is full",
+  ],
   ["full", "java.io.IOException: write failed: ENOSPC (No space left on device)"],
   ["full", "Failed to execute 'write' on 'FileSystemSyncAccessHandle': No space available"],
   [
@@ -21,6 +28,7 @@ test.each([
     "The operation failed because it would cause the application to exceed its storage quota.",
   ],
   ["full", "You can’t save the file “a.jpg” because the volume “User” is out of space."],
+  [null, "Error code 1: no such column: memo"],
   [null, "Error code 10: disk I/O error"],
   [null, "Error code 19: FOREIGN KEY constraint failed"],
 ])("the fault is %s when the cause is: %s", (fault, message) => {

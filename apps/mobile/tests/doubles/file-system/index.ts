@@ -7,8 +7,6 @@ import { disk } from "../disk";
 import { FileSystemDirectory, FileSystemFile } from "./entries";
 import { toContentUri, toFileUri } from "./uris";
 
-const FREE_BYTES = 32 * 2 ** 30;
-
 let choices: string[] = [];
 
 export const filePicker = {
@@ -36,7 +34,7 @@ doubleNativeModule("FileSystem", {
     return toFileUri(disk.cache());
   },
   get availableDiskSpace() {
-    return disk.full ? 0 : FREE_BYTES;
+    return disk.room();
   },
 
   async pickDirectoryAsync() {
