@@ -71,9 +71,9 @@ test.describe("a diary of years", () => {
       expect(Math.min(x, 320 - x - width)).toBeGreaterThan(16);
     }
 
-    // The lower cards wait for a scroll, which the keyboard makes on its way to them.
+    // Find and a screen reader meet the lower cards without a scroll.
+    await expect(card(page, "Longest unseen")).toBeAttached();
     await control(page, /^No. 10,/).focus();
-    await expect(card(page, "Purposes")).toBeAttached();
     await page.keyboard.press("Tab");
     await expect(control(page, /^1\. .*%$/)).toBeFocused();
     await expectAccessibleInBothThemes(page);
@@ -119,7 +119,6 @@ test.describe("in Vietnamese, with long names", () => {
     const first = control(page, /^No. 1,/);
     await expect(first).toHaveText(`1.${friends[0]}11`);
     expect((await first.getByText("11").evaluate(measure)).isOnDisc).toBe(true);
-    await first.scrollIntoViewIfNeeded();
     await expect(card(page, "Longest unseen")).toBeAttached();
     for (const line of await page.getByRole("region").getByRole("button", { name: /WWW/ }).all()) {
       const face = await line.locator("svg").boundingBox();

@@ -107,8 +107,7 @@ function countNaively(past, first, last) {
   const inPeriod = byTime.filter(({ count }) => count > 0);
   const tiedWith = (row) => inPeriod.filter(({ met }) => met === row.met);
   const longest = tiedWith(inPeriod[0]);
-  const reallyLongest = longest.map(({ seen }) => seen).sort()[0] ?? "9999";
-  const lines = (list) => list.map(({ name, met, seen }) => [name, met, seen]);
+  const lines = (list) => list.map(({ name, met }) => [name, met]);
   return {
     total: counted.length,
     top: inPeriod
@@ -120,7 +119,7 @@ function countNaively(past, first, last) {
       .sort((a, b) => b[1] - a[1]),
     mostRecent: lines(tiedWith(inPeriod.at(-1))),
     longestUnseen: lines(longest),
-    unseenLonger: lines(byTime.filter(({ met, seen }) => met === seen && seen < reallyLongest)),
+    unseenLonger: lines(byTime.filter(({ met }) => met < first)),
     neverMet: names(rows.filter(({ seen }) => !seen)),
   };
 }
@@ -141,7 +140,7 @@ test("the stats equal a naive count, on any diary and for present and past perio
       ["thisYear", `${lastYear}-05`, `${lastYear}-01`, `${lastYear}-12`],
     ]) {
       const stats = await diary.stats(kind, now, asked);
-      const lines = (list) => list.map((it) => [it.name, it.lastMetAt, it.lastSeenAt]);
+      const lines = (list) => list.map((it) => [it.name, it.lastMetAt]);
       expect({
         total: stats.total,
         top: stats.topFriends.map(({ name, meetupCount }) => [name, meetupCount]),

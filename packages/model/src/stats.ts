@@ -19,8 +19,8 @@ export interface PurposeCount extends Pick<Purpose, "id" | "label"> {
 
 /** `meetupCount` is for the period, and `lastMetAt` is their last meetup by its end. */
 export interface FriendTally extends FriendOverview {
-  /** Their last meetup by now, which may lie after a past period. */
-  lastSeenAt: WallTime | null;
+  /** By now, which may be after a past period. */
+  wasEverMet: 0 | 1;
 }
 
 /** What storage counts for a period. */
@@ -41,7 +41,6 @@ export interface Tallies {
 
 export interface MetFriend extends FriendTally {
   lastMetAt: WallTime;
-  lastSeenAt: WallTime;
 }
 
 export interface Stats extends Omit<Tallies, "friends"> {
@@ -52,7 +51,7 @@ export interface Stats extends Omit<Tallies, "friends"> {
   mostRecent: MetFriend[];
   /** Likewise. This and the two lists below leave out archived friends. */
   longestUnseen: MetFriend[];
-  /** Not met after the period, and really unseen for longer than those, longest first. */
+  /** Met before the period but not in it, longest ago first. */
   unseenLonger: MetFriend[];
   neverMet: FriendFace[];
 }
@@ -86,12 +85,9 @@ export function rankTallies({ friends, ...tallies }: Tallies): Stats {
       .map((purpose) => ({ ...purpose, percent: Math.round((purpose.count * 100) / total) })),
     mostRecent: tiedForFirst(inPeriod),
     longestUnseen,
-    unseenLonger: unseen.filter(
-      ({ lastMetAt, lastSeenAt }) =>
-        lastMetAt === lastSeenAt && longestUnseen.every((other) => lastSeenAt < other.lastSeenAt),
-    ),
+    unseenLonger: unseen.filter(({ meetupCount }) => meetupCount === 0),
     neverMet: friends
-      .filter((friend) => friend.lastSeenAt === null && !isArchived(friend))
+      .filter((friend) => !friend.wasEverMet && !isArchived(friend))
       .sort(byName),
   };
 }

@@ -35,7 +35,7 @@ const FRIENDS = `
   SELECT id, name, colorIndex, faceIndex, archivedAt,
     (SELECT count(*) ${LINKS} AND startAt BETWEEN ?1 AND ?2) AS meetupCount,
     (SELECT max(startAt) ${LINKS} AND startAt <= ?2) AS lastMetAt,
-    (SELECT max(startAt) ${LINKS} AND startAt <= ?3) AS lastSeenAt
+    EXISTS (SELECT 1 ${LINKS} AND startAt <= ?3) AS wasEverMet
   FROM friends`;
 
 /** Four queries in one turn, so that no write can come between them. */

@@ -10,7 +10,7 @@ import { useIsTextLarge } from "./use-text-room";
 interface Props<Option> {
   label: string;
   options: readonly Option[];
-  chosen: Option;
+  chosen: Option | null;
   labelOf(option: Option): string;
   onChoose(option: Option): void;
 }

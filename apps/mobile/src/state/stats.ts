@@ -6,6 +6,8 @@ export interface PeriodChoice {
   kind: StatsPeriod;
   /** Where a past period lies. Without it, the period follows the clock. */
   month?: MonthKey;
+  /** Where Later came from. Its last step may be a short one, which Earlier has to retrace. */
+  cameFrom?: MonthKey;
 }
 
 const firstChoice = (): PeriodChoice => ({ kind: "thisMonth" });

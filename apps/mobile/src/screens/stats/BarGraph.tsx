@@ -4,7 +4,7 @@ import { Path, Svg, SvgText } from "../../components/svg";
 import { useText } from "../../text/catalogue";
 import { usePalette } from "../../theme/theme";
 import { BAR_TEXT_SCALE, TYPE } from "../../theme/tokens";
-import { placeTicks, spacingOf, type Bar } from "./bar-layout";
+import { placeCounts, placeTicks, type Bar } from "./bar-layout";
 import { useCardWidth } from "./StatsCard";
 
 interface Props {
@@ -36,8 +36,10 @@ export function BarGraph({ title, bars, briefOf, chosen }: Props): ReactNode {
   const label = { fontSize, fontFamily: "system-ui", textAnchor: "middle" } as const;
   const lineHeight = fontSize + 3;
 
-  const slot = width / bars.length;
-  const centreOf = (index: number): number => slot * (index + 0.5);
+  // Thin bars leave room at both ends for labels that are wider than they are.
+  const inset = bars.length > 12 ? fontSize : 0;
+  const slot = (width - inset * 2) / bars.length;
+  const centreOf = (index: number): number => inset + slot * (index + 0.5);
   const most = Math.max(1, ...bars.map(({ count }) => count ?? 0));
   const heights = bars.map(({ count }) => (count ? Math.max(2, (count / most) * TALLEST) : 0));
   const paths = heights.map((height, index) =>
@@ -47,7 +49,7 @@ export function BarGraph({ title, bars, briefOf, chosen }: Props): ReactNode {
   const ticks = placeTicks(full, briefOf, slot, fontSize);
   const lines = ticks.some((tick) => tick.line > 0) ? 2 : 1;
   const counts = bars.map(({ count }) => text.writing.figure(count ?? 0));
-  const countSpacing = spacingOf(counts, slot, fontSize);
+  const countHeights = placeCounts(counts, heights, chosen, slot, fontSize);
   const spoken = bars.filter(({ count }) => count !== null);
 
   return (
@@ -56,10 +58,9 @@ export function BarGraph({ title, bars, briefOf, chosen }: Props): ReactNode {
         <Path d={`M0 ${BASE + 0.5}H${width}`} stroke={line} />
         <Path d={paths.join("")} fill={accent} fillOpacity={chosen === undefined ? 1 : 0.4} />
         {chosen !== undefined && <Path d={paths[chosen]} fill={accent} />}
-        {heights.map(
+        {countHeights.map(
           (height, index) =>
-            height > 0 &&
-            (bars.length - 1 - index) % countSpacing === 0 && (
+            height > 0 && (
               <SvgText key={index} {...label} x={centreOf(index)} y={BASE - height - 5} fill={ink}>
                 {counts[index]}
               </SvgText>

@@ -8,7 +8,7 @@ import { useOpenFriend } from "../friends/use-open-friend";
 import { FriendBubble } from "./FriendBubble";
 import { LegendEntry } from "./LegendEntry";
 import { StatsCard } from "./StatsCard";
-import type { BubbleLayout } from "./use-bubble-layout";
+import { useBubbleLayout } from "./use-bubble-layout";
 
 // Keyframes run without JavaScript, unlike an animated value.
 const ENTRANCE = {
@@ -17,16 +17,11 @@ const ENTRANCE = {
   animationTimingFunction: "ease-out",
 } as const;
 
-interface Props {
-  friends: readonly MetFriend[];
-  layout: BubbleLayout;
-}
-
-export function BubblesCard({ friends, layout }: Props): ReactNode {
+export function BubblesCard({ friends }: { friends: readonly MetFriend[] }): ReactNode {
   const text = useText();
   const openFriend = useOpenFriend();
   const isStill = useReducedMotion();
-  const { bubbles, height, columnStarts } = layout;
+  const { bubbles, height, columnStarts } = useBubbleLayout(friends);
 
   // Keyed by rank, so that another period changes these elements and makes no new ones.
   return (

@@ -1,11 +1,10 @@
-import { dateKeyOf, daysBetween, type FriendFace, type MetFriend } from "@meetup/model";
+import { dateKeyOf, daysBetween, type DateKey, type FriendFace, type MetFriend } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { FriendSummary } from "../../components/FriendSummary";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { useIsTextLarge } from "../../components/use-text-room";
-import { useToday } from "../../state/hooks";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { SPACE } from "../../theme/tokens";
@@ -13,22 +12,18 @@ import { useOpenFriend } from "../friends/use-open-friend";
 
 interface Props {
   friend: MetFriend;
+  /** The day to which the days are counted. */
+  asOf: DateKey;
   wordDays(days: number): string;
 }
 
-/** Days are counted to today. Somebody met again after a past period is never called unseen. */
-export function MetFriendLine({ friend, wordDays }: Props): ReactNode {
+export function MetFriendLine({ friend, asOf, wordDays }: Props): ReactNode {
   const text = useText();
-  const today = useToday();
   const openFriend = useOpenFriend();
-  const { id, name, lastMetAt, lastSeenAt } = friend;
-  const date = useFormats().shortDate(lastMetAt);
+  const { id, name, lastMetAt } = friend;
+  const detail = text.stats.lastMet(useFormats().shortDate(lastMetAt));
   const isTextLarge = useIsTextLarge();
-  const count = daysBetween(dateKeyOf(lastMetAt), today);
-  const [detail, days] =
-    lastSeenAt === lastMetAt
-      ? [text.stats.lastMet(date), wordDays(count)]
-      : [text.stats.metAgain(date), text.stats.daysAgo(count)];
+  const days = wordDays(daysBetween(dateKeyOf(lastMetAt), asOf));
   return (
     <Touch
       label={text.writing.series([name, detail, days])}

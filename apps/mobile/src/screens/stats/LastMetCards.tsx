@@ -1,9 +1,10 @@
-import type { MetFriend, Stats } from "@meetup/model";
+import { dateKeyOf, type MetFriend, type Stats } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { SomeOf } from "../../components/SomeOf";
 import { Text } from "../../components/Text";
 import { useText } from "../../text/catalogue";
+import { useFormats } from "../../text/formats";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 import { MetFriendLine, NewFriendLine } from "./FriendLine";
@@ -14,37 +15,42 @@ const FIRST_FEW = 3;
 /** Everyone who is tied shows at once, short of a wedding. */
 const MOST_TIED = 20;
 
-function linesOf(
-  friends: readonly MetFriend[],
-  atFirst: number,
-  wordDays: (days: number) => string,
-): ReactNode {
-  return (
-    <SomeOf items={friends} atFirst={atFirst}>
-      {(friend, index) => <MetFriendLine key={index} friend={friend} wordDays={wordDays} />}
-    </SomeOf>
-  );
-}
-
-/** Who was met last, who was met longest ago, and who never. */
+/** Who was met last, who was met longest ago, and who never. A past period stops at its last day. */
 export function LastMetCards({ stats }: { stats: Stats }): ReactNode {
   const styles = useStyles();
   const text = useText();
-  const { period, mostRecent, longestUnseen, unseenLonger, neverMet } = stats;
+  const { period, span, mostRecent, longestUnseen, unseenLonger, neverMet } = stats;
   const name = usePeriodName(period);
+  const { shortDate } = useFormats();
+  const asOf = period.isPast && (
+    <Text kind="small" tone="secondary">
+      {text.stats.past.asOf(shortDate(span.to))}
+    </Text>
+  );
+
+  const linesOf = (
+    friends: readonly MetFriend[],
+    atFirst: number,
+    wordDays: (days: number) => string,
+  ): ReactNode => (
+    <SomeOf items={friends} atFirst={atFirst}>
+      {(friend, index) => <MetFriendLine key={index} friend={friend} asOf={dateKeyOf(span.to)} wordDays={wordDays} />}
+    </SomeOf>
+  );
+
   return (
     <>
       {mostRecent.length > 0 && (
-        <StatsCard title={text.stats.mostRecent}>
-          {linesOf(mostRecent, MOST_TIED, text.stats.daysAgo)}
+        <StatsCard title={text.stats.mostRecent} aside={asOf}>
+          {linesOf(mostRecent, MOST_TIED, period.isPast ? text.stats.past.daysBefore : text.stats.daysAgo)}
         </StatsCard>
       )}
       {longestUnseen.length + unseenLonger.length > 0 && (
-        <StatsCard title={text.stats.longestUnseen}>
+        <StatsCard title={text.stats.longestUnseen} aside={asOf}>
           {unseenLonger.length > 0 && (
             <View style={styles.group}>
               <Text kind="label" tone="secondary">
-                {period.isPast ? text.stats.past.notSince : text.stats.metEarlier[period.kind]}
+                {period.isPast ? text.stats.past.metEarlier(name) : text.stats.metEarlier[period.kind]}
               </Text>
               {linesOf(unseenLonger, FIRST_FEW, text.stats.days)}
             </View>

@@ -42,9 +42,9 @@ export function PeriodBar({ shown, earliest }: Props): ReactNode {
   const period = periodAt(choice.kind, choice.month ?? monthKeyOf(today), today);
   const { kind } = period;
 
-  function show(wanted: StatsPeriod, month: MonthKey): void {
+  function show(wanted: StatsPeriod, month: MonthKey, cameFrom?: MonthKey): void {
     const { isPast, last } = periodAt(wanted, month, today);
-    dispatch(periodChosen({ kind: wanted, month: isPast ? last : undefined }));
+    dispatch(periodChosen({ kind: wanted, month: isPast ? last : undefined, cameFrom }));
     setIsPicking(false);
   }
 
@@ -61,7 +61,7 @@ export function PeriodBar({ shown, earliest }: Props): ReactNode {
           icon="left"
           repeats
           isDisabled={period.first === FIRST_MONTH}
-          onPress={() => show(kind, monthBeside(period, -1))}
+          onPress={() => show(kind, choice.cameFrom ?? monthBeside(period, -1))}
         />
       )}
       <Touch label={text.stats.choose(name)} onPress={() => setIsPicking(true)} style={styles.name}>
@@ -81,7 +81,7 @@ export function PeriodBar({ shown, earliest }: Props): ReactNode {
           icon="right"
           repeats
           isDisabled={!period.isPast}
-          onPress={() => show(kind, monthBeside(period, 1))}
+          onPress={() => show(kind, monthBeside(period, 1), period.last)}
         />
       )}
       {isPicking &&

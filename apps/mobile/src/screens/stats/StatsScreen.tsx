@@ -1,13 +1,12 @@
 import { STATS_PERIODS, type Stats } from "@meetup/model";
 import { useScrollToTop } from "@react-navigation/native";
-import { useEffect, useRef, useState, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View, type ScrollViewInstance } from "react-native";
+import { useRef, type ReactNode } from "react";
+import { ScrollView, StyleSheet, type ScrollViewInstance } from "react-native";
 import { EmptyNote } from "../../components/EmptyNote";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import { Segments } from "../../components/Segments";
 import { UndoRoom } from "../../components/UndoRoom";
-import { isScreenReaderOn } from "../../device/screen-reader";
 import { useAppDispatch, useAppSelector, useToday } from "../../state/hooks";
 import { useStatsQuery } from "../../state/queries/stats";
 import { periodChosen } from "../../state/stats";
@@ -20,7 +19,6 @@ import { LastMetCards } from "./LastMetCards";
 import { PeriodBar } from "./PeriodBar";
 import { PurposesCard } from "./PurposesCard";
 import { TotalCard } from "./TotalCard";
-import { useBubbleLayout } from "./use-bubble-layout";
 import { usePeriodName } from "./use-period-name";
 
 function NoMeetups({ stats: { period, earliest } }: { stats: Stats }): ReactNode {
@@ -38,23 +36,15 @@ function NoMeetups({ stats: { period, earliest } }: { stats: Stats }): ReactNode
   );
 }
 
-/** As in a list, the cards that start out of view are drawn once the page is scrolled. */
-function Cards({ stats, areAllWanted }: { stats: Stats; areAllWanted: boolean }): ReactNode {
+function Cards({ stats }: { stats: Stats }): ReactNode {
   const { period, earliest, total, topFriends } = stats;
-  const layout = useBubbleLayout(topFriends);
   return (
     <>
       {(earliest !== null || period.isPast) && <PeriodBar shown={period} earliest={earliest} />}
       {total === 0 ? <NoMeetups stats={stats} /> : <TotalCard stats={stats} />}
-      {topFriends.length > 0 && <BubblesCard friends={topFriends} layout={layout} />}
-      {layout.overflows && !areAllWanted ? (
-        <View style={styles.runway} />
-      ) : (
-        <>
-          {total > 0 && <PurposesCard stats={stats} />}
-          <LastMetCards stats={stats} />
-        </>
-      )}
+      {topFriends.length > 0 && <BubblesCard friends={topFriends} />}
+      {total > 0 && <PurposesCard stats={stats} />}
+      <LastMetCards stats={stats} />
     </>
   );
 }
@@ -62,29 +52,25 @@ function Cards({ stats, areAllWanted }: { stats: Stats; areAllWanted: boolean })
 export function StatsScreen(): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
-  const choice = useAppSelector((state) => state.statsPeriod);
-  const { data: stats } = useStatsQuery(choice);
+  const { kind, month } = useAppSelector((state) => state.statsPeriod);
+  const { data: stats } = useStatsQuery({ kind, month });
   const page = useRef<ScrollViewInstance>(null);
   useScrollToTop(page);
-  const [areAllWanted, setAreAllWanted] = useState(false);
-  // A screen reader can jump to any heading.
-  useEffect(() => void isScreenReaderOn().then((isOn) => isOn && setAreAllWanted(true)), []);
 
   return (
     <Screen header={<Header title={text.common.tabs.Stats} />}>
       <ScrollView
         ref={page}
-        onScroll={areAllWanted ? undefined : () => setAreAllWanted(true)}
         contentContainerStyle={styles.page}
       >
         <Segments
           label={text.stats.period}
           options={STATS_PERIODS}
-          chosen={choice.kind}
-          labelOf={(kind) => text.stats.periods[kind]}
-          onChoose={(kind) => dispatch(periodChosen({ kind }))}
+          chosen={month === undefined ? kind : null}
+          labelOf={(option) => text.stats.periods[option]}
+          onChoose={(option) => dispatch(periodChosen({ kind: option }))}
         />
-        {stats && <Cards stats={stats} areAllWanted={areAllWanted} />}
+        {stats && <Cards stats={stats} />}
         <UndoRoom />
       </ScrollView>
     </Screen>
@@ -98,6 +84,4 @@ const styles = StyleSheet.create({
     gap: SPACE.m,
     padding: SPACE.l,
   },
-  // A fling carries on over it while the cards are drawn.
-  runway: { height: 400 },
 });

@@ -14,8 +14,10 @@ export function YearGraphs({ months }: { months: readonly MonthCount[] }): React
   const styles = useStyles();
   const text = useText();
   const years = countByYear(months);
-  const [wanted, setWanted] = useState(Infinity);
-  const chosen = Math.min(wanted, years.length - 1);
+  const [wanted, setWanted] = useState<number>();
+  // In January this year is a single bar, so the year before has more to show.
+  const atFirst = years.length - (months.at(-1)?.month.endsWith("-01") ? 2 : 1);
+  const chosen = Math.min(wanted ?? atFirst, years.length - 1);
   const year = years[chosen]?.year ?? 0;
   const bars = years.map((bar) => ({ name: `${bar.year}`, tick: `${bar.year}`, count: bar.count }));
 

@@ -18,7 +18,11 @@ export const stats = {
   past: {
     empty: (period: string): string => `No meetups in ${period}`,
     amongMet: (period: string): string => `Of those met in ${period}`,
-    notSince: "Not met since",
+    metEarlier: (period: string): string => `Met before, but not in ${period}`,
+    asOf: (lastDay: string): string => `As of ${lastDay}`,
+    /** Counted back from that day. */
+    daysBefore: (days: number): string =>
+      days === 0 ? "That day" : plural(days, "1 day before", `${figure(days)} days before`),
   },
   empty: {
     thisMonth: "No meetups this month",
@@ -68,5 +72,4 @@ export const stats = {
     days === 0 ? "Today" : plural(days, "1 day ago", `${figure(days)} days ago`),
   days: (days: number): string => plural(days, "1 day", `${figure(days)} days`),
   lastMet: (date: string): string => `Last met ${date}`,
-  metAgain: (date: string): string => `Met ${date} and later`,
 };

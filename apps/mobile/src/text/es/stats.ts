@@ -18,7 +18,9 @@ export const stats: Catalogue["stats"] = {
   past: {
     empty: (period) => `No hubo encuentros en ${period}`,
     amongMet: (period) => `De quienes viste en ${period}`,
-    notSince: "Sin ver desde entonces",
+    metEarlier: (period) => `Los viste antes, pero no en ${period}`,
+    asOf: (lastDay) => `Hasta el ${lastDay}`,
+    daysBefore: (days) => (days === 0 ? "Ese día" : `${counted(days, "día")} antes`),
   },
   empty: {
     thisMonth: "No hay encuentros este mes",
@@ -64,5 +66,4 @@ export const stats: Catalogue["stats"] = {
   daysAgo: (days) => (days === 0 ? "Hoy" : `Hace ${counted(days, "día")}`),
   days: (days) => counted(days, "día"),
   lastMet: (date) => `El ${date}`,
-  metAgain: (date) => `El ${date}, y después`,
 };

@@ -22,7 +22,9 @@ export const stats: Catalogue["stats"] = {
   past: {
     empty: (period) => `${period}에는 만남이 없었어요`,
     amongMet: (period) => `${period}에 만난 친구 중에서`,
-    notSince: "그 뒤로 못 만난 친구",
+    metEarlier: (period) => `${period}에는 못 만난 친구`,
+    asOf: (lastDay) => `${lastDay} 기준`,
+    daysBefore: (days) => (days === 0 ? "당일" : `${figure(days)}일 전`),
   },
   empty: {
     thisMonth: "이번 달에는 만남이 없어요",
@@ -68,5 +70,4 @@ export const stats: Catalogue["stats"] = {
   daysAgo: (days) => (days === 0 ? "오늘" : `${figure(days)}일 전`),
   days: (days) => `${figure(days)}일`,
   lastMet: (date) => `${date}에 만남`,
-  metAgain: (date) => `${date}, 이후에도 만남`,
 };
