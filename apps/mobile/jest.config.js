@@ -40,18 +40,13 @@ function project(platform, testMatch) {
     id: `meetup-${platform}`,
     roots: ["<rootDir>/tests"],
     testMatch,
-    testEnvironment: "<rootDir>/tests/jest/environment.cjs",
     resolver: "react-native-reanimated/jest/resolver",
     transform: { [SCRIPTS]: transformer, "\\.mjs$": transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${NEED_BABEL.join("|")})`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    setupFiles: [
-      "react-native-gesture-handler/jestSetup",
-      "<rootDir>/tests/jest/quick-react.ts",
-      "<rootDir>/tests/support/libraries.ts",
-    ],
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/support/libraries.ts"],
     setupFilesAfterEnv: ["<rootDir>/tests/doubles/index.ts"],
   };
 }

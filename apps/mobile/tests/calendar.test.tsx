@@ -244,8 +244,9 @@ describe("moving", () => {
       ["2027-02-02T12:00", "Joon"],
     ]);
     expect([faces("2026-12"), faces("2027-02")]).toEqual([{ Coral: [1] }, { Orange: [0.6] }]);
+    await press("Next month");
     const statements = await database.statementsDuring(() => press("Next month"));
-    expect(statements.filter((sql) => sql.includes("meetupFriends"))).toHaveLength(1);
+    expect(statements).toHaveLength(1);
   });
 
   test("a month that can't be read says so, and can be tried again", async () => {

@@ -210,7 +210,9 @@ test("many years are named at intervals, and only the chosen one has a count", a
     ...Array.from({ length: 100 }, () => ["2026-01-04T10:00", "Mina"]),
   ]);
   await openStats("All time");
-  expect(labelsOf(/by year/).join(" ")).toBe("100 ’03 ’05 ’07 ’09 ’11 ’13 ’15 ’17 ’19 ’21 ’23 ’25 ’27");
+  expect(labelsOf(/by year/).join(" ")).toBe(
+    "100 ’03 ’05 ’07 ’09 ’11 ’13 ’15 ’17 ’19 ’21 ’23 ’25 ’27",
+  );
 });
 
 test("the year shows its totals, cast, newcomers and photos, and an empty one only months", async () => {

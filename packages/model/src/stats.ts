@@ -86,9 +86,7 @@ export function rankTallies({ friends, ...tallies }: Tallies): Stats {
     mostRecent: tiedForFirst(inPeriod),
     longestUnseen,
     unseenLonger: unseen.filter(({ meetupCount }) => meetupCount === 0),
-    neverMet: friends
-      .filter((friend) => !friend.wasEverMet && !isArchived(friend))
-      .sort(byName),
+    neverMet: friends.filter((friend) => !friend.wasEverMet && !isArchived(friend)).sort(byName),
   };
 }
 

@@ -9,7 +9,6 @@ export * from "./date-picker";
 export * from "./disk";
 export * from "./file-system";
 export * from "./haptics";
-export * from "./keyboard";
 export * from "./layout";
 export * from "./linking";
 export * from "./localization";

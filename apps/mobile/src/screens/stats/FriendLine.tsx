@@ -1,4 +1,10 @@
-import { dateKeyOf, daysBetween, type DateKey, type FriendFace, type MetFriend } from "@meetup/model";
+import {
+  dateKeyOf,
+  daysBetween,
+  type DateKey,
+  type FriendFace,
+  type MetFriend,
+} from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { FriendSummary } from "../../components/FriendSummary";

@@ -34,7 +34,9 @@ export function LastMetCards({ stats }: { stats: Stats }): ReactNode {
     wordDays: (days: number) => string,
   ): ReactNode => (
     <SomeOf items={friends} atFirst={atFirst}>
-      {(friend, index) => <MetFriendLine key={index} friend={friend} asOf={dateKeyOf(span.to)} wordDays={wordDays} />}
+      {(friend, index) => (
+        <MetFriendLine key={index} friend={friend} asOf={dateKeyOf(span.to)} wordDays={wordDays} />
+      )}
     </SomeOf>
   );
 
@@ -42,7 +44,11 @@ export function LastMetCards({ stats }: { stats: Stats }): ReactNode {
     <>
       {mostRecent.length > 0 && (
         <StatsCard title={text.stats.mostRecent} aside={asOf}>
-          {linesOf(mostRecent, MOST_TIED, period.isPast ? text.stats.past.daysBefore : text.stats.daysAgo)}
+          {linesOf(
+            mostRecent,
+            MOST_TIED,
+            period.isPast ? text.stats.past.daysBefore : text.stats.daysAgo,
+          )}
         </StatsCard>
       )}
       {longestUnseen.length + unseenLonger.length > 0 && (
@@ -50,7 +56,9 @@ export function LastMetCards({ stats }: { stats: Stats }): ReactNode {
           {unseenLonger.length > 0 && (
             <View style={styles.group}>
               <Text kind="label" tone="secondary">
-                {period.isPast ? text.stats.past.metEarlier(name) : text.stats.metEarlier[period.kind]}
+                {period.isPast
+                  ? text.stats.past.metEarlier(name)
+                  : text.stats.metEarlier[period.kind]}
               </Text>
               {linesOf(unseenLonger, FIRST_FEW, text.stats.days)}
             </View>

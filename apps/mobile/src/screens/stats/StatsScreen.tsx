@@ -59,10 +59,7 @@ export function StatsScreen(): ReactNode {
 
   return (
     <Screen header={<Header title={text.common.tabs.Stats} />}>
-      <ScrollView
-        ref={page}
-        contentContainerStyle={styles.page}
-      >
+      <ScrollView ref={page} contentContainerStyle={styles.page}>
         <Segments
           label={text.stats.period}
           options={STATS_PERIODS}
