@@ -119,7 +119,28 @@ test.each([0, 600, 5000, 30_000])(
   },
 );
 
-test("an erase that fails on full storage deletes nothing, and works later with no reload", async () => {
+test("a rewrite that begins as the tab closes loses nothing, wherever it stops", async () => {
+  let changes = 0;
+  for (let isDone = false; !isDone; changes += 1) {
+    files = new Map();
+    const run = await launch();
+    await run(`${FILL}; PRAGMA temp_store = MEMORY; DELETE FROM meetups WHERE rowid % 2`);
+    changesLeft = changes;
+    isDone = await run("VACUUM").then(
+      () => true,
+      () => false,
+    );
+    changesLeft = Infinity;
+    const next = await launch();
+    expect(await next("PRAGMA integrity_check")).toBe("ok");
+    expect(await next("SELECT count(*) || ' ' || count(DISTINCT memo) FROM meetups")).toBe(
+      "1000 1000",
+    );
+  }
+  expect(changes).toBeGreaterThan(20);
+}, 30_000);
+
+test("a deletion that fails on full storage deletes nothing, and works later with no reload", async () => {
   const run = await launch();
   await run(`${FILL}; PRAGMA secure_delete = ON`);
   quota = used() + 10_000;

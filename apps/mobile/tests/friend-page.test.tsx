@@ -5,6 +5,7 @@ import {
   alerts,
   buttonNames,
   database,
+  eraseDiary,
   fillIn,
   killApp,
   launchApp,
@@ -133,8 +134,8 @@ async function queriesFor(size, photoCount) {
     friends: ["Mina", "Joon"],
     photos: at < photoCount ? 1 : 0,
   }));
+  await eraseDiary();
   await withDiary(async (diary) => {
-    await diary.erase();
     await diary.addRecords(outlinedDiary({ meetups }));
   });
   await launchApp();

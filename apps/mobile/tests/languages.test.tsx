@@ -14,6 +14,7 @@ import * as catalogues from "../src/text/languages";
 import {
   database,
   disk,
+  eraseDiary,
   filePicker,
   fillIn,
   killApp,
@@ -23,7 +24,6 @@ import {
   notifications,
   press,
   settle,
-  withDiary,
 } from "./support";
 import { sharedFiles } from "./support/backups";
 
@@ -133,7 +133,7 @@ test("a diary backed up in Korean restores in Spanish, stored as it was", async 
 
   localization.set({ languageTag: "es-ES" });
   await killApp();
-  await withDiary((diary) => diary.erase());
+  await eraseDiary();
   await launchApp();
   await press("Ajustes");
   filePicker.willChoose(name);

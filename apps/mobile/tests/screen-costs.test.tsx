@@ -1,7 +1,16 @@
 // What keeps a long diary quick: how much a screen reads, and how much it redraws.
 
 import { sampleDiary } from "@meetup/sample";
-import { database, fillIn, killApp, launchApp, press, settle, withDiary } from "./support";
+import {
+  database,
+  eraseDiary,
+  fillIn,
+  killApp,
+  launchApp,
+  press,
+  settle,
+  withDiary,
+} from "./support";
 
 const mockDraws = { friends: 0, photos: 0 };
 jest.mock("../src/screens/meetups/editor/use-friend-choices", () => ({
@@ -29,8 +38,8 @@ test("a keystroke in the memo redraws neither the friends nor the photos", async
 });
 
 async function queriesPerScreen(size: number, friendCount: number) {
+  await eraseDiary();
   await withDiary(async (diary) => {
-    await diary.erase();
     await diary.addRecords(sampleDiary({ seed: 1, size, friendCount, today: "2027-01-20" }));
   });
 

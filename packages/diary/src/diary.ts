@@ -1,5 +1,4 @@
 import {
-  createQueue,
   diaryRecordsSchema,
   preferenceChangesSchema,
   type DiaryRecords,
@@ -11,10 +10,11 @@ import { asOpenError, openRepository, type Repository } from "@meetup/storage";
 import { createBackups, type Backups } from "./backup/backups.ts";
 import type { Task } from "./backup/task.ts";
 import type { Context } from "./context.ts";
-import { eraseDiary } from "./erase.ts";
+import { connectOrFinishErase } from "./erase.ts";
 import { createFriends, type Friends } from "./friends.ts";
 import { openImport, type ImportAids, type OpenImport } from "./import/open-import.ts";
 import { createDrafts, type Drafts } from "./drafts.ts";
+import { createJobs } from "./jobs.ts";
 import { createMeetups, type Meetups } from "./meetups.ts";
 import { sweepPhotos } from "./photo-cleanup.ts";
 import { createPhotoImporter } from "./photo-import.ts";
@@ -49,13 +49,14 @@ export interface Diary {
   addRecords(records: DiaryRecords): Promise<void>;
   /** For an editor that starts with these photos. */
   photoTray(photos: readonly PhotoFile[]): PhotoTray;
-  /** Removes stray photo files and traces of deleted text. It can wait until the first screen is up. */
+  /** Does what a kill kept an Undo offer from doing, and removes stray photo files. It can wait. */
   sweep(): Promise<void>;
-  /** Leaves exactly a first launch, also on a damaged database or a full disk. */
-  erase(): Promise<void>;
+  /** Removes the last traces of deleted text, which holds up every read. It never throws. */
+  scrub(task?: Task): Promise<void>;
   setAside: SetAside;
   /** If opening it finished a repair. */
   repair: RepairReport | null;
+  /** Cancels every job and waits for it first. An open offer can't be undone afterwards. */
   close(): Promise<void>;
 }
 
@@ -64,14 +65,16 @@ export async function openDiary(device: Device): Promise<Diary> {
   const launchedAt = device.clock();
   const timestamp = (): string => new Date(device.clock()).toISOString();
   const [connection, unfinished] = await Promise.all([
-    device.connect().catch((error: unknown) => {
+    connectOrFinishErase(device).catch((error: unknown) => {
       throw asOpenError(error);
     }),
     device.setAsideFiles.read(UNFINISHED_REPAIR).catch(device.noting("launch")),
   ]);
+  if (!connection) return openDiary(device);
   const repository = await openRepository(connection, timestamp(), undefined, device.builtInNames);
   const photoRemover = createPhotoRemover(repository, device);
-  const context: Context = { ...device, repository, photoRemover, timestamp };
+  const jobs = createJobs();
+  const context: Context = { ...device, repository, jobs, photoRemover, timestamp };
   const repair =
     unfinished &&
     (await finishRepair(context, unfinished).catch(async (error: unknown) => {
@@ -80,7 +83,6 @@ export async function openDiary(device: Device): Promise<Diary> {
     }));
   const reminders = createReminderKeeper(context);
   const undo = createUndo(context, reminders);
-  const inTurn = createQueue();
   const importer = createPhotoImporter(context);
 
   return {
@@ -100,17 +102,21 @@ export async function openDiary(device: Device): Promise<Diary> {
     stats: repository.stats,
     year: repository.year,
     reminders,
-    backups: createBackups(context, reminders, inTurn),
+    backups: createBackups(context, reminders),
     openImport: (source, aids, task = {}) =>
-      openImport({ context, undo, reminders, inTurn }, source, aids, task),
+      openImport({ context, undo, reminders }, source, aids, task),
     newId: device.newId,
     addRecords: async (records) => repository.addRecords(valid(diaryRecordsSchema, records)),
     photoTray: (photos) => createPhotoTray(importer, device, photos),
-    sweep: () => sweepPhotos(context, launchedAt).finally(repository.scrub),
-    // It waits for a restore that is under way.
-    erase: () => inTurn(() => eraseDiary(context, reminders, undo)),
+    sweep: () =>
+      jobs.runAtOnce(() => sweepPhotos(context, launchedAt).finally(repository.emptyLog)),
+    // What is cancelled, or refused by a full disk, stays owed.
+    scrub: (task = {}) =>
+      jobs
+        .run(task, async () => void (await repository.scrub().catch(device.noting("scrub"))))
+        .catch(() => undefined),
     setAside: createSetAside(context),
     repair,
-    close: repository.close,
+    close: () => jobs.stop().then(repository.close),
   };
 }

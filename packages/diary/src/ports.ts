@@ -26,6 +26,8 @@ export interface DatabaseFiles {
   read(): Promise<DatabaseImage>;
   /** Only while the database is closed. */
   remove(): Promise<void>;
+  /** An empty file beside the database, which says that deleting all data has begun. */
+  eraseMark: { isSet(): Promise<boolean>; set(): Promise<void>; clear(): Promise<void> };
 }
 
 /** Where damaged databases are set aside, by path. */

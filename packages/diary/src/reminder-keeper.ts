@@ -14,15 +14,15 @@ export interface ReminderKeeper {
   settleAfterSaving(meetup: Pick<Meetup, "startAt" | "memo">): Promise<void>;
   /** Also asks for permission, if any meetup needs it: for the toggle, a restore or an import. */
   settleAndAsk(): Promise<void>;
-  clear(): Promise<void>;
 }
 
 export function createReminderKeeper(context: Context): ReminderKeeper {
-  const { reminders, repository, clock, timeZone } = context;
-  const queue = createQueue();
+  const { reminders, repository, jobs, clock, timeZone } = context;
+  const inTurn = createQueue();
   const note = (error: unknown): void => void context.noting("reminders")(error);
-  const inTurn = (task: () => Promise<void>): Promise<void> => queue(task).catch(note);
-  const settle = (): Promise<void> => inTurn(() => settleReminders(context));
+  // A diary that is closing leaves this to the next launch.
+  const settle = (): Promise<void> =>
+    jobs.runAtOnce(() => inTurn(() => settleReminders(context)).catch(note)).catch(() => undefined);
 
   // Outside the queue, as the question can stay on screen for any length of time.
   async function ask(): Promise<void> {
@@ -53,6 +53,5 @@ export function createReminderKeeper(context: Context): ReminderKeeper {
     settle,
     settleAfterSaving: settleAndAsk,
     settleAndAsk: () => settleAndAsk(),
-    clear: () => inTurn(reminders.cancelAll),
   };
 }

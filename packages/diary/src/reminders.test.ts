@@ -3,6 +3,7 @@ import { addDays, wallTimeAt, type ValidMeetup } from "@meetup/model";
 import * as fc from "fast-check";
 import { afterEach, expect, test, vi } from "vitest";
 import { openTestDiary, purposeId } from "../testing/index.ts";
+import { eraseClosedDiary } from "./index.ts";
 
 const MINUTE = 60_000;
 const at = (time: string) => new Date(time).getTime();
@@ -126,14 +127,14 @@ test("a fired reminder stays fired until its meetup's time changes", async () =>
 test.each(["a memo", "deleting the meetup", "deleting all data"] as const)(
   "%s dismisses a notification that is showing",
   async (cause) => {
-    const { diary, clock, plan, showing } = await open();
+    const { diary, device, clock, plan, showing } = await open();
     const meetup = await plan();
     clock.advanceMinutes(70);
     await diary.reminders.settle();
     await {
       "a memo": () => diary.meetups.save({ ...meetup, memo: "Fun" }),
       "deleting the meetup": () => diary.meetups.delete(meetup.id),
-      "deleting all data": () => diary.erase(),
+      "deleting all data": () => diary.close().then(() => eraseClosedDiary(device)),
     }[cause]();
     expect(await showing()).toEqual([]);
   },

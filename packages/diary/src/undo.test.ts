@@ -7,7 +7,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { stateOf } from "../testing/backup-helpers.ts";
 import { openTestDiary, purposeId } from "../testing/index.ts";
 import { CLIMB, CLIMBING, DRAFT, fillSmallDiary, LUNCH, MINA } from "../testing/small-diary.ts";
-import { openDiary, WriteError } from "./index.ts";
+import { eraseClosedDiary, openDiary, WriteError } from "./index.ts";
 
 async function smallDiary() {
   const phone = await openTestDiary();
@@ -48,16 +48,17 @@ test("the reminder stops at once, and the photos outlive a sweep until the offer
   await expect(offer.undo()).rejects.toThrow(WriteError);
 });
 
-test("the next deletion ends an offer, and so does deleting all data", async () => {
-  const { diary, has } = await smallDiary();
+test("the next deletion ends an offer, and so does closing the diary", async () => {
+  const { diary, device, has } = await smallDiary();
   const first = await diary.meetups.delete(CLIMB.id);
   const second = await diary.meetups.delete(LUNCH.id);
   await first.end();
   await expect(first.undo()).rejects.toThrow(WriteError);
   expect([has(CLIMB), has(LUNCH)]).toEqual([false, true]);
 
-  await diary.erase();
-  await expect(second.undo()).rejects.toThrow(WriteError);
+  const closing = diary.close();
+  await expect(second.undo()).rejects.toThrow(/abort/);
+  await closing.then(() => eraseClosedDiary(device));
   expect(has(LUNCH)).toBe(false);
 });
 
@@ -87,30 +88,40 @@ test("undoing a purpose's deletion respects what was done meanwhile", async () =
 });
 
 test.each([
-  ["the offer ends", (offer) => offer.end()],
-  ["the next launch", async (_, device) => (await openDiary(device)).sweep()],
-])("once %s, no deleted text is in the bytes of the database files", async (_, finish) => {
-  const folder = mkdtempSync(join(tmpdir(), "undo-"));
-  const { diary, device, connection, addMeetup } = await openTestDiary({
-    path: join(folder, "diary.db"),
-  });
-  onTestFinished(() => diary.close().then(() => rmSync(folder, { recursive: true })));
-  await connection.exec("PRAGMA synchronous = OFF");
+  ["the end of an offer", (offer, diary) => offer.end().then(() => diary)],
+  [
+    "the next launch",
+    (_offer, _diary, device) => openDiary(device).then((next) => next.sweep().then(() => next)),
+  ],
+])(
+  "%s only empties the log, and a scrub then leaves no deleted text in the files",
+  async (_, finish) => {
+    const folder = mkdtempSync(join(tmpdir(), "undo-"));
+    const { diary, device, connection, addMeetup } = await openTestDiary({
+      path: join(folder, "diary.db"),
+    });
+    onTestFinished(() => diary.close().then(() => rmSync(folder, { recursive: true })));
+    await connection.exec("PRAGMA synchronous = OFF");
 
-  // Memos that grow make rows move between pages, which leaves copies behind.
-  const random = createRandom(1);
-  const memo = (n) => `${n % 4 === 0 ? "kept" : "secret"} `.repeat(1 + random.below(120));
-  const meetups = [];
-  for (let n = 0; n < 200; n += 1)
-    meetups.push(await addMeetup("2026-01-02T10:00", [], { memo: memo(n) }));
-  for (const [n, meetup] of meetups.entries())
-    await diary.meetups.save({ ...meetup, memo: memo(n) });
-  let offer;
-  for (const { id } of meetups.filter((_meetup, n) => n % 4 > 0))
-    offer = await diary.meetups.delete(id);
+    // Memos that grow make rows move between pages, which leaves copies behind.
+    const random = createRandom(1);
+    const memo = (n) => `${n % 4 === 0 ? "kept" : "secret"} `.repeat(1 + random.below(120));
+    const meetups = [];
+    for (let n = 0; n < 200; n += 1)
+      meetups.push(await addMeetup("2026-01-02T10:00", [], { memo: memo(n) }));
+    for (const [n, meetup] of meetups.entries())
+      await diary.meetups.save({ ...meetup, memo: memo(n) });
+    let offer;
+    for (const { id } of meetups.filter((_meetup, n) => n % 4 > 0))
+      offer = await diary.meetups.delete(id);
 
-  const bytes = () => readdirSync(folder).map((name) => readFileSync(join(folder, name), "latin1"));
-  expect(bytes().join().includes("secret")).toBe(true);
-  await finish(offer, device);
-  expect(bytes().join().includes("secret")).toBe(false);
-});
+    const bytes = () =>
+      readdirSync(folder).map((name) => readFileSync(join(folder, name), "latin1"));
+    expect(bytes().join().includes("secret")).toBe(true);
+    const finished = await finish(offer, diary, device);
+    expect(readFileSync(join(folder, "diary.db-wal"))).toHaveLength(0);
+    expect(connection.log.map(({ statement }) => statement)).not.toContain("VACUUM");
+    await finished.scrub();
+    expect(bytes().join().includes("secret")).toBe(false);
+  },
+);

@@ -6,19 +6,17 @@ import type { ReminderKeeper } from "./reminder-keeper.ts";
 export interface UndoOffer {
   /** Ends the offer. If it throws a `WriteError`, nothing has changed and the offer stands. */
   undo(): Promise<void>;
-  /** Removes the photo files and the traces of what was deleted. It never throws. */
+  /** Removes the photo files and empties the database's log. It never throws. */
   end(): Promise<void>;
 }
 
 export interface Undo {
   /** Runs the write. Its reminders stop at once, and its files stay until the offer ends. */
   offer(write: () => Promise<Reversible>): Promise<UndoOffer>;
-  /** Ends the open offer, and leaves its traces to the caller. */
-  withdraw(): Promise<void>;
 }
 
 export function createUndo(
-  { repository, photoRemover, noting }: Context,
+  { repository, jobs, photoRemover, noting }: Context,
   reminders: ReminderKeeper,
 ): Undo {
   let open: { letGo(): Promise<void> } | null = null;
@@ -45,13 +43,15 @@ export function createUndo(
 
     let undoing: Promise<void> | undefined;
 
-    async function end(): Promise<void> {
+    async function finish(): Promise<void> {
       await undoing?.catch(() => undefined);
       if (open !== own) return;
       await withdraw();
-      // What a full disk refuses is done at the next launch.
-      await repository.scrub().catch(noting("scrub"));
+      await repository.emptyLog().catch(noting("scrub"));
     }
+
+    // A diary that is closing leaves this to the next launch.
+    const end = (): Promise<void> => jobs.runAtOnce(finish).catch(() => undefined);
 
     async function takeBack(): Promise<void> {
       if (open !== own) throw new WriteError(new Error("The offer to undo has ended"));
@@ -62,7 +62,7 @@ export function createUndo(
 
     return {
       undo: async () => {
-        undoing ??= takeBack();
+        undoing ??= jobs.runAtOnce(takeBack);
         await undoing.catch((error: unknown) => {
           undoing = undefined;
           throw error;
@@ -73,5 +73,5 @@ export function createUndo(
     };
   }
 
-  return { offer, withdraw };
+  return { offer: (write) => jobs.runAtOnce(() => offer(write)) };
 }

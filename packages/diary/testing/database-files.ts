@@ -11,10 +11,16 @@ function sourceOf(bytes?: Uint8Array | null): BackupSource | null {
 }
 
 export function databaseFilesAt(path: string): DatabaseFiles {
+  let isMarked = false;
   const read = (file: string): Uint8Array<ArrayBuffer> | null =>
     existsSync(file) ? new Uint8Array(readFileSync(file)) : null;
   return {
     read: async () => ({ main: read(path) ?? new Uint8Array(), log: read(`${path}-wal`) }),
+    eraseMark: {
+      isSet: async () => isMarked,
+      set: async () => void (isMarked = true),
+      clear: async () => void (isMarked = false),
+    },
     remove: async () => {
       for (const suffix of ["", "-wal", "-shm"]) rmSync(path + suffix, { force: true });
     },

@@ -10,8 +10,6 @@ export interface Database {
   read<Result>(work: Work<Result>): Promise<Result>;
   /** One transaction. Any failure rolls it back and is thrown as a `WriteError`. */
   write<Result>(work: Work<Result>): Promise<Result>;
-  /** Closes the connection, and carries on with the one that `open` makes. */
-  reconnect(open: () => Promise<SqlConnection>): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -32,17 +30,11 @@ async function inTransaction<Result>(sql: Sql, work: Work<Result>): Promise<Resu
   }
 }
 
-export function createDatabase(first: SqlConnection): Database {
-  let connection = first;
+export function createDatabase(connection: SqlConnection): Database {
   const inTurn = createQueue();
   return {
     read: (work) => inTurn(() => perform(connection, work)),
     write: (work) => inTurn(() => inTransaction(connection, work)),
-    reconnect: (open) =>
-      inTurn(async () => {
-        await connection.close();
-        connection = await open();
-      }),
     close: () => inTurn(() => connection.close()),
   };
 }

@@ -11,7 +11,6 @@ import { createAlbumReads, type AlbumReads } from "./albums.ts";
 import { createContentsStore, type ContentsStore } from "./contents.ts";
 import { createDatabase } from "./database.ts";
 import { createDraftStore, type DraftStore } from "./drafts.ts";
-import { eraseDatabase } from "./erase.ts";
 import { asOpenError } from "./errors.ts";
 import { createFriendStore, type FriendStore } from "./friends.ts";
 import { createImportStore, type ImportStore } from "./imports.ts";
@@ -28,7 +27,7 @@ import { createPurposeStore, type PurposeStore } from "./purposes.ts";
 import { createReminderStore, type ReminderStore } from "./reminders.ts";
 import { refill } from "./salvage/refill.ts";
 import type { DeviceRows } from "./salvage/salvage.ts";
-import { scrubIfDue } from "./scrub.ts";
+import { emptyLogIfDue, scrubIfDue } from "./scrub.ts";
 import type { SqlConnection } from "./sql.ts";
 import { readStats } from "./stats.ts";
 import { putRecords } from "./tables.ts";
@@ -53,29 +52,14 @@ export interface Repository {
   addRecords(records: DiaryRecords): Promise<void>;
   /** Leaves no deleted text readable in the files. It rewrites them, if anything was deleted. */
   scrub(): Promise<void>;
-  erase(erasedAt: string): Promise<void>;
+  /** The quick part of `scrub`. */
+  emptyLog(): Promise<void>;
   /** Throws if the file is damaged anywhere. */
   checkIntegrity(): Promise<void>;
   /** Runs `work` while nothing writes to the database's files. */
   whileIdle<Result>(work: () => Promise<Result>): Promise<Result>;
   refill(contents: DiaryContents, deviceRows: DeviceRows): Promise<void>;
-  /** Closes the database, and carries on with the blank one that `connect` opens. */
-  startOver(connect: () => Promise<SqlConnection>, createdAt: string): Promise<void>;
   close(): Promise<void>;
-}
-
-async function prepared(
-  connection: SqlConnection,
-  migrations: readonly Migration[],
-  openedAt: string,
-): Promise<SqlConnection> {
-  try {
-    await prepareDatabase(createDatabase(connection), migrations, openedAt);
-    return connection;
-  } catch (error) {
-    await connection.close().catch(() => undefined);
-    throw asOpenError(error);
-  }
 }
 
 /** Takes over the connection. If the database can't be used, closes it and throws an `OpenError`. */
@@ -85,7 +69,11 @@ export async function openRepository(
   migrations: readonly Migration[] = MIGRATIONS,
   builtInNames: BuiltInNames = () => [],
 ): Promise<Repository> {
-  const db = createDatabase(await prepared(connection, migrations, openedAt));
+  const db = createDatabase(connection);
+  await prepareDatabase(db, migrations, openedAt).catch(async (error: unknown) => {
+    await db.close().catch(() => undefined);
+    throw asOpenError(error);
+  });
   return {
     profile: createProfileStore(db),
     friends: createFriendStore(db),
@@ -102,12 +90,10 @@ export async function openRepository(
     year: (year, now) => readYear(db, year, now),
     addRecords: (records) => db.write((sql) => putRecords(sql, records)),
     scrub: () => scrubIfDue(db),
-    erase: (erasedAt) => eraseDatabase(db, erasedAt),
+    emptyLog: () => emptyLogIfDue(db),
     checkIntegrity: () => db.read(checkIntegrity),
     whileIdle: db.read,
     refill: (contents, deviceRows) => db.write((sql) => refill(sql, contents, deviceRows)),
-    startOver: (connect, createdAt) =>
-      db.reconnect(async () => prepared(await connect(), migrations, createdAt)),
     close: db.close,
   };
 }

@@ -3,6 +3,7 @@ import { useEffect, useMemo, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { noteActivity } from "../device/idle";
 import { KeyboardProvider } from "../device/keyboard";
 import { declareLanguage, useLocale } from "../device/locale";
 import { catalogueOf, TextContext } from "../text/catalogue";
@@ -20,7 +21,7 @@ export function App(): ReactNode {
   );
   useEffect(() => declareLanguage(language), [language]);
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onTouchStart={noteActivity}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <SchemeContext value={scheme}>

@@ -1,5 +1,9 @@
+import type { Diary } from "@meetup/diary";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
+import { confirm } from "../device/confirm";
+import { EraseContext } from "../state/erase";
+import { isJobRunning } from "../state/jobs";
 import { useText } from "../text/catalogue";
 import { usePalette } from "../theme/theme";
 import { FailureScreen } from "./failure/FailureScreen";
@@ -13,20 +17,35 @@ export function DiaryGate(): ReactNode {
   const text = useText();
   const { accent } = usePalette();
   const { state, fault, dismissFault, relaunch } = useLaunch();
+
+  async function askToRepair(diary: Diary): Promise<void> {
+    const { question } = text.repair;
+    const warning = isJobRunning(diary) ? `\n\n${text.failure.repairStopsJob}` : "";
+    if (await confirm({ ...question, message: question.message + warning })) relaunch("repair");
+  }
+
   switch (state.phase) {
-    case "opening":
-      if (state.intent !== "repair") return null;
+    case "opening": {
+      if (state.intent === "open") return null;
+      const { working } = text[state.intent];
       return (
-        <FailureScreen situation={text.repair.working}>
-          <ActivityIndicator aria-label={text.repair.working.title} color={accent} />
+        <FailureScreen situation={working}>
+          <ActivityIndicator aria-label={working.title} color={accent} />
         </FailureScreen>
       );
+    }
     case "failed":
       return <OpenFailureScreen reason={state.reason} relaunch={relaunch} />;
     case "open":
       return (
-        <FaultBar fault={fault} onRepair={() => relaunch("repair")} onDismiss={dismissFault}>
-          <OpenDiary launch={state.launch} />
+        <FaultBar
+          fault={fault}
+          onRepair={() => void askToRepair(state.launch.diary)}
+          onDismiss={dismissFault}
+        >
+          <EraseContext value={() => relaunch("erase")}>
+            <OpenDiary launch={state.launch} />
+          </EraseContext>
         </FaultBar>
       );
   }

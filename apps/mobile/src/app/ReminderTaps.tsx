@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { noting } from "../device/failures/failure-log";
 import { onReminderTap } from "../device/reminders/reminders";
 import { STORAGE } from "../device/storage-place";
-import { useAppDispatch, useDiary } from "../state/hooks";
+import { isUnconfirmedRestore } from "../state/backup";
+import { useAppDispatch, useAppSelector, useDiary } from "../state/hooks";
 import { showNotice } from "../state/notice";
 
 /** Opens the meetup of a tapped reminder. To be mounted once navigation is ready. */
@@ -11,11 +12,17 @@ export function ReminderTaps(): null {
   const navigation = useNavigation();
   const diary = useDiary();
   const dispatch = useAppDispatch();
+  // A restore's review would cover the editor, so a tap waits for the user's answer to it.
+  const mustWait = useAppSelector((state) => isUnconfirmedRestore(state.backup.step));
+  const [tappedId, setTappedId] = useState<string | null>(null);
+
+  useEffect(() => onReminderTap(STORAGE.name, setTappedId), []);
 
   useEffect(() => {
     async function open(meetupId: string): Promise<void> {
       // If the read fails, the editor says so.
       const isGone = await diary.meetups.get(meetupId).then((meetup) => !meetup, noting("read"));
+      setTappedId((latest) => (latest === meetupId ? null : latest));
       if (!isGone) {
         // Any other editor stays underneath. If this one is already open, it is returned to.
         navigation.navigate("MeetupEditor", { meetupId, focus: "memo" }, { pop: true });
@@ -25,8 +32,8 @@ export function ReminderTaps(): null {
       if (navigation.getState()?.routes.length === 1)
         navigation.navigate("Tabs", { screen: "Calendar" });
     }
-    return onReminderTap(STORAGE.name, (meetupId) => void open(meetupId));
-  }, [diary, dispatch, navigation]);
+    if (tappedId !== null && !mustWait) void open(tappedId);
+  }, [diary, dispatch, mustWait, navigation, tappedId]);
 
   return null;
 }

@@ -4,11 +4,15 @@ import { forgetFailures, noting } from "../device/failures/failure-log";
 import { loadFonts } from "../device/fonts";
 import { onBackground, onForeground } from "../device/foreground";
 import { untilHostIsReady } from "../device/host";
+import { onIdle } from "../device/idle";
 import { clearPhotoCache, markPhotoCacheStale } from "../device/photos/photo-cache";
+import { createDatabaseFiles } from "../device/recovery/database-files";
 import { openReminderChannel } from "../device/reminders/reminder-channel";
 import { STORAGE } from "../device/storage-place";
 import { tidyBackups } from "../state/backup-jobs";
 import { runClock } from "../state/clock";
+import { cancelJob } from "../state/jobs";
+import { showNotice } from "../state/notice";
 import { readCalendarAhead } from "../state/queries/calendar";
 import { tablesChanged } from "../state/revisions";
 import { createStore, type AppStore } from "../state/store";
@@ -23,14 +27,20 @@ export interface Launch {
   unfinished: EditorRoute[];
   /** For when the language changes. */
   reword(text: Catalogue): void;
+  /** Cancels the job that is running, and waits for it. */
   close(): Promise<void>;
 }
 
-/** The last two deal with a damaged diary first. */
+/** The last two replace the database first, which they can only while it is closed. */
 export type Intent = "open" | "repair" | "erase";
 
 // By then the calendar is on screen.
 const HOUSEKEEPING_DELAY_MS = 1000;
+
+/** From here on, the next launch erases the diary even if the app is killed while it closes. */
+export async function markForErasing(): Promise<void> {
+  await createDatabaseFiles(STORAGE.name).eraseMark.set().catch(noting("erase"));
+}
 
 /** Throws an `OpenError` if the database can't be used. */
 export async function launch(firstText: Catalogue, intent: Intent): Promise<Launch> {
@@ -40,10 +50,11 @@ export async function launch(firstText: Catalogue, intent: Intent): Promise<Laun
   markPhotoCacheStale();
   if (intent === "repair") await setDiaryAside(device);
   if (intent === "erase") await eraseClosedDiary(device).then(forgetFailures);
-  const [diary] = await Promise.all([openDiary(device), loadFonts()]);
-  await edition.prepare?.(diary, device);
+  const [opened] = await Promise.all([openDiary(device), loadFonts()]);
+  const diary = intent === "erase" ? opened : await edition.prepare(opened, device);
 
   const store = createStore(diary);
+  if (intent === "erase") store.dispatch(showNotice("erased"));
   const settleReminders = (): void => void diary.reminders.settle();
   const stopClock = runClock(store.dispatch, device, settleReminders);
   const [unfinished] = await Promise.all([
@@ -52,6 +63,7 @@ export async function launch(firstText: Catalogue, intent: Intent): Promise<Laun
   ]);
   const stopSettling = onForeground(settleReminders);
   const stopDiscarding = onBackground(diary.drafts.retryDiscards);
+  const stopScrubbing = onIdle((signal) => void diary.scrub({ signal }));
   function wordReminders(): void {
     settleReminders();
     openReminderChannel(text.reminders.channel).catch(noting("reminders"));
@@ -78,7 +90,9 @@ export async function launch(firstText: Catalogue, intent: Intent): Promise<Laun
       stopClock();
       stopSettling();
       stopDiscarding();
+      stopScrubbing();
       clearTimeout(housekeeping);
+      store.dispatch(cancelJob());
       return diary.close();
     },
   };

@@ -10,7 +10,7 @@ import { createQueue } from "@meetup/model";
 import { useEffect, useEffectEvent, useState } from "react";
 import { noteFailure, noting, onFailure } from "../device/failures/failure-log";
 import { useText } from "../text/catalogue";
-import { launch, type Intent, type Launch } from "./launch";
+import { launch, markForErasing, type Intent, type Launch } from "./launch";
 
 type LaunchState =
   | { phase: "opening"; intent: Intent }
@@ -26,13 +26,18 @@ interface Launcher {
   relaunch(intent: Intent): void;
 }
 
+/**
+ * A launch keeps its turn until its diary has closed. The queue outlives the components, since
+ * Android can recreate its activity, and with it the whole app, in a process that goes on running.
+ */
+export const launches = { inTurn: createQueue() };
+
 /** Opens the diary for as long as the calling component is mounted. */
 export function useLaunch(): Launcher {
   const [attempt, setAttempt] = useState<{ intent: Intent }>({ intent: "open" });
   const [state, setState] = useState<LaunchState>({ phase: "opening", intent: "open" });
   const [fault, setFault] = useState<Fault | null>(null);
   const text = useText();
-  const [inTurn] = useState(createQueue);
 
   useEffect(
     () =>
@@ -51,31 +56,34 @@ export function useLaunch(): Launcher {
     if (state.phase === "open") state.launch.reword(text);
   }, [state, text]);
 
-  const start = useEffectEvent((intent: Intent) => inTurn(() => launch(text, intent)));
+  const start = useEffectEvent((intent: Intent) => launch(text, intent));
   useEffect(() => {
-    const launching = start(attempt.intent);
-    launching.then(
-      (opened) => setState({ phase: "open", launch: opened }),
-      (error: unknown) => noteFailure("launch", asOpenError(error)),
+    let end: (() => void) | undefined;
+    const ended = new Promise<void>((resolve) => (end = resolve));
+    void launches.inTurn(() =>
+      start(attempt.intent).then(
+        async (opened) => {
+          setState({ phase: "open", launch: opened });
+          await ended;
+          await opened.close().catch(noting("close"));
+        },
+        (error: unknown) => noteFailure("launch", asOpenError(error)),
+      ),
     );
-    return () => {
-      inTurn(() =>
-        launching.then(
-          ({ close }) => close(),
-          () => undefined,
-        ),
-      ).catch(noting("close"));
-    };
-  }, [attempt, inTurn]);
+    return end;
+  }, [attempt]);
+
+  async function relaunch(intent: Intent): Promise<void> {
+    setState({ phase: "opening", intent });
+    setFault(null);
+    if (intent === "erase") await markForErasing();
+    setAttempt({ intent });
+  }
 
   return {
     state,
     fault,
     dismissFault: () => setFault(null),
-    relaunch: (intent) => {
-      setState({ phase: "opening", intent });
-      setFault(null);
-      setAttempt({ intent });
-    },
+    relaunch: (intent) => void relaunch(intent),
   };
 }

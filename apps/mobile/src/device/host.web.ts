@@ -1,4 +1,5 @@
 import { followHistory } from "./back/history.web";
+import { noteActivity } from "./idle";
 import { keepForOffline, launchWaitingVersion } from "./offline.web";
 
 const PRESSED_BY_SPACE = "[role=checkbox], [role=radio], [role=switch], [role=tab]";
@@ -37,6 +38,8 @@ let versionChosen: Promise<void> | undefined;
 
 export function prepareHost(): void {
   document.addEventListener("keydown", pressOnSpace);
+  for (const type of ["pointerdown", "click", "keydown", "input", "wheel"])
+    document.addEventListener(type, noteActivity, { capture: true, passive: true });
   keepTapsAfterSwipes();
   followHistory();
   versionChosen = launchWaitingVersion().catch(() => undefined);

@@ -19,6 +19,7 @@ import {
   backupStepped,
   hasWarning,
   isFailure,
+  isUnconfirmedRestore,
   type BackupJob,
   type FailureCode,
   type Outcome,
@@ -120,9 +121,7 @@ export const pendingReview =
 
 /** A restore that is yet to be confirmed ends here; one that was confirmed, or a backup, goes on. */
 export const leaveBackup = (): AppThunk<void> => (dispatch, getState) => {
-  const { step } = getState().backup;
-  const isUnconfirmed = step.name === "review" || (step.name === "working" && step.job === "check");
-  if (isUnconfirmed) dispatch(cancelJob());
+  if (isUnconfirmedRestore(getState().backup.step)) dispatch(cancelJob());
   dispatch(backupHidden());
 };
 

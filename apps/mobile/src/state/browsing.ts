@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { diaryErased, meetupSaved } from "./events";
+import { meetupSaved } from "./events";
 
 interface BrowsingState {
   /** "Coming up" is unfolded. */
@@ -18,12 +18,10 @@ export const browsingSlice = createSlice({
     showPlans: (state, { payload }: PayloadAction<boolean>) => ({ ...state, showsPlans: payload }),
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(meetupSaved, ({ showsPlans }, { payload: { id, isPlan } }) => ({
-        showsPlans: showsPlans || isPlan,
-        lastSaved: { id },
-      }))
-      .addCase(diaryErased, () => initialState),
+    builder.addCase(meetupSaved, ({ showsPlans }, { payload: { id, isPlan } }) => ({
+      showsPlans: showsPlans || isPlan,
+      lastSaved: { id },
+    })),
 });
 
 export const { showPlans } = browsingSlice.actions;

@@ -9,7 +9,7 @@ import {
 } from "@meetup/model";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { ticked } from "./clock";
-import { diaryErased, meetupSaved } from "./events";
+import { meetupSaved } from "./events";
 
 /** The faces of a meetup that was just saved, which have yet to pop in. */
 export interface Arrival {
@@ -98,12 +98,6 @@ export const calendarSlice = createSlice({
           state.leaderId = state.spotlightId;
         }
       })
-      .addCase(diaryErased, ({ today }) => ({
-        ...initialState,
-        today,
-        month: monthKeyOf(today),
-        selectedDay: today,
-      }))
       .addCase(meetupSaved, (state, { payload: { startAt, friendIds } }) => {
         const day = dateKeyOf(startAt);
         if (state.openDay !== null) openOn(state, day);

@@ -1,7 +1,10 @@
 import type { Diary, Task } from "@meetup/diary";
 import type { AppThunk } from "./store";
 
-/** Long work on the whole diary, which outlives the screen that started it. */
+/**
+ * The user's side of a backup, a restore or an import, from the file picker to the outcome. It
+ * outlives the screen that started it. The diary owns the work itself, and stops it when it closes.
+ */
 export interface Job {
   signal: AbortSignal;
   /** For one stage of the work. `show` is called at once, and then at most once for each percent. */

@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Catalogue } from "../text/catalogue";
-import { diaryErased } from "./events";
 
 /** What was done, as a key of `text.undo.done`. */
 export type UndoMessage = keyof Catalogue["undo"]["done"];
@@ -12,7 +11,6 @@ interface UndoState {
 }
 
 const initialState: UndoState = { message: null, serial: 0 };
-const closed = ({ serial }: UndoState): UndoState => ({ message: null, serial });
 
 export const undoSlice = createSlice({
   name: "undo",
@@ -22,9 +20,8 @@ export const undoSlice = createSlice({
       message: payload,
       serial: serial + 1,
     }),
-    undoClosed: closed,
+    undoClosed: ({ serial }) => ({ message: null, serial }),
   },
-  extraReducers: (builder) => builder.addCase(diaryErased, closed),
 });
 
 export const { undoOffered, undoClosed } = undoSlice.actions;

@@ -1,7 +1,14 @@
+import { createQueue } from "@meetup/model";
 import { cleanup, render } from "@testing-library/react-native";
 import { App } from "../../src/app/App";
-import { endAppProcess } from "./native";
+import { launches } from "../../src/app/use-launch";
+import { endAppProcess, onAppKilled } from "./native";
 import { settle } from "./settle";
+
+// A new process waits for no diary to close.
+const forgetLaunches = () => void (launches.inTurn = createQueue());
+onAppKilled(forgetLaunches);
+beforeEach(forgetLaunches);
 
 /** Starts the app on whatever the test's disk holds. Every test begins as a fresh install. */
 export async function launchApp() {

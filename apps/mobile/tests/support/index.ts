@@ -5,4 +5,4 @@ export { fillIn, press } from "./user";
 export { addFriend, buttonNames, fillMeetup, logMeetup } from "./flows";
 export { scrollToEnd } from "./lists";
 export { flip } from "./switches";
-export { launchWith, launchWithMeetups, withDiary } from "./seed";
+export { eraseDiary, launchWith, launchWithMeetups, withDiary } from "./seed";

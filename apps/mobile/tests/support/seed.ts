@@ -1,5 +1,5 @@
 // A diary that is there before the app starts, at a fraction of the cost of tapping it in.
-import { openDiary, type Diary } from "@meetup/diary";
+import { eraseClosedDiary, openDiary, type Diary } from "@meetup/diary";
 import { outlinedDiary, type DiaryOutline } from "@meetup/sample";
 import { createDevice } from "../../src/device/device";
 import { STORAGE } from "../../src/device/storage-place";
@@ -13,6 +13,9 @@ export async function withDiary<Result>(work: (diary: Diary) => Promise<Result>)
   await diary.close();
   return result;
 }
+
+/** The app must not be running. */
+export const eraseDiary = () => eraseClosedDiary(createDevice(STORAGE, () => en));
 
 export async function launchWith(outline: DiaryOutline) {
   await withDiary((diary) => diary.addRecords(outlinedDiary(outline)));

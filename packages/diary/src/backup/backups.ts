@@ -1,4 +1,4 @@
-import { wallTimeAt, type Queue } from "@meetup/model";
+import { wallTimeAt } from "@meetup/model";
 import type { Context } from "../context.ts";
 import type { BackupSink, BackupSource } from "../ports.ts";
 import type { ReminderKeeper } from "../reminder-keeper.ts";
@@ -38,9 +38,8 @@ async function readStatus({ repository, clock, timestamp }: Context): Promise<Ba
   return { lastMadeAt, newerMeetups: meetups, isDue: meetups >= DUE_AT_MEETUPS || isOld };
 }
 
-/** `inTurn` keeps a restore apart from deleting all data. */
-export function createBackups(context: Context, reminders: ReminderKeeper, inTurn: Queue): Backups {
-  const { holding } = context.photoRemover;
+export function createBackups(context: Context, reminders: ReminderKeeper): Backups {
+  const { jobs, photoRemover } = context;
   return {
     status: () => readStatus(context),
     fileName: () => {
@@ -49,13 +48,15 @@ export function createBackups(context: Context, reminders: ReminderKeeper, inTur
         .replace(":", "");
       return `friend-meetup-log-${stamp}.zip`;
     },
-    backUp: (sink, task = {}) => holding(() => backUp(context, sink, task)),
+    backUp: (sink, task = {}) => backUp(context, sink, task),
     check: async (source, checkTask = {}) => {
-      const checked = await checkBackup(context, source, checkTask);
+      const checked = await jobs.run(checkTask, (task) => checkBackup(context, source, task));
       return {
         ...checked,
-        restore: async (task, picks) => {
-          const restored = await inTurn(() => holding(() => checked.restore(task, picks)));
+        restore: async (restoreTask = {}, picks) => {
+          const restored = await jobs.run(restoreTask, (task) =>
+            photoRemover.holding(() => checked.restore(task, picks)),
+          );
           void reminders.settleAndAsk();
           return restored;
         },

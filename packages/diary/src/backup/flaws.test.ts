@@ -117,7 +117,6 @@ test("a stored record that breaks the rules is repaired in the backup, and repor
 
 test("whichever bit of a record flips, what is mended restores, with every meetup", async () => {
   const { files: _, ...whole } = await stateOf(await smallDiaryWithBackup());
-  const phone = await openTestDiary();
   const { backup } = await smallDiaryWithBackup();
   const random = createRandom(11);
   for (let trial = 0; trial < 200; trial += 1) {
@@ -132,7 +131,7 @@ test("whichever bit of a record flips, what is mended restores, with every meetu
 
     const { contents } = mendContents(raw, whole.profile.createdAt);
     expect(mendContents(contents, whole.profile.createdAt)).toEqual({ contents, flaws: [] });
-    await phone.diary.erase();
+    const phone = await openTestDiary();
     const restored = await restoreInto(
       phone.diary,
       withJson(backup, (json) => Object.assign(json, contents)),

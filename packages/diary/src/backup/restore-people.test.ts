@@ -139,9 +139,9 @@ describe("the character and the reminder settings are two things", () => {
     expect(await diary.profile.get()).toMatchObject({ reminderEnabled: true });
   });
 
-  test("after an erase and one tap on a delay, the character still returns", async () => {
-    const { diary, backup } = await laterOn();
-    await diary.erase();
+  test("after a first launch and one tap on a delay, the character still returns", async () => {
+    const { backup } = await laterOn();
+    const { diary } = await openTestDiary();
     await diary.profile.save({ reminderDelayHours: 6 });
     expect(await restoreInto(diary, backup)).toMatchObject({ taken: 1, kept: 1 });
     expect(await diary.profile.get()).toMatchObject({ name: "Sol", reminderDelayHours: 6 });

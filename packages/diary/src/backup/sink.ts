@@ -1,16 +1,31 @@
+import type { Context } from "../context.ts";
 import type { BackupSink } from "../ports.ts";
+import type { Task } from "./task.ts";
 
-/** Finishes the file that `write` fills, or discards it if that fails or is cancelled. */
-export async function finishOrDiscard<Result>(
+/**
+ * Runs `write` as a job, during which no photo is removed. Finishes the file that it fills, or
+ * discards it if the job fails or is cancelled.
+ */
+export async function runFileJob<Result>(
+  { jobs, photoRemover }: Context,
   sink: BackupSink,
-  write: () => Promise<Result>,
+  callersTask: Task,
+  write: (task: Task) => Promise<Result>,
 ): Promise<Result> {
-  try {
-    const result = await write();
-    await sink.finish();
-    return result;
-  } catch (error) {
-    await sink.discard().catch(() => undefined);
+  let discarding: Promise<void> | undefined;
+  async function discard(error: unknown): Promise<never> {
+    await (discarding ??= sink.discard().catch(() => undefined));
     throw error;
   }
+
+  async function fill(task: Task): Promise<Result> {
+    const result = await write(task);
+    await sink.finish();
+    return result;
+  }
+
+  // The job ends only once its file is gone. One that never gets its turn has a file too.
+  return jobs
+    .run(callersTask, (task) => photoRemover.holding(() => fill(task).catch(discard)))
+    .catch(discard);
 }

@@ -51,7 +51,7 @@ export async function openImport(
   aids: ImportAids,
   openTask: Task,
 ): Promise<OpenImport | null> {
-  const { context, inTurn } = tools;
+  const { context } = tools;
   const parsed = await parseSource(context, source);
   if (!parsed) return null;
 
@@ -70,10 +70,10 @@ export async function openImport(
       withLayout: (corrected) => read({}, corrected),
       // It is planned again, as the diary may have changed since the preview.
       write: (choices, writeTask = {}) =>
-        inTurn(async () => {
+        context.jobs.run(writeTask, async (jobTask) => {
           const [present, purposes] = await readFacts(file);
           const plan = planImport(file, present, choices);
-          return writeImport(tools, plan, purposes, { source, intake: aids.photoFrom }, writeTask);
+          return writeImport(tools, plan, purposes, { source, intake: aids.photoFrom }, jobTask);
         }),
     };
   };

@@ -1,5 +1,5 @@
 import { recordsOf, type ImportPlan } from "@meetup/import";
-import { diaryRecordsSchema, type Photo, type Purpose, type Queue } from "@meetup/model";
+import { diaryRecordsSchema, type Photo, type Purpose } from "@meetup/model";
 import type { Task } from "../backup/task.ts";
 import type { Context } from "../context.ts";
 import type { ReminderKeeper } from "../reminder-keeper.ts";
@@ -11,8 +11,6 @@ export interface ImportTools {
   context: Context;
   undo: Undo;
   reminders: ReminderKeeper;
-  /** Keeps an import apart from a restore, and from deleting all data. */
-  inTurn: Queue;
 }
 
 export interface ImportReport {

@@ -1,4 +1,4 @@
-import { finishOrDiscard } from "../backup/sink.ts";
+import { runFileJob } from "../backup/sink.ts";
 import { countSteps, type Task } from "../backup/task.ts";
 import { createArchiveWriter } from "../backup/zip-writer.ts";
 import type { Context } from "../context.ts";
@@ -42,8 +42,8 @@ export function createSetAside(context: Context): SetAside {
   const { setAsideFiles, photoRemover } = context;
   return {
     exists: async () => (await setAsideFiles.list()).length > 0,
-    exportTo: (sink, task = {}) =>
-      photoRemover.holding(() => finishOrDiscard(sink, () => writeFiles(context, sink, task))),
+    exportTo: (sink, callersTask = {}) =>
+      runFileJob(context, sink, callersTask, (task) => writeFiles(context, sink, task)),
     delete: async () => {
       await photoRemover.removeUnowned(await photosLeftBehind(context));
       await setAsideFiles.clear();

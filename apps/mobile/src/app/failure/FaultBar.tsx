@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../components/Button";
 import { Announcement } from "../../components/Announcement";
-import { confirm } from "../../device/confirm";
 import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { BAR_TEXT_SCALE, SPACE } from "../../theme/tokens";
@@ -22,10 +21,6 @@ export function FaultBar({ fault, onRepair, onDismiss, children }: Props): React
   const text = useText();
   const insets = useSafeAreaInsets();
   const { bottom, left, right } = insets;
-
-  async function askToRepair(): Promise<void> {
-    if (await confirm(text.repair.question)) onRepair();
-  }
 
   return (
     <View style={styles.fill}>
@@ -48,7 +43,7 @@ export function FaultBar({ fault, onRepair, onDismiss, children }: Props): React
             look="strong"
             label={fault === "damaged" ? text.repair.shortAction : text.failure.dismiss}
             maxTextScale={BAR_TEXT_SCALE}
-            onPress={fault === "damaged" ? () => void askToRepair() : onDismiss}
+            onPress={fault === "damaged" ? onRepair : onDismiss}
           />
         </View>
       )}

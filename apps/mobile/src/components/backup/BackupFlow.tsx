@@ -6,6 +6,7 @@ import { cancelJob } from "../../state/jobs";
 import { useText } from "../../text/catalogue";
 import { Button } from "../Button";
 import { ProgressBar } from "../ProgressBar";
+import { useIsInFront } from "../use-is-in-front";
 import { BackupCard } from "./BackupCard";
 import { FlawList } from "./FlawList";
 import { outcomeLines } from "./outcome-lines";
@@ -14,7 +15,8 @@ import { Review } from "./review/Review";
 function PendingReview(): ReactNode {
   const dispatch = useAppDispatch();
   const [pending] = useState(() => dispatch(pendingReview()));
-  if (!pending) return null;
+  const isInFront = useIsInFront();
+  if (!pending || !isInFront) return null;
   return (
     <Review
       backup={pending.backup}

@@ -9,6 +9,7 @@ import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../theme/tokens";
 import { IconButton } from "../IconButton";
 import { Press } from "../Press";
 import { Text } from "../Text";
+import { useIsInFront } from "../use-is-in-front";
 
 interface Props {
   title: string;
@@ -22,7 +23,8 @@ export function PickerSheet({ title, onClose, children }: Props): ReactNode {
   const text = useText();
   const { top, bottom } = useSafeAreaInsets();
   const close = useEffectEvent(onClose);
-  useEffect(() => onDismissKey(() => close()), []);
+  const isInFront = useIsInFront();
+  useEffect(() => (isInFront ? onDismissKey(() => close()) : close()), [isInFront]);
   return (
     <Modal
       transparent

@@ -5,6 +5,7 @@ import { deleteIfThere, readIfThere } from "../files";
 export function createDatabaseFiles(storageName: string): DatabaseFiles {
   const file = (suffix: string): File =>
     new File(Paths.document, "SQLite", `${storageName}.db${suffix}`);
+  const mark = (): File => file("-erase");
   return {
     read: async () => ({
       main: (await readIfThere(file(""))) ?? new Uint8Array(),
@@ -12,5 +13,12 @@ export function createDatabaseFiles(storageName: string): DatabaseFiles {
     }),
     // The database goes first: SQLite discards a log without one, but not the other way round.
     remove: async () => ["", "-wal", "-shm", "-journal"].map(file).forEach(deleteIfThere),
+    eraseMark: {
+      isSet: async () => mark().exists,
+      set: async () => {
+        if (!mark().exists) mark().create({ intermediates: true });
+      },
+      clear: async () => deleteIfThere(mark()),
+    },
   };
 }

@@ -16,6 +16,21 @@ async function readFromPool(name: string): Promise<Uint8Array<ArrayBuffer>> {
   throw new Error("The database is not among the browser's files");
 }
 
+function createMark(name: string): DatabaseFiles["eraseMark"] {
+  const root = (): Promise<FileSystemDirectoryHandle> => navigator.storage.getDirectory();
+  async function isSet(): Promise<boolean> {
+    for await (const entry of (await root()).keys()) if (entry === name) return true;
+    return false;
+  }
+  return {
+    isSet,
+    set: async () => void (await (await root()).getFileHandle(name, { create: true })),
+    clear: async () => {
+      if (await isSet()) await (await root()).removeEntry(name);
+    },
+  };
+}
+
 export function createDatabaseFiles(storageName: string): DatabaseFiles {
   const name = `${storageName}.db`;
   return {
@@ -25,5 +40,6 @@ export function createDatabaseFiles(storageName: string): DatabaseFiles {
       await deleteDatabaseAsync(name);
       await deleteDatabaseAsync(`${name}-journal`);
     },
+    eraseMark: createMark(`${name}-erase`),
   };
 }

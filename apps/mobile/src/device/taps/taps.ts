@@ -1,4 +1,5 @@
 import type { GestureResponderEvent, NativeTouchEvent } from "react-native";
+import { noteActivity } from "../idle";
 import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from "./double-tap";
 
 let first: NativeTouchEvent | null = null;
@@ -12,6 +13,7 @@ const follows = (tap: NativeTouchEvent, earlier: NativeTouchEvent): boolean =>
 
 /** False for the second half of a double tap. After a tap that `repeats`, the next one counts too. */
 export function admitTap({ nativeEvent: tap }: GestureResponderEvent, repeats: boolean): boolean {
+  noteActivity();
   // A press by keyboard or screen reader has no place.
   if (!tap.pageX) return true;
   const isHeld = Math.abs(Date.now() - answeredAt) < DOUBLE_TAP_MS;

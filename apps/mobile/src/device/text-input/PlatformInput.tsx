@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from "react";
 import { TextInput } from "react-native";
+import { noteActivity } from "../idle";
 
 export interface PlatformInputProps extends ComponentProps<typeof TextInput> {
   value: string;
@@ -8,5 +9,9 @@ export interface PlatformInputProps extends ComponentProps<typeof TextInput> {
 }
 
 export function PlatformInput({ accepts, onChangeText, ...input }: PlatformInputProps): ReactNode {
-  return <TextInput {...input} onChangeText={(text) => accepts(text) && onChangeText?.(text)} />;
+  function change(text: string): void {
+    noteActivity();
+    if (accepts(text)) onChangeText?.(text);
+  }
+  return <TextInput {...input} onChangeText={change} />;
 }

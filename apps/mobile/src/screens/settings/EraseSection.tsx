@@ -1,10 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { confirmErase } from "../../components/confirm-erase";
 import { Icon } from "../../components/Icon";
-import { useAppDispatch } from "../../state/hooks";
-import { showNotice } from "../../state/notice";
-import { eraseDiary } from "../../state/queries/diary";
+import { useErase } from "../../state/erase";
 import { useText } from "../../text/catalogue";
 import { RecentProblems } from "./RecentProblems";
 import { SettingsRow } from "./SettingsRow";
@@ -12,14 +9,10 @@ import { SettingsSection } from "./SettingsSection";
 
 export function EraseSection(): ReactNode {
   const text = useText();
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+  const erase = useErase();
 
-  async function erase(): Promise<void> {
-    if (!(await confirmErase(text)) || !(await dispatch(eraseDiary()))) return;
-    // New tabs, which remember no search, scroll position or open sheet.
-    navigation.reset({ routes: [{ name: "Tabs" }] });
-    dispatch(showNotice("erased"));
+  async function askToErase(): Promise<void> {
+    if (await confirmErase(text)) erase();
   }
 
   return (
@@ -29,7 +22,7 @@ export function EraseSection(): ReactNode {
         title={text.erase.action}
         tone="danger"
         leading={<Icon name="trash" tone="danger" size={20} />}
-        onPress={() => void erase()}
+        onPress={() => void askToErase()}
       />
     </SettingsSection>
   );

@@ -14,4 +14,5 @@ export const erase = {
     "This can't be undone. Only a backup that you made earlier can bring your diary back.",
     "Delete everything",
   ),
+  working: { title: "Deleting all data", message: "Keep the app open until it's done." },
 };

@@ -26,6 +26,8 @@ export const failure = {
     title: "Your diary is open in another tab",
     message: "Close the other tab, then try again.",
   },
+  repairStopsJob:
+    "A backup, restore or import is running. Repairing cancels it, so start it again afterwards.",
   dismiss: "Dismiss",
   showDetails: "Show details",
   hideDetails: "Hide details",

@@ -8,7 +8,6 @@ export const notices = {
   meetupGone: "This meetup was deleted.",
   archived: "Archived. They're at the end of Friends.",
   erased: "All data was deleted",
-  eraseFailed: "Couldn't delete your data. Nothing was deleted.",
   deleteFailed: "Couldn't delete it, try again",
   exported: "The files were saved",
   exportFailed: "Couldn't export the files",

@@ -15,4 +15,8 @@ export const erase: Catalogue["erase"] = {
     "No se puede deshacer. Solo podrás recuperar tu diario con una copia que hayas hecho antes.",
     "Eliminar todo",
   ),
+  working: {
+    title: "Eliminando todos los datos",
+    message: "Deja la app abierta hasta que termine.",
+  },
 };

@@ -28,6 +28,8 @@ export const failure: Catalogue["failure"] = {
     title: "Tu diario está abierto en otra pestaña",
     message: "Cierra la otra pestaña y vuelve a intentarlo.",
   },
+  repairStopsJob:
+    "Hay una copia, restauración o importación en curso. Al reparar se cancelará, así que tendrás que repetirla después.",
   dismiss: "Cerrar",
   showDetails: "Ver detalles",
   hideDetails: "Ocultar detalles",

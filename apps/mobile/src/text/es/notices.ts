@@ -9,7 +9,6 @@ export const notices: Catalogue["notices"] = {
   meetupGone: "Este encuentro se eliminó.",
   archived: "Ahora está en Archivados, al final de Amigos.",
   erased: "Se eliminaron todos los datos",
-  eraseFailed: "No se pudieron eliminar tus datos. Todo sigue igual.",
   deleteFailed: "No se pudo eliminar, vuelve a intentarlo",
   exported: "Archivos guardados",
   exportFailed: "No se pudieron exportar los archivos",

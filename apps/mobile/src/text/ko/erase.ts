@@ -15,4 +15,5 @@ export const erase: Catalogue["erase"] = {
     "되돌릴 수 없어요. 미리 만들어 둔 백업이 있어야만 다이어리를 되찾을 수 있어요.",
     "모두 삭제",
   ),
+  working: { title: "모든 데이터를 삭제하는 중", message: "끝날 때까지 앱을 열어 두세요." },
 };

@@ -28,6 +28,8 @@ export const failure: Catalogue["failure"] = {
     title: "다이어리가 다른 탭에 열려 있어요",
     message: "다른 탭을 닫고 다시 시도해 주세요.",
   },
+  repairStopsJob:
+    "백업, 복원 또는 가져오기가 진행 중이에요. 복구하면 취소되니 끝난 뒤에 다시 시작해 주세요.",
   dismiss: "닫기",
   showDetails: "자세히 보기",
   hideDetails: "간단히 보기",

@@ -9,7 +9,6 @@ export const notices: Catalogue["notices"] = {
   meetupGone: "삭제된 만남이에요.",
   archived: "보관했어요. 친구 목록 맨 아래에 있어요.",
   erased: "모든 데이터를 삭제했어요",
-  eraseFailed: "데이터를 삭제하지 못했어요. 모두 그대로 있어요.",
   deleteFailed: "삭제하지 못했어요. 다시 시도해 주세요",
   exported: "파일을 저장했어요",
   exportFailed: "파일을 내보내지 못했어요",
