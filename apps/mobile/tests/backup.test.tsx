@@ -65,7 +65,10 @@ test("a restore says what it will add, waits, and then shows the diary", async (
   await openSettings();
   // Renamed, as files get on their way.
   await chooseBackup(copyFixtureBackup("attachment"));
-  expect(screen.getByText("Backup of Jan 21, 2027")).toBeVisible();
+  expect(screen.getByText(/^Backup of Jan 21, 2027, 12:00\sPM$/)).toBeVisible();
+  for (const name of ["Mina", "Climbing", /^Dec 24, 2026 · Café Ünye · .*Mina/]) {
+    expect(screen.getByText(name)).toBeVisible();
+  }
   expect(screen.getByText("Adds 2 meetups, 2 friends, 3 photos and 1 purpose.")).toBeVisible();
   await press("Cancel");
   expect(meetups()).toEqual([]);
@@ -191,7 +194,7 @@ test("the gear is marked at 20 meetups without a backup, until there is one", as
   expect(screen.queryByText(/choose Downloads/) !== null).toBe(Platform.OS === "android");
 
   await backUp();
-  expect(screen.queryByText(/only on this device|newer than/)).toBeNull();
+  expect(screen.queryByText(/only on this device|since your last/)).toBeNull();
   await back.go();
   expect(screen.queryByRole("img", { name: "Time to back up" })).toBeNull();
 });
@@ -217,6 +220,22 @@ test("the review shows both versions, and restores the ones that are picked", as
   expect(meetups()[0].memo).toBe(LUNCH.memo);
   expect(Object.keys(photos())).toHaveLength(3);
   expect(database.query("SELECT name FROM friends ORDER BY id")[0].name).toBe("Mina K");
+});
+
+test("the review can put a deleted friend back on an edited meetup, and keep the edit", async () => {
+  await withDiary(async (diary) => {
+    await restoreInto(diary, readFileSync(join(FIXTURE, "backup.zip")));
+    await diary.meetups.save({ ...LUNCH, memo: "Edited" });
+    await diary.friends.delete(MINA.id);
+  });
+  await openSettings();
+  await chooseBackup(copyFixtureBackup());
+  await press(/^Yours, with what it lacks put back, Friends: .*Mina/, "radio");
+  expect(screen.getByText("0 kept · 0 taken from the backup · 1 combined")).toBeVisible();
+  await press("Restore");
+  expect(screen.getByText("Put back what your version lacked for 1 difference.")).toBeVisible();
+  expect(meetups()[0].memo).toBe("Edited");
+  expect(database.query("SELECT friendId FROM meetupFriends")).toHaveLength(3);
 });
 
 test("a restore that plans a meetup asks for notifications, and a repaired record is named", async () => {

@@ -117,10 +117,11 @@ export {
 } from "./records/profile.ts";
 export { purposeSchema, type Purpose } from "./records/purpose.ts";
 export { hasFired, reminderTime, wantedReminders, type ReminderRecord } from "./reminders.ts";
-export { compareWithBackup, type Comparison, type DiaryHere } from "./restore/compare.ts";
+export { compareWithBackup, type Comparison } from "./restore/compare.ts";
 export {
   photosOnlyIn,
   pickedSide,
+  type DiaryHere,
   type Difference,
   type Picks,
   type Side,

@@ -37,19 +37,21 @@ interface Restored {
 export interface ContentsStore {
   /** As of one moment, oldest first. */
   read(): Promise<DiaryContents>;
-  readHere(): Promise<DiaryHere>;
+  readHere(wasRepaired: boolean): Promise<DiaryHere>;
   /** The meetups logged or edited after one timestamp and up to another, and the earliest such change. */
   changedSince(
     since: string,
     until?: string,
   ): Promise<{ meetups: number; earliest: string | null }>;
   /** Compares and writes in one transaction, so that no other write can come between the two. */
-  restore(backup: Backup, picks: Picks, restoredAt: string): Promise<Restored>;
+  restore(backup: Backup, picks: Picks, restoredAt: string, wasRepaired: boolean): Promise<Restored>;
 }
 
 const END_OF_TIME = "9999";
 const CHANGED_SINCE =
   "SELECT count(*) AS meetups, min(updatedAt) AS earliest FROM meetups WHERE updatedAt > ? AND updatedAt <= ?";
+
+const FORGET_MERGES_OF_RETURNED = "DELETE FROM friendMerges WHERE friendId IN (SELECT id FROM friends)";
 
 async function readContents(sql: Sql): Promise<DiaryContents> {
   return {
@@ -66,24 +68,29 @@ async function readContents(sql: Sql): Promise<DiaryContents> {
   };
 }
 
-async function readHere(sql: Sql): Promise<DiaryHere> {
+async function readHere(sql: Sql, wasRepaired: boolean): Promise<DiaryHere> {
+  const contents = await readContents(sql);
+  const created = (await readMilestone(sql, "created")) ?? "";
   return {
-    ...(await readContents(sql)),
-    hasSetCharacter: (await readMilestone(sql, "characterSet")) !== null,
-    hasSetReminders: (await readMilestone(sql, "remindersSet")) !== null,
+    ...contents,
+    characterSetAt: await readMilestone(sql, "characterSet"),
+    remindersSetAt: await readMilestone(sql, "remindersSet"),
+    wasRepaired,
+    // A profile that outlived the damage is older than the database that the repair made.
+    hasStandInProfile: wasRepaired && contents.profile.createdAt >= created,
   };
 }
 
-async function restore(sql: Sql, backup: Backup, picks: Picks, now: string): Promise<Restored> {
-  const diary = await readHere(sql);
+async function restore(sql: Sql, diary: DiaryHere, backup: Backup, picks: Picks, now: string): Promise<Restored> {
   const comparison = compareWithBackup(diary, backup.contents, picks);
   const { records, replaced, preferences } = planRestore(comparison, picks);
   await makeWayFor(sql, replaced);
   await putRecords(sql, records);
+  await sql.run(FORGET_MERGES_OF_RETURNED);
 
   // An empty diary becomes the backup's: as old as it, and backed up by it.
   const wasEmpty = diary.meetups.length === 0;
-  const { createdAt } = wasEmpty ? backup.contents.profile : diary.profile;
+  const { createdAt } = (wasEmpty || diary.hasStandInProfile ? backup.contents : diary).profile;
   await changeProfile(sql, { ...preferences, createdAt }, now);
   if (wasEmpty) await putMilestone(sql, "lastBackup", backup.exportedAt);
 
@@ -95,9 +102,9 @@ async function restore(sql: Sql, backup: Backup, picks: Picks, now: string): Pro
 export function createContentsStore(db: Database): ContentsStore {
   return {
     read: () => db.read(readContents),
-    readHere: () => db.read(readHere),
+    readHere: (wasRepaired) => db.read((sql) => readHere(sql, wasRepaired)),
     changedSince: (since, until = END_OF_TIME) =>
       db.read((sql) => onlyRow(sql, CHANGED_SINCE, [since, until])),
-    restore: (backup, picks, now) => db.write((sql) => restore(sql, backup, picks, now)),
+    restore: (backup, picks, now, wasRepaired) => db.write(async (sql) => restore(sql, await readHere(sql, wasRepaired), backup, picks, now)),
   };
 }

@@ -24,6 +24,7 @@ const NOTHING = {
   rejoinedMeetups: 0,
   taken: 0,
   kept: 0,
+  combined: 0,
   droppedPhotos: 0,
 };
 const STAMP = "2027-01-21T12:00:00.000Z";

@@ -7,6 +7,7 @@ import {
 } from "@meetup/model";
 import type { Context } from "../context.ts";
 import type { BackupSource } from "../ports.ts";
+import { createSetAside } from "../recovery/set-aside.ts";
 import type { Flaw } from "./flaws.ts";
 import { openBackup } from "./open-backup.ts";
 import { checkPhotos, copyPhotos, filesToCopy, readStock } from "./restore-photos.ts";
@@ -32,6 +33,10 @@ function photosOf(comparison: Comparison, picks: Picks): readonly Photo[] {
   return planRestore(comparison, picks).records.photos;
 }
 
+async function hasBeenRepaired(context: Context): Promise<boolean> {
+  return createSetAside(context).exists();
+}
+
 /** Throws a `BackupError` for a file that can't be restored. Checking writes nothing. */
 export async function checkBackup(
   context: Context,
@@ -42,20 +47,21 @@ export async function checkBackup(
   const backup = await openBackup(source);
   const stockAtCheck = await readStock(context);
   const checked = await checkPhotos(context, backup, stockAtCheck, checkTask);
-  const diary = await repository.contents.readHere();
+  const wasRepaired = await hasBeenRepaired(context);
+  const diary = await repository.contents.readHere(wasRepaired);
   const review = createReview(diary, backup.contents, checked, stockAtCheck);
 
   // Files first, then one transaction: until it commits, new files are strays that nothing shows.
   async function restore(task: Task = {}, picks = NO_PICKS): Promise<RestoreSummary> {
     const stock = await readStock(context);
     const forecast = compareWithBackup(
-      await repository.contents.readHere(),
+      await repository.contents.readHere(wasRepaired),
       backup.contents,
       picks,
     );
     const copies = filesToCopy(photosOf(forecast, picks), checked, stock);
     const { comparison, released } = await copyPhotos(context, backup, copies, task)
-      .then(() => repository.contents.restore(backup, picks, context.timestamp()))
+      .then(() => repository.contents.restore(backup, picks, context.timestamp(), wasRepaired))
       .catch(async (error: unknown) => {
         await photoRemover.removeUnowned(copies.filter((fileUri) => !stock.stored.has(fileUri)));
         throw error;

@@ -7,6 +7,7 @@ import {
   type DiaryHere,
   type Difference,
   type Picks,
+  type Side,
 } from "@meetup/model";
 import { refillsOf, type CheckedPhotos, type PhotoStock } from "./restore-photos.ts";
 
@@ -22,15 +23,17 @@ export interface RestoreSummary {
   refilledPhotos: number;
   /** Meetups already in the diary that get a deleted friend or purpose back. */
   rejoinedMeetups: number;
-  /** Of the records that differ, those that get the backup's version and those that don't. */
+  /** Of the records that differ, those that get the backup's version, keep the diary's, or combine the two. */
   taken: number;
   kept: number;
+  combined: number;
   /** The diary's photos that the versions taken lack. They are deleted. */
   droppedPhotos: number;
 }
 
 export interface RestoreReview {
   summary: RestoreSummary;
+  added: Pick<Comparison, "friends" | "purposes" | "meetups">;
   differences: readonly Difference[];
 }
 
@@ -44,7 +47,9 @@ export function summarise(
 ): RestoreSummary {
   const photos = comparison.meetups.flatMap((whole) => whole.photos);
   const versions = comparison.differences.filter(({ kind }) => kind !== "namesake");
-  const taken = versions.filter((difference) => pickedSide(difference, picks) === "backup");
+  const picked = (side: Side): Difference[] =>
+    versions.filter((difference) => pickedSide(difference, picks) === side);
+  const taken = picked("backup");
   return {
     friends: comparison.friends.length,
     purposes: comparison.purposes.length,
@@ -54,7 +59,8 @@ export function summarise(
     refilledPhotos: refillsOf(checked, stock).length,
     rejoinedMeetups: comparison.rejoined.length,
     taken: taken.length,
-    kept: versions.length - taken.length,
+    kept: picked("diary").length,
+    combined: picked("combined").length,
     droppedPhotos: taken.flatMap((one) =>
       one.kind === "meetup" ? photosOnlyIn(one.diary, one.backup) : [],
     ).length,
@@ -78,6 +84,7 @@ export function createReview(
     comparedWith = picks;
     return {
       summary: summarise(comparison, picks, checked, stock),
+      added: comparison,
       differences: comparison.differences,
     };
   };

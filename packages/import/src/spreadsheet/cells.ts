@@ -6,6 +6,8 @@ import { plainText } from "../plain-text.ts";
 
 // A spreadsheet takes these for the start of a formula.
 const FORMULA = /^'*(?:\s*[=+\-@＝＋－＠]|\t)/;
+// One that expects another separator than the comma ignores the quotes, and starts a cell at each of these.
+const INNER_FORMULA = /([;|\t\n])('*)(?=(?:[^\S\t\n]|")*[=+\-@＝＋－＠])/g;
 const SEPARATOR = /[,;|&\n，、；]/;
 // A name in double quotes is taken whole, and a namesake's has a number after it.
 const NAME = / ?"((?:[^"]|"")+)"(?: #(\d+))? ?(?=[,;|&\n，、；]|$)|[^,;|&\n，、；]+/g;
@@ -15,12 +17,16 @@ export const FRIENDS_REMOVED = "(—)";
 
 const needsGuard = (text: string): boolean => FORMULA.test(text) || MARKUP.test(text);
 
-/** A leading apostrophe says that the rest is plain text: no formula, and no HTML. */
-export const guardCell = (text: string): string => (needsGuard(text) ? `'${text}` : text);
+/** An apostrophe, wherever a cell may start, says that plain text follows: no formula, and no HTML. */
+export function guardCell(text: string): string {
+  const cell = text.replace(INNER_FORMULA, "$1'$2");
+  return needsGuard(cell) ? `'${cell}` : cell;
+}
 
 export function textOfCell(cell: string): string {
-  if (cell.startsWith("'") && needsGuard(cell)) return cell.slice(1);
-  return MARKUP.test(cell) ? plainText(cell) : cell;
+  const text = cell.replace(INNER_FORMULA, (_, start: string, guards: string) => start + guards.slice(1));
+  if (cell.startsWith("'") && needsGuard(cell)) return text.slice(1);
+  return MARKUP.test(text) ? plainText(text) : text;
 }
 
 export const quoted = (text: string): string => `"${text.replaceAll('"', '""')}"`;

@@ -2,17 +2,11 @@ import type { DiaryContents } from "../contents.ts";
 import type { Friend, FriendMerge } from "../records/friend.ts";
 import type { Preferences } from "../records/profile.ts";
 import type { Purpose } from "../records/purpose.ts";
-import type { Difference, Picks, Side, WholeMeetup } from "./differences.ts";
+import type { DiaryHere, Difference, Picks, Side, WholeMeetup } from "./differences.ts";
 import { differ } from "./differing-fields.ts";
 import { matchFriends } from "./match-friends.ts";
 import { matchMeetups } from "./match-meetups.ts";
 import { matchPurposes } from "./match-purposes.ts";
-
-/** The diary that is restored into, with what its user has set on this device. */
-export interface DiaryHere extends DiaryContents {
-  hasSetCharacter: boolean;
-  hasSetReminders: boolean;
-}
 
 /** What a backup adds whatever the user picks, and what there is to pick. */
 export interface Comparison {
@@ -43,11 +37,16 @@ function comparePreferences(diary: DiaryHere, backup: Preferences): Difference[]
     const versions = { diary: ours[kind], backup: theirs[kind] };
     return differ(ours[kind], theirs[kind]) ? [{ kind, key: kind, ...versions, byDefault }] : [];
   }
+  const isStandIn = diary.hasStandInProfile;
+  // What was set before a stand-in was made went with the lost profile.
+  const wasSet = (at: string | null): boolean =>
+    at !== null && !(isStandIn && at < diary.profile.createdAt);
+  // In an empty diary that still has the default, it has had nothing to show.
+  const hasShownMemories = diary.meetups.length > 0 && !isStandIn;
   return [
-    ...compare("character", diary.hasSetCharacter),
-    ...compare("reminders", diary.hasSetReminders),
-    // In an empty diary that still has the default, it has had nothing to show.
-    ...compare("memories", !diary.profile.showsMemories || diary.meetups.length > 0),
+    ...compare("character", wasSet(diary.characterSetAt)),
+    ...compare("reminders", wasSet(diary.remindersSetAt)),
+    ...compare("memories", !diary.profile.showsMemories || hasShownMemories),
   ];
 }
 

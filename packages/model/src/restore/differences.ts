@@ -1,10 +1,22 @@
+import type { DiaryContents } from "../contents.ts";
 import type { Friend } from "../records/friend.ts";
 import type { Meetup } from "../records/meetup.ts";
 import type { Photo } from "../records/photo.ts";
 import type { Preferences } from "../records/profile.ts";
 import type { Purpose } from "../records/purpose.ts";
 
-export type Side = "diary" | "backup";
+/** The diary that is restored into, with what has happened to it on this device. */
+export interface DiaryHere extends DiaryContents {
+  /** When the user last set or restored each, if ever. */
+  characterSetAt: string | null;
+  remindersSetAt: string | null;
+  wasRepaired: boolean;
+  /** A repair had to make the profile up. */
+  hasStandInProfile: boolean;
+}
+
+/** `combined` is the diary's version, with something that it lacks added from the backup's. */
+export type Side = "diary" | "backup" | "combined";
 
 /** A meetup with everything that is part of its version. */
 export interface WholeMeetup {
@@ -14,11 +26,40 @@ export interface WholeMeetup {
   photos: Photo[];
 }
 
-interface Versions<Kind, Version> extends Record<Side, Version> {
+export function withPurpose(whole: WholeMeetup, purpose: Purpose): WholeMeetup {
+  return { ...whole, meetup: { ...whole.meetup, purposeId: purpose.id }, purpose };
+}
+
+interface Offer<Version> {
+  diary: Version;
+  backup: Version;
+  combined?: Version;
+  byDefault: Side;
+}
+
+interface Versions<Kind, Version> extends Offer<Version> {
   kind: Kind;
   /** It changes when the diary's version does, so a pick never overwrites a later edit. */
   key: string;
-  byDefault: Side;
+}
+
+interface Candidates<Version> extends Pick<Offer<Version>, "diary" | "backup"> {
+  /** What the restore gives unless the user picks another. */
+  preferred: Version;
+  alternatives?: Version[];
+}
+
+/** The first candidate that is neither the diary's nor the backup's is offered as `combined`. */
+export function offerVersions<Version>(
+  differ: (a: Version, b: Version) => boolean,
+  { diary, backup, preferred, alternatives = [] }: Candidates<Version>,
+): Offer<Version> {
+  function sideOf(version: Version): Side {
+    if (!differ(version, diary)) return "diary";
+    return differ(version, backup) ? "combined" : "backup";
+  }
+  const combined = [preferred, ...alternatives].find((version) => sideOf(version) === "combined");
+  return { diary, backup, combined, byDefault: sideOf(preferred) };
 }
 
 /** For a namesake, the diary's side is "the same person" and the backup's is "two people". */
@@ -34,8 +75,10 @@ export type Difference =
 /** What the user chose in the review, by each difference's key. */
 export type Picks = ReadonlyMap<string, Side>;
 
-export function pickedSide({ key, byDefault }: Difference, picks: Picks): Side {
-  return picks.get(key) ?? byDefault;
+/** A combined version may be gone by the time of the restore, if the diary has changed meanwhile. */
+export function pickedSide(difference: Difference, picks: Picks): Side {
+  const side = picks.get(difference.key);
+  return side && difference[side] ? side : difference.byDefault;
 }
 
 export function photosOnlyIn(version: WholeMeetup, other: WholeMeetup): Photo[] {

@@ -2,10 +2,9 @@ import { groupBy } from "../group-by.ts";
 import type { DiaryRecords } from "../records/diary-records.ts";
 import type { Friend, FriendMerge } from "../records/friend.ts";
 import { foldText } from "../search/fold.ts";
-import { byId, type Match, type Picks } from "./differences.ts";
+import { fillFriendGaps } from "./after-repair.ts";
+import { byId, offerVersions, type DiaryHere, type Match, type Picks } from "./differences.ts";
 import { differ } from "./differing-fields.ts";
-
-type Friends = Pick<DiaryRecords, "friends" | "friendMerges">;
 
 const nameOf = ({ name }: Friend): string => foldText(name);
 
@@ -43,8 +42,8 @@ function findNamesakes(
 }
 
 export function matchFriends(
-  diary: Friends,
-  backup: Friends,
+  diary: DiaryHere,
+  backup: DiaryRecords,
   picks: Picks,
 ): Match<Friend> & { merges: FriendMerge[] } {
   const ours = byId(diary.friends);
@@ -53,9 +52,13 @@ export function matchFriends(
     [...backup.friendMerges, ...diary.friendMerges].map((merge) => [merge.friendId, merge.intoId]),
   );
   const absent = backup.friends.filter(({ id }) => !ours.has(id));
-  const mergedAway = absent.filter(({ id }) => wasMerged.has(id));
+  const remaining = byId([...diary.friends, ...absent.filter(({ id }) => !wasMerged.has(id))]);
+  // One who was merged into somebody whom neither side has returns, like a deleted friend.
+  const isMergedAway = ({ id }: Friend): boolean =>
+    !remaining.has(id) && mergedInto(id, merges, remaining) !== undefined;
+  const mergedAway = absent.filter(isMergedAway);
   const namesakes = findNamesakes(
-    absent.filter(({ id }) => !wasMerged.has(id)),
+    absent.filter((friend) => !isMergedAway(friend)),
     diary.friends,
     new Set([
       ...backup.friends.map(({ id }) => id),
@@ -70,7 +73,7 @@ export function matchFriends(
     differences: [],
   };
   for (const theirs of backup.friends) {
-    if (wasMerged.has(theirs.id) && !ours.has(theirs.id)) continue;
+    if (isMergedAway(theirs)) continue;
     const namesake = namesakes.get(theirs.id);
     const key = `namesake ${theirs.id}`;
     if (namesake) {
@@ -83,12 +86,12 @@ export function matchFriends(
     if (!same) {
       match.added.push(theirs);
     } else if (differ(same, theirs)) {
+      const version = namesake ? { ...theirs, id: same.id, createdAt: same.createdAt } : theirs;
+      const preferred = fillFriendGaps(same, version, diary.wasRepaired);
       match.differences.push({
         kind: "friend",
         key: `friend ${same.id} ${same.updatedAt}`,
-        diary: same,
-        backup: { ...theirs, id: same.id },
-        byDefault: "diary",
+        ...offerVersions(differ, { diary: same, backup: version, preferred }),
       });
     }
   }

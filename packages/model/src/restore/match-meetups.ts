@@ -3,8 +3,8 @@ import { groupBy } from "../group-by.ts";
 import type { DiaryRecords } from "../records/diary-records.ts";
 import type { Friend } from "../records/friend.ts";
 import type { Purpose } from "../records/purpose.ts";
-import { byId, type Difference, type Match, type WholeMeetup } from "./differences.ts";
-import { differ } from "./differing-fields.ts";
+import { compareMeetup } from "./compare-meetup.ts";
+import { byId, type DiaryHere, type Difference, type Match, type WholeMeetup } from "./differences.ts";
 
 export interface MeetupMatch {
   added: WholeMeetup[];
@@ -35,12 +35,8 @@ function wholeMeetups(
   });
 }
 
-function samePhotos({ photos: a }: WholeMeetup, { photos: b }: WholeMeetup): boolean {
-  return a.length === b.length && a.every(({ id }, place) => id === b[place]?.id);
-}
-
 export function matchMeetups(
-  diary: DiaryRecords,
+  diary: DiaryHere,
   backup: DiaryRecords,
   friends: Match<Friend>,
   purposes: Match<Purpose>,
@@ -52,40 +48,17 @@ export function matchMeetups(
   const photos = backup.photos.filter(
     ({ id, meetupId }) => (owners.get(id) ?? meetupId) === meetupId,
   );
-
-  function compare(ours: WholeMeetup, theirs: WholeMeetup): "same" | "lacksDeleted" | "different" {
-    const lost = theirs.friends.filter((friend) => !ours.friends.includes(friend));
-    const hasOthers = ours.friends.length + lost.length > theirs.friends.length;
-    const withTheirPurpose = { ...ours.meetup, purposeId: theirs.purpose.id };
-    if (hasOthers || differ(withTheirPurpose, theirs.meetup) || !samePhotos(ours, theirs)) {
-      return "different";
-    }
-    const hasPurpose = ours.purpose === theirs.purpose;
-    if (hasPurpose && lost.length === 0) return "same";
-    const lacksOnlyDeleted =
-      ours.meetup.updatedAt === theirs.meetup.updatedAt &&
-      lost.every(({ id }) => friends.returning.has(id)) &&
-      (hasPurpose ||
-        (ours.purpose.id === OTHER_PURPOSE_ID && purposes.returning.has(theirs.purpose.id)));
-    return lacksOnlyDeleted ? "lacksDeleted" : "different";
-  }
+  const circumstances = {
+    returning: new Set([...friends.returning, ...purposes.returning]),
+    wasRepaired: diary.wasRepaired,
+  };
 
   const match: MeetupMatch = { added: [], rejoined: [], differences: [] };
   for (const theirs of wholeMeetups({ ...backup, photos }, friends.resolved, purposes.resolved)) {
     const ours = ourById.get(theirs.meetup.id);
-    const likeness = ours && compare(ours, theirs);
-    if (!ours) match.added.push(theirs);
-    else if (likeness === "lacksDeleted") match.rejoined.push(theirs);
-    else if (likeness === "different") {
-      const key = `meetup ${ours.meetup.id} ${ours.meetup.updatedAt}`;
-      match.differences.push({
-        kind: "meetup",
-        key,
-        diary: ours,
-        backup: theirs,
-        byDefault: "diary",
-      });
-    }
+    const result = ours ? compareMeetup(ours, theirs, circumstances) : "added";
+    if (typeof result === "object") match.differences.push(result);
+    else if (result !== "same") match[result].push(theirs);
   }
   match.differences.reverse();
   return match;

@@ -1,5 +1,6 @@
 import type { Purpose } from "../records/purpose.ts";
 import { caseless } from "../text.ts";
+import { isStandInName } from "./after-repair.ts";
 import { byId, type Match } from "./differences.ts";
 
 /**
@@ -38,7 +39,7 @@ export function matchPurposes(
         key: `purpose ${same.id} ${same.label}`,
         diary: same,
         backup: { ...same, label: theirs.label },
-        byDefault: "diary",
+        byDefault: isStandInName(same.label) ? "backup" : "diary",
       });
     }
   }

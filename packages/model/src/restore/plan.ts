@@ -19,10 +19,11 @@ export function planRestore(comparison: Comparison, picks: Picks): RestorePlan {
   const replaced = [...comparison.rejoined];
   const preferences: Partial<Preferences> = {};
   for (const difference of comparison.differences) {
-    if (pickedSide(difference, picks) === "diary") continue;
-    if (difference.kind === "friend") friends.push(difference.backup);
+    const side = pickedSide(difference, picks);
+    if (side === "diary") continue;
+    if (difference.kind === "friend") friends.push(difference[side] ?? difference.diary);
     else if (difference.kind === "purpose") purposes.push(difference.backup);
-    else if (difference.kind === "meetup") replaced.push(difference.backup);
+    else if (difference.kind === "meetup") replaced.push(difference[side] ?? difference.diary);
     else if (difference.kind !== "namesake") Object.assign(preferences, difference.backup);
   }
 

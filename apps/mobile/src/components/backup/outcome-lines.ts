@@ -44,6 +44,7 @@ function restoredLines(text: Catalogue, summary: RestoreSummary): string[] {
   const lines = [
     ...changeLines(text, summary, "restored"),
     summary.taken > 0 && text.backup.took(summary.taken),
+    summary.combined > 0 && text.backup.combined(summary.combined),
     summary.kept > 0 && text.backup.kept(summary.kept),
   ].filter((line) => line !== false);
   return lines.length > 0 ? lines : [text.backup.nothingToAdd];

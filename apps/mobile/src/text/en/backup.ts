@@ -31,8 +31,8 @@ export const backup = {
   newerMeetups: (count: number): string =>
     plural(
       count,
-      "1 meetup is newer than your last backup",
-      `${figure(count)} meetups are newer than your last backup`,
+      "1 meetup was added or changed since your last backup",
+      `${figure(count)} meetups were added or changed since your last backup`,
     ),
   unsavedMeetups: (count: number): string =>
     plural(
@@ -74,6 +74,7 @@ export const backup = {
       `Put deleted friends or purposes back on ${meetupCount(count)}.`,
   },
   took: (count: number): string => `Took the backup's version for ${differences(count)}.`,
+  combined: (count: number): string => `Put back what your version lacked for ${differences(count)}.`,
   kept: (count: number): string => `Kept your version for ${differences(count)}.`,
   nothingToAdd: "There is nothing to add: your diary has it all.",
   withoutFile: (count: number): string =>

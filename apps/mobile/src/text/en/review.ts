@@ -4,14 +4,15 @@ import { figure, photoCount, plural } from "./grammar";
 /** The review of a restore, where the diary and the backup differ. */
 export const review = {
   title: "Restore",
-  heading: (date: string): string => `Backup of ${date}`,
+  heading: (date: string, time: string): string => `Backup of ${date}, ${time}`,
+  toAdd: { friends: "Friends to add", purposes: "Purposes to add", meetups: "Meetups to add" },
   differences: (count: number): string =>
     plural(count, "1 difference", `${figure(count)} differences`),
-  pickHint: "Pick the version that you want. The other is not kept in your diary.",
+  pickHint: "Pick the version that you want. Only that one is kept in your diary.",
   keepAll: "Keep all mine",
   takeAll: "Take all from the backup",
-  tally: ({ kept, taken }: RestoreSummary): string =>
-    `${figure(kept)} kept · ${figure(taken)} taken from the backup`,
+  tally: ({ kept, taken, combined }: RestoreSummary): string =>
+    `${figure(kept)} kept · ${figure(taken)} taken from the backup${combined > 0 ? ` · ${figure(combined)} combined` : ""}`,
   dropsPhotos: (count: number): string =>
     plural(
       count,
@@ -19,7 +20,7 @@ export const review = {
       `This deletes ${figure(count)} of your photos.`,
     ),
 
-  sides: { diary: "In your diary", backup: "In the backup" },
+  sides: { diary: "In your diary", backup: "In the backup", combined: "Yours, with what it lacks put back" },
   /** A version's name for a screen reader. */
   version: (side: string, details: readonly string[]): string => [side, ...details].join(", "),
   detail: (label: string, value: string): string => `${label}: ${value}`,

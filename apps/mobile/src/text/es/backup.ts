@@ -30,8 +30,8 @@ export const backup: Catalogue["backup"] = {
   newerMeetups: (count) =>
     counted(
       count,
-      "encuentro es posterior a tu última copia",
-      "encuentros son posteriores a tu última copia",
+      "encuentro añadido o modificado desde tu última copia",
+      "encuentros añadidos o modificados desde tu última copia",
     ),
   unsavedMeetups: (count) =>
     `${meetupCount(count)} solo ${plural(count, "está", "están")} en este dispositivo`,
@@ -67,6 +67,7 @@ export const backup: Catalogue["backup"] = {
     rejoins: (count) => `Los amigos o motivos eliminados volvieron a ${meetupCount(count)}.`,
   },
   took: (count) => `Se usó la versión de la copia en ${counted(count, "diferencia")}.`,
+  combined: (count) => `Se completó tu versión en ${counted(count, "diferencia")}.`,
   kept: (count) => `Se conservó tu versión en ${counted(count, "diferencia")}.`,
   nothingToAdd: "No hay nada que añadir: tu diario ya lo tiene todo.",
   withoutFile: (count) =>

@@ -23,7 +23,7 @@ export const backup: Catalogue["backup"] = {
   note: "백업은 다이어리 전체와 사진을 담은 파일 하나예요. 컴퓨터나 드라이브처럼 이 휴대폰이 아닌 곳에도 보관해 두세요.",
   notDownloads:
     "Android에서는 다운로드 폴더를 선택할 수 없어요. 문서 폴더나 직접 만든 폴더를 선택해 주세요.",
-  newerMeetups: (count) => `마지막 백업 이후의 만남이 ${figure(count)}개 있어요`,
+  newerMeetups: (count) => `마지막 백업 이후에 추가되거나 바뀐 만남이 ${figure(count)}개 있어요`,
   unsavedMeetups: (count) => `${meetupCount(count)}가 이 기기에만 있어요`,
   hasReport: "확인할 백업 결과가 있어요",
   due: "백업할 때가 됐어요",
@@ -57,6 +57,7 @@ export const backup: Catalogue["backup"] = {
     rejoins: (count) => `${meetupCount(count)}에 삭제된 친구나 목적을 다시 넣었어요.`,
   },
   took: (count) => `서로 다른 항목 ${figure(count)}개는 백업의 내용으로 바꿨어요.`,
+  combined: (count) => `서로 다른 항목 ${figure(count)}개는 내 기록에 빠진 내용을 채웠어요.`,
   kept: (count) => `서로 다른 항목 ${figure(count)}개는 내 기록을 그대로 뒀어요.`,
   nothingToAdd: "추가할 내용이 없어요. 다이어리에 이미 모두 있어요.",
   withoutFile: (count) => `${photoCount(count)}은 백업에 파일이 없어서 빈 칸으로 보여요.`,

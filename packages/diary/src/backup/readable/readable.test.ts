@@ -58,6 +58,19 @@ test("meetups.csv imports again to the same meetups, and no cell starts a formul
   );
 });
 
+test("no text becomes a formula in a spreadsheet that splits at another separator", async () => {
+  const [phone, other] = [await openTestDiary(), await openTestDiary()];
+  const friend = await phone.addFriend("b;=2");
+  for (const text of ["a;=1+1", "a; +1", 'a;"=1', "a;'=1", "a|@b", "a\t=1", "a\n\n- b", ";;＝1"]) {
+    await phone.addMeetup("2026-03-04T10:00", [friend], { place: text, memo: text });
+  }
+  const csv = await fileOf(phone, "meetups.csv");
+  const cells = strFromU8(csv).split(/[;|\t\n]/);
+  expect(cells.filter((cell) => /^[\s"]*[=+\-@＝]/.test(cell))).toEqual([]);
+  await importInto(other.diary, csv);
+  expect(await meetupsOf(other)).toEqual(await meetupsOf(phone));
+});
+
 test("namesakes stay two people through meetups.csv, also in a later import", async () => {
   const [phone, other] = [await openTestDiary(), await openTestDiary()];
   const first = await phone.addFriend("Mina");

@@ -8,7 +8,7 @@ import { Text } from "../../Text";
 import { detailsOf, headingOf } from "./describe";
 import { VersionChoice } from "./VersionChoice";
 
-const SIDES = ["diary", "backup"] as const;
+const SIDES = ["diary", "combined", "backup"] as const;
 
 interface Props {
   difference: Difference;
@@ -16,12 +16,12 @@ interface Props {
   onPick(differences: readonly Difference[], side: Side): void;
 }
 
-/** One record by name, with both of its versions to pick from. */
+/** One record by name, with its versions to pick from. */
 export function DifferenceChoice({ difference, picked, onPick }: Props): ReactNode {
   const text = useText();
   const wording = { text, formats: useFormats() };
   const [kind, title] = headingOf(wording, difference);
-  const { sides } = difference.kind === "namesake" ? text.review.namesake : text.review;
+  const sides = { ...text.review.sides, ...(difference.kind === "namesake" && text.review.namesake.sides) };
   return (
     <View style={styles.difference}>
       <View>
@@ -33,7 +33,7 @@ export function DifferenceChoice({ difference, picked, onPick }: Props): ReactNo
         </Text>
       </View>
       <View role="radiogroup" aria-label={title} style={styles.versions}>
-        {SIDES.map((side) => (
+        {SIDES.filter((side) => difference[side]).map((side) => (
           <VersionChoice
             key={side}
             title={sides[side]}

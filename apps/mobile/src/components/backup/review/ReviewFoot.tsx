@@ -26,7 +26,7 @@ export function ReviewFoot({ summary, onRestore }: Props): ReactNode {
   return (
     <View style={[styles.foot, { paddingBottom: bottom + SPACE.m }]}>
       <View style={styles.column}>
-        {summary.kept + summary.taken > 0 && (
+        {summary.kept + summary.taken + summary.combined > 0 && (
           <View aria-live="polite">
             {summary.droppedPhotos > 0 && (
               <Text {...line} tone="danger">

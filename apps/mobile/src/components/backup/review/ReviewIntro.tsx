@@ -11,6 +11,7 @@ import { Button } from "../../Button";
 import { Text } from "../../Text";
 import { FlawList } from "../FlawList";
 import { flawLines, reviewLines } from "../outcome-lines";
+import { AdditionList } from "./AdditionList";
 
 /** Fewer than this are as quickly picked one by one. */
 const MANY = 3;
@@ -36,7 +37,7 @@ export function ReviewIntro({ backup, review, onPick }: Props): ReactNode {
   return (
     <View style={styles.intro}>
       <Text role="heading" aria-level={2} kind="title">
-        {text.review.heading(formats.shortDate(madeAt))}
+        {text.review.heading(formats.shortDate(madeAt), formats.time(madeAt))}
       </Text>
       {[...reviewLines(text, review), ...flawLines(text, backup.flaws)].map((line) => (
         <Text key={line} kind="control">
@@ -44,6 +45,7 @@ export function ReviewIntro({ backup, review, onPick }: Props): ReactNode {
         </Text>
       ))}
       <FlawList flaws={backup.flaws} />
+      <AdditionList added={review.added} />
       {differences.length > 0 && (
         <View style={styles.differences}>
           <Text kind="strong">{text.review.differences(differences.length)}</Text>

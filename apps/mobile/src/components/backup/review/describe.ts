@@ -106,10 +106,21 @@ function meetupDetails({ text, formats }: Wording, own: WholeMeetup, other: Whol
   ]);
 }
 
+/** What the diary's version gains. */
+function combinedDetails(wording: Wording, { kind, diary, combined }: Difference): Detail[] {
+  if (kind === "friend" && combined) return friendDetails(wording, combined, diary);
+  if (kind !== "meetup" || !combined) return [];
+  return [
+    ...meetupDetails(wording, combined, diary),
+    ...photoDetails(wording.text, combined, diary, "combined"),
+  ];
+}
+
 /** What one side has. Whatever both have alike is left unsaid. */
 export function detailsOf(wording: Wording, difference: Difference, side: Side): Detail[] {
   const { text } = wording;
   const other = side === "diary" ? "backup" : "diary";
+  if (side === "combined") return combinedDetails(wording, difference);
   switch (difference.kind) {
     case "character":
       return [
@@ -137,6 +148,9 @@ export function detailsOf(wording: Wording, difference: Difference, side: Side):
   }
 }
 
+export const meetupTitle = (text: Catalogue, { meetup, purpose }: WholeMeetup): string =>
+  meetup.place || purposeName(text, purpose.id, purpose.label);
+
 /** The record's kind and its name, as the diary has them. */
 export function headingOf({ text, formats }: Wording, difference: Difference): [string, string] {
   const { kinds, titles, namesake, meetupOn } = text.review;
@@ -147,11 +161,8 @@ export function headingOf({ text, formats }: Wording, difference: Difference): [
       return [kinds.friend, difference.diary.name];
     case "purpose":
       return [kinds.purpose, difference.diary.label];
-    case "meetup": {
-      const { meetup, purpose } = difference.diary;
-      const title = meetup.place || purposeName(text, purpose.id, purpose.label);
-      return [meetupOn(formats.fieldDate(meetup.startAt)), title];
-    }
+    case "meetup":
+      return [meetupOn(formats.fieldDate(difference.diary.meetup.startAt)), meetupTitle(text, difference.diary)];
     default:
       return [kinds.setting, titles[difference.kind]];
   }
