@@ -65,7 +65,8 @@ test("a restore says what it will add, waits, and then shows the diary", async (
   await openSettings();
   // Renamed, as files get on their way.
   await chooseBackup(copyFixtureBackup("attachment"));
-  expect(screen.getByText(/^Backup of Jan 21, 2027, 12:00\sPM$/)).toBeVisible();
+  expect(screen.getByText("Backup of Jan 21, 2027")).toBeVisible();
+  expect(screen.getByText(/^4:00\sAM$/)).toBeVisible();
   for (const name of ["Mina", "Climbing", /^Dec 24, 2026 · Café Ünye · .*Mina/]) {
     expect(screen.getByText(name)).toBeVisible();
   }

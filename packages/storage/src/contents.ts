@@ -44,14 +44,20 @@ export interface ContentsStore {
     until?: string,
   ): Promise<{ meetups: number; earliest: string | null }>;
   /** Compares and writes in one transaction, so that no other write can come between the two. */
-  restore(backup: Backup, picks: Picks, restoredAt: string, wasRepaired: boolean): Promise<Restored>;
+  restore(
+    backup: Backup,
+    picks: Picks,
+    restoredAt: string,
+    wasRepaired: boolean,
+  ): Promise<Restored>;
 }
 
 const END_OF_TIME = "9999";
 const CHANGED_SINCE =
   "SELECT count(*) AS meetups, min(updatedAt) AS earliest FROM meetups WHERE updatedAt > ? AND updatedAt <= ?";
 
-const FORGET_MERGES_OF_RETURNED = "DELETE FROM friendMerges WHERE friendId IN (SELECT id FROM friends)";
+const FORGET_MERGES_OF_RETURNED =
+  "DELETE FROM friendMerges WHERE friendId IN (SELECT id FROM friends)";
 
 async function readContents(sql: Sql): Promise<DiaryContents> {
   return {
@@ -81,7 +87,13 @@ async function readHere(sql: Sql, wasRepaired: boolean): Promise<DiaryHere> {
   };
 }
 
-async function restore(sql: Sql, diary: DiaryHere, backup: Backup, picks: Picks, now: string): Promise<Restored> {
+async function restore(
+  sql: Sql,
+  diary: DiaryHere,
+  backup: Backup,
+  picks: Picks,
+  now: string,
+): Promise<Restored> {
   const comparison = compareWithBackup(diary, backup.contents, picks);
   const { records, replaced, preferences } = planRestore(comparison, picks);
   await makeWayFor(sql, replaced);
@@ -105,6 +117,7 @@ export function createContentsStore(db: Database): ContentsStore {
     readHere: (wasRepaired) => db.read((sql) => readHere(sql, wasRepaired)),
     changedSince: (since, until = END_OF_TIME) =>
       db.read((sql) => onlyRow(sql, CHANGED_SINCE, [since, until])),
-    restore: (backup, picks, now, wasRepaired) => db.write(async (sql) => restore(sql, await readHere(sql, wasRepaired), backup, picks, now)),
+    restore: (backup, picks, now, wasRepaired) =>
+      db.write(async (sql) => restore(sql, await readHere(sql, wasRepaired), backup, picks, now)),
   };
 }

@@ -24,7 +24,10 @@ test("any diary that the app can build backs up and restores to an equal one", a
 });
 
 test("whatever happened since the backup, a restore does what its review says, and no more", async () => {
-  const sides = fc.array(fc.constantFrom("diary", "backup", "combined"), { minLength: 7, maxLength: 7 });
+  const sides = fc.array(fc.constantFrom("diary", "backup", "combined"), {
+    minLength: 7,
+    maxLength: 7,
+  });
   const property = fc.asyncProperty(anyActions, anyActions, sides, async (early, late, picked) => {
     const phone = await openTestDiary();
     await perform(phone, early, 100);
@@ -45,7 +48,9 @@ test("whatever happened since the backup, a restore does what its review says, a
       Object.fromEntries(after.photos.map((p) => [p.fileUri, bytesOf(p)])),
     );
     for (const difference of differences) {
-      const version = difference[picks.get(difference.key) ?? difference.byDefault] ?? difference[difference.byDefault];
+      const version =
+        difference[picks.get(difference.key) ?? difference.byDefault] ??
+        difference[difference.byDefault];
       if (difference.kind === "friend")
         expect(after.friends).toContainEqual({ ...version, createdAt: expect.any(String) });
       if (difference.kind === "purpose") expect(after.purposes).toContainEqual(version);

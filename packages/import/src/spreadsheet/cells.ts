@@ -24,7 +24,10 @@ export function guardCell(text: string): string {
 }
 
 export function textOfCell(cell: string): string {
-  const text = cell.replace(INNER_FORMULA, (_, start: string, guards: string) => start + guards.slice(1));
+  const text = cell.replace(
+    INNER_FORMULA,
+    (_, start: string, guards: string) => start + guards.slice(1),
+  );
   if (cell.startsWith("'") && needsGuard(cell)) return text.slice(1);
   return MARKUP.test(text) ? plainText(text) : text;
 }

@@ -4,7 +4,13 @@ import type { DiaryRecords } from "../records/diary-records.ts";
 import type { Friend } from "../records/friend.ts";
 import type { Purpose } from "../records/purpose.ts";
 import { compareMeetup } from "./compare-meetup.ts";
-import { byId, type DiaryHere, type Difference, type Match, type WholeMeetup } from "./differences.ts";
+import {
+  byId,
+  type DiaryHere,
+  type Difference,
+  type Match,
+  type WholeMeetup,
+} from "./differences.ts";
 
 export interface MeetupMatch {
   added: WholeMeetup[];

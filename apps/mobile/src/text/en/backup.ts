@@ -74,7 +74,8 @@ export const backup = {
       `Put deleted friends or purposes back on ${meetupCount(count)}.`,
   },
   took: (count: number): string => `Took the backup's version for ${differences(count)}.`,
-  combined: (count: number): string => `Put back what your version lacked for ${differences(count)}.`,
+  combined: (count: number): string =>
+    `Put back what your version lacked for ${differences(count)}.`,
   kept: (count: number): string => `Kept your version for ${differences(count)}.`,
   nothingToAdd: "There is nothing to add: your diary has it all.",
   withoutFile: (count: number): string =>

@@ -4,7 +4,7 @@ import { figure, photoCount, plural } from "./grammar";
 /** The review of a restore, where the diary and the backup differ. */
 export const review = {
   title: "Restore",
-  heading: (date: string, time: string): string => `Backup of ${date}, ${time}`,
+  heading: (date: string): string => `Backup of ${date}`,
   toAdd: { friends: "Friends to add", purposes: "Purposes to add", meetups: "Meetups to add" },
   differences: (count: number): string =>
     plural(count, "1 difference", `${figure(count)} differences`),
@@ -20,7 +20,11 @@ export const review = {
       `This deletes ${figure(count)} of your photos.`,
     ),
 
-  sides: { diary: "In your diary", backup: "In the backup", combined: "Yours, with what it lacks put back" },
+  sides: {
+    diary: "In your diary",
+    backup: "In the backup",
+    combined: "Yours, with what it lacks put back",
+  },
   /** A version's name for a screen reader. */
   version: (side: string, details: readonly string[]): string => [side, ...details].join(", "),
   detail: (label: string, value: string): string => `${label}: ${value}`,

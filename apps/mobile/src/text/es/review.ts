@@ -5,17 +5,26 @@ const stateOf = (isOn: boolean): string => (isOn ? "Activado" : "Desactivado");
 
 export const review: Catalogue["review"] = {
   title: "Restaurar",
-  heading: (date, time) => `Copia del ${date}, ${time}`,
-  toAdd: { friends: "Amigos que se añadirán", purposes: "Motivos que se añadirán", meetups: "Encuentros que se añadirán" },
+  heading: (date) => `Copia del ${date}`,
+  toAdd: {
+    friends: "Amigos que se añadirán",
+    purposes: "Motivos que se añadirán",
+    meetups: "Encuentros que se añadirán",
+  },
   differences: (count) => counted(count, "diferencia"),
   pickHint: "Elige la versión que quieras. Solo esa se guardará en tu diario.",
   keepAll: "Conservar las mías",
   takeAll: "Usar las de la copia",
-  tally: ({ kept, taken, combined }) => `${figure(kept)} de tu diario · ${figure(taken)} de la copia${combined > 0 ? ` · ${counted(combined, "combinada")}` : ""}`,
+  tally: ({ kept, taken, combined }) =>
+    `${figure(kept)} de tu diario · ${figure(taken)} de la copia${combined > 0 ? ` · ${counted(combined, "combinada")}` : ""}`,
   dropsPhotos: (count) =>
     `${plural(count, "Se eliminará", "Se eliminarán")} ${figure(count)} de tus fotos.`,
 
-  sides: { diary: "En tu diario", backup: "En la copia", combined: "Tu versión, más lo que le falta" },
+  sides: {
+    diary: "En tu diario",
+    backup: "En la copia",
+    combined: "Tu versión, más lo que le falta",
+  },
   version: (side, details) => [side, ...details].join(", "),
   detail: (label, value) => `${label}: ${value}`,
   kinds: { setting: "Ajuste", friend: "Amigo", purpose: "Motivo" },

@@ -3,13 +3,14 @@ import { figure, photoCount } from "./grammar";
 
 export const review: Catalogue["review"] = {
   title: "복원",
-  heading: (date, time) => `${date} ${time} 백업`,
+  heading: (date) => `${date} 백업`,
   toAdd: { friends: "추가할 친구", purposes: "추가할 목적", meetups: "추가할 만남" },
   differences: (count) => `서로 다른 항목 ${figure(count)}개`,
   pickHint: "남길 내용을 선택해 주세요. 선택하지 않은 쪽은 다이어리에 남지 않아요.",
   keepAll: "모두 내 기록으로",
   takeAll: "모두 백업 내용으로",
-  tally: ({ kept, taken, combined }) => `내 기록 ${figure(kept)}개 · 백업 내용 ${figure(taken)}개${combined > 0 ? ` · 합친 내용 ${figure(combined)}개` : ""}`,
+  tally: ({ kept, taken, combined }) =>
+    `내 기록 ${figure(kept)}개 · 백업 내용 ${figure(taken)}개${combined > 0 ? ` · 합친 내용 ${figure(combined)}개` : ""}`,
   dropsPhotos: (count) => `내 ${photoCount(count)}이 삭제돼요.`,
 
   sides: { diary: "내 다이어리", backup: "백업", combined: "내 기록에 빠진 내용만 채우기" },

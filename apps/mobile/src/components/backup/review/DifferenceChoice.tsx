@@ -21,7 +21,10 @@ export function DifferenceChoice({ difference, picked, onPick }: Props): ReactNo
   const text = useText();
   const wording = { text, formats: useFormats() };
   const [kind, title] = headingOf(wording, difference);
-  const sides = { ...text.review.sides, ...(difference.kind === "namesake" && text.review.namesake.sides) };
+  const sides = {
+    ...text.review.sides,
+    ...(difference.kind === "namesake" && text.review.namesake.sides),
+  };
   return (
     <View style={styles.difference}>
       <View>

@@ -36,9 +36,14 @@ export function ReviewIntro({ backup, review, onPick }: Props): ReactNode {
     );
   return (
     <View style={styles.intro}>
-      <Text role="heading" aria-level={2} kind="title">
-        {text.review.heading(formats.shortDate(madeAt), formats.time(madeAt))}
-      </Text>
+      <View>
+        <Text role="heading" aria-level={2} kind="title">
+          {text.review.heading(formats.shortDate(madeAt))}
+        </Text>
+        <Text kind="control" tone="secondary">
+          {formats.time(madeAt)}
+        </Text>
+      </View>
       {[...reviewLines(text, review), ...flawLines(text, backup.flaws)].map((line) => (
         <Text key={line} kind="control">
           {line}

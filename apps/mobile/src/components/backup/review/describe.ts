@@ -162,7 +162,10 @@ export function headingOf({ text, formats }: Wording, difference: Difference): [
     case "purpose":
       return [kinds.purpose, difference.diary.label];
     case "meetup":
-      return [meetupOn(formats.fieldDate(difference.diary.meetup.startAt)), meetupTitle(text, difference.diary)];
+      return [
+        meetupOn(formats.fieldDate(difference.diary.meetup.startAt)),
+        meetupTitle(text, difference.diary),
+      ];
     default:
       return [kinds.setting, titles[difference.kind]];
   }
