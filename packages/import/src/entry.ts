@@ -12,16 +12,21 @@ export const USUAL_TIME = "18:00";
 export type Omission =
   | "nobody"
   | "alreadyHere"
+  | "unticked"
+  | "birthday"
   | "noDate"
+  | "noYear"
   | "extraCells"
   | "cancelled"
   | "declined"
+  | "revised"
   | "notYetBegun"
   | "unreadable";
 
 /** How a meetup differs from its entry. */
 export type Change =
   | "unreadTime"
+  | "unreadRule"
   | "longPlace"
   | "longMemo"
   | "longLabel"
@@ -38,6 +43,10 @@ export interface Mention {
 
 export interface Entry extends Mention {
   startAt: WallTime;
+  /** A calendar's UID, with the day that an occurrence has in its series. */
+  idInFile: string | null;
+  /** Equal for the occurrences of one repeating event, moved ones too. */
+  series: string | null;
   /** Who may have been there: friends, activities or attendees. */
   names: readonly string[];
   /** It is a meetup even with nobody in it, as its friends were removed from a diary. */
@@ -54,6 +63,8 @@ export interface Entry extends Mention {
 
 export interface LeftOut extends Mention {
   omission: Omission;
+  /** `MM-DD`, for a birthday that is on the same day each year. `memo` is its title. */
+  birthday?: string;
 }
 
 /** One format. It yields entries, and does nothing else. */
@@ -75,6 +86,8 @@ export interface Present {
 
 export const BLANK_ENTRY: Omit<Entry, "startAt"> = {
   row: null,
+  idInFile: null,
+  series: null,
   memo: "",
   names: [],
   friendsRemoved: false,

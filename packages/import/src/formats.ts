@@ -10,8 +10,11 @@ import type { SheetLayout } from "./spreadsheet/layout.ts";
 import { guessLayout, readSheet } from "./spreadsheet/sheet.ts";
 import { readTable } from "./spreadsheet/table.ts";
 
-/** A parsed file. A spreadsheet can be read again as the user corrects its layout. */
-export type ParsedFile = (layout?: SheetLayout) => Reader;
+/**
+ * A parsed file. A spreadsheet can be read again as the user corrects its layout. In its lists of
+ * names, a known one such as "Tom and Ann" stays whole.
+ */
+export type ParsedFile = (layout?: SheetLayout, isKnownName?: (name: string) => boolean) => Reader;
 
 export interface ZippedFile {
   name: string;
@@ -62,10 +65,21 @@ export function parseText(bytes: Uint8Array, present: Present): ParsedFile {
   if (!/\S/.test(text)) throw new ImportError({ cause: "empty" });
   const table = readTable(text);
   if (isDaylioTable(table)) return () => readDaylioTable(table);
-  return (layout = guessLayout(table)) => readSheet(table, layout, present);
+  return (layout = guessLayout(table), isKnownName) =>
+    readSheet(table, layout, present, isKnownName);
 }
 
-/** Daylio's backup, or Google's ZIP of calendars. */
+/** Notion writes a table twice: as its view shows it, and whole, with "_all" after its name. */
+async function parseOnlyTable(files: readonly ZippedFile[], present: Present): Promise<ParsedFile> {
+  const names = new Set(files.map(({ name }) => name));
+  const [table, another] = files.filter(({ name }) => !names.has(`${name.slice(0, -4)}_all.csv`));
+  if (!table) throw new ImportError({ cause: "unknown" });
+  if (another || /\.zip$/i.test(table.name)) throw new ImportError({ cause: "needsUnzipping" });
+  checkSize(table.size);
+  return parseText(await table.read(), present);
+}
+
+/** Daylio's backup, Google's ZIP of calendars, or a ZIP with one table. */
 export async function parseArchive(
   files: AsyncIterable<ZippedFile>,
   present: Present,
@@ -73,6 +87,7 @@ export async function parseArchive(
   let daylio: ZippedFile | undefined;
   const photos: string[] = [];
   const calendars: ZippedFile[] = [];
+  const tablesAndZips: ZippedFile[] = [];
   for await (const file of files) {
     const { name } = file;
     if (WORKBOOK_PART.test(name)) throw new ImportError({ cause: "workbook" });
@@ -80,6 +95,7 @@ export async function parseArchive(
     if (/(^|\/)backup\.daylio$/.test(name)) daylio = file;
     else if (name.includes("assets/photos/")) photos.push(name);
     else if (/\.ics$/i.test(name)) calendars.push(file);
+    else if (/\.(csv|tsv|zip)$/i.test(name)) tablesAndZips.push(file);
   }
 
   if (daylio) {
@@ -87,7 +103,7 @@ export async function parseArchive(
     const reader = readDaylioBackup(textOf(await daylio.read()), photos);
     return () => reader;
   }
-  if (calendars.length === 0) throw new ImportError({ cause: "unknown" });
+  if (calendars.length === 0) return parseOnlyTable(tablesAndZips, present);
   checkSize(calendars.reduce((sum, { size }) => sum + size, 0));
   const contents: Uint8Array[] = [];
   for (const file of calendars) if (file.size > 0) contents.push(await file.read());

@@ -9,11 +9,12 @@ export {
   type ParsedFile,
   type ZippedFile,
 } from "./formats.ts";
-export { distinctNames, nameKey } from "./namesakes.ts";
-export { collect, type ImportFile } from "./plan/collect.ts";
+export { distinctNames, nameKey, namesOneOf } from "./namesakes.ts";
+export { collect, type CollectedEntry, type ImportFile } from "./plan/collect.ts";
 export { NO_CHOICES, type Choices, type Person } from "./plan/people.ts";
 export {
   planImport,
+  type Candidate,
   type DiaryFacts,
   type ImportPlan,
   type PlannedMeetup,
@@ -22,7 +23,9 @@ export {
 export { recordsOf, type ImportRecords } from "./plan/records.ts";
 export { presentIn } from "./present.ts";
 export { checkSize, ImportError, type ImportProblem } from "./problems.ts";
-export { guardCell, joinNames, quoted } from "./spreadsheet/cells.ts";
+export { guardCell, quoted } from "./spreadsheet/cells.ts";
+export { joinNames } from "./spreadsheet/friends-cell.ts";
 export { withRole } from "./spreadsheet/headings.ts";
 export type { Sheet, SheetLayout } from "./spreadsheet/layout.ts";
+export type { Doubt } from "./titles/read-title.ts";
 export { COLUMN_ROLES, type ColumnRole } from "./vocabulary.ts";

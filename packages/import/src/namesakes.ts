@@ -1,18 +1,43 @@
 // Friends who share a name, which `meetups.csv` tells apart by a number.
 
-import { cleanLine, foldText, groupBy, type Friend } from "@meetup/model";
+import { caseless, cleanLine, foldText, groupBy, type Friend } from "@meetup/model";
 
 // Nobody's name is longer, and cleaning a run of combining marks is slow.
 const LONGEST_NAME = 300;
 // No name in a diary has a line break.
 const NUMBERED = /^(.+)\n(\d+)$/;
-// People write a dash or a question mark for nobody.
-const NOBODY = /^[\s\-–—?.]*$/;
+// People write a dash, a question mark or "N/A" for nobody.
+const NOBODY = /^(?:[\s\-–—?.]*|n\/a)$/;
 
 const cleanName = (name: string): string => cleanLine(name.slice(0, LONGEST_NAME));
 
 /** Equal for names that differ only in case and accents. */
 export const nameKey = (name: string): string => foldText(cleanName(name));
+
+/** Whether a name is that of one of `friends`. */
+export function namesOneOf(friends: readonly Friend[]): (name: string) => boolean {
+  const keys = new Set(friends.map(({ name }) => nameKey(name)));
+  return (name) => keys.has(nameKey(name));
+}
+
+/** The name without case, if it has accents. People leave accents off, but don't swap them. */
+function accented(name: string): string | null {
+  const spelled = caseless(cleanName(name));
+  return /\p{M}|[đøł]/u.test(spelled.normalize("NFD")) && spelled !== nameKey(name)
+    ? spelled
+    : null;
+}
+
+/** Gives a key of its own to each of `names` that only other accents tell from another of them. */
+export function createAccentKeys(names: readonly string[]): (name: string) => string | null {
+  const alike = groupBy([...new Set(names.flatMap((name) => accented(name) ?? []))], nameKey);
+  return (name) => ((alike.get(nameKey(name))?.length ?? 0) > 1 ? accented(name) : null);
+}
+
+function accentsAgree(a: string, b: string): boolean {
+  const [first, second] = [accented(a), accented(b)];
+  return !first || !second || first === second;
+}
 
 /** A name as a file has it. */
 export interface Spelling {
@@ -63,7 +88,9 @@ export function createFriendFinder(friends: readonly Friend[]): FriendFinder {
   return {
     find: (name, number) => {
       if (number) return byName.get(name)?.[number - 1];
-      const found = byName.get(name) ?? byKey.get(nameKey(name));
+      const found =
+        byName.get(name) ??
+        byKey.get(nameKey(name))?.filter((each) => accentsAgree(each.name, name));
       return found?.find(({ archivedAt }) => !archivedAt) ?? found?.[0];
     },
     needsSpelling: ({ written, folded }) =>

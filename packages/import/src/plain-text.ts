@@ -7,6 +7,8 @@ const PLAIN_BRACKET = new RegExp(`<(?!${TAG_START})`, "gi");
 const PLAIN_AMPERSAND = /&(?!#?\w+;)/g;
 // The parser's stack of open tags costs more the deeper it is, so tags that say nothing go first.
 const SILENT_TAG = new RegExp(`</?(?!(?:br|a|td)\\b)(?:${INLINE})${TAG_END}`, "gi");
+// As in "use <b> for bold". If a note has no other markup, it is not HTML.
+const TAG_AS_WORD = /(?<!\S)<(?!br)\w+>(?![^\s.,])/gi;
 const IS_BLOCK = new RegExp(`^(?:${BLOCKS})$`);
 const IS_HIDDEN = new RegExp(`^(?:${HIDDEN})$`);
 // Far more than a memo holds, so the rest would be shortened away in any case.
@@ -14,7 +16,7 @@ const MOST_MARKUP = 100_000;
 
 /** The text of a note that may be HTML, with its line breaks, bullets and links' addresses. */
 export function plainText(note: string): string {
-  if (!MARKUP.test(note)) return note.trim();
+  if (!MARKUP.test(note) || !MARKUP.test(note.replace(TAG_AS_WORD, ""))) return note.trim();
   const parts: string[] = [];
   let link = { address: "", start: 0 };
   let hiddenDepth = 0;

@@ -8,20 +8,45 @@ export function wordsOf(text: string): string[] {
   return (text.match(WORD) ?? []).map(foldText);
 }
 
-// Korean writes "with" onto the name before it, as in 민아랑 and 지훈이하고.
-const WITH = /(?:랑|하고|와|과)$/;
-const FAMILIAR = /[이님]$/;
+const LONGEST_TITLE = 1000;
+
+export const titleWordsOf = (title: string): string[] => wordsOf(title.slice(0, LONGEST_TITLE));
+
+/** The same words as they are written, each with the spaces and marks before it. */
+export function writtenWordsOf(title: string): { word: string; before: string }[] {
+  const text = title.slice(0, LONGEST_TITLE);
+  let end = 0;
+  return (text.match(WORD) ?? []).map((word) => {
+    const before = text.slice(end, text.indexOf(word, end));
+    end += before.length + word.length;
+    return { word, before };
+  });
+}
+
+// Korean writes "with", "of" and "to" onto the name before them, as in 민아랑 and 지훈이네.
+const PARTICLE = /(?:랑|하고|[와과]의?|네(?:서|집)?|의|[을를가]|한테|에게|께)$/;
+const FAMILIAR = /[이님씨]$/;
 
 function withoutParticle(word: string, known: ReadonlySet<string>): string {
-  const bare = word.replace(WITH, "");
-  if (bare === word) return word;
-  return [word, bare, bare.replace(FAMILIAR, "")].find((form) => known.has(form)) ?? word;
+  if (known.has(word) || !(PARTICLE.test(word) || FAMILIAR.test(word))) return word;
+  const bare = word.replace(PARTICLE, "");
+  return [bare, bare.replace(FAMILIAR, "")].find((form) => known.has(form)) ?? word;
+}
+
+/** A phrase among some words. */
+export interface Located<Value> {
+  value: Value;
+  from: number;
+  /** The word after its last. */
+  to: number;
+  /** The Korean ending that it has there, if any. */
+  particle: string;
 }
 
 /** Finds phrases as whole words. Where two start at the same word, the longer one counts. */
-export function createPhraseFinder<Value>(
+export function createPhraseLocator<Value>(
   phrases: Iterable<readonly [string, Value]>,
-): (words: readonly string[]) => Value[] {
+): (words: readonly string[]) => Located<Value>[] {
   const values = new Map<string, Value>();
   const longestFrom = new Map<string, number>();
   const known = new Set<string>();
@@ -36,13 +61,15 @@ export function createPhraseFinder<Value>(
 
   return (written) => {
     const words = written.map((word) => withoutParticle(word, known));
-    const found: Value[] = [];
+    const found: Located<Value>[] = [];
     for (let at = 0; at < words.length; at += 1) {
       for (let length = longestFrom.get(words[at] ?? "") ?? 0; length > 0; length -= 1) {
         const value = values.get(words.slice(at, at + length).join(" "));
         if (value === undefined) continue;
-        found.push(value);
+        const from = at;
         at += length - 1;
+        const particle = written[at]?.slice(words[at]?.length) ?? "";
+        found.push({ value, from, to: at + 1, particle });
         break;
       }
     }

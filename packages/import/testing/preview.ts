@@ -1,6 +1,7 @@
 import { BUILT_IN_PURPOSES, NEW_FRIEND, type Friend } from "@meetup/model";
 import {
   collect,
+  namesOneOf,
   NO_CHOICES,
   parseText,
   planImport,
@@ -38,7 +39,8 @@ export async function preview(
   options: Options = {},
 ): Promise<Preview> {
   const bytes = typeof content === "string" ? new TextEncoder().encode(content) : content;
-  const file = await collect(parseText(bytes, PRESENT)(options.layout), async () => undefined);
+  const reader = parseText(bytes, PRESENT)(options.layout, namesOneOf(options.friends ?? []));
+  const file = await collect(reader, async () => undefined);
   const ticks = new Map(options.tick?.map((key) => [key, true]));
   const diary = { friends: [], purposes: BUILT_IN_PURPOSES, meetups: [], ...options };
   const plan = planImport(file, diary, { ...NO_CHOICES, ticks, ...options });

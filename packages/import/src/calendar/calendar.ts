@@ -1,4 +1,12 @@
-import { addDays, dateKeyOf, groupBy, remember, type WallTime } from "@meetup/model";
+import {
+  addDays,
+  dateKeyOf,
+  groupBy,
+  remember,
+  timeOfDayOf,
+  yearOf,
+  type WallTime,
+} from "@meetup/model";
 import { dayKey } from "../day-key.ts";
 import {
   BLANK_ENTRY,
@@ -11,63 +19,47 @@ import {
   type Reader,
 } from "../entry.ts";
 import { plainText } from "../plain-text.ts";
+import { createUtcConverter } from "../present.ts";
 import { checkEntryCount, ImportError } from "../problems.ts";
+import { leftOut, parseEvents, type EventBlock } from "./all-events.ts";
 import { createAttendeeNamer, wasDeclined } from "./attendees.ts";
+import { asBirthday } from "./birthday.ts";
 import { blocksOf } from "./blocks.ts";
-import { createEventParser, type CalendarEvent } from "./event.ts";
-import { createExpander } from "./repeats.ts";
+import type { CalendarEvent } from "./event.ts";
+import { repeatsOf } from "./repeats.ts";
 import { followChanges } from "./series.ts";
-import { createZoneConverter, UTC, type Stamp } from "./zones.ts";
-
-// Parsing costs many times an event's length, and no real one comes near this.
-const LONGEST_EVENT = 5_000_000;
-
-function tryToParse(block: string, parse: (block: string) => CalendarEvent): CalendarEvent | null {
-  try {
-    return block.length > LONGEST_EVENT ? null : parse(block);
-  } catch {
-    return null;
-  }
-}
+import { createZoneConverter, homeZoneOf, UTC, type Stamp } from "./zones.ts";
 
 const isRealDay = (time: WallTime): boolean =>
   dayKey(Number(time.slice(0, 4)), Number(time.slice(5, 7)), Number(time.slice(8, 10))) !== null;
 
-function leftOut(omission: Omission, memo: string, startAt: WallTime | null = null): LeftOut {
-  return { row: null, startAt, memo, omission };
-}
-
-/** An event that is in two calendars counts once. */
-function* parseAll(blocks: readonly string[]): Generator<LeftOut | null, CalendarEvent[]> {
-  const events = new Map<string, CalendarEvent>();
-  const parse = createEventParser();
-  for (const block of blocks) {
-    const event = tryToParse(block, parse);
-    yield event ? null : leftOut("unreadable", /^SUMMARY:(.*)/m.exec(block)?.[1] ?? "");
-    if (!event) continue;
-    const { uid, start, replaces, title } = event;
-    events.set(uid ? `${uid} ${replaces?.time ?? start?.time + title}` : `${events.size}`, event);
-  }
-  return [...events.values()];
-}
-
 /** `calendars` are unfolded. */
 export function readCalendars(calendars: readonly string[], { today, fromUtc }: Present): Reader {
-  const blocks: string[] = [];
+  const blocks: EventBlock[] = [];
   const owners = new Set<string>();
   for (const calendar of calendars) {
     if (!calendar.includes("\nEND:VCALENDAR")) throw new ImportError({ cause: "damaged" });
-    for (const block of blocksOf(calendar, "VEVENT")) checkEntryCount(blocks.push(block));
+    const homeZone = homeZoneOf(calendar);
+    for (const block of blocksOf(calendar, "VEVENT")) {
+      checkEntryCount(blocks.push({ block, homeZone }));
+    }
     const [, owner] = /^X-WR-CALNAME:(\S+@\S+)/m.exec(calendar) ?? [];
     if (owner) owners.add(owner.toLowerCase());
   }
-  const zones = calendars.flatMap((calendar) => [...blocksOf(calendar, "VTIMEZONE")]);
+  const inZone = createZoneConverter(
+    calendars.flatMap((calendar) => [...blocksOf(calendar, "VTIMEZONE")]),
+  );
+  const fromUtcTo = remember((zone: string | null) => (zone ? createUtcConverter(zone) : fromUtc));
   // In UTC, the device's today can run into tomorrow.
   const last = `${addDays(today, 1)}T23:59`;
 
-  function startAtOf({ time, zone, isWholeDay }: Stamp): WallTime {
-    if (isWholeDay) return `${dateKeyOf(time)}T${USUAL_TIME}`;
-    return zone === UTC ? fromUtc(time) : time;
+  function startAtOf(event: CalendarEvent, { time, zone, isWholeDay }: Stamp): WallTime {
+    if (!isWholeDay && !event.lastsAllDay) {
+      return zone === UTC ? fromUtcTo(event.homeZone)(time) : time;
+    }
+    // East of Greenwich, a day begins on the eve in UTC.
+    const isEve = zone === UTC && timeOfDayOf(time) >= "11:00";
+    return `${addDays(dateKeyOf(time), Number(isEve))}T${USUAL_TIME}`;
   }
 
   function omissionOf(event: CalendarEvent): Omission | null {
@@ -76,14 +68,21 @@ export function readCalendars(calendars: readonly string[], { today, fromUtc }: 
   }
 
   function* read(): Generator<Entry | LeftOut | null> {
-    const events = yield* parseAll(blocks);
-    const changesTo = groupBy(
-      events.filter(({ replaces }) => replaces),
-      ({ uid }) => uid,
-    );
+    const events = yield* parseEvents(blocks);
+    const byUid = (areChanges: boolean): Map<string, CalendarEvent[]> =>
+      groupBy(
+        events.filter(({ uid, replaces }) => uid && Boolean(replaces) === areChanges),
+        ({ uid }) => uid,
+      );
+    const [originals, changesTo] = [byUid(false), byUid(true)];
     const namesOf = createAttendeeNamer(events, owners);
-    const inZone = createZoneConverter(zones);
-    const expand = createExpander(inZone);
+
+    /** A UID that different events share identifies none of them. */
+    const ownUid = ({ uid }: CalendarEvent): string | null =>
+      uid && (originals.get(uid)?.length ?? 0) <= 1 ? uid : null;
+    /** By its day, so that it outlasts a change to the whole series' time. */
+    const occurrenceId = (uid: string | null, time: WallTime): string | null =>
+      uid && `${uid}\n${dateKeyOf(time)}`;
 
     function undated(event: CalendarEvent): Omit<Entry, "startAt"> {
       const { title, location: place, categories: labels } = event;
@@ -91,43 +90,66 @@ export function readCalendars(calendars: readonly string[], { today, fromUtc }: 
       return { ...BLANK_ENTRY, names: namesOf(event), title, labels, place, memo };
     }
 
-    function* repeatsOf(series: CalendarEvent, first: Stamp): Generator<Entry | LeftOut> {
-      const changes = changesTo.get(series.uid) ?? [];
+    function single(event: CalendarEvent, startAt: WallTime): Entry {
+      const uid = ownUid(event);
+      if (!event.replaces) return { ...undated(event), startAt, idInFile: uid };
+      const usualTime = inZone(event.replaces, originals.get(event.uid)?.[0]?.start?.zone ?? null);
+      return { ...undated(event), startAt, idInFile: occurrenceId(uid, usualTime), series: uid };
+    }
+
+    function* occurrences(
+      original: CalendarEvent,
+      first: Stamp,
+    ): Generator<Entry | LeftOut | null> {
+      // A rule's cost goes by its years, even if it finds no day in them.
+      for (let year = yearOf(first.time); year < yearOf(last); year += 1) yield null;
+      const changes = changesTo.get(original.uid) ?? [];
       const removed = [
-        ...series.removedDates,
+        ...original.removedDates,
         ...changes.flatMap(({ replaces }) => replaces ?? []),
       ];
-      const entryOf = remember((event: CalendarEvent) =>
-        omissionOf(event) ? null : undated(event),
+      const { times, isFollowed } = repeatsOf(original, first, removed, last, inZone);
+      if (!isFollowed && times.length === 0) {
+        yield leftOut("unreadable", original.title, startAtOf(original, first));
+      }
+
+      const uid = ownUid(original);
+      const series = uid ?? `${first.time} ${original.title}`;
+      const entryOf = remember((event: CalendarEvent): Omit<Entry, "startAt"> | null =>
+        omissionOf(event)
+          ? null
+          : { ...undated(event), series, changes: isFollowed ? [] : ["unreadRule"] },
       );
-      try {
-        const follow = followChanges(series, first, changes, inZone);
-        for (const time of expand(series, first, removed, last)) {
-          const { event, start } = follow(time);
-          const [entry, startAt] = [entryOf(event), startAtOf(start)];
-          if (entry && dateKeyOf(startAt) <= today) yield { ...entry, startAt };
+      const follow = followChanges(original, first, changes, inZone);
+      for (const time of times) {
+        const { event, start } = follow(time);
+        const [entry, startAt] = [entryOf(event), startAtOf(event, start)];
+        if (entry && dateKeyOf(startAt) <= today) {
+          yield { ...entry, startAt, idInFile: occurrenceId(uid, time) };
         }
-      } catch (error) {
-        if (error instanceof ImportError) throw error;
-        yield leftOut("unreadable", series.title, startAtOf(first));
       }
     }
 
     for (const event of events) {
       const { title, replaces } = event;
       const start = event.start ?? replaces;
-      if (!start || !isRealDay(start.time)) {
-        yield leftOut("noDate", title);
+      const omission = omissionOf(event);
+      const birthday = omission ? null : asBirthday(event);
+      if (birthday || !start || !isRealDay(start.time)) {
+        yield birthday ?? leftOut("noDate", title);
         continue;
       }
-      const startAt = startAtOf(start);
-      const omission = omissionOf(event);
+      const startAt = startAtOf(event, start);
       const repeats = !replaces && event.rules.length + event.addedDates.length > 0;
-      if (omission) yield leftOut(omission, title, startAt);
-      else if ((repeats || replaces) && dateKeyOf(startAt) > today) {
-        yield leftOut("notYetBegun", title, startAt);
-      } else if (repeats) yield* repeatsOf(event, start);
-      else yield { ...undated(event), startAt };
+      try {
+        if (omission) yield leftOut(omission, title, startAt);
+        else if ((repeats || replaces) && dateKeyOf(startAt) > today) {
+          yield leftOut("notYetBegun", title, startAt);
+        } else if (repeats) yield* occurrences(event, start);
+        else yield single(event, startAt);
+      } catch {
+        yield leftOut("unreadable", title, startAt);
+      }
     }
   }
 

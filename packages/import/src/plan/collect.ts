@@ -3,10 +3,15 @@ import type { Entry, ImportKind, LeftOut, Reader } from "../entry.ts";
 import { nameKey, spellingOf, type Spelling } from "../namesakes.ts";
 import { checkEntryCount, checkSize, checkValues, ImportError } from "../problems.ts";
 import type { Sheet } from "../spreadsheet/layout.ts";
-import { wordsOf } from "../words.ts";
+import { titleWordsOf } from "../words.ts";
 import { createFitter } from "./fit.ts";
 
 export interface CollectedEntry extends Entry {
+  /**
+   * Unique in the file, and the same in a later export: its calendar UID and occurrence, or else its
+   * source, day and time, and its place among those that share them.
+   */
+  identity: string;
   titleWords: readonly string[];
 }
 
@@ -24,7 +29,16 @@ export interface ImportFile {
 }
 
 const ENTRIES_PER_PAUSE = 500;
-const LONGEST_TITLE = 1000;
+
+function createIdentifier(kind: ImportKind): (entry: Entry) => string {
+  const counts = new Map<string, number>();
+  return ({ idInFile, startAt }) => {
+    const shared = idInFile === null ? `${kind}\n${startAt}` : `uid\n${idInFile}`;
+    const place = counts.get(shared) ?? 0;
+    counts.set(shared, place + 1);
+    return `${shared}\n${place}`;
+  };
+}
 
 /** It calls `pause` now and then, which can let the screen draw, or throw to cancel. */
 export async function collect(reader: Reader, pause: () => Promise<void>): Promise<ImportFile> {
@@ -32,7 +46,8 @@ export async function collect(reader: Reader, pause: () => Promise<void>): Promi
   const leftOut: LeftOut[] = [];
   const spellings = new Map<string, Spelling | null>();
   const fit = createFitter(reader.kind);
-  const wordsIn = remember((title: string) => wordsOf(title.slice(0, LONGEST_TITLE)));
+  const wordsIn = remember(titleWordsOf);
+  const identityOf = createIdentifier(reader.kind);
 
   let span: WallSpan | null = null;
   let [steps, characters, nameCount] = [0, 0, 0];
@@ -51,7 +66,7 @@ export async function collect(reader: Reader, pause: () => Promise<void>): Promi
       for (const name of entry.names) {
         if (!spellings.has(name)) checkEntryCount(spellings.set(name, spellingOf(name)).size);
       }
-      entries.push({ ...entry, titleWords: wordsIn(title) });
+      entries.push({ ...entry, identity: identityOf(entry), titleWords: wordsIn(title) });
       span ??= { from: startAt, to: startAt };
       if (startAt < span.from) span.from = startAt;
       if (startAt > span.to) span.to = startAt;

@@ -4,18 +4,23 @@ import {
   fitted,
   friendSchema,
   newCharacter,
-  remember,
   shortened,
   TEXT_LIMITS,
   type Friend,
   type Look,
   type Problem,
 } from "@meetup/model";
-import { createFriendFinder, nameKey, withNumber, type Spelling } from "../namesakes.ts";
-import { createPhraseFinder } from "../words.ts";
+import {
+  createAccentKeys,
+  createFriendFinder,
+  nameKey,
+  withNumber,
+  type Spelling,
+} from "../namesakes.ts";
+import { findCasts, type Casts } from "./casts.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
 
-/** What the user has said about the people of a file. The keys are `Person.key`. */
+/** What the user has said about a file. People go by `Person.key`. */
 export interface Choices {
   /** In the order given. Everybody else keeps their default. */
   ticks: ReadonlyMap<string, boolean>;
@@ -23,9 +28,16 @@ export interface Choices {
   edits: ReadonlyMap<string, string>;
   /** To look for in a calendar's titles. */
   added: readonly string[];
+  /** By `Candidate.key`. Every other entry is ticked unless it is doubted. */
+  entryTicks: ReadonlyMap<string, boolean>;
 }
 
-export const NO_CHOICES: Choices = { ticks: new Map(), edits: new Map(), added: [] };
+export const NO_CHOICES: Choices = {
+  ticks: new Map(),
+  edits: new Map(),
+  added: [],
+  entryTicks: new Map(),
+};
 
 /** Somebody who may have been there. */
 export interface Person {
@@ -51,11 +63,9 @@ export interface Person {
   entryCount: number;
 }
 
-export interface People {
+export interface People extends Casts<Person> {
   /** Most often met first. */
   people: Person[];
-  /** For each entry, ticked or not. */
-  casts: Person[][];
 }
 
 const fittedName = (name: string): string | null =>
@@ -100,24 +110,28 @@ export function findPeople(file: ImportFile, friends: readonly Friend[], choices
   const isCalendar = file.kind === "calendar";
   const added = new Set(choices.added.map(nameKey));
 
-  // The spellings of a name are one person. A title's words are folded, so a calendar's always are.
+  const sought = [...friends.map(({ name }) => name), ...choices.added];
+  const accentKeyOf = createAccentKeys([
+    ...sought,
+    ...[...file.spellings.values()].flatMap((spelling) => spelling?.written ?? []),
+  ]);
+
+  // The spellings of a name are one person.
   const keys = new Map<string, string>();
   const names = new Map<string, Spelling>();
   for (const [text, spelling] of file.spellings) {
     if (!spelling) continue;
     const { written, folded, number } = spelling;
     const isApart = !isCalendar && (number !== null || needsSpelling(spelling));
-    const key = isApart ? withNumber(written, number ?? "") : folded;
+    const key = isApart ? withNumber(written, number ?? "") : (accentKeyOf(written) ?? folded);
     keys.set(text, key);
     if (!names.has(key)) names.set(key, spelling);
   }
   const shorten = nameShortener(names.keys());
-  const inTitles = (isCalendar ? [...friends.map(({ name }) => name), ...choices.added] : []).map(
-    (written): [string, Spelling] => {
-      const folded = nameKey(written);
-      return [folded, { written, folded, number: null }];
-    },
-  );
+  const inTitles = (isCalendar ? sought : []).map((written): [string, Spelling] => {
+    const folded = nameKey(written);
+    return [accentKeyOf(written) ?? folded, { written, folded, number: null }];
+  });
 
   const byKey = new Map<string, Person>();
   for (const [key, { written, folded, number }] of new Map([...inTitles, ...names])) {
@@ -129,13 +143,13 @@ export function findPeople(file: ImportFile, friends: readonly Friend[], choices
     const friend = find(valid || short, number);
     const name = friend?.name ?? (valid || short);
     const isTickedByDefault =
-      file.kind === "spreadsheet" || added.has(key) || Boolean(find(short, number));
+      file.kind === "spreadsheet" || added.has(folded) || Boolean(find(short, number));
     byKey.set(key, {
       key,
       written,
       name,
       number,
-      identity: friend?.id ?? (number ? key : nameKey(name)),
+      identity: friend?.id ?? (number ? key : (accentKeyOf(name) ?? nameKey(name))),
       isTooLong: whole === null,
       problem: valid === null ? "tooLong" : valid === "" ? "required" : null,
       friendId: friend?.id ?? null,
@@ -147,29 +161,16 @@ export function findPeople(file: ImportFile, friends: readonly Friend[], choices
     });
   }
 
-  // Attendees are looked for too. They are friends after one import, and a second must agree.
   const everyone = [...byKey.values()];
-  const findInTitle = createPhraseFinder(
-    !isCalendar
-      ? []
-      : (["written", "name"] as const).flatMap((form) =>
-          everyone.map((each) => [each[form], each] as const),
-        ),
-  );
-  // Entries with the same title share its words.
-  const inTitle = remember(findInTitle);
-  function castOf(entry: CollectedEntry): Person[] {
-    const listed = entry.names.map((text) => byKey.get(keys.get(text) ?? ""));
-    const cast = [...new Set([...listed, ...inTitle(entry.titleWords)])].filter(
+  const listedIn = (entry: CollectedEntry): Person[] =>
+    [...new Set(entry.names.map((text) => byKey.get(keys.get(text) ?? "")))].filter(
       (person) => person !== undefined,
     );
-    for (const person of cast) person.entryCount += 1;
-    return cast;
-  }
-  const casts = file.entries.map(castOf);
+  const { casts, birthdays } = findCasts(file, everyone, listedIn);
+  for (const cast of casts) for (const person of cast.people) person.entryCount += 1;
   const people = everyone
-    .filter(({ key, entryCount }) => entryCount > 0 || added.has(key))
+    .filter(({ written, entryCount }) => entryCount > 0 || added.has(nameKey(written)))
     .sort((a, b) => b.entryCount - a.entryCount);
   giveLooks(people, friends, choices);
-  return { people, casts };
+  return { people, casts, birthdays };
 }

@@ -1,7 +1,8 @@
 import { remember, type Friend, type WallTime } from "@meetup/model";
-import type { Change, Entry, Mention, Omission } from "../entry.ts";
+import type { Change, Mention, Omission } from "../entry.ts";
 import { nameKey } from "../namesakes.ts";
-import type { ImportFile } from "./collect.ts";
+import type { Doubt } from "../titles/read-title.ts";
+import type { CollectedEntry, ImportFile } from "./collect.ts";
 import { findPeople, type Choices, type Person } from "./people.ts";
 import { createPurposeChooser, type KnownPurpose, type PlannedPurpose } from "./purposes.ts";
 
@@ -14,9 +15,20 @@ export interface DiaryFacts {
 }
 
 export interface PlannedMeetup {
-  entry: Entry;
+  entry: CollectedEntry;
   friends: Person[];
   purpose: PlannedPurpose;
+}
+
+/** An entry with somebody ticked in it, which becomes a meetup if it is ticked itself. */
+export interface Candidate {
+  /** For `Choices.entryTicks`. The occurrences of a series share one. */
+  key: string;
+  entry: CollectedEntry;
+  friends: Person[];
+  /** Why it starts unticked, if it does. */
+  doubt: Doubt | null;
+  isTicked: boolean;
 }
 
 export type Remark = Omission | Change;
@@ -25,6 +37,10 @@ export type Remark = Omission | Change;
 export interface ImportPlan {
   /** Everybody who can be ticked. */
   people: Person[];
+  /** In the file's order. */
+  candidates: Candidate[];
+  /** `MM-DD`, for each ticked person whose yearly birthday is in the file. */
+  birthdays: Map<Person, string>;
   meetups: PlannedMeetup[];
   /** Those in the meetups, each once. */
   friends: Person[];
@@ -51,7 +67,7 @@ function signaturesOf({ friends, meetups }: DiaryFacts): Set<string> {
 
 /** Pure, and quick enough to run at every tick. */
 export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices): ImportPlan {
-  const { people, casts } = findPeople(file, diary.friends, choices);
+  const { people, casts, birthdays } = findPeople(file, diary.friends, choices);
   const ticked = people.filter(({ isTicked }) => isTicked);
   const tickedKeys = new Set(ticked.map(({ written }) => nameKey(written)));
   const byIdentity = new Map([...ticked].reverse().map((person) => [person.identity, person]));
@@ -64,6 +80,7 @@ export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices
   function note(remark: Remark, mention: Mention): void {
     if (!remarks.get(remark)?.push(mention)) remarks.set(remark, [mention]);
   }
+  const candidates: Candidate[] = [];
   const meetups: PlannedMeetup[] = [];
   const friends = new Set<Person>();
   const purposes = new Set<PlannedPurpose>();
@@ -71,11 +88,17 @@ export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices
 
   file.entries.forEach((entry, index) => {
     const cast = new Set<Person>();
-    for (const person of casts[index] ?? []) {
+    const { people: named = [], doubt = null } = casts[index] ?? {};
+    for (const person of named) {
       if (person.isTicked) cast.add(byIdentity.get(person.identity) ?? person);
     }
     if (cast.size === 0 && !entry.friendsRemoved) return note("nobody", entry);
-    const meetup = { entry, friends: [...cast], purpose: purposeOf(entry) };
+    const key = entry.series ?? entry.identity;
+    const isTicked = choices.entryTicks.get(key) ?? doubt === null;
+    const candidate = { key, entry, friends: [...cast], doubt, isTicked };
+    candidates.push(candidate);
+    if (!isTicked) return note("unticked", entry);
+    const meetup = { entry, friends: candidate.friends, purpose: purposeOf(entry) };
     if (inDiary.size > 0 && inDiary.has(signatureOf(entry.startAt, meetup.friends.map(keyOf)))) {
       return note("alreadyHere", entry);
     }
@@ -88,5 +111,14 @@ export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices
   for (const entry of file.leftOut) note(entry.omission, entry);
 
   const newPurposes = [...purposes].filter(({ id }) => id === null);
-  return { people, meetups, friends: [...friends], newPurposes, photoCount, remarks };
+  return {
+    people,
+    candidates,
+    birthdays: new Map([...birthdays].filter(([{ isTicked }]) => isTicked)),
+    meetups,
+    friends: [...friends],
+    newPurposes,
+    photoCount,
+    remarks,
+  };
 }

@@ -1,6 +1,6 @@
 import { caseless, foldText, OTHER_PURPOSE_ID, remember, type Purpose } from "@meetup/model";
 import type { ImportKind } from "../entry.ts";
-import { createPhraseFinder } from "../words.ts";
+import { createPhraseLocator } from "../words.ts";
 import type { CollectedEntry } from "./collect.ts";
 
 export interface PlannedPurpose {
@@ -26,7 +26,7 @@ export function createPurposeChooser(
     firstLast.map((each) => [caseless(each.label), each]),
   );
   const folded = new Map(firstLast.map((each) => [foldText(each.label), each]));
-  const findInTitle = createPhraseFinder(
+  const findInTitle = createPhraseLocator(
     purposes.filter(({ id }) => id !== other.id).map((each) => [each.label, each] as const),
   );
 
@@ -43,6 +43,6 @@ export function createPurposeChooser(
       const purpose = purposeCalled(label);
       if (purpose) return purpose;
     }
-    return findInTitle(titleWords).find(({ label }) => !isPerson(label)) ?? other;
+    return findInTitle(titleWords).find(({ value }) => !isPerson(value.label))?.value ?? other;
   };
 }

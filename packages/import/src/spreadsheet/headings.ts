@@ -1,4 +1,4 @@
-import { COLUMN_ROLES, wordLists, type ColumnRole } from "../vocabulary.ts";
+import { COLUMN_ROLES, wordLists, type ColumnRole, type Vocabulary } from "../vocabulary.ts";
 import { wordsOf } from "../words.ts";
 
 /** What each column holds. Null leaves it out. */
@@ -13,6 +13,13 @@ const LONGEST_HEADING = 60;
 
 const phraseOf = (text: string): string => ` ${wordsOf(text).join(" ")} `;
 
+/** Whether a heading or a cell is, as a whole, one of these in any language. */
+export function isOneOf(pick: (vocabulary: Vocabulary) => string): (text: string) => boolean {
+  const phrases = new Set(wordLists(pick).flat().map(phraseOf));
+  return (text) => text.length <= LONGEST_HEADING && phrases.has(phraseOf(text));
+}
+
+const isTitle = isOneOf(({ title }) => title);
 const MISLEADING = wordLists(({ misleading }) => misleading)
   .flat()
   .map(phraseOf);
@@ -46,7 +53,7 @@ export function columnsOf(headings: readonly string[]): Columns {
     columns[column] = role;
     firstRanks.set(role, first ?? rank);
   }
-  return columns;
+  return headings.map((heading, at) => columns[at] ?? (isTitle(heading) ? "memo" : null));
 }
 
 /** How much a row looks like a header: 0 unless it names two roles, and most for exact headings. */

@@ -10,10 +10,11 @@ import {
 } from "../entry.ts";
 import { checkedNameList } from "../problems.ts";
 import type { ColumnRole } from "../vocabulary.ts";
-import { FRIENDS_REMOVED, namesInCell, textOfCell } from "./cells.ts";
-import { readDate, type WrittenDate } from "./dates.ts";
+import { textOfCell } from "./cells.ts";
+import { FRIENDS_REMOVED, namesInCell } from "./friends-cell.ts";
+import { lacksYear, readDate, type WrittenDate } from "./dates.ts";
 import { settleDayOrder } from "./day-order.ts";
-import { columnsOf, withRole } from "./headings.ts";
+import { columnsOf, isOneOf, withRole } from "./headings.ts";
 import type { SheetLayout } from "./layout.ts";
 import type { Row, Table } from "./table.ts";
 import { readTime } from "./times.ts";
@@ -22,6 +23,10 @@ const SAMPLE_ROWS = 30;
 const SAMPLE_LENGTH = 80;
 const FIVE_FIGURES = /^\s*\d{5}\b/;
 const MIDNIGHT = /^\D*(00?:00|12:00(:00)?\s*am)[0:.+]*\D*$/;
+
+const isGuestsHeading = isOneOf(({ guests }) => guests);
+const isAllDayHeading = isOneOf(({ allDay }) => allDay);
+const isYes = isOneOf(({ yes }) => yes);
 
 /** By their headings, except that the date is wherever the dates are. */
 export function guessLayout({ headings, rows }: Table): SheetLayout {
@@ -46,6 +51,7 @@ export function readSheet(
   { headings, rows }: Table,
   layout: SheetLayout,
   { fromUtc }: Present,
+  isKnownName?: (name: string) => boolean,
 ): Reader {
   function column(role: ColumnRole): (row: Row) => string {
     const places = layout.columns.flatMap((each, at) => (each === role ? at : []));
@@ -67,7 +73,16 @@ export function readSheet(
   // Programs write a bare date as midnight.
   const datesHaveTimes = [...dates.values()].some(({ rest }) => rest && !MIDNIGHT.test(rest));
   const timeIn = remember(readTime);
-  const namesIn = remember(namesInCell);
+  // Its guests are written "Haddad, Noor".
+  const isOutlook = headings.filter(isGuestsHeading).length > 1;
+  const namesIn = remember((cell: string) =>
+    isOutlook ? cell.split(/[;\n]/) : namesInCell(cell, isKnownName),
+  );
+  const allDayColumn = headings.findIndex(isAllDayHeading);
+  function writtenTimeOf(row: Row, { rest }: WrittenDate): string {
+    if (allDayColumn >= 0 && isYes(row.cells[allDayColumn] ?? "")) return "";
+    return timeOf(row).trim() || (datesHaveTimes && /\d/.test(rest) ? rest : "");
+  }
 
   function entryOf(row: Row): Entry | LeftOut {
     const date = dates.get(dateOf(row));
@@ -76,9 +91,10 @@ export function readSheet(
     const hasExtraCells = row.cells.slice(headings.length).some((cell) => cell.trim() !== "");
     if (!day || hasExtraCells) {
       const memo = row.cells.filter(Boolean).join(", ");
-      return { row: row.number, startAt: null, memo, omission: day ? "extraCells" : "noDate" };
+      const omission = day ? "extraCells" : lacksYear(dateOf(row)) ? "noYear" : "noDate";
+      return { row: row.number, startAt: null, memo, omission };
     }
-    const written = timeOf(row).trim() || (datesHaveTimes && /\d/.test(date.rest) ? date.rest : "");
+    const written = writtenTimeOf(row, date);
     const time = timeIn(written);
     const startAt = `${day}T${time?.time ?? USUAL_TIME}`;
     const isTimeUnread = !time && /[\p{L}\d]/u.test(written);

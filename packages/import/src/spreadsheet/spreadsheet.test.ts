@@ -91,6 +91,14 @@ test.each([
   ["11-1pm", "11:00"],
   ["11:00 am until 1:00 pm", "11:00"],
   ["noon", "12:00"],
+  ["밤 9시", "21:00"],
+  ["밤 1시", "01:00"],
+  ["낮 1시", "13:00"],
+  ["낮 11시", "11:00"],
+  ["자정", "00:00"],
+  ["12 de la noche", "00:00"],
+  ["2 del mediodía", "14:00"],
+  ["9-12 de la noche", "21:00"],
   ["7:30 in the evening", "19:30"],
   ["7", "18:00 unreadTime"],
   ["下午7:30", "18:00 unreadTime"],
@@ -115,7 +123,7 @@ test.each([
   expect(await startOf(date)).toBe("2024-03-25T07:30"),
 );
 
-test.each(["2023-02-29", "March 25", "5-7 March 2024", "1850-01-01", "soon", ""])(
+test.each(["2023-02-29", "Sept 2025", "30-2/05/2026", "1850-01-01", "soon", ""])(
   "a row dated '%s' is listed as left out",
   async (date) => expect(await startOf(date)).toBe("noDate"),
 );
@@ -159,14 +167,14 @@ test("a file without a header loses no row, and the user says who is where", asy
 
 test("several columns of friends are all read", async () => {
   const { rows } = await preview("Name,Date,Friend 1,Friend 2\nPicnic,2024-03-05,Mina | Sam,Joon");
-  expect(rows).toEqual(["2024-03-05T18:00 | Mina + Sam + Joon | Other"]);
+  expect(rows).toEqual(["2024-03-05T18:00 | Mina + Sam + Joon | Other |  | Picnic"]);
 });
 
 test.each([
   ["Date,Who,Time spent\n2024-03-05,Mina,2:30", "date,friends,"],
   ["Date,Who,End time\n2024-03-05,Mina,22:00", "date,friends,"],
   ["Date,Who paid,Who came\n2024-03-05,Me,Mina", "date,,friends"],
-  ["Date,Name,Met with\n2024-03-05,Picnic,Mina", "date,,friends"],
+  ["Date,Name,Met with\n2024-03-05,Picnic,Mina", "date,memo,friends"],
   ["Date,First name,Last name\n2024-03-05,Mina,Kim", "date,friends,"],
   ["Date,Who,Cost\nMarch 5,Mina,25000", "date,friends,"],
   ["Date,Who,A,B\n2024-03-05,Mina,,\n,first time,new place,what a day", "date,friends,,"],

@@ -1,7 +1,8 @@
 import Papa from "papaparse";
 import { checkEntryCount, checkSeparators, ImportError } from "../problems.ts";
+import { quoted } from "./cells.ts";
 import { readDate } from "./dates.ts";
-import { headerScore } from "./headings.ts";
+import { columnsOf, headerScore } from "./headings.ts";
 
 export interface Row {
   /** As a spreadsheet numbers it. */
@@ -22,6 +23,7 @@ const MOST_COLUMNS = 200;
 const NO_QUOTES = "\0";
 
 const isFilled = (cell: string): boolean => cell.trim() !== "";
+const countFilled = ({ cells }: Row): number => cells.filter(isFilled).length;
 const hasDate = ({ cells }: Row): boolean => cells.some((cell) => readDate(cell) !== null);
 
 /** Calls `visit` with each row that isn't empty, until it returns false. */
@@ -46,41 +48,66 @@ function eachRow(
 interface Start {
   delimiter: string;
   header: Row | undefined;
-  /** The first row of entries. */
+  /** Whether the header has known headings. If not, it may be an entry after all. */
+  isHeaderSure: boolean;
+  /** A row of entries, which gives the width of a table that has no header. */
   first: Row | undefined;
   score: number;
 }
 
-/** The header is the row with most known headings, or else the one above the first date. */
+/** Of the rows above the first date, the first that is as full as it and has no figure in its place. */
+function unknownHeader(above: readonly Row[], dated: Row): Row | undefined {
+  const dateColumn = dated.cells.findIndex((cell) => readDate(cell) !== null);
+  const candidates = above.filter(({ cells }) => !/\d/.test(cells[dateColumn] ?? ""));
+  return candidates.find((row) => countFilled(row) >= countFilled(dated)) ?? candidates.at(-1);
+}
+
+/** The header is the row with most known headings, or else one above the first date. */
 function startOf(text: string, delimiter: string): Start {
   const rows: Row[] = [];
-  eachRow(text.slice(0, HEAD.characters), { delimiter }, ({ number, cells }) => {
-    return rows.push({ number, cells: cells.slice(0, MOST_COLUMNS) }) < HEAD.rows;
-  });
-  const wide = rows.filter(({ cells }) => cells.filter(isFilled).length > 1);
+  eachRow(
+    withOwnQuotesKept(text.slice(0, HEAD.characters), delimiter),
+    { delimiter },
+    ({ number, cells }) => {
+      return rows.push({ number, cells: cells.slice(0, MOST_COLUMNS) }) < HEAD.rows;
+    },
+  );
+  const wide = rows.filter((row) => countFilled(row) > 1);
   const known = wide.map((row) => (hasDate(row) ? 0 : headerScore(row.cells)));
   const mostKnown = Math.max(0, ...known);
   const firstDated = wide.findIndex(hasDate);
   const isNamed = mostKnown > 0 && (firstDated < 0 || known.indexOf(mostKnown) < firstDated + 3);
-  const at = isNamed ? known.indexOf(mostKnown) : firstDated - 1;
-  const [header, first] = [wide[at], wide[at + 1]];
+  const first = wide[firstDated];
+  const header = isNamed
+    ? wide[known.indexOf(mostKnown)]
+    : first && unknownHeader(wide.slice(0, firstDated), first);
+  const isHeaderSure = isNamed || columnsOf(header?.cells ?? []).includes("date");
   const width = (header ?? first)?.cells.length;
   const regular = wide.filter(({ cells }) => cells.length === width).length;
   // Known headings count most, then rows as wide as the header, then a clean split.
   const isClean = Number(!header?.cells.some((cell) => cell.startsWith(" ")));
   const score = (isNamed ? mostKnown : 0) * 1000 + regular * 2 + isClean;
-  return { delimiter, header, first, score: (header ?? first) ? score : 0 };
+  return { delimiter, header, isHeaderSure, first, score: (header ?? first) ? score : 0 };
 }
 
-function readRows(text: string, { delimiter, header, first }: Start, quoteChar: string): Row[] {
+function readRows(
+  text: string,
+  { delimiter, header, isHeaderSure }: Start,
+  quoteChar: string,
+): Row[] {
   const rows: Row[] = [];
-  const firstNumber = header ? header.number + 1 : (first?.number ?? 0);
+  function isEntry(row: Row): boolean {
+    if (!header || !isHeaderSure) return true;
+    // A title may have a date too, but it fills few of the columns.
+    if (row.number < header.number)
+      return hasDate(row) && countFilled(row) * 2 > countFilled(header);
+    return !header.cells.every((heading, at) => heading === row.cells[at]);
+  }
   const isPadded = header?.cells.some((heading) => heading !== heading.trim());
   eachRow(text, { delimiter, quoteChar }, ({ number, cells }, isSound) => {
     // After a stray quote, the rows that follow would be swallowed into one cell.
     if (!isSound) throw new ImportError({ cause: "strayQuote", row: number });
-    const repeatsHeader = header?.cells.every((heading, at) => heading === cells[at]);
-    if (number >= firstNumber && !repeatsHeader) {
+    if (isEntry({ number, cells })) {
       checkEntryCount(
         rows.push({ number, cells: isPadded ? cells.map((cell) => cell.trim()) : cells }),
       );
@@ -88,6 +115,27 @@ function readRows(text: string, { delimiter, header, first }: Start, quoteChar: 
     return true;
   });
   return rows;
+}
+
+/** Quotes each cell that only starts with a quotation, such as `"Dune" was great`. */
+function withOwnQuotesKept(text: string, delimiter: string): string {
+  const mark = delimiter.charAt(0);
+  const end = `(?= *(?:[${mark}\\n]|$))`;
+  const sound = `"[^"]*(?:""[^"]*)*"${end}`;
+  const typed = `(?:"[^"\\n]*"[^"${mark}\\n]*)+${end}`;
+  const cell = new RegExp(`(?<=^|\\n|[${mark}]${delimiter.slice(1)})(?:${sound}|(${typed}))`, "g");
+  return text.replace(cell, (whole, own?: string) => (own ? quoted(own) : whole));
+}
+
+function readRowsWithQuotes(text: string, start: Start): Row[] {
+  try {
+    return readRows(withOwnQuotesKept(text, start.delimiter), start, '"');
+  } catch (error) {
+    // Some programs never quote in a TSV, so any quote there can be the writer's own.
+    const isQuote = error instanceof ImportError && error.problem.cause === "strayQuote";
+    if (!isQuote || start.delimiter !== "\t") throw error;
+    return readRows(text, start, NO_QUOTES);
+  }
 }
 
 /** Finds the separator and the header, and drops titles and empty rows. */
@@ -100,15 +148,7 @@ export function readTable(source: string): Table {
   checkSeparators(text, start.delimiter);
   checkSeparators(text, "\n");
 
-  let rows: Row[];
-  try {
-    rows = readRows(text, start, '"');
-  } catch (error) {
-    // Some programs never quote in a TSV, so a quote there can be the writer's own.
-    const isQuote = error instanceof ImportError && error.problem.cause === "strayQuote";
-    if (!isQuote || start.delimiter !== "\t") throw error;
-    rows = readRows(text, start, NO_QUOTES);
-  }
+  const rows = readRowsWithQuotes(text, start);
   const headings =
     start.header?.cells.map((cell) => cell.trim()) ?? start.first?.cells.map(() => "");
   return { headings: headings ?? [], rows };

@@ -1,14 +1,22 @@
 import { twoDigits } from "../day-key.ts";
-import { wordLists } from "../vocabulary.ts";
+import { wordLists, type Vocabulary } from "../vocabulary.ts";
 
-const BEFORE_NOON = new Set(wordLists((words) => words.beforeNoon).flat());
-const AFTER_NOON = new Set(wordLists((words) => words.afterNoon).flat());
+function meaning<Value>(value: Value, pick: (words: Vocabulary) => string): [string, Value][] {
+  return wordLists(pick).flatMap((words) => words.map((word): [string, Value] => [word, value]));
+}
+
+/** The hour at which the twelve that a word stands for begin: "at night" is from 18:00 to 05:59. */
+const HALVES_OF_DAY = new Map([
+  ...meaning(0, (words) => words.beforeNoon),
+  ...meaning(7, (words) => `${words.daytime}, ${words.noon}`),
+  ...meaning(12, (words) => words.afterNoon),
+  ...meaning(18, (words) => `${words.night}, ${words.midnight}`),
+]);
 const AROUND_TIME = new Set(wordLists((words) => words.aroundTime).flat());
 const WEEKDAYS = wordLists((words) => words.weekdays).flat();
 const NAMED_TIMES = new Map([
-  ["noon", "12:00"],
-  ["midday", "12:00"],
-  ["midnight", "00:00"],
+  ...meaning("12:00", (words) => words.noon),
+  ...meaning("00:00", (words) => words.midnight),
 ]);
 
 const PLAIN = /^([01]\d|2[0-3]):[0-5]\d$/;
@@ -33,17 +41,16 @@ export function timeOfFraction(fraction: number): string {
   return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 }
 
-export const namesHalfOfDay = (word: string): boolean =>
-  BEFORE_NOON.has(word) || AFTER_NOON.has(word);
+export const namesHalfOfDay = (word: string): boolean => HALVES_OF_DAY.has(word);
 
-/** 0 for the morning, 12 for the afternoon, and null where the text doesn't say. */
+/** The hour at which its half of the day begins, or null where the text doesn't say. */
 function halfOfDay(text: string): number | null {
   const words: string[] = text.replace(/(?<!\p{L})([ap])\.\s?m\b/u, "$1m").match(/\p{L}+/gu) ?? [];
   // A lone "a" or "p" counts only straight after the digits.
   const word = words
     .reverse()
-    .find((each) => namesHalfOfDay(each) && (each.length > 1 || /\d\s?[ap]$/.test(text)));
-  return word === undefined ? null : AFTER_NOON.has(word) ? 12 : 0;
+    .find((each) => namesHalfOfDay(each) && (!/^[ap]$/.test(each) || /\d\s?[ap]$/.test(text)));
+  return HALVES_OF_DAY.get(word ?? "") ?? null;
 }
 
 /** Such a word may be another language's "in the afternoon". A zone's long name is in brackets. */
@@ -62,7 +69,8 @@ function hourAndMinute(text: string): [number, number] | null {
   const hours = Number(hour);
   // A bare "7" could be either.
   if (half === null && hours <= 12 && (minute === undefined || hasUnknownWord(text))) return null;
-  return [half === null || hours > 12 ? hours : (hours % 12) + half, Number(minute ?? 0)];
+  const ofDay = half === null || hours > 12 ? hours : (half + ((hours + 24 - half) % 12)) % 24;
+  return [ofDay, Number(minute ?? 0)];
 }
 
 /** In "7-9 pm" the start has the end's half of the day, and in "11-1 pm" the other. */

@@ -6,10 +6,25 @@ test.each([
   [" Mina ", ["Mina"]],
   [" \n\u200b\n, ", []],
   ["Mina, Joon;Ava\t민준、Sam\n", ["Mina", "Joon", "Ava", "민준", "Sam"]],
-  ["Kim, Mina\r\n\r\nSam\nSam", ["Kim, Mina", "Sam", "Sam"]],
+  ['"Kim, Mina"\r\n\r\nSam\nSam', ["Kim, Mina", "Sam", "Sam"]],
+  ["Kim, Mina; Lee, Bo", ["Kim, Mina", "Lee, Bo"]],
+  ["Mina,\nJoon,\n", ["Mina", "Joon"]],
+  ["Mina, Joon\nAva", ["Mina", "Joon", "Ava"]],
+  ["Al, Bo, Cy\nDi, Ed, Flo", ["Al", "Bo", "Cy", "Di", "Ed", "Flo"]],
+  ["Mina And Joon/Ava, and Sam", ["Mina", "Joon", "Ava", "Sam"]],
+  ["Ana y Luis e Inés + Bo", ["Ana", "Luis", "Inés", "Bo"]],
+  ["민아·서연, Gal·la", ["민아", "서연", "Gal·la"]],
+  ["Sam (work; new), Tom Y & Jo E Li, Andy", ["Sam (work; new)", "Tom Y", "Jo E Li", "Andy"]],
   ["- [ ] Mina\n• Joon\n-\n12. Ava\n2Pac\nMary-Jo", ["Mina", "Joon", "Ava", "2Pac", "Mary-Jo"]],
 ])("%j names %j", (text, names) => {
   expect(readNames(text)).toEqual({ names, rest: "" });
+});
+
+test("a friend's own name is not split", () => {
+  expect(readNames("Tom and Ann and Bo", [{ name: "tom and ann" }]).names).toEqual([
+    "Tom and Ann",
+    "Bo",
+  ]);
 });
 
 test("a name that is too long is left over, uncut", () => {

@@ -1,24 +1,79 @@
 import { nameField } from "../records/fields.ts";
+import { foldText } from "../search/fold.ts";
 import { cleanLine } from "../text.ts";
 
 const LINE_BREAK = /[\n\r\u2028\u2029]/;
-const SEPARATOR = /[,;\t、，；]/;
 /** "- ", "• ", "1. ", "2) " or "[ ] ", as notes apps start a line. */
-const BULLET = /^(?:(?:[-–*•◦☐☑✓]|\d+[.)]|\[[ x]?\])(?: |$))+/;
+const BULLET = /^\s*(?:(?:[-–*•◦☐☑✓]|\d+[.)]|\[[ x]?\])(?:\s+|$))+/;
+/** "Haddad, Noor; Vidal, Teo", as address books write a list. */
+const SURNAMES_FIRST = /^[^,;"()]+,[^,;"()]+(?:;[^,;"()]+,[^,;"()]+)+;?$/;
+/** Nothing between quotes or brackets separates names. */
+const ENCLOSED = /"[^"]*"|[([（][^()[\]（）]*[)\]）]/;
+const SEPARATORS = [
+  /[,;|&\t、，；]/,
+  // Not that of "N/A" or "c/o".
+  /(?<!(?:^|\s)[a-z])\//,
+  // Between other letters a dot is part of the name, as in Gal·la.
+  /(?<=[가-힣\s])[·ㆍ・]/,
+  /(?<=^|[\s,])and(?=\s)/,
+  /(?<=\s)(?:y|\+|및|그리고)(?= +[^\s,;&(])/,
+  /(?<=\s)e(?= h?[ií])/,
+];
+const ENCLOSED_OR_SEPARATOR = new RegExp(
+  `(${ENCLOSED.source})|${SEPARATORS.map(({ source }) => source).join("|")}`,
+  "gi",
+);
+const MOST_PARTS_IN_A_NAME = 4;
 
-function tidy(parts: readonly string[]): string[] {
-  return parts.map((part) => cleanLine(part).replace(BULLET, "")).filter((part) => part !== "");
+/** Whether somebody already has this name. */
+type IsKnown = (name: string) => boolean;
+
+function splitLine(line: string, isKnown: IsKnown): string[] {
+  if (SURNAMES_FIRST.test(line)) return line.split(";");
+  const [starts, ends] = [[0], new Array<number>()];
+  for (const { 0: found, 1: enclosed, index } of line.matchAll(ENCLOSED_OR_SEPARATOR)) {
+    if (enclosed) continue;
+    ends.push(index);
+    starts.push(index + found.length);
+  }
+  const textOf = (first: number, last: number): string =>
+    line.slice(starts[first], ends[last]).trim();
+  function isOneName(first: number, last: number): boolean {
+    const text = textOf(first, last);
+    // Commas between people who are all known are a list, even if somebody is called just that.
+    return isKnown(text) && !(text.includes(",") && text.split(",").every(isKnown));
+  }
+
+  const names: string[] = [];
+  for (let first = 0; first < starts.length;) {
+    let last = Math.min(first + MOST_PARTS_IN_A_NAME, starts.length) - 1;
+    while (last > first && !isOneName(first, last)) last -= 1;
+    names.push(textOf(first, last));
+    first = last + 1;
+  }
+  return names;
 }
 
-/** One to a line, or else on one line with commas. So a list of lines may have "Kim, Mina". */
-export function splitNames(text: string): string[] {
-  const lines = tidy(text.split(LINE_BREAK));
-  return lines.length > 1 ? lines : tidy(text.split(SEPARATOR));
+/** The people in a list as somebody typed it. A known name stays whole, and so does one in quotes. */
+export function splitNames(text: string, isKnown: IsKnown = () => false): string[] {
+  return text
+    .split(LINE_BREAK)
+    .flatMap((line) => splitLine(line.replace(BULLET, ""), isKnown))
+    .map((name) => cleanLine(name).replace(BULLET, ""))
+    .filter((name) => name !== "");
 }
 
 /** The names that can be stored, and the text of those that can't. */
-export function readNames(text: string): { names: string[]; rest: string } {
-  const parts = splitNames(text);
-  const fits = (part: string): boolean => nameField.safeParse(part).success;
-  return { names: parts.filter(fits), rest: parts.filter((part) => !fits(part)).join("\n") };
+export function readNames(
+  text: string,
+  friends: readonly { name: string }[] = [],
+): { names: string[]; rest: string } {
+  const known = new Set(friends.map(({ name }) => foldText(name)));
+  const parts = splitNames(text, (name) => known.has(foldText(cleanLine(name))));
+  const unquoted = (part: string): string => part.replace(/^"([^"]+)"$/, "$1");
+  const fits = (part: string): boolean => nameField.safeParse(unquoted(part)).success;
+  return {
+    names: parts.filter(fits).map(unquoted),
+    rest: parts.filter((part) => !fits(part)).join("\n"),
+  };
 }

@@ -20,6 +20,7 @@ const REFUSALS: Record<Exclude<ImportProblem["cause"], "strayQuote">, string> = 
   empty: "There are no entries in it.",
   notUtf8: `It isn't UTF-8 text. ${SAVE_AS_CSV}`,
   workbook: `It is a workbook, such as Excel's. ${SAVE_AS_CSV}`,
+  needsUnzipping: "It is a ZIP with several files in it. Unzip it, then choose the table you want.",
   damaged: "It is damaged, cut short or locked with a password. Export it again.",
   unreadable: "It couldn't be read. Copy it to this device, then try again.",
   tooLarge:
@@ -32,6 +33,12 @@ const remarks: Record<Remark, (count: number) => string> = {
   nobody: (n) => `${entriesHave(n)} nobody in ${plural(n, "it", "them")} ${andLeftOut(n)}`,
   alreadyHere: (n) => `${entries(n)} ${plural(n, "is", "are")} already in your diary`,
   noDate: (n) => `${entriesHave(n)} no date that can be read ${andLeftOut(n)}`,
+  noYear: (n) => `${entriesHave(n)} a date with no year ${andLeftOut(n)}`,
+  unticked: (n) =>
+    `${entries(n)} ${plural(n, "doesn't look like a meetup", "don't look like meetups")} ${andLeftOut(n)}`,
+  birthday: (n) =>
+    `${entries(n)} ${plural(n, "is a birthday, not a meetup", "are birthdays, not meetups")}`,
+  revised: (n) => `${entriesHave(n)} a newer version in the file ${andLeftOut(n)}`,
   extraCells: (n) => `${entriesHave(n)} more cells than there are columns ${andLeftOut(n)}`,
   cancelled: (n) => `${entries(n)} ${plural(n, "was", "were")} cancelled ${andLeftOut(n)}`,
   declined: (n) => `${entries(n)} ${plural(n, "was", "were")} declined by you ${andLeftOut(n)}`,
@@ -39,6 +46,8 @@ const remarks: Record<Remark, (count: number) => string> = {
     `${entries(n)} ${plural(n, "repeats", "repeat")} only after today ${andLeftOut(n)}`,
   unreadable: (n) => `${entries(n)} couldn't be read ${andLeftOut(n)}`,
   unreadTime: (n) => `${entriesHave(n)} a time that can't be read, so 6 in the evening is used`,
+  unreadRule: (n) =>
+    `${entries(n)} ${plural(n, "repeats", "repeat")} in a way that can't be followed, so only the first day is used`,
   longPlace: (n) => `${entriesHave(n)} a long place, which is shortened and kept whole in the memo`,
   longMemo: (n) => `${entriesHave(n)} a memo that is shortened to ${TEXT_LIMITS.memo} characters`,
   longLabel: (n) =>
@@ -71,7 +80,7 @@ export const importing = {
   hints: {
     spreadsheet: "Each row with one of them becomes a meetup.",
     daylio: "Each entry with one of them becomes a meetup.",
-    calendar: "Each event with one of them, as a guest or in its title, becomes a meetup.",
+    calendar: "Each event that reads as meeting one of them becomes a meetup.",
   },
   people: "People",
   others: { spreadsheet: "Others", daylio: "Other activities", calendar: "Guests" },

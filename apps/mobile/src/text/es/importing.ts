@@ -22,6 +22,7 @@ const REFUSALS: Record<Exclude<ImportProblem["cause"], "strayQuote">, string> = 
   empty: "No contiene ninguna entrada.",
   notUtf8: `No es texto UTF-8. ${SAVE_AS_CSV}`,
   workbook: `Es un libro, como los de Excel. ${SAVE_AS_CSV}`,
+  needsUnzipping: "Es un ZIP con varios archivos. Descomprímelo y elige la tabla que quieras.",
   damaged: "Está dañado, incompleto o protegido con contraseña. Vuelve a exportarlo.",
   unreadable: "No se pudo leer. Cópialo a este dispositivo y vuelve a intentarlo.",
   tooLarge:
@@ -54,7 +55,7 @@ export const importing: Catalogue["importing"] = {
     spreadsheet: "Cada fila con alguna de estas personas será un encuentro.",
     daylio: "Cada entrada con alguna de ellas será un encuentro.",
     calendar:
-      "Cada evento con alguna de estas personas, entre los invitados o en el título, será un encuentro.",
+      "Cada evento en el que parezca que viste a alguna de estas personas será un encuentro.",
   },
   people: "Personas",
   others: { spreadsheet: "Otros", daylio: "Otras actividades", calendar: "Invitados" },
@@ -102,6 +103,12 @@ export const importing: Catalogue["importing"] = {
     nobody: (n) => `${leftOut(n)} sin ninguna persona`,
     alreadyHere: (n) => `${entries(n)} ya ${plural(n, "está", "están")} en tu diario`,
     noDate: (n) => `${leftOut(n)} sin una fecha legible`,
+    noYear: (n) => `${leftOut(n)} con una fecha sin año`,
+    unticked: (n) =>
+      `${leftOut(n)} que no ${plural(n, "parece un encuentro", "parecen encuentros")}`,
+    birthday: (n) =>
+      `${entries(n)} ${plural(n, "es un cumpleaños, no un encuentro", "son cumpleaños, no encuentros")}`,
+    revised: (n) => `${leftOut(n)} con una versión más reciente en el archivo`,
     extraCells: (n) => `${leftOut(n)} con más celdas que columnas`,
     cancelled: (n) => `${leftOut(n)} ${plural(n, "cancelada", "canceladas")}`,
     declined: (n) => `${leftOut(n)} que rechazaste`,
@@ -109,6 +116,8 @@ export const importing: Catalogue["importing"] = {
       `${leftOut(n)} que solo se ${plural(n, "repite", "repiten")} después de hoy`,
     unreadable: (n) => `${leftOut(n)} ${plural(n, "ilegible", "ilegibles")}`,
     unreadTime: (n) => `${entriesHave(n)} una hora ilegible, así que se usan las 6 de la tarde`,
+    unreadRule: (n) =>
+      `${entriesHave(n)} una repetición que no se puede seguir, así que solo se usa el primer día`,
     longPlace: (n) => `${entriesHave(n)} un lugar largo, que se acorta y queda completo en la nota`,
     longMemo: (n) => `${entriesHave(n)} una nota que se acorta a ${TEXT_LIMITS.memo} caracteres`,
     longLabel: (n) =>
