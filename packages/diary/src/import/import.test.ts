@@ -53,6 +53,14 @@ test("a spreadsheet adds friends, purposes and meetups in its own order, and ask
   await expect.poll(phone.reminders.pending).toMatchObject([{ meetupId: meetups[2].id }]);
 });
 
+test("a friend whose name reads as a list is not split", async () => {
+  const phone = await openTestDiary();
+  await phone.addFriend("Tom and Ann");
+  await importInto(phone.diary, "Date,Who\n2024-03-05,Bo and Tom and Ann");
+  const { friends } = await stateOf(phone);
+  expect(friends.map(({ name }) => name).sort()).toEqual(["Bo", "Tom and Ann"]);
+});
+
 test("Daylio's backup brings its groups, and the resized photos of the chosen entries", async () => {
   const phone = await openTestDiary();
   const opened = await openFile(phone.diary, DAYLIO);

@@ -1,5 +1,6 @@
 import {
   collect,
+  namesOneOf,
   planImport,
   type Choices,
   type DiaryFacts,
@@ -55,15 +56,16 @@ export async function openImport(
   const parsed = await parseSource(context, source);
   if (!parsed) return null;
 
-  async function readFacts({ span }: ImportFile): Promise<[DiaryFacts, Purpose[]]> {
+  async function readFacts(span: ImportFile["span"]): Promise<[DiaryFacts, Purpose[]]> {
     const facts = await context.repository.imports.facts(span ?? { from: "", to: "" });
     const shown = facts.purposes.map((each) => ({ ...each, label: aids.purposeName(each) }));
     return [{ ...facts, purposes: [...facts.purposes, ...shown] }, facts.purposes];
   }
 
+  const [{ friends }] = await readFacts(null);
   const read = async (task: Task, layout?: SheetLayout): Promise<OpenImport> => {
-    const file = await collect(parsed(layout), pauser(task));
-    const [facts] = await readFacts(file);
+    const file = await collect(parsed(layout, namesOneOf(friends)), pauser(task));
+    const [facts] = await readFacts(file.span);
     return {
       file,
       plan: (choices) => planImport(file, facts, choices),
@@ -71,7 +73,7 @@ export async function openImport(
       // It is planned again, as the diary may have changed since the preview.
       write: (choices, writeTask = {}) =>
         context.jobs.run(writeTask, async (jobTask) => {
-          const [present, purposes] = await readFacts(file);
+          const [present, purposes] = await readFacts(file.span);
           const plan = planImport(file, present, choices);
           return writeImport(tools, plan, purposes, { source, intake: aids.photoFrom }, jobTask);
         }),

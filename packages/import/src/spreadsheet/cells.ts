@@ -1,19 +1,12 @@
 // How text is written into a cell of `meetups.csv`, and read back.
 
 import { MARKUP } from "../markup.ts";
-import { splitNumber, withNumber } from "../namesakes.ts";
 import { plainText } from "../plain-text.ts";
 
 // A spreadsheet takes these for the start of a formula.
 const FORMULA = /^'*(?:\s*[=+\-@＝＋－＠]|\t)/;
 // One that expects another separator than the comma ignores the quotes, and starts a cell at each of these.
 const INNER_FORMULA = /([;|\t\n])('*)(?=(?:[^\S\t\n]|")*[=+\-@＝＋－＠])/g;
-const SEPARATOR = /[,;|&\n，、；]/;
-// A name in double quotes is taken whole, and a namesake's has a number after it.
-const NAME = / ?"((?:[^"]|"")+)"(?: #(\d+))? ?(?=[,;|&\n，、；]|$)|[^,;|&\n，、；]+/g;
-
-/** The friends cell of a meetup whose friends were all removed. It belongs to no language. */
-export const FRIENDS_REMOVED = "(—)";
 
 const needsGuard = (text: string): boolean => FORMULA.test(text) || MARKUP.test(text);
 
@@ -33,23 +26,3 @@ export function textOfCell(cell: string): string {
 }
 
 export const quoted = (text: string): string => `"${text.replaceAll('"', '""')}"`;
-
-function writtenInCell(text: string): string {
-  const [name, number] = splitNumber(text);
-  if (number) return `${quoted(name)} #${number}`;
-  const needsQuotes = SEPARATOR.test(name) || name.includes('"') || name === FRIENDS_REMOVED;
-  return needsQuotes ? quoted(name) : name;
-}
-
-export function joinNames(names: readonly string[]): string {
-  if (names.length === 0) return FRIENDS_REMOVED;
-  return names.map(writtenInCell).join(", ");
-}
-
-export function namesInCell(cell: string): string[] {
-  if (!cell.includes('"')) return cell.split(SEPARATOR);
-  return [...cell.matchAll(NAME)].map(([bare, whole, number]) => {
-    const name = whole?.replaceAll('""', '"') ?? bare;
-    return number ? withNumber(name, number) : name;
-  });
-}

@@ -9,7 +9,7 @@ const QUOTED_NAME = /^"((?:[^"]|"")+)"(?: #(\d+))?$/;
 // Notion writes the address of each person's page after their name.
 const PAGE_LINK = / \((?:https?:[^\s()]*|[^\s()]*\.md)\)/g;
 // Either would take in the names that follow.
-const QUOTE_OR_OPEN_BRACKET = /"|[([（][^)\]）]*$/;
+const QUOTE_OR_OPEN_BRACKET = /["“]|[([（][^)\]）]*$/;
 
 /** The friends cell of a meetup whose friends were all removed. It belongs to no language. */
 export const FRIENDS_REMOVED = "(—)";

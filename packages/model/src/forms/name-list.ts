@@ -8,7 +8,7 @@ const BULLET = /^\s*(?:(?:[-–*•◦☐☑✓]|\d+[.)]|\[[ x]?\])(?:\s+|$))+/;
 /** "Haddad, Noor; Vidal, Teo", as address books write a list. */
 const SURNAMES_FIRST = /^[^,;"()]+,[^,;"()]+(?:;[^,;"()]+,[^,;"()]+)+;?$/;
 /** Nothing between quotes or brackets separates names. */
-const ENCLOSED = /"[^"]*"|[([（][^()[\]（）]*[)\]）]/;
+const ENCLOSED = /"[^"]*"|“[^“”"]*”|[([（][^()[\]（）]*[)\]）]/;
 const SEPARATORS = [
   /[,;|&\t、，；]/,
   // Not that of "N/A" or "c/o".
@@ -70,7 +70,8 @@ export function readNames(
 ): { names: string[]; rest: string } {
   const known = new Set(friends.map(({ name }) => foldText(name)));
   const parts = splitNames(text, (name) => known.has(foldText(cleanLine(name))));
-  const unquoted = (part: string): string => part.replace(/^"([^"]+)"$/, "$1");
+  // An iPhone curls the quotes as they are typed.
+  const unquoted = (part: string): string => part.replace(/^["“]([^"“”]+)["”]$/, "$1");
   const fits = (part: string): boolean => nameField.safeParse(unquoted(part)).success;
   return {
     names: parts.filter(fits).map(unquoted),

@@ -23,7 +23,7 @@ export function FirstFriends({ everyone, onUse, onOpenEditor }: Props): ReactNod
   const isEmpty = everyone.length === 0;
 
   async function enter(entered: string): Promise<void> {
-    const { names, rest } = readNames(entered);
+    const { names, rest } = readNames(entered, everyone);
     setTyped(rest);
     if (names.length === 0) return;
     onUse();

@@ -1,4 +1,4 @@
-import { newCharacter, type CharacterDraft, type FriendFace } from "@meetup/model";
+import { newCharacter, splitNames, type CharacterDraft, type FriendFace } from "@meetup/model";
 import { useState } from "react";
 import { useAppDispatch, useDiary } from "../../../state/hooks";
 import { addFriends } from "../../../state/queries/friends";
@@ -36,6 +36,8 @@ export function useQuickAdd(everyone: readonly FriendFace[]): QuickAdd {
   };
 }
 
+const asOneName = (name: string): string => (splitNames(name).length > 1 ? `"${name}"` : name);
+
 /** The field's text after a failed write: the names again, ahead of what has been typed since. */
 export const withNamesBack = (names: readonly string[], typed: string): string =>
-  [...names, typed].join("\n").trimEnd();
+  [...names.map(asOneName), typed].join("\n").trimEnd();
