@@ -140,6 +140,16 @@ test.each(["a memo", "deleting the meetup", "deleting all data"] as const)(
   },
 );
 
+test("one that has fired stays fired after a longer delay, a deletion and its Undo", async () => {
+  const { diary, clock, plan, pending, state } = await open();
+  const meetup = await plan();
+  clock.advanceMinutes(70);
+  await diary.profile.save({ reminderDelayHours: 6 });
+  await (await diary.meetups.delete(meetup.id)).undo();
+  expect(await pending()).toEqual([]);
+  expect(await state()).toBe("fired");
+});
+
 test("after a flight, a reminder follows the wall clock of the new zone", async () => {
   vi.stubEnv("TZ", "Asia/Seoul");
   const { diary, clock, reminders, plan } = await open();

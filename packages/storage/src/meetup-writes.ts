@@ -2,6 +2,7 @@ import { dateKeyOf, type Meetup, type ValidMeetup } from "@meetup/model";
 import type { Database } from "./database.ts";
 import { deleteDraft } from "./drafts.ts";
 import { writeReleasingFiles, type ReleasedFiles } from "./photos.ts";
+import { rememberReminders } from "./reminders.ts";
 import { deleteReversibly, type PutBack, type Reversible } from "./reversible.ts";
 import { onlyRow, type Sql } from "./sql.ts";
 import { linkTable, meetupTable, photoTable, putRecords } from "./tables.ts";
@@ -50,11 +51,13 @@ async function deleteMeetup(sql: Sql, id: string): Promise<PutBack> {
     meetupFriends: await linkTable.select(sql, "WHERE meetupId = ?", [id]),
     photos: await photoTable.select(sql, "WHERE meetupId = ?", [id]),
   };
+  const putReminderBack = await rememberReminders(sql, [id]);
   await sql.run(DELETE, [id]);
   return async (later) => {
     // A restore may have brought an older version back meanwhile.
     await later.run(DELETE, [id]);
     await putRecords(later, records);
+    await putReminderBack(later);
   };
 }
 

@@ -1,5 +1,7 @@
 import type { ReminderRecord, WallTime } from "@meetup/model";
 import type { Database } from "./database.ts";
+import type { PutBack } from "./reversible.ts";
+import type { Sql } from "./sql.ts";
 
 export interface ReminderStore {
   /** Meetups after `since` without a memo, those marked as scheduled, and those in `meetupIds`. */
@@ -21,6 +23,16 @@ const UPDATE = `
   FROM json_each(?) WHERE meetups.id = value ->> 'id' AND startAt = value ->> 'startAt'`;
 
 type Row = Omit<ReminderRecord, "hasMemo"> & { hasMemo: number };
+
+/** For Undo. A meetup that came back without this would be owed a reminder that has already fired. */
+export async function rememberReminders(sql: Sql, meetupIds: readonly string[]): Promise<PutBack> {
+  const rows = await sql.all(
+    `SELECT id, startAt, reminderId, reminderState, reminderAt FROM meetups
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(meetupIds)],
+  );
+  return (later) => later.run(UPDATE, [JSON.stringify(rows)]);
+}
 
 export function createReminderStore(db: Database): ReminderStore {
   return {
