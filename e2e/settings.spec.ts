@@ -89,4 +89,14 @@ test("deleting all data leaves no deleted text in the browser's files", async ({
   const stored = await storedText(page);
   expect(stored).toContain("Celebration");
   expect(stored.match(/secret/gi)).toBeNull();
+
+  await page.goBack();
+  await addFriend(page, "Secret friend");
+  // A tab that is closed right after the confirmation leaves this file.
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    await root.getFileHandle("diary.db-erase", { create: true });
+  });
+  await restartApp(page);
+  expect((await storedText(page)).match(/secret/gi)).toBeNull();
 });

@@ -118,6 +118,18 @@ test("a reminder that is tapped over a restore's review opens once that is answe
   expect(screen.getByLabelText("Place")).toHaveDisplayValue("Park");
 });
 
+test("a reminder that is tapped over a month picker closes it", async () => {
+  notifications.permission = "granted";
+  await launchWith(DIARY);
+  await press("Meetups", "tab");
+  await press(/January 2027/);
+  expect(screen.getByRole("button", { name: "Close" })).toBeVisible();
+  await clock.advance(125);
+  await notifications.tap();
+  expect(screen.getByLabelText("Place")).toHaveDisplayValue("Park");
+  expect(screen.queryByLabelText("Close", { includeHiddenElements: true })).toBeNull();
+});
+
 test("the file is rewritten only when the app has lain untouched for a minute", async () => {
   await launchWith(DIARY);
   await deleteMeetup();
