@@ -1,6 +1,6 @@
 // Friends who share a name, which `meetups.csv` tells apart by a number.
 
-import { caseless, cleanLine, foldText, groupBy, type Friend } from "@meetup/model";
+import { caseless, cleanLine, foldText, groupBy, splitNames, type Friend } from "@meetup/model";
 
 // Nobody's name is longer, and cleaning a run of combining marks is slow.
 const LONGEST_NAME = 300;
@@ -14,8 +14,9 @@ const cleanName = (name: string): string => cleanLine(name.slice(0, LONGEST_NAME
 /** Equal for names that differ only in case and accents. */
 export const nameKey = (name: string): string => foldText(cleanName(name));
 
-/** Whether a name is that of one of `friends`. */
-export function namesOneOf(friends: readonly Friend[]): (name: string) => boolean {
+/** Whether a name is that of one of `friends`. It is only needed if one's name reads as a list. */
+export function namesOneOf(friends: readonly Friend[]): ((name: string) => boolean) | undefined {
+  if (friends.every(({ name }) => splitNames(name)[0] === name)) return undefined;
   const keys = new Set(friends.map(({ name }) => nameKey(name)));
   return (name) => keys.has(nameKey(name));
 }

@@ -19,7 +19,8 @@ export function leftOut(
   return { row: null, startAt, memo, omission };
 }
 
-const revisedThing = ({ uid, replaces }: CalendarEvent): string => `${uid} ${replaces?.time}`;
+const revisedThing = ({ uid, replaces }: CalendarEvent): string =>
+  replaces ? `${uid} ${replaces.time}` : uid;
 
 /** Each event once, in its latest revision, even if it is in two calendars. */
 export function* parseEvents(
@@ -36,13 +37,14 @@ export function* parseEvents(
 
   const parsed: CalendarEvent[] = [];
   const latest = new Map<string, number>();
+  const latestOf = (event: CalendarEvent): number => latest.get(revisedThing(event)) ?? 0;
   for (const each of blocks) {
     const event = tryToParse(each);
     yield event ? null : leftOut("unreadable", /^SUMMARY.*?:(.*)/m.exec(each.block)?.[1] ?? "");
     if (!event) continue;
     parsed.push(event);
-    const key = revisedThing(event);
-    if (event.uid && event.revision > (latest.get(key) ?? 0)) latest.set(key, event.revision);
+    if (event.uid && event.revision > latestOf(event))
+      latest.set(revisedThing(event), event.revision);
   }
 
   const events = new Map<string, CalendarEvent>();
@@ -50,7 +52,7 @@ export function* parseEvents(
     const { uid, start, replaces, title, revision } = event;
     // Some programs give different events one UID.
     const key = uid ? `${uid} ${replaces?.time ?? start?.time + title}` : `${events.size}`;
-    if (revision < (latest.get(revisedThing(event)) ?? 0)) yield leftOut("revised", title);
+    if (revision < latestOf(event)) yield leftOut("revised", title);
     else events.set(key, event);
   }
   return [...events.values()];

@@ -48,14 +48,14 @@ const USED =
 // They are half of an event, and the place where exporters break the syntax: iCloud leaves raw line
 // breaks in them. So each takes along all that follows, up to a line that the parser is needed for.
 const UNPARSED_LINES = new RegExp(
-  `\\n(?:DTEND|DTSTAMP|CREATED|LAST-MODIFIED|SEQUENCE|TRANSP|ATTACH|RRULE|EXRULE|X-)[^]*?(?=\\n(?:${USED})[;:])`,
+  `\\n(?:DTEND|DTSTAMP|CREATED|LAST-MODIFIED|SEQUENCE|TRANSP|ATTACH|RRULE|EXRULE|X-)[^\\n]*(?:\\n(?!(?:${USED})[;:])[^\\n]*)*`,
   "gi",
 );
-const RULE_LINES = /\nRRULE[^:\n]*:([^\n]*)/gi;
+const RULE_LINES = /\nRRULE[^:\n]*:[^\n]*/gi;
 const ALL_DAY = /\nX-MICROSOFT-(?:CDO|MSNCALENDAR)-ALLDAYEVENT:TRUE/i;
 const ENDS_AT_MIDNIGHT = /\nDTEND[^\n]*T000000\r?\n/;
 // Such a line goes on after a closing "=".
-const QUOTED_PRINTABLE_LINES = /QUOTED-PRINTABLE(?:[^\n]*=\r?\n)+/gi;
+const QUOTED_PRINTABLE_LINES = /\n(?=[^:\n]*QUOTED-PRINTABLE)(?:[^\n]*=\r?\n)+/gi;
 // Google fences its "do not edit this section" with rows of "-::~:~::~ … ::-".
 const GOOGLE_SECTION = /-::~[:~]+-[^]*?(?:-::~[:~]+-|$)/g;
 const CANCELLED = "(?:evento )?(?:cancell?ed|cancelad[oa]|취소됨?)(?: event)?|취소된 일정";
@@ -94,8 +94,8 @@ function attendeeOf([, { cn, cutype, partstat, email }, , value]: Property): Att
 }
 
 function rulesIn(block: string): string[] {
-  const rules = [...block.matchAll(RULE_LINES)].map(([, rule = ""]) => rule.replace(/\s/g, ""));
-  return rules.filter(Boolean).map((rule) => rule.toUpperCase());
+  const lines: string[] = block.match(RULE_LINES) ?? [];
+  return lines.map((line) => line.replace(/^[^:]*:|\s/g, "").toUpperCase()).filter(Boolean);
 }
 
 function parseEvent(

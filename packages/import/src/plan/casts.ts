@@ -2,7 +2,7 @@
 
 import { caseless, groupBy, remember } from "@meetup/model";
 import { nameKey } from "../namesakes.ts";
-import { isHeldOnline, readTitle, whoseBirthday, type Doubt } from "../titles/read-title.ts";
+import { readTitle, whoseBirthday, type Doubt } from "../titles/read-title.ts";
 import { createPhraseLocator, titleWordsOf, writtenWordsOf, type Located } from "../words.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
 
@@ -81,8 +81,10 @@ export function findCasts<Person extends Named>(
     const guests = listedIn(entry);
     const { people, doubt } = guests.length > 0 ? readWithGuests(entry) : readAlone(entry);
     return {
-      people: [...new Set([...guests, ...people])],
-      doubt: isHeldOnline(entry.place, entry.memo) ? "call" : doubt,
+      people: people.every((each) => guests.includes(each))
+        ? guests
+        : [...new Set([...guests, ...people])],
+      doubt: entry.isOnline ? "call" : doubt,
     };
   });
 

@@ -3,6 +3,7 @@ import type { Entry, ImportKind, LeftOut, Reader } from "../entry.ts";
 import { nameKey, spellingOf, type Spelling } from "../namesakes.ts";
 import { checkEntryCount, checkSize, checkValues, ImportError } from "../problems.ts";
 import type { Sheet } from "../spreadsheet/layout.ts";
+import { isHeldOnline } from "../titles/read-title.ts";
 import { titleWordsOf } from "../words.ts";
 import { createFitter } from "./fit.ts";
 
@@ -13,6 +14,8 @@ export interface CollectedEntry extends Entry {
    */
   identity: string;
   titleWords: readonly string[];
+  /** An event whose place or link shows that it is a call. */
+  isOnline: boolean;
 }
 
 /** All of a file, within the limits, before anybody is chosen. */
@@ -66,7 +69,8 @@ export async function collect(reader: Reader, pause: () => Promise<void>): Promi
       for (const name of entry.names) {
         if (!spellings.has(name)) checkEntryCount(spellings.set(name, spellingOf(name)).size);
       }
-      entries.push({ ...entry, identity: identityOf(entry), titleWords: wordsIn(title) });
+      const isOnline = reader.kind === "calendar" && isHeldOnline(found.place, memo);
+      entries.push({ ...entry, identity: identityOf(entry), titleWords: wordsIn(title), isOnline });
       span ??= { from: startAt, to: startAt };
       if (startAt < span.from) span.from = startAt;
       if (startAt > span.to) span.to = startAt;

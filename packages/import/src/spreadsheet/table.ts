@@ -127,14 +127,22 @@ function withOwnQuotesKept(text: string, delimiter: string): string {
   return text.replace(cell, (whole, own?: string) => (own ? quoted(own) : whole));
 }
 
+const isStrayQuote = (error: unknown): boolean =>
+  error instanceof ImportError && error.problem.cause === "strayQuote";
+
 function readRowsWithQuotes(text: string, start: Start): Row[] {
   try {
-    return readRows(withOwnQuotesKept(text, start.delimiter), start, '"');
+    return readRows(text, start, '"');
   } catch (error) {
+    if (!isStrayQuote(error)) throw error;
     // Some programs never quote in a TSV, so any quote there can be the writer's own.
-    const isQuote = error instanceof ImportError && error.problem.cause === "strayQuote";
-    if (!isQuote || start.delimiter !== "\t") throw error;
-    return readRows(text, start, NO_QUOTES);
+    if (start.delimiter === "\t") return readRows(text, start, NO_QUOTES);
+    try {
+      return readRows(withOwnQuotesKept(text, start.delimiter), start, '"');
+    } catch (again) {
+      // A cell with millions of quotes overflows the pattern's stack.
+      throw again instanceof ImportError ? again : error;
+    }
   }
 }
 

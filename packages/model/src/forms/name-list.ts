@@ -31,10 +31,12 @@ type IsKnown = (name: string) => boolean;
 function splitLine(line: string, isKnown: IsKnown): string[] {
   if (SURNAMES_FIRST.test(line)) return line.split(";");
   const [starts, ends] = [[0], new Array<number>()];
-  for (const { 0: found, 1: enclosed, index } of line.matchAll(ENCLOSED_OR_SEPARATOR)) {
+  // Not `matchAll`, which would copy the pattern for each of a sheet's thousands of cells.
+  for (let found; (found = ENCLOSED_OR_SEPARATOR.exec(line));) {
+    const [text, enclosed] = found;
     if (enclosed) continue;
-    ends.push(index);
-    starts.push(index + found.length);
+    ends.push(found.index);
+    starts.push(found.index + text.length);
   }
   const textOf = (first: number, last: number): string =>
     line.slice(starts[first], ends[last]).trim();
@@ -59,7 +61,7 @@ export function splitNames(text: string, isKnown: IsKnown = () => false): string
   return text
     .split(LINE_BREAK)
     .flatMap((line) => splitLine(line.replace(BULLET, ""), isKnown))
-    .map((name) => cleanLine(name).replace(BULLET, ""))
+    .map((name) => name.replace(BULLET, ""))
     .filter((name) => name !== "");
 }
 
@@ -69,7 +71,9 @@ export function readNames(
   friends: readonly { name: string }[] = [],
 ): { names: string[]; rest: string } {
   const known = new Set(friends.map(({ name }) => foldText(name)));
-  const parts = splitNames(text, (name) => known.has(foldText(cleanLine(name))));
+  const parts = splitNames(text, (name) => known.has(foldText(cleanLine(name))))
+    .map(cleanLine)
+    .filter((part) => part !== "");
   // An iPhone curls the quotes as they are typed.
   const unquoted = (part: string): string => part.replace(/^["“]([^"“”]+)["”]$/, "$1");
   const fits = (part: string): boolean => nameField.safeParse(unquoted(part)).success;
