@@ -62,6 +62,8 @@ describe("a search", () => {
   test.each([
     ["lantern", "…until the paper Lanterns came on."],
     ["paper boat", "A paper boat."],
+    ["boat walked", "We walked by the … A paper boat."],
+    ["came walked first", "First line … We walked by … came on."],
     ["おわり", `…${"あ".repeat(18)}おわり`],
     ["zoe", "First line"],
   ])("for %j shows the memo as %j", async (search, memoLine) => {

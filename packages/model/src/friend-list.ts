@@ -1,5 +1,6 @@
 import { compareKeys } from "./names.ts";
-import { matchesSearch, searchWords } from "./search/search.ts";
+import { matchesSearch } from "./search/search.ts";
+import { searchWords } from "./search/terms.ts";
 import type { FriendFace, FriendOverview } from "./views.ts";
 
 export const FRIEND_ORDERS = ["name", "lastMet", "mostMet"] as const;
@@ -19,13 +20,20 @@ export function orderFriends<Friend extends FriendOverview>(
   );
 }
 
-/** Null if nothing is being searched for. */
+/** Null if nothing is being searched for. Those who need `noteOf` to match come last. */
 export function findFriends<Friend extends FriendFace>(
   friends: readonly Friend[],
   search: string,
+  noteOf?: (friend: Friend) => string,
 ): Friend[] | null {
   const words = searchWords(search);
-  return words.length === 0 ? null : friends.filter(({ name }) => matchesSearch(name, words));
+  if (words.length === 0) return null;
+  const named = friends.filter(({ name }) => matchesSearch(name, words));
+  if (!noteOf) return named;
+  const noted = friends.filter((friend) =>
+    matchesSearch(`${friend.name}\n${noteOf(friend)}`, words),
+  );
+  return [...new Set([...named, ...noted])];
 }
 
 export const isArchived = ({ archivedAt }: Pick<FriendOverview, "archivedAt">): boolean =>

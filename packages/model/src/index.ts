@@ -139,10 +139,11 @@ export {
   type OverdueFriend,
   type RoughSpan,
 } from "./rhythm.ts";
-export { withMatchesInView } from "./search/context.ts";
+export { excerptAround, withMatchesInView } from "./search/context.ts";
 export { foldText } from "./search/fold.ts";
 export { markMatches } from "./search/marks.ts";
-export { matchesSearch, searchable, searchPhrase, searchWords } from "./search/search.ts";
+export { matchesSearch, searchable, searchPhrase } from "./search/search.ts";
+export { searchTerms, searchWords, wordsToMark, type SearchTerm } from "./search/terms.ts";
 export {
   countByWeek,
   countByYear,

@@ -18,7 +18,7 @@ export interface FriendOverview extends RecentFriend {
   meetupCount: number;
 }
 
-export interface ListedFriend extends FriendOverview {
+export interface ListedFriend extends FriendOverview, Pick<Friend, "note"> {
   nextPlanAt: WallTime | null;
 }
 

@@ -18,7 +18,7 @@ export const RECENT_COLUMNS = `id, name, colorIndex, faceIndex, archivedAt,
   (SELECT max(startAt) ${LINKS} AND startAt <= ?1) AS lastMetAt`;
 
 const LIST = `
-  SELECT ${RECENT_COLUMNS},
+  SELECT ${RECENT_COLUMNS}, note,
     (SELECT count(*) ${LINKS} AND startAt <= ?1) AS meetupCount,
     (SELECT min(startAt) ${LINKS} AND startAt > ?1) AS nextPlanAt
   FROM friends ORDER BY foldedName`;

@@ -28,6 +28,8 @@ export interface BrowsingReads {
   /** Those that have a match, the earliest first. */
   months(search: string): Promise<MonthKey[]>;
   countMatches(search: string): Promise<number>;
+  /** In a search of several words, those that no meetup has, as they were typed. */
+  unmatchedWords(search: string): Promise<string[]>;
   /** False for a meetup that doesn't exist. */
   isHiddenBy(search: string, id: string): Promise<boolean>;
 }
@@ -88,6 +90,17 @@ export function createBrowsingReads(db: Database, builtInNames: BuiltInNames): B
       const { conditions, params } = selectMeetups({ search }, builtInNames);
       const query = `SELECT count(*) AS count FROM meetups m WHERE ${conditions.join(" AND ")}`;
       return (await db.read((sql) => onlyRow<{ count: number }>(sql, query, params))).count;
+    },
+    unmatchedWords: async (search) => {
+      const { terms, params } = selectMeetups({ search }, builtInNames);
+      if (terms.length < 2) return [];
+      const query = terms
+        .map(
+          ({ condition }) => `SELECT EXISTS (SELECT 1 FROM meetups m WHERE ${condition}) AS found`,
+        )
+        .join(" UNION ALL ");
+      const rows = await db.read((sql) => sql.all<{ found: 0 | 1 }>(query, params));
+      return terms.filter((_, index) => !rows[index]?.found).map(({ typed }) => typed);
     },
     isHiddenBy: async (search, id) => {
       const { conditions, params, bind } = selectMeetups({ search }, builtInNames);

@@ -2,8 +2,10 @@ import {
   BUILT_IN_PURPOSES,
   matchesSearch,
   MOST_UNFOLDED_PLANS,
-  searchWords,
+  OTHER_PURPOSE_ID,
+  searchTerms,
   type MeetupFilter,
+  type SearchTerm,
 } from "@meetup/model";
 import type { SqlValue } from "./sql.ts";
 
@@ -13,16 +15,14 @@ export interface Selection {
   /** The column by which the source's index is in time order. */
   time: string;
   conditions: string[];
-  /** Where each word of the search is bound. */
-  words: string[];
+  /** Which of the conditions each word of the search became. */
+  terms: { typed: string; condition: string }[];
   params: SqlValue[];
   bind(this: void, value: SqlValue): string;
 }
 
 /** What the built-in purposes are shown as, in their order. A search finds them by these. */
 export type BuiltInNames = () => readonly string[];
-
-const YEAR = /^\d{4}$/;
 
 function builtInIdsWith(word: string, names: readonly string[]): string {
   return BUILT_IN_PURPOSES.filter(({ label }, index) =>
@@ -32,14 +32,34 @@ function builtInIdsWith(word: string, names: readonly string[]): string {
     .join();
 }
 
-// The first EXISTS runs once, and spares a look-up per meetup when no friend has the word.
-function matchesWord(word: string, builtInIds: string): string {
-  const friendIds = `SELECT id FROM friends WHERE instr(foldedName, ${word})`;
-  return `instr(m.foldedPlace, ${word}) OR instr(m.foldedMemo, ${word})
-    OR +m.purposeId IN (
-      SELECT id FROM purposes WHERE iif(builtIn, instr(${builtInIds}, id), instr(foldedLabel, ${word})))
-    OR (EXISTS (${friendIds}) AND EXISTS (
-      SELECT 1 FROM meetupFriends WHERE meetupId = m.id AND +friendId IN (${friendIds})))`;
+// The first EXISTS runs once, and spares a look-up per meetup when no friend passes the test.
+function hasFriend(test: string): string {
+  const friendIds = `SELECT id FROM friends WHERE ${test}`;
+  return `(EXISTS (${friendIds}) AND EXISTS (
+    SELECT 1 FROM meetupFriends WHERE meetupId = m.id AND +friendId IN (${friendIds})))`;
+}
+
+const hasWholeWord = (column: string, word: string): string =>
+  `instr(' ' || replace(${column}, char(10), ' ') || ' ', ' ' || ${word} || ' ')`;
+
+function matchesTerm(term: SearchTerm, names: readonly string[], bind: Selection["bind"]): string {
+  const word = bind(term.word);
+  const builtInIds = bind(builtInIdsWith(term.word, names));
+  const stem = term.shortStem && bind(term.shortStem);
+  const meanings = [
+    term.isFiller && `NOT EXISTS (SELECT 1 FROM friends WHERE foldedName = ${word})`,
+    term.year && `substr(m.startAt, 1, 4) = ${bind(term.year)}`,
+    term.month && `substr(m.startAt, 6, 2) = ${bind(term.month)}`,
+    term.meansUntitled && `(m.place = '' AND +m.purposeId = ${bind(OTHER_PURPOSE_ID)})`,
+    `instr(m.foldedPlace, ${word})`,
+    `instr(m.foldedMemo, ${word})`,
+    `+m.purposeId IN (
+      SELECT id FROM purposes WHERE iif(builtIn, instr(${builtInIds}, id), instr(foldedLabel, ${word})))`,
+    hasFriend(`instr(foldedName, ${word})`),
+    stem && hasWholeWord("m.foldedPlace", stem),
+    stem && hasFriend(hasWholeWord("foldedName", stem)),
+  ];
+  return `(${meanings.filter(Boolean).join(" OR ")})`;
 }
 
 export function selectMeetups(
@@ -56,14 +76,11 @@ export function selectMeetups(
       ? ["meetups m", "m.startAt"]
       : ["meetupFriends own CROSS JOIN meetups m ON m.id = own.meetupId", "own.startAt"];
 
-  const conditions = ["true"];
-  const words = searchWords(search).map((word) => {
-    const bound = bind(word);
-    const inYear = YEAR.test(word) ? `substr(m.startAt, 1, 4) = ${bound} OR ` : "";
-    const builtInIds = bind(builtInIdsWith(word, builtInNames()));
-    conditions.push(`(${inYear}${matchesWord(bound, builtInIds)})`);
-    return bound;
-  });
+  const terms = searchTerms(search).map((term) => ({
+    typed: term.typed,
+    condition: matchesTerm(term, builtInNames(), bind),
+  }));
+  const conditions = ["true", ...terms.map(({ condition }) => condition)];
   if (friendId !== undefined) conditions.push(`own.friendId = ${bind(friendId)}`);
   if (purposeId !== undefined) conditions.push(`m.purposeId = ${bind(purposeId)}`);
   if (span) conditions.push(`${time} BETWEEN ${bind(span.from)} AND ${bind(span.to)}`);
@@ -72,5 +89,5 @@ export function selectMeetups(
     const planCount = `(SELECT count(*) FROM meetups WHERE startAt > ${now})`;
     conditions.push(`(${time} <= ${now} OR ${planCount} <= ${MOST_UNFOLDED_PLANS})`);
   }
-  return { source, time, conditions, words, params, bind };
+  return { source, time, conditions, terms, params, bind };
 }

@@ -1,6 +1,6 @@
 import {
-  searchWords,
   withMatchesInView,
+  wordsToMark,
   type MeetupCursor,
   type MeetupFilter,
   type MeetupSummary,
@@ -19,22 +19,23 @@ export async function readMeetupPage(
   after: MeetupCursor | null,
   limit = PAGE_SIZE,
 ): Promise<MeetupSummary[]> {
-  const { source, time, conditions, words, params, bind } = selectMeetups(filter, builtInNames);
+  const { source, time, conditions, params, bind } = selectMeetups(filter, builtInNames);
   const [direction, beyond] = filter.order === "newest" ? ["DESC", "<"] : ["ASC", ">"];
   if (after) {
     const cursor = [after.startAt, after.createdAt, after.id].map(bind).join(", ");
     conditions.push(`(${time}, m.createdAt, m.id) ${beyond} (${cursor})`);
   }
 
-  const isInMemo = words.map((word) => `instr(m.foldedMemo, ${word})`).join(" OR ") || "false";
+  const words = wordsToMark(filter.search ?? "");
+  const isInMemo =
+    words.map((word) => `instr(m.foldedMemo, ${bind(word)})`).join(" OR ") || "false";
   const rows = await sql.all<SummaryRow & { matchedMemo: string | null }>(
     `SELECT ${SUMMARY_COLUMNS}, iif(${isInMemo}, m.memo, NULL) AS matchedMemo
      FROM ${source} WHERE ${conditions.join(" AND ")}
      ORDER BY ${time} ${direction}, m.createdAt ${direction}, m.id ${direction} LIMIT ${bind(limit)}`,
     params,
   );
-  const sought = searchWords(filter.search ?? "");
   return rows.map(({ matchedMemo, ...row }) =>
-    sought.length === 0 ? toSummary(row) : withMatchesInView(toSummary(row), matchedMemo, sought),
+    words.length === 0 ? toSummary(row) : withMatchesInView(toSummary(row), matchedMemo, words),
   );
 }

@@ -8,10 +8,12 @@ interface Props {
   friend: FriendFace;
   detail?: string;
   faceSize?: number;
+  /** Below the grey line. */
+  children?: ReactNode;
 }
 
 /** A face, a name and a grey line, for the inside of a row. */
-export function FriendSummary({ friend, detail, faceSize = 40 }: Props): ReactNode {
+export function FriendSummary({ friend, detail, faceSize = 40, children }: Props): ReactNode {
   return (
     <>
       <Character look={friend} size={faceSize} />
@@ -24,6 +26,7 @@ export function FriendSummary({ friend, detail, faceSize = 40 }: Props): ReactNo
             {detail}
           </Text>
         )}
+        {children}
       </View>
     </>
   );

@@ -15,11 +15,6 @@ export function searchable(text: string): string {
 /** What to look for in a searchable copy, when the words must stand together. */
 export const searchPhrase = (query: string): string => asTyped(foldText(cleanLine(query)));
 
-/** The distinct words of a search; each of them has to match. */
-export function searchWords(query: string): string[] {
-  return [...new Set(foldText(query).split(/\s+/).map(asTyped))].filter((word) => word !== "");
-}
-
 export function matchesSearch(text: string, words: readonly string[]): boolean {
   const copy = searchable(text);
   return words.every((word) => copy.includes(word));

@@ -1,4 +1,4 @@
-import { findFriends, type FriendFace } from "@meetup/model";
+import { findFriends, searchWords, type FriendFace } from "@meetup/model";
 import { useDeferredValue, useState, type ReactNode } from "react";
 import { SearchBox } from "../../components/SearchBox";
 import { useText } from "../../text/catalogue";
@@ -10,10 +10,12 @@ interface FriendSearch<Friend> {
   box: ReactNode;
   /** Null while nothing is being searched for. */
   found: Friend[] | null;
+  words: string[];
 }
 
 export function useFriendSearch<Friend extends FriendFace>(
   friends: readonly Friend[],
+  noteOf?: (friend: Friend) => string,
 ): FriendSearch<Friend> {
   const text = useText();
   const [typed, setTyped] = useState("");
@@ -22,6 +24,7 @@ export function useFriendSearch<Friend extends FriendFace>(
   const isWanted = friends.length > SCREENFUL || typed !== "";
   return {
     box: isWanted && <SearchBox hint={text.editor.findFriend} value={typed} onChange={setTyped} />,
-    found: findFriends(friends, search),
+    found: findFriends(friends, search, noteOf),
+    words: searchWords(search),
   };
 }

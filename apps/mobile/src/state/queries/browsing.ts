@@ -23,6 +23,12 @@ export const useMatchCountQuery = defineRead(
   BRIEFLY,
 ).use;
 
+export const useUnmatchedWordsQuery = defineRead(
+  ["meetups", "friends", "purposes"],
+  (diary, search: string) => diary.meetups.unmatchedWords(search),
+  BRIEFLY,
+).use;
+
 export const useIsHiddenQuery = defineRead(
   ["meetups", "friends", "purposes"],
   (diary, { search, id }: { search: string; id: string }) => diary.meetups.isHiddenBy(search, id),

@@ -1,13 +1,15 @@
-import { figure, plural } from "./grammar";
+import { figure, listOf, plural } from "./grammar";
 
 export const list = {
   empty: "No meetups yet",
   noMatch: "No meetups match your search",
+  nothingHas: (words: readonly string[]): string =>
+    `Nothing was found for ${listOf(words.map((word) => `“${word}”`))}`,
   matches: (count: number): string =>
     plural(count, "1 meetup matches", `${figure(count)} meetups match`),
   savedButHidden: "Meetup saved. Your search hides it.",
   openSaved: "Open",
-  searchHint: "Place, memo, friend or year",
+  searchHint: "Place, memo, friend or month",
   clearSearch: "Clear search",
   order: { newest: "Newest first", oldest: "Oldest first" },
   jump: (month: string): string => `${month}, choose a month`,

@@ -4,10 +4,11 @@ import { counted } from "./grammar";
 export const list: Catalogue["list"] = {
   empty: "Aún no hay encuentros",
   noMatch: "Ningún encuentro coincide con tu búsqueda",
+  nothingHas: (words) => `No hay nada con ${words.map((word) => `«${word}»`).join(" ni ")}`,
   matches: (count) => counted(count, "resultado"),
   savedButHidden: "Encuentro guardado. Tu búsqueda lo oculta.",
   openSaved: "Abrir",
-  searchHint: "Lugar, nota, amigo o año",
+  searchHint: "Lugar, nota, amigo o mes",
   clearSearch: "Borrar la búsqueda",
   order: { newest: "Más recientes", oldest: "Más antiguos" },
   jump: (month) => `${month}, elegir un mes`,

@@ -32,7 +32,7 @@ export function FriendList({ friends, overdue, order, intro }: Props): ReactNode
   const text = useText();
   const [isUnfolded, setIsUnfolded] = useState(false);
   const ordered = orderFriends(friends, order);
-  const { box, found } = useFriendSearch(ordered);
+  const { box, found, words } = useFriendSearch(ordered, ({ note }) => note);
   const archived = ordered.filter(isArchived);
   const rows: (ListedFriend | typeof FOLD)[] = ordered.filter((friend) => !isArchived(friend));
   if (archived.length > 0) rows.push(FOLD, ...(isUnfolded ? archived : []));
@@ -72,7 +72,7 @@ export function FriendList({ friends, overdue, order, intro }: Props): ReactNode
             onToggle={() => setIsUnfolded(!isUnfolded)}
           />
         ) : (
-          <FriendRow friend={row} />
+          <FriendRow friend={row} words={words} />
         )
       }
     />

@@ -1,6 +1,7 @@
 import {
   dateKeyOf,
   daysBetween,
+  excerptAround,
   isArchived,
   type ListedFriend,
   type WallTime,
@@ -8,7 +9,9 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { FriendSummary } from "../../../components/FriendSummary";
+import { marked } from "../../../components/Marked";
 import { SwipeRow } from "../../../components/SwipeRow";
+import { Text } from "../../../components/Text";
 import { useAppDispatch, useToday } from "../../../state/hooks";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
@@ -39,23 +42,36 @@ function useStanding(friend: ListedFriend): string[] {
   return lines;
 }
 
-export function FriendRow({ friend }: { friend: ListedFriend }): ReactNode {
+interface Props {
+  friend: ListedFriend;
+  /** Of a search. The row shows the part of the note that has any. */
+  words: readonly string[];
+}
+
+export function FriendRow({ friend, words }: Props): ReactNode {
   const text = useText();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const openFriend = useOpenFriend();
   const standing = useStanding(friend);
+  const excerpt = words.length > 0 ? excerptAround(friend.note, words) : "";
   return (
     <SwipeRow
       id={friend.id}
-      label={text.writing.series([friend.name, ...standing])}
+      label={text.writing.series([friend.name, ...standing, excerpt].filter(Boolean))}
       onPress={() => navigation.navigate("FriendEditor", { friendId: friend.id })}
       onDelete={() => void dispatch(askToDeleteFriend(friend, text))}
       beside={(press) => (
         <CountButton friend={friend} onPress={() => press(() => openFriend(friend.id))} />
       )}
     >
-      <FriendSummary friend={friend} detail={standing.join("\n")} faceSize={44} />
+      <FriendSummary friend={friend} detail={standing.join("\n")} faceSize={44}>
+        {excerpt !== "" && (
+          <Text kind="excerpt" numberOfLines={3}>
+            {marked(excerpt, words)}
+          </Text>
+        )}
+      </FriendSummary>
     </SwipeRow>
   );
 }

@@ -1,21 +1,20 @@
 import {
   isPlanned,
   MOST_UNFOLDED_PLANS,
-  searchWords,
+  wordsToMark,
   type MeetupSummary,
   type MonthKey,
   type Plans,
 } from "@meetup/model";
 import { useState, type ReactNode } from "react";
-import { EmptyNote } from "../../../components/EmptyNote";
 import { useAppSelector } from "../../../state/hooks";
 import type { MeetupPages, Stretch } from "../../../state/queries/meetup-pages";
-import { useText } from "../../../text/catalogue";
 import { ComingUp } from "./ComingUp";
 import { indexAfter, withMonthHeadings } from "./items";
 import { MeetupItems } from "./MeetupItems";
 import { MemoryCard } from "./MemoryCard";
 import { MonthJump } from "./MonthJump";
+import { NoMatch } from "./NoMatch";
 
 interface Props extends MeetupPages {
   stretch: Stretch;
@@ -29,10 +28,9 @@ export function WholeList(props: Props): ReactNode {
   const { stretch, plans, memory, readAbove, readBelow, onJump } = props;
   const { filter, jump } = stretch.start;
   const { order, search = "" } = filter;
-  const text = useText();
   const [pressedMonth, setPressedMonth] = useState<MonthKey | null>(null);
   const showsPlans = useAppSelector(({ browsing }) => browsing.showsPlans);
-  const words = searchWords(search);
+  const words = wordsToMark(search);
 
   const hasHead = search === "" && stretch.reachesTop;
   const hasFold = hasHead && order === "newest" && plans.count > MOST_UNFOLDED_PLANS;
@@ -47,7 +45,7 @@ export function WholeList(props: Props): ReactNode {
     ...(hasHead && memory ? [<MemoryCard key="memory" meetup={memory} />] : []),
     ...rows.slice(afterPlans),
   ];
-  if (items.length === 0) return search !== "" && <EmptyNote message={text.list.noMatch} />;
+  if (items.length === 0) return search !== "" && <NoMatch search={search} />;
 
   function choose(month: MonthKey): void {
     setPressedMonth(null);
