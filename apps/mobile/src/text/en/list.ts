@@ -5,6 +5,7 @@ export const list = {
   noMatch: "No meetups match your search",
   nothingHas: (words: readonly string[]): string =>
     `Nothing was found for ${listOf(words.map((word) => `“${word}”`))}`,
+  noNameOrNote: "No friend has that in their name or note",
   matches: (count: number): string =>
     plural(count, "1 meetup matches", `${figure(count)} meetups match`),
   savedButHidden: "Meetup saved. Your search hides it.",

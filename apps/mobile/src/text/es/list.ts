@@ -5,6 +5,7 @@ export const list: Catalogue["list"] = {
   empty: "Aún no hay encuentros",
   noMatch: "Ningún encuentro coincide con tu búsqueda",
   nothingHas: (words) => `No hay nada con ${words.map((word) => `«${word}»`).join(" ni ")}`,
+  noNameOrNote: "No aparece en ningún nombre ni en los apuntes",
   matches: (count) => counted(count, "resultado"),
   savedButHidden: "Encuentro guardado. Tu búsqueda lo oculta.",
   openSaved: "Abrir",

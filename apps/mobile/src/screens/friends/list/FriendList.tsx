@@ -41,7 +41,7 @@ export function FriendList({ friends, overdue, order, intro }: Props): ReactNode
   const header = (
     <View style={styles.header}>
       {top && <View style={styles.top}>{top}</View>}
-      {found?.length === 0 && <EmptyNote message={text.editor.noFriendFound} />}
+      {found?.length === 0 && <EmptyNote message={text.list.noNameOrNote} />}
       {!found && overdue.length > 0 && (
         <>
           <Text role="heading" aria-level={2} kind="label" tone="secondary" style={styles.first}>
