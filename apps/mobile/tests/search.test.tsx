@@ -4,10 +4,9 @@ import { buttonNames, fillIn, launchWith, localization, press } from "./support"
 
 const marks = () => screen.queryAllByTestId("match").map(({ props }) => props.children);
 
-test.each(Object.keys(catalogues))(
+test.each(Object.entries(catalogues))(
   "in %s, a row is found by its title and its month",
-  async (language) => {
-    const text = catalogues[language];
+  async (language, text) => {
     const casts = [["Kate"], ["준"], ["Ana", "Inés"], ["Bo", "Cy", "Dan", "Eve"]];
     const meetups = casts.flatMap((friends) =>
       ["Coffee", "Other"].map((purpose) => ({ startAt: "2026-12-05T10:00", friends, purpose })),

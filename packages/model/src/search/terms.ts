@@ -54,7 +54,9 @@ function splitQuery(query: string): { typed: string; word: string; isPunctuation
     const typed = bare || piece;
     return { typed, word: asTyped(foldText(typed)), isPunctuation: bare === "" };
   });
-  return [...new Map(pieces.map((piece) => [piece.word, piece])).values()].filter(({ word }) => word !== "");
+  return [...new Map(pieces.map((piece) => [piece.word, piece])).values()].filter(
+    ({ word }) => word !== "",
+  );
 }
 
 /** The distinct words of a search, taken literally. */
