@@ -1,4 +1,3 @@
-import type { Friend } from "./records/friend.ts";
 import type { Preferences } from "./records/profile.ts";
 import type { Purpose } from "./records/purpose.ts";
 
@@ -11,13 +10,6 @@ export const DEFAULT_PREFERENCES: Preferences = {
   reminderEnabled: true,
   reminderDelayHours: 3,
   showsMemories: true,
-};
-
-/** What a new friend has besides their character. */
-export const NEW_FRIEND: Pick<Friend, "note" | "archivedAt" | "restedOn"> = {
-  note: "",
-  archivedAt: null,
-  restedOn: null,
 };
 
 // The ids are part of the stored format: any two diaries agree on them.

@@ -37,12 +37,12 @@ export { plainDigits } from "./digits.ts";
 export {
   BUILT_IN_PURPOSES,
   DEFAULT_PREFERENCES,
-  NEW_FRIEND,
   OTHER_PURPOSE_ID,
   PROFILE_ID,
 } from "./first-launch.ts";
 export {
   checkCharacter,
+  draftOfFriend,
   friendDraftSchema,
   newCharacter,
   type CharacterDraft,
@@ -67,6 +67,7 @@ export {
 export { checkMerge, joinNotes, mergeSchema, type Merge } from "./forms/merge-form.ts";
 export { readNames, splitNames } from "./forms/name-list.ts";
 export { checkPurpose, labelTwin, type PurposeDraft } from "./forms/purpose-form.ts";
+export { detailsFrom, hasAnyDetail, hasDetail } from "./friend-details.ts";
 export {
   COMPANION_MEETUPS,
   type Companion,
@@ -91,6 +92,7 @@ export { PHOTO_FOLDER, photoFileUri, type PhotoFormat } from "./photo-names.ts";
 export { remember } from "./remember.ts";
 export { fitted, shortened } from "./records/shorten.ts";
 export { createQueue, type Queue } from "./queue.ts";
+export { NEW_FRIEND, NEW_MEETUP } from "./records/blanks.ts";
 export { diaryRecordsSchema, type DiaryRecords } from "./records/diary-records.ts";
 export { timestampField } from "./records/fields.ts";
 export {

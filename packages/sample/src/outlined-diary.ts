@@ -4,6 +4,7 @@ import {
   dateKeyOf,
   FACE_COUNT,
   NEW_FRIEND,
+  NEW_MEETUP,
   photoFileUri,
   type DiaryRecords,
   type Friend,
@@ -15,7 +16,7 @@ import {
 import { createRandom } from "./random.ts";
 import { SCENE_SIZE } from "./scenes.ts";
 
-interface MeetupOutline extends Partial<Pick<Meetup, "place" | "memo">> {
+interface MeetupOutline extends Partial<typeof NEW_MEETUP> {
   startAt: string;
   /** Names. One that the outline's own `friends` lack makes a new friend. */
   friends: string[];
@@ -74,7 +75,7 @@ export function outlinedDiary(outline: DiaryOutline): DiaryRecords {
     ...fields
   } of outline.meetups ?? []) {
     const rest = { dateKey: dateKeyOf(fields.startAt), purposeId: purposeIdOf(purpose) };
-    const meetup = { ...stamps(meetups.length), place: "", memo: "", ...rest, ...fields };
+    const meetup = { ...NEW_MEETUP, ...stamps(meetups.length), ...rest, ...fields };
     meetups.push(meetup);
     for (let order = 0; order < photoCount; order += 1) {
       const id = random.id();

@@ -4,6 +4,7 @@ import {
   COLOR_COUNT,
   FACE_COUNT,
   NEW_FRIEND,
+  NEW_MEETUP,
   OTHER_PURPOSE_ID,
   photoFileUri,
   type DateKey,
@@ -68,6 +69,7 @@ function sampleMeetup(
   const startAt = `${dateKey}T${hour}:${random.pick(["00", "00", "30"])}`;
   const memo = dateKey < today && random.chance(0.7) ? random.pick(memos) : "";
   return {
+    ...NEW_MEETUP,
     id: random.id(),
     startAt,
     dateKey,

@@ -1,4 +1,4 @@
-import type { Merge } from "@meetup/model";
+import { detailsFrom, hasDetail, type Friend, type Merge } from "@meetup/model";
 import type { PutBack } from "./reversible.ts";
 import { onlyRow, type Sql } from "./sql.ts";
 import { friendMergeTable, friendTable, linkTable } from "./tables.ts";
@@ -26,6 +26,15 @@ export function previewMerge(sql: Sql, friendId: string, intoId: string): Promis
   return onlyRow(sql, PREVIEW, [friendId, intoId]);
 }
 
+/** A detail that has been edited since the merge stays as it is. */
+async function unmergeDetails(sql: Sql, before: Friend, merged: Friend): Promise<void> {
+  const [now] = await friendTable.select(sql, "WHERE id = ?", [merged.id]);
+  if (!now) return;
+  const sourceOf = (field: keyof Friend): Friend => (now[field] === merged[field] ? before : now);
+  const { updatedAt } = sourceOf("updatedAt");
+  await friendTable.put(sql, [{ ...now, ...detailsFrom(sourceOf), updatedAt }]);
+}
+
 /** Meetups' drafts need no change: they are read through `friendMerges`. */
 export async function mergeFriend(
   sql: Sql,
@@ -40,7 +49,9 @@ export async function mergeFriend(
   const shared = await linkTable.select(sql, "WHERE friendId = ?", [friendId]);
   const earlier = await friendMergeTable.select(sql, "WHERE intoId = ?", [friendId]);
   await sql.run("DELETE FROM friends WHERE id = ?", [friendId]);
-  await friendTable.put(sql, [{ ...heir, note, updatedAt: mergedAt }]);
+  const details = detailsFrom((detail) => (hasDetail(heir, detail) ? heir : friend));
+  const merged = { ...heir, ...details, note, updatedAt: mergedAt };
+  await friendTable.put(sql, [merged]);
   await friendMergeTable.put(
     sql,
     [...earlier, { friendId }].map((merge) => ({ ...merge, intoId })),
@@ -59,11 +70,6 @@ export async function mergeFriend(
     );
     await friendMergeTable.put(later, earlier);
     await later.run("DELETE FROM friendMerges WHERE friendId = ?", [friendId]);
-    // A note that has been edited since stays as it is now.
-    await later.run(
-      `UPDATE friends SET note = ?, updatedAt = iif(updatedAt = ?, ?, updatedAt)
-       WHERE id = ? AND note = ?`,
-      [heir.note, mergedAt, heir.updatedAt, intoId, note],
-    );
+    await unmergeDetails(later, heir, merged);
   };
 }

@@ -6,10 +6,12 @@ import type { Sql, SqlValue } from "./sql.ts";
  */
 type Column<Value> = Value extends boolean ? "flag" : "key" | "value" | "once" | "generated";
 
-interface Layout<Item> {
+interface Layout<Item, Optional extends keyof Item> {
   name: string;
-  /** Every field of the record, so that a new one can't be forgotten. */
-  columns: { [Field in keyof Item]-?: Column<Item[Field]> };
+  /** Every field of the record but the optional ones, so that a new one can't be forgotten. */
+  columns: { [Field in Exclude<keyof Item, Optional>]: Column<Item[Field]> };
+  /** The optional fields with their blank values. Each has a `value` or a `flag` column. */
+  optional?: Pick<Item, Optional>;
   /** Columns that are no field of the record, worked out here… */
   derived?: Record<string, (item: Item) => SqlValue>;
   /** …or by an SQL expression, which is given the expression for any field. */
@@ -18,6 +20,8 @@ interface Layout<Item> {
 
 export interface Table<Item> {
   name: string;
+  /** The fields that take up room in a row, which is all but the generated ones. */
+  stored: readonly string[];
   /** The record's fields, for a `SELECT` from this table. */
   columns: string;
   /** `rest` follows `FROM <table>`. */
@@ -31,12 +35,19 @@ const ROWS_PER_STATEMENT = 500;
 
 const quoted = (column: string): string => `"${column}"`;
 
-export function defineTable<Item extends object>(layout: Layout<Item>): Table<Item> {
-  const { name, columns: kinds, derived = {}, lookedUp = {} } = layout;
-  const fields: (keyof Item & string)[] = [];
-  for (const field in kinds) fields.push(field);
+export function defineTable<Item extends object, Optional extends keyof Item = never>(
+  layout: Layout<Item, Optional>,
+): Table<Item> {
+  const { name, optional, derived = {}, lookedUp = {} } = layout;
+  const kinds = new Map<keyof Item & string, string>();
+  let listed: Exclude<keyof Item, Optional> & string;
+  for (listed in layout.columns) kinds.set(listed, layout.columns[listed]);
+  for (const field in optional) {
+    kinds.set(field, typeof optional[field] === "boolean" ? "flag" : "value");
+  }
+  const fields = [...kinds.keys()];
   const fieldsThatAre = (...wanted: string[]): (keyof Item & string)[] =>
-    fields.filter((field) => wanted.includes(kinds[field]));
+    [...kinds].filter(([, kind]) => wanted.includes(kind)).map(([field]) => field);
 
   const stored = fieldsThatAre("key", "value", "once", "flag");
   const sent = [...stored, ...Object.keys(derived)];
@@ -59,6 +70,7 @@ export function defineTable<Item extends object>(layout: Layout<Item>): Table<It
 
   return {
     name,
+    stored,
     columns,
     select: async (sql, rest = "", params) =>
       (await sql.all<Item>(`SELECT ${columns} FROM ${name} ${rest}`, params)).map(withFlags),

@@ -1,6 +1,8 @@
 // Each table's columns, listed once. The schema itself is built by the migrations.
 
 import {
+  NEW_FRIEND,
+  NEW_MEETUP,
   searchable,
   type DiaryRecords,
   type Friend,
@@ -28,19 +30,17 @@ export const profileTable = defineTable<Profile>({
   },
 });
 
-export const friendTable = defineTable<Friend>({
+export const friendTable = defineTable<Friend, keyof typeof NEW_FRIEND>({
   name: "friends",
   columns: {
     id: "key",
     name: "value",
     colorIndex: "value",
     faceIndex: "value",
-    note: "value",
-    archivedAt: "value",
-    restedOn: "value",
-    createdAt: "once",
+    createdAt: "value",
     updatedAt: "value",
   },
+  optional: NEW_FRIEND,
   derived: { foldedName: ({ name }) => searchable(name) },
 });
 
@@ -55,18 +55,17 @@ export const purposeTable = defineTable<Purpose>({
   derived: { foldedLabel: ({ label }) => searchable(label) },
 });
 
-export const meetupTable = defineTable<Meetup>({
+export const meetupTable = defineTable<Meetup, keyof typeof NEW_MEETUP>({
   name: "meetups",
   columns: {
     id: "key",
     startAt: "value",
     dateKey: "generated",
-    place: "value",
     purposeId: "value",
-    memo: "value",
     createdAt: "once",
     updatedAt: "value",
   },
+  optional: NEW_MEETUP,
   derived: {
     foldedPlace: ({ place }) => searchable(place),
     foldedMemo: ({ memo }) => searchable(memo),

@@ -6,6 +6,7 @@ import {
   friendSchema,
   meetupSchema,
   NEW_FRIEND,
+  NEW_MEETUP,
   OTHER_PURPOSE_ID,
   PHOTO_LONG_EDGE,
   photoFileUri,
@@ -74,6 +75,7 @@ export const meetupFallbacks: Fallbacks<Meetup> = (fields, now) => {
     .flatMap((time) => (typeof time === "string" ? [time, `${dateKeyOf(time)}T18:00`] : []))
     .find((time) => passes(shape.startAt, time));
   return {
+    ...NEW_MEETUP,
     id: fallbackId(fields.id),
     startAt,
     dateKey: startAt && dateKeyOf(startAt),

@@ -1,6 +1,6 @@
-// Freezes the present format, once, when it is released:
-//   node packages/diary/testing/upgrades/write-fixture.ts
-import { mkdirSync, writeFileSync } from "node:fs";
+// Freezes the present format. Until that is released, `--again` replaces its fixture:
+//   node packages/diary/testing/upgrades/write-fixture.ts [--again]
+import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { MIGRATIONS } from "@meetup/storage/testing";
 import { openDiary } from "../../src/index.ts";
@@ -9,6 +9,7 @@ import { backupOf } from "../index.ts";
 import { bytesOf, DRAFT, fillSmallDiary } from "../small-diary.ts";
 
 const folder = join(import.meta.dirname, "fixtures", `format-${MIGRATIONS.length}`);
+if (process.argv.includes("--again")) rmSync(folder, { recursive: true });
 // Throws if the folder is there: a released fixture is never written again.
 mkdirSync(folder);
 

@@ -1,6 +1,7 @@
 import {
   dateKeyOf,
   NEW_FRIEND,
+  NEW_MEETUP,
   remember,
   type DiaryRecords,
   type Friend,
@@ -61,6 +62,7 @@ export function recordsOf(plan: ImportPlan, { newId, now, firstSortOrder }: Stam
     const createdAt = timestampAfter(earlier);
     const purposeId = purposeIdOf(purpose);
     return {
+      ...NEW_MEETUP,
       id,
       startAt,
       dateKey: dateKeyOf(startAt),

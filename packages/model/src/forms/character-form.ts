@@ -1,16 +1,17 @@
 import { z } from "zod/mini";
+import { detailsFrom } from "../friend-details.ts";
 import { COLOR_COUNT, FACE_COUNT } from "../limits.ts";
-import { colorField, faceField } from "../records/fields.ts";
-import { friendSchema } from "../records/friend.ts";
+import { characterFields, friendDetailsSchema, type FriendDetails } from "../records/friend.ts";
 import type { Look } from "../views.ts";
 import { checkForm, type Checked } from "./check.ts";
 import { meetupDraftSchema } from "./meetup-form.ts";
 
-const characterDraftSchema = z.object({
+// The diary's owner has no details.
+const characterSchema = z.object({ ...characterFields, ...z.partial(friendDetailsSchema).shape });
+
+// Text that is still being typed may break its rules.
+const characterDraftSchema = z.extend(characterSchema, {
   name: z.string(),
-  colorIndex: colorField,
-  faceIndex: faceField,
-  /** Only a friend has one. */
   note: z.optional(z.string()),
 });
 
@@ -34,10 +35,10 @@ export const friendDraftSchema = z.object({
 
 export type FriendDraft = z.infer<typeof friendDraftSchema>;
 
-const characterSchema = z.partial(
-  z.pick(friendSchema, { name: true, colorIndex: true, faceIndex: true, note: true }),
-  { note: true },
-);
+export function draftOfFriend(friend: CharacterDraft & FriendDetails): Required<CharacterDraft> {
+  const { name, colorIndex, faceIndex } = friend;
+  return { name, colorIndex, faceIndex, ...detailsFrom(() => friend) };
+}
 
 export function checkCharacter(draft: CharacterDraft): Checked<CharacterDraft> {
   return checkForm(characterSchema, draft);

@@ -9,28 +9,39 @@ import {
   timestampField,
 } from "./fields.ts";
 
-export const friendSchema = z.object({
-  id: idField,
-  name: nameField,
-  colorIndex: colorField,
-  faceIndex: faceField,
-  note: noteField,
+export const characterFields = { name: nameField, colorIndex: colorField, faceIndex: faceField };
+
+/** What the user may add about a friend in the editor. A merge fills in those that are blank. */
+export const friendDetailsSchema = z.object({ note: noteField });
+
+const statusSchema = z.object({
   archivedAt: z.nullable(timestampField),
   /** The day on which "It's been a while" was last dismissed for them. */
   restedOn: z.nullable(dateField),
+});
+
+export const friendSchema = z.object({
+  id: idField,
+  ...characterFields,
+  ...friendDetailsSchema.shape,
+  ...statusSchema.shape,
   createdAt: timestampField,
   updatedAt: timestampField,
 });
 
 /** What a save is given. A field that it leaves out stays as it is. */
-export const friendChangesSchema = z.partial(
-  z.omit(friendSchema, { createdAt: true, updatedAt: true }),
-  { note: true, archivedAt: true, restedOn: true },
-);
+export const friendChangesSchema = z.object({
+  id: idField,
+  ...characterFields,
+  ...z.partial(friendDetailsSchema).shape,
+  ...z.partial(statusSchema).shape,
+});
 
 /** A friend who was merged away, kept so that no restore brings them back. */
 export const friendMergeSchema = z.object({ friendId: idField, intoId: idField });
 
 export type Friend = z.infer<typeof friendSchema>;
+export type FriendDetails = z.infer<typeof friendDetailsSchema>;
+export type FriendStatus = z.infer<typeof statusSchema>;
 export type FriendChanges = z.infer<typeof friendChangesSchema>;
 export type FriendMerge = z.infer<typeof friendMergeSchema>;

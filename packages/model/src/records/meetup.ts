@@ -10,14 +10,16 @@ import {
 } from "./fields.ts";
 import { isNamedById, photoFileSchema } from "./photo.ts";
 
+/** What the user may leave blank. */
+export const optionalMeetupSchema = z.object({ place: placeField, memo: memoField });
+
 /** A meetup as every device sees it. Its reminder, which belongs to one device, is kept apart. */
 export const meetupSchema = z.object({
   id: idField,
   startAt: wallTimeField,
   dateKey: dateField,
-  place: placeField,
   purposeId: idField,
-  memo: memoField,
+  ...optionalMeetupSchema.shape,
   createdAt: timestampField,
   updatedAt: timestampField,
 });
@@ -34,4 +36,5 @@ export const meetupChangesSchema = z.extend(
 export const meetupFriendSchema = z.object({ meetupId: idField, friendId: idField });
 
 export type Meetup = z.infer<typeof meetupSchema>;
+export type OptionalMeetupFields = z.infer<typeof optionalMeetupSchema>;
 export type MeetupFriend = z.infer<typeof meetupFriendSchema>;

@@ -1,6 +1,13 @@
 // Records whose own page is lost, put together from what the indexes and other records know.
 
-import { COLOR_COUNT, FACE_COUNT, NEW_FRIEND, OTHER_PURPOSE_ID, photoFileUri } from "@meetup/model";
+import {
+  COLOR_COUNT,
+  FACE_COUNT,
+  NEW_FRIEND,
+  NEW_MEETUP,
+  OTHER_PURPOSE_ID,
+  photoFileUri,
+} from "@meetup/model";
 import type { Finder, Found } from "./shapes.ts";
 
 export const valuesOf = (rows: readonly Found[], column: string): Set<Found[string]> =>
@@ -26,7 +33,7 @@ export function rebuildMeetups(find: Finder, rows: readonly Found[]): Found[] {
   ] as const;
   return tracesOf(rows, indexes.flatMap(find)).map((trace) => {
     const createdAt = trace.createdAt ?? `${trace.startAt}:00.000Z`;
-    const unknown = { place: "", memo: "", purposeId: OTHER_PURPOSE_ID };
+    const unknown = { ...NEW_MEETUP, purposeId: OTHER_PURPOSE_ID };
     return { ...unknown, ...trace, createdAt, updatedAt: createdAt };
   });
 }

@@ -2,6 +2,7 @@ import {
   BUILT_IN_PURPOSES,
   DEFAULT_PREFERENCES,
   NEW_FRIEND,
+  NEW_MEETUP,
   PROFILE_ID,
   type DiaryRecords,
 } from "@meetup/model";
@@ -104,6 +105,7 @@ export function salvage(image: DatabaseImage, fileUris: readonly string[], now: 
         })),
       ],
       meetups: meetups.map((meetup) => ({
+        ...NEW_MEETUP,
         ...meetup,
         dateKey: `${meetup.startAt}`.slice(0, 10),
         // The copy for searching comes first in the row, and is better than nothing.

@@ -1,25 +1,41 @@
 import type { SqlValue } from "../sql.ts";
+import { friendTable, meetupTable } from "../tables.ts";
 import type { Cell } from "./cells.ts";
 
 /** A cell's values by column. Any may be damaged, or missing from a row of an earlier format. */
 export type Found = Record<string, SqlValue | undefined> & { isCut?: 1 };
 
+/** The columns that are named, followed by the record's other fields in their declared order. */
+function withOtherFields(named: string, { stored }: { stored: readonly string[] }): string {
+  return [named, ...stored.filter((field) => !named.split(" ").includes(field))].join(" ");
+}
+
 /**
  * The schema may be lost, so a cell is known by its shape: `R` for a row with a rowid or `K` for a
- * key, then a letter for each value. Columns are in the order in which the migrations added them.
+ * key, then a letter for each value. Columns are in the order in which the migrations added them,
+ * and `-` is one that a repair has no use for.
  */
-const SHAPES = {
+export const SHAPES = {
   profile: [
     /^R..nnnn/,
     "id name colorIndex faceIndex reminderEnabled reminderDelayHours createdAt showsMemories",
   ],
   friends: [
     /^K..nn.../,
-    "id name colorIndex faceIndex createdAt updatedAt - note archivedAt restedOn",
+    withOtherFields(
+      "id name colorIndex faceIndex createdAt updatedAt - note archivedAt restedOn",
+      friendTable,
+    ),
   ],
   friendMerges: [/^Kii$/, "friendId intoId"],
   purposes: [/^K..nn.$/, "id label builtIn sortOrder"],
-  meetups: [/^R.{12}/, "id startAt place purposeId - - - createdAt updatedAt - foldedMemo memo"],
+  meetups: [
+    /^R.{12}/,
+    withOtherFields(
+      "id startAt place purposeId - - - createdAt updatedAt - foldedMemo memo -",
+      meetupTable,
+    ),
+  ],
   meetupFriends: [/^Kiiw$/, "meetupId friendId"],
   photos: [/^R...nnn$/, "id meetupId fileUri width height order"],
   drafts: [/^R.\{.?$/, "id form kind"],

@@ -1,5 +1,8 @@
 import {
   checkCharacter,
+  draftOfFriend,
+  hasAnyDetail,
+  NEW_FRIEND,
   newCharacter,
   readNames,
   type FriendFace,
@@ -33,14 +36,11 @@ export function FriendForm({ params, story, others }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { drafts } = useDiary();
   const { friendId: id, meetup } = params;
-  const { name, colorIndex, faceIndex, note } = story?.friend ?? {
-    ...newCharacter(others),
-    name: params.name ?? "",
-    note: "",
-  };
-  const untouched = { name, colorIndex, faceIndex, note };
+  const untouched = draftOfFriend(
+    story?.friend ?? { ...newCharacter(others), ...NEW_FRIEND, name: params.name ?? "" },
+  );
   const form = useForm({
-    start: params.draft ?? untouched,
+    start: params.draft ? { ...untouched, ...params.draft } : untouched,
     untouched,
     place: {
       save: (draft) => drafts.saveFriend({ id, form: draft, meetup }),
@@ -51,7 +51,7 @@ export function FriendForm({ params, story, others }: Props): ReactNode {
   });
   const { draft, problems, change } = form;
   const { added, add } = useQuickAdd(others);
-  useMergedNote(note, change);
+  useMergedNote(untouched.note, change);
 
   async function addAndStay(typed: string): Promise<void> {
     const { names, rest } = readNames(typed);
@@ -60,20 +60,20 @@ export function FriendForm({ params, story, others }: Props): ReactNode {
       return void form.validate();
     }
     const { next, isSaved } = add(names, draft);
-    form.restart({ ...next, note: "" });
+    form.restart(draftOfFriend({ ...next, ...NEW_FRIEND }));
     change({ name: rest });
     if (!(await isSaved)) change((since) => ({ ...draft, name: withNamesBack(names, since.name) }));
   }
 
   // From a meetup's editor, Return saves the one friend and goes back to tick them.
   const takesMany = !story && !meetup;
-  const isAllSaved = added.length > 0 && draft.name.trim() === "" && !draft.note;
+  const isAllSaved = added.length > 0 && draft.name.trim() === "" && !hasAnyDetail(draft);
   const namesField = takesMany && (
     <>
       <NamesField
         value={draft.name}
         error={problemMessage(text.problems.name, problems.name)}
-        autoFocus={name === ""}
+        autoFocus={untouched.name === ""}
         onChange={(typed) => change({ name: typed })}
         onEnter={(typed) => void addAndStay(typed)}
       />
