@@ -92,16 +92,17 @@ test("Delete all data works on a full disk", async () => {
 
 test("Repair says that it cancels a running backup, which leaves no file", async () => {
   await openSettingsWithPhotos();
-  await settle(() =>
-    noteFailure("read", new Error("Error code 11: database disk image is malformed")),
-  );
+  const noteDamage = () => noteFailure("read", new Error("database disk image is malformed"));
+  await settle(noteDamage);
   const release = database.holdAnswers();
   await backUp();
   expect(sharedFiles()).toHaveLength(2);
   await press("Repair");
   expect(alerts.current().message).toMatch(/Repairing cancels it/);
   await alerts.press("Repair diary");
+  await settle(noteDamage);
   await settle(release);
+  expect(screen.queryByText("Your diary is damaged")).toBeNull();
   expect(screen.getByText("It holds 2 meetups, 2 friends and 3 photos.")).toBeVisible();
   expect(sharedFiles()).toEqual(["old phone.zip"]);
 });
@@ -116,6 +117,19 @@ test("a reminder that is tapped over a restore's review opens once that is answe
   await press("Restore");
   expect(count("meetups")).toBe(3);
   expect(screen.getByLabelText("Place")).toHaveDisplayValue("Park");
+});
+
+test("a restore's review waits behind a screen that was opened while the file was checked", async () => {
+  await launchApp();
+  await press("Settings");
+  const release = database.holdAnswers();
+  await chooseBackup(copyFixtureBackup());
+  await press(/My character/);
+  await settle(release);
+  expect(screen.queryByText("Restore", { includeHiddenElements: true })).toBeNull();
+  await press("Cancel");
+  await press("Restore");
+  expect(count("meetups")).toBe(2);
 });
 
 test("a reminder that is tapped over a month picker closes it", async () => {

@@ -60,7 +60,7 @@ const succeeds = (work: Promise<unknown>) =>
     () => false,
   );
 
-/** A small diary with an editor's draft, on a device that takes a random time over every call. */
+/** A small diary with an editor's draft. Every call takes a random time, and a file's write longest. */
 async function slowPhone(pause: (most: number) => Promise<void>) {
   const folder = mkdtempSync(join(tmpdir(), "jobs-"));
   onTestFinished(() => rmSync(folder, { recursive: true }));
@@ -72,7 +72,12 @@ async function slowPhone(pause: (most: number) => Promise<void>) {
   await phone.diary.drafts.save(DRAFT);
   await phone.diary.close();
   const connect = async () => connectToSqlite(path);
-  return { ...phone, device: beforeEachCall({ ...phone.device, connect }, () => pause(4)) };
+  return {
+    ...phone,
+    device: beforeEachCall({ ...phone.device, connect }, (call) =>
+      pause(call === "write" ? 200 : 4),
+    ),
+  };
 }
 
 async function race(names: string[], seed: number) {
@@ -164,6 +169,19 @@ test.each(
   },
   SEEDS * 10_000,
 );
+
+test("closing the diary cancels a running backup, and waits until its file is gone", async () => {
+  const phone = await openTestDiary();
+  await fillSmallDiary(phone);
+  const sink = createMemorySink();
+  let stateOnceClosed;
+  sink.write = async () => {
+    stateOnceClosed ??= phone.diary.close().then(() => sink.state);
+    await new Promise(setImmediate);
+  };
+  await expect(phone.diary.backups.backUp(sink)).rejects.toThrow(/abort/);
+  expect(await stateOnceClosed).toBe("discarded");
+});
 
 test("a job that is cancelled while it waits never starts, and an Undo waits for no job", async () => {
   const jobs = createJobs();

@@ -8,7 +8,7 @@ import {
 } from "@meetup/diary";
 import { createQueue } from "@meetup/model";
 import { useEffect, useEffectEvent, useState } from "react";
-import { noteFailure, noting, onFailure } from "../device/failures/failure-log";
+import { forgetFailures, noteFailure, noting, onFailure } from "../device/failures/failure-log";
 import { useText } from "../text/catalogue";
 import { launch, markForErasing, type Intent, type Launch } from "./launch";
 
@@ -66,6 +66,8 @@ export function useLaunch(): Launcher {
           setState({ phase: "open", launch: opened });
           await ended;
           await opened.close().catch(noting("close"));
+          // A job may find a fault even as it is being stopped.
+          setFault(null);
         },
         (error: unknown) => noteFailure("launch", asOpenError(error)),
       ),
@@ -75,8 +77,7 @@ export function useLaunch(): Launcher {
 
   async function relaunch(intent: Intent): Promise<void> {
     setState({ phase: "opening", intent });
-    setFault(null);
-    if (intent === "erase") await markForErasing();
+    if (intent === "erase") await markForErasing().then(forgetFailures);
     setAttempt({ intent });
   }
 
