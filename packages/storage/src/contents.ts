@@ -38,7 +38,7 @@ export interface ContentsStore {
   /** As of one moment, oldest first. */
   read(): Promise<DiaryContents>;
   readHere(wasRepaired: boolean): Promise<DiaryHere>;
-  /** The meetups logged or edited after one timestamp and up to another, and the earliest such change. */
+  /** The meetups logged, edited or restored after one timestamp and up to another, and the earliest change. */
   changedSince(
     since: string,
     until?: string,
@@ -53,9 +53,14 @@ export interface ContentsStore {
 }
 
 const END_OF_TIME = "9999";
-const CHANGED_SINCE =
-  "SELECT count(*) AS meetups, min(updatedAt) AS earliest FROM meetups WHERE updatedAt > ? AND updatedAt <= ?";
-
+const CHANGED_SINCE = `
+  SELECT count(*) AS meetups, min(at) AS earliest FROM (
+    SELECT updatedAt AS at FROM meetups WHERE updatedAt > ?1 AND updatedAt <= ?2
+    UNION ALL
+    SELECT restoredAt FROM meetups
+    WHERE restoredAt > ?1 AND restoredAt <= ?2 AND NOT (updatedAt > ?1 AND updatedAt <= ?2))`;
+const MARK_RESTORED =
+  "UPDATE meetups SET restoredAt = ? WHERE id IN (SELECT value FROM json_each(?))";
 const FORGET_MERGES_OF_RETURNED =
   "DELETE FROM friendMerges WHERE friendId IN (SELECT id FROM friends)";
 
@@ -105,6 +110,12 @@ async function restore(
   const { createdAt } = (wasEmpty || diary.hasStandInProfile ? backup.contents : diary).profile;
   await changeProfile(sql, { ...preferences, createdAt }, now);
   if (wasEmpty) await putMilestone(sql, "lastBackup", backup.exportedAt);
+
+  // The last backup may lack whatever comes from another one, however old that is.
+  const lastBackup = await readMilestone(sql, "lastBackup");
+  if (lastBackup !== null && lastBackup !== backup.exportedAt) {
+    await sql.run(MARK_RESTORED, [now, JSON.stringify(records.meetups.map(({ id }) => id))]);
+  }
 
   const replacedIds = new Set(replaced.map(({ id }) => id));
   const photos = diary.photos.filter(({ meetupId }) => replacedIds.has(meetupId));

@@ -10,7 +10,7 @@ import type { Task } from "./task.ts";
 export interface BackupStatus {
   /** An ISO timestamp. */
   lastMadeAt: string | null;
-  /** Logged or edited since then. */
+  /** Logged, edited, imported or restored since then. */
   newerMeetups: number;
   /** Whether there are enough of them, or one has waited long enough, to say so. */
   isDue: boolean;

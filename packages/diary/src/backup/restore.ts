@@ -33,8 +33,10 @@ function photosOf(comparison: Comparison, picks: Picks): readonly Photo[] {
   return planRestore(comparison, picks).records.photos;
 }
 
+/** Not every repaired diary has the milestone, and the user can delete the one that was set aside. */
 async function hasBeenRepaired(context: Context): Promise<boolean> {
-  return createSetAside(context).exists();
+  const repairedAt = await context.repository.milestones.get("repaired");
+  return repairedAt !== null || createSetAside(context).exists();
 }
 
 /** Throws a `BackupError` for a file that can't be restored. Checking writes nothing. */

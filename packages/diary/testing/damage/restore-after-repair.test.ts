@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
+import { DatabaseSync } from "node:sqlite";
 import { MIGRATIONS } from "@meetup/storage/testing";
 import { expect, test } from "vitest";
 import { openDiary } from "../../src/index.ts";
@@ -54,6 +55,18 @@ test.each(["The End", "the end"])("a memo cut before “%s” comes back whole",
   const phone = await backedUpPhone({ before: (diary) => diary.meetups.save({ ...CLIMB, memo }) });
   phone.zeroPage(Math.ceil(readFileSync(phone.path).indexOf(lost) / PAGE));
   expect(await repairAndRestore(phone)).toEqual(phone.sound);
+});
+
+test("a memo comes back in a diary whose repair left no milestone", async () => {
+  const phone = await backedUpPhone();
+  phone.lose("meetups");
+  await (await phone.repair()).close();
+  const database = new DatabaseSync(phone.path);
+  database.exec("DELETE FROM milestones WHERE name = 'repaired'");
+  database.close();
+  const diary = await openDiary(phone.device);
+  await restoreInto(diary, phone.backup).finally(diary.close);
+  expect(await phone.contents()).toEqual(phone.sound);
 });
 
 test("an edit that outlived the damage stays, beside the backup's memo", async () => {
