@@ -6,6 +6,3 @@ import { createAction } from "@reduxjs/toolkit";
 export const meetupSaved = createAction<
   Pick<ValidMeetup, "id" | "startAt" | "friendIds"> & { isPlan: boolean }
 >("meetupSaved");
-
-/** A slice that remembers anything the user chose goes back to its start on this. */
-export const diaryErased = createAction("diaryErased");

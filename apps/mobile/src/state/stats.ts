@@ -1,6 +1,5 @@
 import type { MonthKey, StatsPeriod } from "@meetup/model";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { diaryErased } from "./events";
 
 export interface PeriodChoice {
   kind: StatsPeriod;
@@ -16,7 +15,6 @@ export const statsPeriodSlice = createSlice({
   name: "statsPeriod",
   initialState: firstChoice,
   reducers: { periodChosen: (_choice, { payload }: PayloadAction<PeriodChoice>) => payload },
-  extraReducers: (builder) => builder.addCase(diaryErased, firstChoice),
 });
 
 export const { periodChosen } = statsPeriodSlice.actions;
