@@ -1,13 +1,13 @@
-import type { FriendDraft, MeetupDraft } from "@meetup/model";
+import type { FriendDraft, StoredMeetupDraft } from "@meetup/model";
 import type { Context } from "./context.ts";
 
 /** Unfinished editors. Saving or deleting a meetup or a friend also deletes its draft. */
 export interface Drafts {
-  get(meetupId: string): Promise<MeetupDraft | null>;
+  get(meetupId: string): Promise<StoredMeetupDraft | null>;
   /** Of a meetup. */
   latestId(): Promise<string | null>;
   latestFriend(): Promise<FriendDraft | null>;
-  save(draft: MeetupDraft): Promise<void>;
+  save(draft: StoredMeetupDraft): Promise<void>;
   saveFriend(draft: FriendDraft): Promise<void>;
   /** If it fails, the draft is hidden until `retryDiscards` can delete it. */
   discard(id: string): Promise<void>;

@@ -5,6 +5,7 @@ import {
   mergeSchema,
   NEW_FRIEND,
   wallTimeAt,
+  type CharacterDraft,
   type FriendChanges,
   type FriendFace,
   type Merge,
@@ -15,11 +16,12 @@ import type { Undo, UndoOffer } from "./undo.ts";
 import { valid } from "./valid.ts";
 
 export interface Friends extends Omit<Repository["friends"], "save" | "delete" | "merge"> {
-  save(friend: FriendChanges): Promise<void>;
+  /** With `base`, only what differs from that is saved. */
+  save(friend: FriendChanges, base?: CharacterDraft | null): Promise<void>;
   /** All or none. */
   addAll(friends: readonly FriendChanges[]): Promise<UndoOffer>;
   /** Saves them too. */
-  archive(friend: FriendChanges): Promise<void>;
+  archive(friend: FriendChanges, base?: CharacterDraft | null): Promise<void>;
   /** Takes them out of "It's been a while" for 30 days. */
   rest(friend: FriendFace): Promise<void>;
   delete(id: string): Promise<UndoOffer>;
@@ -32,8 +34,8 @@ export function createFriends(
   { repository: { friends, imports }, timestamp, clock, timeZone }: Context,
   undo: Undo,
 ): Friends {
-  const save: Friends["save"] = async (friend) =>
-    friends.save(valid(friendChangesSchema, friend), timestamp());
+  const save: Friends["save"] = async (friend, base) =>
+    friends.save(valid(friendChangesSchema, friend), timestamp(), base);
 
   return {
     ...friends,
@@ -45,7 +47,7 @@ export function createFriends(
       );
       return undo.offer(() => imports.add({ ...NO_RECORDS, friends: added }, () => undefined));
     },
-    archive: (friend) => save({ ...friend, archivedAt: timestamp() }),
+    archive: (friend, base) => save({ ...friend, archivedAt: timestamp() }, base),
     rest: (friend) => save({ ...friend, restedOn: dateKeyOf(wallTimeAt(clock(), timeZone())) }),
     delete: (id) => undo.offer(() => friends.delete(id)),
     merge: (merge) => undo.offer(async () => friends.merge(valid(mergeSchema, merge), timestamp())),

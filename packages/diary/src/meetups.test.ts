@@ -1,6 +1,7 @@
 import { blankMeetupDraft, greetingFor, spanOfMonths } from "@meetup/model";
 import { describe, expect, test } from "vitest";
 import { openTestDiary, purposeId } from "../testing/index.ts";
+import { reopenDraft } from "../testing/reopen-draft.ts";
 import { WriteError } from "./index.ts";
 
 const NOW = "2027-01-21T12:00";
@@ -132,8 +133,8 @@ describe("drafts", () => {
     await diary.drafts.save(draftFor("b", { purposeId: purposeId("Meal") }));
     await diary.friends.delete(mina.id);
     await diary.purposes.delete(karaoke.id);
-    expect(await diary.drafts.get("a")).toMatchObject({ friendIds: [joon.id], purposeId: "" });
-    expect(await diary.drafts.get("b")).toMatchObject({
+    expect(await reopenDraft(diary, "a")).toMatchObject({ friendIds: [joon.id], purposeId: "" });
+    expect(await reopenDraft(diary, "b")).toMatchObject({
       friendIds: [],
       purposeId: purposeId("Meal"),
     });

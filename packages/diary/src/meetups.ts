@@ -2,6 +2,7 @@ import {
   dateKeyOf,
   meetupChangesSchema,
   suggestionsFrom,
+  type MeetupDraft,
   type Suggestions,
   type WallTime,
   wallTimeAt,
@@ -17,8 +18,8 @@ import { valid } from "./valid.ts";
 
 export interface Meetups extends MeetupReads {
   suggestions(now: WallTime): Promise<Suggestions>;
-  /** Its photo files must already be written. */
-  save(meetup: ValidMeetup): Promise<void>;
+  /** Its photo files must already be written. With `base`, only what differs from that is saved. */
+  save(meetup: ValidMeetup, base?: MeetupDraft | null): Promise<void>;
   delete(id: string): Promise<UndoOffer>;
   /** Until tomorrow, `memory` finds none. */
   hideMemory(): Promise<void>;
@@ -32,9 +33,9 @@ export function createMeetups(context: Context, reminders: ReminderKeeper, undo:
       const [everyone, latest] = await Promise.all([friends.listRecent(now), meetups.latest(now)]);
       return suggestionsFrom(everyone, latest, dateKeyOf(now));
     },
-    save: async (changes) => {
+    save: async (changes, base) => {
       const meetup = valid(meetupChangesSchema, changes);
-      const released = await meetups.save(meetup, context.timestamp());
+      const released = await meetups.save(meetup, context.timestamp(), base);
       void reminders.settleAfterSaving(meetup);
       await context.photoRemover.remove(released);
     },

@@ -3,6 +3,7 @@ import { WriteError } from "@meetup/storage";
 import { expect, test } from "vitest";
 import { stateOf } from "../testing/backup-helpers.ts";
 import { backupOf, openTestDiary, restoreInto } from "../testing/index.ts";
+import { reopenDraft } from "../testing/reopen-draft.ts";
 import { DRAFT } from "../testing/small-diary.ts";
 
 const NOW = "2027-01-21T12:00";
@@ -40,7 +41,7 @@ test("drafts and earlier merges follow, and Undo puts back every row", async () 
   const { diary, mina, double, joon, merge } = phone;
   const oldest = await phone.addFriend("M", { note: "" });
   await diary.drafts.save({ ...DRAFT, photos: [], friendIds: [oldest.id, joon.id, double.id] });
-  const ticked = async () => (await diary.drafts.get(DRAFT.id)).friendIds;
+  const ticked = async () => (await reopenDraft(diary, DRAFT.id)).friendIds;
   await merge(oldest, double);
   const before = await stateOf(phone);
 

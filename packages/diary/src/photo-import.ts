@@ -6,6 +6,7 @@ import {
   type WallTime,
 } from "@meetup/model";
 import type { Context } from "./context.ts";
+import type { PhotoRemover } from "./photo-remover.ts";
 
 export interface ShrunkPhoto {
   bytes: Uint8Array<ArrayBuffer>;
@@ -43,11 +44,9 @@ export interface ImportJob {
   onEnd(outcome: PhotoFile | ImportFailure): void;
 }
 
-export interface PhotoImporter {
+export interface PhotoImporter extends Pick<PhotoRemover, "hold" | "removeUnowned"> {
   /** One photo is decoded at a time, in the order queued. */
   enqueue(job: ImportJob): void;
-  /** Removes those of these files that no meetup or draft refers to. */
-  removeUnowned(fileUris: readonly string[]): Promise<void>;
 }
 
 export function createPhotoImporter(context: Context): PhotoImporter {
@@ -77,6 +76,7 @@ export function createPhotoImporter(context: Context): PhotoImporter {
 
   return {
     enqueue: (job) => void run(job),
+    hold: context.photoRemover.hold,
     removeUnowned: context.photoRemover.removeUnowned,
   };
 }

@@ -39,6 +39,8 @@ export interface PhotoTray {
   addFrom(pick: (room: number) => Promise<PickedPhoto[]>): Promise<void>;
   /** For the photos that were on their way when the app was closed. */
   recoverFrom(pick: () => Promise<PickedPhoto[]>): Promise<void>;
+  /** For when the diary has changed the form's photos. Those on their way stay, at the end. */
+  follow(photos: readonly PhotoFile[]): void;
   remove(id: string): void;
   move(id: string, place: number): void;
   /** Resolves once it is not busy. */
@@ -53,6 +55,8 @@ const NO_PROBLEMS: TrayProblems = {
   hasPickerFailed: false,
 };
 
+const tileOf = (photo: PhotoFile): TrayTile => ({ id: photo.id, photo, takenAt: null });
+
 const filesOf = (tiles: readonly TrayTile[]): PhotoFile[] =>
   tiles.flatMap(({ photo }) => (typeof photo === "string" ? [] : [photo]));
 
@@ -62,7 +66,7 @@ export function createPhotoTray(
   photos: readonly PhotoFile[],
 ): PhotoTray {
   let state: TrayState = {
-    tiles: photos.map((photo) => ({ id: photo.id, photo, takenAt: null })),
+    tiles: photos.map(tileOf),
     isPicking: false,
     isBusy: false,
     problems: NO_PROBLEMS,
@@ -135,10 +139,16 @@ export function createPhotoTray(
     subscribe,
     open: (keepPhotos) => {
       keep = keepPhotos;
-      return () => {
+      // A meetup that is deleted beneath its editor can be saved as new, with these files.
+      const held = importer.hold((uri) =>
+        filesOf(state.tiles).some(({ fileUri }) => fileUri === uri),
+      );
+      return async () => {
         keep = null;
         show({ tiles: state.tiles.filter(({ photo }) => typeof photo !== "string") });
-        return importer.removeUnowned(written.splice(0));
+        const letGo = await held;
+        await letGo();
+        await importer.removeUnowned(written.splice(0));
       };
     },
     addFrom,
@@ -147,6 +157,13 @@ export function createPhotoTray(
         const found = (await pick().catch(noting("photos"))) ?? [];
         show({ hasLostPhotos: found.length === 0 });
         return found;
+      }),
+    follow: (files) =>
+      show({
+        tiles: [
+          ...files.map(tileOf),
+          ...state.tiles.filter(({ photo }) => typeof photo === "string"),
+        ],
       }),
     remove: (id) => void showAndKeep({ tiles: without(id) }),
     move: (id, place) => void showAndKeep({ tiles: withItemAt(state.tiles, id, place) }),

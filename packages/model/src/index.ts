@@ -41,6 +41,8 @@ export {
   PROFILE_ID,
 } from "./first-launch.ts";
 export {
+  changeStoredFriend,
+  CHARACTER_FIELDS,
   checkCharacter,
   draftOfFriend,
   friendDraftSchema,
@@ -50,23 +52,50 @@ export {
 } from "./forms/character-form.ts";
 export type { Checked, Problem, Problems } from "./forms/check.ts";
 export {
+  applyEdit,
+  changedFields,
+  isSameForm,
+  openEdit,
+  withChanges,
+  type Edit,
+  type StoredEdit,
+} from "./forms/edit.ts";
+export type { FieldRules } from "./forms/field-rules.ts";
+export {
   blankMeetupDraft,
   draftOfMeetup,
   isHabitOf,
   presetOf,
-  sameMeetupDraft,
   toggleHabit,
   type MeetupPreset,
 } from "./forms/meetup-draft.ts";
 export {
+  applyMeetupEdit,
+  changeStoredMeetup,
+  MEETUP_FIELDS,
+  type EditedMeetup,
+} from "./forms/meetup-edit.ts";
+export {
   checkMeetup,
-  meetupDraftSchema,
+  storedMeetupDraftSchema,
   type MeetupDraft,
+  type StoredMeetupDraft,
   type ValidMeetup,
 } from "./forms/meetup-form.ts";
-export { checkMerge, joinNotes, mergeSchema, type Merge } from "./forms/merge-form.ts";
+export {
+  checkMerge,
+  joinNotes,
+  MERGE_FIELDS,
+  mergeSchema,
+  type Merge,
+} from "./forms/merge-form.ts";
 export { readNames, splitNames } from "./forms/name-list.ts";
-export { checkPurpose, labelTwin, type PurposeDraft } from "./forms/purpose-form.ts";
+export {
+  checkPurpose,
+  labelTwin,
+  PURPOSE_FIELDS,
+  type PurposeDraft,
+} from "./forms/purpose-form.ts";
 export { detailsFrom, hasAnyDetail, hasDetail } from "./friend-details.ts";
 export {
   COMPANION_MEETUPS,

@@ -1,43 +1,31 @@
 import {
   friendDraftSchema,
-  meetupDraftSchema,
+  storedMeetupDraftSchema,
   type FriendDraft,
-  type MeetupDraft,
+  type StoredMeetupDraft,
 } from "@meetup/model";
 import type { Database } from "./database.ts";
 import { writeReleasingFiles, type ReleasedFiles } from "./photos.ts";
 import type { Sql } from "./sql.ts";
 
 export interface DraftStore {
-  /** Without what was deleted since it was stored, and with merged friends as who they are now. */
-  get(meetupId: string): Promise<MeetupDraft | null>;
+  get(meetupId: string): Promise<StoredMeetupDraft | null>;
   latestId(): Promise<string | null>;
-  save(draft: MeetupDraft): Promise<ReleasedFiles>;
+  save(draft: StoredMeetupDraft): Promise<ReleasedFiles>;
   latestFriend(): Promise<FriendDraft | null>;
   saveFriend(draft: FriendDraft): Promise<void>;
   /** A meetup's or a friend's. */
   delete(id: string): Promise<ReleasedFiles>;
 }
 
-const FRIENDS_NOW = `
-  SELECT coalesce(
-    (SELECT id FROM friends WHERE id = value),
-    (SELECT id FROM friendMerges JOIN friends ON id = intoId WHERE friendId = value)
-  ) AS id FROM json_each(form, '$.friendIds')`;
-
-const LIVE_DRAFT = `
-  SELECT json_set(form,
-    '$.friendIds', json((SELECT json_group_array(DISTINCT id) FROM (${FRIENDS_NOW}) WHERE id NOTNULL)),
-    '$.purposeId', coalesce((SELECT id FROM purposes WHERE id = form ->> 'purposeId'), '')
-  ) AS form FROM drafts WHERE id = ? AND kind = 'meetup'`;
-
 export function deleteDraft(sql: Sql, id: string): Promise<void> {
   return sql.run("DELETE FROM drafts WHERE id = ?", [id]);
 }
 
+const OF_MEETUP = "SELECT form FROM drafts WHERE id = ? AND kind = 'meetup'";
 const LATEST = "SELECT id, form FROM drafts WHERE kind = ? ORDER BY rowid DESC LIMIT 1";
 
-function putDraft(sql: Sql, kind: string, draft: MeetupDraft | FriendDraft): Promise<void> {
+function putDraft(sql: Sql, kind: string, draft: StoredMeetupDraft | FriendDraft): Promise<void> {
   const values = [draft.id, kind, JSON.stringify(draft)];
   return sql.run("INSERT OR REPLACE INTO drafts (id, kind, form) VALUES (?, ?, ?)", values);
 }
@@ -45,8 +33,8 @@ function putDraft(sql: Sql, kind: string, draft: MeetupDraft | FriendDraft): Pro
 export function createDraftStore(db: Database): DraftStore {
   return {
     get: async (meetupId) => {
-      const [row] = await db.read((sql) => sql.all<{ form: string }>(LIVE_DRAFT, [meetupId]));
-      return row ? meetupDraftSchema.parse(JSON.parse(row.form)) : null;
+      const [row] = await db.read((sql) => sql.all<{ form: string }>(OF_MEETUP, [meetupId]));
+      return row ? storedMeetupDraftSchema.parse(JSON.parse(row.form)) : null;
     },
     latestId: async () => {
       const [row] = await db.read((sql) => sql.all<{ id: string }>(LATEST, ["meetup"]));

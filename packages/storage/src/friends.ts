@@ -1,7 +1,9 @@
 import {
   byName,
+  changeStoredFriend,
   compareKeys,
   NEW_FRIEND,
+  type CharacterDraft,
   type Companion,
   type Friend,
   type FriendChanges,
@@ -34,7 +36,7 @@ export interface FriendStore {
   companions(id: string, now: WallTime): Promise<Companion[]>;
   /** Every linked meetup, planned ones too. */
   countLinks(id: string): Promise<number>;
-  save(friend: FriendChanges, savedAt: string): Promise<void>;
+  save(friend: FriendChanges, savedAt: string, base?: CharacterDraft | null): Promise<void>;
   delete(id: string): Promise<Reversible>;
   previewMerge(friendId: string, intoId: string): Promise<MergePreview>;
   merge(merge: Merge, mergedAt: string): Promise<Reversible>;
@@ -72,9 +74,12 @@ export function createFriendStore(db: Database): FriendStore {
       const query = "SELECT count(*) AS links FROM meetupFriends WHERE friendId = ?";
       return (await db.read((sql) => onlyRow<{ links: number }>(sql, query, [id]))).links;
     },
-    save: (changes, savedAt) =>
+    save: (form, savedAt, base) =>
       db.write(async (sql) => {
-        const before = (await readFriend(sql, changes.id)) ?? { ...NEW_FRIEND, createdAt: savedAt };
+        const stored = await readFriend(sql, form.id);
+        const changes = base ? changeStoredFriend(form, base, stored) : form;
+        if (!changes) throw new Error("The friend has changed in a way that the edit doesn't fit");
+        const before = stored ?? { ...NEW_FRIEND, createdAt: savedAt };
         await friendTable.put(sql, [{ ...before, ...changes, updatedAt: savedAt }]);
         await deleteDraft(sql, changes.id);
       }),

@@ -1,8 +1,10 @@
 import {
+  draftOfMeetup,
   recentSpan,
   spanOfDays,
   type Activity,
   type DateKey,
+  type EditedMeetup,
   type LatestMeetup,
   type MeetupCursor,
   type MeetupDetail,
@@ -25,14 +27,15 @@ import {
 } from "./meetup-columns.ts";
 import type { BuiltInNames } from "./meetup-filter.ts";
 import { readMeetupPage } from "./meetup-pages.ts";
-import { onlyRow } from "./sql.ts";
+import { onlyRow, type Sql } from "./sql.ts";
 import { readLatest, readPlaces } from "./suggestions.ts";
 import { meetupTable } from "./tables.ts";
 
-/** Each of these is one query. */
+/** Each of these is one query, and `forEditor` is two. */
 export interface MeetupReads extends BrowsingReads {
   list(filter: MeetupFilter, after: MeetupCursor | null, limit?: number): Promise<MeetupSummary[]>;
   get(id: string): Promise<MeetupDetail | null>;
+  forEditor(id: string): Promise<EditedMeetup>;
   onDay(day: DateKey): Promise<MeetupSummary[]>;
   /** In time order, for a month or a year of the calendar. */
   marks(span: WallSpan): Promise<MeetupMark[]>;
@@ -60,19 +63,36 @@ const ACTIVITY = `
   SELECT (SELECT count(*) FROM meetups WHERE startAt BETWEEN ?1 AND ?2) AS recentCount,
     EXISTS (SELECT 1 FROM meetups WHERE startAt <= ?2) AS metBefore`;
 
+const CHOICES = `
+  SELECT json_object(
+    'friendIds', json((SELECT json_group_array(id) FROM friends)),
+    'purposeIds', json((SELECT json_group_array(id) FROM purposes)),
+    'merges', json((
+      SELECT json_group_array(json_object('friendId', friendId, 'intoId', intoId)) FROM friendMerges))
+  ) AS choices`;
+
 type DetailRow = Omit<MeetupDetail, "friends" | "photos"> & { friends: string; photos: string };
 type MarkRow = { startAt: WallTime; hasPhotos: number; friends: string };
+
+async function readMeetup(sql: Sql, id: string): Promise<MeetupDetail | null> {
+  const [row] = await sql.all<DetailRow>(DETAIL, [id]);
+  if (!row) return null;
+  return { ...row, friends: parseFriends(row.friends), photos: JSON.parse(row.photos) };
+}
+
+export async function readEditedMeetup(sql: Sql, id: string): Promise<EditedMeetup> {
+  const meetup = await readMeetup(sql, id);
+  const { choices } = await onlyRow<{ choices: string }>(sql, CHOICES);
+  return { stored: meetup && draftOfMeetup(meetup), choices: JSON.parse(choices) };
+}
 
 export function createMeetupReads(db: Database, builtInNames: BuiltInNames): MeetupReads {
   return {
     ...createBrowsingReads(db, builtInNames),
     list: (filter, after, limit) =>
       db.read((sql) => readMeetupPage(sql, builtInNames, filter, after, limit)),
-    get: async (id) => {
-      const [row] = await db.read((sql) => sql.all<DetailRow>(DETAIL, [id]));
-      if (!row) return null;
-      return { ...row, friends: parseFriends(row.friends), photos: JSON.parse(row.photos) };
-    },
+    get: (id) => db.read((sql) => readMeetup(sql, id)),
+    forEditor: (id) => db.read((sql) => readEditedMeetup(sql, id)),
     onDay: async (day) => {
       const { from, to } = spanOfDays(day, day);
       const query = `SELECT ${SUMMARY_COLUMNS} ${IN_SPAN}`;

@@ -1,6 +1,13 @@
-import { dateKeyOf, type Meetup, type ValidMeetup } from "@meetup/model";
+import {
+  changeStoredMeetup,
+  dateKeyOf,
+  type Meetup,
+  type MeetupDraft,
+  type ValidMeetup,
+} from "@meetup/model";
 import type { Database } from "./database.ts";
 import { deleteDraft } from "./drafts.ts";
+import { readEditedMeetup } from "./meetup-reads.ts";
 import { writeReleasingFiles, type ReleasedFiles } from "./photos.ts";
 import { rememberReminders } from "./reminders.ts";
 import { deleteReversibly, type PutBack, type Reversible } from "./reversible.ts";
@@ -9,7 +16,7 @@ import { linkTable, meetupTable, photoTable, putRecords } from "./tables.ts";
 
 /** Both also delete the meetup's draft, in the same transaction. */
 export interface MeetupWrites {
-  save(meetup: ValidMeetup, savedAt: string): Promise<ReleasedFiles>;
+  save(meetup: ValidMeetup, savedAt: string, base?: MeetupDraft | null): Promise<ReleasedFiles>;
   delete(id: string): Promise<Reversible>;
 }
 
@@ -63,9 +70,14 @@ async function deleteMeetup(sql: Sql, id: string): Promise<PutBack> {
 
 export function createMeetupWrites(db: Database): MeetupWrites {
   return {
-    save: ({ friendIds, photos, ...meetup }, savedAt) =>
-      writeReleasingFiles(db, meetup.id, async (sql) => {
-        const meetupId = meetup.id;
+    save: (form, savedAt, base) =>
+      writeReleasingFiles(db, form.id, async (sql) => {
+        const meetupId = form.id;
+        const next = base
+          ? changeStoredMeetup(form, base, await readEditedMeetup(sql, meetupId))
+          : form;
+        if (!next) throw new Error("The meetup has changed in a way that the edit doesn't fit");
+        const { friendIds, photos, ...meetup } = next;
         const before = await onlyRow<BeforeSaving>(sql, BEFORE_SAVING, [meetupId, meetup.startAt]);
         if (before.isStored) await makeWayFor(sql, [meetup]);
         const createdAt = createdAfter(before.latest, savedAt);

@@ -20,8 +20,8 @@ export async function readUnfinished({ drafts }: Diary): Promise<EditorRoute[]> 
     routes.push({ name: "MeetupEditor", params: { meetupId: latestId } });
   }
   if (friend) {
-    const { id, meetup, form } = friend;
-    routes.push({ name: "FriendEditor", params: { friendId: id, meetup, draft: form } });
+    const { id, meetup, form, base } = friend;
+    routes.push({ name: "FriendEditor", params: { friendId: id, meetup, draft: { form, base } } });
   }
   return routes;
 }

@@ -5,6 +5,7 @@ import type {
   FriendDraft,
   MeetupPreset,
   Period,
+  StoredEdit,
   WallSpan,
 } from "@meetup/model";
 import type { NavigatorScreenParams } from "@react-navigation/native";
@@ -39,7 +40,7 @@ export type StackRoutes = {
     /** The meetup's editor beneath it. */
     meetup?: FriendDraft["meetup"];
     /** What it held when the app was closed. */
-    draft?: CharacterDraft;
+    draft?: StoredEdit<CharacterDraft>;
   };
   Friend: { friendId: string };
   Album: { album: Album };

@@ -1,9 +1,17 @@
 import { z } from "zod/mini";
 import { detailsFrom } from "../friend-details.ts";
 import { COLOR_COUNT, FACE_COUNT } from "../limits.ts";
-import { characterFields, friendDetailsSchema, type FriendDetails } from "../records/friend.ts";
+import {
+  characterFields,
+  friendDetailsSchema,
+  type Friend,
+  type FriendChanges,
+  type FriendDetails,
+} from "../records/friend.ts";
 import type { Look } from "../views.ts";
 import { checkForm, type Checked } from "./check.ts";
+import { applyEdit } from "./edit.ts";
+import { LINE, LINES, type FieldRules } from "./field-rules.ts";
 import { meetupDraftSchema } from "./meetup-form.ts";
 
 // The diary's owner has no details.
@@ -18,10 +26,13 @@ const characterDraftSchema = z.extend(characterSchema, {
 /** A friend, or the diary's owner, in the editor. */
 export type CharacterDraft = z.infer<typeof characterDraftSchema>;
 
-/** A friend's editor as it is stored, with the meetup's editor that it was opened from. */
+export const CHARACTER_FIELDS: FieldRules<CharacterDraft> = { name: LINE, note: LINES };
+
+/** A friend's editor as a `StoredEdit`, with the meetup's editor that it was opened from. */
 export const friendDraftSchema = z.object({
   id: z.string(),
-  form: characterDraftSchema,
+  form: z.partial(characterDraftSchema),
+  base: z.nullish(z.partial(characterDraftSchema)),
   meetup: z.optional(
     z.object({
       meetupId: z.string(),
@@ -42,6 +53,17 @@ export function draftOfFriend(friend: CharacterDraft & FriendDetails): Required<
 
 export function checkCharacter(draft: CharacterDraft): Checked<CharacterDraft> {
   return checkForm(characterSchema, draft);
+}
+
+/** The stored friend with what `friend` changes of `base`. Null if they are gone, or it doesn't fit. */
+export function changeStoredFriend(
+  friend: FriendChanges,
+  base: CharacterDraft,
+  stored: Friend | null,
+): FriendChanges | null {
+  if (!stored) return null;
+  const checked = checkCharacter(applyEdit(CHARACTER_FIELDS, { form: friend, base }, stored));
+  return checked.ok ? { ...friend, ...checked.value } : null;
 }
 
 function leastUsed(choices: number, used: readonly number[]): number {

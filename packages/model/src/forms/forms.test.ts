@@ -6,7 +6,8 @@ import {
   checkPurpose,
   newCharacter,
   OTHER_PURPOSE_ID,
-  sameMeetupDraft,
+  isSameForm,
+  MEETUP_FIELDS,
 } from "../index.ts";
 
 const FAMILY = "👨‍👩‍👧‍👦";
@@ -95,8 +96,12 @@ describe("a meetup", () => {
 
   test("is unchanged when its friends are ticked in another order", () => {
     expect(
-      sameMeetupDraft({ ...blank, friendIds: ["a", "b"] }, { ...blank, friendIds: ["b", "a"] }),
+      isSameForm(
+        MEETUP_FIELDS,
+        { ...blank, friendIds: ["a", "b"] },
+        { ...blank, friendIds: ["b", "a"] },
+      ),
     ).toBe(true);
-    expect(sameMeetupDraft({ ...blank, friendIds: ["a"] }, blank)).toBe(false);
+    expect(isSameForm(MEETUP_FIELDS, { ...blank, friendIds: ["a"] }, blank)).toBe(false);
   });
 });

@@ -1,7 +1,7 @@
 import type { Habit } from "../suggestions.ts";
 import type { MeetupDetail } from "../views.ts";
 import { dateKeyOf, timeOfDayOf, type DateKey, type WallTime } from "../wall-time.ts";
-import type { MeetupDraft } from "./meetup-form.ts";
+import type { MeetupDraft, ValidMeetup } from "./meetup-form.ts";
 
 type FullPreset = Pick<MeetupDraft, "friendIds" | "purposeId" | "place">;
 
@@ -40,33 +40,11 @@ export function blankMeetupDraft(id: string, date: DateKey, now: WallTime): Meet
   return { id, friendIds: [], purposeId: "", date, time, place: "", photos: [], memo: "" };
 }
 
+export function draftOfValidMeetup({ startAt, ...fields }: ValidMeetup): MeetupDraft {
+  return { ...fields, date: dateKeyOf(startAt), time: timeOfDayOf(startAt) };
+}
+
 export function draftOfMeetup(meetup: MeetupDetail): MeetupDraft {
-  const { id, purposeId, dateKey, startAt, place, photos, memo } = meetup;
-  const friendIds = meetup.friends.map((friend) => friend.id);
-  return {
-    id,
-    friendIds,
-    purposeId,
-    date: dateKey,
-    time: timeOfDayOf(startAt),
-    place,
-    photos,
-    memo,
-  };
+  const { id, startAt, photos, memo } = meetup;
+  return draftOfValidMeetup({ id, startAt, photos, memo, ...presetOf(meetup) });
 }
-
-function fingerprint({
-  friendIds,
-  purposeId,
-  date,
-  time,
-  place,
-  photos,
-  memo,
-}: MeetupDraft): string {
-  const photoIds = photos.map((photo) => photo.id);
-  return JSON.stringify([[...friendIds].sort(), purposeId, date, time, place, photoIds, memo]);
-}
-
-export const sameMeetupDraft = (a: MeetupDraft, b: MeetupDraft): boolean =>
-  !a.awaitsPhotos === !b.awaitsPhotos && fingerprint(a) === fingerprint(b);

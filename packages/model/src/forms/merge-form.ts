@@ -2,6 +2,7 @@ import { z } from "zod/mini";
 import { noteField } from "../records/fields.ts";
 import { friendMergeSchema } from "../records/friend.ts";
 import { checkForm, type Checked } from "./check.ts";
+import { LINES, type FieldRules } from "./field-rules.ts";
 
 /** `friendId` becomes part of `intoId`, whose note is then `note`. */
 export const mergeSchema = z
@@ -9,6 +10,8 @@ export const mergeSchema = z
   .check(z.refine(({ friendId, intoId }) => friendId !== intoId));
 
 export type Merge = z.infer<typeof mergeSchema>;
+
+export const MERGE_FIELDS: FieldRules<Merge> = { note: LINES };
 
 export const checkMerge = (draft: Merge): Checked<Merge> => checkForm(mergeSchema, draft);
 

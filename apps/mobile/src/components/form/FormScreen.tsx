@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View, type ViewInstance } from "react-
 import type { ScrollHandle } from "../../device/keyboard";
 import { useText } from "../../text/catalogue";
 import { SPACE } from "../../theme/tokens";
+import { Banner } from "../Banner";
 import { RevealContext } from "../Field";
 import { Header, HeaderAction } from "../Header";
 import { Page } from "../Page";
@@ -14,6 +15,8 @@ interface Props {
   /** From `useForm`. Each new one scrolls to the first field that has an error. */
   refusals: number;
   onSave(): void;
+  /** From `useForm`. An offer to save it as new takes the place of Save. */
+  isGone: boolean;
   /** Fixed, under the header. */
   banner?: ReactNode;
   /** For when its last field is the one wanted. */
@@ -29,6 +32,7 @@ export function FormScreen({
   title,
   refusals,
   onSave,
+  isGone,
   banner,
   opensAtEnd,
   children,
@@ -60,11 +64,16 @@ export function FormScreen({
     <Header
       title={title}
       leading={<HeaderAction label={text.common.cancel} onPress={() => navigation.goBack()} />}
-      trailing={<HeaderAction label={text.common.save} onPress={onSave} isMain />}
+      trailing={!isGone && <HeaderAction label={text.common.save} onPress={onSave} isMain />}
     />
   );
   return (
     <Screen header={header}>
+      {isGone && (
+        <View style={styles.offer}>
+          <Banner message={text.editor.gone} action={text.editor.saveAsNew} onPress={onSave} />
+        </View>
+      )}
       {banner}
       <Page ref={page}>
         <View ref={fields} onLayout={opensAtEnd ? showEnd : undefined} style={styles.fields}>
@@ -75,4 +84,7 @@ export function FormScreen({
   );
 }
 
-const styles = StyleSheet.create({ fields: { flexGrow: 1, gap: SPACE.l } });
+const styles = StyleSheet.create({
+  fields: { flexGrow: 1, gap: SPACE.l },
+  offer: { paddingHorizontal: SPACE.l },
+});

@@ -1,7 +1,6 @@
-import type { Checked, Problems } from "@meetup/model";
+import type { Checked, Edit, Problems } from "@meetup/model";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { use, useEffect, useRef, useState } from "react";
-import { shallowEqual } from "react-redux";
 import { confirm } from "../../device/confirm";
 import { noting } from "../../device/failures/failure-log";
 import { onBackground } from "../../device/foreground";
@@ -9,30 +8,32 @@ import { useAppDispatch } from "../../state/hooks";
 import { showNotice } from "../../state/notice";
 import { ReaderContext } from "../../state/reader";
 import { useText } from "../../text/catalogue";
+import { useOnChange } from "../use-on-change";
 import { createDraftKeeper, type DraftPlace } from "./draft-keeper";
+import { useEdit, type EditSource } from "./use-edit";
 
 export type Change<Draft> = (edit: Partial<Draft> | ((draft: Draft) => Partial<Draft>)) => void;
 
 /** Resolves to whether the form is done with. */
 type Ending = () => Promise<boolean>;
 
-/** The first four are read once, when the form opens. */
-export interface FormRules<Draft, Value> {
-  start: Draft;
-  /** The form with nothing to lose, if that is not `start`. Null if there is no such form. */
-  untouched?: Draft | null;
-  isSame?(a: Draft, b: Draft): boolean;
-  place?: DraftPlace<Draft>;
+export interface FormRules<Draft, Value> extends EditSource<Draft> {
+  /** It is read once, when the form opens. */
+  place?: DraftPlace<Edit<Draft>>;
   check(draft: Draft): Checked<Draft, Value>;
-  /** It also deletes the stored draft, in the same transaction. */
-  save(value: Value): Promise<boolean>;
+  /** Writes what differs from `base`, and deletes the stored draft, in one transaction. */
+  save(value: Value, base: Draft | null): Promise<boolean>;
 }
 
 export interface Form<Draft> {
   draft: Draft;
+  /** The record as the form last saw it. Null for a new one. */
+  base: Draft | null;
   /** Empty until the first refusal; from then on it follows every change. */
   problems: Problems<Draft>;
   refusals: number;
+  /** Whether its record has left the diary. Saving then adds it as a new one. */
+  isGone: boolean;
   change: Change<Draft>;
   /** Starts again from this, with nothing to lose. */
   restart(draft: Draft): void;
@@ -46,40 +47,45 @@ export interface Form<Draft> {
   finish(ending: Ending): void;
 }
 
-/** A screen's form. It asks before changes are left, by Cancel, Back or the iOS swipe. */
+/** A screen's form, which follows the diary. It asks before changes are left, by Cancel, Back or the iOS swipe. */
 export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Value>): Form<Draft> {
   const text = useText();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const reader = use(ReaderContext);
-  const [draft, setDraft] = useState(rules.start);
+  const [{ form: draft, base, isChanged, isGone }, editor] = useEdit(rules);
   const [refusals, setRefusals] = useState(0);
-  // Work that outlasts a render, such as a save, reads the form from here.
-  const latest = useRef(draft);
   const phase = useRef<"editing" | "ending" | "left">("editing");
+  const hasDraft = useRef(rules.unfinished !== undefined);
 
-  const [{ isChanged, isStale, keeper, place, setUntouched }] = useState(() => {
-    const { start, isSame = shallowEqual, place } = rules;
-    let { untouched = start } = rules;
-    const setUntouched = (form: Draft): void => void (untouched = form);
-    const isChanged = (form: Draft): boolean => untouched === null || !isSame(form, untouched);
-    const keeper = createDraftKeeper<Draft>(
-      async (form) => (isChanged(form) ? place?.save(form) : place?.discard()),
+  const [place] = useState(rules.place);
+  const [keeper] = useState(() =>
+    createDraftKeeper<Edit<Draft> | null>(
+      async (edit) => (edit ? place?.save(edit) : place?.discard()),
       () => dispatch(showNotice("draftFailed")),
-    );
-    // A stored draft can equal the record, once something that it added has been deleted.
-    const isStale = start !== untouched && !isChanged(start);
-    return { isChanged, isStale, keeper, place, setUntouched };
+    ),
+  );
+
+  function keepDraft(): void {
+    const { form, base, isChanged } = editor.latest();
+    hasDraft.current = isChanged;
+    keeper.keep(isChanged ? { form, base } : null);
+  }
+
+  // The diary can take away the only change, as by deleting a ticked friend, and bring it back.
+  useEffect(() => {
+    if (hasDraft.current !== editor.latest().isChanged) keepDraft();
   });
+  // A record that is deleted takes its draft with it.
+  useOnChange(isGone, keepDraft);
 
   useEffect(() => {
-    if (isStale) keeper.keep(latest.current);
     const stopListening = onBackground(keeper.flush);
     return () => {
       stopListening();
       void keeper.flush();
     };
-  }, [keeper, isStale]);
+  }, [keeper]);
 
   /** A discarded form stays on screen if the same step would close another, which the user keeps. */
   function resumeIfStayed(): void {
@@ -91,10 +97,8 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
 
   const change: Change<Draft> = (edit) => {
     resumeIfStayed();
-    const before = latest.current;
-    latest.current = { ...before, ...(typeof edit === "function" ? edit(before) : edit) };
-    setDraft(latest.current);
-    keeper.keep(latest.current);
+    editor.change(typeof edit === "function" ? edit(editor.latest().form) : edit);
+    keepDraft();
   };
 
   async function end(ending: Ending, leave: () => void): Promise<void> {
@@ -114,7 +118,7 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
     return true;
   }
 
-  usePreventRemove(isChanged(draft), ({ data }) => {
+  usePreventRemove(isChanged, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     const ask: Ending = async () =>
       (await confirm(text.common.discardQuestion)) && keeper.endWith(discard);
@@ -129,7 +133,7 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
   }
 
   function checkOrRefuse(): Checked<Draft, Value> {
-    const checked = rules.check(latest.current);
+    const checked = rules.check(editor.latest().form);
     if (!checked.ok) setRefusals((count) => count + 1);
     return checked;
   }
@@ -137,11 +141,13 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
   const shown = refusals > 0 ? rules.check(draft) : null;
   return {
     draft,
+    base,
     problems: shown && !shown.ok ? shown.problems : {},
     refusals,
+    isGone,
     change,
     restart: (next) => {
-      setUntouched(next);
+      editor.restart(next);
       setRefusals(0);
       change(next);
     },
@@ -149,7 +155,8 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
     validate: () => checkOrRefuse().ok,
     submit: () => {
       const checked = checkOrRefuse();
-      if (checked.ok) finish(() => rules.save(checked.value));
+      // `isGone` is as the user saw it, so a save that had to wait brings no record back unasked.
+      if (checked.ok) finish(() => rules.save(checked.value, isGone ? null : editor.latest().base));
     },
     finish,
   };

@@ -27,7 +27,7 @@ interface Props {
 /** The editor for a friend, and for the diary's owner. */
 export function CharacterForm({
   title,
-  form: { draft, problems, refusals, change, submit },
+  form: { draft, problems, refusals, isGone, change, submit },
   takenNames = [],
   nameField,
   onSave = submit,
@@ -40,7 +40,7 @@ export function CharacterForm({
   const namesake = takenNames.find((taken) => compareNames(taken, cleanName) === 0);
 
   return (
-    <FormScreen title={title} refusals={refusals} onSave={onSave}>
+    <FormScreen title={title} refusals={refusals} isGone={isGone} onSave={onSave}>
       <View
         accessible
         role="img"

@@ -26,20 +26,23 @@ export function FriendActions({ story, form, canMerge }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const openFriend = useOpenFriend();
   const { friend, meetupCount } = story;
+  const { draft, base } = form;
 
   function toggleArchived(): void {
     if (!form.validate()) return;
-    const edited = { ...friend, ...form.draft };
+    const edited = { ...draft, id: friend.id };
     form.finish(() =>
       dispatch(
-        isArchived(friend) ? saveFriend({ ...edited, archivedAt: null }) : archiveFriend(edited),
+        isArchived(friend)
+          ? saveFriend({ ...edited, archivedAt: null }, base)
+          : archiveFriend(edited, base),
       ),
     );
   }
 
   function askToDelete(): void {
-    const edits = checkCharacter(form.draft).ok ? form.draft : undefined;
-    form.finish(() => dispatch(askToDeleteFriend(friend, text, edits)));
+    const edit = checkCharacter(draft).ok ? { form: draft, base } : undefined;
+    form.finish(() => dispatch(askToDeleteFriend(friend, text, edit)));
   }
 
   // In the editor's place, so that the form asks about its changes before the friend can be gone.

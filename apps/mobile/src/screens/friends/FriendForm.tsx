@@ -1,4 +1,5 @@
 import {
+  CHARACTER_FIELDS,
   checkCharacter,
   draftOfFriend,
   hasAnyDetail,
@@ -21,7 +22,6 @@ import { FriendActions } from "./FriendActions";
 import { JustAdded } from "./quick-add/JustAdded";
 import { NamesField } from "./quick-add/NamesField";
 import { useQuickAdd, withNamesBack } from "./quick-add/use-quick-add";
-import { useMergedNote } from "./use-merged-note";
 
 interface Props {
   params: StackRoutes["FriendEditor"];
@@ -40,18 +40,19 @@ export function FriendForm({ params, story, others }: Props): ReactNode {
     story?.friend ?? { ...newCharacter(others), ...NEW_FRIEND, name: params.name ?? "" },
   );
   const form = useForm({
-    start: params.draft ? { ...untouched, ...params.draft } : untouched,
-    untouched,
+    fields: CHARACTER_FIELDS,
+    start: untouched,
+    isStored: story !== null,
+    unfinished: params.draft,
     place: {
-      save: (draft) => drafts.saveFriend({ id, form: draft, meetup }),
+      save: (edit) => drafts.saveFriend({ id, ...edit, meetup }),
       discard: () => drafts.discard(id),
     },
     check: checkCharacter,
-    save: (character) => dispatch(saveFriend({ ...character, id })),
+    save: (character, base) => dispatch(saveFriend({ ...character, id }, base)),
   });
   const { draft, problems, change } = form;
   const { added, add } = useQuickAdd(others);
-  useMergedNote(untouched.note, change);
 
   async function addAndStay(typed: string): Promise<void> {
     const { names, rest } = readNames(typed);
@@ -66,7 +67,7 @@ export function FriendForm({ params, story, others }: Props): ReactNode {
   }
 
   // From a meetup's editor, Return saves the one friend and goes back to tick them.
-  const takesMany = !story && !meetup;
+  const takesMany = form.base === null && !meetup;
   const isAllSaved = added.length > 0 && draft.name.trim() === "" && !hasAnyDetail(draft);
   const namesField = takesMany && (
     <>

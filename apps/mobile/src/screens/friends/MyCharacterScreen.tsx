@@ -1,4 +1,9 @@
-import { checkCharacter, type CharacterDraft } from "@meetup/model";
+import {
+  changedFields,
+  CHARACTER_FIELDS,
+  checkCharacter,
+  type CharacterDraft,
+} from "@meetup/model";
 import type { ReactNode } from "react";
 import { useForm } from "../../components/form/use-form";
 import { NotReady } from "../../components/NotReady";
@@ -20,10 +25,15 @@ function MyCharacterForm({ start }: { start: CharacterDraft }): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
   const form = useForm({
+    fields: CHARACTER_FIELDS,
     start,
+    isStored: true,
     check: checkCharacter,
-    save: (character) =>
-      dispatch(savePreferences({ ...character, name: storedName(text, character.name) })),
+    save: (character) => {
+      const changes = changedFields(CHARACTER_FIELDS, start, character);
+      if (changes.name !== undefined) changes.name = storedName(text, changes.name);
+      return dispatch(savePreferences(changes));
+    },
   });
   return <CharacterForm title={text.friends.myCharacter} form={form} />;
 }

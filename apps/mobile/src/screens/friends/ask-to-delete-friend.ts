@@ -1,4 +1,10 @@
-import { isArchived, type Friend, type FriendChanges } from "@meetup/model";
+import {
+  isArchived,
+  type CharacterDraft,
+  type Edit,
+  type Friend,
+  type FriendChanges,
+} from "@meetup/model";
 import { ask } from "../../device/ask";
 import { noting } from "../../device/failures/failure-log";
 import { showNotice } from "../../state/notice";
@@ -6,11 +12,11 @@ import { archiveFriend, deleteFriend } from "../../state/queries/friends";
 import type { Write } from "../../state/write";
 import type { Catalogue } from "../../text/catalogue";
 
-/** It offers archiving instead, which also saves `edits`. */
+/** It offers archiving instead, which also saves `edit`. */
 export function askToDeleteFriend(
   friend: FriendChanges & Pick<Friend, "archivedAt">,
   text: Catalogue,
-  edits?: Partial<FriendChanges>,
+  edit?: Edit<CharacterDraft>,
 ): Write {
   return async (dispatch, _getState, diary) => {
     const links = await diary.friends.countLinks(friend.id).catch(noting("read"));
@@ -19,7 +25,8 @@ export function askToDeleteFriend(
       return false;
     }
     const answer = await ask(text.friends.deleteQuestion(friend.name, links, !isArchived(friend)));
-    if (answer === "gentler") return dispatch(archiveFriend({ ...friend, ...edits }));
+    if (answer === "gentler")
+      return dispatch(archiveFriend({ ...friend, ...edit?.form }, edit?.base));
     return answer === "confirm" && dispatch(deleteFriend(friend.id));
   };
 }

@@ -1,5 +1,5 @@
-import { checkPurpose, TEXT_LIMITS, type Purpose } from "@meetup/model";
-import { useState, type ReactNode } from "react";
+import { checkPurpose, PURPOSE_FIELDS, TEXT_LIMITS, type Purpose } from "@meetup/model";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { FormScreen } from "../../components/form/FormScreen";
@@ -21,9 +21,12 @@ export function PurposeEditorScreen({ route }: ScreenProps<"PurposeEditor">): Re
 function PurposeForm({ id, purposes }: { id: string; purposes: readonly Purpose[] }): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
-  const [storedLabel] = useState(purposes.find((purpose) => purpose.id === id)?.label);
-  const { draft, problems, refusals, change, submit, finish } = useForm({
+  const storedLabel = purposes.find((purpose) => purpose.id === id)?.label;
+  const isNew = storedLabel === undefined;
+  const { draft, problems, refusals, isGone, change, submit, finish } = useForm({
+    fields: PURPOSE_FIELDS,
     start: { id, label: storedLabel ?? "" },
+    isStored: !isNew,
     // A label from before a change of language may match a built-in name, and can stay.
     check: (purpose) =>
       checkPurpose(
@@ -32,11 +35,10 @@ function PurposeForm({ id, purposes }: { id: string; purposes: readonly Purpose[
       ),
     save: (purpose) => dispatch(savePurpose(purpose)),
   });
-  const isNew = storedLabel === undefined;
 
   const title = isNew ? text.purposes.newTitle : text.purposes.editTitle;
   return (
-    <FormScreen title={title} refusals={refusals} onSave={submit}>
+    <FormScreen title={title} refusals={refusals} isGone={isGone} onSave={submit}>
       <TextField
         label={text.purposes.label}
         value={draft.label}

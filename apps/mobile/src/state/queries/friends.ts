@@ -1,4 +1,11 @@
-import type { Friend, FriendChanges, FriendFace, FriendMerge, Merge } from "@meetup/model";
+import type {
+  CharacterDraft,
+  Friend,
+  FriendChanges,
+  FriendFace,
+  FriendMerge,
+  Merge,
+} from "@meetup/model";
 import { showNotice } from "../notice";
 import { defineRead } from "../read";
 import { writeWithUndo } from "../undoable";
@@ -44,8 +51,8 @@ export const useMergePreviewQuery = defineRead(
   (diary, { friendId, intoId }: FriendMerge) => diary.friends.previewMerge(friendId, intoId),
 ).use;
 
-export const saveFriend = (friend: FriendChanges): Write =>
-  write(["friends"], (diary) => diary.friends.save(friend));
+export const saveFriend = (friend: FriendChanges, base?: CharacterDraft | null): Write =>
+  write(["friends"], (diary) => diary.friends.save(friend, base));
 
 /** A list can be undone, since the wrong text is easily pasted. */
 export function addFriends(friends: readonly FriendChanges[]): Write {
@@ -54,9 +61,11 @@ export function addFriends(friends: readonly FriendChanges[]): Write {
   return writeWithUndo("friendsAdded", ["friends"], (diary) => diary.friends.addAll(friends));
 }
 
-export function archiveFriend(friend: FriendChanges): Write {
+export function archiveFriend(friend: FriendChanges, base?: CharacterDraft | null): Write {
   return async (dispatch) => {
-    const isStored = await dispatch(write(["friends"], (diary) => diary.friends.archive(friend)));
+    const isStored = await dispatch(
+      write(["friends"], (diary) => diary.friends.archive(friend, base)),
+    );
     if (isStored) dispatch(showNotice("archived"));
     return isStored;
   };

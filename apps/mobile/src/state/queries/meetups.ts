@@ -1,4 +1,4 @@
-import { isPlanned, type ValidMeetup } from "@meetup/model";
+import { isPlanned, type MeetupDraft, type ValidMeetup } from "@meetup/model";
 import { meetupSaved } from "../events";
 import { BRIEFLY, defineRead } from "../read";
 import { writeWithUndo } from "../undoable";
@@ -8,11 +8,16 @@ export const useMeetupQuery = defineRead(["meetups", "friends", "purposes"], (di
   diary.meetups.get(id),
 ).use;
 
+export const useEditedMeetupQuery = defineRead(
+  ["meetups", "friends", "purposes"],
+  (diary, id: string) => diary.meetups.forEditor(id),
+  BRIEFLY,
+).use;
+
 /** A draft changes with no table, so each opening of an editor reads under an id of its own. */
-export const useMeetupWithDraftQuery = defineRead(
+export const useMeetupDraftQuery = defineRead(
   ["meetups"],
-  (diary, { meetupId }: { meetupId: string; openingId: string }) =>
-    Promise.all([diary.meetups.get(meetupId), diary.drafts.get(meetupId)]),
+  (diary, { meetupId }: { meetupId: string; openingId: string }) => diary.drafts.get(meetupId),
   BRIEFLY,
 ).use;
 
@@ -20,9 +25,9 @@ export const usePlacesQuery = defineRead(["meetups"], (diary, typed: string) =>
   diary.meetups.places(typed),
 ).use;
 
-export function saveMeetup(meetup: ValidMeetup): Write {
+export function saveMeetup(meetup: ValidMeetup, base: MeetupDraft | null): Write {
   return async (dispatch, getState) => {
-    const isSaved = await dispatch(write(["meetups"], (diary) => diary.meetups.save(meetup)));
+    const isSaved = await dispatch(write(["meetups"], (diary) => diary.meetups.save(meetup, base)));
     const { id, startAt, friendIds } = meetup;
     const isPlan = isPlanned(startAt, getState().now);
     if (isSaved) dispatch(meetupSaved({ id, startAt, friendIds, isPlan }));

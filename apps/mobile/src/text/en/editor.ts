@@ -17,4 +17,6 @@ export const editor = {
   time: "Time",
   place: "Place",
   memo: "Memo",
+  gone: "This is no longer in your diary.",
+  saveAsNew: "Save as new",
 };

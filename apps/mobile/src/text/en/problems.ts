@@ -1,4 +1,4 @@
-import { FIRST_YEAR, LAST_YEAR, TEXT_LIMITS } from "@meetup/model";
+import { FIRST_YEAR, LAST_YEAR, PHOTO_LIMIT, TEXT_LIMITS } from "@meetup/model";
 
 /** Why each field can be refused. */
 export const problems = {
@@ -39,5 +39,6 @@ export const problems = {
     invalid: "Time is not valid",
   },
   friends: { required: "At least one friend is required" },
+  photos: { tooMany: `A meetup can have at most ${PHOTO_LIMIT} photos` },
   search: { tooLong: `Search can have at most ${TEXT_LIMITS.search} characters` },
 };

@@ -15,4 +15,6 @@ export const editor: Catalogue["editor"] = {
   time: "Hora",
   place: "Lugar",
   memo: "Nota",
+  gone: "Esto ya no está en tu diario.",
+  saveAsNew: "Guardar como nuevo",
 };

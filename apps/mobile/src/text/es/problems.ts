@@ -1,4 +1,4 @@
-import { FIRST_YEAR, LAST_YEAR, TEXT_LIMITS } from "@meetup/model";
+import { FIRST_YEAR, LAST_YEAR, PHOTO_LIMIT, TEXT_LIMITS } from "@meetup/model";
 import type { Catalogue } from "../en";
 
 const atMost = (limit: number): string => `hasta ${limit} caracteres`;
@@ -38,5 +38,6 @@ export const problems: Catalogue["problems"] = {
     invalid: "La hora no es válida",
   },
   friends: { required: "Elige al menos a un amigo" },
+  photos: { tooMany: `Un encuentro puede tener hasta ${PHOTO_LIMIT} fotos` },
   search: { tooLong: `La búsqueda puede tener ${atMost(TEXT_LIMITS.search)}` },
 };

@@ -16,4 +16,6 @@ export const editor: Catalogue["editor"] = {
   time: "시간",
   place: "장소",
   memo: "메모",
+  gone: "다이어리에서 삭제된 항목이에요.",
+  saveAsNew: "새로 저장",
 };

@@ -1,4 +1,4 @@
-import { FIRST_YEAR, LAST_YEAR, TEXT_LIMITS } from "@meetup/model";
+import { FIRST_YEAR, LAST_YEAR, PHOTO_LIMIT, TEXT_LIMITS } from "@meetup/model";
 import type { Catalogue } from "../en";
 
 const NAME = {
@@ -39,5 +39,6 @@ export const problems: Catalogue["problems"] = {
     invalid: "시간을 다시 확인해 주세요",
   },
   friends: { required: "친구를 한 명 이상 선택해 주세요" },
+  photos: { tooMany: `사진은 ${PHOTO_LIMIT}장까지 넣을 수 있어요` },
   search: { tooLong: `검색어는 ${TEXT_LIMITS.search}자까지 쓸 수 있어요` },
 };

@@ -1,4 +1,4 @@
-import { checkMerge, joinNotes, TEXT_LIMITS, type Friend } from "@meetup/model";
+import { checkMerge, joinNotes, MERGE_FIELDS, TEXT_LIMITS, type Friend } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Announcement } from "../../../components/Announcement";
@@ -57,7 +57,9 @@ function MergeForm({ friend, heir }: { friend: Friend; heir: Friend }): ReactNod
   const dispatch = useAppDispatch();
   const note = joinNotes(heir.note, friend.note);
   const { draft, change, submit } = useForm({
+    fields: MERGE_FIELDS,
     start: { friendId: friend.id, intoId: heir.id, note },
+    isStored: true,
     check: checkMerge,
     save: (merge) => dispatch(mergeFriend(merge)),
   });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { EmptyNote } from "../../../components/EmptyNote";
 import { NotReady } from "../../../components/NotReady";
+import { useEditedMeetupQuery } from "../../../state/queries/meetups";
 import { usePurposesQuery } from "../../../state/queries/purposes";
 import { useSuggestionsQuery } from "../../../state/queries/suggestions";
 import { useText } from "../../../text/catalogue";
@@ -13,16 +14,18 @@ export function MeetupEditorScreen({ route }: ScreenProps<"MeetupEditor">): Reac
   // Reads are answered in turn, so with the meetup last, its form is drawn once, and whole.
   const { data: suggested } = useSuggestionsQuery();
   const { data: purposes } = usePurposesQuery();
-  const start = useEditorStart(route.params);
+  const { data: edited } = useEditedMeetupQuery(route.params.meetupId);
+  const start = useEditorStart(route.params, edited);
   const { focus, preset } = route.params;
   if (typeof start === "object") {
     return (
       <MeetupForm
         start={start}
+        edited={edited}
         suggested={suggested}
         purposes={purposes}
         focus={focus}
-        offersHabits={start.isNew && !preset}
+        offersHabits={!start.opened?.stored && !preset}
       />
     );
   }

@@ -1,4 +1,4 @@
-import type { Purpose, Suggestions } from "@meetup/model";
+import type { EditedMeetup, Purpose, Suggestions } from "@meetup/model";
 import type { ReactNode } from "react";
 import { FormScreen } from "../../../components/form/FormScreen";
 import { useText } from "../../../text/catalogue";
@@ -12,23 +12,28 @@ import { useMeetupForm } from "./use-meetup-form";
 
 interface Props extends Pick<StackRoutes["MeetupEditor"], "focus"> {
   start: EditorStart;
+  edited: EditedMeetup | undefined;
   suggested: Suggestions | undefined;
   purposes: readonly Purpose[] | undefined;
   offersHabits: boolean;
 }
 
 /** The fields wait for their reads and arrive together, so none is pushed down by those above it. */
-export function MeetupForm({ start, suggested, purposes, focus, offersHabits }: Props): ReactNode {
+export function MeetupForm(props: Props): ReactNode {
+  const { start, edited, suggested, purposes, focus, offersHabits } = props;
   const text = useText();
-  const [{ draft, problems, refusals, change, validate, submit }, tray] = useMeetupForm(start);
-  const title = start.isNew ? text.editor.newTitle : text.editor.editTitle;
+  const [form, tray] = useMeetupForm(start, edited);
+  const { draft, problems, refusals, isGone, change, validate, submit } = form;
+  const isNew = !start.opened?.stored;
+  const title = isNew ? text.editor.newTitle : text.editor.editTitle;
   const { isWaiting, afterPhotos } = usePhotoWait(tray);
-  useRecoveredPick(tray, start.draft.awaitsPhotos === true);
+  useRecoveredPick(tray, start.unfinished?.form.awaitsPhotos === true);
 
   return (
     <FormScreen
       title={title}
       refusals={refusals}
+      isGone={isGone}
       onSave={() => validate() && afterPhotos(submit)}
       banner={<PhotoBar tray={tray} isSaveWaiting={isWaiting} />}
       opensAtEnd={focus === "photos"}
@@ -42,7 +47,7 @@ export function MeetupForm({ start, suggested, purposes, focus, offersHabits }: 
           purposes={purposes}
           offersHabits={offersHabits}
           tray={tray}
-          isNew={start.isNew}
+          isNew={isNew}
           focus={focus}
         />
       )}

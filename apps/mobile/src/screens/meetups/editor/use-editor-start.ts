@@ -1,35 +1,45 @@
-import { blankMeetupDraft, draftOfMeetup, type MeetupDraft } from "@meetup/model";
+import {
+  blankMeetupDraft,
+  dateKeyOf,
+  type EditedMeetup,
+  type MeetupDraft,
+  type StoredEdit,
+} from "@meetup/model";
 import { useId, useState } from "react";
 import { useStore } from "react-redux";
-import { useMeetupWithDraftQuery } from "../../../state/queries/meetups";
+import { useMeetupDraftQuery } from "../../../state/queries/meetups";
 import type { AppState } from "../../../state/store";
 import type { StackRoutes } from "../../routes";
 
 export interface EditorStart {
-  draft: MeetupDraft;
-  /** The form with nothing to lose. Null for a new meetup that came back from a draft. */
-  untouched: MeetupDraft | null;
-  isNew: boolean;
+  /** The form of a meetup that the diary doesn't have. */
+  blank: MeetupDraft;
+  unfinished?: StoredEdit<MeetupDraft>;
+  /** The diary when the editor opened. A new meetup's editor doesn't wait for it. */
+  opened?: EditedMeetup;
 }
 
 type Outcome = EditorStart | "gone" | undefined;
 
-/** What the editor opens with, once it has been read. Later changes to the diary don't move it. */
-export function useEditorStart({ meetupId, newOn, preset }: StackRoutes["MeetupEditor"]): Outcome {
+/** What the editor opens with, once it has been read. */
+export function useEditorStart(
+  { meetupId, newOn, preset }: StackRoutes["MeetupEditor"],
+  edited: EditedMeetup | undefined,
+): Outcome {
   const store = useStore<AppState>();
-  const [outcome, setOutcome] = useState<Outcome>(() => {
-    if (newOn === undefined) return undefined;
-    const draft = { ...blankMeetupDraft(meetupId, newOn, store.getState().now), ...preset };
-    return { draft, untouched: draft, isNew: true };
+  const [blank] = useState(() => {
+    const { now } = store.getState();
+    return { ...blankMeetupDraft(meetupId, newOn ?? dateKeyOf(now), now), ...preset };
   });
+  const [outcome, setOutcome] = useState<Outcome>(newOn === undefined ? undefined : { blank });
 
   const skip = outcome !== undefined;
-  const { data } = useMeetupWithDraftQuery({ meetupId, openingId: useId() }, { skip });
-  if (data && !skip) {
-    const [meetup, kept] = data;
-    const untouched = meetup && draftOfMeetup(meetup);
-    const draft = kept ?? untouched;
-    setOutcome(draft ? { draft, untouched, isNew: meetup === null } : "gone");
+  const { data: draft } = useMeetupDraftQuery({ meetupId, openingId: useId() }, { skip });
+  if (!skip && edited && draft !== undefined) {
+    if (draft) {
+      const { base, ...form } = draft;
+      setOutcome({ blank, opened: edited, unfinished: { base, form } });
+    } else setOutcome(edited.stored ? { blank, opened: edited } : "gone");
   }
   return outcome;
 }

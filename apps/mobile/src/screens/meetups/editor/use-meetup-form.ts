@@ -1,7 +1,15 @@
 import type { PhotoTray } from "@meetup/diary";
-import { checkMeetup, sameMeetupDraft, type MeetupDraft, type PhotoFile } from "@meetup/model";
+import {
+  applyMeetupEdit,
+  checkMeetup,
+  MEETUP_FIELDS,
+  type EditedMeetup,
+  type MeetupDraft,
+  type PhotoFile,
+} from "@meetup/model";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, type Form } from "../../../components/form/use-form";
+import { useOnChange } from "../../../components/use-on-change";
 import { useDiary } from "../../../state/hooks";
 import type { EditorStart } from "./use-editor-start";
 import { useSaveMeetup } from "./use-save-meetup";
@@ -9,26 +17,31 @@ import { useSaveMeetup } from "./use-save-meetup";
 export type Change = Form<MeetupDraft>["change"];
 
 /** The form, and the tray that changes its photos. */
-export function useMeetupForm({
-  draft: start,
-  untouched,
-  isNew,
-}: EditorStart): [Form<MeetupDraft>, PhotoTray] {
+export function useMeetupForm(
+  { blank, unfinished, opened }: EditorStart,
+  edited: EditedMeetup | undefined,
+): [Form<MeetupDraft>, PhotoTray] {
   const diary = useDiary();
-  const save = useSaveMeetup(isNew);
-  const [tray] = useState(() => diary.photoTray(start.photos));
+  const stored = edited?.stored ?? null;
+  const save = useSaveMeetup(stored === null);
+  const needsFriend = stored === null || opened?.stored?.friendIds.length !== 0;
   const form = useForm({
-    start,
-    untouched,
-    isSame: sameMeetupDraft,
+    fields: MEETUP_FIELDS,
+    start: stored ?? blank,
+    isStored: stored !== null,
+    unfinished,
+    apply:
+      edited &&
+      ((edit, record) => applyMeetupEdit(edit, record, edited.choices, opened?.choices.merges)),
     place: {
-      save: diary.drafts.save,
-      discard: () => diary.drafts.discard(start.id),
+      save: (edit) => diary.drafts.save({ ...edit.form, base: edit.base }),
+      discard: () => diary.drafts.discard(blank.id),
     },
-    // Naming it here would build its schema, and all of zod, before anything is to be checked.
-    check: (draft) => checkMeetup(draft),
+    check: (draft) => checkMeetup(draft, { needsFriend }),
     save,
   });
+  const [tray] = useState(() => diary.photoTray(form.draft.photos));
+  useOnChange(stored?.photos, () => tray.follow(form.draft.photos));
 
   // At once, so that each new file has an owner, and each removed one goes.
   const keepPhotos = useEffectEvent((photos: PhotoFile[]) => {

@@ -1,4 +1,4 @@
-import { monthKeyOf, type ValidMeetup } from "@meetup/model";
+import { monthKeyOf, type MeetupDraft, type ValidMeetup } from "@meetup/model";
 import { useNavigation, type NavigationState } from "@react-navigation/native";
 import { showMonth } from "../../../state/calendar";
 import { useAppDispatch } from "../../../state/hooks";
@@ -11,11 +11,13 @@ const isOverCalendar = (stack?: NavigationState): boolean => !stack?.routes[0]?.
 const isOverMeetup = (stack?: NavigationState): boolean => stack?.routes.at(-2)?.name === "Meetup";
 
 /** Saves, and lets whatever the user returns to show it. */
-export function useSaveMeetup(isNew: boolean): (meetup: ValidMeetup) => Promise<boolean> {
+export function useSaveMeetup(
+  isNew: boolean,
+): (meetup: ValidMeetup, base: MeetupDraft | null) => Promise<boolean> {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  return async (meetup) => {
-    if (!(await dispatch(saveMeetup(meetup)))) return false;
+  return async (meetup, base) => {
+    if (!(await dispatch(saveMeetup(meetup, base)))) return false;
     const stack = navigation.getState();
     if (isOverCalendar(stack)) dispatch(showMonth(monthKeyOf(meetup.startAt)));
     // "Again" returns to the earlier meetup, where nothing has changed.
