@@ -1,5 +1,5 @@
 // On iOS and Android.
-import { cpSync, existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { cpSync, existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { screen } from "@testing-library/react-native";
 import {
@@ -175,6 +175,56 @@ test("Delete all data works on a diary that won't open", async () => {
   await launchDamaged();
   await deleteAllData();
   expectFirstLaunch();
+});
+
+test.each(["purposes", "milestones"])("Settings backs up a diary whose %s can't be read", async (table) => {
+  await launchWithout(table);
+  await press("Settings");
+  expect(screen.getByText("Delete all data")).toBeVisible();
+  await backUp();
+  expect(screen.getByText(/It holds 2 meetups, 2 friends and 3 photos/)).toBeVisible();
+});
+
+test("an emptied database beside its photos is named as damaged", async () => {
+  installDiary();
+  writeFileSync(database.path(), "");
+  await launchApp();
+  expect(screen.getByText("Your diary is damaged")).toBeVisible();
+  await press(REPAIR);
+  expect(screen.getByText("Your new diary is ready")).toBeVisible();
+});
+
+test("a repair with room for half a copy leaves the database as it was", async () => {
+  await launchDamaged();
+  const damaged = readFileSync(database.path());
+  disk.leaveRoom(damaged.length / 2);
+  await press(REPAIR);
+  expect(screen.getByText("This device is out of space")).toBeVisible();
+  expect(readFileSync(database.path()).equals(damaged)).toBe(true);
+  expect(disk.list(inDocuments("set-aside"))).toEqual([]);
+});
+
+describe("a repair that has failed twice", () => {
+  beforeEach(async () => {
+    installDiary();
+    mkdirSync(inDocuments("set-aside", "1"), { recursive: true });
+    renameSync(database.path(), inDocuments("set-aside", "1", "diary.db"));
+    writeFileSync(inDocuments("set-aside", "unfinished"), Uint8Array.of(1, 2));
+    await launchApp();
+    expect(screen.getByText("The repair didn't finish")).toBeVisible();
+  });
+
+  test("can be tried again", async () => {
+    await press("Try again");
+    expect(screen.getByText("It holds 2 meetups, 2 friends and 3 photos.")).toBeVisible();
+  });
+
+  test("can be skipped", async () => {
+    await press("Skip the repair");
+    await alerts.press("Skip");
+    await press("Settings");
+    expect(screen.getByText("Export the diary set aside")).toBeVisible();
+  });
 });
 
 test("a full disk is named, and the causes of failures can be read after a restart", async () => {

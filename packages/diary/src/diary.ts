@@ -6,7 +6,7 @@ import {
   type Preferences,
   type Profile,
 } from "@meetup/model";
-import { asOpenError, openRepository, type Repository } from "@meetup/storage";
+import { asOpenError, OpenError, openRepository, type Repository } from "@meetup/storage";
 import { createBackups, type Backups } from "./backup/backups.ts";
 import type { Task } from "./backup/task.ts";
 import type { Context } from "./context.ts";
@@ -22,7 +22,8 @@ import { createPhotoRemover } from "./photo-remover.ts";
 import { createPhotoTray, type PhotoTray } from "./photo-tray.ts";
 import type { BackupSource, Device } from "./ports.ts";
 import { createPurposes, type Purposes } from "./purposes.ts";
-import { finishRepair, UNFINISHED_REPAIR, type RepairReport } from "./recovery/repair.ts";
+import { isDatabaseEmptied } from "./recovery/emptied-database.ts";
+import { finishRepair, UNFINISHED_REPAIR, type RepairChoice, type RepairReport } from "./recovery/repair.ts";
 import { createSetAside, type SetAside } from "./recovery/set-aside.ts";
 import { createReminderKeeper, type ReminderKeeper } from "./reminder-keeper.ts";
 import { createUndo } from "./undo.ts";
@@ -61,7 +62,7 @@ export interface Diary {
 }
 
 /** Throws an `OpenError` if the database can't be used. */
-export async function openDiary(device: Device): Promise<Diary> {
+export async function openDiary(device: Device, repairChoice?: RepairChoice): Promise<Diary> {
   const launchedAt = device.clock();
   const timestamp = (): string => new Date(device.clock()).toISOString();
   const [connection, unfinished] = await Promise.all([
@@ -71,13 +72,17 @@ export async function openDiary(device: Device): Promise<Diary> {
     device.setAsideFiles.read(UNFINISHED_REPAIR).catch(device.noting("launch")),
   ]);
   if (!connection) return openDiary(device);
+  if (!unfinished && (await isDatabaseEmptied(device).catch(device.noting("launch")))) {
+    await connection.close();
+    throw new OpenError("damaged", new Error("Its file has been emptied"));
+  }
   const repository = await openRepository(connection, timestamp(), undefined, device.builtInNames);
   const photoRemover = createPhotoRemover(repository, device);
   const jobs = createJobs();
   const context: Context = { ...device, repository, jobs, photoRemover, timestamp };
   const repair =
     unfinished &&
-    (await finishRepair(context, unfinished).catch(async (error: unknown) => {
+    (await finishRepair(context, unfinished, repairChoice).catch(async (error: unknown) => {
       await repository.close();
       throw asOpenError(error);
     }));

@@ -23,7 +23,8 @@ export interface PhotoFiles {
 
 /** The database's own files, for when SQLite can't read them. */
 export interface DatabaseFiles {
-  read(): Promise<DatabaseImage>;
+  /** Null for a missing file. */
+  open(file: keyof DatabaseImage): Promise<BackupSource | null>;
   /** Only while the database is closed. */
   remove(): Promise<void>;
   /** An empty file beside the database, which says that deleting all data has begun. */

@@ -15,7 +15,7 @@ export function databaseFilesAt(path: string): DatabaseFiles {
   const read = (file: string): Uint8Array<ArrayBuffer> | null =>
     existsSync(file) ? new Uint8Array(readFileSync(file)) : null;
   return {
-    read: async () => ({ main: read(path) ?? new Uint8Array(), log: read(`${path}-wal`) }),
+    open: async (file) => sourceOf(read(file === "log" ? `${path}-wal` : path)),
     eraseMark: {
       isSet: async () => isMarked,
       set: async () => void (isMarked = true),

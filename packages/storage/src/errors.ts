@@ -21,9 +21,9 @@ export type Fault = "damaged" | "full";
 
 /**
  * `newer`: a later app wrote it. `busy`: another browser tab holds it. `download`: a browser lacks
- * part of the app. `unreadable`: any other cause.
+ * part of the app. `unrepaired`: its repair keeps stopping. `unreadable`: any other cause.
  */
-export type OpenFailure = Fault | "newer" | "busy" | "download" | "unreadable";
+export type OpenFailure = Fault | "newer" | "busy" | "download" | "unrepaired" | "unreadable";
 
 /** The database could not be opened, and was left as it was. */
 export class OpenError extends Error {

@@ -12,6 +12,7 @@ export { PAGE_SIZE } from "./meetup-pages.ts";
 export type { MeetupReads } from "./meetup-reads.ts";
 export { openRepository, type Repository } from "./repository.ts";
 export type { Reversible } from "./reversible.ts";
+export { PAGE_BYTES, type ByteSource } from "./salvage/bytes.ts";
 export type { DatabaseImage } from "./salvage/pages.ts";
-export { salvage, type Losses, type Salvage } from "./salvage/salvage.ts";
+export { salvage, type Losses, type MeetupBatch, type Salvage } from "./salvage/salvage.ts";
 export type { SqlConnection, SqlValue } from "./sql.ts";

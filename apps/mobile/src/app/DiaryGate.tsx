@@ -26,8 +26,8 @@ export function DiaryGate(): ReactNode {
 
   switch (state.phase) {
     case "opening": {
-      if (state.intent === "open") return null;
-      const { working } = text[state.intent];
+      if (state.intent === "open" || state.intent === "skipRepair") return null;
+      const { working } = state.intent === "erase" ? text.erase : text.repair;
       return (
         <FailureScreen situation={working}>
           <ActivityIndicator aria-label={working.title} color={accent} />

@@ -31,8 +31,10 @@ export interface Launch {
   close(): Promise<void>;
 }
 
-/** The last two replace the database first, which they can only while it is closed. */
-export type Intent = "open" | "repair" | "erase";
+/** What to do before the diary opens, as its database can be replaced only while it is closed. */
+export type Intent = "open" | "repair" | "retryRepair" | "skipRepair" | "erase";
+
+const REPAIR_CHOICES: { [Key in Intent]?: "retry" | "skip" } = { retryRepair: "retry", skipRepair: "skip" };
 
 // By then the calendar is on screen.
 const HOUSEKEEPING_DELAY_MS = 1000;
@@ -50,7 +52,7 @@ export async function launch(firstText: Catalogue, intent: Intent): Promise<Laun
   markPhotoCacheStale();
   if (intent === "repair") await setDiaryAside(device);
   if (intent === "erase") await eraseClosedDiary(device).then(forgetFailures);
-  const [opened] = await Promise.all([openDiary(device), loadFonts()]);
+  const [opened] = await Promise.all([openDiary(device, REPAIR_CHOICES[intent]), loadFonts()]);
   const diary = intent === "erase" ? opened : await edition.prepare(opened, device);
 
   const store = createStore(diary);

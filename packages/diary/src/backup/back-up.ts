@@ -1,6 +1,6 @@
 import type { Context } from "../context.ts";
 import type { BackupSink } from "../ports.ts";
-import { readOrSalvage } from "../recovery/repair.ts";
+import { readOrSalvage } from "../recovery/salvage.ts";
 import { writeArchive, type BackupReport } from "./archive.ts";
 import { runFileJob } from "./sink.ts";
 import type { Task } from "./task.ts";

@@ -4,11 +4,16 @@ import { join } from "node:path";
 import { DatabaseSync } from "node:sqlite";
 import type { DiaryContents } from "@meetup/model";
 import { openRepository } from "@meetup/storage";
+import { MIGRATIONS } from "@meetup/storage/testing";
 import { onTestFinished } from "vitest";
-import { openDiary, setDiaryAside, type Device, type Diary } from "../../src/index.ts";
+import { openDiary, setDiaryAside, type Device, type Diary, type RepairReport } from "../../src/index.ts";
 import { databaseIn, diskDevice } from "../disk-diary.ts";
 
 export const PAGE = 4096;
+
+export const fixture = (format: number): string =>
+  join(import.meta.dirname, "../upgrades/fixtures", `format-${format}`);
+export const LATEST = fixture(MIGRATIONS.length);
 
 export interface Phone {
   device: Device;
@@ -52,4 +57,12 @@ export function phoneWith(source: string): Phone {
       return repository.contents.read().finally(repository.close);
     },
   };
+}
+
+export async function repairAndRead(
+  phone: Phone,
+): Promise<DiaryContents & Partial<Pick<RepairReport, "losses" | "flaws">>> {
+  const { repair, close } = await phone.repair();
+  await close();
+  return { ...(await phone.contents()), losses: repair?.losses, flaws: repair?.flaws };
 }

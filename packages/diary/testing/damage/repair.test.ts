@@ -9,10 +9,8 @@ import { eraseClosedDiary, faultOf, openDiary, setDiaryAside } from "../../src/i
 import { createMemorySink } from "../memory-backups.ts";
 import { LUNCH, MINA } from "../small-diary.ts";
 import { purposeId } from "../test-diary.ts";
-import { PAGE, phoneWith } from "./damaged-phone.ts";
+import { fixture, LATEST, PAGE, phoneWith, repairAndRead } from "./damaged-phone.ts";
 
-const fixture = (format) => join(import.meta.dirname, "../upgrades/fixtures", `format-${format}`);
-const LATEST = fixture(MIGRATIONS.length);
 const NO_LOSSES = {
   meetups: 0,
   memos: 0,
@@ -20,6 +18,7 @@ const NO_LOSSES = {
   purposeLabels: 0,
   photos: 0,
   profile: false,
+  unusedNames: false,
   isCutShort: false,
 };
 
@@ -32,12 +31,6 @@ const meetupWith = (memo) => ({
   memo,
   photos: [],
 });
-
-async function repairAndRead(phone) {
-  const diary = await phone.repair();
-  await diary.close();
-  return { ...(await phone.contents()), losses: diary.repair.losses };
-}
 
 describe.each(MIGRATIONS.map((_, index) => index + 1))("format %i", (format) => {
   test("with its header and schema gone, it is repaired whole, draft included", async () => {
@@ -84,7 +77,7 @@ test("friends, purposes and a profile that are lost get stand-ins, and are count
   expect(friends.map(({ name }) => name).sort()).toEqual(["? 1", "? 2"]);
   expect(purposes.filter(({ builtIn }) => !builtIn)).toMatchObject([{ label: "? 1" }]);
   expect(profile.name).toBe("Me");
-  expect(losses).toEqual({ ...NO_LOSSES, friendNames: 2, purposeLabels: 1, profile: true });
+  expect(losses).toEqual({ ...NO_LOSSES, friendNames: 2, purposeLabels: 1, profile: true, unusedNames: true });
 });
 
 test("saves that are only in the log are repaired, and deleted meetups stay deleted", async () => {
@@ -100,7 +93,7 @@ test("saves that are only in the log are repaired, and deleted meetups stay dele
   await diary.close();
 
   expect(statSync(`${killed.path}-wal`).size).toBeGreaterThan(0);
-  expect(await repairAndRead(killed)).toEqual({ ...(await running.contents()), losses: NO_LOSSES });
+  expect(await repairAndRead(killed)).toEqual({ ...(await running.contents()), flaws: [], losses: NO_LOSSES });
 });
 
 test("a long memo keeps the part before its lost page", async () => {
@@ -134,7 +127,7 @@ test("a header that forbids writing is damage, and is repaired", async () => {
   phone.spoil((bytes) => bytes.fill(3, 18, 19));
   const diary = await openDiary(phone.device);
   expect(await diary.friends.save(MINA).catch(faultOf).finally(diary.close)).toBe("damaged");
-  expect(await repairAndRead(phone)).toEqual({ ...sound, losses: NO_LOSSES });
+  expect(await repairAndRead(phone)).toEqual({ ...sound, flaws: [], losses: NO_LOSSES });
 });
 
 test("photos whose records are lost get their size back from their files", async () => {
@@ -199,7 +192,8 @@ test("meetups that are lost with their indexes are counted from their links", as
 });
 
 test.each([
-  ["copying it", "setAsideFiles", "write"],
+  ["copying it", "setAsideFiles", "create"],
+["marking it unfinished", "setAsideFiles", "write"],
   ["removing it", "databaseFiles", "remove"],
   ["reading the copy", "photoFiles", "list"],
   ["marking the repair done", "setAsideFiles", "remove"],

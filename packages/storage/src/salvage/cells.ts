@@ -1,5 +1,6 @@
 import type { SqlValue } from "../sql.ts";
-import { PAGE_BYTES, viewOf, type Pages } from "./pages.ts";
+import { PAGE_BYTES, viewOf } from "./bytes.ts";
+import type { Pages } from "./pages.ts";
 
 /** One row of a table, or one entry of an index. */
 export interface Cell {
@@ -10,9 +11,20 @@ export interface Cell {
   isWhole: boolean;
 }
 
+/** What can be read of one page of a table or an index. */
+export interface CellPage {
+  number: number;
+  cells: Cell[];
+  /** The numbers of the pages below it. */
+  children: number[];
+  /** Its cells account for every byte in use, so none was missed. */
+  isComplete: boolean;
+}
+
 const INDEX_BRANCH = 2;
 const INDEX_LEAF = 10;
 const TABLE_LEAF = 13;
+const PAGE_KINDS = { rows: [TABLE_LEAF], keys: [INDEX_LEAF, INDEX_BRANCH] };
 /** A cell and the pointer to it take six bytes at least. */
 const MOST_CELLS = PAGE_BYTES / 6;
 
@@ -60,54 +72,89 @@ function readValues(payload: Uint8Array, decoder: InstanceType<typeof TextDecode
   return values;
 }
 
-/** As much of the payload as leads on from `at`, which is less than `size` if its chain breaks. */
-function readPayload(pages: Pages, page: Uint8Array, at: number, size: number): Uint8Array {
+function bytesOnPage(page: Uint8Array, size: number): number {
   const most = page[0] === TABLE_LEAF ? MOST_IN_TABLE : MOST_IN_INDEX;
-  if (size <= most) return page.subarray(at, at + size);
-  if (size > pages.size * PAGE_BYTES) throw new RangeError("The cell is larger than its file");
-
+  if (size <= most) return size;
   const remainder = LEAST + ((size - LEAST) % PER_OVERFLOW_PAGE);
-  let filled = remainder <= most ? remainder : LEAST;
+  return remainder <= most ? remainder : LEAST;
+}
+
+/** A payload that goes on from `start` on other pages. It is less than `size` if their chain breaks. */
+async function withOverflow(
+  pages: Pages,
+  start: Uint8Array,
+  firstPage: number,
+  size: number,
+): Promise<Uint8Array> {
+  if (size > pages.count * PAGE_BYTES) throw new RangeError("The cell is larger than its file");
   const payload = new Uint8Array(size);
-  payload.set(page.subarray(at, at + filled));
-  let next = pages.get(viewOf(page).getUint32(at + filled));
+  payload.set(start);
+  let filled = start.length;
+  let next = await pages.get(firstPage);
   while (next?.some((byte) => byte !== 0) && filled < size) {
     const part = next.subarray(4, 4 + size - filled);
     payload.set(part, filled);
     filled += part.length;
-    next = pages.get(viewOf(next).getUint32(0));
+    next = await pages.get(viewOf(next).getUint32(0));
   }
   return payload.subarray(0, filled);
 }
 
-/**
- * Every cell that can be read, found without the header, the schema or any tree's upper pages.
- * Nothing that was deleted comes back, as `secure_delete` zeroes the pages that it frees.
- */
-export function readCells(pages: Pages): Cell[] {
+/** All from the first cell to the end of the page, less the gaps that its header lists. */
+function bytesInUse(view: DataView): number {
+  let used = PAGE_BYTES - view.getUint16(5) - view.getUint8(7);
+  for (let last = 0, gap = view.getUint16(1); gap > last && gap <= PAGE_BYTES - 4; ) {
+    used -= view.getUint16(gap + 2);
+    [last, gap] = [gap, view.getUint16(gap)];
+  }
+  return used;
+}
+
+async function readPage(pages: Pages, page: Uint8Array, number: number): Promise<CellPage> {
   const decoder = new TextDecoder();
+  const view = viewOf(page);
+  const isBranch = page[0] === INDEX_BRANCH;
+  // A branch has a child's page number in its header, and another before each cell.
+  const children = isBranch ? [view.getUint32(8)] : [];
+  const childBytes = isBranch ? 4 : 0;
   const cells: Cell[] = [];
-  for (const page of pages.values()) {
-    const [kind] = page;
-    if (kind !== TABLE_LEAF && kind !== INDEX_LEAF && kind !== INDEX_BRANCH) continue;
-    const view = viewOf(page);
-    const count = view.getUint16(3);
-    if (count > MOST_CELLS) continue;
-    // A branch has a child's page number in its header, and another before each cell.
-    const child = kind === INDEX_BRANCH ? 4 : 0;
-    for (let index = 0; index < count; index += 1) {
-      try {
-        const cursor: Cursor = { view, at: view.getUint16(8 + child + index * 2) + child };
-        const size = readVarint(cursor);
-        const rowid = kind === TABLE_LEAF ? readVarint(cursor) : null;
-        const payload = readPayload(pages, page, cursor.at, size);
-        const values = readValues(payload, decoder);
-        cells.push({ rowid, values, isWhole: payload.length === size });
-      } catch (error) {
-        // A damaged cell points outside its page. The others on that page may be sound.
-        if (!(error instanceof RangeError)) throw error;
-      }
+  let unread = bytesInUse(view);
+  // Once every byte is read, any further pointer is a stale one.
+  for (let index = 0; index < view.getUint16(3) && unread !== 0; index += 1) {
+    try {
+      const start = view.getUint16(8 + childBytes + index * 2);
+      if (isBranch) children.push(view.getUint32(start));
+      const cursor: Cursor = { view, at: start + childBytes };
+      const size = readVarint(cursor);
+      const rowid = page[0] === TABLE_LEAF ? readVarint(cursor) : null;
+      const end = cursor.at + bytesOnPage(page, size);
+      const overflows = end < cursor.at + size;
+      const onPage = page.subarray(cursor.at, end);
+      const payload = overflows
+        ? await withOverflow(pages, onPage, view.getUint32(end), size)
+        : onPage;
+      cells.push({ rowid, values: readValues(payload, decoder), isWhole: payload.length === size });
+      unread -= end - start + (overflows ? 4 : 0);
+    } catch (error) {
+      // A damaged cell points outside its page. The others on that page may be sound.
+      if (!(error instanceof RangeError)) throw error;
     }
   }
-  return cells;
+  return { number, cells, children, isComplete: unread === 0 };
+}
+
+/**
+ * Visits each page of rows, or of keys, without the header, the schema or any tree's upper pages.
+ * Nothing that was deleted comes back, as `secure_delete` zeroes the pages that it frees.
+ */
+export async function forEachPage(
+  pages: Pages,
+  kind: keyof typeof PAGE_KINDS,
+  visit: (page: CellPage) => void | Promise<void>,
+): Promise<void> {
+  for (let number = 1; number <= pages.count; number += 1) {
+    const page = await pages.get(number);
+    if (!page || !PAGE_KINDS[kind].includes(page[0] ?? 0)) continue;
+    if (viewOf(page).getUint16(3) <= MOST_CELLS) await visit(await readPage(pages, page, number));
+  }
 }

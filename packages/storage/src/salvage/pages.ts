@@ -1,53 +1,50 @@
-// The layouts are those of https://sqlite.org/fileformat2.html
+import { PAGE_BYTES, viewOf, type ByteSource } from "./bytes.ts";
+import { readLog } from "./write-ahead-log.ts";
 
 /** A database as it lies on the device. */
 export interface DatabaseImage {
-  main: Uint8Array<ArrayBuffer>;
+  main: ByteSource | null;
   /** The write-ahead log, which may hold the latest saves. */
-  log: Uint8Array<ArrayBuffer> | null;
+  log: ByteSource | null;
 }
 
-/** By their numbers, from 1. */
-export type Pages = ReadonlyMap<number, Uint8Array>;
+/** As of the last sound save. */
+export interface Pages {
+  count: number;
+  /** Pages are numbered from 1. Null for one that is in neither file. */
+  get(number: number): Promise<Uint8Array | null>;
+  /** The end of the database, or of its log, is lost. */
+  isCutShort: boolean;
+}
 
-/** SQLite's default on every platform. The header that says so may be the part that is lost. */
-export const PAGE_BYTES = 4096;
+/** Each read is a trip to the device, so a page's neighbours come with it. */
+const BLOCK_BYTES = 64 * PAGE_BYTES;
 
-const LOG_HEADER = 32;
-const FRAME_HEADER = 24;
+function countInHeader(first: Uint8Array | null): number {
+  const isHeader = first && String.fromCharCode(...first.subarray(0, 6)) === "SQLite";
+  return isHeader ? viewOf(first).getUint32(28) : 0;
+}
 
-export const viewOf = ({ buffer, byteOffset, length }: Uint8Array): DataView =>
-  new DataView(buffer, byteOffset, length);
+export async function openPages({ main, log }: DatabaseImage): Promise<Pages> {
+  const { offsets, pageCount, hasLostSaves } = await readLog(log);
+  const inMain = Math.floor((main?.size ?? 0) / PAGE_BYTES);
+  const count = pageCount ?? inMain;
+  let block: { start: number; bytes: Uint8Array } | undefined;
 
-function applyLog(pages: Map<number, Uint8Array>, log: Uint8Array): void {
-  const view = viewOf(log);
-  const frameBytes = FRAME_HEADER + PAGE_BYTES;
-  const uncommitted = new Map<number, Uint8Array>();
-  for (let at = LOG_HEADER; at + frameBytes <= log.length; at += frameBytes) {
-    // A frame with another salt is left over from before the last checkpoint.
-    if (view.getUint32(at + 8) !== view.getUint32(16)) return;
-    uncommitted.set(view.getUint32(at), log.subarray(at + FRAME_HEADER, at + frameBytes));
-    const pagesAfterCommit = view.getUint32(at + 4);
-    if (pagesAfterCommit === 0) continue;
-    for (const [number, page] of uncommitted) pages.set(number, page);
-    for (const number of pages.keys()) if (number > pagesAfterCommit) pages.delete(number);
-    uncommitted.clear();
+  async function get(number: number): Promise<Uint8Array | null> {
+    if (number < 1 || number > count) return null;
+    const inLog = offsets.get(number);
+    if (log && inLog) return log.read(inLog, PAGE_BYTES);
+    if (!main || number > inMain) return null;
+    const at = (number - 1) * PAGE_BYTES;
+    const start = at - (at % BLOCK_BYTES);
+    if (block?.start !== start) {
+      block = { start, bytes: await main.read(start, Math.min(BLOCK_BYTES, main.size - start)) };
+    }
+    return block.bytes.subarray(at - start, at - start + PAGE_BYTES);
   }
-}
 
-/** As of the last commit. */
-export function pagesOf({ main, log }: DatabaseImage): Pages {
-  const pages = new Map<number, Uint8Array>();
-  for (let end = PAGE_BYTES; end <= main.length; end += PAGE_BYTES) {
-    pages.set(end / PAGE_BYTES, main.subarray(end - PAGE_BYTES, end));
-  }
-  if (log) applyLog(pages, log);
-  return pages;
-}
-
-/** Whether the header, if it can be believed, counts more pages than there are. */
-export function isCutShort(pages: Pages): boolean {
-  const first = pages.get(1);
-  if (!first || String.fromCharCode(...first.subarray(0, 6)) !== "SQLite") return false;
-  return viewOf(first).getUint32(28) > pages.size;
+  const present = inMain + [...offsets.keys()].filter((number) => number > inMain).length;
+  const expected = Math.max(count, countInHeader(await get(1)));
+  return { count, get, isCutShort: hasLostSaves || present < expected };
 }

@@ -10,48 +10,36 @@ import {
 } from "@meetup/model";
 import type { Finder, Found } from "./shapes.ts";
 
-export const valuesOf = (rows: readonly Found[], column: string): Set<Found[string]> =>
-  new Set(rows.map((row) => row[column]));
+const MEETUP_INDEXES = ["meetupsByTime", "meetupsInOrder", "meetupsByPurpose", "meetupsByPlace"] as const;
 
-/** What these index entries say about each row that is not among `rows`. */
-function tracesOf(rows: readonly Found[], entries: readonly Found[]): Found[] {
-  const read = valuesOf(rows, "rowid");
-  const traces = new Map<Found[string], Found>();
-  for (const entry of entries) {
-    if (!read.has(entry.rowid)) traces.set(entry.rowid, { ...traces.get(entry.rowid), ...entry });
-  }
-  return [...traces.values()];
+/** A trace is an index entry, with the rowid of its record. A meetup's have all but its memo. */
+export const meetupTraces = (find: Finder): Found[] => MEETUP_INDEXES.flatMap(find);
+
+/** A photo's have all but its size. */
+export function photoTraces(find: Finder, fileUris: ReadonlySet<string>): Found[] {
+  // Every table's primary keys look alike. A photo's is the name of a file.
+  const named = find("primaryKeys").flatMap((key) =>
+    [photoFileUri(`${key.id}`, "jpg"), photoFileUri(`${key.id}`, "png")]
+      .filter((fileUri) => fileUris.has(fileUri))
+      .map((fileUri) => ({ ...key, fileUri })),
+  );
+  return [...named, ...find("photosByMeetup")];
 }
 
-/** The indexes have everything but the memo. One whose id is lost too comes back without an id. */
-export function rebuildMeetups(find: Finder, rows: readonly Found[]): Found[] {
-  const indexes = [
-    "meetupsByTime",
-    "meetupsInOrder",
-    "meetupsByPurpose",
-    "meetupsByPlace",
-  ] as const;
-  return tracesOf(rows, indexes.flatMap(find)).map((trace) => {
+/** One record for each rowid. */
+export function mergeTraces(traces: readonly Found[]): Found[] {
+  const records = new Map<Found[string], Found>();
+  for (const trace of traces) records.set(trace.rowid, { ...records.get(trace.rowid), ...trace });
+  return [...records.values()];
+}
+
+/** One whose id is lost too comes back without an id. */
+export function rebuildMeetups(traces: readonly Found[]): Found[] {
+  return mergeTraces(traces).map((trace) => {
     const createdAt = trace.createdAt ?? `${trace.startAt}:00.000Z`;
     const unknown = { ...NEW_MEETUP, purposeId: OTHER_PURPOSE_ID };
     return { ...unknown, ...trace, createdAt, updatedAt: createdAt };
   });
-}
-
-/** They come without their size, which is in no index. */
-export function rebuildPhotos(
-  find: Finder,
-  rows: readonly Found[],
-  fileUris: readonly string[],
-): Found[] {
-  const files = new Set(fileUris);
-  // Every table's primary keys look alike. A photo's is the name of a file.
-  const named = find("primaryKeys").flatMap((key) =>
-    [photoFileUri(`${key.id}`, "jpg"), photoFileUri(`${key.id}`, "png")]
-      .filter((fileUri) => files.has(fileUri))
-      .map((fileUri) => ({ ...key, fileUri })),
-  );
-  return tracesOf(rows, [...named, ...find("photosByMeetup")]);
 }
 
 /** Stand-ins named "? 1", "? 2" and so on keep a lost friend's meetups together. */

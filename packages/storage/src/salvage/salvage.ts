@@ -6,16 +6,12 @@ import {
   PROFILE_ID,
   type DiaryRecords,
 } from "@meetup/model";
-import { readCells } from "./cells.ts";
-import { isCutShort, pagesOf, type DatabaseImage } from "./pages.ts";
-import {
-  rebuildMeetups,
-  rebuildPhotos,
-  standInFriends,
-  standInPurposes,
-  valuesOf,
-} from "./rebuild.ts";
-import { createFinder, type Finder, type Found } from "./shapes.ts";
+import { forEachPage } from "./cells.ts";
+import { openPages, type DatabaseImage, type Pages } from "./pages.ts";
+import { standInFriends, standInPurposes } from "./rebuild.ts";
+import { resolveReferences, type References } from "./references.ts";
+import { createFinder, type Found } from "./shapes.ts";
+import { surveyPages } from "./survey.ts";
 
 /** What damage has cost, as far as the rest of the file shows. */
 export interface Losses {
@@ -28,6 +24,8 @@ export interface Losses {
   /** Photos that are no longer in a meetup. */
   photos: number;
   profile: boolean;
+  /** Friends or purposes with no meetups may be lost. Nothing refers to them, so they can't be counted. */
+  unusedNames: boolean;
   /** The end of the file is gone, and with it perhaps every trace of some records. */
   isCutShort: boolean;
 }
@@ -35,58 +33,93 @@ export interface Losses {
 /** Rows that belong to one device, and so to no backup. */
 export type DeviceRows = Record<"drafts" | "milestones", readonly Found[]>;
 
+/** Some meetups, with all their links and photos. */
+export type MeetupBatch = Record<"meetups" | "meetupFriends" | "photos", Found[]>;
+type BatchTaker = (batch: MeetupBatch) => Promise<void>;
+
+/** In today's format, but unchecked: any record may break its rules. */
 export interface Salvage {
-  /** In today's format, but unchecked: any record may break its rules. */
-  contents: Record<Exclude<keyof DiaryRecords, "photos">, object[]> & {
+  withoutMeetups: Record<Exclude<keyof DiaryRecords, keyof MeetupBatch>, object[]> & {
     profile: object;
-    photos: Found[];
   };
   deviceRows: DeviceRows;
-  losses: Losses;
+  /** Hands over a batch at a time, so that a long diary is never in memory at once. */
+  readMeetups(take: BatchTaker): Promise<Losses>;
 }
 
-/** The values of a column that are the id of none of `targets`. */
-function leadingNowhere(
-  rows: Found[],
-  column: string,
-  targets: readonly object[],
-): Found[string][] {
-  const ids = new Set(targets.map((target) => "id" in target && target.id));
-  return [...valuesOf(rows, column)].filter((id) => !ids.has(id));
+const BATCH_SIZE = 500;
+
+function batchOf(rows: readonly Found[], references: References): MeetupBatch {
+  const meetups = rows.map((row) => ({
+    ...NEW_MEETUP,
+    ...row,
+    id: references.spellMeetupId(row.id),
+    purposeId: references.purposes.spell(row.purposeId),
+    dateKey: `${row.startAt}`.slice(0, 10),
+    // The copy for searching comes first in the row, and is better than nothing.
+    memo: row.memo ?? row.foldedMemo ?? "",
+  }));
+  return {
+    meetups,
+    meetupFriends: meetups.flatMap(({ id }) =>
+      references.friendIdsOf(id).map((friendId) => ({ meetupId: id, friendId })),
+    ),
+    photos: meetups.flatMap(({ id }) => references.photosOf(id)),
+  };
 }
 
-/** The table and its index each hold every link. */
-function findLinks(find: Finder): Found[] {
-  const links = [...find("meetupFriends"), ...find("meetupFriendsByFriend")];
-  return [...new Map(links.map((link) => [`${link.meetupId} ${link.friendId}`, link])).values()];
+async function inBatches(
+  pages: Pages,
+  rebuilt: readonly Found[],
+  take: (rows: Found[]) => Promise<void>,
+): Promise<void> {
+  const waiting = [...rebuilt];
+  async function takeWhileAtLeast(count: number): Promise<void> {
+    while (waiting.length >= count) await take(waiting.splice(0, BATCH_SIZE));
+  }
+  await forEachPage(pages, "rows", ({ cells }) => {
+    waiting.push(...createFinder(cells)("meetups").filter(({ id }) => id));
+    return takeWhileAtLeast(BATCH_SIZE);
+  });
+  await takeWhileAtLeast(1);
 }
 
 /** Reads a database of any format that SQLite can't. `fileUris` are the photo files on the device. */
-export function salvage(image: DatabaseImage, fileUris: readonly string[], now: string): Salvage {
-  const pages = pagesOf(image);
-  const find = createFinder(readCells(pages));
-
-  const meetupRows = find("meetups");
-  const rebuilt = rebuildMeetups(find, meetupRows);
-  const meetups = [...meetupRows, ...rebuilt].filter(({ id }) => id);
-  const meetupIds = valuesOf(meetups, "id");
-  const allLinks = findLinks(find);
-  const links = allLinks.filter(({ meetupId }) => meetupIds.has(meetupId));
-
-  const photoRows = find("photos");
-  const allPhotos = [...photoRows, ...rebuildPhotos(find, photoRows, fileUris)];
-  const photos = allPhotos.filter(({ id, meetupId }) => id && meetupIds.has(meetupId));
-
-  const friends = find("friends").map((friend) => ({ ...NEW_FRIEND, ...friend }));
-  const lostFriends = leadingNowhere(links, "friendId", friends);
-  const ownPurposes = find("purposes").filter(({ builtIn }) => !builtIn);
-  const lostPurposes = leadingNowhere(meetups, "purposeId", [...BUILT_IN_PURPOSES, ...ownPurposes]);
+export async function salvage(
+  image: DatabaseImage,
+  fileUris: readonly string[],
+  now: string,
+): Promise<Salvage> {
+  const pages = await openPages(image);
+  const survey = await surveyPages(pages, fileUris);
+  const references = resolveReferences(survey);
+  const { rowsOf, isComplete, rebuiltMeetups } = survey;
+  const { friends, purposes } = references;
   const nextOrder =
-    1 + Math.max(BUILT_IN_PURPOSES.length, ...ownPurposes.map((p) => Number(p.sortOrder)));
-  const [profile] = find("profile");
+    1 + Math.max(BUILT_IN_PURPOSES.length, ...purposes.found.map((p) => Number(p.sortOrder)));
+  const [profile] = rowsOf("profile");
+
+  async function readMeetups(take: BatchTaker): Promise<Losses> {
+    const rebuilt = rebuiltMeetups.filter(({ id }) => id);
+    let memos = rebuilt.length;
+    await inBatches(pages, rebuilt, (rows) => {
+      memos += rows.filter(({ isCut }) => isCut).length;
+      return take(batchOf(rows, references));
+    });
+    return {
+      meetups: Math.max(rebuiltMeetups.length - rebuilt.length, references.lostMeetups),
+      memos,
+      friendNames: friends.lostIds.length,
+      purposeLabels: purposes.lostIds.length,
+      photos: references.lostPhotos,
+      profile: !profile,
+      unusedNames: !isComplete("friends") || !isComplete("purposes"),
+      isCutShort: pages.isCutShort,
+    };
+  }
 
   return {
-    contents: {
+    withoutMeetups: {
       profile: {
         ...DEFAULT_PREFERENCES,
         createdAt: now,
@@ -95,40 +128,23 @@ export function salvage(image: DatabaseImage, fileUris: readonly string[], now: 
         reminderEnabled: profile?.reminderEnabled !== 0,
         showsMemories: profile?.showsMemories !== 0,
       },
-      friends: [...friends, ...standInFriends(lostFriends, now)],
-      friendMerges: find("friendMerges"),
+      friends: [
+        ...friends.found.map((friend) => ({ ...NEW_FRIEND, ...friend })),
+        ...standInFriends(friends.lostIds, now),
+      ],
+      friendMerges: rowsOf("friendMerges"),
       purposes: [
         ...BUILT_IN_PURPOSES,
-        ...[...ownPurposes, ...standInPurposes(lostPurposes, nextOrder)].map((purpose) => ({
+        ...[...purposes.found, ...standInPurposes(purposes.lostIds, nextOrder)].map((purpose) => ({
           ...purpose,
           builtIn: false,
         })),
       ],
-      meetups: meetups.map((meetup) => ({
-        ...NEW_MEETUP,
-        ...meetup,
-        dateKey: `${meetup.startAt}`.slice(0, 10),
-        // The copy for searching comes first in the row, and is better than nothing.
-        memo: meetup.memo ?? meetup.foldedMemo ?? "",
-      })),
-      meetupFriends: links,
-      photos,
     },
     deviceRows: {
-      drafts: find("drafts").sort((a, b) => Number(a.rowid) - Number(b.rowid)),
-      milestones: find("milestones"),
+      drafts: rowsOf("drafts").sort((a, b) => Number(a.rowid) - Number(b.rowid)),
+      milestones: rowsOf("milestones"),
     },
-    losses: {
-      meetups: Math.max(
-        rebuilt.filter(({ id }) => !id).length,
-        leadingNowhere(allLinks, "meetupId", meetups).length,
-      ),
-      memos: meetupRows.filter(({ isCut }) => isCut).length + rebuilt.filter(({ id }) => id).length,
-      friendNames: lostFriends.length,
-      purposeLabels: lostPurposes.length,
-      photos: allPhotos.length - photos.length,
-      profile: !profile,
-      isCutShort: isCutShort(pages),
-    },
+    readMeetups,
   };
 }

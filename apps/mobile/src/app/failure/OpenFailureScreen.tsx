@@ -2,6 +2,7 @@ import type { OpenFailure } from "@meetup/diary";
 import type { ReactNode } from "react";
 import { Button } from "../../components/Button";
 import { confirmErase } from "../../components/confirm-erase";
+import { confirm } from "../../device/confirm";
 import { useText } from "../../text/catalogue";
 import type { Intent } from "../launch";
 import { FailureDetails } from "./FailureDetails";
@@ -21,6 +22,19 @@ export function OpenFailureScreen({ reason, relaunch }: Props): ReactNode {
     if (await confirmErase(text)) relaunch("erase");
   }
 
+  async function askToSkip(): Promise<void> {
+    if (await confirm(text.repair.skipQuestion)) relaunch("skipRepair");
+  }
+
+  if (reason === "unrepaired") {
+    return (
+      <FailureScreen situation={text.repair.stopped}>
+        <Button look="filled" label={text.common.tryAgain} onPress={() => relaunch("retryRepair")} />
+        <Button label={text.repair.skip} onPress={() => void askToSkip()} />
+        <FailureDetails />
+      </FailureScreen>
+    );
+  }
   return (
     <FailureScreen situation={text.failure[reason]}>
       {isDamaged && (

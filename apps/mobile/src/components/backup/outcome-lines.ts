@@ -15,6 +15,7 @@ const LOSSES = ["meetups", "memos", "friendNames", "purposeLabels", "photos"] as
 
 export function lossLines({ repair }: Catalogue, losses: Losses): string[] {
   const lines = LOSSES.flatMap((kind) => (losses[kind] > 0 ? repair.lost[kind](losses[kind]) : []));
+  if (losses.unusedNames) lines.push(repair.lostUnusedNames);
   if (losses.profile) lines.push(repair.lostProfile);
   if (losses.isCutShort) lines.push(repair.cutShort);
   return lines;

@@ -57,3 +57,5 @@ export function sourceOf(file: File, afterClose?: () => void): BackupSource {
     },
   };
 }
+
+export const openIfThere = (file: File): BackupSource | null => (file.exists ? sourceOf(file) : null);

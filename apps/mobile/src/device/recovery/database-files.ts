@@ -1,16 +1,14 @@
 import type { DatabaseFiles } from "@meetup/diary";
 import { File, Paths } from "expo-file-system";
-import { deleteIfThere, readIfThere } from "../files";
+import { openIfThere } from "../backup/backup-handles";
+import { deleteIfThere } from "../files";
 
 export function createDatabaseFiles(storageName: string): DatabaseFiles {
   const file = (suffix: string): File =>
     new File(Paths.document, "SQLite", `${storageName}.db${suffix}`);
   const mark = (): File => file("-erase");
   return {
-    read: async () => ({
-      main: (await readIfThere(file(""))) ?? new Uint8Array(),
-      log: await readIfThere(file("-wal")),
-    }),
+    open: async (which) => openIfThere(file(which === "log" ? "-wal" : "")),
     // The database goes first: SQLite discards a log without one, but not the other way round.
     remove: async () => ["", "-wal", "-shm", "-journal"].map(file).forEach(deleteIfThere),
     eraseMark: {

@@ -1,19 +1,20 @@
-import type { DatabaseFiles } from "@meetup/diary";
+import type { BackupSource, DatabaseFiles } from "@meetup/diary";
 import { deleteDatabaseAsync } from "expo-sqlite";
+import { blobSource } from "../blobs.web";
 
 // expo-sqlite gives its files random names. Each starts with a header, and that with its real path.
 const POOL = "expo-sqlite";
 const HEADER_BYTES = 4096;
 
-async function readFromPool(name: string): Promise<Uint8Array<ArrayBuffer>> {
+async function openInPool(name: string): Promise<BackupSource | null> {
   const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle(POOL);
   for await (const entry of pool.values()) {
     if (entry.kind !== "file") continue;
     const file = await entry.getFile();
     if (!(await file.slice(0, HEADER_BYTES).text()).startsWith(`/${name}\0`)) continue;
-    return new Uint8Array(await file.slice(HEADER_BYTES).arrayBuffer());
+    return blobSource(file.slice(HEADER_BYTES));
   }
-  throw new Error("The database is not among the browser's files");
+  return null;
 }
 
 function createMark(name: string): DatabaseFiles["eraseMark"] {
@@ -35,7 +36,7 @@ export function createDatabaseFiles(storageName: string): DatabaseFiles {
   const name = `${storageName}.db`;
   return {
     // In a browser SQLite keeps no write-ahead log.
-    read: async () => ({ main: await readFromPool(name), log: null }),
+    open: async (which) => (which === "log" ? null : openInPool(name)),
     remove: async () => {
       await deleteDatabaseAsync(name);
       await deleteDatabaseAsync(`${name}-journal`);

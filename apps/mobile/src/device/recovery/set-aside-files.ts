@@ -1,6 +1,6 @@
 import type { Shelf } from "@meetup/diary";
 import { Directory, File, Paths } from "expo-file-system";
-import { sinkOf, sourceOf } from "../backup/backup-handles";
+import { openIfThere, sinkOf } from "../backup/backup-handles";
 import { deleteIfThere, readIfThere, writeWhole } from "../files";
 
 function pathsIn(folder: Directory): string[] {
@@ -19,7 +19,7 @@ export function createSetAsideFiles(root: readonly string[]): Shelf {
     list: async () => (folder().exists ? pathsIn(folder()) : []),
     read: async (path) => readIfThere(fileAt(path)),
     write: (path, bytes) => writeWhole(fileAt(path), bytes),
-    open: async (path) => (fileAt(path).exists ? sourceOf(fileAt(path)) : null),
+    open: async (path) => openIfThere(fileAt(path)),
     create: async (path) => {
       const part = fileAt(`${path}.part`);
       part.create({ intermediates: true, overwrite: true });

@@ -18,7 +18,8 @@ export function BackupSection(): ReactNode {
   const dispatch = useAppDispatch();
   const { startImport } = useBringIn();
   const formats = useFormats();
-  const { lastMadeAt, newerMeetups = 0 } = useBackupStatusQuery().data ?? {};
+  const status = useBackupStatusQuery(undefined, { isOptional: true });
+  const { lastMadeAt, newerMeetups = 0 } = status.data ?? {};
   const last = lastMadeAt && wallTimeAt(Date.parse(lastMadeAt), readTimeZone());
   const madeAt = last
     ? text.backup.madeAt(formats.shortDate(last), formats.time(last))
@@ -30,10 +31,10 @@ export function BackupSection(): ReactNode {
       title={text.backup.section}
       note={`${text.backup.note}\n${text.importing.sources}`}
     >
-      <SettingsRow
+{!status.isError && <SettingsRow
         title={text.backup.lastBackup}
         detail={newerMeetups > 0 ? `${madeAt}\n${newer(newerMeetups)}` : madeAt}
-      />
+      />}
       <BackupFlow>
         <SettingsRow
           title={text.backup.backUp}

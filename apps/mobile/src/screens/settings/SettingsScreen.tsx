@@ -3,6 +3,7 @@ import { Character } from "../../components/Character";
 import { BackButton, Header } from "../../components/Header";
 import { Icon } from "../../components/Icon";
 import { Page } from "../../components/Page";
+import { ReadFailure } from "../../components/ReadFailure";
 import { Screen } from "../../components/Screen";
 import { useProfileQuery } from "../../state/queries/profile";
 import { usePurposesQuery } from "../../state/queries/purposes";
@@ -18,16 +19,20 @@ import { ReminderSection } from "./ReminderSection";
 import { SettingsRow } from "./SettingsRow";
 import { usePermissions } from "./use-permissions";
 
+const OPTIONAL = { isOptional: true };
+
+/** No failed read hides this screen, as a damaged diary needs its backup and Delete all data. */
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
   const text = useText();
-  const { data: profile } = useProfileQuery();
-  const { data: purposes } = usePurposesQuery();
+  const { data: profile, isError: profileFailed } = useProfileQuery(undefined, OPTIONAL);
+  const { data: purposes, isError: purposesFailed } = usePurposesQuery(undefined, OPTIONAL);
   const permissions = usePermissions();
   return (
     <Screen header={<Header title={text.common.settings} leading={<BackButton />} />}>
-      {profile && purposes && (
+      {(profile || profileFailed) && (purposes || purposesFailed) && (
         <Page>
           <BackupSection />
+{profile && !profileFailed && (<>
           <SettingsRow
             label={text.writing.series([myName(text, profile.name), text.friends.myCharacter])}
             title={myName(text, profile.name)}
@@ -43,7 +48,9 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
             isBlocked={permissions.notifications === "denied"}
           />
           <MemorySection stored={profile} />
-          <PurposeSection purposes={purposes} />
+          </>)}
+{purposes && !purposesFailed && <PurposeSection purposes={purposes} />}
+{(profileFailed || purposesFailed) && <ReadFailure />}
           <PermissionSection permissions={permissions} />
           <EraseSection />
         </Page>

@@ -11,6 +11,9 @@ export const repair = {
     "Repair diary",
   ),
   working: { title: "Repairing your diary", message: "Keep the app open until it's done." },
+  stopped: { title: "The repair didn't finish", message: "The damaged file and your photos are still on this device. Free some space and try again. Or skip the repair, open as much as it has saved, and restore a backup." },
+  skip: "Skip the repair",
+  skipQuestion: question("Skip the repair?","It can't be started again, so only a backup can bring the rest back. The damaged file can still be exported from Settings.","Skip"),
   done: "Your diary is repaired",
   nothingRead: {
     title: "Your new diary is ready",
@@ -43,6 +46,7 @@ export const repair = {
       plural(count, "1 photo lost its meetup.", `${figure(count)} photos lost their meetups.`),
   },
   lostProfile: "Your character and your settings couldn't be read.",
+  lostUnusedNames: "Friends or purposes that had no meetups may be missing.",
   cutShort: "The end of the file is gone, so more may be missing than can be counted.",
   restoreAdvice: "An earlier backup can fill the gaps: restore it, and choose its versions.",
   backedUpFromDamage: "The diary's file is damaged, so this is all that could still be read.",

@@ -18,6 +18,9 @@ export const repair: Catalogue["repair"] = {
     "Reparar diario",
   ),
   working: { title: "Reparando tu diario", message: "Deja la app abierta hasta que termine." },
+  stopped: { title: "La reparación no terminó", message: "El archivo dañado y tus fotos siguen en este dispositivo. Libera espacio y vuelve a intentarlo. También puedes omitir la reparación, abrir lo que ya se salvó y restaurar una copia." },
+  skip: "Omitir la reparación",
+  skipQuestion: question("¿Omitir la reparación?","No se podrá retomar, así que el resto solo se recupera con una copia. El archivo dañado se podrá exportar desde Ajustes.","Omitir"),
   done: "Tu diario está reparado",
   nothingRead: {
     title: "Tu nuevo diario está listo",
@@ -37,6 +40,7 @@ export const repair: Catalogue["repair"] = {
       `${photoCount(count)} se ${plural(count, "quedó", "quedaron")} sin encuentro.`,
   },
   lostProfile: "No se pudieron leer tu personaje ni tus ajustes.",
+  lostUnusedNames: "Pueden faltar amigos o motivos que no tenían encuentros.",
   cutShort:
     "Se perdió el final del archivo, así que puede faltar más de lo que se alcanza a contar.",
   restoreAdvice: "Una copia anterior puede llenar los huecos: restáurala y elige sus versiones.",

@@ -13,6 +13,9 @@ export const repair: Catalogue["repair"] = {
     "다이어리 복구",
   ),
   working: { title: "다이어리를 복구하는 중", message: "끝날 때까지 앱을 열어 두세요." },
+  stopped: { title: "복구를 끝내지 못했어요", message: "손상된 파일과 사진은 이 기기에 그대로 있어요. 저장 공간을 확보한 뒤 다시 시도해 주세요. 복구를 건너뛰고 지금까지 살린 내용만 연 다음 백업을 복원할 수도 있어요." },
+  skip: "복구 건너뛰기",
+  skipQuestion: question("복구를 건너뛸까요?","복구는 다시 시작할 수 없어서 나머지는 백업으로만 되찾을 수 있어요. 손상된 파일은 설정에서 내보낼 수 있어요.","건너뛰기"),
   done: "다이어리를 복구했어요",
   nothingRead: {
     title: "새 다이어리가 준비됐어요",
@@ -30,6 +33,7 @@ export const repair: Catalogue["repair"] = {
     photos: (count) => `${photoCount(count)}은 어느 만남의 사진인지 알 수 없어요.`,
   },
   lostProfile: "내 캐릭터와 설정을 읽지 못했어요.",
+  lostUnusedNames: "만남이 없던 친구나 목적은 빠졌을 수 있어요.",
   cutShort: "파일의 끝부분이 없어져서 여기 적힌 것보다 더 많이 빠졌을 수 있어요.",
   restoreAdvice: "이전 백업으로 빈 곳을 채울 수 있어요. 복원할 때 백업의 내용을 선택해 주세요.",
   backedUpFromDamage: "다이어리 파일이 손상돼서 읽을 수 있는 내용만 담았어요.",
