@@ -177,13 +177,16 @@ test("Delete all data works on a diary that won't open", async () => {
   expectFirstLaunch();
 });
 
-test.each(["purposes", "milestones"])("Settings backs up a diary whose %s can't be read", async (table) => {
-  await launchWithout(table);
-  await press("Settings");
-  expect(screen.getByText("Delete all data")).toBeVisible();
-  await backUp();
-  expect(screen.getByText(/It holds 2 meetups, 2 friends and 3 photos/)).toBeVisible();
-});
+test.each(["purposes", "milestones"])(
+  "Settings backs up a diary whose %s can't be read",
+  async (table) => {
+    await launchWithout(table);
+    await press("Settings");
+    expect(screen.getByText("Delete all data")).toBeVisible();
+    await backUp();
+    expect(screen.getByText(/It holds 2 meetups, 2 friends and 3 photos/)).toBeVisible();
+  },
+);
 
 test("an emptied database beside its photos is named as damaged", async () => {
   installDiary();

@@ -23,7 +23,12 @@ import { createPhotoTray, type PhotoTray } from "./photo-tray.ts";
 import type { BackupSource, Device } from "./ports.ts";
 import { createPurposes, type Purposes } from "./purposes.ts";
 import { isDatabaseEmptied } from "./recovery/emptied-database.ts";
-import { finishRepair, UNFINISHED_REPAIR, type RepairChoice, type RepairReport } from "./recovery/repair.ts";
+import {
+  finishRepair,
+  UNFINISHED_REPAIR,
+  type RepairChoice,
+  type RepairReport,
+} from "./recovery/repair.ts";
 import { createSetAside, type SetAside } from "./recovery/set-aside.ts";
 import { createReminderKeeper, type ReminderKeeper } from "./reminder-keeper.ts";
 import { createUndo } from "./undo.ts";

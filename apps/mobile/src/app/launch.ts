@@ -34,7 +34,10 @@ export interface Launch {
 /** What to do before the diary opens, as its database can be replaced only while it is closed. */
 export type Intent = "open" | "repair" | "retryRepair" | "skipRepair" | "erase";
 
-const REPAIR_CHOICES: { [Key in Intent]?: "retry" | "skip" } = { retryRepair: "retry", skipRepair: "skip" };
+const REPAIR_CHOICES: { [Key in Intent]?: "retry" | "skip" } = {
+  retryRepair: "retry",
+  skipRepair: "skip",
+};
 
 // By then the calendar is on screen.
 const HOUSEKEEPING_DELAY_MS = 1000;

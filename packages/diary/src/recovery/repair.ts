@@ -75,11 +75,11 @@ export async function setDiaryAside(device: Device): Promise<void> {
       if (log?.size) await copyAside(device, log, pathOf(folder, "log"));
       await copyAside(device, main, pathOf(folder, "main"));
     });
+    await setAsideFiles.write(UNFINISHED_REPAIR, Uint8Array.of(folder, 0));
   } catch (error) {
     await removeCopies();
     throw error;
   }
-  await setAsideFiles.write(UNFINISHED_REPAIR, Uint8Array.of(folder, 0));
   await databaseFiles.remove();
 }
 

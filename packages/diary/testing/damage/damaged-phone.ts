@@ -6,7 +6,13 @@ import type { DiaryContents } from "@meetup/model";
 import { openRepository } from "@meetup/storage";
 import { MIGRATIONS } from "@meetup/storage/testing";
 import { onTestFinished } from "vitest";
-import { openDiary, setDiaryAside, type Device, type Diary, type RepairReport } from "../../src/index.ts";
+import {
+  openDiary,
+  setDiaryAside,
+  type Device,
+  type Diary,
+  type RepairReport,
+} from "../../src/index.ts";
 import { databaseIn, diskDevice } from "../disk-diary.ts";
 
 export const PAGE = 4096;

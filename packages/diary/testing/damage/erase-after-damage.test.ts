@@ -25,7 +25,7 @@ test.each(["phone", "browser"])(
       return readFileSync(phone.path);
     }
     const used = await launch();
-    await device.databaseFiles.remove();
+    await eraseClosedDiary(device);
     const firstLaunch = await launch();
 
     const random = createRandom(21);

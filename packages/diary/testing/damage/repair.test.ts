@@ -77,7 +77,13 @@ test("friends, purposes and a profile that are lost get stand-ins, and are count
   expect(friends.map(({ name }) => name).sort()).toEqual(["? 1", "? 2"]);
   expect(purposes.filter(({ builtIn }) => !builtIn)).toMatchObject([{ label: "? 1" }]);
   expect(profile.name).toBe("Me");
-  expect(losses).toEqual({ ...NO_LOSSES, friendNames: 2, purposeLabels: 1, profile: true, unusedNames: true });
+  expect(losses).toEqual({
+    ...NO_LOSSES,
+    friendNames: 2,
+    purposeLabels: 1,
+    profile: true,
+    unusedNames: true,
+  });
 });
 
 test("saves that are only in the log are repaired, and deleted meetups stay deleted", async () => {
@@ -93,7 +99,11 @@ test("saves that are only in the log are repaired, and deleted meetups stay dele
   await diary.close();
 
   expect(statSync(`${killed.path}-wal`).size).toBeGreaterThan(0);
-  expect(await repairAndRead(killed)).toEqual({ ...(await running.contents()), flaws: [], losses: NO_LOSSES });
+  expect(await repairAndRead(killed)).toEqual({
+    ...(await running.contents()),
+    flaws: [],
+    losses: NO_LOSSES,
+  });
 });
 
 test("a long memo keeps the part before its lost page", async () => {
@@ -193,7 +203,7 @@ test("meetups that are lost with their indexes are counted from their links", as
 
 test.each([
   ["copying it", "setAsideFiles", "create"],
-["marking it unfinished", "setAsideFiles", "write"],
+  ["marking it unfinished", "setAsideFiles", "write"],
   ["removing it", "databaseFiles", "remove"],
   ["reading the copy", "photoFiles", "list"],
   ["marking the repair done", "setAsideFiles", "remove"],

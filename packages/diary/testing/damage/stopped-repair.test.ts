@@ -3,17 +3,20 @@ import { expect, test, vi } from "vitest";
 import { faultOf, openDiary, setDiaryAside } from "../../src/index.ts";
 import { LATEST, phoneWith } from "./damaged-phone.ts";
 
-test.each([0, 1, 100, 4095, 4096])("a database cut to %i bytes is no first launch", async (size) => {
-  const phone = phoneWith(LATEST);
-  const photos = await phone.device.photoFiles.list();
-  truncateSync(phone.path, size);
-  await expect(openDiary(phone.device)).rejects.toMatchObject({ reason: "damaged" });
-  await expect(openDiary(phone.device)).rejects.toMatchObject({ reason: "damaged" });
-  await (await phone.repair()).close();
-  const diary = await openDiary(phone.device);
-  await diary.sweep().finally(diary.close);
-  expect(await phone.device.photoFiles.list()).toEqual(photos);
-});
+test.each([0, 1, 100, 4095, 4096])(
+  "a database cut to %i bytes is no first launch",
+  async (size) => {
+    const phone = phoneWith(LATEST);
+    const photos = await phone.device.photoFiles.list();
+    truncateSync(phone.path, size);
+    await expect(openDiary(phone.device)).rejects.toMatchObject({ reason: "damaged" });
+    await expect(openDiary(phone.device)).rejects.toMatchObject({ reason: "damaged" });
+    await (await phone.repair()).close();
+    const diary = await openDiary(phone.device);
+    await diary.sweep().finally(diary.close);
+    expect(await phone.device.photoFiles.list()).toEqual(photos);
+  },
+);
 
 test("a copy that is cut short without an error leaves the database as it was", async () => {
   const { device, path } = phoneWith(LATEST);

@@ -103,7 +103,7 @@ async function withOverflow(
 /** All from the first cell to the end of the page, less the gaps that its header lists. */
 function bytesInUse(view: DataView): number {
   let used = PAGE_BYTES - view.getUint16(5) - view.getUint8(7);
-  for (let last = 0, gap = view.getUint16(1); gap > last && gap <= PAGE_BYTES - 4; ) {
+  for (let last = 0, gap = view.getUint16(1); gap > last && gap <= PAGE_BYTES - 4;) {
     used -= view.getUint16(gap + 2);
     [last, gap] = [gap, view.getUint16(gap)];
   }

@@ -10,7 +10,12 @@ import {
 } from "@meetup/model";
 import type { Finder, Found } from "./shapes.ts";
 
-const MEETUP_INDEXES = ["meetupsByTime", "meetupsInOrder", "meetupsByPurpose", "meetupsByPlace"] as const;
+const MEETUP_INDEXES = [
+  "meetupsByTime",
+  "meetupsInOrder",
+  "meetupsByPurpose",
+  "meetupsByPlace",
+] as const;
 
 /** A trace is an index entry, with the rowid of its record. A meetup's have all but its memo. */
 export const meetupTraces = (find: Finder): Found[] => MEETUP_INDEXES.flatMap(find);

@@ -40,10 +40,7 @@ const isOwnPurpose = ({ id }: Found): boolean =>
 
 /** Works out which records belong together, though an id may be damaged or its record lost. */
 export function resolveReferences({ rowsOf, links, meetupIds, purposeIds }: Survey): References {
-  const friends = matchReferences(
-    rowsOf("friends"),
-    [...links.values()].flat(),
-  );
+  const friends = matchReferences(rowsOf("friends"), [...links.values()].flat());
   const ownPurposes = rowsOf("purposes").filter(isOwnPurpose);
   const purposes = matchReferences([...BUILT_INS, ...ownPurposes], purposeIds);
 

@@ -29,7 +29,11 @@ export function OpenFailureScreen({ reason, relaunch }: Props): ReactNode {
   if (reason === "unrepaired") {
     return (
       <FailureScreen situation={text.repair.stopped}>
-        <Button look="filled" label={text.common.tryAgain} onPress={() => relaunch("retryRepair")} />
+        <Button
+          look="filled"
+          label={text.common.tryAgain}
+          onPress={() => relaunch("retryRepair")}
+        />
         <Button label={text.repair.skip} onPress={() => void askToSkip()} />
         <FailureDetails />
       </FailureScreen>

@@ -58,4 +58,5 @@ export function sourceOf(file: File, afterClose?: () => void): BackupSource {
   };
 }
 
-export const openIfThere = (file: File): BackupSource | null => (file.exists ? sourceOf(file) : null);
+export const openIfThere = (file: File): BackupSource | null =>
+  file.exists ? sourceOf(file) : null;

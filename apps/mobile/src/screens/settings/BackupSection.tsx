@@ -31,10 +31,12 @@ export function BackupSection(): ReactNode {
       title={text.backup.section}
       note={`${text.backup.note}\n${text.importing.sources}`}
     >
-{!status.isError && <SettingsRow
-        title={text.backup.lastBackup}
-        detail={newerMeetups > 0 ? `${madeAt}\n${newer(newerMeetups)}` : madeAt}
-      />}
+      {!status.isError && (
+        <SettingsRow
+          title={text.backup.lastBackup}
+          detail={newerMeetups > 0 ? `${madeAt}\n${newer(newerMeetups)}` : madeAt}
+        />
+      )}
       <BackupFlow>
         <SettingsRow
           title={text.backup.backUp}

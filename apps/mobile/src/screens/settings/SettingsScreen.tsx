@@ -32,25 +32,27 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
       {(profile || profileFailed) && (purposes || purposesFailed) && (
         <Page>
           <BackupSection />
-{profile && !profileFailed && (<>
-          <SettingsRow
-            label={text.writing.series([myName(text, profile.name), text.friends.myCharacter])}
-            title={myName(text, profile.name)}
-            detail={text.friends.myCharacter}
-            isWritten
-            leading={<Character look={profile} size={52} />}
-            trailing={<Icon name="right" tone="secondary" size={18} />}
-            onPress={() => navigation.navigate("MyCharacter")}
-          />
-          <ReminderSection
-            stored={profile}
+          {profile && !profileFailed && (
+            <>
+              <SettingsRow
+                label={text.writing.series([myName(text, profile.name), text.friends.myCharacter])}
+                title={myName(text, profile.name)}
+                detail={text.friends.myCharacter}
+                isWritten
+                leading={<Character look={profile} size={52} />}
+                trailing={<Icon name="right" tone="secondary" size={18} />}
+                onPress={() => navigation.navigate("MyCharacter")}
+              />
+              <ReminderSection
+                stored={profile}
 
-            isBlocked={permissions.notifications === "denied"}
-          />
-          <MemorySection stored={profile} />
-          </>)}
-{purposes && !purposesFailed && <PurposeSection purposes={purposes} />}
-{(profileFailed || purposesFailed) && <ReadFailure />}
+                isBlocked={permissions.notifications === "denied"}
+              />
+              <MemorySection stored={profile} />
+            </>
+          )}
+          {purposes && !purposesFailed && <PurposeSection purposes={purposes} />}
+          {(profileFailed || purposesFailed) && <ReadFailure />}
           <PermissionSection permissions={permissions} />
           <EraseSection />
         </Page>

@@ -11,9 +11,17 @@ export const repair = {
     "Repair diary",
   ),
   working: { title: "Repairing your diary", message: "Keep the app open until it's done." },
-  stopped: { title: "The repair didn't finish", message: "The damaged file and your photos are still on this device. Free some space and try again. Or skip the repair, open as much as it has saved, and restore a backup." },
+  stopped: {
+    title: "The repair didn't finish",
+    message:
+      "The damaged file and your photos are still on this device. Free some space and try again. Or skip the repair, open as much as it has saved, and restore a backup.",
+  },
   skip: "Skip the repair",
-  skipQuestion: question("Skip the repair?","It can't be started again, so only a backup can bring the rest back. The damaged file can still be exported from Settings.","Skip"),
+  skipQuestion: question(
+    "Skip the repair?",
+    "It can't be started again, so only a backup can bring the rest back. The damaged file can still be exported from Settings.",
+    "Skip",
+  ),
   done: "Your diary is repaired",
   nothingRead: {
     title: "Your new diary is ready",

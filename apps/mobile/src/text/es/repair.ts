@@ -18,9 +18,17 @@ export const repair: Catalogue["repair"] = {
     "Reparar diario",
   ),
   working: { title: "Reparando tu diario", message: "Deja la app abierta hasta que termine." },
-  stopped: { title: "La reparación no terminó", message: "El archivo dañado y tus fotos siguen en este dispositivo. Libera espacio y vuelve a intentarlo. También puedes omitir la reparación, abrir lo que ya se salvó y restaurar una copia." },
+  stopped: {
+    title: "La reparación no terminó",
+    message:
+      "El archivo dañado y tus fotos siguen en este dispositivo. Libera espacio y vuelve a intentarlo. También puedes omitir la reparación, abrir lo que ya se salvó y restaurar una copia.",
+  },
   skip: "Omitir la reparación",
-  skipQuestion: question("¿Omitir la reparación?","No se podrá retomar, así que el resto solo se recupera con una copia. El archivo dañado se podrá exportar desde Ajustes.","Omitir"),
+  skipQuestion: question(
+    "¿Omitir la reparación?",
+    "No se podrá retomar, así que el resto solo se recupera con una copia. El archivo dañado se podrá exportar desde Ajustes.",
+    "Omitir",
+  ),
   done: "Tu diario está reparado",
   nothingRead: {
     title: "Tu nuevo diario está listo",
