@@ -77,10 +77,12 @@ export function selectMeetups(
       : ["meetupFriends own CROSS JOIN meetups m ON m.id = own.meetupId", "own.startAt"];
 
   const terms = searchTerms(search).map((term) => ({
-    typed: term.typed,
+    ...term,
     condition: matchesTerm(term, builtInNames(), bind),
   }));
-  const conditions = ["true", ...terms.map(({ condition }) => condition)];
+  // A date rules out most meetups, so it is tested first.
+  const datesFirst = new Set([...terms.filter(({ year, month }) => year ?? month), ...terms]);
+  const conditions = ["true", ...Array.from(datesFirst, ({ condition }) => condition)];
   if (friendId !== undefined) conditions.push(`own.friendId = ${bind(friendId)}`);
   if (purposeId !== undefined) conditions.push(`m.purposeId = ${bind(purposeId)}`);
   if (span) conditions.push(`${time} BETWEEN ${bind(span.from)} AND ${bind(span.to)}`);
