@@ -57,6 +57,12 @@ test.each(["The End", "the end"])("a memo cut before “%s” comes back whole",
   expect(await repairAndRestore(phone)).toEqual(phone.sound);
 });
 
+test("a memo comes back after the diary that was set aside is deleted", async () => {
+  const phone = await backedUpPhone();
+  phone.lose("meetups");
+  expect(await repairAndRestore(phone, (diary) => diary.setAside.delete())).toEqual(phone.sound);
+});
+
 test("a memo comes back in a diary whose repair left no milestone", async () => {
   const phone = await backedUpPhone();
   phone.lose("meetups");
