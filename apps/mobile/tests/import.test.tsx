@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { calendarOf, eventOf } from "@meetup/import/testing";
 import { screen } from "@testing-library/react-native";
 import { daylioBackup } from "../../../packages/diary/testing/imports";
+import { pictureBytes } from "./doubles/photos/picture";
 import {
   database,
   disk,
@@ -28,7 +29,7 @@ const starts = () => column("SELECT startAt FROM meetups ORDER BY startAt");
 const names = () => column("SELECT name FROM friends ORDER BY name");
 
 test("Daylio's photos go through the resizer, Cancel stops the import, and Undo takes it back", async () => {
-  const picture = Buffer.from(JSON.stringify({ scene: "beach", width: 4000, height: 3000 }));
+  const picture = pictureBytes({ scene: "beach", width: 4000, height: 3000 });
   const days = [
     { at: "2024-03-06T09:05", activities: ["Ava", "coffee"], photos: ["a"] },
     { at: "2020-01-05", activities: ["Theo"] },

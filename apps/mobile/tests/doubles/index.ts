@@ -15,4 +15,5 @@ export * from "./localization";
 export * from "./notifications";
 export * from "./photos/library";
 export * from "./photos/resizer";
+export * from "./screen-reader";
 export * from "./sqlite";

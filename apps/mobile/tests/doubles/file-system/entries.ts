@@ -3,7 +3,7 @@ import fs from "node:fs";
 import { basename, dirname, join, parse } from "node:path";
 import { Platform } from "react-native";
 import { disk } from "../disk";
-import { openHandle, requireSpace } from "./handle";
+import { openHandle, partThatFits, requireSpace } from "./handle";
 import { isContentUri, toContentUri, toFileUri, toPath } from "./uris";
 
 interface Options {
@@ -121,9 +121,9 @@ export class FileSystemFile extends Entry {
     content: string | Uint8Array | ArrayBuffer,
     options: { append?: boolean; encoding?: BufferEncoding } = {},
   ) {
-    requireSpace();
+    requireSpace(typeof content === "string" ? content.length : 1);
     if (!this.exists) this.create();
-    const data = content instanceof ArrayBuffer ? new Uint8Array(content) : content;
+    const data = typeof content === "string" ? content : partThatFits(new Uint8Array(content));
     fs.writeFileSync(this.path, data, {
       encoding: options.encoding,
       flag: options.append ? "a" : "w",

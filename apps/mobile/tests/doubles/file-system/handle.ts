@@ -11,8 +11,14 @@ import { Platform } from "react-native";
 import { disk } from "../disk";
 import { isContentUri, toPath } from "./uris";
 
-export function requireSpace() {
-  if (disk.full) throw new Error("ENOSPC (No space left on device)");
+export function requireSpace(bytes = 1) {
+  if (disk.room() < bytes) throw new Error("ENOSPC (No space left on device)");
+}
+
+/** Where Android ignores a failed write, it keeps the start and says nothing. iOS throws. */
+export function partThatFits(bytes: Uint8Array) {
+  requireSpace(Platform.OS === "android" ? 1 : bytes.length);
+  return bytes.subarray(0, disk.room());
 }
 
 export function openHandle(uri: string, mode = isContentUri(uri) ? "r" : "rw") {
@@ -41,7 +47,7 @@ export function openHandle(uri: string, mode = isContentUri(uri) ? "r" : "rw") {
   }
 
   function writeBytesSync(bytes: Uint8Array) {
-    requireSpace();
+    requireSpace(bytes.length);
     offset += writeSync(descriptor(mode !== "r"), bytes, 0, bytes.length, offset);
   }
 

@@ -7,7 +7,7 @@ import { settle } from "../../support/settle";
 import { reportAppState } from "../app-state";
 import { disk } from "../disk";
 import { toContentUri } from "../file-system/uris";
-import { leaveInCache, readPicture, type Picture } from "./picture";
+import { leaveInCache, pictureBytes, readPicture, type Picture } from "./picture";
 
 type Access = "undetermined" | "granted" | "limited" | "denied";
 
@@ -76,7 +76,7 @@ export const photoLibrary = {
   add(fileName: string, picture: Partial<Picture> = {}) {
     const exif = { GPSLatitude: 37.77, ...picture.exif };
     const whole = { scene: fileName, width: 4032, height: 3024, ...picture, exif };
-    writeFileSync(join(disk.shared(), fileName), JSON.stringify(whole));
+    writeFileSync(join(disk.shared(), fileName), pictureBytes(whole));
   },
 
   /** The options of the picker that is on screen, or null. */

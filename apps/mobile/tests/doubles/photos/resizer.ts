@@ -1,8 +1,9 @@
 // The native half of expo-image-manipulator.
 import { doubleNativeModule, onAppKilled } from "../../support/native";
 import { settle } from "../../support/settle";
+import { partThatFits } from "../file-system/handle";
 import { toPath } from "../file-system/uris";
-import { leaveInCache, readPicture } from "./picture";
+import { leaveInCache, pictureBytes, readPicture } from "./picture";
 
 interface Bounds {
   maxWidth?: number;
@@ -47,7 +48,7 @@ doubleNativeModule("ExpoImageManipulator", {
         return {
           release,
           async saveAsync({ format = "jpeg" } = {}) {
-            const content = JSON.stringify({ ...picture, format });
+            const content = partThatFits(pictureBytes({ ...picture, format }));
             const { width, height } = picture;
             return { uri: leaveInCache("ImageManipulator", `.${format}`, content), width, height };
           },
