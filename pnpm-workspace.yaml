@@ -8,6 +8,11 @@ allowBuilds:
   unrs-resolver: false
 
 patchedDependencies:
+
+  # In a browser, a new row of a covered list measures 0 by 0. Legend List takes that for its height,
+  # and draws row after row to fill the screen, until React stops it with error 185. The patch ignores
+  # that measurement. It can go when e2e/covered-list.spec.ts passes without it.
+  "@legendapp/list@3.9.3": patches/@legendapp__list@3.9.3.patch
   # zip.js can import a custom codec by its address, and Hermes can't compile that expression.
   # The patch can go when `npm test -- bundles` passes without it.
   "@zip.js/zip.js@2.28.0": patches/@zip.js__zip.js@2.28.0.patch
