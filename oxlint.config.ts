@@ -42,7 +42,15 @@ const NATIVE: Ban = {
 };
 const NATIVE_CALLS = {
   name: "react-native",
-  importNames: ["Alert", "AppState", "BackHandler", "Linking", "NativeModules", "Share"],
+  importNames: [
+    "AccessibilityInfo",
+    "Alert",
+    "AppState",
+    "BackHandler",
+    "Linking",
+    "NativeModules",
+    "Share",
+  ],
   message: "Only src/device/ may use a native module.",
 };
 const BARE_INPUT = {
@@ -134,6 +142,15 @@ export default defineConfig({
                 message: "Use Touch or Press, which take a double tap once.",
               },
             ],
+          },
+        ],
+        "react/forbid-component-props": [
+          "error",
+          {
+            forbid: ["aria-live", "accessibilityLiveRegion"].map((propName) => ({
+              propName,
+              message: "Use useAnnouncement: iOS has no live regions.",
+            })),
           },
         ],
         "import/no-cycle": ["error", { ignoreTypes: false }],

@@ -8,7 +8,6 @@ allowBuilds:
   unrs-resolver: false
 
 patchedDependencies:
-
   # In a browser, a new row of a covered list measures 0 by 0. Legend List takes that for its height,
   # and draws row after row to fill the screen, until React stops it with error 185. The patch ignores
   # that measurement. It can go when e2e/covered-list.spec.ts passes without it.

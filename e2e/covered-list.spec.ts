@@ -31,7 +31,8 @@ test("a list that moves under another screen draws only a screenful, and is whol
   expect(await list.evaluate((it) => it.querySelectorAll("button").length)).toBeLessThan(30);
 
   await tap(page, "Back");
-  const topsOf = (all) => all.map((row) => row.getBoundingClientRect().top).filter((top) => top > 0);
+  const topsOf = (all) =>
+    all.map((row) => row.getBoundingClientRect().top).filter((top) => top > 0);
   await expect(async () => {
     const tops = await rows.evaluateAll(topsOf);
     expect(tops.length).toBeGreaterThan(5);

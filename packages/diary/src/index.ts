@@ -22,6 +22,8 @@ export { openDiary, type Diary } from "./diary.ts";
 export type { ImportAids, OpenImport } from "./import/open-import.ts";
 export type { ImportReport } from "./import/write-import.ts";
 export { eraseClosedDiary } from "./erase.ts";
+export { isCompletePhoto } from "./backup/photo-health.ts";
+export { formatToStore, IMAGE_HEAD_BYTES } from "./photo-format.ts";
 export type { PickedPhoto, ShrunkPhoto } from "./photo-import.ts";
 export type { PhotoTray, TrayProblems, TrayTile } from "./photo-tray.ts";
 export type {

@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo } from "react-native";
+import type { ReactNode } from "react";
 import { Text, type Tone } from "./Text";
+import { useAnnouncement } from "./use-announcement";
 
 interface Props {
   message: string;
@@ -10,10 +10,9 @@ interface Props {
 
 /** Text that a screen reader speaks as soon as it appears. */
 export function Announcement({ message, tone = "danger", maxTextScale }: Props): ReactNode {
-  // The role is enough for a browser; phones have to be told.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  const spoken = useAnnouncement(message, "appears");
   return (
-    <Text role="alert" kind="caption" tone={tone} maxFontSizeMultiplier={maxTextScale}>
+    <Text {...spoken} kind="caption" tone={tone} maxFontSizeMultiplier={maxTextScale}>
       {message}
     </Text>
   );

@@ -1,17 +1,11 @@
-import { Image, type ImageProps } from "expo-image";
+import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-/** All but `zoomable` are decoded no larger than they are drawn. */
-const USES = {
-  thumbnail: { enforceEarlyResizing: true },
-  page: {},
-  zoomable: { allowDownscaling: false },
-} as const satisfies Record<string, ImageProps>;
-
 export interface PhotoImageProps {
   uri: string;
-  use: keyof typeof USES;
+  /** All but `zoomable` are kept no larger than they are drawn. */
+  use: "thumbnail" | "page" | "zoomable";
   /** Behind the transparent parts of the picture. */
   backgroundColor: string | undefined;
   onLoad?(): void;
@@ -22,10 +16,10 @@ export interface PhotoImageProps {
 export function PhotoImage({ uri, use, backgroundColor, ...events }: PhotoImageProps): ReactNode {
   return (
     <Image
-      {...USES[use]}
       {...events}
       source={{ uri }}
       contentFit="cover"
+      allowDownscaling={use !== "zoomable"}
       // A disk cache would keep a copy of a deleted photo.
       cachePolicy="memory"
       accessibilityLabel=""

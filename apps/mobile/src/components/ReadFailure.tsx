@@ -4,14 +4,16 @@ import { TABLES, tablesChanged } from "../state/revisions";
 import { useAppDispatch } from "../state/hooks";
 import { useText } from "../text/catalogue";
 import { EmptyNote } from "./EmptyNote";
+import { useAnnouncement } from "./use-announcement";
 
 /** Stands in for whatever couldn't be read. Its button has everything in view read again. */
 export function ReadFailure(): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
   const action = { label: text.common.tryAgain, onPress: () => dispatch(tablesChanged(TABLES)) };
+  const spoken = useAnnouncement(text.common.unread, "appears");
   return (
-    <View role="alert" style={styles.fill}>
+    <View {...spoken} style={styles.fill}>
       <EmptyNote message={text.common.unread} action={action} />
     </View>
   );

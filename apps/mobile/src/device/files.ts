@@ -1,3 +1,4 @@
+import { NoSpaceError } from "@meetup/diary";
 import { File, type Directory } from "expo-file-system";
 
 /** Deleting what is not there would throw. */
@@ -17,6 +18,8 @@ export async function writeWhole(file: File, bytes: Uint8Array): Promise<void> {
   folder.create({ intermediates: true, idempotent: true });
   try {
     await part().write(bytes);
+    // Android writes as much as fits, and reports success.
+    if (part().size !== bytes.length) throw new NoSpaceError("Only part of a file was written");
     await part().move(file, { overwrite: true });
   } finally {
     deleteIfThere(part());

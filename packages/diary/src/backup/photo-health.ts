@@ -35,13 +35,20 @@ function hasLostBlocks(bytes: Uint8Array): boolean {
   return false;
 }
 
+const formatOf = (bytes: Uint8Array): (typeof FORMATS)[number] | undefined =>
+  FORMATS.find(({ start }) => hasAt(bytes, start, 0));
+
+/** Whether it starts and ends as a JPEG or a PNG does. */
+export function isCompletePhoto(bytes: Uint8Array): boolean {
+  const format = formatOf(bytes);
+  const tail = bytes.subarray(-EDGE);
+  return format !== undefined && tail.some((_, at) => hasAt(tail, format.end, at));
+}
+
 export function healthOf(bytes: Uint8Array): PhotoHealth {
   if (isZero(bytes, 0, EDGE)) return "blank";
-  const format = FORMATS.find(({ start }) => hasAt(bytes, start, 0));
-  if (!format) return "sound";
-  const tail = bytes.subarray(-EDGE);
-  const hasEnd = tail.some((_, at) => hasAt(tail, format.end, at));
-  return hasEnd && !hasLostBlocks(bytes) ? "sound" : "damaged";
+  if (!formatOf(bytes)) return "sound";
+  return isCompletePhoto(bytes) && !hasLostBlocks(bytes) ? "sound" : "damaged";
 }
 
 function isWornCopy(worn: Uint8Array, whole: Uint8Array): boolean {

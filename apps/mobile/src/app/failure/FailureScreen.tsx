@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Character } from "../../components/Character";
 import { Text } from "../../components/Text";
+import { useAnnouncement } from "../../components/use-announcement";
 import { revealApp } from "../../device/host";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
@@ -18,12 +19,13 @@ const STARTLED: Look = { colorIndex: 6, faceIndex: 7 };
 
 export function FailureScreen({ situation, look = STARTLED, children }: Props): ReactNode {
   const styles = useStyles();
+  const spoken = useAnnouncement(`${situation.title}\n${situation.message}`, "appears");
   useEffect(revealApp, []);
   return (
     <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.content}>
       <View style={styles.column}>
         <Character look={look} size={88} />
-        <View role="alert" style={styles.words}>
+        <View {...spoken} style={styles.words}>
           <Text role="heading" kind="title" style={styles.centred}>
             {situation.title}
           </Text>

@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { cardStyle } from "../../theme/surfaces";
 import { Text } from "../Text";
+import { useAnnouncement } from "../use-announcement";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 
@@ -15,11 +16,10 @@ interface Props {
 
 export function BackupCard({ title, lines, isFailure, children, actions }: Props): ReactNode {
   const styles = useStyles();
-  const spoken = [title, ...lines].join("\n");
-  useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
+  const spoken = useAnnouncement([title, ...lines].join("\n"), "appears");
   return (
     <View style={[styles.card, isFailure && styles.failure]}>
-      <View role="alert" style={styles.words}>
+      <View {...spoken} style={styles.words}>
         <Text kind="strong" tone={isFailure ? "danger" : "text"}>
           {title}
         </Text>

@@ -1,4 +1,4 @@
-import type { PickedPhoto, ShrunkPhoto } from "@meetup/diary";
+import { isCompletePhoto, type PickedPhoto, type ShrunkPhoto } from "@meetup/diary";
 import { PHOTO_LONG_EDGE, type PhotoFormat } from "@meetup/model";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { noting } from "../failures/failure-log";
@@ -23,7 +23,10 @@ async function shrinkPhoto(uri: string, format: PhotoFormat): Promise<ShrunkPhot
     .catch(noting("photos"))
     .finally(() => image.release());
   if (!saved) return "unstored";
-  return { bytes: await takeResized(saved.uri), width: saved.width, height: saved.height };
+  const bytes = await takeResized(saved.uri);
+  // On a full disk Android saves as much as fits, and reports success.
+  if (!isCompletePhoto(bytes)) return "unstored";
+  return { bytes, width: saved.width, height: saved.height };
 }
 
 /** The image at an address, ready to be shrunk. */

@@ -13,5 +13,6 @@ export function PlatformInput({ accepts, onChangeText, ...input }: PlatformInput
     noteActivity();
     if (accepts(text)) onChangeText?.(text);
   }
-  return <TextInput {...input} onChangeText={change} />;
+  // A browser starts at `rows` lines. iOS would stop there, and hide the rest.
+  return <TextInput {...input} rows={undefined} onChangeText={change} />;
 }

@@ -12,6 +12,7 @@ import Animated, {
 import { Character } from "../../components/Character";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
+import { useAnnouncement } from "../../components/use-announcement";
 import { useGreetingQuery } from "../../state/queries/calendar";
 import { useProfileQuery } from "../../state/queries/profile";
 import { useText } from "../../text/catalogue";
@@ -50,6 +51,7 @@ export function Greeting({ isCompact }: { isCompact: boolean }): ReactNode {
   const { data: profile } = useProfileQuery();
   const { data: greeting } = useGreetingQuery();
   const message = greeting && text.calendar.greetings[greeting];
+  const spoken = useAnnouncement(message, "changes");
   const size = isCompact ? TOUCH : 52;
 
   return (
@@ -64,7 +66,7 @@ export function Greeting({ isCompact }: { isCompact: boolean }): ReactNode {
       {message && (
         <View style={[styles.bubble, isCompact && styles.compactBubble]}>
           <View style={styles.tail} />
-          <Text kind="excerpt" aria-live="polite" style={isCompact ? styles.small : styles.large}>
+          <Text kind="excerpt" {...spoken} style={isCompact ? styles.small : styles.large}>
             {message}
           </Text>
         </View>

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
+import { useAnnouncement } from "../../components/use-announcement";
 import { BAR_TEXT_SCALE, SPACE, TOUCH } from "../../theme/tokens";
 
 interface Props {
@@ -18,8 +19,9 @@ interface Props {
 export function TitleButton({ title, label, fontSize, mostSize, onPress }: Props): ReactNode {
   const scale = Math.min(useWindowDimensions().fontScale, BAR_TEXT_SCALE);
   const size = Math.min(fontSize * scale, mostSize);
+  const spoken = useAnnouncement(title, "changes");
   return (
-    <View role="heading" aria-live="polite" style={styles.heading}>
+    <View role="heading" {...spoken} style={styles.heading}>
       <Touch label={label} onPress={onPress} style={styles.button}>
         <Text
           kind="title"

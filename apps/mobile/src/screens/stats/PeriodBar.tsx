@@ -17,6 +17,7 @@ import { IconButton } from "../../components/IconButton";
 import { MonthPicker, YearPicker } from "../../components/period/PeriodPickers";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
+import { useAnnouncement } from "../../components/use-announcement";
 import { useAppDispatch, useAppSelector, useToday } from "../../state/hooks";
 import { periodChosen } from "../../state/stats";
 import { useText } from "../../text/catalogue";
@@ -36,6 +37,7 @@ export function PeriodBar({ shown, earliest }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const today = useToday();
   const name = capitalised(usePeriodName(shown));
+  const spoken = useAnnouncement(name, "changes");
   const [isPicking, setIsPicking] = useState(false);
   // Quick taps step on from the last choice, whether or not it has been read.
   const choice = useAppSelector((state) => state.statsPeriod);
@@ -67,7 +69,7 @@ export function PeriodBar({ shown, earliest }: Props): ReactNode {
       <Touch label={text.stats.choose(name)} onPress={() => setIsPicking(true)} style={styles.name}>
         <Text
           kind="section"
-          aria-live="polite"
+          {...spoken}
           maxFontSizeMultiplier={BAR_TEXT_SCALE}
           style={styles.words}
         >

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../components/IconButton";
 import { Text } from "../../components/Text";
+import { useAnnouncement } from "../../components/use-announcement";
 import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
@@ -19,6 +20,7 @@ export function YearGraphs({ months }: { months: readonly MonthCount[] }): React
   const atFirst = years.length - (months.at(-1)?.month.endsWith("-01") ? 2 : 1);
   const chosen = Math.min(wanted ?? atFirst, years.length - 1);
   const year = years[chosen]?.year ?? 0;
+  const spoken = useAnnouncement(text.stats.monthsOf(year), "changes");
   const bars = years.map((bar) => ({ name: `${bar.year}`, tick: `${bar.year}`, count: bar.count }));
 
   return (
@@ -37,7 +39,7 @@ export function YearGraphs({ months }: { months: readonly MonthCount[] }): React
           isDisabled={chosen === 0}
           onPress={() => setWanted(chosen - 1)}
         />
-        <Text kind="label" tone="secondary" aria-live="polite" style={styles.year}>
+        <Text kind="label" tone="secondary" {...spoken} style={styles.year}>
           {text.stats.monthsOf(year)}
         </Text>
         <IconButton

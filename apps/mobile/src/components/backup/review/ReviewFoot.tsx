@@ -7,6 +7,7 @@ import { themedStyles } from "../../../theme/theme";
 import { BAR_TEXT_SCALE, READING_WIDTH, SPACE } from "../../../theme/tokens";
 import { Button } from "../../Button";
 import { Text } from "../../Text";
+import { useAnnouncement } from "../../use-announcement";
 
 interface Props {
   summary: RestoreSummary;
@@ -18,6 +19,10 @@ export function ReviewFoot({ summary, onRestore }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
   const { bottom } = useSafeAreaInsets();
+  const hasChoices = summary.kept + summary.taken + summary.combined > 0;
+  const warning = summary.droppedPhotos > 0 ? text.review.dropsPhotos(summary.droppedPhotos) : "";
+  const tally = text.review.tally(summary);
+  const spoken = useAnnouncement(hasChoices ? `${warning}\n${tally}`.trim() : "", "changes");
   const line = {
     kind: "small",
     maxFontSizeMultiplier: BAR_TEXT_SCALE,
@@ -26,15 +31,15 @@ export function ReviewFoot({ summary, onRestore }: Props): ReactNode {
   return (
     <View style={[styles.foot, { paddingBottom: bottom + SPACE.m }]}>
       <View style={styles.column}>
-        {summary.kept + summary.taken + summary.combined > 0 && (
-          <View aria-live="polite">
-            {summary.droppedPhotos > 0 && (
+        {hasChoices && (
+          <View {...spoken}>
+            {warning !== "" && (
               <Text {...line} tone="danger">
-                {text.review.dropsPhotos(summary.droppedPhotos)}
+                {warning}
               </Text>
             )}
             <Text {...line} tone="secondary">
-              {text.review.tally(summary)}
+              {tally}
             </Text>
           </View>
         )}

@@ -2,6 +2,7 @@ import { use, type ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
+import { useAnnouncement } from "../../../components/use-announcement";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
 import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../../theme/tokens";
@@ -22,12 +23,13 @@ export function SheetHead({ title, onClose }: Props): ReactNode {
   const text = useText();
   // Said from two on, since the sheet may end exactly between two cards.
   const count = use(ShownMeetupsContext).meetups?.length ?? 0;
+  const spoken = useAnnouncement(title, "changes");
   return (
     <View style={styles.head}>
       <View style={styles.words}>
         <Text
           role="heading"
-          aria-live="polite"
+          {...spoken}
           kind="section"
           maxFontSizeMultiplier={BAR_TEXT_SCALE}
           style={styles.title}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Banner } from "../../../components/Banner";
 import { Text } from "../../../components/Text";
+import { useAnnouncement } from "../../../components/use-announcement";
 import { useAppSelector } from "../../../state/hooks";
 import { useIsHiddenQuery, useMatchCountQuery } from "../../../state/queries/browsing";
 import { useText } from "../../../text/catalogue";
@@ -11,10 +12,12 @@ import { useOpenMeetup } from "../use-open-meetup";
 export function MatchCount({ search }: { search: string }): ReactNode {
   const text = useText();
   const { data: count } = useMatchCountQuery(search);
+  const matches = count ? text.list.matches(count) : "";
+  const spoken = useAnnouncement(matches, "changes");
   // The space holds the line open, so that the rows don't move when the count arrives.
   return (
-    <Text aria-live="polite" kind="small" tone="secondary" style={styles.count}>
-      {count ? text.list.matches(count) : "\u00a0"}
+    <Text {...spoken} kind="small" tone="secondary" style={styles.count}>
+      {matches || "\u00a0"}
     </Text>
   );
 }

@@ -1,10 +1,11 @@
-import type { PhotoTray } from "@meetup/diary";
-import { useSyncExternalStore, type ReactNode } from "react";
+import type { PhotoTray, TrayProblems } from "@meetup/diary";
+import { useState, useSyncExternalStore, type ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { Announcement } from "../../../components/Announcement";
+import { IconButton } from "../../../components/IconButton";
 import { useText } from "../../../text/catalogue";
 import { themedStyles, usePalette } from "../../../theme/theme";
-import { SPACE } from "../../../theme/tokens";
+import { BAR_TEXT_SCALE, SPACE } from "../../../theme/tokens";
 
 interface Props {
   tray: PhotoTray;
@@ -17,17 +18,38 @@ export function PhotoBar({ tray, isSaveWaiting }: Props): ReactNode {
   const text = useText();
   const { accent } = usePalette();
   const hasLostPhotos = useSyncExternalStore(tray.subscribe, () => tray.state().hasLostPhotos);
-  if (!isSaveWaiting && !hasLostPhotos) return null;
+  const problems = useSyncExternalStore(tray.subscribe, () => tray.state().problems);
+  const [closed, setClosed] = useState<TrayProblems>();
+  const failures = problems === closed ? [] : text.photos.problems(problems);
   return (
-    <View style={styles.bar}>
-      {isSaveWaiting && <ActivityIndicator aria-hidden color={accent} />}
-      <View style={styles.message}>
-        <Announcement
-          message={isSaveWaiting ? text.photos.saveWaits : text.photos.lost}
-          tone="text"
-        />
-      </View>
-    </View>
+    <>
+      {(isSaveWaiting || hasLostPhotos) && (
+        <View style={styles.bar}>
+          {isSaveWaiting && <ActivityIndicator aria-hidden color={accent} />}
+          <View style={styles.message}>
+            <Announcement
+              message={isSaveWaiting ? text.photos.saveWaits : text.photos.lost}
+              tone="text"
+            />
+          </View>
+        </View>
+      )}
+      {failures.length > 0 && (
+        <View style={[styles.bar, styles.closable]}>
+          <View style={styles.message}>
+            {failures.map((message) => (
+              <Announcement
+                key={message}
+                message={message}
+                tone="text"
+                maxTextScale={BAR_TEXT_SCALE}
+              />
+            ))}
+          </View>
+          <IconButton label={text.common.close} icon="close" onPress={() => setClosed(problems)} />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -40,5 +62,11 @@ const useStyles = themedStyles((palette) => ({
     padding: SPACE.m,
     backgroundColor: palette.selection,
   },
-  message: { flexShrink: 1 },
+  closable: {
+    justifyContent: "space-between",
+    paddingVertical: SPACE.s,
+    paddingLeft: SPACE.l,
+    paddingRight: SPACE.xs,
+  },
+  message: { flexShrink: 1, gap: SPACE.xs },
 }));

@@ -1,10 +1,11 @@
 import type { PhotoTray, TrayTile } from "@meetup/diary";
 import { PHOTO_LIMIT, withItemAt } from "@meetup/model";
 import { useState, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { useColumns } from "../../../components/use-columns";
 import { tapLightly } from "../../../device/haptics";
 import { useStillPage } from "../../../device/photos/photo-drag";
+import { announce } from "../../../device/screen-reader";
 import { useText } from "../../../text/catalogue";
 import { AddTile } from "./AddTile";
 import { ArrangeBar } from "./ArrangeBar";
@@ -38,7 +39,7 @@ export function PhotoGrid({ tray, tiles, isPicking, onAdd }: Props): ReactNode {
   function move(id: string, place: number): void {
     if (place < 0 || place >= count) return;
     tray.move(id, place);
-    AccessibilityInfo.announceForAccessibility(text.photos.moved(place, count));
+    announce(text.photos.moved(place, count));
   }
 
   function hover(id: string, place: number): void {

@@ -1,7 +1,6 @@
 import type { PhotoTray } from "@meetup/diary";
 import { dateKeyOf, PHOTO_LIMIT, timeOfDayOf } from "@meetup/model";
 import { useSyncExternalStore, type ReactNode } from "react";
-import { Announcement } from "../../../components/Announcement";
 import { Banner } from "../../../components/Banner";
 import { Field } from "../../../components/Field";
 import { openSystemSettings } from "../../../device/system-settings";
@@ -21,7 +20,7 @@ interface Props {
 
 export function PhotosField({ tray, newMeetupDate, isWanted, change }: Props): ReactNode {
   const text = useText();
-  const { tiles, isPicking, problems } = useSyncExternalStore(tray.subscribe, tray.state);
+  const { tiles, isPicking } = useSyncExternalStore(tray.subscribe, tray.state);
   const { isDenied, addPhotos } = useAddPhotos(tray, isWanted);
   const { fieldDate, time } = useFormats();
   const takenAt = tiles[0]?.takenAt ?? null;
@@ -39,9 +38,6 @@ export function PhotosField({ tray, newMeetupDate, isWanted, change }: Props): R
         />
       )}
       <PhotoGrid tray={tray} tiles={tiles} isPicking={isPicking} onAdd={addPhotos} />
-      {text.photos.problems(problems).map((message) => (
-        <Announcement key={message} message={message} />
-      ))}
       {isOffered && (
         <Banner
           message={text.photos.takenOn(fieldDate(takenAt), time(takenAt))}
