@@ -127,7 +127,8 @@ export async function runWorkload(
   await step("undo", (await step("delete", diary.purposes.delete(CLIMBING.id))).undo());
   const merge = { friendId: JOON.id, intoId: MINA.id, note: "Both notes" };
   await step("undo", (await step("merge", diary.friends.merge(merge))).undo());
-  await step("delete", (await step("delete", diary.meetups.delete(LUNCH.id))).end());
+  await (await step("delete", diary.meetups.delete(LUNCH.id))).end();
+  await step("delete", diary.scrub());
   await step("restore", restoreInto(diary, backup));
   await step("delete", diary.friends.delete(JOON.id));
   await step("delete", diary.purposes.delete(CLIMBING.id));
