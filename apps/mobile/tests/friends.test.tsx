@@ -241,3 +241,17 @@ test("in Add friend, Return keeps the chosen look and stays ready, with nothing 
   await restartApp();
   expect(screen.queryByLabelText("Name")).toBeNull();
 });
+
+test("in Add friend, Save reads a list as Return does, and leaves once all of it is stored", async () => {
+  await launchWith({ friends: ["Mina"] });
+  await press("Friends", "tab");
+  await press("Add friend");
+  await fillIn("Name", 'Ava and "Bo & Cy"');
+  database.failNextWrite();
+  await press("Save");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue('Ava\n"Bo & Cy"');
+  await press("Save");
+  expect(rows()).toEqual(["Ava", "Bo & Cy", "Mina"]);
+  await restartApp();
+  expect(screen.queryByLabelText("Name")).toBeNull();
+});

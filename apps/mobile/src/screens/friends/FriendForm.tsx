@@ -1,6 +1,7 @@
 import {
   CHARACTER_FIELDS,
   checkCharacter,
+  cleanLine,
   draftOfFriend,
   hasAnyDetail,
   NEW_FRIEND,
@@ -54,21 +55,34 @@ export function FriendForm({ params, story, others }: Props): ReactNode {
   const { draft, problems, change } = form;
   const { added, add } = useQuickAdd(others);
 
-  async function addAndStay(typed: string): Promise<void> {
-    const { names, rest } = readNames(typed);
+  /** Resolves to whether everybody was stored. */
+  async function addAndStay(typed: string): Promise<boolean> {
+    const { names, rest } = readNames(typed, others);
     if (!checkCharacter({ ...draft, name: names[0] ?? "" }).ok) {
       change({ name: typed });
-      return void form.validate();
+      form.validate();
+      return false;
     }
     const { next, isSaved } = add(names, draft);
     form.restart(draftOfFriend({ ...next, ...NEW_FRIEND }));
     change({ name: rest });
-    if (!(await isSaved)) change((since) => ({ ...draft, name: withNamesBack(names, since.name) }));
+    if (await isSaved) return rest === "";
+    change((since) => ({ ...draft, name: withNamesBack(names, since.name) }));
+    return false;
   }
 
   // From a meetup's editor, Return saves the one friend and goes back to tick them.
   const takesMany = form.base === null && !meetup;
   const isAllSaved = added.length > 0 && draft.name.trim() === "" && !hasAnyDetail(draft);
+
+  /** It reads a list as Return does, and then leaves. */
+  async function save(): Promise<void> {
+    if (isAllSaved) return navigation.goBack();
+    const [first] = takesMany ? readNames(draft.name, others).names : [];
+    if (first === undefined || first === cleanLine(draft.name)) form.submit();
+    else if (await addAndStay(draft.name)) form.finish(async () => true);
+  }
+
   const namesField = takesMany && (
     <>
       <NamesField
@@ -88,7 +102,7 @@ export function FriendForm({ params, story, others }: Props): ReactNode {
       form={form}
       takenNames={others.map((other) => other.name)}
       nameField={namesField}
-      onSave={isAllSaved ? () => navigation.goBack() : form.submit}
+      onSave={() => void save()}
     >
       {story && <FriendActions story={story} form={form} canMerge={others.length > 0} />}
     </CharacterForm>
