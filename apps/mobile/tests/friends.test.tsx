@@ -247,7 +247,7 @@ test("in Add friend, Save reads a list as Return does, and leaves once all of it
   await press("Friends", "tab");
   await press("Add friend");
   await fillIn("Name", 'Ava and "Bo & Cy"');
-  database.failNextWrite();
+  database.failNextWrite(/INTO friends/);
   await press("Save");
   expect(screen.getByLabelText("Name")).toHaveDisplayValue('Ava\n"Bo & Cy"');
   await press("Save");

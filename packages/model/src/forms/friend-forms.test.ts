@@ -13,7 +13,7 @@ test.each([
   ["Al, Bo, Cy\nDi, Ed, Flo", ["Al", "Bo", "Cy", "Di", "Ed", "Flo"]],
   ["Mina And Joon/Ava, and Sam", ["Mina", "Joon", "Ava", "Sam"]],
   ["Ana y Luis e Inés + Bo", ["Ana", "Luis", "Inés", "Bo"]],
-  ["민아·서연, Gal·la", ["민아", "서연", "Gal·la"]],
+  ["민아·서연, Gal·la, Bo </3", ["민아", "서연", "Gal·la", "Bo </3"]],
   ["Sam (work; new), Tom Y & Jo E Li, Andy", ["Sam (work; new)", "Tom Y", "Jo E Li", "Andy"]],
   ["- [ ] Mina\n• Joon\n-\n12. Ava\n2Pac\nMary-Jo", ["Mina", "Joon", "Ava", "2Pac", "Mary-Jo"]],
 ])("%j names %j", (text, names) => {

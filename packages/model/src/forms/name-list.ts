@@ -11,8 +11,8 @@ const SURNAMES_FIRST = /^[^,;"()]+,[^,;"()]+(?:;[^,;"()]+,[^,;"()]+)+;?$/;
 const ENCLOSED = /"[^"]*"|“[^“”"]*”|[([（][^()[\]（）]*[)\]）]/;
 const SEPARATORS = [
   /[,;|&\t、，；]/,
-  // Not that of "N/A" or "c/o".
-  /(?<!(?:^|\s)[a-z])\//,
+  // Not that of "N/A", "c/o" or "</3".
+  /(?<!(?:^|\s)[a-z]|<)\//,
   // Between other letters a dot is part of the name, as in Gal·la.
   /(?<=[가-힣\s])[·ㆍ・]/,
   /(?<=^|[\s,])and(?=\s)/,
