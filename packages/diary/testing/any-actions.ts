@@ -57,17 +57,20 @@ const setPreferences = fc
         diary.profile.save(changes),
   );
 
+const details = fc.record({ note: text(100), birthday: fc.constantFrom(null, "02-29", "12-31") });
+
 const saveFriend = fc
-  .tuple(which, character, text(100), fc.boolean(), fc.boolean())
+  .tuple(which, character, details, fc.boolean(), fc.boolean())
   .map(
-    ([n, draft, note, isArchived, isRested]): Action =>
+    ([n, draft, added, isArchived, isRested]): Action =>
       async ({ diary, clock }, { friends }, next) => {
         const form = checkCharacter(draft);
         const now = new Date(clock.now()).toISOString();
         const archivedAt = isArchived ? now : null;
         const restedOn = isRested ? now.slice(0, 10) : null;
         const id = idAt(friends, n, next);
-        if (form.ok) await diary.friends.save({ ...form.value, id, note, archivedAt, restedOn });
+        if (form.ok)
+          await diary.friends.save({ ...form.value, ...added, id, archivedAt, restedOn });
       },
   );
 

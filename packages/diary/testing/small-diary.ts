@@ -74,7 +74,7 @@ export async function fillSmallDiary(target: Target): Promise<void> {
   const { diary } = target;
   await diary.profile.save({ name: "Sol", colorIndex: 7, faceIndex: 2, reminderDelayHours: 1 });
   await diary.friends.save(MINA);
-  await diary.friends.save(JOON);
+  await diary.friends.save({ ...JOON, birthday: "02-29" });
   await diary.purposes.save(CLIMBING);
   await saveWithFiles(target, LUNCH);
   await saveWithFiles(target, CLIMB);

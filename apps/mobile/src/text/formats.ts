@@ -21,6 +21,9 @@ export interface Region {
 
 type Format = (time: WallTime | DateKey | MonthKey) => string;
 
+/** A year in which every birthday falls. */
+export const LEAP_YEAR = 2000;
+
 /** Dates as the device spells them. The examples are American. */
 export interface Formats {
   locale: Region;
@@ -38,6 +41,8 @@ export interface Formats {
   dayNear(time: WallTime | DateKey, today: DateKey): string;
   /** Jan 12, or Jan 12, 2026 */
   shortDayNear: Formats["dayNear"];
+  /** January 12, from `01-12` */
+  birthday(birthday: string): string;
   /** January 2027 */
   monthTitle: Format;
   /** January */
@@ -108,6 +113,7 @@ export function createFormats(locale: Region): Formats {
     return (time, today) => (yearOf(time) === yearOf(today) ? thisYear : otherYear)(time);
   }
 
+  const monthAndDay = format({ month: "long", day: "numeric" });
   const narrowMonth = format({ month: "narrow" });
 
   return {
@@ -120,6 +126,7 @@ export function createFormats(locale: Region): Formats {
     shortDate: format({ year: "numeric", month: "short", day: "numeric" }),
     dayNear: near("long"),
     shortDayNear: near("short"),
+    birthday: (birthday) => monthAndDay(`${LEAP_YEAR}-${birthday}`),
     monthTitle: format({ year: "numeric", month: "long" }),
     monthName: format({ month: "long" }),
     shortMonth: format({ month: "short" }),

@@ -39,10 +39,11 @@ test("another ZIP tool reads the diary and the unchanged photos out of a backup"
     "meetupFriends",
     "photos",
   ]);
-  expect(json).toMatchObject({ format: 2, exportedAt: now, profile: { name: "Sol" } });
+  expect(json).toMatchObject({ format: 3, exportedAt: now, profile: { name: "Sol" } });
   expect(json.friends[0]).toEqual({
     ...MINA,
     note: "",
+    birthday: null,
     archivedAt: null,
     restedOn: null,
     createdAt: now,

@@ -19,6 +19,7 @@ const UPGRADES: readonly ((json: Json) => Json)[] = [
     friends: withFields(json.friends, { note: "", archivedAt: null, restedOn: null }),
     friendMerges: [],
   }),
+  (json) => ({ ...json, friends: withFields(json.friends, { birthday: null }) }),
 ];
 
 export const BACKUP_FORMAT = UPGRADES.length + 1;

@@ -4,7 +4,7 @@
 import type { FriendDetails, FriendStatus } from "./friend.ts";
 import type { OptionalMeetupFields } from "./meetup.ts";
 
-export const BLANK_FRIEND_DETAILS: FriendDetails = { note: "" };
+export const BLANK_FRIEND_DETAILS: FriendDetails = { note: "", birthday: null };
 
 /** What a new friend has besides their character. */
 export const NEW_FRIEND: FriendDetails & FriendStatus = {

@@ -11,8 +11,16 @@ import {
 
 export const characterFields = { name: nameField, colorIndex: colorField, faceIndex: faceField };
 
+/** `MM-DD`. It is checked in a leap year, so that 29 February is one. */
+const birthdayField = z
+  .string()
+  .check(z.refine((day) => dateField.safeParse(`2000-${day}`).success, "invalid"));
+
 /** What the user may add about a friend in the editor. A merge fills in those that are blank. */
-export const friendDetailsSchema = z.object({ note: noteField });
+export const friendDetailsSchema = z.object({
+  note: noteField,
+  birthday: z.nullable(birthdayField),
+});
 
 const statusSchema = z.object({
   archivedAt: z.nullable(timestampField),

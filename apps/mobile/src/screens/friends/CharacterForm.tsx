@@ -10,6 +10,7 @@ import { TextField } from "../../components/TextField";
 import { useText } from "../../text/catalogue";
 import { problemMessage } from "../../text/wording";
 import { RADIUS, SPACE } from "../../theme/tokens";
+import { BirthdayField } from "./BirthdayField";
 import { LookChoices } from "./LookChoices";
 
 interface Props {
@@ -34,7 +35,7 @@ export function CharacterForm({
   children,
 }: Props): ReactNode {
   const text = useText();
-  const { name, colorIndex, faceIndex, note } = draft;
+  const { name, colorIndex, faceIndex, birthday, note } = draft;
   const { colors, faces } = text.friends;
   const cleanName = cleanLine(name);
   const namesake = takenNames.find((taken) => compareNames(taken, cleanName) === 0);
@@ -82,6 +83,9 @@ export function CharacterForm({
         onChoose={(index) => change({ faceIndex: index })}
         draw={(index) => <Character look={{ colorIndex, faceIndex: index }} size={44} />}
       />
+      {birthday !== undefined && (
+        <BirthdayField birthday={birthday} onChange={(chosen) => change({ birthday: chosen })} />
+      )}
       {note !== undefined && (
         <TextField
           label={text.friends.note}

@@ -41,6 +41,13 @@ export const friends = {
   name: "Name",
   note: "Note",
   noteHint: "Anything to remember next time",
+  birthday: {
+    label: "Birthday",
+    add: "Add a birthday",
+    on: (day: string): string => `Birthday: ${day}`,
+    remove: "Remove birthday",
+    none: "No birthday",
+  },
   color: "Color",
   face: "Face",
   colors: [

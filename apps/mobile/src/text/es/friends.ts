@@ -34,6 +34,13 @@ export const friends: Catalogue["friends"] = {
   name: "Nombre",
   note: "Apuntes",
   noteHint: "Algo que recordar la próxima vez",
+  birthday: {
+    label: "Cumpleaños",
+    add: "Añadir cumpleaños",
+    on: (day) => `Cumpleaños: ${day}`,
+    remove: "Quitar cumpleaños",
+    none: "Sin fecha de cumpleaños",
+  },
   color: "Color",
   face: "Cara",
   colors: [

@@ -34,6 +34,13 @@ export const friends: Catalogue["friends"] = {
   name: "이름",
   note: "노트",
   noteHint: "다음에 만날 때 기억할 것",
+  birthday: {
+    label: "생일",
+    add: "생일 추가",
+    on: (day) => `생일: ${day}`,
+    remove: "생일 지우기",
+    none: "생일 없음",
+  },
   color: "색상",
   face: "얼굴",
   colors: [

@@ -56,7 +56,7 @@ function character({ friends, review }: Catalogue, name: string, look: Look, oth
   return { value: isAlike ? name : review.look(name, color, face), faces: [look] };
 }
 
-function friendDetails({ text }: Wording, own: Friend, other: Friend): Detail[] {
+function friendDetails({ text, formats }: Wording, own: Friend, other: Friend): Detail[] {
   const { labels, noNote, archived, notArchived } = text.review;
   const details: Record<ComparedField<Friend>, Detail | false> = {
     // The character shows these three, whether or not they differ.
@@ -64,6 +64,9 @@ function friendDetails({ text }: Wording, own: Friend, other: Friend): Detail[] 
     colorIndex: false,
     faceIndex: false,
     note: written(labels.note, own.note, noNote),
+    birthday: own.birthday
+      ? { label: text.friends.birthday.label, value: formats.birthday(own.birthday) }
+      : { value: text.friends.birthday.none },
     archivedAt: { value: own.archivedAt ? archived : notArchived },
   };
   return only([character(text, own.name, own, other), ...detailsThatDiffer(details, own, other)]);
