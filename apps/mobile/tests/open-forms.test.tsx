@@ -103,6 +103,23 @@ describe("a meetup's editor", () => {
     expect(screen.getByText("At least one friend is required")).toBeVisible();
   });
 
+  test("shows photos that the meetup gains, and says when they are too many", async () => {
+    await launchWith({ meetups: [coffee(["Joon", "Mina"])] });
+    await deleteMina();
+    await editMeetup();
+    await addPhotos("mine.jpg");
+    for (let order = 0; order < 10; order++) {
+      const id = `00000000-0000-4000-8000-00000000000${order}`;
+      database.query(`INSERT INTO photos (id, meetupId, fileUri, width, height, "order")
+        SELECT '${id}', id, 'photos/${id}.jpg', 4, 3, ${order} FROM meetups`);
+    }
+    await pressEach("Undo", "Save");
+    expect(screen.getByText("A meetup can have at most 10 photos")).toBeVisible();
+    await pressEach("Remove photo 11", "Save");
+    expect([column("SELECT count(*) FROM photos"), storedScenes()]).toEqual([[10], ["mine.jpg"]]);
+    expect(column("SELECT id FROM drafts")).toEqual([]);
+  });
+
   test("reopens with what the user changed, on the meetup as it has become", async () => {
     await launchWith({ meetups: [{ ...coffee(["Mina"]), memo: "Old" }] });
     await editMeetup();

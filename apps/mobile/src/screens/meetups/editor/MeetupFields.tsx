@@ -74,6 +74,7 @@ export function MeetupFields(props: Props): ReactNode {
         tray={tray}
         newMeetupDate={isNew ? draft.date : null}
         isWanted={focus === "photos"}
+        error={problems.photos && text.problems.photos.tooMany}
         change={change}
       />
     </>

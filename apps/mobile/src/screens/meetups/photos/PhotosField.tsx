@@ -15,10 +15,11 @@ interface Props {
   /** Null for a saved meetup, which is never offered its first photo's date. */
   newMeetupDate: string | null;
   isWanted: boolean;
+  error: string | undefined;
   change: Change;
 }
 
-export function PhotosField({ tray, newMeetupDate, isWanted, change }: Props): ReactNode {
+export function PhotosField({ tray, newMeetupDate, isWanted, error, change }: Props): ReactNode {
   const text = useText();
   const { tiles, isPicking } = useSyncExternalStore(tray.subscribe, tray.state);
   const { isDenied, addPhotos } = useAddPhotos(tray, isWanted);
@@ -28,7 +29,11 @@ export function PhotosField({ tray, newMeetupDate, isWanted, change }: Props): R
     takenAt !== null && newMeetupDate !== null && dateKeyOf(takenAt) !== newMeetupDate;
 
   return (
-    <Field label={text.photos.field} aside={text.common.counter(tiles.length, PHOTO_LIMIT)}>
+    <Field
+      label={text.photos.field}
+      error={error}
+      aside={text.common.counter(tiles.length, PHOTO_LIMIT)}
+    >
       {/* Where the finger just was: below the grid it could be off the screen. */}
       {isDenied && (
         <Banner
