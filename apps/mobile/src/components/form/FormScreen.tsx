@@ -86,5 +86,5 @@ export function FormScreen({
 
 const styles = StyleSheet.create({
   fields: { flexGrow: 1, gap: SPACE.l },
-  offer: { paddingHorizontal: SPACE.l },
+  offer: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
 });
