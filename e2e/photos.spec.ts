@@ -80,17 +80,19 @@ test("chosen files are stored upright, small and without metadata, and survive a
   page,
 }) => {
   await startMeetup(page);
+  const transparent = await paint(page, "sticker.png", { width: 320, height: 240 });
   await choosePhotos(page, [
     await paint(page, "turned.jpg", { width: 4032, height: 3024, orientation: 6 }),
     { name: "broken.jpg", mimeType: "image/jpeg", buffer: Buffer.from("no image") },
     { name: "notes.txt", mimeType: "text/plain", buffer: Buffer.from("no image") },
     { name: "IMG_1.HEIC", mimeType: "image/heic", buffer: Buffer.from("\0\0\0\x18ftypheic") },
-    await paint(page, "sticker.png", { width: 320, height: 240 }),
+    { ...transparent, name: "sticker.jpg", mimeType: "image/jpeg" },
   ]);
-  await expect(page.getByText(/Couldn't add broken.jpg, notes.txt/)).toBeVisible({
+  await expect(page.getByText(/Couldn't add broken.jpg, notes.txt/)).toBeInViewport({
+    ratio: 1,
     timeout: 30_000,
   });
-  await expect(page.getByText(/IMG_1.HEIC: the HEIC format/)).toBeVisible();
+  await expect(page.getByText(/IMG_1.HEIC: the HEIC format/)).toBeInViewport({ ratio: 1 });
   await expectTiles(page, [1200, 320]);
   await expect(page.getByText(/space/)).toHaveCount(0);
   await expectAccessible(page);

@@ -87,21 +87,21 @@ describe("picking", () => {
     expect(resizer).toMatchObject({ mostDecoded: 1, decoded: 0 });
   });
 
-  test("a photo is stored upright, within 1600 px and without EXIF; one that may be transparent, as a PNG", async () => {
+  test("a photo is stored upright, within 1600 px and without EXIF; as a PNG only if its bytes allow transparency", async () => {
     photoLibrary.add("a.heic", { width: 4032, height: 3024, exif: { Orientation: 6 } });
-    photoLibrary.add("b.png", { width: 300, height: 200 });
-    photoLibrary.add("c.webp", { width: 200, height: 200 });
-    await saveMeetupWith("a.heic", "b.png", "c.webp");
+    photoLibrary.add("b.jpg", { width: 300, height: 200, format: "png" });
+    photoLibrary.add("c.webp", { width: 200, height: 200, format: "webp" });
+    await saveMeetupWith("a.heic", "b.jpg", "c.webp");
 
     expect(storedPictures()).toEqual([
       { scene: "a.heic", width: 1200, height: 1600, format: "jpeg" },
-      { scene: "b.png", width: 300, height: 200, format: "png" },
-      { scene: "c.webp", width: 200, height: 200, format: "png" },
+      { scene: "b.jpg", width: 300, height: 200, format: "png" },
+      { scene: "c.webp", width: 200, height: 200, format: "jpeg" },
     ]);
     expect(database.query(`SELECT fileUri, width, height FROM photos ORDER BY "order"`)).toEqual([
       { fileUri: expect.stringMatching(/^photos\/[\w-]+\.jpg$/), width: 1200, height: 1600 },
       { fileUri: expect.stringMatching(/^photos\/[\w-]+\.png$/), width: 300, height: 200 },
-      { fileUri: expect.stringMatching(/\.png$/), width: 200, height: 200 },
+      { fileUri: expect.stringMatching(/\.jpg$/), width: 200, height: 200 },
     ]);
   });
 

@@ -38,9 +38,8 @@ async function edit({ diary }, start, step, end) {
   await tray.addFrom(async () =>
     [3, 4].map((width) => ({
       name: `${width}`,
-      format: "jpg",
       takenAt: null,
-      shrink: async () => (step("shrink"), { bytes: new Uint8Array([width]), width, height: 1 }),
+      shrink: async () => (step("shrink"), { bytes: new Uint8Array([width]), format: "jpg", width, height: 1 }),
       release: () => undefined,
     })),
   );

@@ -10,6 +10,7 @@ import type { PhotoRemover } from "./photo-remover.ts";
 
 export interface ShrunkPhoto {
   bytes: Uint8Array<ArrayBuffer>;
+  format: PhotoFormat;
   width: number;
   height: number;
 }
@@ -17,8 +18,6 @@ export interface ShrunkPhoto {
 /** A file that the user picked, of which the device holds a copy. */
 export interface PickedPhoto {
   name: string;
-  /** What it will be stored as. */
-  format: PhotoFormat;
   takenAt: WallTime | null;
   /** Upright, within the size limit and without metadata. It rejects if the file can't be read. */
   shrink(): Promise<ShrunkPhoto | "unstored">;
@@ -64,8 +63,8 @@ export function createPhotoImporter(context: Context): PhotoImporter {
     if (!shrunk) return onEnd(HEIC.test(picked.name) ? "unreadableHeic" : "unreadable");
     if (shrunk === "unstored") return onEnd(shrunk);
 
-    const { bytes, width, height } = shrunk;
-    const fileUri = photoFileUri(id, picked.format);
+    const { bytes, format, width, height } = shrunk;
+    const fileUri = photoFileUri(id, format);
     const outcome = await context.photoFiles.write(fileUri, bytes).then(
       () => ({ id, fileUri, width, height }),
       () => "unstored" as const,

@@ -8,14 +8,13 @@ function slowPhoto(width) {
   const { promise, resolve } = Promise.withResolvers();
   const photo = {
     name: `${width}.jpg`,
-    format: "jpg",
     takenAt: null,
     isStarted: false,
     releases: 0,
     shrink: () => ((photo.isStarted = true), promise),
     release: () => void photo.releases++,
     finish: async () => {
-      resolve({ bytes: new Uint8Array([width]), width, height: 1 });
+      resolve({ bytes: new Uint8Array([width]), format: "jpg", width, height: 1 });
       await nextTurn();
     },
   };

@@ -9,11 +9,10 @@ export const IMPORT_AIDS: ImportAids = {
   purposeName: ({ label }) => label,
   photoFrom: async (bytes) => ({
     name: "",
-    format: "jpg",
     takenAt: null,
     shrink: async () => {
       if (bytes[0] === 0) throw new Error("Not an image");
-      return { bytes: bytes.slice(0, 4), width: 1600, height: 1200 };
+      return { bytes: bytes.slice(0, 4), format: "jpg", width: 1600, height: 1200 };
     },
     release: () => undefined,
   }),

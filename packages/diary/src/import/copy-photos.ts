@@ -39,10 +39,10 @@ export async function copyPhotos(
     const shrunk = await picked?.shrink().catch(noting("import"));
     picked?.release();
     if (shrunk === "unstored") throw new WriteError(new Error("A resized photo can't be saved"));
-    if (picked && shrunk) {
+    if (shrunk) {
       for (const place of places) {
         const id = newId();
-        const fileUri = photoFileUri(id, picked.format);
+        const fileUri = photoFileUri(id, shrunk.format);
         photos.push({ id, fileUri, width: shrunk.width, height: shrunk.height, ...place });
         await photoFiles.write(fileUri, shrunk.bytes).catch((error: unknown) => {
           throw new WriteError(error);

@@ -1,5 +1,5 @@
 // The picker and the resizer each leave their files in a cache folder of their own.
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { deleteIfThere, writeWhole } from "../files";
 
 const pickerFolder = (): Directory => new Directory(Paths.cache, "ImagePicker");
@@ -58,6 +58,12 @@ export async function leavingNoCopiesOnFailure<Result>(
     for (const uri of pickedCopies()) if (!earlier.has(uri)) deletePickedCopy(uri);
     throw error;
   }
+}
+
+/** The first bytes of a picked file. */
+export async function readStart(uri: string, length: number): Promise<Uint8Array> {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  return handle.readBytes(length).finally(() => handle.close());
 }
 
 /** Reads what the resizer saved, and deletes it. */

@@ -6,20 +6,20 @@ import {
   type ImagePickerAsset,
 } from "expo-image-picker";
 import { deletePickedCopy, leavingNoCopiesOnFailure } from "./photo-cache";
-import { shrinkable } from "./photo-resizer";
+import { shrinkPhoto } from "./photo-resizer";
 import { withRescue } from "./picker-rescue";
 
 /** Names a photo whose file has no name, by its place in the pick. */
 type Unnamed = (index: number) => string;
 
 function fromAsset(
-  { uri, fileName, mimeType, exif }: ImagePickerAsset,
+  { uri, fileName, exif }: ImagePickerAsset,
   unnamed: string,
 ): PickedPhoto {
   return {
     name: fileName ?? unnamed,
     takenAt: wallTimeOfExif(exif?.DateTimeOriginal),
-    ...shrinkable(uri, mimeType),
+    shrink: () => shrinkPhoto(uri),
     release: () => deletePickedCopy(uri),
   };
 }

@@ -1,13 +1,13 @@
 import type { PickedPhoto } from "@meetup/diary";
 import { chooseFiles } from "../choose-files.web";
-import { shrinkable } from "./photo-resizer";
+import { shrinkPhoto } from "./photo-resizer";
 
 export function fromFile(file: File): PickedPhoto {
   const url = URL.createObjectURL(file);
   return {
     name: file.name,
     takenAt: null,
-    ...shrinkable(url, file.type),
+    shrink: () => shrinkPhoto(url),
     release: () => URL.revokeObjectURL(url),
   };
 }

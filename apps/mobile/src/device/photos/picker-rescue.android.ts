@@ -3,7 +3,7 @@
 import type { PickedPhoto } from "@meetup/diary";
 import { File } from "expo-file-system";
 import { onBackground, onForeground } from "../foreground";
-import { shrinkable } from "./photo-resizer";
+import { shrinkPhoto } from "./photo-resizer";
 
 /** From the picker closing. All that is left to do by then is to copy the files. */
 const PATIENCE_MS = 20_000;
@@ -11,10 +11,10 @@ const PATIENCE_MS = 20_000;
 /** Through the system's file picker, which hands over the user's own files and no copies. */
 async function pickAsFiles(): Promise<PickedPhoto[]> {
   const { result } = await File.pickFileAsync({ multipleFiles: true, mimeTypes: "image/*" });
-  return (result ?? []).map(({ name, type, uri }) => ({
+  return (result ?? []).map(({ name, uri }) => ({
     name,
     takenAt: null,
-    ...shrinkable(uri, type),
+    shrink: () => shrinkPhoto(uri),
     release() {},
   }));
 }
