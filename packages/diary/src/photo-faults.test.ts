@@ -39,7 +39,10 @@ async function edit({ diary }, start, step, end) {
     [3, 4].map((width) => ({
       name: `${width}`,
       takenAt: null,
-      shrink: async () => (step("shrink"), { bytes: new Uint8Array([width]), format: "jpg", width, height: 1 }),
+      shrink: async () => (
+        step("shrink"),
+        { bytes: new Uint8Array([width]), format: "jpg", width, height: 1 }
+      ),
       release: () => undefined,
     })),
   );

@@ -145,7 +145,12 @@ export async function runWorkload(
     // As every other photo here, it holds its own id, which is the next one.
     photoFrom: async (bytes) => ({
       ...(await IMPORT_AIDS.photoFrom(bytes)),
-      shrink: async () => ({ bytes: bytesOf({ id: fixedId(lastId + 1) }), width: 4, height: 3 }),
+      shrink: async () => ({
+        bytes: bytesOf({ id: fixedId(lastId + 1) }),
+        format: "jpg",
+        width: 4,
+        height: 3,
+      }),
     }),
   });
   await step("import", daylio.write(ticking("guest 0", "guest 1")));

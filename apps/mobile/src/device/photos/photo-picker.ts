@@ -12,10 +12,7 @@ import { withRescue } from "./picker-rescue";
 /** Names a photo whose file has no name, by its place in the pick. */
 type Unnamed = (index: number) => string;
 
-function fromAsset(
-  { uri, fileName, exif }: ImagePickerAsset,
-  unnamed: string,
-): PickedPhoto {
+function fromAsset({ uri, fileName, exif }: ImagePickerAsset, unnamed: string): PickedPhoto {
   return {
     name: fileName ?? unnamed,
     takenAt: wallTimeOfExif(exif?.DateTimeOriginal),
