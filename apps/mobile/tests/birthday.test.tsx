@@ -16,7 +16,7 @@ test("a birthday is a month and a day, 29 February included, and can be removed"
   await press("Add a birthday");
   await press("February");
   expect(screen.getByRole("button", { name: "30" })).toBeDisabled();
-  await press("February 29");
+  await press("29");
   await press("Save");
   expect(stored()).toEqual([{ name: "Mina", birthday: "02-29" }]);
 
@@ -33,7 +33,7 @@ test("a birthday is a month and a day, 29 February included, and can be removed"
 test("an unsaved birthday outlives a restart, and is not left without a question", async () => {
   await editMina("07-04");
   await press("Birthday: July 4");
-  await press("July 5");
+  await press("5");
   await settle();
   await restartApp();
   expect(await screen.findByText("July 5")).toBeVisible();
@@ -47,7 +47,7 @@ test("among names added in a run, only the first gets the birthday", async () =>
   await press("Friends", "tab");
   await press("Add friend");
   await press("Add a birthday");
-  await press("January 9");
+  await press("9");
   await fillIn("Name", "Ava\nBen\n");
   await fillIn("Name", "Cy\n");
   await settle();

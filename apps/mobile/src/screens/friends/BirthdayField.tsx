@@ -90,7 +90,7 @@ function MonthsAndDays({ birthday, onChange }: Props): ReactNode {
         <PeriodChoice
           key={day}
           title={String(day)}
-          label={day <= lastDay ? formats.birthday(birthdayOn(day)) : String(day)}
+          label={String(day)}
           columns={7}
           isChosen={birthdayOn(day) === birthday}
           isPresent={false}
