@@ -1,4 +1,5 @@
 import {
+  NEW_MEETUP,
   photoFileUri,
   type FriendFace,
   type MeetupDraft,
@@ -26,6 +27,7 @@ export function bytesOf({ id }: Pick<PhotoFile, "id">): Uint8Array<ArrayBuffer> 
 }
 
 export const LUNCH: ValidMeetup = {
+  ...NEW_MEETUP,
   id: fixedId(4),
   startAt: "2026-12-24T12:30",
   place: "Café Ünye",
@@ -36,22 +38,21 @@ export const LUNCH: ValidMeetup = {
 };
 
 export const CLIMB: ValidMeetup = {
+  ...NEW_MEETUP,
   id: fixedId(5),
   startAt: "2027-02-01T19:00",
-  place: "",
   purposeId: CLIMBING.id,
-  memo: "",
   friendIds: [MINA.id],
   photos: [photoFile(12)],
 };
 
 export const DRAFT: MeetupDraft = {
+  ...NEW_MEETUP,
   id: fixedId(6),
   date: "2027-01-20",
   time: "",
   place: "Half a pla",
   purposeId: CLIMBING.id,
-  memo: "",
   friendIds: [JOON.id],
   photos: [photoFile(13)],
 };

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import {
   BUILT_IN_PURPOSES,
+  NEW_MEETUP,
   OTHER_PURPOSE_ID,
   type FriendFace,
   type ValidMeetup,
@@ -73,7 +74,7 @@ export async function openTestDiary({
     },
     addMeetup: async (startAt, friends, fields) => {
       const friendIds = friends.map((friend) => friend.id);
-      const blank = { purposeId: purposeId("Meal"), place: "", memo: "", photos: [] };
+      const blank = { ...NEW_MEETUP, purposeId: purposeId("Meal"), photos: [] };
       const meetup = { id: randomUUID(), startAt, friendIds, ...blank, ...fields };
       await diary.meetups.save(meetup);
       return meetup;

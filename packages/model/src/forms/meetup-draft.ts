@@ -1,3 +1,4 @@
+import { NEW_MEETUP } from "../records/blanks.ts";
 import type { Habit } from "../suggestions.ts";
 import type { MeetupDetail } from "../views.ts";
 import { dateKeyOf, timeOfDayOf, type DateKey, type WallTime } from "../wall-time.ts";
@@ -37,7 +38,7 @@ function startingTime(day: DateKey, now: WallTime): string {
 
 export function blankMeetupDraft(id: string, date: DateKey, now: WallTime): MeetupDraft {
   const time = startingTime(date, now);
-  return { id, friendIds: [], purposeId: "", date, time, place: "", photos: [], memo: "" };
+  return { ...NEW_MEETUP, id, friendIds: [], purposeId: "", date, time, photos: [] };
 }
 
 export function draftOfValidMeetup({ startAt, ...fields }: ValidMeetup): MeetupDraft {
@@ -45,6 +46,7 @@ export function draftOfValidMeetup({ startAt, ...fields }: ValidMeetup): MeetupD
 }
 
 export function draftOfMeetup(meetup: MeetupDetail): MeetupDraft {
-  const { id, startAt, photos, memo } = meetup;
-  return draftOfValidMeetup({ id, startAt, photos, memo, ...presetOf(meetup) });
+  const { dateKey: _day, createdAt: _logged, updatedAt: _saved, ...shown } = meetup;
+  const { purposeLabel: _label, friends, ...fields } = shown;
+  return draftOfValidMeetup({ ...fields, friendIds: friends.map(({ id }) => id) });
 }

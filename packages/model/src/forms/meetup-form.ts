@@ -1,7 +1,7 @@
 import { z } from "zod/mini";
 import { PHOTO_LIMIT } from "../limits.ts";
 import { dateField, idField, required, timeField } from "../records/fields.ts";
-import { meetupChangesSchema } from "../records/meetup.ts";
+import { meetupChangesSchema, optionalMeetupSchema } from "../records/meetup.ts";
 import { photoFileSchema } from "../records/photo.ts";
 import { checkForm, type Checked } from "./check.ts";
 
@@ -17,6 +17,7 @@ const withFriendSchema = z.extend(finishedSchema, { friendIds: z.array(idField).
 
 /** The form as typed, finished or not. */
 export const meetupDraftSchema = z.object({
+  ...optionalMeetupSchema.shape,
   id: z.string(),
   friendIds: z.array(z.string()),
   purposeId: z.string(),
