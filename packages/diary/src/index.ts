@@ -34,7 +34,7 @@ export type {
   Permission,
   PhotoFiles,
   Reminders,
-  Shelf,
+  SetAsideFiles,
   SystemReminder,
 } from "./ports.ts";
 export { describeFailure } from "./recovery/describe-failure.ts";

@@ -32,7 +32,7 @@ export interface DatabaseFiles {
 }
 
 /** Where damaged databases are set aside, by path. */
-export interface Shelf extends Omit<PhotoFiles, "list"> {
+export interface SetAsideFiles extends Omit<PhotoFiles, "list"> {
   list(): Promise<string[]>;
   /** These two read and write in parts, as a database may not fit in memory. */
   open(path: string): Promise<BackupSource | null>;
@@ -81,7 +81,7 @@ export interface Reminders {
 export interface Device {
   connect(): Promise<SqlConnection>;
   databaseFiles: DatabaseFiles;
-  setAsideFiles: Shelf;
+  setAsideFiles: SetAsideFiles;
   photoFiles: PhotoFiles;
   reminders: Reminders;
   reminderText(place: string): string;

@@ -1,5 +1,5 @@
 import { existsSync, readFileSync, rmSync } from "node:fs";
-import type { BackupSource, DatabaseFiles, Shelf } from "../src/index.ts";
+import type { BackupSource, DatabaseFiles, SetAsideFiles } from "../src/index.ts";
 
 function sourceOf(bytes?: Uint8Array | null): BackupSource | null {
   if (!bytes) return null;
@@ -27,7 +27,7 @@ export function databaseFilesAt(path: string): DatabaseFiles {
   };
 }
 
-export function createMemorySetAsideFiles(): Shelf {
+export function createMemorySetAsideFiles(): SetAsideFiles {
   const files = new Map<string, Uint8Array<ArrayBuffer>>();
   return {
     list: async () => [...files.keys()],

@@ -18,6 +18,12 @@ test.each([0, 1, 100, 4095, 4096])(
   },
 );
 
+test("a database that is gone is no first launch while its photos are there", async () => {
+  const { device } = phoneWith(LATEST);
+  await device.databaseFiles.remove();
+  await expect(openDiary(device)).rejects.toMatchObject({ reason: "damaged" });
+});
+
 test("a copy that is cut short without an error leaves the database as it was", async () => {
   const { device, path } = phoneWith(LATEST);
   const before = readFileSync(path);

@@ -1,4 +1,4 @@
-import type { Shelf } from "@meetup/diary";
+import type { SetAsideFiles } from "@meetup/diary";
 import { Directory, File, Paths } from "expo-file-system";
 import { openIfThere, sinkOf } from "../backup/backup-handles";
 import { deleteIfThere, readIfThere, writeWhole } from "../files";
@@ -12,7 +12,7 @@ function pathsIn(folder: Directory): string[] {
 }
 
 /** A folder beside the photos. */
-export function createSetAsideFiles(root: readonly string[]): Shelf {
+export function createSetAsideFiles(root: readonly string[]): SetAsideFiles {
   const folder = (): Directory => new Directory(Paths.document, ...root, "set-aside");
   const fileAt = (path: string): File => new File(folder(), path);
   return {

@@ -1,8 +1,8 @@
-import type { Shelf } from "@meetup/diary";
+import type { SetAsideFiles } from "@meetup/diary";
 import { clear, createStore, del, get, keys, set } from "idb-keyval";
 import { blobSink, blobSource } from "../blobs.web";
 
-export function createSetAsideFiles(root: readonly string[]): Shelf {
+export function createSetAsideFiles(root: readonly string[]): SetAsideFiles {
   const store = createStore([...root, "set-aside"].join("/"), "files");
 
   async function blobAt(path: string): Promise<Blob | null> {
