@@ -4,6 +4,7 @@ import {
   checkMeetup,
   checkMerge,
   checkPurpose,
+  NEW_MEETUP,
   joinNotes,
   REMINDER_DELAYS,
 } from "@meetup/model";
@@ -103,6 +104,7 @@ const saveMeetup = fc
     const kept = (await diary.meetups.get(id))?.photos.slice(0, wish.keptPhotos) ?? [];
     const added = wish.newPhotos.map((format) => photoFile(next(), format));
     const form = checkMeetup({
+      ...NEW_MEETUP,
       id,
       date: wish.at.toISOString().slice(0, 10),
       time: wish.at.toISOString().slice(11, 16),

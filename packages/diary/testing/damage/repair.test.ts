@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readFileSync, statSync } from "node:fs";
 import { dirname, join } from "node:path";
+import { NEW_MEETUP } from "@meetup/model";
 import { paintScenes } from "@meetup/sample";
 import { MIGRATIONS } from "@meetup/storage/testing";
 import { unzipSync } from "fflate";
@@ -23,11 +24,11 @@ const NO_LOSSES = {
 };
 
 const meetupWith = (memo) => ({
+  ...NEW_MEETUP,
   id: randomUUID(),
   startAt: "2027-01-02T10:00",
   friendIds: [MINA.id],
   purposeId: purposeId("Meal"),
-  place: "",
   memo,
   photos: [],
 });
