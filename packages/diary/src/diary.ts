@@ -20,7 +20,7 @@ import { sweepPhotos } from "./photo-cleanup.ts";
 import { createPhotoImporter } from "./photo-import.ts";
 import { createPhotoRemover } from "./photo-remover.ts";
 import { createPhotoTray, type PhotoTray } from "./photo-tray.ts";
-import type { BackupSource, Device } from "./ports.ts";
+import type { FileSource, Device } from "./ports.ts";
 import { createPurposes, type Purposes } from "./purposes.ts";
 import { isDatabaseEmptied } from "./recovery/emptied-database.ts";
 import {
@@ -50,7 +50,7 @@ export interface Diary {
   reminders: Pick<ReminderKeeper, "permission" | "requestPermission" | "settle">;
   backups: Backups;
   /** Null for one of our own backups. Throws an `ImportError` for a file that it can't read. */
-  openImport(source: BackupSource, aids: ImportAids, task?: Task): Promise<OpenImport | null>;
+  openImport(source: FileSource, aids: ImportAids, task?: Task): Promise<OpenImport | null>;
   newId(): string;
   addRecords(records: DiaryRecords): Promise<void>;
   /** For an editor that starts with these photos. */

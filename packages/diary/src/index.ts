@@ -27,8 +27,8 @@ export { formatToStore, IMAGE_HEAD_BYTES } from "./photo-format.ts";
 export type { PickedPhoto, ShrunkPhoto } from "./photo-import.ts";
 export type { PhotoTray, TrayProblems, TrayTile } from "./photo-tray.ts";
 export type {
-  BackupSink,
-  BackupSource,
+  FileSink,
+  FileSource,
   DatabaseFiles,
   Device,
   Permission,

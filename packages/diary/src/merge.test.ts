@@ -21,8 +21,8 @@ async function twoMinas() {
   const shared = await phone.addMeetup("2027-01-04T10:00", [mina, double]);
   await phone.addMeetup("2027-02-01T10:00", [double]);
   phone.clock.advanceMinutes(1);
-  const merge = (friend, heir, note = joinNotes(heir.note ?? "", friend.note)) =>
-    phone.diary.friends.merge({ friendId: friend.id, intoId: heir.id, note });
+  const merge = (friend, kept, note = joinNotes(kept.note ?? "", friend.note)) =>
+    phone.diary.friends.merge({ friendId: friend.id, intoId: kept.id, note });
   return { ...phone, mina, double, joon, own, shared, merge };
 }
 

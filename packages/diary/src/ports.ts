@@ -24,7 +24,7 @@ export interface PhotoFiles {
 /** The database's own files, for when SQLite can't read them. */
 export interface DatabaseFiles {
   /** Null for a missing file. */
-  open(file: keyof DatabaseImage): Promise<BackupSource | null>;
+  open(file: keyof DatabaseImage): Promise<FileSource | null>;
   /** Only while the database is closed. */
   remove(): Promise<void>;
   /** An empty file beside the database, which says that deleting all data has begun. */
@@ -35,13 +35,13 @@ export interface DatabaseFiles {
 export interface SetAsideFiles extends Omit<PhotoFiles, "list"> {
   list(): Promise<string[]>;
   /** These two read and write in parts, as a database may not fit in memory. */
-  open(path: string): Promise<BackupSource | null>;
-  create(path: string): Promise<BackupSink>;
+  open(path: string): Promise<FileSource | null>;
+  create(path: string): Promise<FileSink>;
   clear(): Promise<void>;
 }
 
 /** A new backup file, written from front to back. */
-export interface BackupSink {
+export interface FileSink {
   write(bytes: Uint8Array): Promise<void>;
   /** Only now may the file look complete. */
   finish(): Promise<void>;
@@ -50,7 +50,7 @@ export interface BackupSink {
 }
 
 /** A file that the user picked to restore. It gets one read at a time, never past its end. */
-export interface BackupSource {
+export interface FileSource {
   size: number;
   read(offset: number, length: number): Promise<Uint8Array>;
   close(): Promise<void>;

@@ -142,10 +142,10 @@ const remove = fc
 const merge = fc
   .tuple(fc.nat(9), fc.nat(9), isUndone)
   .map(([n, m, undoes]): Action => async ({ diary }, { friends }) => {
-    const [friend, heir] = [nth(friends, n), nth(friends, m)];
-    if (!friend || !heir) return;
-    const note = joinNotes(heir.note, friend.note);
-    const form = checkMerge({ friendId: friend.id, intoId: heir.id, note });
+    const [friend, kept] = [nth(friends, n), nth(friends, m)];
+    if (!friend || !kept) return;
+    const note = joinNotes(kept.note, friend.note);
+    const form = checkMerge({ friendId: friend.id, intoId: kept.id, note });
     if (form.ok) await settle(await diary.friends.merge(form.value), undoes);
   });
 

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, rmSync } from "node:fs";
-import type { BackupSource, DatabaseFiles, SetAsideFiles } from "../src/index.ts";
+import type { FileSource, DatabaseFiles, SetAsideFiles } from "../src/index.ts";
 
-function sourceOf(bytes?: Uint8Array | null): BackupSource | null {
+function sourceOf(bytes?: Uint8Array | null): FileSource | null {
   if (!bytes) return null;
   return {
     size: bytes.length,

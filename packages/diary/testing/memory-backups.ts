@@ -1,7 +1,7 @@
 import type { Difference, Side } from "@meetup/model";
-import type { BackupSink, BackupSource, Diary, RestoreSummary } from "../src/index.ts";
+import type { FileSink, FileSource, Diary, RestoreSummary } from "../src/index.ts";
 
-export interface MemorySink extends BackupSink {
+export interface MemorySink extends FileSink {
   state: "open" | "finished" | "discarded";
   bytes(): Uint8Array<ArrayBuffer>;
 }
@@ -18,7 +18,7 @@ export function createMemorySink(): MemorySink {
   return sink;
 }
 
-export function memorySource(bytes: Uint8Array): BackupSource {
+export function memorySource(bytes: Uint8Array): FileSource {
   return {
     size: bytes.length,
     read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),

@@ -15,7 +15,7 @@ const PREVIEW = `
   SELECT count(DISTINCT meetupId) AS meetupCount, count(*) - count(DISTINCT meetupId) AS sharedCount
   FROM meetupFriends WHERE friendId IN (?, ?)`;
 
-// A link that the heir has already is left behind, and goes with its friend.
+// A link that the kept friend has already is left behind, and goes with its friend.
 const MOVE_LINKS =
   "UPDATE OR IGNORE meetupFriends SET friendId = ?2 WHERE friendId = ?1 RETURNING meetupId";
 const MOVE_LINKS_BACK = `
@@ -42,15 +42,15 @@ export async function mergeFriend(
   mergedAt: string,
 ): Promise<PutBack> {
   const [friend] = await friendTable.select(sql, "WHERE id = ?", [friendId]);
-  const [heir] = await friendTable.select(sql, "WHERE id = ?", [intoId]);
-  if (!friend || !heir) throw new Error("One of the friends to merge is gone");
+  const [kept] = await friendTable.select(sql, "WHERE id = ?", [intoId]);
+  if (!friend || !kept) throw new Error("One of the friends to merge is gone");
 
   const moved = await sql.all<{ meetupId: string }>(MOVE_LINKS, [friendId, intoId]);
   const shared = await linkTable.select(sql, "WHERE friendId = ?", [friendId]);
   const earlier = await friendMergeTable.select(sql, "WHERE intoId = ?", [friendId]);
   await sql.run("DELETE FROM friends WHERE id = ?", [friendId]);
-  const details = detailsFrom((detail) => (hasDetail(heir, detail) ? heir : friend));
-  const merged = { ...heir, ...details, note, updatedAt: mergedAt };
+  const details = detailsFrom((detail) => (hasDetail(kept, detail) ? kept : friend));
+  const merged = { ...kept, ...details, note, updatedAt: mergedAt };
   await friendTable.put(sql, [merged]);
   await friendMergeTable.put(
     sql,
@@ -70,6 +70,6 @@ export async function mergeFriend(
     );
     await friendMergeTable.put(later, earlier);
     await later.run("DELETE FROM friendMerges WHERE friendId = ?", [friendId]);
-    await unmergeDetails(later, heir, merged);
+    await unmergeDetails(later, kept, merged);
   };
 }

@@ -4,7 +4,7 @@ import { useStore } from "react-redux";
 import { TroubleContext } from "../components/Screen";
 import type { Revisions } from "../state/revisions";
 import { useAppSelector } from "../state/hooks";
-import { ReaderContext, type Reader, type Trouble } from "../state/reader";
+import { ScreenReadsContext, type ScreenReads, type Trouble } from "../state/reader";
 import type { AppState } from "../state/store";
 
 /** The screen just behind the front one shows during a swipe back, so it is kept up to date. */
@@ -50,7 +50,7 @@ export function ReadScope({
   } else if (sight !== seen.sight) setSeen({ ...seen, sight });
 
   const [troubles, setTroubles] = useState({ failed: 0, stale: 0 });
-  const [report] = useState((): Reader["report"] => (trouble) => {
+  const [report] = useState((): ScreenReads["report"] => (trouble) => {
     const add = (step: number): void =>
       setTroubles((counts) => ({ ...counts, [trouble]: counts[trouble] + step }));
     add(1);
@@ -62,9 +62,9 @@ export function ReadScope({
 
   return (
     <SightContext value={sight}>
-      <ReaderContext value={{ revisions, setPaused, report }}>
+      <ScreenReadsContext value={{ revisions, setPaused, report }}>
         <TroubleContext value={trouble}>{children}</TroubleContext>
-      </ReaderContext>
+      </ScreenReadsContext>
     </SightContext>
   );
 }

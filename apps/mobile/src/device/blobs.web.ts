@@ -1,7 +1,7 @@
-import type { BackupSink, BackupSource } from "@meetup/diary";
+import type { FileSink, FileSource } from "@meetup/diary";
 
 /** A browser keeps blobs outside the page's memory, and on disk when they are many. */
-export function blobSink(save: (parts: Blob[]) => Promise<void>): BackupSink {
+export function blobSink(save: (parts: Blob[]) => Promise<void>): FileSink {
   let parts: Blob[] = [];
   return {
     write: async (bytes) => void parts.push(new Blob([bytes.slice()])),
@@ -12,7 +12,7 @@ export function blobSink(save: (parts: Blob[]) => Promise<void>): BackupSink {
   };
 }
 
-export function blobSource(blob: Blob): BackupSource {
+export function blobSource(blob: Blob): FileSource {
   return {
     size: blob.size,
     read: async (offset, length) =>

@@ -1,30 +1,30 @@
 import { noteFailure } from "../device/failures/failure-log";
 
-export type Answer<Data> = { data: Data; isError: false } | { data?: undefined; isError: true };
+export type Outcome<Data> = { data: Data; isError: false } | { data?: undefined; isError: true };
 
 export interface Hold<Data> {
-  answered: Promise<Answer<Data>>;
+  settled: Promise<Outcome<Data>>;
   release(this: void): void;
 }
 
-/** One read's answers. Each is kept while it is held, and for a while afterwards. */
-export interface Answers<Data> {
+/** One read's outcomes. Each is kept while it is held, and for a while afterwards. */
+export interface ReadCache<Data> {
   /** Undefined until it has been read. */
-  get(key: string): Answer<Data> | undefined;
-  /** Runs `read`, unless the answer is known or on its way. A failure is tried again. */
+  get(key: string): Outcome<Data> | undefined;
+  /** Runs `read`, unless the outcome is known or on its way. A failure is tried again. */
   hold(key: string, read: () => Promise<Data>): Hold<Data>;
-  /** `listener` is called whenever any answer changes. */
+  /** `listener` is called whenever any outcome changes. */
   subscribe(this: void, listener: () => void): () => void;
 }
 
 interface Entry<Data> {
-  answer?: Answer<Data>;
-  answered?: Promise<Answer<Data>>;
+  outcome?: Outcome<Data>;
+  settled?: Promise<Outcome<Data>>;
   holders: number;
   expiry?: ReturnType<typeof setTimeout>;
 }
 
-async function attempt<Data>(read: () => Promise<Data>): Promise<Answer<Data>> {
+async function attempt<Data>(read: () => Promise<Data>): Promise<Outcome<Data>> {
   try {
     return { data: await read(), isError: false };
   } catch (error) {
@@ -33,12 +33,12 @@ async function attempt<Data>(read: () => Promise<Data>): Promise<Answer<Data>> {
   }
 }
 
-export function createAnswers<Data>(keepSeconds: number): Answers<Data> {
+export function createReadCache<Data>(keepSeconds: number): ReadCache<Data> {
   const entries = new Map<string, Entry<Data>>();
   const listeners = new Set<() => void>();
 
-  function announce(entry: Entry<Data>, answer: Answer<Data> | undefined): void {
-    entry.answer = answer;
+  function announce(entry: Entry<Data>, outcome: Outcome<Data> | undefined): void {
+    entry.outcome = outcome;
     for (const listener of listeners) listener();
   }
 
@@ -47,16 +47,16 @@ export function createAnswers<Data>(keepSeconds: number): Answers<Data> {
     entries.set(key, entry);
     entry.holders += 1;
     clearTimeout(entry.expiry);
-    if (entry.answer?.isError) {
-      entry.answered = undefined;
+    if (entry.outcome?.isError) {
+      entry.settled = undefined;
       announce(entry, undefined);
     }
-    entry.answered ??= attempt(read).then((answer) => {
-      announce(entry, answer);
-      return answer;
+    entry.settled ??= attempt(read).then((outcome) => {
+      announce(entry, outcome);
+      return outcome;
     });
     return {
-      answered: entry.answered,
+      settled: entry.settled,
       release: () => {
         entry.holders -= 1;
         if (entry.holders > 0) return;
@@ -66,7 +66,7 @@ export function createAnswers<Data>(keepSeconds: number): Answers<Data> {
   }
 
   return {
-    get: (key) => entries.get(key)?.answer,
+    get: (key) => entries.get(key)?.outcome,
     hold,
     subscribe: (listener) => {
       listeners.add(listener);

@@ -1,7 +1,7 @@
 import {
   BackupError,
   faultOf,
-  type BackupSource,
+  type FileSource,
   type CheckedBackup,
   type Diary,
   type Task,
@@ -92,7 +92,7 @@ function askForPicks(diary: Diary, backup: CheckedBackup, { signal }: Job): Prom
 }
 
 /** Asks for a file, unless it is given one. It closes the file either way. */
-export const startRestore = (picked?: BackupSource): AppThunk<Promise<void>> =>
+export const startRestore = (picked?: FileSource): AppThunk<Promise<void>> =>
   runBackupJob("restoreFailed", async (dispatch, diary, job) => {
     const source =
       picked ??

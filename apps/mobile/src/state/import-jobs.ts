@@ -1,4 +1,4 @@
-import type { BackupSource, Diary, OpenImport } from "@meetup/diary";
+import type { FileSource, Diary, OpenImport } from "@meetup/diary";
 import type { Choices } from "@meetup/import";
 import { pickBackupFile } from "../device/backup/backup-files";
 import { noteFailure } from "../device/failures/failure-log";
@@ -15,13 +15,13 @@ import { endUndo, offerUndo } from "./undoable";
 const CHANGED: readonly Table[] = ["friends", "purposes", "meetups"];
 
 // An open file can't travel in a route.
-const picked = new WeakMap<Diary, BackupSource>();
+const picked = new WeakMap<Diary, FileSource>();
 
 /** Resolves to whether the user chose one. `takePickedFile` then hands it over. */
 export function pickFile(): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, diary) => {
     if (isJobRunning(diary)) dispatch(showNotice("jobRunning"));
-    let source: BackupSource | null = null;
+    let source: FileSource | null = null;
     await dispatch(
       runJob(async () => {
         source = await pickBackupFile().catch((error: unknown) => {
@@ -38,14 +38,14 @@ export function pickFile(): AppThunk<Promise<boolean>> {
 
 /** The caller closes it. */
 export const takePickedFile =
-  (): AppThunk<BackupSource | undefined> => (_dispatch, _getState, diary) => {
+  (): AppThunk<FileSource | undefined> => (_dispatch, _getState, diary) => {
     const source = picked.get(diary);
     picked.delete(diary);
     return source;
   };
 
 export function readImport(
-  source: BackupSource,
+  source: FileSource,
   text: Catalogue,
   signal: AbortSignal,
 ): AppThunk<Promise<OpenImport | null>> {

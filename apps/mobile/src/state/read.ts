@@ -8,11 +8,11 @@ import {
   useState,
   useSyncExternalStore,
 } from "react";
-import { createAnswers, type Answers, type Hold } from "./answers";
+import { createReadCache, type ReadCache, type Hold } from "./answers";
 import type { Revisions, Table } from "./revisions";
 import { useAppDispatch, useAppSelector, useDiary } from "./hooks";
 import { keepUnchanged } from "./keep-unchanged";
-import { ReaderContext } from "./reader";
+import { ScreenReadsContext } from "./reader";
 import type { AppThunk } from "./store";
 
 /** A result that depends on `now` names the "clock" table. `cached` is this read for another argument. */
@@ -65,34 +65,36 @@ export function defineRead<Data, Arg = void>(
   const revisionOf = (revisions: Revisions): number =>
     tables.reduce((sum, table) => sum + revisions[table], 0);
 
-  const byDiary = new WeakMap<Diary, Answers<Data>>();
-  function answersFor(diary: Diary): Answers<Data> {
-    const answers = byDiary.get(diary) ?? createAnswers<Data>(keepSeconds);
-    byDiary.set(diary, answers);
-    return answers;
+  const byDiary = new WeakMap<Diary, ReadCache<Data>>();
+  function cacheFor(diary: Diary): ReadCache<Data> {
+    const cache = byDiary.get(diary) ?? createReadCache<Data>(keepSeconds);
+    byDiary.set(diary, cache);
+    return cache;
   }
 
-  function ask(arg: Arg, revision: number): AppThunk<Hold<Data>> {
+  function holdRead(arg: Arg, revision: number): AppThunk<Hold<Data>> {
     return (_dispatch, getState, diary) => {
-      const answers = answersFor(diary);
-      const cached = (other: Arg): Data | undefined => answers.get(revision + keyOf(other))?.data;
-      return answers.hold(revision + keyOf(arg), () => read(diary, arg, getState().now, cached));
+      const cache = cacheFor(diary);
+      const cached = (other: Arg): Data | undefined => cache.get(revision + keyOf(other))?.data;
+      return cache.hold(revision + keyOf(arg), () => read(diary, arg, getState().now, cached));
     };
   }
 
   function useRead(arg: Arg, { skip = false, isOptional = false }: Options = {}): Reading<Data> {
     const dispatch = useAppDispatch();
-    const answers = answersFor(useDiary());
-    const reader = use(ReaderContext);
-    const revision = useAppSelector((state) => revisionOf(reader?.revisions ?? state.revisions));
-    const key = keyOf(arg);
-    const answer = useSyncExternalStore(answers.subscribe, () =>
-      skip ? undefined : answers.get(revision + key),
+    const cache = cacheFor(useDiary());
+    const screenReads = use(ScreenReadsContext);
+    const revision = useAppSelector((state) =>
+      revisionOf(screenReads?.revisions ?? state.revisions),
     );
-    const result = answer?.data;
-    const isError = answer?.isError ?? false;
+    const key = keyOf(arg);
+    const outcome = useSyncExternalStore(cache.subscribe, () =>
+      skip ? undefined : cache.get(revision + key),
+    );
+    const result = outcome?.data;
+    const isError = outcome?.isError ?? false;
 
-    const subscribe = useEffectEvent(() => dispatch(ask(arg, revision)).release);
+    const subscribe = useEffectEvent(() => dispatch(holdRead(arg, revision)).release);
     useEffect(() => (skip ? undefined : subscribe()), [key, revision, skip]);
 
     const [before, hold] = useState<Held<Data>>();
@@ -107,7 +109,7 @@ export function defineRead<Data, Arg = void>(
 
     const isStale = !skip && held !== undefined && held.revision !== revision;
     const trouble = isError ? "failed" : isStale ? "stale" : null;
-    const report = isOptional ? undefined : reader?.report;
+    const report = isOptional ? undefined : screenReads?.report;
     useLayoutEffect(() => (trouble ? report?.(trouble) : undefined), [report, trouble]);
 
     return { data: held?.data, currentData: held?.key === key ? held.data : undefined, isError };
@@ -116,8 +118,8 @@ export function defineRead<Data, Arg = void>(
   return {
     use: useRead,
     fetch: (arg) => async (dispatch, getState) => {
-      const { answered, release } = dispatch(ask(arg, revisionOf(getState().revisions)));
-      const { data } = await answered;
+      const { settled, release } = dispatch(holdRead(arg, revisionOf(getState().revisions)));
+      const { data } = await settled;
       release();
       return data;
     },

@@ -5,7 +5,7 @@ import type { Revisions } from "./revisions";
 export type Trouble = "failed" | "stale";
 
 /** The screen on whose behalf a read is made. */
-export interface Reader {
+export interface ScreenReads {
   /** They stand still while the screen is hidden, and so do its reads. */
   revisions: Revisions;
   /** Holds the revisions still, for a screen that is about to write and leave. */
@@ -14,4 +14,4 @@ export interface Reader {
   report(trouble: Trouble): () => void;
 }
 
-export const ReaderContext = createContext<Reader | null>(null);
+export const ScreenReadsContext = createContext<ScreenReads | null>(null);

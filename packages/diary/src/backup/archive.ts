@@ -1,9 +1,9 @@
 import { wallTimeAt } from "@meetup/model";
 import type { Losses } from "@meetup/storage";
-import type { BackupSink, Device, PhotoFiles } from "../ports.ts";
+import type { FileSink, Device, PhotoFiles } from "../ports.ts";
 import { DIARY_JSON, encodeDiary } from "./diary-json.ts";
 import type { Flaw } from "./flaws.ts";
-import { BACKUP_LIMITS } from "./limits.ts";
+import { FILE_LIMITS } from "./limits.ts";
 import { mendContents, type RawContents } from "./mend.ts";
 import { healthOf } from "./photo-health.ts";
 import { readableFiles } from "./readable/readable-files.ts";
@@ -29,7 +29,7 @@ interface Holdings extends Pick<Device, "bookStyle" | "timeZone" | "noting"> {
 /** Writes only what a restore accepts, and reports the rest. The caller finishes the sink. */
 export async function writeArchive(
   { contents: raw, photoFiles, exportedAt, bookStyle, timeZone, noting }: Holdings,
-  sink: BackupSink,
+  sink: FileSink,
   task: Task,
 ): Promise<BackupReport> {
   const { contents, flaws } = mendContents(raw, exportedAt);
@@ -37,7 +37,7 @@ export async function writeArchive(
   const step = countSteps(task, 1 + contents.photos.length);
 
   const json = encodeDiary(contents, exportedAt);
-  if (json.length > BACKUP_LIMITS.jsonBytes) throw new Error("The diary is too large to restore");
+  if (json.length > FILE_LIMITS.jsonBytes) throw new Error("The diary is too large to restore");
   await archive.add(DIARY_JSON, json, "deflated");
   step();
 
@@ -45,7 +45,7 @@ export async function writeArchive(
   const carried = new Set<string>();
   for (const { fileUri, meetupId } of contents.photos) {
     const bytes = await photoFiles.read(fileUri).catch(noting("backup"));
-    const health = bytes && bytes.length <= BACKUP_LIMITS.photoBytes ? healthOf(bytes) : "blank";
+    const health = bytes && bytes.length <= FILE_LIMITS.photoBytes ? healthOf(bytes) : "blank";
     if (bytes && health !== "blank") {
       await archive.add(fileUri, bytes, "stored");
       carried.add(fileUri);

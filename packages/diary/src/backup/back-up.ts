@@ -1,5 +1,5 @@
 import type { Context } from "../context.ts";
-import type { BackupSink } from "../ports.ts";
+import type { FileSink } from "../ports.ts";
 import { readOrSalvage } from "../recovery/salvage.ts";
 import { writeArchive, type BackupReport } from "./archive.ts";
 import { runFileJob } from "./sink.ts";
@@ -7,7 +7,7 @@ import type { Task } from "./task.ts";
 
 export async function backUp(
   context: Context,
-  sink: BackupSink,
+  sink: FileSink,
   callersTask: Task,
 ): Promise<BackupReport> {
   const { repository, noting } = context;

@@ -1,6 +1,6 @@
 import { wallTimeAt } from "@meetup/model";
 import type { Context } from "../context.ts";
-import type { BackupSink, BackupSource } from "../ports.ts";
+import type { FileSink, FileSource } from "../ports.ts";
 import type { ReminderKeeper } from "../reminder-keeper.ts";
 import type { BackupReport } from "./archive.ts";
 import { backUp } from "./back-up.ts";
@@ -21,9 +21,9 @@ export interface Backups {
   /** For a backup made now. */
   fileName(): string;
   /** Finishes the sink, or discards it if the backup fails or is cancelled. */
-  backUp(sink: BackupSink, task?: Task): Promise<BackupReport>;
+  backUp(sink: FileSink, task?: Task): Promise<BackupReport>;
   /** Reads the whole file and says what it would do. The caller closes the source. */
-  check(source: BackupSource, task?: Task): Promise<CheckedBackup>;
+  check(source: FileSource, task?: Task): Promise<CheckedBackup>;
 }
 
 const DUE_AT_MEETUPS = 20;

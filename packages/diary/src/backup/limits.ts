@@ -1,7 +1,7 @@
 const MB = 1_000_000;
 
 /** Far above real use. They keep a wrong or hostile file from filling the memory or the disk. */
-export const BACKUP_LIMITS = {
+export const FILE_LIMITS = {
   jsonBytes: 200 * MB,
   photoBytes: 50 * MB,
   entries: 500_000,

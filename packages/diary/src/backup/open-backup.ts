@@ -1,7 +1,7 @@
 import type { Photo } from "@meetup/model";
-import type { BackupSource } from "../ports.ts";
+import type { FileSource } from "../ports.ts";
 import { decodeDiary, DIARY_JSON, isDiaryJson, type DiaryJson } from "./diary-json.ts";
-import { BACKUP_LIMITS } from "./limits.ts";
+import { FILE_LIMITS } from "./limits.ts";
 import { BackupError } from "./problems.ts";
 import { countSteps, type Task } from "./task.ts";
 import { filesIn, type ArchiveFile } from "./zip-reader.ts";
@@ -25,7 +25,7 @@ function checkSize({ name, size }: Listing, limit: number): void {
 }
 
 /** Zipping a backup again can put it inside a folder, so the outermost `diary.json` counts. */
-async function listFiles(source: BackupSource): Promise<{ json: ArchiveFile; files: Listing[] }> {
+async function listFiles(source: FileSource): Promise<{ json: ArchiveFile; files: Listing[] }> {
   const files: Listing[] = [];
   let json: ArchiveFile | undefined;
   let hasRival = false;
@@ -62,17 +62,17 @@ function findPhotos(
 }
 
 function checkPhotoSizes(photos: readonly Listing[], archiveSize: number): void {
-  for (const photo of photos) checkSize(photo, BACKUP_LIMITS.photoBytes);
+  for (const photo of photos) checkSize(photo, FILE_LIMITS.photoBytes);
   const unpacked = photos.reduce((sum, { size }) => sum + size, 0);
-  if (unpacked > Math.max(archiveSize * BACKUP_LIMITS.growth, BACKUP_LIMITS.growthFloorBytes)) {
+  if (unpacked > Math.max(archiveSize * FILE_LIMITS.growth, FILE_LIMITS.growthFloorBytes)) {
     throw new BackupError({ cause: "archiveTooLarge" });
   }
 }
 
 /** Applies every limit before it unpacks a photo. Files that no record names are passed over. */
-export async function openBackup(source: BackupSource): Promise<OpenBackup> {
+export async function openBackup(source: FileSource): Promise<OpenBackup> {
   const { json, files } = await listFiles(source);
-  checkSize(json, BACKUP_LIMITS.jsonBytes);
+  checkSize(json, FILE_LIMITS.jsonBytes);
   const diary = decodeDiary(await json.read());
   const photos = findPhotos(files, diary.contents.photos, json.name.slice(0, -DIARY_JSON.length));
   checkPhotoSizes(

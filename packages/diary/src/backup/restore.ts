@@ -6,7 +6,7 @@ import {
   type Picks,
 } from "@meetup/model";
 import type { Context } from "../context.ts";
-import type { BackupSource } from "../ports.ts";
+import type { FileSource } from "../ports.ts";
 import { createSetAside } from "../recovery/set-aside.ts";
 import type { Flaw } from "./flaws.ts";
 import { openBackup } from "./open-backup.ts";
@@ -42,7 +42,7 @@ async function hasBeenRepaired(context: Context): Promise<boolean> {
 /** Throws a `BackupError` for a file that can't be restored. Checking writes nothing. */
 export async function checkBackup(
   context: Context,
-  source: BackupSource,
+  source: FileSource,
   checkTask: Task,
 ): Promise<CheckedBackup> {
   const { repository, photoRemover } = context;

@@ -1,5 +1,5 @@
 import type { Context } from "../context.ts";
-import type { BackupSink } from "../ports.ts";
+import type { FileSink } from "../ports.ts";
 import type { Task } from "./task.ts";
 
 /**
@@ -8,7 +8,7 @@ import type { Task } from "./task.ts";
  */
 export async function runFileJob<Result>(
   { jobs, photoRemover }: Context,
-  sink: BackupSink,
+  sink: FileSink,
   callersTask: Task,
   write: (task: Task) => Promise<Result>,
 ): Promise<Result> {

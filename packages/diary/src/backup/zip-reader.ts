@@ -1,7 +1,7 @@
 import { createQueue } from "@meetup/model";
-import type { BackupSource } from "../ports.ts";
+import type { FileSource } from "../ports.ts";
 import { crc32 } from "./crc32.ts";
-import { BACKUP_LIMITS } from "./limits.ts";
+import { FILE_LIMITS } from "./limits.ts";
 import { BackupError, type BackupProblem } from "./problems.ts";
 import { PORTABLE, zip, type FileEntry } from "./zip-library.ts";
 
@@ -20,14 +20,14 @@ export interface ArchiveFile {
 
 const ZIP_START = [0x50, 0x4b, 0x03, 0x04];
 
-function readerOf(source: BackupSource): zip.Reader<BackupSource> {
+function readerOf(source: FileSource): zip.Reader<FileSource> {
   const inTurn = createQueue();
   const reader = new zip.Reader(source);
   reader.size = source.size;
   reader.readUint8Array = async (offset, wanted) => {
     const length = Math.min(wanted, source.size - offset);
     if (length <= 0) return new Uint8Array();
-    if (length > BACKUP_LIMITS.directoryBytes) throw new BackupError({ cause: "archiveTooLarge" });
+    if (length > FILE_LIMITS.directoryBytes) throw new BackupError({ cause: "archiveTooLarge" });
     return inTurn(() => source.read(offset, length)).catch((error: unknown) => {
       throw new BackupError({ cause: "unreadable" }, error);
     });
@@ -71,7 +71,7 @@ function fileOf(entry: FileEntry): ArchiveFile {
  * The files of a ZIP, by its table of contents: searching the data for signatures would misread
  * photos that contain one. They come one at a time, so that their number costs no memory.
  */
-export async function* filesIn(source: BackupSource): AsyncGenerator<ArchiveFile> {
+export async function* filesIn(source: FileSource): AsyncGenerator<ArchiveFile> {
   const reader = readerOf(source);
   const archive = new zip.ZipReader(reader, {
     ...PORTABLE,
@@ -85,7 +85,7 @@ export async function* filesIn(source: BackupSource): AsyncGenerator<ArchiveFile
   try {
     for await (const entry of archive.getEntriesGenerator()) {
       count += 1;
-      if (count > BACKUP_LIMITS.entries) throw new BackupError({ cause: "archiveTooLarge" });
+      if (count > FILE_LIMITS.entries) throw new BackupError({ cause: "archiveTooLarge" });
       if (!entry.directory) yield fileOf(entry);
       else if (entry.uncompressedSize > 0) {
         throw new BackupError({ cause: "damaged", entry: entry.filename });

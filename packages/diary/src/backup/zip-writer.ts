@@ -1,4 +1,4 @@
-import type { BackupSink } from "../ports.ts";
+import type { FileSink } from "../ports.ts";
 import { crc32 } from "./crc32.ts";
 import { PORTABLE, zip } from "./zip-library.ts";
 
@@ -16,7 +16,7 @@ const asItIs = (bytes: Uint8Array): zip.ZipWriterAddDataOptions => ({
 });
 
 /** Writes front to back, as a picked Android folder may not allow seeking. ZIP64 where needed. */
-export function createArchiveWriter(sink: BackupSink, modifiedAt: Date): ArchiveWriter {
+export function createArchiveWriter(sink: FileSink, modifiedAt: Date): ArchiveWriter {
   const writer = new zip.ZipWriter(new WritableStream<Uint8Array>({ write: sink.write }), {
     ...PORTABLE,
     lastModDate: modifiedAt,

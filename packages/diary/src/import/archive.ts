@@ -1,7 +1,7 @@
 import { ImportError, type ZippedFile } from "@meetup/import";
 import { BackupError } from "../backup/problems.ts";
 import { filesIn } from "../backup/zip-reader.ts";
-import type { BackupSource } from "../ports.ts";
+import type { FileSource } from "../ports.ts";
 
 function asImportError(error: unknown): never {
   const cause = error instanceof BackupError ? error.problem.cause : "damaged";
@@ -10,7 +10,7 @@ function asImportError(error: unknown): never {
 }
 
 /** The backup's ZIP reader, with an import's errors. */
-export async function* zippedFiles(source: BackupSource): AsyncGenerator<ZippedFile> {
+export async function* zippedFiles(source: FileSource): AsyncGenerator<ZippedFile> {
   try {
     for await (const { name, size, read } of filesIn(source)) {
       yield { name, size, read: () => read().catch(asImportError) };

@@ -1,18 +1,18 @@
 import type { ImportRecords } from "@meetup/import";
 import { photoFileUri, type Photo } from "@meetup/model";
 import { WriteError } from "@meetup/storage";
-import { BACKUP_LIMITS } from "../backup/limits.ts";
+import { FILE_LIMITS } from "../backup/limits.ts";
 import { countSteps, type Task } from "../backup/task.ts";
 import type { Context } from "../context.ts";
 import type { PickedPhoto } from "../photo-import.ts";
-import type { BackupSource } from "../ports.ts";
+import type { FileSource } from "../ports.ts";
 import { zippedFiles } from "./archive.ts";
 
 /** Hands an image's bytes to the device, as if the user had picked it. */
 export type PhotoIntake = (bytes: Uint8Array<ArrayBuffer>) => Promise<PickedPhoto>;
 
 export interface PhotoSource {
-  source: BackupSource;
+  source: FileSource;
   intake: PhotoIntake;
 }
 
@@ -34,7 +34,7 @@ export async function copyPhotos(
     const places = waiting.get(name);
     if (!places) continue;
     waiting.delete(name);
-    const bytes = size <= BACKUP_LIMITS.photoBytes ? await read().catch(noting("import")) : null;
+    const bytes = size <= FILE_LIMITS.photoBytes ? await read().catch(noting("import")) : null;
     const picked = bytes && (await intake(bytes));
     const shrunk = await picked?.shrink().catch(noting("import"));
     picked?.release();

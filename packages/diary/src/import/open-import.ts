@@ -10,7 +10,7 @@ import {
 } from "@meetup/import";
 import type { Purpose } from "@meetup/model";
 import type { Task } from "../backup/task.ts";
-import type { BackupSource } from "../ports.ts";
+import type { FileSource } from "../ports.ts";
 import type { PhotoIntake } from "./copy-photos.ts";
 import { parseSource } from "./parse-source.ts";
 import { writeImport, type ImportReport, type ImportTools } from "./write-import.ts";
@@ -48,7 +48,7 @@ function pauser({ signal }: Task): () => Promise<void> {
 
 export async function openImport(
   tools: ImportTools,
-  source: BackupSource,
+  source: FileSource,
   aids: ImportAids,
   openTask: Task,
 ): Promise<OpenImport | null> {

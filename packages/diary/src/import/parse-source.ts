@@ -10,12 +10,12 @@ import {
 } from "@meetup/import";
 import { isDiaryJson } from "../backup/diary-json.ts";
 import type { Context } from "../context.ts";
-import type { BackupSource } from "../ports.ts";
+import type { FileSource } from "../ports.ts";
 import { zippedFiles } from "./archive.ts";
 
 const CHUNK_BYTES = 1 << 20;
 
-async function readStart(source: BackupSource, length: number): Promise<Uint8Array> {
+async function readStart(source: FileSource, length: number): Promise<Uint8Array> {
   const bytes = new Uint8Array(Math.min(length, source.size));
   try {
     for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
@@ -30,7 +30,7 @@ async function readStart(source: BackupSource, length: number): Promise<Uint8Arr
 /** Null for one of our own backups. */
 export async function parseSource(
   { clock, timeZone }: Context,
-  source: BackupSource,
+  source: FileSource,
 ): Promise<ParsedFile | null> {
   const present = presentIn(timeZone(), clock());
   if (!isArchive(await readStart(source, SIGNATURE_BYTES))) {

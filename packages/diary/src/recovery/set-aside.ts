@@ -3,13 +3,13 @@ import { countSteps, type Task } from "../backup/task.ts";
 import { createArchiveWriter } from "../backup/zip-writer.ts";
 import type { Context } from "../context.ts";
 import { diaryStart, disownEarlierPhotos } from "../photo-cleanup.ts";
-import type { BackupSink } from "../ports.ts";
+import type { FileSink } from "../ports.ts";
 
 /** Damaged databases that were set aside, and the photos that only they refer to. */
 export interface SetAside {
   exists(): Promise<boolean>;
   /** One ZIP of the files as they are. Finishes the sink, or discards it on failure. */
-  exportTo(sink: BackupSink, task?: Task): Promise<void>;
+  exportTo(sink: FileSink, task?: Task): Promise<void>;
   delete(): Promise<void>;
 }
 
@@ -22,7 +22,7 @@ async function photosLeftBehind(context: Context): Promise<string[]> {
     .map((file) => file.fileUri);
 }
 
-async function writeFiles(context: Context, sink: BackupSink, task: Task): Promise<void> {
+async function writeFiles(context: Context, sink: FileSink, task: Task): Promise<void> {
   const { setAsideFiles, photoFiles, clock } = context;
   const files = [
     ...(await setAsideFiles.list()).map((path) => ({ path, store: setAsideFiles })),

@@ -6,7 +6,7 @@ import { noting } from "../../device/failures/failure-log";
 import { onBackground } from "../../device/foreground";
 import { useAppDispatch } from "../../state/hooks";
 import { showNotice } from "../../state/notice";
-import { ReaderContext } from "../../state/reader";
+import { ScreenReadsContext } from "../../state/reader";
 import { useText } from "../../text/catalogue";
 import { useOnChange } from "../use-on-change";
 import { createDraftKeeper, type DraftPlace } from "./draft-keeper";
@@ -52,7 +52,7 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
   const text = useText();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const reader = use(ReaderContext);
+  const screenReads = use(ScreenReadsContext);
   const [{ form: draft, base, isChanged, isGone }, editor] = useEdit(rules);
   const [refusals, setRefusals] = useState(0);
   const phase = useRef<"editing" | "ending" | "left">("editing");
@@ -92,7 +92,7 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
     if (phase.current !== "left" || !navigation.isFocused()) return;
     phase.current = "editing";
     keeper.resume();
-    reader?.setPaused(false);
+    screenReads?.setPaused(false);
   }
 
   const change: Change<Draft> = (edit) => {
@@ -105,11 +105,11 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
     if (phase.current !== "editing") return;
     phase.current = "ending";
     // What the ending changes would be read again, ahead of the screen that comes next.
-    reader?.setPaused(true);
+    screenReads?.setPaused(true);
     const isDone = await ending();
     phase.current = isDone ? "left" : "editing";
     if (isDone) leave();
-    else reader?.setPaused(false);
+    else screenReads?.setPaused(false);
   }
 
   async function discard(): Promise<boolean> {

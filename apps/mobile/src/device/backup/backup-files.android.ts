@@ -1,4 +1,4 @@
-import type { BackupSink, BackupSource } from "@meetup/diary";
+import type { FileSink, FileSource } from "@meetup/diary";
 import { File, Paths } from "expo-file-system";
 import { pickFile, pickFolder, sinkOf, sourceOf, ZIP_TYPE } from "./backup-handles";
 import { deleteIfThere } from "../files";
@@ -10,7 +10,7 @@ export const REFUSES_DOWNLOADS = true;
 const unfinishedNote = (): File => new File(Paths.document, "unfinished-backup.txt");
 const localCopy = (): File => new File(Paths.cache, "picked-backup.zip");
 
-export async function createBackupFile(name: string): Promise<BackupSink | null> {
+export async function createBackupFile(name: string): Promise<FileSink | null> {
   const folder = await pickFolder();
   if (!folder) return null;
   await removeBackupLeftovers().catch(() => undefined);
@@ -29,7 +29,7 @@ export async function createBackupFile(name: string): Promise<BackupSink | null>
   };
 }
 
-export async function pickBackupFile(): Promise<BackupSource | null> {
+export async function pickBackupFile(): Promise<FileSource | null> {
   const file = await pickFile();
   if (!file) return null;
   const source = sourceOf(file);

@@ -1,5 +1,5 @@
 // iOS. Android and the web have their own.
-import type { BackupSink, BackupSource } from "@meetup/diary";
+import type { FileSink, FileSource } from "@meetup/diary";
 import { File, type Directory } from "expo-file-system";
 import { pickFile, pickFolder, sinkOf, sourceOf, ZIP_TYPE } from "./backup-handles";
 import { deleteIfThere } from "../files";
@@ -16,7 +16,7 @@ function unusedName(folder: Directory, wanted: string): string {
 }
 
 /** Asks where. Null if the user cancels. The file gets its name only when it is complete. */
-export async function createBackupFile(name: string): Promise<BackupSink | null> {
+export async function createBackupFile(name: string): Promise<FileSink | null> {
   const folder = await pickFolder();
   if (!folder) return null;
   deleteIfThere(new File(folder, name + UNFINISHED));
@@ -25,7 +25,7 @@ export async function createBackupFile(name: string): Promise<BackupSink | null>
 }
 
 /** Null if the user cancels. The picker hands over a copy, never the user's own file. */
-export async function pickBackupFile(): Promise<BackupSource | null> {
+export async function pickBackupFile(): Promise<FileSource | null> {
   const copy = await pickFile();
   return copy && sourceOf(copy, () => deleteIfThere(copy));
 }

@@ -1,4 +1,4 @@
-import type { BackupSink, BackupSource } from "@meetup/diary";
+import type { FileSink, FileSource } from "@meetup/diary";
 import { blobSink, blobSource } from "../blobs.web";
 import { chooseFiles } from "../choose-files.web";
 
@@ -8,7 +8,7 @@ export const REFUSES_DOWNLOADS = false;
 const DOWNLOAD_LIFETIME_MS = 10 * 60_000;
 
 /** A download, which starts only when the backup is complete. */
-export async function createBackupFile(name: string): Promise<BackupSink | null> {
+export async function createBackupFile(name: string): Promise<FileSink | null> {
   return blobSink(async (parts) => {
     const link = document.createElement("a");
     link.download = name;
@@ -18,7 +18,7 @@ export async function createBackupFile(name: string): Promise<BackupSink | null>
   });
 }
 
-export async function pickBackupFile(): Promise<BackupSource | null> {
+export async function pickBackupFile(): Promise<FileSource | null> {
   const [file] = await chooseFiles();
   return file ? blobSource(file) : null;
 }

@@ -1,5 +1,5 @@
 // What iOS and Android share in reading and writing a backup.
-import type { BackupSink, BackupSource } from "@meetup/diary";
+import type { FileSink, FileSource } from "@meetup/diary";
 import { Directory, File, FileMode } from "expo-file-system";
 import { deleteIfThere } from "../files";
 
@@ -19,7 +19,7 @@ export async function pickFile(): Promise<File | null> {
 }
 
 /** Writes a new, empty file from front to back. `markComplete` runs once it is closed. */
-export function sinkOf(file: File, markComplete: () => void): BackupSink {
+export function sinkOf(file: File, markComplete: () => void): FileSink {
   let handle: ReturnType<File["open"]> | undefined;
   function close(): void {
     const open = handle;
@@ -43,7 +43,7 @@ export function sinkOf(file: File, markComplete: () => void): BackupSink {
 }
 
 /** `afterClose` is for removing a copy that was made only to be read. */
-export function sourceOf(file: File, afterClose?: () => void): BackupSource {
+export function sourceOf(file: File, afterClose?: () => void): FileSource {
   const handle = file.open(FileMode.ReadOnly);
   return {
     size: handle.size ?? 0,
@@ -58,5 +58,4 @@ export function sourceOf(file: File, afterClose?: () => void): BackupSource {
   };
 }
 
-export const openIfThere = (file: File): BackupSource | null =>
-  file.exists ? sourceOf(file) : null;
+export const openIfThere = (file: File): FileSource | null => (file.exists ? sourceOf(file) : null);

@@ -1,4 +1,4 @@
-import type { BackupSource, DatabaseFiles } from "@meetup/diary";
+import type { FileSource, DatabaseFiles } from "@meetup/diary";
 import { deleteDatabaseAsync } from "expo-sqlite";
 import { blobSource } from "../blobs.web";
 
@@ -6,7 +6,7 @@ import { blobSource } from "../blobs.web";
 const POOL = "expo-sqlite";
 const HEADER_BYTES = 4096;
 
-async function openInPool(name: string): Promise<BackupSource | null> {
+async function openInPool(name: string): Promise<FileSource | null> {
   const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle(POOL);
   for await (const entry of pool.values()) {
     if (entry.kind !== "file") continue;

@@ -9,7 +9,7 @@ import { Cast } from "./Cast";
 import { FloatingActions } from "./FloatingActions";
 import { Greeting } from "./Greeting";
 import { GridFrame } from "./grid/GridFrame";
-import { MonthReader } from "./MonthReader";
+import { MonthLoader } from "./MonthLoader";
 import { Months } from "./Months";
 import { useIsCompact } from "./use-is-compact";
 
@@ -22,7 +22,7 @@ export function CalendarScreen(): ReactNode {
 
   return (
     <Screen header={<CalendarHeader />}>
-      <MonthReader />
+      <MonthLoader />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
         <Greeting isCompact={isCompact} />
         <Cast isCompact={isCompact} />

@@ -1,4 +1,4 @@
-import type { BackupSource, OpenImport } from "@meetup/diary";
+import type { FileSource, OpenImport } from "@meetup/diary";
 import { ImportError, type ImportProblem, type SheetLayout } from "@meetup/import";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
@@ -25,7 +25,7 @@ export function useImportFile(): Reading & { correct(layout: SheetLayout): Promi
   const corrections = useRef(0);
 
   // The file can be taken only once, so a change of language must not read it again.
-  const read = useEffectEvent((source: BackupSource, signal: AbortSignal) =>
+  const read = useEffectEvent((source: FileSource, signal: AbortSignal) =>
     dispatch(readImport(source, text, signal)),
   );
   useEffect(() => {

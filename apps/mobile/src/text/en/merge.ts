@@ -18,7 +18,7 @@ export const merge = {
   choice: (count: number, isArchived: boolean): string =>
     isArchived ? `${meetupCount(count)} · Archived` : meetupCount(count),
   chooseAgain: "Choose someone else",
-  result: (name: string, heir: string, count: number, shared: number): string =>
-    `${name} becomes part of ${heir}, whose name and character stay.${together(count, shared)}`,
+  result: (name: string, kept: string, count: number, shared: number): string =>
+    `${name} becomes part of ${kept}, whose name and character stay.${together(count, shared)}`,
   notesTooLong: `Together the notes pass ${TEXT_LIMITS.note} characters. Shorten them to merge.`,
 };

@@ -19,7 +19,7 @@ export const merge: Catalogue["merge"] = {
   choice: (count, isArchived) =>
     isArchived ? `${meetupCount(count)} · En Archivados` : meetupCount(count),
   chooseAgain: "Elegir a otra persona",
-  result: (name, heir, count, shared) =>
-    `${name} se une a ${heir}, que conserva su nombre y su personaje.${together(count, shared)}`,
+  result: (name, kept, count, shared) =>
+    `${name} se une a ${kept}, que conserva su nombre y su personaje.${together(count, shared)}`,
   notesTooLong: `Juntos, los apuntes superan los ${TEXT_LIMITS.note} caracteres. Acórtalos para continuar.`,
 };

@@ -14,7 +14,7 @@ export const merge: Catalogue["merge"] = {
   question: (name) => `${marked(name, "과")} 같은 사람은 누구인가요?`,
   choice: (count, isArchived) => (isArchived ? `${timesMet(count)} · 보관됨` : timesMet(count)),
   chooseAgain: "다른 친구 선택",
-  result: (name, heir, count, shared) =>
-    `${name}의 기록을 ${heir}에게 합쳐요. 이름과 캐릭터는 ${heir}의 것이 남아요.${together(count, shared)}`,
+  result: (name, kept, count, shared) =>
+    `${name}의 기록을 ${kept}에게 합쳐요. 이름과 캐릭터는 ${kept}의 것이 남아요.${together(count, shared)}`,
   notesTooLong: `노트를 합치면 ${TEXT_LIMITS.note}자를 넘어요. 줄인 뒤에 합쳐 주세요.`,
 };

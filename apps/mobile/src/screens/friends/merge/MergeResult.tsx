@@ -16,49 +16,49 @@ import { SPACE } from "../../../theme/tokens";
 
 interface Props {
   friend: Friend;
-  heirId: string;
+  intoId: string;
   onChooseAgain(): void;
 }
 
 /** What the merge will leave, and the button that does it. */
-export function MergeResult({ friend, heirId, onChooseAgain }: Props): ReactNode {
+export function MergeResult({ friend, intoId, onChooseAgain }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
-  const { currentData: heir } = useFriendQuery(heirId);
-  const { currentData: preview } = useMergePreviewQuery({ friendId: friend.id, intoId: heirId });
-  if (!heir || !preview) return null;
+  const { currentData: kept } = useFriendQuery(intoId);
+  const { currentData: preview } = useMergePreviewQuery({ friendId: friend.id, intoId });
+  if (!kept || !preview) return null;
   return (
     <>
       <View style={styles.card}>
         <View style={styles.faces}>
           <Character look={friend} size={44} />
           <Icon name="right" tone="secondary" size={20} />
-          <Character look={heir} size={64} />
+          <Character look={kept} size={64} />
         </View>
         <Announcement
           tone="text"
           message={text.merge.result(
             friend.name,
-            heir.name,
+            kept.name,
             preview.meetupCount,
             preview.sharedCount,
           )}
         />
       </View>
-      <MergeForm friend={friend} heir={heir} />
+      <MergeForm friend={friend} kept={kept} />
       <Button label={text.merge.chooseAgain} onPress={onChooseAgain} />
     </>
   );
 }
 
 /** Both notes are in the field. If they don't fit, the user decides what goes. */
-function MergeForm({ friend, heir }: { friend: Friend; heir: Friend }): ReactNode {
+function MergeForm({ friend, kept }: { friend: Friend; kept: Friend }): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
-  const note = joinNotes(heir.note, friend.note);
+  const note = joinNotes(kept.note, friend.note);
   const { draft, change, submit } = useForm({
     fields: MERGE_FIELDS,
-    start: { friendId: friend.id, intoId: heir.id, note },
+    start: { friendId: friend.id, intoId: kept.id, note },
     isStored: true,
     check: checkMerge,
     save: (merge) => dispatch(mergeFriend(merge)),

@@ -27,8 +27,8 @@ export function MergeScreen({ route, navigation }: ScreenProps<"MergeFriend">): 
   const { data: list } = useFriendListQuery();
   const others = friend && list ? candidates(list.friends, friend) : [];
   const { box, found } = useFriendSearch(others);
-  const [heirId, setHeirId] = useState<string | null>(null);
-  const heir = others.find(({ id }) => id === heirId);
+  const [intoId, setIntoId] = useState<string | null>(null);
+  const kept = others.find(({ id }) => id === intoId);
 
   const cancel = <HeaderAction label={text.common.cancel} onPress={() => navigation.goBack()} />;
   const question = friend && (
@@ -38,14 +38,14 @@ export function MergeScreen({ route, navigation }: ScreenProps<"MergeFriend">): 
   );
   return (
     <Screen header={<Header title={text.merge.title} leading={cancel} />}>
-      {friend && heir && (
+      {friend && kept && (
         <Page>
           {question}
-          <MergeChoice friend={heir} isChosen onPress={() => setHeirId(null)} />
-          <MergeResult friend={friend} heirId={heir.id} onChooseAgain={() => setHeirId(null)} />
+          <MergeChoice friend={kept} isChosen onPress={() => setIntoId(null)} />
+          <MergeResult friend={friend} intoId={kept.id} onChooseAgain={() => setIntoId(null)} />
         </Page>
       )}
-      {friend && !heir && (
+      {friend && !kept && (
         <RowList
           items={found ?? others}
           keyOf={({ id }) => id}
@@ -59,7 +59,7 @@ export function MergeScreen({ route, navigation }: ScreenProps<"MergeFriend">): 
           }
           renderItem={(other) => (
             <View style={styles.row}>
-              <MergeChoice friend={other} isChosen={false} onPress={() => setHeirId(other.id)} />
+              <MergeChoice friend={other} isChosen={false} onPress={() => setIntoId(other.id)} />
             </View>
           )}
         />

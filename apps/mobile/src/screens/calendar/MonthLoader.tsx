@@ -11,7 +11,7 @@ function Kept({ month }: { month: MonthKey }): null {
 }
 
 /** Keeps the month in view read, then those around it and today's. It draws nothing. */
-export function MonthReader(): ReactNode {
+export function MonthLoader(): ReactNode {
   const month = useAppSelector(({ calendar }) => calendar.month);
   const home = useAppSelector(({ calendar }) => monthKeyOf(calendar.today));
   const isRead = useMonthQuery(month).currentData !== undefined;
