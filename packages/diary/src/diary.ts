@@ -20,7 +20,8 @@ import { sweepPhotos } from "./photo-cleanup.ts";
 import { createPhotoImporter } from "./photo-import.ts";
 import { createPhotoRemover } from "./photo-remover.ts";
 import { createPhotoTray, type PhotoTray } from "./photo-tray.ts";
-import type { FileSource, Device } from "./ports.ts";
+import type { FileSource } from "./backup/files.ts";
+import type { Device } from "./ports.ts";
 import { createPurposes, type Purposes } from "./purposes.ts";
 import { isDatabaseEmptied } from "./recovery/emptied-database.ts";
 import {

@@ -26,13 +26,11 @@ export { isCompletePhoto } from "./backup/photo-health.ts";
 export { formatToStore, IMAGE_HEAD_BYTES } from "./photo-format.ts";
 export type { PickedPhoto, ShrunkPhoto } from "./photo-import.ts";
 export type { PhotoTray, TrayProblems, TrayTile } from "./photo-tray.ts";
+export type { FileSink, FileSource, PhotoFiles } from "./backup/files.ts";
 export type {
-  FileSink,
-  FileSource,
   DatabaseFiles,
   Device,
   Permission,
-  PhotoFiles,
   Reminders,
   SetAsideFiles,
   SystemReminder,

@@ -1,25 +1,9 @@
 // What the diary needs from a device.
 
+import type { FileSink, FileSource, PhotoFiles } from "./backup/files.ts";
 import type { TimeZone } from "@meetup/model";
 import type { DatabaseImage, SqlConnection } from "@meetup/storage";
 import type { BookStyle } from "./backup/readable/book-style.ts";
-
-export interface StoredFile {
-  fileUri: string;
-  /** Epoch milliseconds. */
-  writtenAt: number;
-}
-
-/** Photo files, by their `fileUri`. */
-export interface PhotoFiles {
-  list(): Promise<StoredFile[]>;
-  /** Null for a missing file. */
-  read(fileUri: string): Promise<Uint8Array<ArrayBuffer> | null>;
-  /** The file appears whole or not at all. */
-  write(fileUri: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
-  /** A missing file is no error. */
-  remove(fileUri: string): Promise<void>;
-}
 
 /** The database's own files, for when SQLite can't read them. */
 export interface DatabaseFiles {
@@ -38,22 +22,6 @@ export interface SetAsideFiles extends Omit<PhotoFiles, "list"> {
   open(path: string): Promise<FileSource | null>;
   create(path: string): Promise<FileSink>;
   clear(): Promise<void>;
-}
-
-/** A new backup file, written from front to back. */
-export interface FileSink {
-  write(bytes: Uint8Array): Promise<void>;
-  /** Only now may the file look complete. */
-  finish(): Promise<void>;
-  /** Removes what was written. */
-  discard(): Promise<void>;
-}
-
-/** A file that the user picked to restore. It gets one read at a time, never past its end. */
-export interface FileSource {
-  size: number;
-  read(offset: number, length: number): Promise<Uint8Array>;
-  close(): Promise<void>;
 }
 
 export type Permission = "granted" | "denied" | "undetermined";

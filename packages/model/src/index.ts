@@ -31,7 +31,7 @@ export {
   type YearReview,
 } from "./calendar/year.ts";
 export { packBubbles, type Bubble } from "./bubbles.ts";
-export type { DiaryContents } from "./contents.ts";
+export type { DiaryContents, DiaryHere, RestorePlan } from "./contents.ts";
 export { isFarTooLong } from "./far-too-long.ts";
 export { plainDigits } from "./digits.ts";
 export {
@@ -152,7 +152,6 @@ export { compareWithBackup, type Comparison } from "./restore/compare.ts";
 export {
   photosOnlyIn,
   pickedSide,
-  type DiaryHere,
   type Difference,
   type Picks,
   type Side,

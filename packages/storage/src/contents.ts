@@ -1,11 +1,4 @@
-import {
-  compareWithBackup,
-  planRestore,
-  type Comparison,
-  type DiaryContents,
-  type DiaryHere,
-  type Picks,
-} from "@meetup/model";
+import type { DiaryContents, DiaryHere, RestorePlan } from "@meetup/model";
 import type { Database } from "./database.ts";
 import { makeWayFor } from "./meetup-writes.ts";
 import { putMilestone, readMilestone } from "./milestones.ts";
@@ -28,7 +21,6 @@ interface Backup {
 }
 
 interface Restored {
-  comparison: Comparison;
   /** The photos of the versions that were replaced. The new ones, or a draft, may still use some. */
   released: ReleasedFiles;
 }
@@ -43,13 +35,13 @@ export interface ContentsStore {
     since: string,
     until?: string,
   ): Promise<{ meetups: number; earliest: string | null }>;
-  /** Compares and writes in one transaction, so that no other write can come between the two. */
-  restore(
+  /** Plans and writes in one transaction, so that no other write can come between the two. */
+  restore<Plan extends RestorePlan>(
     backup: Backup,
-    picks: Picks,
+    planFor: (diary: DiaryHere) => Plan,
     restoredAt: string,
     wasRepaired: boolean,
-  ): Promise<Restored>;
+  ): Promise<Plan & Restored>;
 }
 
 const END_OF_TIME = "9999";
@@ -96,11 +88,9 @@ async function restore(
   sql: Sql,
   diary: DiaryHere,
   backup: Backup,
-  picks: Picks,
+  { records, replaced, preferences }: RestorePlan,
   now: string,
 ): Promise<Restored> {
-  const comparison = compareWithBackup(diary, backup.contents, picks);
-  const { records, replaced, preferences } = planRestore(comparison, picks);
   await makeWayFor(sql, replaced);
   await putRecords(sql, records);
   await sql.run(FORGET_MERGES_OF_RETURNED);
@@ -119,7 +109,7 @@ async function restore(
 
   const replacedIds = new Set(replaced.map(({ id }) => id));
   const photos = diary.photos.filter(({ meetupId }) => replacedIds.has(meetupId));
-  return { comparison, released: photos.map(({ fileUri }) => fileUri) };
+  return { released: photos.map(({ fileUri }) => fileUri) };
 }
 
 export function createContentsStore(db: Database): ContentsStore {
@@ -128,7 +118,11 @@ export function createContentsStore(db: Database): ContentsStore {
     readHere: (wasRepaired) => db.read((sql) => readHere(sql, wasRepaired)),
     changedSince: (since, until = END_OF_TIME) =>
       db.read((sql) => onlyRow(sql, CHANGED_SINCE, [since, until])),
-    restore: (backup, picks, now, wasRepaired) =>
-      db.write(async (sql) => restore(sql, await readHere(sql, wasRepaired), backup, picks, now)),
+    restore: (backup, planFor, now, wasRepaired) =>
+      db.write(async (sql) => {
+        const diary = await readHere(sql, wasRepaired);
+        const plan = planFor(diary);
+        return { ...plan, ...(await restore(sql, diary, backup, plan, now)) };
+      }),
   };
 }

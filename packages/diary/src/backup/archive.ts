@@ -1,6 +1,7 @@
-import { wallTimeAt } from "@meetup/model";
+import { wallTimeAt, type TimeZone } from "@meetup/model";
 import type { Losses } from "@meetup/storage";
-import type { FileSink, Device, PhotoFiles } from "../ports.ts";
+import type { FileSink, PhotoFiles } from "./files.ts";
+import type { BookStyle } from "./readable/book-style.ts";
 import { DIARY_JSON, encodeDiary } from "./diary-json.ts";
 import type { Flaw } from "./flaws.ts";
 import { FILE_LIMITS } from "./limits.ts";
@@ -20,15 +21,18 @@ export interface BackupReport {
   losses?: Losses;
 }
 
-interface Holdings extends Pick<Device, "bookStyle" | "timeZone" | "noting"> {
+interface DiaryToArchive {
   contents: RawContents;
   photoFiles: Pick<PhotoFiles, "read">;
   exportedAt: string;
+  bookStyle(): BookStyle;
+  timeZone(): TimeZone;
+  noting(during: string): (error: unknown) => null;
 }
 
 /** Writes only what a restore accepts, and reports the rest. The caller finishes the sink. */
 export async function writeArchive(
-  { contents: raw, photoFiles, exportedAt, bookStyle, timeZone, noting }: Holdings,
+  { contents: raw, photoFiles, exportedAt, bookStyle, timeZone, noting }: DiaryToArchive,
   sink: FileSink,
   task: Task,
 ): Promise<BackupReport> {

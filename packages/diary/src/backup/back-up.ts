@@ -1,5 +1,5 @@
 import type { Context } from "../context.ts";
-import type { FileSink } from "../ports.ts";
+import type { FileSink } from "./files.ts";
 import { readOrSalvage } from "../recovery/salvage.ts";
 import { writeArchive, type BackupReport } from "./archive.ts";
 import { runFileJob } from "./sink.ts";

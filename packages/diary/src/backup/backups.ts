@@ -1,6 +1,8 @@
+import { createSetAside } from "../recovery/set-aside.ts";
+import { refuseBackup } from "./problems.ts";
 import { wallTimeAt } from "@meetup/model";
 import type { Context } from "../context.ts";
-import type { FileSink, FileSource } from "../ports.ts";
+import type { FileSink, FileSource } from "./files.ts";
 import type { ReminderKeeper } from "../reminder-keeper.ts";
 import type { BackupReport } from "./archive.ts";
 import { backUp } from "./back-up.ts";
@@ -38,6 +40,12 @@ async function readStatus({ repository, clock, timestamp }: Context): Promise<Ba
   return { lastMadeAt, newerMeetups: meetups, isDue: meetups >= DUE_AT_MEETUPS || isOld };
 }
 
+/** Not every repaired diary has the milestone, and the user can delete the one that was set aside. */
+async function hasBeenRepaired(context: Context): Promise<boolean> {
+  const repairedAt = await context.repository.milestones.get("repaired");
+  return repairedAt !== null || createSetAside(context).exists();
+}
+
 export function createBackups(context: Context, reminders: ReminderKeeper): Backups {
   const { jobs, photoRemover } = context;
   return {
@@ -50,12 +58,14 @@ export function createBackups(context: Context, reminders: ReminderKeeper): Back
     },
     backUp: (sink, task = {}) => backUp(context, sink, task),
     check: async (source, checkTask = {}) => {
-      const checked = await jobs.run(checkTask, (task) => checkBackup(context, source, task));
+      const checked = await jobs.run(checkTask, async (task) =>
+        checkBackup(context, source, await hasBeenRepaired(context), task).catch(refuseBackup),
+      );
       return {
         ...checked,
         restore: async (restoreTask = {}, picks) => {
           const restored = await jobs.run(restoreTask, (task) =>
-            photoRemover.holding(() => checked.restore(task, picks)),
+            photoRemover.holding(() => checked.restore(task, picks).catch(refuseBackup)),
           );
           void reminders.settleAndAsk();
           return restored;

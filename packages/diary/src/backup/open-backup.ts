@@ -1,5 +1,5 @@
 import type { Photo } from "@meetup/model";
-import type { FileSource } from "../ports.ts";
+import type { FileSource } from "./files.ts";
 import { decodeDiary, DIARY_JSON, isDiaryJson, type DiaryJson } from "./diary-json.ts";
 import { FILE_LIMITS } from "./limits.ts";
 import { BackupError } from "./problems.ts";

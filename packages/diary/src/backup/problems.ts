@@ -1,10 +1,10 @@
+import { ZipError, type ZipProblem } from "./zip-error.ts";
+
 /** Why a file can't be restored. */
 export type BackupProblem =
-  | { cause: "unreadable" | "notZip" | "cutShort" | "locked" | "notDiary" | "severalDiaries" }
-  | { cause: "notJson" | "newer" }
-  | { cause: "damaged" | "unsupportedMethod"; entry: string }
+  | ZipProblem
+  | { cause: "notDiary" | "severalDiaries" | "notJson" | "newer" }
   | { cause: "entryTooLarge"; entry: string; limit: number }
-  | { cause: "archiveTooLarge" }
   | { cause: "missingSection"; section: string };
 
 /** The file was refused, and the diary is as it was. */
@@ -15,4 +15,9 @@ export class BackupError extends Error {
     super(`The backup can't be restored: ${JSON.stringify(problem)}`, { cause });
     this.problem = problem;
   }
+}
+
+/** For `.catch`: a ZIP that can't be read is a backup that can't be restored. */
+export function refuseBackup(error: unknown): never {
+  throw error instanceof ZipError ? new BackupError(error.problem, error.cause) : error;
 }

@@ -1,5 +1,5 @@
 import type { Photo } from "@meetup/model";
-import type { Context } from "../context.ts";
+import type { RestoreTarget } from "./restore-target.ts";
 import type { OpenBackup } from "./open-backup.ts";
 import { healthOf, isMendedBy } from "./photo-health.ts";
 import type { Task } from "./task.ts";
@@ -18,7 +18,7 @@ export interface PhotoStock {
   inUse: ReadonlySet<string>;
 }
 
-export async function readStock({ photoFiles, repository }: Context): Promise<PhotoStock> {
+export async function readStock({ photoFiles, repository }: RestoreTarget): Promise<PhotoStock> {
   return {
     stored: new Set((await photoFiles.list()).map(({ fileUri }) => fileUri)),
     inUse: new Set(await repository.photos.listFiles()),
@@ -27,7 +27,7 @@ export async function readStock({ photoFiles, repository }: Context): Promise<Ph
 
 /** Checksums every photo, so that a damaged backup is found before anything is written. */
 export async function checkPhotos(
-  { photoFiles }: Context,
+  { photoFiles }: RestoreTarget,
   backup: OpenBackup,
   { stored }: PhotoStock,
   task: Task,
@@ -70,7 +70,7 @@ export function filesToCopy(
 }
 
 export function copyPhotos(
-  { photoFiles }: Context,
+  { photoFiles }: RestoreTarget,
   backup: OpenBackup,
   fileUris: readonly string[],
   task: Task,

@@ -2,12 +2,12 @@ import {
   compareWithBackup,
   planRestore,
   type Comparison,
-  type Photo,
+  type DiaryHere,
+  type RestorePlan,
   type Picks,
 } from "@meetup/model";
-import type { Context } from "../context.ts";
-import type { FileSource } from "../ports.ts";
-import { createSetAside } from "../recovery/set-aside.ts";
+import type { RestoreTarget } from "./restore-target.ts";
+import type { FileSource } from "./files.ts";
 import type { Flaw } from "./flaws.ts";
 import { openBackup } from "./open-backup.ts";
 import { checkPhotos, copyPhotos, filesToCopy, readStock } from "./restore-photos.ts";
@@ -29,51 +29,39 @@ export interface CheckedBackup {
   restore(task?: Task, picks?: Picks): Promise<RestoreSummary>;
 }
 
-function photosOf(comparison: Comparison, picks: Picks): readonly Photo[] {
-  return planRestore(comparison, picks).records.photos;
-}
-
-/** Not every repaired diary has the milestone, and the user can delete the one that was set aside. */
-async function hasBeenRepaired(context: Context): Promise<boolean> {
-  const repairedAt = await context.repository.milestones.get("repaired");
-  return repairedAt !== null || createSetAside(context).exists();
-}
-
 /** Throws a `BackupError` for a file that can't be restored. Checking writes nothing. */
 export async function checkBackup(
-  context: Context,
+  target: RestoreTarget,
   source: FileSource,
+  wasRepaired: boolean,
   checkTask: Task,
 ): Promise<CheckedBackup> {
-  const { repository, photoRemover } = context;
+  const { repository, photoRemover } = target;
   const backup = await openBackup(source);
-  const stockAtCheck = await readStock(context);
-  const checked = await checkPhotos(context, backup, stockAtCheck, checkTask);
-  const wasRepaired = await hasBeenRepaired(context);
+  const stockAtCheck = await readStock(target);
+  const checked = await checkPhotos(target, backup, stockAtCheck, checkTask);
   const diary = await repository.contents.readHere(wasRepaired);
   const review = createReview(diary, backup.contents, checked, stockAtCheck);
 
   // Files first, then one transaction: until it commits, new files are strays that nothing shows.
   async function restore(task: Task = {}, picks = NO_PICKS): Promise<RestoreSummary> {
-    const stock = await readStock(context);
-    const forecast = compareWithBackup(
-      await repository.contents.readHere(wasRepaired),
-      backup.contents,
-      picks,
-    );
-    const copies = filesToCopy(photosOf(forecast, picks), checked, stock);
-    const { comparison, released } = await copyPhotos(context, backup, copies, task)
-      .then(() => repository.contents.restore(backup, picks, context.timestamp(), wasRepaired))
+    const stock = await readStock(target);
+    const plan = (here: DiaryHere): RestorePlan & { comparison: Comparison } => {
+      const comparison = compareWithBackup(here, backup.contents, picks);
+      return { ...planRestore(comparison, picks), comparison };
+    };
+    const forecast = plan(await repository.contents.readHere(wasRepaired));
+    const copies = filesToCopy(forecast.records.photos, checked, stock);
+    const { comparison, records, released } = await copyPhotos(target, backup, copies, task)
+      .then(() => repository.contents.restore(backup, plan, target.timestamp(), wasRepaired))
       .catch(async (error: unknown) => {
         await photoRemover.removeUnowned(copies.filter((fileUri) => !stock.stored.has(fileUri)));
         throw error;
       });
     // A meetup that was deleted during the copying has come back as the backup has it.
     const copied = new Set(copies);
-    const late = filesToCopy(photosOf(comparison, picks), checked, stock).filter(
-      (uri) => !copied.has(uri),
-    );
-    await copyPhotos(context, backup, late, {}).catch(context.noting("restore"));
+    const late = filesToCopy(records.photos, checked, stock).filter((uri) => !copied.has(uri));
+    await copyPhotos(target, backup, late, {}).catch(target.noting("restore"));
     await photoRemover.removeUnowned([...released, ...copies]);
     return summarise(comparison, picks, checked, stock);
   }

@@ -1,5 +1,5 @@
 import type { Context } from "../context.ts";
-import type { FileSink } from "../ports.ts";
+import type { FileSink } from "./files.ts";
 import type { Task } from "./task.ts";
 
 /**

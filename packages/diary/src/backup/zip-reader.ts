@@ -1,8 +1,8 @@
 import { createQueue } from "@meetup/model";
-import type { FileSource } from "../ports.ts";
+import type { FileSource } from "./files.ts";
 import { crc32 } from "./crc32.ts";
 import { FILE_LIMITS } from "./limits.ts";
-import { BackupError, type BackupProblem } from "./problems.ts";
+import { ZipError, type ZipProblem } from "./zip-error.ts";
 import { PORTABLE, zip, type FileEntry } from "./zip-library.ts";
 
 export interface ArchiveFile {
@@ -27,15 +27,15 @@ function readerOf(source: FileSource): zip.Reader<FileSource> {
   reader.readUint8Array = async (offset, wanted) => {
     const length = Math.min(wanted, source.size - offset);
     if (length <= 0) return new Uint8Array();
-    if (length > FILE_LIMITS.directoryBytes) throw new BackupError({ cause: "archiveTooLarge" });
+    if (length > FILE_LIMITS.directoryBytes) throw new ZipError({ cause: "archiveTooLarge" });
     return inTurn(() => source.read(offset, length)).catch((error: unknown) => {
-      throw new BackupError({ cause: "unreadable" }, error);
+      throw new ZipError({ cause: "unreadable" }, error);
     });
   };
   return reader;
 }
 
-function entryProblem({ encrypted }: FileEntry, entry: string, error: unknown): BackupProblem {
+function entryProblem({ encrypted }: FileEntry, entry: string, error: unknown): ZipProblem {
   if (encrypted) return { cause: "locked" };
   const isUnsupported = error instanceof Error && error.message === zip.ERR_UNSUPPORTED_COMPRESSION;
   return { cause: isUnsupported ? "unsupportedMethod" : "damaged", entry };
@@ -45,9 +45,7 @@ function fileOf(entry: FileEntry): ArchiveFile {
   // Some Windows tools write backslashes.
   const name = entry.filename.replaceAll("\\", "/");
   function refuse(error: unknown): never {
-    throw error instanceof BackupError
-      ? error
-      : new BackupError(entryProblem(entry, name, error), error);
+    throw error instanceof ZipError ? error : new ZipError(entryProblem(entry, name, error), error);
   }
   const unpack = (): Promise<Uint8Array<ArrayBuffer>> =>
     entry.getData(new zip.Uint8ArrayWriter()).catch(refuse);
@@ -85,21 +83,21 @@ export async function* filesIn(source: FileSource): AsyncGenerator<ArchiveFile> 
   try {
     for await (const entry of archive.getEntriesGenerator()) {
       count += 1;
-      if (count > FILE_LIMITS.entries) throw new BackupError({ cause: "archiveTooLarge" });
+      if (count > FILE_LIMITS.entries) throw new ZipError({ cause: "archiveTooLarge" });
       if (!entry.directory) yield fileOf(entry);
       else if (entry.uncompressedSize > 0) {
-        throw new BackupError({ cause: "damaged", entry: entry.filename });
+        throw new ZipError({ cause: "damaged", entry: entry.filename });
       }
     }
   } catch (error) {
-    if (error instanceof BackupError) throw error;
+    if (error instanceof ZipError) throw error;
     const start = await reader.readUint8Array(0, ZIP_START.length);
     const startsAsZip = start.every((byte, index) => byte === ZIP_START[index]);
-    throw new BackupError({ cause: startsAsZip ? "cutShort" : "notZip" }, error);
+    throw new ZipError({ cause: startsAsZip ? "cutShort" : "notZip" }, error);
   }
   // The table lists more files than it counts, so some went unseen.
   if (
     archive.warnings?.some(({ reason }) => reason === zip.WARNING_TRAILING_CENTRAL_DIRECTORY_DATA)
   )
-    throw new BackupError({ cause: "cutShort" });
+    throw new ZipError({ cause: "cutShort" });
 }

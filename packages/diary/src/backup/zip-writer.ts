@@ -1,4 +1,4 @@
-import type { FileSink } from "../ports.ts";
+import type { FileSink } from "./files.ts";
 import { crc32 } from "./crc32.ts";
 import { PORTABLE, zip } from "./zip-library.ts";
 

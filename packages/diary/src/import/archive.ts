@@ -1,15 +1,15 @@
 import { ImportError, type ZippedFile } from "@meetup/import";
-import { BackupError } from "../backup/problems.ts";
+import { ZipError } from "../backup/zip-error.ts";
 import { filesIn } from "../backup/zip-reader.ts";
-import type { FileSource } from "../ports.ts";
+import type { FileSource } from "../backup/files.ts";
 
 function asImportError(error: unknown): never {
-  const cause = error instanceof BackupError ? error.problem.cause : "damaged";
+  const cause = error instanceof ZipError ? error.problem.cause : "damaged";
   if (cause === "archiveTooLarge") throw new ImportError({ cause: "tooLarge" }, error);
   throw new ImportError({ cause: cause === "unreadable" ? cause : "damaged" }, error);
 }
 
-/** The backup's ZIP reader, with an import's errors. */
+/** The ZIP reader, with an import's errors. */
 export async function* zippedFiles(source: FileSource): AsyncGenerator<ZippedFile> {
   try {
     for await (const { name, size, read } of filesIn(source)) {

@@ -5,7 +5,7 @@ import { FILE_LIMITS } from "../backup/limits.ts";
 import { countSteps, type Task } from "../backup/task.ts";
 import type { Context } from "../context.ts";
 import type { PickedPhoto } from "../photo-import.ts";
-import type { FileSource } from "../ports.ts";
+import type { FileSource } from "../backup/files.ts";
 import { zippedFiles } from "./archive.ts";
 
 /** Hands an image's bytes to the device, as if the user had picked it. */

@@ -10,7 +10,7 @@ import {
 } from "@meetup/import";
 import type { Purpose } from "@meetup/model";
 import type { Task } from "../backup/task.ts";
-import type { FileSource } from "../ports.ts";
+import type { FileSource } from "../backup/files.ts";
 import type { PhotoIntake } from "./copy-photos.ts";
 import { parseSource } from "./parse-source.ts";
 import { writeImport, type ImportReport, type ImportTools } from "./write-import.ts";

@@ -10,7 +10,7 @@ import {
 } from "@meetup/import";
 import { isDiaryJson } from "../backup/diary-json.ts";
 import type { Context } from "../context.ts";
-import type { FileSource } from "../ports.ts";
+import type { FileSource } from "../backup/files.ts";
 import { zippedFiles } from "./archive.ts";
 
 const CHUNK_BYTES = 1 << 20;

@@ -3,7 +3,7 @@ import { countSteps, type Task } from "../backup/task.ts";
 import { createArchiveWriter } from "../backup/zip-writer.ts";
 import type { Context } from "../context.ts";
 import { diaryStart, disownEarlierPhotos } from "../photo-cleanup.ts";
-import type { FileSink } from "../ports.ts";
+import type { FileSink } from "../backup/files.ts";
 
 /** Damaged databases that were set aside, and the photos that only they refer to. */
 export interface SetAside {

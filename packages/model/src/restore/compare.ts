@@ -1,8 +1,8 @@
-import type { DiaryContents } from "../contents.ts";
+import type { DiaryContents, DiaryHere } from "../contents.ts";
 import type { Friend, FriendMerge } from "../records/friend.ts";
 import type { Preferences } from "../records/profile.ts";
 import type { Purpose } from "../records/purpose.ts";
-import type { DiaryHere, Difference, Picks, Side, WholeMeetup } from "./differences.ts";
+import type { Difference, Picks, Side, WholeMeetup } from "./differences.ts";
 import { differ } from "./differing-fields.ts";
 import { matchFriends } from "./match-friends.ts";
 import { matchMeetups } from "./match-meetups.ts";

@@ -1,19 +1,8 @@
-import type { DiaryContents } from "../contents.ts";
 import type { Friend } from "../records/friend.ts";
 import type { Meetup } from "../records/meetup.ts";
 import type { Photo } from "../records/photo.ts";
 import type { Preferences } from "../records/profile.ts";
 import type { Purpose } from "../records/purpose.ts";
-
-/** The diary that is restored into, with what has happened to it on this device. */
-export interface DiaryHere extends DiaryContents {
-  /** When the user last set or restored each, if ever. */
-  characterSetAt: string | null;
-  remindersSetAt: string | null;
-  wasRepaired: boolean;
-  /** A repair had to make the profile up. */
-  hasStandInProfile: boolean;
-}
 
 /** `combined` is the diary's version, with something that it lacks added from the backup's. */
 export type Side = "diary" | "backup" | "combined";

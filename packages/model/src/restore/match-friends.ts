@@ -3,7 +3,8 @@ import type { DiaryRecords } from "../records/diary-records.ts";
 import type { Friend, FriendMerge } from "../records/friend.ts";
 import { foldText } from "../search/fold.ts";
 import { fillFriendGaps } from "./after-repair.ts";
-import { byId, offerVersions, type DiaryHere, type Match, type Picks } from "./differences.ts";
+import { byId, offerVersions, type Match, type Picks } from "./differences.ts";
+import type { DiaryHere } from "../contents.ts";
 import { differ } from "./differing-fields.ts";
 
 const nameOf = ({ name }: Friend): string => foldText(name);

@@ -4,13 +4,8 @@ import type { DiaryRecords } from "../records/diary-records.ts";
 import type { Friend } from "../records/friend.ts";
 import type { Purpose } from "../records/purpose.ts";
 import { compareMeetup } from "./compare-meetup.ts";
-import {
-  byId,
-  type DiaryHere,
-  type Difference,
-  type Match,
-  type WholeMeetup,
-} from "./differences.ts";
+import { byId, type Difference, type Match, type WholeMeetup } from "./differences.ts";
+import type { DiaryHere } from "../contents.ts";
 
 export interface MeetupMatch {
   added: WholeMeetup[];

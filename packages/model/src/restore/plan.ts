@@ -1,17 +1,7 @@
-import type { DiaryRecords } from "../records/diary-records.ts";
-import type { Meetup } from "../records/meetup.ts";
+import type { RestorePlan } from "../contents.ts";
 import type { Preferences } from "../records/profile.ts";
 import type { Comparison } from "./compare.ts";
 import { pickedSide, type Picks } from "./differences.ts";
-
-/** Everything that a restore writes. */
-export interface RestorePlan {
-  /** New ones, and new versions of the diary's. */
-  records: DiaryRecords;
-  /** The diary's meetups among them, whose links and photos make way. */
-  replaced: Meetup[];
-  preferences: Partial<Preferences>;
-}
 
 export function planRestore(comparison: Comparison, picks: Picks): RestorePlan {
   const friends = [...comparison.friends];
