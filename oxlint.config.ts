@@ -1,14 +1,16 @@
 import { defineConfig, type OxlintOverride } from "oxlint";
 
 // Each imports only those after it.
-const PACKAGES = ["mobile", "sample", "diary", "import", "storage", "model"];
-const LAYERS = ["app", "screens", "components", "state", "device", "theme", "text"];
+const PACKAGES = ["mobile", "sample", "diary", "backup", "import", "files", "storage", "model"];
+const LAYERS = ["app", "screens", "backup", "components", "state", "device", "theme", "text"];
 
 /** These only draw, or only compute. Any other package is for src/device/ until it is listed. */
 const FREE_TO_USE = [
   "@gorhom/bottom-sheet",
   "@legendapp/list/*",
+  "@meetup/backup",
   "@meetup/diary",
+  "@meetup/files",
   "@meetup/import",
   "@meetup/model",
   "@react-navigation/*",
@@ -72,7 +74,7 @@ function ban(files: string, ...bans: Ban[]): OxlintOverride {
       message: "This code runs on a phone, where there is no Node.",
     },
     {
-      regex: "(^|/)(packages|apps)/|^(\\.\\./)+(model|storage|import|diary|sample)/(src|testing)/",
+      regex: `(^|/)(packages|apps)/|^(\\.\\./)+(${PACKAGES.join("|")})/(src|testing)/`,
       message: "Import a package by its name.",
     },
   ];

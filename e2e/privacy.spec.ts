@@ -1,5 +1,5 @@
-import { serveFolder } from "../scripts/lib/serve.ts";
 import { webBuildDirs } from "../scripts/lib/expo.ts";
+import { serveFolder } from "../scripts/lib/serve.ts";
 import { expect, openApp, test } from "./support/index.ts";
 
 test("the page can't reach another server, and trying would fail any test", async ({

@@ -1,6 +1,6 @@
 import { registerRootComponent } from "expo";
 import { App } from "./src/app/App";
-import { prepareHost } from "./src/device/host";
+import { prepareHost } from "./src/device/lifecycle/host";
 
 prepareHost();
 registerRootComponent(App);

@@ -3,7 +3,7 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { runInNewContext } from "node:vm";
-import { createBackupFile, pickBackupFile } from "../src/device/backup/backup-files";
+import { createBackupFile, pickBackupFile } from "../src/device/picked-files/picked-files";
 import { en } from "../src/text/en";
 import { disk, filePicker } from "./doubles";
 import { copyFixtureBackup, filesIn } from "./support/backups";

@@ -1,4 +1,4 @@
-import { keepUnchanged } from "../src/state/keep-unchanged";
+import { keepUnchanged } from "../src/state/cache/keep-unchanged";
 
 const friends = () => ["Ava", "Bo", "Cy"].map((name) => ({ id: name, name, days: [{ day: 1 }] }));
 

@@ -1,7 +1,7 @@
 // On iOS and Android.
 import { readFileSync, writeFileSync } from "node:fs";
-import { screen } from "@testing-library/react-native";
 import { faultOf } from "@meetup/diary";
+import { screen } from "@testing-library/react-native";
 import { createPhotoFiles } from "../src/device/photos/photo-files";
 import { database, disk, launchApp, launchWith, press, resizer, withDiary } from "./support";
 import { backUp, sharedFiles } from "./support/backups";

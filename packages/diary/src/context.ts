@@ -1,6 +1,6 @@
 import type { Repository } from "@meetup/storage";
 import type { Jobs } from "./jobs.ts";
-import type { PhotoRemover } from "./photo-remover.ts";
+import type { PhotoRemover } from "./photos/photo-remover.ts";
 import type { Device } from "./ports.ts";
 
 /** What every action of an open diary works with. */

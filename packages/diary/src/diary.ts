@@ -1,3 +1,4 @@
+import type { FileSource, Task } from "@meetup/files";
 import {
   diaryRecordsSchema,
   preferenceChangesSchema,
@@ -8,19 +9,17 @@ import {
 } from "@meetup/model";
 import { asOpenError, OpenError, openRepository, type Repository } from "@meetup/storage";
 import { createBackups, type Backups } from "./backup/backups.ts";
-import type { Task } from "./backup/task.ts";
 import type { Context } from "./context.ts";
+import { createDrafts, type Drafts } from "./drafts.ts";
 import { connectOrFinishErase } from "./erase.ts";
 import { createFriends, type Friends } from "./friends.ts";
 import { openImport, type ImportAids, type OpenImport } from "./import/open-import.ts";
-import { createDrafts, type Drafts } from "./drafts.ts";
 import { createJobs } from "./jobs.ts";
 import { createMeetups, type Meetups } from "./meetups.ts";
-import { sweepPhotos } from "./photo-cleanup.ts";
-import { createPhotoImporter } from "./photo-import.ts";
-import { createPhotoRemover } from "./photo-remover.ts";
-import { createPhotoTray, type PhotoTray } from "./photo-tray.ts";
-import type { FileSource } from "./backup/files.ts";
+import { sweepPhotos } from "./photos/photo-cleanup.ts";
+import { createPhotoImporter } from "./photos/photo-import.ts";
+import { createPhotoRemover } from "./photos/photo-remover.ts";
+import { createPhotoTray, type PhotoTray } from "./photos/photo-tray.ts";
 import type { Device } from "./ports.ts";
 import { createPurposes, type Purposes } from "./purposes.ts";
 import { isDatabaseEmptied } from "./recovery/emptied-database.ts";
@@ -31,7 +30,7 @@ import {
   type RepairReport,
 } from "./recovery/repair.ts";
 import { createSetAside, type SetAside } from "./recovery/set-aside.ts";
-import { createReminderKeeper, type ReminderKeeper } from "./reminder-keeper.ts";
+import { createReminderKeeper, type ReminderKeeper } from "./reminders/reminder-keeper.ts";
 import { createUndo } from "./undo.ts";
 import { valid } from "./valid.ts";
 

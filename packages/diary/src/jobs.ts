@@ -1,5 +1,5 @@
+import type { Task } from "@meetup/files";
 import { createQueue } from "@meetup/model";
-import type { Task } from "./backup/task.ts";
 
 /** The one owner of work that takes several steps, so that none outlives the open diary. */
 export interface Jobs {

@@ -10,7 +10,7 @@ import {
 } from "@meetup/model";
 import type { MeetupReads } from "@meetup/storage";
 import type { Context } from "./context.ts";
-import type { ReminderKeeper } from "./reminder-keeper.ts";
+import type { ReminderKeeper } from "./reminders/reminder-keeper.ts";
 import type { Undo, UndoOffer } from "./undo.ts";
 import { valid } from "./valid.ts";
 

@@ -1,9 +1,9 @@
 // What the diary needs from a device.
 
-import type { FileSink, FileSource, PhotoFiles } from "./backup/files.ts";
+import type { BookStyle } from "@meetup/backup";
+import type { FileSink, FileSource, PhotoFiles } from "@meetup/files";
 import type { TimeZone } from "@meetup/model";
 import type { DatabaseImage, SqlConnection } from "@meetup/storage";
-import type { BookStyle } from "./backup/readable/book-style.ts";
 
 /** The database's own files, for when SQLite can't read them. */
 export interface DatabaseFiles {

@@ -1,6 +1,6 @@
 import { WriteError, type Reversible } from "@meetup/storage";
 import type { Context } from "./context.ts";
-import type { ReminderKeeper } from "./reminder-keeper.ts";
+import type { ReminderKeeper } from "./reminders/reminder-keeper.ts";
 
 /** The chance to take a write back. There is one at a time: the next offer ends it. */
 export interface UndoOffer {

@@ -1,5 +1,6 @@
 import { existsSync, readFileSync, rmSync } from "node:fs";
-import type { FileSource, DatabaseFiles, SetAsideFiles } from "../src/index.ts";
+import type { FileSource } from "@meetup/files";
+import type { DatabaseFiles, SetAsideFiles } from "../src/index.ts";
 
 function sourceOf(bytes?: Uint8Array | null): FileSource | null {
   if (!bytes) return null;

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import {
   existsSync,
   mkdirSync,
@@ -8,11 +9,11 @@ import {
   statSync,
   writeFileSync,
 } from "node:fs";
-import { randomUUID } from "node:crypto";
 import { join } from "node:path";
+import type { PhotoFiles } from "@meetup/files";
 import { PHOTO_FOLDER } from "@meetup/model";
 import { connectToSqlite } from "@meetup/storage/testing";
-import type { Device, PhotoFiles } from "../src/index.ts";
+import type { Device } from "../src/index.ts";
 import { createMemorySetAsideFiles, databaseFilesAt } from "./database-files.ts";
 import { createMemoryReminders } from "./memory-reminders.ts";
 import { PLAIN_BOOK } from "./plain-book.ts";

@@ -1,7 +1,8 @@
+import type { Task } from "@meetup/files";
 import { NO_CHOICES, type Choices } from "@meetup/import";
 import { daylioJson, type DaylioDay } from "@meetup/import/testing";
 import { strToU8, zipSync } from "fflate";
-import type { Diary, ImportAids, ImportReport, OpenImport, Task } from "../src/index.ts";
+import type { Diary, ImportAids, ImportReport, OpenImport } from "../src/index.ts";
 import { memorySource } from "./memory-backups.ts";
 
 /** Its resizer keeps the first four bytes, and can't open a file that starts with a zero. */

@@ -1,5 +1,6 @@
-import type { Difference, Side } from "@meetup/model";
-import type { FileSink, FileSource, Diary, RestoreSummary } from "../src/index.ts";
+import type { Difference, RestoreSummary, Side } from "@meetup/backup";
+import type { FileSink, FileSource } from "@meetup/files";
+import type { Diary } from "../src/index.ts";
 
 export interface MemorySink extends FileSink {
   state: "open" | "finished" | "discarded";

@@ -1,4 +1,4 @@
-import type { PhotoFiles } from "../src/index.ts";
+import type { PhotoFiles } from "@meetup/files";
 
 export interface MemoryPhotoFiles extends PhotoFiles {
   files: Map<string, { bytes: Uint8Array<ArrayBuffer>; writtenAt: number }>;

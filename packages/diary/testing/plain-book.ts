@@ -1,4 +1,4 @@
-import type { BookStyle } from "../src/index.ts";
+import type { BookStyle } from "@meetup/backup";
 
 /** The app's own style has real dates and faces. */
 export const PLAIN_BOOK: BookStyle = {

@@ -1,3 +1,4 @@
+import type { PhotoFiles } from "@meetup/files";
 import {
   NEW_MEETUP,
   photoFileUri,
@@ -6,7 +7,7 @@ import {
   type PhotoFile,
   type ValidMeetup,
 } from "@meetup/model";
-import type { Diary, PhotoFiles } from "../src/index.ts";
+import type { Diary } from "../src/index.ts";
 import { purposeId } from "./test-diary.ts";
 
 /** A readable id: `fixedId(7)` ends in 000000000007. */

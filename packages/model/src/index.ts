@@ -148,17 +148,6 @@ export {
 } from "./records/profile.ts";
 export { purposeSchema, type Purpose } from "./records/purpose.ts";
 export { hasFired, reminderTime, wantedReminders, type ReminderRecord } from "./reminders.ts";
-export { compareWithBackup, type Comparison } from "./restore/compare.ts";
-export {
-  photosOnlyIn,
-  pickedSide,
-  type Difference,
-  type Picks,
-  type Side,
-  type WholeMeetup,
-} from "./restore/differences.ts";
-export { differingFields, type ComparedField } from "./restore/differing-fields.ts";
-export { planRestore } from "./restore/plan.ts";
 export {
   overdueFriends,
   RHYTHM_DAYS,

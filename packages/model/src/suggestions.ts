@@ -1,7 +1,7 @@
 // What the editor expects of the next meetup, from the latest ones.
 
-import { groupBy } from "./group-by.ts";
 import { isArchived } from "./friend-list.ts";
+import { groupBy } from "./group-by.ts";
 import type { RecentFriend } from "./views.ts";
 import { dateKeyOf, daysBetween, type DateKey, type WallTime } from "./wall-time.ts";
 

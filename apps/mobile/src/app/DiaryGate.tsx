@@ -1,9 +1,9 @@
 import type { Diary } from "@meetup/diary";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
-import { confirm } from "../device/confirm";
-import { EraseContext } from "../state/erase";
-import { isJobRunning } from "../state/jobs";
+import { confirm } from "../device/dialogs/confirm";
+import { EraseContext } from "../state/jobs/erase";
+import { isJobRunning } from "../state/jobs/run-job";
 import { useText } from "../text/catalogue";
 import { usePalette } from "../theme/theme";
 import { FailureScreen } from "./failure/FailureScreen";

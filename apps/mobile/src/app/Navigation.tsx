@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState, type ReactNode } from "react";
 import { BrowserBack } from "../device/back/BrowserBack";
-import { revealApp } from "../device/host";
+import { revealApp } from "../device/lifecycle/host";
 import { AlbumScreen } from "../screens/album/AlbumScreen";
 import { AlbumViewerScreen } from "../screens/album/AlbumViewerScreen";
 import { UnderDaySheet } from "../screens/calendar/day/UnderDaySheet";

@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Announcement } from "../components/Announcement";
+import { Announcement } from "../components/controls/Announcement";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
-import { hideNotice, type NoticeMessage } from "../state/notice";
+import { hideNotice, type NoticeMessage } from "../state/slices/notice";
 import { useText, type Catalogue } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";
 import { RADIUS, SPACE, TOUCH } from "../theme/tokens";

@@ -1,10 +1,10 @@
 import { useNavigationState } from "@react-navigation/native";
 import { createContext, use, useState, type ReactNode } from "react";
 import { useStore } from "react-redux";
-import { TroubleContext } from "../components/Screen";
-import type { Revisions } from "../state/revisions";
+import { TroubleContext } from "../components/screen/Screen";
+import type { Revisions } from "../state/cache/revisions";
+import { ScreenReadsContext, type ScreenReads, type Trouble } from "../state/cache/screen-reads";
 import { useAppSelector } from "../state/hooks";
-import { ScreenReadsContext, type ScreenReads, type Trouble } from "../state/reader";
 import type { AppState } from "../state/store";
 
 /** The screen just behind the front one shows during a swipe back, so it is kept up to date. */

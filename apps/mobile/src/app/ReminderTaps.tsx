@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { noting } from "../device/failures/failure-log";
 import { onReminderTap } from "../device/reminders/reminders";
-import { STORAGE } from "../device/storage-place";
-import { isUnconfirmedRestore } from "../state/backup";
+import { STORAGE } from "../device/storage/storage-place";
 import { useAppDispatch, useAppSelector, useDiary } from "../state/hooks";
-import { showNotice } from "../state/notice";
+import { isUnconfirmedRestore } from "../state/slices/backup";
+import { showNotice } from "../state/slices/notice";
 
 /** Opens the meetup of a tapped reminder. To be mounted once navigation is ready. */
 export function ReminderTaps(): null {

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Icon, type IconName } from "../components/Icon";
-import { Text } from "../components/Text";
-import { Touch } from "../components/Touch";
+import { Icon, type IconName } from "../components/controls/Icon";
+import { Text } from "../components/controls/Text";
+import { Touch } from "../components/controls/Touch";
 import type { TabRoutes } from "../screens/routes";
 import { useText } from "../text/catalogue";
 import { themedStyles } from "../theme/theme";

@@ -1,15 +1,15 @@
 import type { Device } from "@meetup/diary";
 import { randomUUID } from "expo-crypto";
 import type { Catalogue } from "../text/catalogue";
-import { bookStyleOf } from "./backup/book-style";
-import { connectToDatabase } from "./database";
+import { bookStyleOf } from "./book-style";
 import { noting } from "./failures/failure-log";
 import { createPhotoFiles } from "./photos/photo-files";
-import { createDatabaseFiles } from "./recovery/database-files";
-import { createSetAsideFiles } from "./recovery/set-aside-files";
 import { createReminders } from "./reminders/reminders";
-import type { StoragePlace } from "./storage-place";
-import { readTimeZone } from "./time-zone";
+import { readTimeZone } from "./settings/time-zone";
+import { connectToDatabase } from "./storage/database";
+import { createDatabaseFiles } from "./storage/database-files";
+import { createSetAsideFiles } from "./storage/set-aside-files";
+import type { StoragePlace } from "./storage/storage-place";
 
 /** `text` is asked each time, as the language can change while the diary is open. */
 export function createDevice({ name, photoRoot }: StoragePlace, text: () => Catalogue): Device {

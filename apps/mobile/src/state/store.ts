@@ -7,14 +7,14 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from "@reduxjs/toolkit";
-import { backupSlice } from "./backup";
-import { browsingSlice } from "./browsing";
-import { revisionsSlice } from "./revisions";
-import { calendarSlice } from "./calendar";
-import { clockSlice } from "./clock";
-import { noticeSlice } from "./notice";
-import { statsPeriodSlice } from "./stats";
-import { undoSlice } from "./undo";
+import { revisionsSlice } from "./cache/revisions";
+import { backupSlice } from "./slices/backup";
+import { browsingSlice } from "./slices/browsing";
+import { calendarSlice } from "./slices/calendar";
+import { clockSlice } from "./slices/clock";
+import { noticeSlice } from "./slices/notice";
+import { statsPeriodSlice } from "./slices/stats";
+import { undoSlice } from "./slices/undo-bar";
 
 const reducer = combineSlices(
   revisionsSlice,

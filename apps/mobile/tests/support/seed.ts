@@ -2,7 +2,7 @@
 import { eraseClosedDiary, openDiary, type Diary } from "@meetup/diary";
 import { outlinedDiary, type DiaryOutline } from "@meetup/sample";
 import { createDevice } from "../../src/device/device";
-import { STORAGE } from "../../src/device/storage-place";
+import { STORAGE } from "../../src/device/storage/storage-place";
 import { en } from "../../src/text/en";
 import { launchApp } from "./app";
 

@@ -1,9 +1,8 @@
+import { writeArchive, type BackupReport } from "@meetup/backup";
+import type { FileSink, Task } from "@meetup/files";
 import type { Context } from "../context.ts";
-import type { FileSink } from "./files.ts";
+import { runFileJob } from "../file-job.ts";
 import { readOrSalvage } from "../recovery/salvage.ts";
-import { writeArchive, type BackupReport } from "./archive.ts";
-import { runFileJob } from "./sink.ts";
-import type { Task } from "./task.ts";
 
 export async function backUp(
   context: Context,

@@ -1,13 +1,10 @@
-import { createSetAside } from "../recovery/set-aside.ts";
-import { refuseBackup } from "./problems.ts";
+import { checkBackup, refuseBackup, type BackupReport, type CheckedBackup } from "@meetup/backup";
+import type { FileSink, FileSource, Task } from "@meetup/files";
 import { wallTimeAt } from "@meetup/model";
 import type { Context } from "../context.ts";
-import type { FileSink, FileSource } from "./files.ts";
-import type { ReminderKeeper } from "../reminder-keeper.ts";
-import type { BackupReport } from "./archive.ts";
+import { createSetAside } from "../recovery/set-aside.ts";
+import type { ReminderKeeper } from "../reminders/reminder-keeper.ts";
 import { backUp } from "./back-up.ts";
-import { checkBackup, type CheckedBackup } from "./restore.ts";
-import type { Task } from "./task.ts";
 
 export interface BackupStatus {
   /** An ISO timestamp. */

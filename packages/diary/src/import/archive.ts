@@ -1,7 +1,5 @@
+import { filesIn, ZipError, type FileSource } from "@meetup/files";
 import { ImportError, type ZippedFile } from "@meetup/import";
-import { ZipError } from "../backup/zip-error.ts";
-import { filesIn } from "../backup/zip-reader.ts";
-import type { FileSource } from "../backup/files.ts";
 
 function asImportError(error: unknown): never {
   const cause = error instanceof ZipError ? error.problem.cause : "damaged";

@@ -1,11 +1,9 @@
+import { countSteps, FILE_LIMITS, type FileSource, type Task } from "@meetup/files";
 import type { ImportRecords } from "@meetup/import";
 import { photoFileUri, type Photo } from "@meetup/model";
 import { WriteError } from "@meetup/storage";
-import { FILE_LIMITS } from "../backup/limits.ts";
-import { countSteps, type Task } from "../backup/task.ts";
 import type { Context } from "../context.ts";
-import type { PickedPhoto } from "../photo-import.ts";
-import type { FileSource } from "../backup/files.ts";
+import type { PickedPhoto } from "../photos/photo-import.ts";
 import { zippedFiles } from "./archive.ts";
 
 /** Hands an image's bytes to the device, as if the user had picked it. */

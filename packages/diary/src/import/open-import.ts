@@ -1,3 +1,4 @@
+import type { FileSource, Task } from "@meetup/files";
 import {
   collect,
   namesOneOf,
@@ -9,8 +10,6 @@ import {
   type SheetLayout,
 } from "@meetup/import";
 import type { Purpose } from "@meetup/model";
-import type { Task } from "../backup/task.ts";
-import type { FileSource } from "../backup/files.ts";
 import type { PhotoIntake } from "./copy-photos.ts";
 import { parseSource } from "./parse-source.ts";
 import { writeImport, type ImportReport, type ImportTools } from "./write-import.ts";

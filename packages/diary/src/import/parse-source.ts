@@ -1,3 +1,5 @@
+import { isDiaryJson } from "@meetup/backup";
+import type { FileSource } from "@meetup/files";
 import {
   checkSize,
   ImportError,
@@ -8,9 +10,7 @@ import {
   SIGNATURE_BYTES,
   type ParsedFile,
 } from "@meetup/import";
-import { isDiaryJson } from "../backup/diary-json.ts";
 import type { Context } from "../context.ts";
-import type { FileSource } from "../backup/files.ts";
 import { zippedFiles } from "./archive.ts";
 
 const CHUNK_BYTES = 1 << 20;

@@ -1,8 +1,8 @@
+import type { Task } from "@meetup/files";
 import { recordsOf, type ImportPlan } from "@meetup/import";
 import { diaryRecordsSchema, type Photo, type Purpose } from "@meetup/model";
-import type { Task } from "../backup/task.ts";
 import type { Context } from "../context.ts";
-import type { ReminderKeeper } from "../reminder-keeper.ts";
+import type { ReminderKeeper } from "../reminders/reminder-keeper.ts";
 import type { Undo, UndoOffer } from "../undo.ts";
 import { valid } from "../valid.ts";
 import { copyPhotos, type PhotoSource } from "./copy-photos.ts";

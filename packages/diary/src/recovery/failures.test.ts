@@ -1,6 +1,7 @@
+import { BackupError } from "@meetup/backup";
 import { expect, test } from "vitest";
 import { openTestDiary } from "../../testing/index.ts";
-import { BackupError, describeFailure, faultOf, WriteError } from "../index.ts";
+import { describeFailure, faultOf, WriteError } from "../index.ts";
 
 // As expo-sqlite, expo-file-system and the browsers word them.
 test.each([

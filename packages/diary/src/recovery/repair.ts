@@ -1,3 +1,4 @@
+import { mendContents, type Flaw } from "@meetup/backup";
 import {
   NoSpaceError,
   OpenError,
@@ -5,8 +6,6 @@ import {
   type DatabaseImage,
   type Losses,
 } from "@meetup/storage";
-import type { Flaw } from "../backup/flaws.ts";
-import { mendContents } from "../backup/mend.ts";
 import type { Context } from "../context.ts";
 import type { Device } from "../ports.ts";
 import { withDatabaseFiles } from "./database-files.ts";

@@ -1,3 +1,4 @@
+import type { RawContents } from "@meetup/backup";
 import {
   faultOf,
   salvage,
@@ -6,7 +7,6 @@ import {
   type MeetupBatch,
   type Salvage,
 } from "@meetup/storage";
-import type { RawContents } from "../backup/mend.ts";
 import type { Context } from "../context.ts";
 import { withDatabaseFiles } from "./database-files.ts";
 import { sizeOf } from "./photo-size.ts";

@@ -1,9 +1,7 @@
-import { runFileJob } from "../backup/sink.ts";
-import { countSteps, type Task } from "../backup/task.ts";
-import { createArchiveWriter } from "../backup/zip-writer.ts";
+import { countSteps, createArchiveWriter, type FileSink, type Task } from "@meetup/files";
 import type { Context } from "../context.ts";
-import { diaryStart, disownEarlierPhotos } from "../photo-cleanup.ts";
-import type { FileSink } from "../backup/files.ts";
+import { runFileJob } from "../file-job.ts";
+import { diaryStart, disownEarlierPhotos } from "../photos/photo-cleanup.ts";
 
 /** Damaged databases that were set aside, and the photos that only they refer to. */
 export interface SetAside {

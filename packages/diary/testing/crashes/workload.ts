@@ -1,9 +1,10 @@
 import { cpSync, renameSync } from "node:fs";
 import { join } from "node:path";
+import type { PhotoFiles } from "@meetup/files";
 import { addDays } from "@meetup/model";
 import { openRepository } from "@meetup/storage";
 import { connectToSqlite, MIGRATIONS, type Migration } from "@meetup/storage/testing";
-import { openDiary, type Diary, type PhotoFiles, type SqlConnection } from "../../src/index.ts";
+import { openDiary, type Diary, type SqlConnection } from "../../src/index.ts";
 import { databaseIn, diskDevice } from "../disk-diary.ts";
 import { daylioBackup, IMPORT_AIDS, openFile, ticking } from "../imports.ts";
 import { backupOf, openTestDiary, restoreInto } from "../index.ts";

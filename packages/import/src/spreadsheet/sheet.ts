@@ -11,9 +11,9 @@ import {
 import { checkedNameList } from "../problems.ts";
 import type { ColumnRole } from "../vocabulary.ts";
 import { textOfCell } from "./cells.ts";
-import { FRIENDS_REMOVED, namesInCell } from "./friends-cell.ts";
 import { lacksYear, readDate, type WrittenDate } from "./dates.ts";
 import { settleDayOrder } from "./day-order.ts";
+import { FRIENDS_REMOVED, namesInCell } from "./friends-cell.ts";
 import { columnsOf, isOneOf, withRole } from "./headings.ts";
 import type { SheetLayout } from "./layout.ts";
 import type { Row, Table } from "./table.ts";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { BackupFlow } from "../../components/backup/BackupFlow";
-import { Button } from "../../components/Button";
-import { startBackup } from "../../state/backup-jobs";
+import { BackupFlow } from "../../backup/BackupFlow";
+import { Button } from "../../components/controls/Button";
 import { useAppDispatch } from "../../state/hooks";
+import { startBackup } from "../../state/jobs/backup-jobs";
 import { useText } from "../../text/catalogue";
 import { FailureDetails } from "./FailureDetails";
 import { FailureScreen } from "./FailureScreen";

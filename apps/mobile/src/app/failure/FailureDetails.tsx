@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
-import { Button } from "../../components/Button";
-import { FailureList } from "../../components/FailureList";
+import { Button } from "../../components/controls/Button";
+import { FailureList } from "../../components/screen/FailureList";
 import { useText } from "../../text/catalogue";
 
 export function FailureDetails(): ReactNode {

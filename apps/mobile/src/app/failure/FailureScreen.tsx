@@ -1,10 +1,10 @@
 import type { Look } from "@meetup/model";
 import { useEffect, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { Character } from "../../components/Character";
-import { Text } from "../../components/Text";
-import { useAnnouncement } from "../../components/use-announcement";
-import { revealApp } from "../../device/host";
+import { Text } from "../../components/controls/Text";
+import { Character } from "../../components/diary/Character";
+import { useAnnouncement } from "../../components/hooks/use-announcement";
+import { revealApp } from "../../device/lifecycle/host";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 

@@ -1,8 +1,8 @@
 import type { OpenFailure } from "@meetup/diary";
 import type { ReactNode } from "react";
-import { Button } from "../../components/Button";
-import { confirmErase } from "../../components/confirm-erase";
-import { confirm } from "../../device/confirm";
+import { Button } from "../../components/controls/Button";
+import { confirmErase } from "../../components/diary/confirm-erase";
+import { confirm } from "../../device/dialogs/confirm";
 import { useText } from "../../text/catalogue";
 import type { Intent } from "../launch";
 import { FailureDetails } from "./FailureDetails";

@@ -1,13 +1,13 @@
 import type { RepairReport } from "@meetup/diary";
 import { DEFAULT_PREFERENCES } from "@meetup/model";
 import type { ReactNode } from "react";
-import { BackupCard } from "../../components/backup/BackupCard";
-import { BackupFlow } from "../../components/backup/BackupFlow";
-import { FlawList } from "../../components/backup/FlawList";
-import { flawLines, lossLines } from "../../components/backup/outcome-lines";
-import { Button } from "../../components/Button";
-import { startBackup, startRestore } from "../../state/backup-jobs";
+import { BackupCard } from "../../backup/BackupCard";
+import { BackupFlow } from "../../backup/BackupFlow";
+import { FlawList } from "../../backup/FlawList";
+import { flawLines, lossLines } from "../../backup/outcome-lines";
+import { Button } from "../../components/controls/Button";
 import { useAppDispatch } from "../../state/hooks";
+import { startBackup, startRestore } from "../../state/jobs/backup-jobs";
 import { useText } from "../../text/catalogue";
 import { FailureScreen } from "./FailureScreen";
 

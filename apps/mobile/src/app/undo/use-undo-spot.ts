@@ -2,7 +2,7 @@ import { NavigationContainerRefContext } from "@react-navigation/native";
 import { use, useSyncExternalStore } from "react";
 import type { ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ADD_BUTTON_CLEARANCE, SMALL_ADD_BUTTON } from "../../components/AddButton";
+import { ADD_BUTTON_CLEARANCE, SMALL_ADD_BUTTON } from "../../components/controls/AddButton";
 import { useFootHeight } from "../../screens/calendar/day/SheetFoot";
 import { useIsCompact } from "../../screens/calendar/use-is-compact";
 import { useAppSelector } from "../../state/hooks";

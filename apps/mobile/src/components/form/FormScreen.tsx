@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View, type ViewInstance } from "react-native";
-import type { ScrollHandle } from "../../device/keyboard";
+import type { ScrollHandle } from "../../device/text-input/keyboard";
 import { useText } from "../../text/catalogue";
 import { SPACE } from "../../theme/tokens";
-import { Banner } from "../Banner";
-import { RevealContext } from "../Field";
-import { Header, HeaderAction } from "../Header";
-import { Page } from "../Page";
-import { Screen } from "../Screen";
+import { Banner } from "../controls/Banner";
+import { Header, HeaderAction } from "../screen/Header";
+import { Page } from "../screen/Page";
+import { Screen } from "../screen/Screen";
+import { RevealContext } from "./Field";
 
 interface Props {
   title: string;

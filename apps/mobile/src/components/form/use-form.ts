@@ -1,14 +1,14 @@
 import type { Checked, Edit, Problems } from "@meetup/model";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { use, useEffect, useRef, useState } from "react";
-import { confirm } from "../../device/confirm";
+import { confirm } from "../../device/dialogs/confirm";
 import { noting } from "../../device/failures/failure-log";
-import { onBackground } from "../../device/foreground";
+import { onBackground } from "../../device/lifecycle/foreground";
+import { ScreenReadsContext } from "../../state/cache/screen-reads";
 import { useAppDispatch } from "../../state/hooks";
-import { showNotice } from "../../state/notice";
-import { ScreenReadsContext } from "../../state/reader";
+import { showNotice } from "../../state/slices/notice";
 import { useText } from "../../text/catalogue";
-import { useOnChange } from "../use-on-change";
+import { useOnChange } from "../hooks/use-on-change";
 import { createDraftKeeper, type DraftPlace } from "./draft-keeper";
 import { useEdit, type EditSource } from "./use-edit";
 

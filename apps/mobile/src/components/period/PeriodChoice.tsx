@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { themedStyles } from "../../theme/theme";
 import { BAR_TEXT_SCALE, RADIUS } from "../../theme/tokens";
-import { Text } from "../Text";
-import { Touch } from "../Touch";
+import { Text } from "../controls/Text";
+import { Touch } from "../controls/Touch";
 
 export const CHOICE_HEIGHT = 48;
 

@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { onDismissKey } from "../../device/dismiss-key";
+import { onDismissKey } from "../../device/dialogs/dismiss-key";
 import { useText } from "../../text/catalogue";
 import { READING_COLUMN } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";
 import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../theme/tokens";
-import { IconButton } from "../IconButton";
-import { Press } from "../Press";
-import { Text } from "../Text";
-import { useIsInFront } from "../use-is-in-front";
+import { IconButton } from "../controls/IconButton";
+import { Press } from "../controls/Press";
+import { Text } from "../controls/Text";
+import { useIsInFront } from "../hooks/use-is-in-front";
 
 interface Props {
   title: string;

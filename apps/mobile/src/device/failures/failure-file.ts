@@ -1,6 +1,6 @@
 import { File, Paths } from "expo-file-system";
-import { deleteIfThere } from "../files";
-import { STORAGE } from "../storage-place";
+import { deleteIfThere } from "../storage/files";
+import { STORAGE } from "../storage/storage-place";
 
 const file = (): File => new File(Paths.document, `${STORAGE.name}-failures.txt`);
 

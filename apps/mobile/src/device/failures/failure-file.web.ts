@@ -1,4 +1,4 @@
-import { STORAGE } from "../storage-place";
+import { STORAGE } from "../storage/storage-place";
 
 const KEY = `${STORAGE.name}-failures`;
 

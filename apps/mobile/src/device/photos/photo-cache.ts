@@ -1,6 +1,6 @@
 // The picker and the resizer each leave their files in a cache folder of their own.
 import { Directory, File, FileMode, Paths } from "expo-file-system";
-import { deleteIfThere, writeWhole } from "../files";
+import { deleteIfThere, writeWhole } from "../storage/files";
 
 const pickerFolder = (): Directory => new Directory(Paths.cache, "ImagePicker");
 const resizerFolder = (): Directory => new Directory(Paths.cache, "ImageManipulator");

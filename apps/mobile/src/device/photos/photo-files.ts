@@ -1,7 +1,7 @@
-import type { PhotoFiles } from "@meetup/diary";
+import type { PhotoFiles } from "@meetup/files";
 import { PHOTO_FOLDER } from "@meetup/model";
 import { Directory, File, Paths } from "expo-file-system";
-import { deleteIfThere, readIfThere, writeWhole } from "../files";
+import { deleteIfThere, readIfThere, writeWhole } from "../storage/files";
 import { announcePhoto } from "./photo-arrivals";
 
 export function storedFile(root: readonly string[], fileUri: string): File {

@@ -1,4 +1,4 @@
-import type { PhotoFiles } from "@meetup/diary";
+import type { PhotoFiles } from "@meetup/files";
 import { createStore, del, entries, get, set, type UseStore } from "idb-keyval";
 import { announcePhoto } from "./photo-arrivals";
 

@@ -1,5 +1,5 @@
 import type { PickedPhoto } from "@meetup/diary";
-import { chooseFiles } from "../choose-files.web";
+import { chooseFiles } from "../picked-files/choose-files.web";
 import { shrinkPhoto } from "./photo-resizer";
 
 export function fromFile(file: File): PickedPhoto {

@@ -1,4 +1,5 @@
-import { formatToStore, IMAGE_HEAD_BYTES, isCompletePhoto, type ShrunkPhoto } from "@meetup/diary";
+import { isCompletePhoto } from "@meetup/backup";
+import { formatToStore, IMAGE_HEAD_BYTES, type ShrunkPhoto } from "@meetup/diary";
 import { PHOTO_LONG_EDGE } from "@meetup/model";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { noting } from "../failures/failure-log";

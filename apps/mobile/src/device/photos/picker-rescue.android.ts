@@ -2,7 +2,7 @@
 // the process does, it then reports every pick as cancelled, without opening anything.
 import type { PickedPhoto } from "@meetup/diary";
 import { File } from "expo-file-system";
-import { onBackground, onForeground } from "../foreground";
+import { onBackground, onForeground } from "../lifecycle/foreground";
 import { shrinkPhoto } from "./photo-resizer";
 
 /** From the picker closing. All that is left to do by then is to copy the files. */

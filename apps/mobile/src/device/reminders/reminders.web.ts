@@ -1,5 +1,5 @@
 import type { Permission, Reminders, SystemReminder } from "@meetup/diary";
-import { abilities } from "../abilities";
+import { abilities } from "../settings/abilities";
 
 // A timer stops while the computer sleeps, and overflows after 24 days.
 const LONGEST_WAIT_MS = 60_000;

@@ -1,5 +1,5 @@
 import type { GestureResponderEvent, NativeTouchEvent } from "react-native";
-import { noteActivity } from "../idle";
+import { noteActivity } from "../lifecycle/idle";
 import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from "./double-tap";
 
 let first: NativeTouchEvent | null = null;

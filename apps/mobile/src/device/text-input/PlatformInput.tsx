@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from "react";
 import { TextInput } from "react-native";
-import { noteActivity } from "../idle";
+import { noteActivity } from "../lifecycle/idle";
 
 export interface PlatformInputProps extends ComponentProps<typeof TextInput> {
   value: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { EmptyNote } from "../../components/EmptyNote";
-import { BackButton, Header } from "../../components/Header";
-import { Screen } from "../../components/Screen";
+import { EmptyNote } from "../../components/screen/EmptyNote";
+import { BackButton, Header } from "../../components/screen/Header";
+import { Screen } from "../../components/screen/Screen";
 import { usePhotoCountQuery } from "../../state/queries/albums";
 import { useFriendIfAny } from "../../state/queries/friends";
 import { useText } from "../../text/catalogue";

@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
-import { EmptyNote } from "../../components/EmptyNote";
-import { NotReady } from "../../components/NotReady";
+import { EmptyNote } from "../../components/screen/EmptyNote";
+import { NotReady } from "../../components/screen/NotReady";
 import { useAlbumPage, usePhotoCountQuery } from "../../state/queries/albums";
 import { useText } from "../../text/catalogue";
 import { SchemeContext } from "../../theme/theme";

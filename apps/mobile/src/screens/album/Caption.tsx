@@ -1,9 +1,9 @@
 import type { AlbumPhoto } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "../../components/Icon";
-import { Text } from "../../components/Text";
-import { Touch } from "../../components/Touch";
+import { Icon } from "../../components/controls/Icon";
+import { Text } from "../../components/controls/Text";
+import { Touch } from "../../components/controls/Touch";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { meetupTitle } from "../../text/wording";

@@ -1,8 +1,8 @@
 import type { Album, AlbumPhoto } from "@meetup/model";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Photo } from "../../components/Photo";
-import { Touch } from "../../components/Touch";
+import { Touch } from "../../components/controls/Touch";
+import { Photo } from "../../components/diary/Photo";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { meetupTitle } from "../../text/wording";

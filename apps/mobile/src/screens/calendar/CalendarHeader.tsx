@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { Header } from "../../components/Header";
-import { IconButton } from "../../components/IconButton";
-import { stepMonth } from "../../state/calendar";
+import { IconButton } from "../../components/controls/IconButton";
+import { Header } from "../../components/screen/Header";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
+import { stepMonth } from "../../state/slices/calendar";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { capitalised } from "../../text/wording";

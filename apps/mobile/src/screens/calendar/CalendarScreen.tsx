@@ -1,9 +1,9 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { useRef, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { Screen } from "../../components/Screen";
-import { showToday } from "../../state/calendar";
+import { Screen } from "../../components/screen/Screen";
 import { useAppDispatch } from "../../state/hooks";
+import { showToday } from "../../state/slices/calendar";
 import { CalendarHeader } from "./CalendarHeader";
 import { Cast } from "./Cast";
 import { FloatingActions } from "./FloatingActions";

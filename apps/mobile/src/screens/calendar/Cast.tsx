@@ -1,7 +1,7 @@
 import { castLedBy, castOf, type MonthKey } from "@meetup/model";
 import { useDeferredValue, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "../../components/Text";
+import { Text } from "../../components/controls/Text";
 import { useAppSelector } from "../../state/hooks";
 import {
   useMonthMarks,

@@ -1,8 +1,8 @@
 import type { CastMember } from "@meetup/model";
 import type { ReactNode } from "react";
-import { FriendChip } from "../../components/FriendChip";
-import { toggleSpotlight } from "../../state/calendar";
+import { FriendChip } from "../../components/diary/FriendChip";
 import { useAppDispatch } from "../../state/hooks";
+import { toggleSpotlight } from "../../state/slices/calendar";
 import { useText } from "../../text/catalogue";
 
 /** A friend and their count. It turns their spotlight on and off. */

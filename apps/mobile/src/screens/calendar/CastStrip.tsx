@@ -7,8 +7,8 @@ import {
   type ScrollViewInstance,
   type ViewInstance,
 } from "react-native";
-import { reach } from "../../components/reach";
-import { useOnChange } from "../../components/use-on-change";
+import { reach } from "../../components/controls/reach";
+import { useOnChange } from "../../components/hooks/use-on-change";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 import { CastChip } from "./CastChip";

@@ -1,12 +1,12 @@
 import { monthKeyOf } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AddButton } from "../../components/AddButton";
-import { Text } from "../../components/Text";
-import { Touch } from "../../components/Touch";
-import { useIsUndoOffered } from "../../components/UndoRoom";
-import { showToday } from "../../state/calendar";
+import { AddButton } from "../../components/controls/AddButton";
+import { Text } from "../../components/controls/Text";
+import { Touch } from "../../components/controls/Touch";
+import { useIsUndoOffered } from "../../components/screen/UndoRoom";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
+import { showToday } from "../../state/slices/calendar";
 import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../theme/tokens";

@@ -9,10 +9,10 @@ import Animated, {
   withSpring,
   withTiming,
 } from "react-native-reanimated";
-import { Character } from "../../components/Character";
-import { Text } from "../../components/Text";
-import { Touch } from "../../components/Touch";
-import { useAnnouncement } from "../../components/use-announcement";
+import { Text } from "../../components/controls/Text";
+import { Touch } from "../../components/controls/Touch";
+import { Character } from "../../components/diary/Character";
+import { useAnnouncement } from "../../components/hooks/use-announcement";
 import { useGreetingQuery } from "../../state/queries/calendar";
 import { useProfileQuery } from "../../state/queries/profile";
 import { useText } from "../../text/catalogue";

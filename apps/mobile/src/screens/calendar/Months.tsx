@@ -1,8 +1,8 @@
 import { metDays, monthKeyOf, type DateKey, type MetDays, type MonthKey } from "@meetup/model";
 import type { ReactNode } from "react";
-import { openDay, selectDay, showMonth } from "../../state/calendar";
-import { useMonthMarks, useSpotlightId, useSteadyNow } from "../../state/queries/calendar";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
+import { useMonthMarks, useSpotlightId, useSteadyNow } from "../../state/queries/calendar";
+import { openDay, selectDay, showMonth } from "../../state/slices/calendar";
 import { useAddMeetup } from "../meetups/use-add-meetup";
 import { DayButtons } from "./grid/DayButtons";
 import type { Geometry } from "./grid/geometry";

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { IconButton } from "../../components/IconButton";
-import { awaitsReading } from "../../state/backup";
+import { IconButton } from "../../components/controls/IconButton";
 import { useAppSelector } from "../../state/hooks";
 import { useBackupStatusQuery } from "../../state/queries/backups";
+import { awaitsReading } from "../../state/slices/backup";
 import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { RADIUS } from "../../theme/tokens";

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Icon } from "../../components/Icon";
-import { Text } from "../../components/Text";
-import { Touch } from "../../components/Touch";
-import { useAnnouncement } from "../../components/use-announcement";
+import { Icon } from "../../components/controls/Icon";
+import { Text } from "../../components/controls/Text";
+import { Touch } from "../../components/controls/Touch";
+import { useAnnouncement } from "../../components/hooks/use-announcement";
 import { BAR_TEXT_SCALE, SPACE, TOUCH } from "../../theme/tokens";
 
 interface Props {

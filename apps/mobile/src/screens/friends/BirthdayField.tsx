@@ -1,12 +1,12 @@
 import { dayOfMonth, monthKeyOf, monthsIn, spanOfMonths } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { Keyboard, ScrollView, View } from "react-native";
-import { Field } from "../../components/Field";
-import { IconButton } from "../../components/IconButton";
+import { IconButton } from "../../components/controls/IconButton";
+import { Text } from "../../components/controls/Text";
+import { Touch } from "../../components/controls/Touch";
+import { Field } from "../../components/form/Field";
 import { PeriodChoice } from "../../components/period/PeriodChoice";
 import { PickerSheet } from "../../components/period/PickerSheet";
-import { Text } from "../../components/Text";
-import { Touch } from "../../components/Touch";
 import { useText } from "../../text/catalogue";
 import { LEAP_YEAR, useFormats } from "../../text/formats";
 import { capitalised } from "../../text/wording";

@@ -1,14 +1,14 @@
 import { cleanLine, compareNames, TEXT_LIMITS, type CharacterDraft } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Announcement } from "../../components/Announcement";
-import { Character } from "../../components/Character";
-import { COLORS } from "../../theme/character-art";
+import { Announcement } from "../../components/controls/Announcement";
+import { Character } from "../../components/diary/Character";
 import { FormScreen } from "../../components/form/FormScreen";
+import { TextField } from "../../components/form/TextField";
 import type { Form } from "../../components/form/use-form";
-import { TextField } from "../../components/TextField";
 import { useText } from "../../text/catalogue";
 import { problemMessage } from "../../text/wording";
+import { COLORS } from "../../theme/character-art";
 import { RADIUS, SPACE } from "../../theme/tokens";
 import { BirthdayField } from "./BirthdayField";
 import { LookChoices } from "./LookChoices";

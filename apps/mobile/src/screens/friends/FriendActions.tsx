@@ -2,7 +2,7 @@ import { checkCharacter, isArchived, type CharacterDraft, type FriendStory } fro
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../components/controls/Button";
 import type { Form } from "../../components/form/use-form";
 import { useAppDispatch } from "../../state/hooks";
 import { archiveFriend, saveFriend } from "../../state/queries/friends";

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { NotReady } from "../../components/NotReady";
+import { NotReady } from "../../components/screen/NotReady";
 import { useFriendStoryQuery, useRecentFriendsQuery } from "../../state/queries/friends";
 import type { ScreenProps } from "../routes";
 import { FriendForm } from "./FriendForm";

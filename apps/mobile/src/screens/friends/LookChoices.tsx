@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Field } from "../../components/Field";
-import { Touch } from "../../components/Touch";
+import { Touch } from "../../components/controls/Touch";
+import { Field } from "../../components/form/Field";
 import { chosenStyle } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";
 import { RADIUS, SPACE } from "../../theme/tokens";

@@ -6,7 +6,7 @@ import {
 } from "@meetup/model";
 import type { ReactNode } from "react";
 import { useForm } from "../../components/form/use-form";
-import { NotReady } from "../../components/NotReady";
+import { NotReady } from "../../components/screen/NotReady";
 import { useAppDispatch } from "../../state/hooks";
 import { savePreferences, useProfileQuery } from "../../state/queries/profile";
 import { useText } from "../../text/catalogue";

@@ -5,11 +5,11 @@ import {
   type Friend,
   type FriendChanges,
 } from "@meetup/model";
-import { ask } from "../../device/ask";
+import { ask } from "../../device/dialogs/ask";
 import { noting } from "../../device/failures/failure-log";
-import { showNotice } from "../../state/notice";
+import type { Write } from "../../state/cache/write";
 import { archiveFriend, deleteFriend } from "../../state/queries/friends";
-import type { Write } from "../../state/write";
+import { showNotice } from "../../state/slices/notice";
 import type { Catalogue } from "../../text/catalogue";
 
 /** It offers archiving instead, which also saves `edit`. */

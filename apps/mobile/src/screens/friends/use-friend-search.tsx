@@ -1,6 +1,6 @@
 import { findFriends, searchWords, type FriendFace } from "@meetup/model";
 import { useDeferredValue, useState, type ReactNode } from "react";
-import { SearchBox } from "../../components/SearchBox";
+import { SearchBox } from "../../components/form/SearchBox";
 import { useText } from "../../text/catalogue";
 
 const SCREENFUL = 8;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../components/controls/Button";
 import { useText } from "../../text/catalogue";
 import { SPACE } from "../../theme/tokens";
 import { useBringIn } from "./use-bring-in";

@@ -1,7 +1,7 @@
 import { COLUMN_ROLES, withRole, type Sheet, type SheetLayout } from "@meetup/import";
 import type { ReactNode } from "react";
-import { Chip } from "../../components/Chip";
-import { ChipRow } from "../../components/ChipRow";
+import { Chip } from "../../components/controls/Chip";
+import { ChipRow } from "../../components/controls/ChipRow";
 import { useText } from "../../text/catalogue";
 import { Disclosure } from "./Disclosure";
 

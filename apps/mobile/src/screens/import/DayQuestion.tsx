@@ -1,8 +1,8 @@
 import type { Sheet, SheetLayout } from "@meetup/import";
 import type { ReactNode } from "react";
-import { Chip } from "../../components/Chip";
-import { ChipRow } from "../../components/ChipRow";
-import { Field } from "../../components/Field";
+import { Chip } from "../../components/controls/Chip";
+import { ChipRow } from "../../components/controls/ChipRow";
+import { Field } from "../../components/form/Field";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Announcement } from "../../components/Announcement";
-import { Button } from "../../components/Button";
-import { ProgressBar } from "../../components/ProgressBar";
+import { Announcement } from "../../components/controls/Announcement";
+import { Button } from "../../components/controls/Button";
+import { ProgressBar } from "../../components/controls/ProgressBar";
 import { useText } from "../../text/catalogue";
 import { READING_COLUMN } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";

@@ -2,7 +2,7 @@ import type { ImportFile } from "@meetup/import";
 import { yearOf } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "../../components/Text";
+import { Text } from "../../components/controls/Text";
 import { useText } from "../../text/catalogue";
 import { SPACE } from "../../theme/tokens";
 

@@ -1,9 +1,9 @@
 import type { Choices, Person } from "@meetup/import";
 import { TEXT_LIMITS } from "@meetup/model";
 import type { ReactNode } from "react";
-import { SomeOf } from "../../components/SomeOf";
-import { Text } from "../../components/Text";
-import { TextField } from "../../components/TextField";
+import { Text } from "../../components/controls/Text";
+import { TextField } from "../../components/form/TextField";
+import { SomeOf } from "../../components/lists/SomeOf";
 import { useText } from "../../text/catalogue";
 import { problemMessage } from "../../text/wording";
 import type { ChangeChoices } from "./choices";

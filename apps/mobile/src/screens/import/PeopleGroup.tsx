@@ -1,9 +1,9 @@
 import type { Person } from "@meetup/import";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SomeOf } from "../../components/SomeOf";
-import { Text } from "../../components/Text";
-import { Touch } from "../../components/Touch";
+import { Text } from "../../components/controls/Text";
+import { Touch } from "../../components/controls/Touch";
+import { SomeOf } from "../../components/lists/SomeOf";
 import { useText } from "../../text/catalogue";
 import { SPACE } from "../../theme/tokens";
 import { PersonChip } from "./PersonChip";

@@ -1,8 +1,8 @@
 import type { Person } from "@meetup/import";
 import type { ReactNode } from "react";
-import { Character } from "../../components/Character";
-import { Text } from "../../components/Text";
-import { Touch } from "../../components/Touch";
+import { Text } from "../../components/controls/Text";
+import { Touch } from "../../components/controls/Touch";
+import { Character } from "../../components/diary/Character";
 import { useText } from "../../text/catalogue";
 import { chosenStyle } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";

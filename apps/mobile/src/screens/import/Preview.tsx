@@ -1,8 +1,8 @@
 import type { ImportPlan, PlannedMeetup } from "@meetup/import";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Field } from "../../components/Field";
-import { Text } from "../../components/Text";
+import { Text } from "../../components/controls/Text";
+import { Field } from "../../components/form/Field";
 import { useText } from "../../text/catalogue";
 import { cardStyle } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";

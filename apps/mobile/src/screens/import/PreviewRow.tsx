@@ -2,9 +2,9 @@ import type { PlannedMeetup } from "@meetup/import";
 import { byName, dayOfMonth, firstLineOf, yearOf, type MeetupSummary } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { MeetupGlance } from "../../components/MeetupGlance";
-import { Text } from "../../components/Text";
-import { useGlance } from "../../components/use-glance";
+import { Text } from "../../components/controls/Text";
+import { MeetupGlance } from "../../components/diary/MeetupGlance";
+import { useGlance } from "../../components/diary/use-glance";
 import { useFormats } from "../../text/formats";
 import { SPACE } from "../../theme/tokens";
 

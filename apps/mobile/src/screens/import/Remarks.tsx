@@ -1,8 +1,8 @@
 import type { ImportPlan, Mention } from "@meetup/import";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { SomeOf } from "../../components/SomeOf";
-import { Text } from "../../components/Text";
+import { Text } from "../../components/controls/Text";
+import { SomeOf } from "../../components/lists/SomeOf";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { Disclosure } from "./Disclosure";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { startRestore } from "../../state/backup-jobs";
 import { useAppDispatch } from "../../state/hooks";
-import { pickFile, takePickedFile } from "../../state/import-jobs";
+import { startRestore } from "../../state/jobs/backup-jobs";
+import { pickFile, takePickedFile } from "../../state/jobs/import-jobs";
 
 /** Each asks for a file first, so that cancelling the picker leaves the user where they were. */
 export function useBringIn(): Record<"startImport" | "restoreInSettings", () => Promise<void>> {

@@ -1,11 +1,12 @@
-import type { FileSource, OpenImport } from "@meetup/diary";
+import type { OpenImport } from "@meetup/diary";
+import type { FileSource } from "@meetup/files";
 import { ImportError, type ImportProblem, type SheetLayout } from "@meetup/import";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { noteFailure, noting } from "../../device/failures/failure-log";
-import { startRestore } from "../../state/backup-jobs";
 import { useAppDispatch } from "../../state/hooks";
-import { readImport, takePickedFile } from "../../state/import-jobs";
+import { startRestore } from "../../state/jobs/backup-jobs";
+import { readImport, takePickedFile } from "../../state/jobs/import-jobs";
 import { useText } from "../../text/catalogue";
 
 type Reading = { opened?: OpenImport; problem?: ImportProblem };

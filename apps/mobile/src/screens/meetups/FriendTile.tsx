@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { PixelRatio, View, type PressableProps } from "react-native";
-import { Icon } from "../../components/Icon";
-import { Text, type Tone } from "../../components/Text";
-import { Touch } from "../../components/Touch";
+import { Icon } from "../../components/controls/Icon";
+import { Text, type Tone } from "../../components/controls/Text";
+import { Touch } from "../../components/controls/Touch";
 import { chosenStyle } from "../../theme/surfaces";
 import { roughWidth } from "../../theme/text-width";
 import { themedStyles } from "../../theme/theme";

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from "react";
-import { Touch } from "../../components/Touch";
+import { Touch } from "../../components/controls/Touch";
 import { cardStyle } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";

@@ -1,5 +1,5 @@
 import type { MeetupSummary } from "@meetup/model";
-import { confirm } from "../../device/confirm";
+import { confirm } from "../../device/dialogs/confirm";
 import { useAppDispatch } from "../../state/hooks";
 import { deleteMeetup } from "../../state/queries/meetups";
 import { useText } from "../../text/catalogue";

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from "react-native";
-import { useColumns } from "../../components/use-columns";
+import { useColumns } from "../../components/hooks/use-columns";
 
 export const FRIEND_TILE_GAP = 2;
 

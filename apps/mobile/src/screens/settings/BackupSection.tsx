@@ -1,10 +1,10 @@
 import { wallTimeAt } from "@meetup/model";
 import type { ReactNode } from "react";
-import { readTimeZone } from "../../device/time-zone";
-import { BackupFlow } from "../../components/backup/BackupFlow";
-import { REFUSES_DOWNLOADS } from "../../device/backup/backup-files";
-import { startBackup, startRestore } from "../../state/backup-jobs";
+import { BackupFlow } from "../../backup/BackupFlow";
+import { REFUSES_DOWNLOADS } from "../../device/picked-files/picked-files";
+import { readTimeZone } from "../../device/settings/time-zone";
 import { useAppDispatch } from "../../state/hooks";
+import { startBackup, startRestore } from "../../state/jobs/backup-jobs";
 import { useBackupStatusQuery } from "../../state/queries/backups";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { confirmErase } from "../../components/confirm-erase";
-import { Icon } from "../../components/Icon";
-import { useErase } from "../../state/erase";
+import { Icon } from "../../components/controls/Icon";
+import { confirmErase } from "../../components/diary/confirm-erase";
+import { useErase } from "../../state/jobs/erase";
 import { useText } from "../../text/catalogue";
 import { RecentProblems } from "./RecentProblems";
 import { SettingsRow } from "./SettingsRow";

@@ -1,8 +1,8 @@
 import type { Permission } from "@meetup/diary";
 import type { ReactNode } from "react";
-import { Text } from "../../components/Text";
-import { abilities } from "../../device/abilities";
-import { openSystemSettings } from "../../device/system-settings";
+import { Text } from "../../components/controls/Text";
+import { abilities } from "../../device/settings/abilities";
+import { openSystemSettings } from "../../device/settings/system-settings";
 import { useText } from "../../text/catalogue";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";

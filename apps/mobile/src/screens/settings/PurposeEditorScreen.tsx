@@ -1,11 +1,11 @@
 import { checkPurpose, PURPOSE_FIELDS, TEXT_LIMITS, type Purpose } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../components/controls/Button";
 import { FormScreen } from "../../components/form/FormScreen";
+import { TextField } from "../../components/form/TextField";
 import { useForm } from "../../components/form/use-form";
-import { NotReady } from "../../components/NotReady";
-import { TextField } from "../../components/TextField";
+import { NotReady } from "../../components/screen/NotReady";
 import { useAppDispatch } from "../../state/hooks";
 import { savePurpose, usePurposesQuery } from "../../state/queries/purposes";
 import { useText } from "../../text/catalogue";

@@ -1,7 +1,7 @@
 import type { Purpose } from "@meetup/model";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Icon } from "../../components/Icon";
+import { Icon } from "../../components/controls/Icon";
 import { useDiary } from "../../state/hooks";
 import { useText } from "../../text/catalogue";
 import { SettingsRow } from "./SettingsRow";

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { FailureList, useFailures } from "../../components/FailureList";
+import { FailureList, useFailures } from "../../components/screen/FailureList";
 import { useText } from "../../text/catalogue";
 import { SettingsRow } from "./SettingsRow";
 

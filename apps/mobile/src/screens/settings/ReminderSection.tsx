@@ -1,10 +1,10 @@
 import { REMINDER_DELAYS, type Preferences } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Field } from "../../components/Field";
-import { Segments } from "../../components/Segments";
-import { Text } from "../../components/Text";
-import { abilities } from "../../device/abilities";
+import { Segments } from "../../components/controls/Segments";
+import { Text } from "../../components/controls/Text";
+import { Field } from "../../components/form/Field";
+import { abilities } from "../../device/settings/abilities";
 import { useText } from "../../text/catalogue";
 import { SPACE } from "../../theme/tokens";
 import { SettingsSection } from "./SettingsSection";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { confirm } from "../../device/confirm";
-import { exportSetAside } from "../../state/backup-jobs";
+import { confirm } from "../../device/dialogs/confirm";
 import { useAppDispatch } from "../../state/hooks";
+import { exportSetAside } from "../../state/jobs/backup-jobs";
 import { deleteSetAside, useSetAsideQuery } from "../../state/queries/backups";
 import { useText } from "../../text/catalogue";
 import { SettingsRow } from "./SettingsRow";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Text, type Tone } from "../../components/Text";
-import { Touch } from "../../components/Touch";
+import { Text, type Tone } from "../../components/controls/Text";
+import { Touch } from "../../components/controls/Touch";
 import { themedStyles } from "../../theme/theme";
 import { SPACE, TOUCH } from "../../theme/tokens";
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { Character } from "../../components/Character";
-import { BackButton, Header } from "../../components/Header";
-import { Icon } from "../../components/Icon";
-import { Page } from "../../components/Page";
-import { ReadFailure } from "../../components/ReadFailure";
-import { Screen } from "../../components/Screen";
+import { Icon } from "../../components/controls/Icon";
+import { Character } from "../../components/diary/Character";
+import { BackButton, Header } from "../../components/screen/Header";
+import { Page } from "../../components/screen/Page";
+import { ReadFailure } from "../../components/screen/ReadFailure";
+import { Screen } from "../../components/screen/Screen";
 import { useProfileQuery } from "../../state/queries/profile";
 import { usePurposesQuery } from "../../state/queries/purposes";
 import { useText } from "../../text/catalogue";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Touch } from "../../components/Touch";
+import { Touch } from "../../components/controls/Touch";
 import { themedStyles } from "../../theme/theme";
 import { RADIUS } from "../../theme/tokens";
 import type { ToggleProps } from "./Toggle";

@@ -1,9 +1,9 @@
 import type { PurposeDraft } from "@meetup/model";
-import { confirm } from "../../device/confirm";
+import { confirm } from "../../device/dialogs/confirm";
 import { noting } from "../../device/failures/failure-log";
-import { showNotice } from "../../state/notice";
+import type { Write } from "../../state/cache/write";
 import { deletePurpose } from "../../state/queries/purposes";
-import type { Write } from "../../state/write";
+import { showNotice } from "../../state/slices/notice";
 import type { Catalogue } from "../../text/catalogue";
 
 export function askToDeletePurpose({ id, label }: PurposeDraft, text: Catalogue): Write {

@@ -1,7 +1,7 @@
 import type { Permission } from "@meetup/diary";
 import { useEffect, useState } from "react";
 import { noting } from "../../device/failures/failure-log";
-import { onForeground } from "../../device/foreground";
+import { onForeground } from "../../device/lifecycle/foreground";
 import { photoPermission } from "../../device/photos/photo-permission";
 import { useDiary } from "../../state/hooks";
 

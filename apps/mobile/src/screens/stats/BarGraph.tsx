@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { Path, Svg, SvgText } from "../../components/svg";
+import { Path, Svg, SvgText } from "../../components/controls/svg";
 import { useText } from "../../text/catalogue";
 import { usePalette } from "../../theme/theme";
 import { BAR_TEXT_SCALE, TYPE } from "../../theme/tokens";

@@ -1,9 +1,9 @@
 import type { Bubble, MetFriend } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Character } from "../../components/Character";
-import { Press } from "../../components/Press";
-import { Text } from "../../components/Text";
+import { Press } from "../../components/controls/Press";
+import { Text } from "../../components/controls/Text";
+import { Character } from "../../components/diary/Character";
 import { useText } from "../../text/catalogue";
 import { artOf } from "../../theme/character-art";
 import { RADIUS } from "../../theme/tokens";

@@ -7,10 +7,10 @@ import {
 } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { FriendSummary } from "../../components/FriendSummary";
-import { Text } from "../../components/Text";
-import { Touch } from "../../components/Touch";
-import { useIsTextLarge } from "../../components/use-text-room";
+import { Text } from "../../components/controls/Text";
+import { Touch } from "../../components/controls/Touch";
+import { FriendSummary } from "../../components/diary/FriendSummary";
+import { useIsTextLarge } from "../../components/hooks/use-text-room";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { SPACE } from "../../theme/tokens";

@@ -1,10 +1,10 @@
 import type { MetFriend } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Character } from "../../components/Character";
-import { CountBadge } from "../../components/CountBadge";
-import { Text } from "../../components/Text";
-import { Touch } from "../../components/Touch";
+import { Text } from "../../components/controls/Text";
+import { Touch } from "../../components/controls/Touch";
+import { Character } from "../../components/diary/Character";
+import { CountBadge } from "../../components/diary/CountBadge";
 import { useText } from "../../text/catalogue";
 import { SPACE } from "../../theme/tokens";
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { EmptyNote } from "../../components/EmptyNote";
-import { BackButton, Header } from "../../components/Header";
-import { NotReady } from "../../components/NotReady";
-import { Screen } from "../../components/Screen";
-import { Text } from "../../components/Text";
+import { Text } from "../../components/controls/Text";
+import { EmptyNote } from "../../components/screen/EmptyNote";
+import { BackButton, Header } from "../../components/screen/Header";
+import { NotReady } from "../../components/screen/NotReady";
+import { Screen } from "../../components/screen/Screen";
 import { usePurposesQuery } from "../../state/queries/purposes";
 import { useText } from "../../text/catalogue";
 import { purposeName } from "../../text/wording";

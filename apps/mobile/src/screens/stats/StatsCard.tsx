@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Text } from "../../components/Text";
-import { useColumns } from "../../components/use-columns";
+import { Text } from "../../components/controls/Text";
+import { useColumns } from "../../components/hooks/use-columns";
 import { CARD_BORDER, cardStyle } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";
 import { READING_WIDTH, SPACE } from "../../theme/tokens";

@@ -1,6 +1,6 @@
 import { countByWeek, yearOf, type Stats } from "@meetup/model";
 import type { ReactNode } from "react";
-import { Text } from "../../components/Text";
+import { Text } from "../../components/controls/Text";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { BarGraph } from "./BarGraph";

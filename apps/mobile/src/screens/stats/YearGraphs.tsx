@@ -1,9 +1,9 @@
 import { countByYear, type MonthCount } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { IconButton } from "../../components/IconButton";
-import { Text } from "../../components/Text";
-import { useAnnouncement } from "../../components/use-announcement";
+import { IconButton } from "../../components/controls/IconButton";
+import { Text } from "../../components/controls/Text";
+import { useAnnouncement } from "../../components/hooks/use-announcement";
 import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";

@@ -1,5 +1,5 @@
 import type { Album, AlbumPhoto } from "@meetup/model";
-import { BRIEFLY, defineRead, type Reading } from "../read";
+import { BRIEFLY, defineRead, type Reading } from "../cache/define-read";
 
 /** Any number of columns up to six divides it, so a row of the grid never spans two pages. */
 const PAGE = 60;

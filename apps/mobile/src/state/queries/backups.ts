@@ -1,5 +1,5 @@
-import { defineRead } from "../read";
-import { write, type Write } from "../write";
+import { defineRead } from "../cache/define-read";
+import { write, type Write } from "../cache/write";
 
 // Neither has a table of its own, so they refresh with the profile.
 export const useBackupStatusQuery = defineRead(["profile", "meetups", "clock"], (diary) =>

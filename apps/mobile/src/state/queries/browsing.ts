@@ -1,6 +1,6 @@
 import { dateKeyOf } from "@meetup/model";
-import { BRIEFLY, defineRead } from "../read";
-import { write, type Write } from "../write";
+import { BRIEFLY, defineRead } from "../cache/define-read";
+import { write, type Write } from "../cache/write";
 
 /** What heads the Meetups list. `plans` is null in an empty diary. */
 export const useListHeadQuery = defineRead(

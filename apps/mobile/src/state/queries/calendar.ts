@@ -8,8 +8,8 @@ import {
   type MonthKey,
   type WallTime,
 } from "@meetup/model";
+import { BRIEFLY, defineRead } from "../cache/define-read";
 import { useAppSelector } from "../hooks";
-import { BRIEFLY, defineRead } from "../read";
 import type { AppThunk } from "../store";
 import { useFriendIfAny } from "./friends";
 

@@ -1,9 +1,9 @@
 import { dateKeyOf, spanOfDays, type DateKey, type WallTime } from "@meetup/model";
 import { useEffect } from "react";
 import { useStore } from "react-redux";
-import { tablesChanged } from "../revisions";
+import { defineRead } from "../cache/define-read";
+import { tablesChanged } from "../cache/revisions";
 import { useAppDispatch } from "../hooks";
-import { defineRead } from "../read";
 import type { AppState, AppThunk } from "../store";
 
 // Longer than a tick, so that the day is read once.

@@ -6,10 +6,10 @@ import type {
   FriendMerge,
   Merge,
 } from "@meetup/model";
-import { showNotice } from "../notice";
-import { defineRead } from "../read";
-import { writeWithUndo } from "../undoable";
-import { write, type Write } from "../write";
+import { defineRead } from "../cache/define-read";
+import { write, type Write } from "../cache/write";
+import { writeWithUndo } from "../cache/write-with-undo";
+import { showNotice } from "../slices/notice";
 
 export const useFriendQuery = defineRead(["friends"], (diary, id: string) =>
   diary.friends.get(id),

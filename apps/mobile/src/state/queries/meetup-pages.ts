@@ -8,7 +8,7 @@ import {
   type MonthKey,
 } from "@meetup/model";
 import { useState } from "react";
-import { BRIEFLY, defineRead } from "../read";
+import { BRIEFLY, defineRead } from "../cache/define-read";
 
 /** Its serial tells a second jump to the same month from the first. */
 export interface Jump {

@@ -1,8 +1,8 @@
 import { isPlanned, type MeetupDraft, type ValidMeetup } from "@meetup/model";
-import { meetupSaved } from "../events";
-import { BRIEFLY, defineRead } from "../read";
-import { writeWithUndo } from "../undoable";
-import { write, type Write } from "../write";
+import { BRIEFLY, defineRead } from "../cache/define-read";
+import { write, type Write } from "../cache/write";
+import { writeWithUndo } from "../cache/write-with-undo";
+import { meetupSaved } from "../slices/events";
 
 export const useMeetupQuery = defineRead(["meetups", "friends", "purposes"], (diary, id: string) =>
   diary.meetups.get(id),

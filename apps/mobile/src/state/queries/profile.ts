@@ -1,7 +1,7 @@
 import type { Preferences } from "@meetup/model";
-import { defineRead } from "../read";
+import { defineRead } from "../cache/define-read";
+import { write, type Write } from "../cache/write";
 import type { AppThunk } from "../store";
-import { write, type Write } from "../write";
 
 const profile = defineRead(["profile"], (diary) => diary.profile.get());
 

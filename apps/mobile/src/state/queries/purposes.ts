@@ -1,7 +1,7 @@
 import type { PurposeDraft } from "@meetup/model";
-import { defineRead } from "../read";
-import { writeWithUndo } from "../undoable";
-import { write, type Write } from "../write";
+import { defineRead } from "../cache/define-read";
+import { write, type Write } from "../cache/write";
+import { writeWithUndo } from "../cache/write-with-undo";
 
 export const usePurposesQuery = defineRead(["purposes"], (diary) => diary.purposes.list()).use;
 

@@ -1,5 +1,5 @@
-import { BRIEFLY, defineRead } from "../read";
-import type { PeriodChoice } from "../stats";
+import { BRIEFLY, defineRead } from "../cache/define-read";
+import type { PeriodChoice } from "../slices/stats";
 
 export const useStatsQuery = defineRead(
   ["meetups", "friends", "purposes", "clock"],

@@ -1,4 +1,4 @@
-import { defineRead } from "../read";
+import { defineRead } from "../cache/define-read";
 
 /** It leaves out the clock, so that tiles never trade places in an open editor. */
 export const useSuggestionsQuery = defineRead(["friends", "meetups"], (diary, _arg, now) =>

@@ -1,4 +1,4 @@
-import type { BackupProblem } from "@meetup/diary";
+import type { BackupProblem } from "@meetup/backup";
 
 export function causeOf(problem: BackupProblem): string {
   switch (problem.cause) {

@@ -1,4 +1,4 @@
-import type { BackupReport, RestoreSummary } from "@meetup/diary";
+import type { BackupReport, RestoreSummary } from "@meetup/backup";
 import { causeOf } from "./backup-problems";
 import { figure, friendCount, listOf, meetupCount, photoCount, plural } from "./grammar";
 

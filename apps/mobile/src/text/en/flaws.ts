@@ -1,4 +1,4 @@
-import type { Flaw } from "@meetup/diary";
+import type { Flaw } from "@meetup/backup";
 import { figure, plural } from "./grammar";
 
 function subjectOf({ kind, name }: Flaw, date: string | null): string {

@@ -1,4 +1,4 @@
-import type { RestoreSummary } from "@meetup/diary";
+import type { RestoreSummary } from "@meetup/backup";
 import { figure, photoCount, plural } from "./grammar";
 
 /** The review of a restore, where the diary and the backup differ. */

@@ -1,4 +1,4 @@
-import type { BackupProblem } from "@meetup/diary";
+import type { BackupProblem } from "@meetup/backup";
 
 const CHOOSE_BACKUP = "Elige el archivo que se creó con «Hacer una copia».";
 

@@ -1,6 +1,6 @@
 import type { Catalogue } from "../en";
-import { figure } from "./grammar";
 import type { Question } from "../shapes";
+import { figure } from "./grammar";
 
 export const common: Catalogue["common"] = {
   back: "Atrás",

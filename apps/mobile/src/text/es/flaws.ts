@@ -1,4 +1,4 @@
-import type { Flaw } from "@meetup/diary";
+import type { Flaw } from "@meetup/backup";
 import type { Catalogue } from "../en";
 import { counted } from "./grammar";
 

@@ -1,4 +1,4 @@
-import type { RestoreSummary } from "@meetup/diary";
+import type { RestoreSummary } from "@meetup/backup";
 import type { Catalogue } from "../en";
 import { causeOf } from "./backup-problems";
 import { figure, friendCount, listOf, marked, meetupCount, photoCount } from "./grammar";

@@ -1,7 +1,7 @@
 import type { MeetupSummary } from "@meetup/model";
 import type { ReactNode } from "react";
-import { MeetupGlance } from "../../../components/MeetupGlance";
-import { useGlance } from "../../../components/use-glance";
+import { MeetupGlance } from "../../../components/diary/MeetupGlance";
+import { useGlance } from "../../../components/diary/use-glance";
 import { themedStyles } from "../../../theme/theme";
 import { MeetupCard } from "../../meetups/MeetupCard";
 

@@ -1,8 +1,8 @@
 import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { EmptyNote } from "../../../components/EmptyNote";
-import { ReadFailure } from "../../../components/ReadFailure";
-import { UndoRoom } from "../../../components/UndoRoom";
+import { EmptyNote } from "../../../components/screen/EmptyNote";
+import { ReadFailure } from "../../../components/screen/ReadFailure";
+import { UndoRoom } from "../../../components/screen/UndoRoom";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import { DayCard } from "./DayCard";

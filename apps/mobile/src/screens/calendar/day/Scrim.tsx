@@ -2,9 +2,9 @@ import type { BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { Press } from "../../../components/Press";
-import { closeDay } from "../../../state/calendar";
+import { Press } from "../../../components/controls/Press";
 import { useAppDispatch } from "../../../state/hooks";
+import { closeDay } from "../../../state/slices/calendar";
 import { usePalette } from "../../../theme/theme";
 
 /** Darkens as the sheet rises, and closes it when tapped. A screen reader has the Close button. */

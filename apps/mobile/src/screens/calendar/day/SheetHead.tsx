@@ -1,8 +1,8 @@
 import { use, type ReactNode } from "react";
 import { View } from "react-native";
-import { IconButton } from "../../../components/IconButton";
-import { Text } from "../../../components/Text";
-import { useAnnouncement } from "../../../components/use-announcement";
+import { IconButton } from "../../../components/controls/IconButton";
+import { Text } from "../../../components/controls/Text";
+import { useAnnouncement } from "../../../components/hooks/use-announcement";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
 import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../../theme/tokens";

@@ -1,7 +1,7 @@
 import type { DateKey } from "@meetup/model";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { reach } from "../../../components/reach";
+import { reach } from "../../../components/controls/reach";
 import { useAppSelector } from "../../../state/hooks";
 import { DaySheet } from "./DaySheet";
 

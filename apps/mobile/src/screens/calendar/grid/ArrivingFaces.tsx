@@ -7,9 +7,9 @@ import Animated, {
   withDelay,
   withSpring,
 } from "react-native-reanimated";
-import { Character } from "../../../components/Character";
-import { endArrival } from "../../../state/calendar";
+import { Character } from "../../../components/diary/Character";
 import { useAppDispatch } from "../../../state/hooks";
+import { endArrival } from "../../../state/slices/calendar";
 import type { ArrivingFace } from "./draw-month";
 
 // The editor is still sliding away.

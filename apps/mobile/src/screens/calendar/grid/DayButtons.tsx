@@ -8,7 +8,7 @@ import {
 } from "@meetup/model";
 import { memo, type ReactNode } from "react";
 import { type PressableProps } from "react-native";
-import { Press } from "../../../components/Press";
+import { Press } from "../../../components/controls/Press";
 import { useText, type Catalogue } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { themedStyles } from "../../../theme/theme";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Path, Svg } from "../../../components/svg";
+import { Path, Svg } from "../../../components/controls/svg";
 import type { Layer } from "./layers";
 
 interface Props {

@@ -1,7 +1,7 @@
 import { columnDates, GRID_ROWS } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { useWindowDimensions, View, type LayoutChangeEvent } from "react-native";
-import { Text } from "../../../components/Text";
+import { Text } from "../../../components/controls/Text";
 import { useFormats } from "../../../text/formats";
 import { themedStyles } from "../../../theme/theme";
 import { BAR_TEXT_SCALE, SPACE } from "../../../theme/tokens";

@@ -1,7 +1,7 @@
 import { isDimmed, shownFaces, type FriendFace, type GridDay, type MetDays } from "@meetup/model";
+import { ICONS } from "../../../components/controls/Icon";
+import type { Arrival } from "../../../state/slices/calendar";
 import { artOf, INK, LINE_WIDTH } from "../../../theme/character-art";
-import { ICONS } from "../../../components/Icon";
-import type { Arrival } from "../../../state/calendar";
 import { PALETTES, type Scheme } from "../../../theme/tokens";
 import { badgeOf, seatsOn, stageOf, type Geometry, type Square } from "./geometry";
 import { createLayers, strengthOf, type Layer } from "./layers";

@@ -9,7 +9,7 @@ import {
   type SharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { usePanInPage } from "../../../components/use-pan-in-page";
+import { usePanInPage } from "../../../components/hooks/use-pan-in-page";
 import { dropClickAfterDrag } from "./drag-click";
 
 const FIRST = monthNumber(FIRST_MONTH);

@@ -9,10 +9,10 @@ import {
 } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { CountBadge } from "../../../components/CountBadge";
-import { Text } from "../../../components/Text";
-import { Touch } from "../../../components/Touch";
-import { useColumns } from "../../../components/use-columns";
+import { Text } from "../../../components/controls/Text";
+import { Touch } from "../../../components/controls/Touch";
+import { CountBadge } from "../../../components/diary/CountBadge";
+import { useColumns } from "../../../components/hooks/use-columns";
 import { useToday } from "../../../state/hooks";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";

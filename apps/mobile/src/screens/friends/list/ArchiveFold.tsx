@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Icon } from "../../../components/Icon";
-import { Text } from "../../../components/Text";
-import { Touch } from "../../../components/Touch";
+import { Icon } from "../../../components/controls/Icon";
+import { Text } from "../../../components/controls/Text";
+import { Touch } from "../../../components/controls/Touch";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 

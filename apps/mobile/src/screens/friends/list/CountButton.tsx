@@ -1,10 +1,10 @@
 import type { FriendOverview } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Icon } from "../../../components/Icon";
-import { Text } from "../../../components/Text";
-import { Touch } from "../../../components/Touch";
-import { useTextRoom } from "../../../components/use-text-room";
+import { Icon } from "../../../components/controls/Icon";
+import { Text } from "../../../components/controls/Text";
+import { Touch } from "../../../components/controls/Touch";
+import { useTextRoom } from "../../../components/hooks/use-text-room";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE, TOUCH } from "../../../theme/tokens";

@@ -7,9 +7,9 @@ import {
 } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { EmptyNote } from "../../../components/EmptyNote";
-import { RowList } from "../../../components/RowList";
-import { Text } from "../../../components/Text";
+import { Text } from "../../../components/controls/Text";
+import { RowList } from "../../../components/lists/RowList";
+import { EmptyNote } from "../../../components/screen/EmptyNote";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import { useFriendSearch } from "../use-friend-search";

@@ -8,10 +8,10 @@ import {
 } from "@meetup/model";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { FriendSummary } from "../../../components/FriendSummary";
-import { marked } from "../../../components/Marked";
-import { SwipeRow } from "../../../components/SwipeRow";
-import { Text } from "../../../components/Text";
+import { marked } from "../../../components/controls/Marked";
+import { Text } from "../../../components/controls/Text";
+import { FriendSummary } from "../../../components/diary/FriendSummary";
+import { SwipeRow } from "../../../components/lists/SwipeRow";
 import { useAppDispatch, useToday } from "../../../state/hooks";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";

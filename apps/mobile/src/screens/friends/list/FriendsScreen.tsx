@@ -1,9 +1,9 @@
 import type { FriendOrder } from "@meetup/model";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState, type ReactNode } from "react";
-import { AddButton } from "../../../components/AddButton";
-import { Header } from "../../../components/Header";
-import { Screen } from "../../../components/Screen";
+import { AddButton } from "../../../components/controls/AddButton";
+import { Header } from "../../../components/screen/Header";
+import { Screen } from "../../../components/screen/Screen";
 import { useDiary } from "../../../state/hooks";
 import { useFriendListQuery } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";

@@ -1,11 +1,11 @@
 import { addDays, type OverdueFriend } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { FriendSummary } from "../../../components/FriendSummary";
-import { IconButton } from "../../../components/IconButton";
-import { Text } from "../../../components/Text";
-import { Touch } from "../../../components/Touch";
-import { useTextRoom } from "../../../components/use-text-room";
+import { IconButton } from "../../../components/controls/IconButton";
+import { Text } from "../../../components/controls/Text";
+import { Touch } from "../../../components/controls/Touch";
+import { FriendSummary } from "../../../components/diary/FriendSummary";
+import { useTextRoom } from "../../../components/hooks/use-text-room";
 import { useAppDispatch, useToday } from "../../../state/hooks";
 import { restFriend } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";

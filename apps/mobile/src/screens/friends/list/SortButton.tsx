@@ -1,6 +1,6 @@
 import { FRIEND_ORDERS, type FriendOrder } from "@meetup/model";
 import type { ReactNode } from "react";
-import { HeaderAction } from "../../../components/Header";
+import { HeaderAction } from "../../../components/screen/Header";
 import { useText } from "../../../text/catalogue";
 
 interface Props {

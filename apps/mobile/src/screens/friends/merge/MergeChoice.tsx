@@ -1,9 +1,9 @@
 import { isArchived, type ListedFriend } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { FriendSummary } from "../../../components/FriendSummary";
-import { Icon } from "../../../components/Icon";
-import { Touch } from "../../../components/Touch";
+import { Icon } from "../../../components/controls/Icon";
+import { Touch } from "../../../components/controls/Touch";
+import { FriendSummary } from "../../../components/diary/FriendSummary";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";

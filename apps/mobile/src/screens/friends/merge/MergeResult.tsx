@@ -1,12 +1,12 @@
 import { checkMerge, joinNotes, MERGE_FIELDS, TEXT_LIMITS, type Friend } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Announcement } from "../../../components/Announcement";
-import { Button } from "../../../components/Button";
-import { Character } from "../../../components/Character";
+import { Announcement } from "../../../components/controls/Announcement";
+import { Button } from "../../../components/controls/Button";
+import { Icon } from "../../../components/controls/Icon";
+import { Character } from "../../../components/diary/Character";
+import { TextField } from "../../../components/form/TextField";
 import { useForm } from "../../../components/form/use-form";
-import { Icon } from "../../../components/Icon";
-import { TextField } from "../../../components/TextField";
 import { useAppDispatch } from "../../../state/hooks";
 import { mergeFriend, useFriendQuery, useMergePreviewQuery } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";

@@ -1,12 +1,12 @@
 import { compareNames, type Friend, type ListedFriend } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { EmptyNote } from "../../../components/EmptyNote";
-import { Header, HeaderAction } from "../../../components/Header";
-import { Page } from "../../../components/Page";
-import { RowList } from "../../../components/RowList";
-import { Screen } from "../../../components/Screen";
-import { Text } from "../../../components/Text";
+import { Text } from "../../../components/controls/Text";
+import { RowList } from "../../../components/lists/RowList";
+import { EmptyNote } from "../../../components/screen/EmptyNote";
+import { Header, HeaderAction } from "../../../components/screen/Header";
+import { Page } from "../../../components/screen/Page";
+import { Screen } from "../../../components/screen/Screen";
 import { useFriendListQuery, useFriendQuery } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";

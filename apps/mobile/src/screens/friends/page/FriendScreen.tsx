@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState, type ReactNode } from "react";
-import { AddButton } from "../../../components/AddButton";
-import { BackButton, Header, HeaderAction } from "../../../components/Header";
-import { NotReady } from "../../../components/NotReady";
-import { Screen } from "../../../components/Screen";
+import { AddButton } from "../../../components/controls/AddButton";
+import { BackButton, Header, HeaderAction } from "../../../components/screen/Header";
+import { NotReady } from "../../../components/screen/NotReady";
+import { Screen } from "../../../components/screen/Screen";
 import { useToday } from "../../../state/hooks";
 import { useNewestPhotos } from "../../../state/queries/albums";
 import { useFriendStoryQuery } from "../../../state/queries/friends";

@@ -1,8 +1,8 @@
 import { dateKeyOf, type DateKey, type LastMemo } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Text } from "../../../components/Text";
-import { Touch } from "../../../components/Touch";
+import { Text } from "../../../components/controls/Text";
+import { Touch } from "../../../components/controls/Touch";
 import { useToday } from "../../../state/hooks";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";

@@ -1,8 +1,8 @@
 import type { Look, MonthCount } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Section } from "../../../components/Section";
-import { Text } from "../../../components/Text";
+import { Text } from "../../../components/controls/Text";
+import { Section } from "../../../components/screen/Section";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { artOf } from "../../../theme/character-art";

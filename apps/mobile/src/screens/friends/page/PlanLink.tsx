@@ -1,8 +1,8 @@
 import { dateKeyOf, daysBetween, type NextPlan } from "@meetup/model";
 import type { ReactNode } from "react";
-import { Icon } from "../../../components/Icon";
-import { Text } from "../../../components/Text";
-import { Touch } from "../../../components/Touch";
+import { Icon } from "../../../components/controls/Icon";
+import { Text } from "../../../components/controls/Text";
+import { Touch } from "../../../components/controls/Touch";
 import { useToday } from "../../../state/hooks";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";

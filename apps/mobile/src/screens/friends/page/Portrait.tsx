@@ -1,9 +1,9 @@
 import { isArchived, type FriendStory } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Character } from "../../../components/Character";
-import { Text } from "../../../components/Text";
-import { useTextRoom } from "../../../components/use-text-room";
+import { Text } from "../../../components/controls/Text";
+import { Character } from "../../../components/diary/Character";
+import { useTextRoom } from "../../../components/hooks/use-text-room";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { artOf } from "../../../theme/character-art";

@@ -1,9 +1,9 @@
 import type { FriendStory } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { EmptyNote } from "../../../components/EmptyNote";
-import { Section } from "../../../components/Section";
-import { Text } from "../../../components/Text";
+import { Text } from "../../../components/controls/Text";
+import { EmptyNote } from "../../../components/screen/EmptyNote";
+import { Section } from "../../../components/screen/Section";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import { PhotoStrip } from "../../album/PhotoStrip";

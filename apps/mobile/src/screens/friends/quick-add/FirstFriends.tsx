@@ -1,8 +1,8 @@
 import { readNames, type FriendFace } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/Button";
-import { EmptyNote } from "../../../components/EmptyNote";
+import { Button } from "../../../components/controls/Button";
+import { EmptyNote } from "../../../components/screen/EmptyNote";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import { JustAdded } from "./JustAdded";

@@ -1,10 +1,10 @@
 import type { FriendFace } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Announcement } from "../../../components/Announcement";
-import { Character } from "../../../components/Character";
-import { Text } from "../../../components/Text";
-import { useIsTextLarge } from "../../../components/use-text-room";
+import { Announcement } from "../../../components/controls/Announcement";
+import { Text } from "../../../components/controls/Text";
+import { Character } from "../../../components/diary/Character";
+import { useIsTextLarge } from "../../../components/hooks/use-text-room";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 

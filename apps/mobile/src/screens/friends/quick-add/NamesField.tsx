@@ -1,6 +1,6 @@
 import { countCharacters, readNames, splitNames, TEXT_LIMITS } from "@meetup/model";
 import type { ReactNode } from "react";
-import { TextField } from "../../../components/TextField";
+import { TextField } from "../../../components/form/TextField";
 import { useText } from "../../../text/catalogue";
 
 interface Props {

@@ -1,19 +1,19 @@
 import { presetOf } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/Button";
-import { EmptyNote } from "../../../components/EmptyNote";
-import { BackButton, Header, HeaderAction } from "../../../components/Header";
-import { Page } from "../../../components/Page";
-import { Screen } from "../../../components/Screen";
+import { Button } from "../../../components/controls/Button";
+import { EmptyNote } from "../../../components/screen/EmptyNote";
+import { BackButton, Header, HeaderAction } from "../../../components/screen/Header";
+import { Page } from "../../../components/screen/Page";
+import { Screen } from "../../../components/screen/Screen";
 import { useToday } from "../../../state/hooks";
 import { useMeetupQuery } from "../../../state/queries/meetups";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import type { ScreenProps } from "../../routes";
+import { PhotoCarousel } from "../photos/PhotoCarousel";
 import { useAddMeetup } from "../use-add-meetup";
 import { useDeleteMeetup } from "../use-delete-meetup";
-import { PhotoCarousel } from "../photos/PhotoCarousel";
 import { KeepsakeOffers } from "./KeepsakeOffers";
 import { MeetupStory } from "./MeetupStory";
 

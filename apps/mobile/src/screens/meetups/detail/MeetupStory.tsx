@@ -1,8 +1,8 @@
 import type { MeetupDetail } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Character } from "../../../components/Character";
-import { Text } from "../../../components/Text";
+import { Text } from "../../../components/controls/Text";
+import { Character } from "../../../components/diary/Character";
 import { useIsPlanned } from "../../../state/hooks";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";

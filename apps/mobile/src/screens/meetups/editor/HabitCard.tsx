@@ -1,9 +1,9 @@
 import type { Habit } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Character } from "../../../components/Character";
-import { Text } from "../../../components/Text";
-import { Touch } from "../../../components/Touch";
+import { Text } from "../../../components/controls/Text";
+import { Touch } from "../../../components/controls/Touch";
+import { Character } from "../../../components/diary/Character";
 import { useText } from "../../../text/catalogue";
 import { cardStyle, chosenStyle } from "../../../theme/surfaces";
 import { themedStyles } from "../../../theme/theme";

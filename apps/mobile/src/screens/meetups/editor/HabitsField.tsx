@@ -1,8 +1,8 @@
 import { isHabitOf, toggleHabit, type Habit, type MeetupPreset, type Purpose } from "@meetup/model";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { Field } from "../../../components/Field";
-import { Strip } from "../../../components/Strip";
+import { Field } from "../../../components/form/Field";
+import { Strip } from "../../../components/lists/Strip";
 import { useText } from "../../../text/catalogue";
 import { purposeName } from "../../../text/wording";
 import { HabitCard } from "./HabitCard";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { EmptyNote } from "../../../components/EmptyNote";
-import { NotReady } from "../../../components/NotReady";
+import { EmptyNote } from "../../../components/screen/EmptyNote";
+import { NotReady } from "../../../components/screen/NotReady";
 import { useEditedMeetupQuery } from "../../../state/queries/meetups";
 import { usePurposesQuery } from "../../../state/queries/purposes";
 import { useSuggestionsQuery } from "../../../state/queries/suggestions";

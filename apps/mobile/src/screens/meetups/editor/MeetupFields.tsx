@@ -1,8 +1,8 @@
 import type { PhotoTray } from "@meetup/diary";
 import { TEXT_LIMITS, type MeetupDraft, type Purpose, type Suggestions } from "@meetup/model";
 import type { ReactNode } from "react";
+import { TextField } from "../../../components/form/TextField";
 import type { Form } from "../../../components/form/use-form";
-import { TextField } from "../../../components/TextField";
 import { useText } from "../../../text/catalogue";
 import { problemMessage } from "../../../text/wording";
 import type { StackRoutes } from "../../routes";

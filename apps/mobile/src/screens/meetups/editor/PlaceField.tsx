@@ -1,9 +1,9 @@
 import { TEXT_LIMITS, type Problem } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Chip } from "../../../components/Chip";
-import { Strip } from "../../../components/Strip";
-import { TextField } from "../../../components/TextField";
+import { Chip } from "../../../components/controls/Chip";
+import { TextField } from "../../../components/form/TextField";
+import { Strip } from "../../../components/lists/Strip";
 import { usePlacesQuery } from "../../../state/queries/meetups";
 import { useText } from "../../../text/catalogue";
 import { problemMessage } from "../../../text/wording";

@@ -1,9 +1,9 @@
 import type { Problem, Purpose } from "@meetup/model";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Chip } from "../../../components/Chip";
-import { ChipRow } from "../../../components/ChipRow";
-import { Field } from "../../../components/Field";
+import { Chip } from "../../../components/controls/Chip";
+import { ChipRow } from "../../../components/controls/ChipRow";
+import { Field } from "../../../components/form/Field";
 import { useText } from "../../../text/catalogue";
 import { problemMessage, purposeName } from "../../../text/wording";
 import { useAwaited } from "./use-awaited";

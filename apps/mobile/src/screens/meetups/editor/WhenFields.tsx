@@ -1,8 +1,8 @@
 import type { Problem } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { DateTimeInput } from "../../../components/date-time/DateTimeInput";
-import { Field } from "../../../components/Field";
+import { DateTimeInput } from "../../../components/controls/date-time/DateTimeInput";
+import { Field } from "../../../components/form/Field";
 import { useText } from "../../../text/catalogue";
 import { problemMessage } from "../../../text/wording";
 import { SPACE } from "../../../theme/tokens";

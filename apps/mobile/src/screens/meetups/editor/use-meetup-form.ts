@@ -9,7 +9,7 @@ import {
 } from "@meetup/model";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, type Form } from "../../../components/form/use-form";
-import { useOnChange } from "../../../components/use-on-change";
+import { useOnChange } from "../../../components/hooks/use-on-change";
 import { useDiary } from "../../../state/hooks";
 import type { EditorStart } from "./use-editor-start";
 import { useSaveMeetup } from "./use-save-meetup";

@@ -1,9 +1,9 @@
 import { monthKeyOf, type MeetupDraft, type ValidMeetup } from "@meetup/model";
 import { useNavigation, type NavigationState } from "@react-navigation/native";
-import { showMonth } from "../../../state/calendar";
 import { useAppDispatch } from "../../../state/hooks";
-import { showNotice } from "../../../state/notice";
 import { saveMeetup } from "../../../state/queries/meetups";
+import { showMonth } from "../../../state/slices/calendar";
+import { showNotice } from "../../../state/slices/notice";
 
 /** The tabs have no state until one is chosen, and the calendar is the first. */
 const isOverCalendar = (stack?: NavigationState): boolean => !stack?.routes[0]?.state?.index;

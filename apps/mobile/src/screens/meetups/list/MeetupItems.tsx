@@ -1,6 +1,6 @@
 import type { MonthKey } from "@meetup/model";
 import type { ReactElement, ReactNode } from "react";
-import { RowList, type RowListProps } from "../../../components/RowList";
+import { RowList, type RowListProps } from "../../../components/lists/RowList";
 import { useDeleteMeetup } from "../use-delete-meetup";
 import { useOpenMeetup } from "../use-open-meetup";
 import { isMeetup, isMonth, keyOf, kindOf, type Item } from "./items";

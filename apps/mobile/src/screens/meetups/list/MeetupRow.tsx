@@ -1,10 +1,10 @@
 import { dayOfMonth, type MeetupSummary } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { MeetupGlance } from "../../../components/MeetupGlance";
-import { SwipeRow } from "../../../components/SwipeRow";
-import { Text } from "../../../components/Text";
-import { useGlance } from "../../../components/use-glance";
+import { Text } from "../../../components/controls/Text";
+import { MeetupGlance } from "../../../components/diary/MeetupGlance";
+import { useGlance } from "../../../components/diary/use-glance";
+import { SwipeRow } from "../../../components/lists/SwipeRow";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 

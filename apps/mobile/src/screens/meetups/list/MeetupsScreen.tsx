@@ -1,11 +1,11 @@
 import { isLongerThan, TEXT_LIMITS, type ListOrder } from "@meetup/model";
 import { useDeferredValue, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AddButton } from "../../../components/AddButton";
-import { EmptyNote } from "../../../components/EmptyNote";
-import { Header } from "../../../components/Header";
-import { Screen } from "../../../components/Screen";
-import { SearchBox } from "../../../components/SearchBox";
+import { AddButton } from "../../../components/controls/AddButton";
+import { SearchBox } from "../../../components/form/SearchBox";
+import { EmptyNote } from "../../../components/screen/EmptyNote";
+import { Header } from "../../../components/screen/Header";
+import { Screen } from "../../../components/screen/Screen";
 import { useToday } from "../../../state/hooks";
 import { useListHeadQuery } from "../../../state/queries/browsing";
 import { useText } from "../../../text/catalogue";

@@ -1,11 +1,11 @@
 import { yearOf, type MeetupSummary } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Faces, useMoreFaces } from "../../../components/Faces";
-import { IconButton } from "../../../components/IconButton";
-import { Photo } from "../../../components/Photo";
-import { Text } from "../../../components/Text";
-import { useTextRoom } from "../../../components/use-text-room";
+import { IconButton } from "../../../components/controls/IconButton";
+import { Text } from "../../../components/controls/Text";
+import { Faces, useMoreFaces } from "../../../components/diary/Faces";
+import { Photo } from "../../../components/diary/Photo";
+import { useTextRoom } from "../../../components/hooks/use-text-room";
 import { useAppDispatch, useToday } from "../../../state/hooks";
 import { hideMemory } from "../../../state/queries/browsing";
 import { useText } from "../../../text/catalogue";

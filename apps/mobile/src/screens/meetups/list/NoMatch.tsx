@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { EmptyNote } from "../../../components/EmptyNote";
+import { EmptyNote } from "../../../components/screen/EmptyNote";
 import { useUnmatchedWordsQuery } from "../../../state/queries/browsing";
 import { useText } from "../../../text/catalogue";
 

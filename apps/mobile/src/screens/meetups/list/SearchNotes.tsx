@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Banner } from "../../../components/Banner";
-import { Text } from "../../../components/Text";
-import { useAnnouncement } from "../../../components/use-announcement";
+import { Banner } from "../../../components/controls/Banner";
+import { Text } from "../../../components/controls/Text";
+import { useAnnouncement } from "../../../components/hooks/use-announcement";
 import { useAppSelector } from "../../../state/hooks";
 import { useIsHiddenQuery, useMatchCountQuery } from "../../../state/queries/browsing";
 import { useText } from "../../../text/catalogue";

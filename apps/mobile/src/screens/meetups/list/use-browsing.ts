@@ -1,9 +1,9 @@
 import { monthKeyOf, type ListOrder, type MonthKey } from "@meetup/model";
 import { useScrollToTop } from "@react-navigation/native";
 import { useRef, useState } from "react";
-import { showPlans } from "../../../state/browsing";
 import { useAppDispatch, useAppSelector, useToday } from "../../../state/hooks";
 import { useMeetupPages, type Jump, type MeetupPages } from "../../../state/queries/meetup-pages";
+import { showPlans } from "../../../state/slices/browsing";
 
 /** The pages of the Meetups tab. A jump lasts until the list is another, or its tab is tapped again. */
 export function useBrowsing(

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
-import { Icon } from "../../../components/Icon";
-import { Text } from "../../../components/Text";
-import { Touch } from "../../../components/Touch";
+import { Icon } from "../../../components/controls/Icon";
+import { Text } from "../../../components/controls/Text";
+import { Touch } from "../../../components/controls/Touch";
 import { useText } from "../../../text/catalogue";
 import { themedStyles, usePalette } from "../../../theme/theme";
 import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../../theme/tokens";

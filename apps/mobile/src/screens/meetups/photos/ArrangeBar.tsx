@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/Button";
-import { Text } from "../../../components/Text";
+import { Button } from "../../../components/controls/Button";
+import { Text } from "../../../components/controls/Text";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { Icon, type IconName } from "../../../components/Icon";
-import type { PressProps } from "../../../components/Press";
-import { Touch } from "../../../components/Touch";
+import { Icon, type IconName } from "../../../components/controls/Icon";
+import type { PressProps } from "../../../components/controls/Press";
+import { Touch } from "../../../components/controls/Touch";
 import { Badge } from "./Badge";
 
 interface Props extends Pick<PressProps, "repeats"> {

@@ -7,7 +7,7 @@ import {
 } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { usePanInPage } from "../../../components/use-pan-in-page";
+import { usePanInPage } from "../../../components/hooks/use-pan-in-page";
 import { cornerOf, placeAt, type Grid, type Point } from "./grid";
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { PhotoTray, TrayProblems } from "@meetup/diary";
 import { useState, useSyncExternalStore, type ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
-import { Announcement } from "../../../components/Announcement";
-import { IconButton } from "../../../components/IconButton";
+import { Announcement } from "../../../components/controls/Announcement";
+import { IconButton } from "../../../components/controls/IconButton";
 import { useText } from "../../../text/catalogue";
 import { themedStyles, usePalette } from "../../../theme/theme";
 import { BAR_TEXT_SCALE, SPACE } from "../../../theme/tokens";

@@ -1,10 +1,10 @@
 import type { TrayTile } from "@meetup/diary";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { Icon } from "../../../components/Icon";
-import { Photo } from "../../../components/Photo";
-import { Text } from "../../../components/Text";
-import { Touch } from "../../../components/Touch";
+import { Icon } from "../../../components/controls/Icon";
+import { Text } from "../../../components/controls/Text";
+import { Touch } from "../../../components/controls/Touch";
+import { Photo } from "../../../components/diary/Photo";
 import { useText } from "../../../text/catalogue";
 import { themedStyles, usePalette } from "../../../theme/theme";
 import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../../theme/tokens";

@@ -11,7 +11,7 @@ import {
   type PanGestureEvent,
   type VerticalPullOptions,
 } from "react-native-zoom-toolkit";
-import { Photo } from "../../../components/Photo";
+import { Photo } from "../../../components/diary/Photo";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import { ViewerControls } from "./ViewerControls";

@@ -1,9 +1,9 @@
 import type { PhotoTray } from "@meetup/diary";
 import { dateKeyOf, PHOTO_LIMIT, timeOfDayOf } from "@meetup/model";
 import { useSyncExternalStore, type ReactNode } from "react";
-import { Banner } from "../../../components/Banner";
-import { Field } from "../../../components/Field";
-import { openSystemSettings } from "../../../device/system-settings";
+import { Banner } from "../../../components/controls/Banner";
+import { Field } from "../../../components/form/Field";
+import { openSystemSettings } from "../../../device/settings/system-settings";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import type { Change } from "../editor/use-meetup-form";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Text } from "../../../components/Text";
+import { Text } from "../../../components/controls/Text";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import { Badge } from "./Badge";

@@ -2,7 +2,7 @@ import type { PhotoTray, PickedPhoto } from "@meetup/diary";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Keyboard } from "react-native";
 import { noting } from "../../../device/failures/failure-log";
-import { onForeground } from "../../../device/foreground";
+import { onForeground } from "../../../device/lifecycle/foreground";
 import { photoPermission, requestPhotoPermission } from "../../../device/photos/photo-permission";
 import { pickPhotos } from "../../../device/photos/photo-picker";
 import { useText } from "../../../text/catalogue";

@@ -1,7 +1,7 @@
 import type { PhotoTray, TrayProblems } from "@meetup/diary";
 import { useState } from "react";
 import { useAppDispatch } from "../../../state/hooks";
-import { showNotice } from "../../../state/notice";
+import { showNotice } from "../../../state/slices/notice";
 import { useText } from "../../../text/catalogue";
 
 interface PhotoWait {

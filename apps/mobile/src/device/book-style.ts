@@ -1,0 +1,34 @@
+import type { BookStyle } from "@meetup/backup";
+import { DEFAULT_PREFERENCES, type Look } from "@meetup/model";
+import type { Catalogue } from "../text/catalogue";
+import { createFormats } from "../text/formats";
+import { capitalised, meetupTitle, purposeName } from "../text/wording";
+import { artOf, INK, LINE_WIDTH } from "../theme/character-art";
+import { readLocale } from "./settings/locale";
+
+function drawFace(look: Look | null): string {
+  const { color, face } = artOf(look);
+  const stroke = `stroke="${INK}" stroke-width="${LINE_WIDTH}" stroke-linecap="round" stroke-linejoin="round"`;
+  return `<path d="${face.body}" fill="${color.hex}"/><path d="${face.fill}" fill="${INK}"/><path d="${face.line}" fill="none" ${stroke}/>`;
+}
+
+export function bookStyleOf(text: Catalogue): BookStyle {
+  const { title, unnamedTitle, madeOn, ...words } = text.book;
+  const formats = createFormats(readLocale());
+  return {
+    ...words,
+    language: text.writing.language,
+    title: (name) => (name === DEFAULT_PREFERENCES.name ? unnamedTitle : title(name)),
+    madeOn: (day) => madeOn(formats.shortDate(day)),
+    friends: text.common.tabs.Friends,
+    friendRemoved: text.meetups.friendRemoved,
+    photo: text.photos.name,
+    purposeName: ({ id, label }) => purposeName(text, id, label),
+    untitled: ({ id, label }, friends) =>
+      meetupTitle(text, { place: "", purposeId: id, purposeLabel: label, friends }),
+    month: (month) => capitalised(formats.monthTitle(month)),
+    weekday: formats.shortWeekday,
+    time: formats.time,
+    drawFace,
+  };
+}

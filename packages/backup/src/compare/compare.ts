@@ -1,0 +1,79 @@
+import type {
+  DiaryContents,
+  DiaryHere,
+  Friend,
+  FriendMerge,
+  Preferences,
+  Purpose,
+} from "@meetup/model";
+import type { Difference, Picks, Side, WholeMeetup } from "./differences.ts";
+import { differ } from "./differing-fields.ts";
+import { matchFriends } from "./match-friends.ts";
+import { matchMeetups } from "./match-meetups.ts";
+import { matchPurposes } from "./match-purposes.ts";
+
+/** What a backup adds whatever the user picks, and what there is to pick. */
+export interface Comparison {
+  friends: Friend[];
+  friendMerges: FriendMerge[];
+  purposes: Purpose[];
+  meetups: WholeMeetup[];
+  rejoined: WholeMeetup[];
+  differences: Difference[];
+}
+
+/** The groups in which the review offers preferences. */
+function groupsOf(preferences: Preferences) {
+  const { name, colorIndex, faceIndex, ...settings } = preferences;
+  const { reminderEnabled, reminderDelayHours, showsMemories, ...ungrouped } = settings;
+  ungrouped satisfies Record<string, never>;
+  return {
+    character: { name, colorIndex, faceIndex },
+    reminders: { reminderEnabled, reminderDelayHours },
+    memories: { showsMemories },
+  };
+}
+
+function comparePreferences(diary: DiaryHere, backup: Preferences): Difference[] {
+  const [ours, theirs] = [groupsOf(diary.profile), groupsOf(backup)];
+  function compare<Kind extends keyof typeof ours>(kind: Kind, isSet: boolean) {
+    const byDefault: Side = isSet ? "diary" : "backup";
+    const versions = { diary: ours[kind], backup: theirs[kind] };
+    return differ(ours[kind], theirs[kind]) ? [{ kind, key: kind, ...versions, byDefault }] : [];
+  }
+  const isStandIn = diary.hasStandInProfile;
+  // What was set before a stand-in was made went with the lost profile.
+  const wasSet = (at: string | null): boolean =>
+    at !== null && !(isStandIn && at < diary.profile.createdAt);
+  // In an empty diary that still has the default, it has had nothing to show.
+  const hasShownMemories = diary.meetups.length > 0 && !isStandIn;
+  return [
+    ...compare("character", wasSet(diary.characterSetAt)),
+    ...compare("reminders", wasSet(diary.remindersSetAt)),
+    ...compare("memories", !diary.profile.showsMemories || hasShownMemories),
+  ];
+}
+
+/** Of the picks, only those for namesakes bear on the result. */
+export function compareWithBackup(
+  diary: DiaryHere,
+  backup: DiaryContents,
+  picks: Picks,
+): Comparison {
+  const friends = matchFriends(diary, backup, picks);
+  const purposes = matchPurposes(diary.purposes, backup.purposes);
+  const meetups = matchMeetups(diary, backup, friends, purposes);
+  return {
+    friends: friends.added,
+    friendMerges: friends.merges,
+    purposes: purposes.added,
+    meetups: meetups.added,
+    rejoined: meetups.rejoined,
+    differences: [
+      ...comparePreferences(diary, backup.profile),
+      ...friends.differences,
+      ...purposes.differences,
+      ...meetups.differences,
+    ],
+  };
+}

@@ -1,0 +1,112 @@
+import {
+  foldText,
+  groupBy,
+  type DiaryHere,
+  type DiaryRecords,
+  type Friend,
+  type FriendMerge,
+} from "@meetup/model";
+import { fillFriendGaps } from "./after-repair.ts";
+import { byId, offerVersions, type Match, type Picks } from "./differences.ts";
+import { differ } from "./differing-fields.ts";
+
+const nameOf = ({ name }: Friend): string => foldText(name);
+
+/** Follows merges until it reaches somebody who is in `friends`. */
+function mergedInto(
+  id: string,
+  merges: ReadonlyMap<string, string>,
+  friends: ReadonlyMap<string, Friend>,
+): Friend | undefined {
+  let next = merges.get(id);
+  // Two diaries can have merged the same friends in opposite directions.
+  for (let steps = merges.size; next !== undefined && steps > 0; steps -= 1) {
+    if (friends.has(next)) return friends.get(next);
+    next = merges.get(next);
+  }
+  return undefined;
+}
+
+/** For each stranger whose name is theirs alone, the diary's only friend of that name. */
+function findNamesakes(
+  strangers: readonly Friend[],
+  ours: readonly Friend[],
+  inBackup: ReadonlySet<string | undefined>,
+): Map<string, Friend> {
+  const oursByName = groupBy(ours, nameOf);
+  const namesakes = new Map<string, Friend>();
+  for (const [name, [stranger, ...otherStrangers]] of groupBy(strangers, nameOf)) {
+    const [namesake, ...otherNamesakes] = oursByName.get(name) ?? [];
+    const isClear = otherStrangers.length === 0 && otherNamesakes.length === 0;
+    if (stranger && namesake && isClear && !inBackup.has(namesake.id)) {
+      namesakes.set(stranger.id, namesake);
+    }
+  }
+  return namesakes;
+}
+
+export function matchFriends(
+  diary: DiaryHere,
+  backup: DiaryRecords,
+  picks: Picks,
+): Match<Friend> & { merges: FriendMerge[] } {
+  const ours = byId(diary.friends);
+  const wasMerged = new Set(diary.friendMerges.map(({ friendId }) => friendId));
+  const merges = new Map(
+    [...backup.friendMerges, ...diary.friendMerges].map((merge) => [merge.friendId, merge.intoId]),
+  );
+  const absent = backup.friends.filter(({ id }) => !ours.has(id));
+  const remaining = byId([...diary.friends, ...absent.filter(({ id }) => !wasMerged.has(id))]);
+  // One who was merged into somebody whom neither side has returns, like a deleted friend.
+  const isMergedAway = ({ id }: Friend): boolean =>
+    !remaining.has(id) && mergedInto(id, merges, remaining) !== undefined;
+  const mergedAway = absent.filter(isMergedAway);
+  const namesakes = findNamesakes(
+    absent.filter((friend) => !isMergedAway(friend)),
+    diary.friends,
+    new Set([
+      ...backup.friends.map(({ id }) => id),
+      ...mergedAway.map(({ id }) => mergedInto(id, merges, ours)?.id),
+    ]),
+  );
+
+  const match: Match<Friend> = {
+    added: [],
+    resolved: new Map(),
+    returning: new Set(),
+    differences: [],
+  };
+  for (const theirs of backup.friends) {
+    if (isMergedAway(theirs)) continue;
+    const namesake = namesakes.get(theirs.id);
+    const key = `namesake ${theirs.id}`;
+    if (namesake) {
+      const versions = { diary: namesake, backup: theirs };
+      match.differences.push({ kind: "namesake", key, ...versions, byDefault: "diary" });
+    }
+    const same = ours.get(theirs.id) ?? (picks.get(key) === "backup" ? undefined : namesake);
+    match.resolved.set(theirs.id, same ?? theirs);
+    if (!ours.has(theirs.id)) match.returning.add((same ?? theirs).id);
+    if (!same) {
+      match.added.push(theirs);
+    } else if (differ(same, theirs)) {
+      const version = namesake ? { ...theirs, id: same.id, createdAt: same.createdAt } : theirs;
+      const preferred = fillFriendGaps(same, version, diary.wasRepaired);
+      match.differences.push({
+        kind: "friend",
+        key: `friend ${same.id} ${same.updatedAt}`,
+        ...offerVersions(differ, { diary: same, backup: version, preferred }),
+      });
+    }
+  }
+
+  const everyone = new Map([...ours, ...match.resolved]);
+  for (const { id } of mergedAway) {
+    const target = mergedInto(id, merges, everyone);
+    if (target) match.resolved.set(id, target);
+  }
+  const newMerges = backup.friendMerges.filter(
+    ({ friendId }) => !wasMerged.has(friendId) && !everyone.has(friendId),
+  );
+  return { ...match, merges: newMerges };
+}

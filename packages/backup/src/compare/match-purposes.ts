@@ -1,0 +1,46 @@
+import { caseless, type Purpose } from "@meetup/model";
+import { isStandInName } from "./after-repair.ts";
+import { byId, type Match } from "./differences.ts";
+
+/**
+ * No two purposes share a label. So a new one whose label is taken becomes the purpose that has
+ * it, and an earlier label is not offered once another purpose has it.
+ */
+export function matchPurposes(
+  diary: readonly Purpose[],
+  backup: readonly Purpose[],
+): Match<Purpose> {
+  const ours = byId(diary);
+  const byLabel = new Map(diary.map((purpose) => [caseless(purpose.label), purpose]));
+  const match: Match<Purpose> = {
+    added: [],
+    resolved: byId(diary),
+    returning: new Set(),
+    differences: [],
+  };
+  let sortOrder = diary.reduce((last, purpose) => Math.max(last, purpose.sortOrder), 0);
+
+  for (const theirs of [...backup].sort((a, b) => a.sortOrder - b.sortOrder)) {
+    const label = caseless(theirs.label);
+    const twin = byLabel.get(label);
+    const same = ours.get(theirs.id);
+    if (!same) {
+      sortOrder = twin ? sortOrder : Math.max(sortOrder + 1, theirs.sortOrder);
+      const purpose = twin ?? { ...theirs, builtIn: false, sortOrder };
+      if (!twin) match.added.push(purpose);
+      byLabel.set(label, purpose);
+      match.resolved.set(theirs.id, purpose);
+      match.returning.add(purpose.id);
+    } else if (!same.builtIn && same.label !== theirs.label && (twin ?? same) === same) {
+      byLabel.set(label, same);
+      match.differences.push({
+        kind: "purpose",
+        key: `purpose ${same.id} ${same.label}`,
+        diary: same,
+        backup: { ...same, label: theirs.label },
+        byDefault: isStandInName(same.label) ? "backup" : "diary",
+      });
+    }
+  }
+  return match;
+}

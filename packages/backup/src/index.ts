@@ -1,0 +1,23 @@
+export { compareWithBackup, type Comparison } from "./compare/compare.ts";
+export {
+  photosOnlyIn,
+  pickedSide,
+  type Difference,
+  type Picks,
+  type Side,
+  type WholeMeetup,
+} from "./compare/differences.ts";
+export { differingFields, type ComparedField } from "./compare/differing-fields.ts";
+export { planRestore } from "./compare/plan.ts";
+export type { BackupReport } from "./archive.ts";
+export type { Flaw } from "./mend/flaws.ts";
+export { BackupError, type BackupProblem } from "./problems.ts";
+export type { CheckedBackup } from "./restore/restore.ts";
+export type { RestoreReview, RestoreSummary } from "./restore/review.ts";
+export type { BookStyle } from "./readable/book-style.ts";
+export { isCompletePhoto } from "./photo-health.ts";
+export { writeArchive } from "./archive.ts";
+export { isDiaryJson } from "./format/diary-json.ts";
+export { mendContents, type RawContents } from "./mend/mend.ts";
+export { refuseBackup } from "./problems.ts";
+export { checkBackup } from "./restore/restore.ts";
