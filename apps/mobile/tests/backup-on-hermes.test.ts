@@ -3,7 +3,7 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { runInNewContext } from "node:vm";
-import { createBackupFile, pickBackupFile } from "../src/device/picked-files/picked-files";
+import { createPickedFile, pickBackupFile } from "../src/device/picked-files/picked-files";
 import { en } from "../src/text/en";
 import { disk, filePicker } from "./doubles";
 import { copyFixtureBackup, filesIn } from "./support/backups";
@@ -52,7 +52,7 @@ test("backing up, restoring and importing need no workers, WebAssembly, Blob or 
   }
   await restore(first, copyFixtureBackup());
   filePicker.willChoose();
-  await first.backups.backUp(await createBackupFile("new.zip"));
+  await first.backups.backUp(await createPickedFile("new.zip"));
 
   expect(await restore(second, "new.zip")).toMatchObject({ meetups: 2, friends: 2, photos: 3 });
   const photosOf = (name: string) => filesIn(join(disk.documents(), name, "photos"));

@@ -25,14 +25,18 @@ test("every friend's story, companions and photos equal a plain count", async ()
     );
     const read = [];
     for (let offset = 0; offset <= ids.length; offset += 7)
-      read.push(...(await diary.albums.photos(album, offset, 7)));
+      read.push(...(await diary.albums.photos(album, offset, 7, NOW)));
     expect(read.map(({ id }) => id)).toEqual(ids);
-    expect(await diary.albums.count(album)).toBe(ids.length);
+    expect(await diary.albums.count(album, NOW)).toBe(ids.length);
   }
 
   for (const { id } of records.friends) {
     const theirs = newestFirst.filter((meetup) => isIn(meetup, id));
     const past = theirs.filter(({ startAt }) => startAt <= NOW);
+    for (const year of [2026, 2027]) {
+      const inYear = past.filter(({ startAt }) => startAt.startsWith(year));
+      await expectAlbum({ year, friendId: id }, inYear);
+    }
     const story = await diary.friends.story(id, NOW);
     expect(story.meetupCount).toBe(past.length);
     expect(story.firstMetAt).toBe(past.at(-1)?.startAt ?? null);
@@ -93,4 +97,14 @@ test("a plan later today is not yet a day met, nor its memo the last", async () 
     nextPlan: null,
   });
   expect(await diary.friends.story("nobody", NOW)).toBeNull();
+});
+
+test("a plan's photos join the year once it has begun", async () => {
+  const meetups = [
+    { startAt: "2027-01-02T10:00", friends: ["Mina"], photos: 1 },
+    { startAt: "2027-01-21T18:00", friends: ["Mina"], photos: 2 },
+  ];
+  const { albums } = await diaryOf(outlinedDiary({ meetups }));
+  expect(await albums.count({ year: 2027 }, NOW)).toBe(1);
+  expect(await albums.count({ year: 2027 }, "2027-01-21T18:00")).toBe(3);
 });

@@ -200,7 +200,11 @@ test("a year equals a naive count, and marks the days that the calendar does", (
       expect([...days.keys()]).toEqual([...calendar.keys()]);
       for (const [day, { faces, isPlanned }] of calendar) {
         const own = faces.find((face) => spotlit && face?.id === spotlit.id);
-        expect(days.get(day)).toMatchObject({ isPlanned, isDimmed: Boolean(spotlit && !own) });
+        const wasMet = own ? countIn(lit, day) > 0 : !isPlanned;
+        expect(days.get(day)).toMatchObject({
+          isPlanned: !wasMet,
+          isDimmed: Boolean(spotlit && !own),
+        });
         expect(own ? [own] : faces).toContainEqual(days.get(day).lead);
       }
     }

@@ -1,35 +1,44 @@
-import { spanOfMonths, type Album, type AlbumPhoto } from "@meetup/model";
+import { spanOfMonths, type Album, type AlbumPhoto, type WallTime } from "@meetup/model";
 import type { Database } from "./database.ts";
 import { FRIENDS_JSON, parseFriends, PURPOSE_LABEL } from "./meetup-columns.ts";
 import { onlyRow, type SqlValue } from "./sql.ts";
 
 export interface AlbumReads {
-  count(album: Album): Promise<number>;
+  count(album: Album, now: WallTime): Promise<number>;
   /** By position, so that a grid or a viewer can start anywhere. */
-  photos(album: Album, offset: number, limit: number): Promise<AlbumPhoto[]>;
+  photos(album: Album, offset: number, limit: number, now: WallTime): Promise<AlbumPhoto[]>;
 }
 
 interface Source {
-  /** Tables in which `own` is a walk along an index by time, and `p` its photos. */
-  tables: string;
+  /** It is named `own`, and is a walk along an index by time. */
+  table: string;
+  meetupId: string;
   condition: string;
   params: SqlValue[];
 }
 
-function sourceOf(album: Album): Source {
-  if ("friendId" in album) {
-    return {
-      tables: "meetupFriends own CROSS JOIN photos p ON p.meetupId = own.meetupId",
-      condition: "own.friendId = ?",
-      params: [album.friendId],
-    };
-  }
-  const { from, to } = spanOfMonths(`${album.year}-01`, `${album.year}-12`);
-  return {
-    tables: "meetups own CROSS JOIN photos p ON p.meetupId = own.id",
-    condition: "own.startAt BETWEEN ? AND ?",
-    params: [from, to],
-  };
+const OF_FRIEND = { table: "meetupFriends own", meetupId: "own.meetupId" };
+const OF_ALL = { table: "meetups own", meetupId: "own.id" };
+const IS_THEIRS = "own.friendId = ?";
+const IS_IN_SPAN = "own.startAt BETWEEN ? AND ?";
+
+/** The pieces of a query over the meetups that an album draws on. */
+export function meetupsOf(album: Album, now: WallTime): Source {
+  if (album.year === undefined)
+    return { ...OF_FRIEND, condition: IS_THEIRS, params: [album.friendId] };
+  const { year, friendId } = album;
+  const { from, to } = spanOfMonths(`${year}-01`, `${year}-12`);
+  const span = [from, to < now ? to : now];
+  return friendId === undefined
+    ? { ...OF_ALL, condition: IS_IN_SPAN, params: span }
+    : { ...OF_FRIEND, condition: `${IS_THEIRS} AND ${IS_IN_SPAN}`, params: [friendId, ...span] };
+}
+
+/** Adds their photos, as `p`. */
+export function photosOf(album: Album, now: WallTime): Source & { tables: string } {
+  const source = meetupsOf(album, now);
+  const tables = `${source.table} CROSS JOIN photos p ON p.meetupId = ${source.meetupId}`;
+  return { ...source, tables };
 }
 
 const newestFirst = (time: string): string =>
@@ -39,13 +48,13 @@ type PhotoRow = Omit<AlbumPhoto, "friends"> & { friends: string };
 
 export function createAlbumReads(db: Database): AlbumReads {
   return {
-    count: async (album) => {
-      const { tables, condition, params } = sourceOf(album);
+    count: async (album, now) => {
+      const { tables, condition, params } = photosOf(album, now);
       const query = `SELECT count(*) AS count FROM ${tables} WHERE ${condition}`;
       return (await db.read((sql) => onlyRow<{ count: number }>(sql, query, params))).count;
     },
-    photos: async (album, offset, limit) => {
-      const { tables, condition, params } = sourceOf(album);
+    photos: async (album, offset, limit, now) => {
+      const { tables, condition, params } = photosOf(album, now);
       // The photos are chosen first, so that no caption is built for one that is skipped.
       const query = `
         SELECT p.id, p.fileUri, p.width, p.height, p."order", p.meetupId,

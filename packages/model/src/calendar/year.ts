@@ -68,16 +68,20 @@ function litTimes({ times, cast }: YearReview, spotlightId: string | null): Wall
   return cast.find(({ friend }) => friend.id === spotlightId)?.times ?? [];
 }
 
+export function countByMonth(year: number, times: readonly WallTime[]): YearMonth[] {
+  const byMonth = groupBy(times, monthKeyOf);
+  return monthsIn(year).map((month) => ({ month, count: byMonth.get(month)?.length ?? 0 }));
+}
+
 export function monthsOfYear(review: YearReview, spotlightId: string | null): YearMonth[] {
   const past = litTimes(review, spotlightId).filter((time) => !isPlanned(time, review.asOf));
-  const byMonth = groupBy(past, monthKeyOf);
-  return monthsIn(review.year).map((month) => ({ month, count: byMonth.get(month)?.length ?? 0 }));
+  return countByMonth(review.year, past);
 }
 
 export interface YearDay {
   /** The friend in the spotlight, or else the day's first. Null if they were all removed. */
   lead: FriendFace | null;
-  /** Whether all of its meetups are. */
+  /** Whether all of its meetups are, or all those with the friend in the spotlight. */
   isPlanned: boolean;
   isDimmed: boolean;
 }
@@ -97,14 +101,20 @@ export function daysOfYear(review: YearReview, spotlightId: string | null): Map<
   for (const time of review.times) {
     const key = dateKeyOf(time);
     const day = days.get(key) ?? { lead: null, isPlanned: isPlanned(time, review.asOf), isDimmed };
-    day.lead ??= leads.get(time) ?? null;
+    if (day.isPlanned === isPlanned(time, review.asOf)) day.lead ??= leads.get(time) ?? null;
     days.set(key, day);
   }
 
   const spotlit = review.cast.find(({ friend }) => friend.id === spotlightId);
   for (const time of spotlit?.times ?? []) {
     const day = days.get(dateKeyOf(time));
-    if (day && spotlit) Object.assign(day, { lead: spotlit.friend, isDimmed: false });
+    // Their first meetup of the day decides.
+    if (!day?.isDimmed || !spotlit) continue;
+    Object.assign(day, {
+      lead: spotlit.friend,
+      isPlanned: isPlanned(time, review.asOf),
+      isDimmed: false,
+    });
   }
   return days;
 }

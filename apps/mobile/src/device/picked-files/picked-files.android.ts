@@ -10,11 +10,11 @@ export const REFUSES_DOWNLOADS = true;
 const unfinishedNote = (): File => new File(Paths.document, "unfinished-backup.txt");
 const localCopy = (): File => new File(Paths.cache, "picked-backup.zip");
 
-export async function createBackupFile(name: string): Promise<FileSink | null> {
+export async function createPickedFile(name: string, type = ZIP_TYPE): Promise<FileSink | null> {
   const folder = await pickFolder();
   if (!folder) return null;
   await removeBackupLeftovers().catch(() => undefined);
-  const file = folder.createFile(name, ZIP_TYPE);
+  const file = folder.createFile(name, type);
   const sink = sinkOf(file, () => deleteIfThere(unfinishedNote()));
   // A phone with no room left must still be able to back up to a card or a drive.
   await unfinishedNote()

@@ -11,16 +11,16 @@ const UNFINISHED = ".unfinished";
 
 function unusedName(folder: Directory, wanted: string): string {
   let name = wanted;
-  for (let n = 2; new File(folder, name).exists; n += 1) name = wanted.replace(".zip", ` ${n}.zip`);
+  for (let n = 2; new File(folder, name).exists; n += 1) name = wanted.replace(/\.\w+$/, ` ${n}$&`);
   return name;
 }
 
 /** Asks where. Null if the user cancels. The file gets its name only when it is complete. */
-export async function createBackupFile(name: string): Promise<FileSink | null> {
+export async function createPickedFile(name: string, type = ZIP_TYPE): Promise<FileSink | null> {
   const folder = await pickFolder();
   if (!folder) return null;
   deleteIfThere(new File(folder, name + UNFINISHED));
-  const file = folder.createFile(name + UNFINISHED, ZIP_TYPE);
+  const file = folder.createFile(name + UNFINISHED, type);
   return sinkOf(file, () => file.rename(unusedName(folder, name)));
 }
 

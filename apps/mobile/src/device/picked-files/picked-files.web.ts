@@ -7,12 +7,15 @@ export const REFUSES_DOWNLOADS = false;
 // The browser gives no sign of when a download has been saved.
 const DOWNLOAD_LIFETIME_MS = 10 * 60_000;
 
-/** A download, which starts only when the backup is complete. */
-export async function createBackupFile(name: string): Promise<FileSink | null> {
+/** A download, which starts only when the file is complete. */
+export async function createPickedFile(
+  name: string,
+  type = "application/zip",
+): Promise<FileSink | null> {
   return blobSink(async (parts) => {
     const link = document.createElement("a");
     link.download = name;
-    link.href = URL.createObjectURL(new Blob(parts, { type: "application/zip" }));
+    link.href = URL.createObjectURL(new Blob(parts, { type }));
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFETIME_MS);
   });

@@ -3,7 +3,7 @@ import { faultOf, type Diary } from "@meetup/diary";
 import type { FileSource, Task } from "@meetup/files";
 import { noteFailure, noting } from "../../device/failures/failure-log";
 import {
-  createBackupFile,
+  createPickedFile,
   pickBackupFile,
   removeBackupLeftovers,
 } from "../../device/picked-files/picked-files";
@@ -61,7 +61,7 @@ function runBackupJob(
 
 export const startBackup = (): AppThunk<Promise<void>> =>
   runBackupJob("backupFailed", async (dispatch, { backups }, job) => {
-    const sink = await createBackupFile(backups.fileName());
+    const sink = await createPickedFile(backups.fileName());
     if (!sink) return null;
     const report = await backups.backUp(sink, track(dispatch, job, "backUp"));
     dispatch(tablesChanged(["profile"]));
@@ -70,7 +70,7 @@ export const startBackup = (): AppThunk<Promise<void>> =>
 
 export const exportSetAside = (): AppThunk<Promise<void>> =>
   runBackupJob("exportFailed", async (dispatch, { backups, setAside }, job) => {
-    const sink = await createBackupFile(`set-aside-${backups.fileName()}`);
+    const sink = await createPickedFile(`set-aside-${backups.fileName()}`);
     if (!sink) return null;
     await setAside.exportTo(sink, track(dispatch, job, "export"));
     return { code: "exported" };

@@ -6,14 +6,15 @@ const PAGE = 60;
 /** As many as the widest strip has room for. */
 const NEWEST = 7;
 
-export const usePhotoCountQuery = defineRead(["meetups", "friends"], (diary, album: Album) =>
-  diary.albums.count(album),
+export const usePhotoCountQuery = defineRead(
+  ["meetups", "friends", "clock"],
+  (diary, album: Album, now) => diary.albums.count(album, now),
 ).use;
 
 const usePhotos = defineRead(
-  ["meetups", "friends", "purposes"],
-  (diary, { album, offset, limit }: { album: Album; offset: number; limit: number }) =>
-    diary.albums.photos(album, offset, limit),
+  ["meetups", "friends", "purposes", "clock"],
+  (diary, { album, offset, limit }: { album: Album; offset: number; limit: number }, now) =>
+    diary.albums.photos(album, offset, limit, now),
   BRIEFLY,
 ).use;
 

@@ -6,6 +6,7 @@ export const album = {
   allName: (count: number): string => `All ${photoCount(count)}`,
   ofFriend: (name: string): string => `Photos with ${name}`,
   ofYear: (year: number): string => `Photos of ${year}`,
+  ofYearWith: (year: number, name: string): string => `${year} with ${name}`,
   /** `index` counts from 0. */
   open: (index: number, title: string, day: string): string =>
     `Open photo ${index + 1}, ${title}, ${day}`,

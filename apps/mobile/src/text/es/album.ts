@@ -7,6 +7,7 @@ export const album: Catalogue["album"] = {
   allName: (count) => plural(count, "Ver la foto", `Ver las ${figure(count)} fotos`),
   ofFriend: (name) => `Fotos con ${name}`,
   ofYear: (year) => `Fotos de ${year}`,
+  ofYearWith: (year, name) => `${year} con ${name}`,
   open: (index, title, day) => `Abrir la foto ${index + 1}, ${title}, ${day}`,
   captionHint: "Abre este encuentro",
   empty: "No hay fotos",

@@ -9,6 +9,8 @@ export const year: Catalogue["year"] = {
   pickMonth: "Elige un mes",
   totals: (meetups, friends) =>
     friends === 0 ? meetupCount(meetups) : `${meetupCount(meetups)} con ${friendCount(friends)}`,
+  totalWith: (meetups, name) =>
+    `${meetups === 0 ? "Ningún encuentro" : meetupCount(meetups)} con ${name}`,
   newcomers: "Caras nuevas del año",
   month: (name, year, count) => `${name}, ${meetupCount(count)} en ${year}`,
 };

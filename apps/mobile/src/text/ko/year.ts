@@ -1,5 +1,5 @@
 import type { Catalogue } from "../en";
-import { friendCount, timesMet, timesSpoken } from "./grammar";
+import { friendCount, marked, timesMet, timesSpoken } from "./grammar";
 
 export const year: Catalogue["year"] = {
   previous: "이전 해",
@@ -9,6 +9,8 @@ export const year: Catalogue["year"] = {
   pickMonth: "월 선택",
   totals: (meetups, friends) =>
     friends === 0 ? timesMet(meetups) : `${friendCount(friends)}과 ${timesMet(meetups)}`,
+  totalWith: (meetups, name) =>
+    `${marked(name, "과")} ${meetups === 0 ? "만난 기록이 없어요" : timesMet(meetups)}`,
   newcomers: "이 해에 처음 만난 친구",
   month: (name, year, count) => `${year}년 ${name}, ${timesSpoken(count)}`,
 };

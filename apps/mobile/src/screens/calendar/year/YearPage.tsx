@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "../../../components/controls/Text";
 import { UndoRoom } from "../../../components/screen/UndoRoom";
-import { useSpotlightId } from "../../../state/queries/calendar";
+import { useSpotlightId, useSpotlitFriend } from "../../../state/queries/calendar";
 import { useYearQuery } from "../../../state/queries/stats";
 import { useText } from "../../../text/catalogue";
 import { READING_COLUMN } from "../../../theme/surfaces";
@@ -24,8 +24,12 @@ export function YearPage({ year, onChoose }: Props): ReactNode {
   const text = useText();
   const { bottom } = useSafeAreaInsets();
   const spotlightId = useSpotlightId();
+  const spotlit = useSpotlitFriend();
   const { data: review } = useYearQuery(year);
   if (!review) return null;
+  const scope = { year: review.year, friendId: spotlightId ?? undefined };
+  const theirs = review.cast.find(({ friend }) => friend.id === spotlightId)?.count ?? 0;
+  const count = spotlightId === null ? review.total : theirs;
 
   return (
     <ScrollView contentContainerStyle={[styles.page, { paddingBottom: bottom + SPACE.l }]}>
@@ -37,13 +41,15 @@ export function YearPage({ year, onChoose }: Props): ReactNode {
           maxFontSizeMultiplier={CHIP_TEXT_SCALE}
           style={styles.totals}
         >
-          {text.year.totals(review.total, review.friendCount)}
+          {spotlit
+            ? text.year.totalWith(count, spotlit.name)
+            : text.year.totals(review.total, review.friendCount)}
         </Text>
       )}
       <YearCast key={review.year} cast={review.cast} spotlightId={spotlightId} />
       <YearMonths review={review} spotlightId={spotlightId} onChoose={onChoose} />
       {review.newcomers.length > 0 && <Newcomers friends={review.newcomers} />}
-      {review.times.length > 0 && <PhotoStrip album={{ year: review.year }} />}
+      {review.times.length > 0 && <PhotoStrip album={scope} />}
       <UndoRoom />
     </ScrollView>
   );

@@ -32,9 +32,9 @@ export function drawDots(
       const met = days.get(day);
       if (met) {
         const color = artOf(met.lead).color.hex;
-        const opacity = strengthOf(false, met.isDimmed);
+        const opacity = strengthOf(met.isPlanned, met.isDimmed);
         const width = pitch * (day === today ? 0.6 : 0.8);
-        // A planned day is a ring, still to be filled in.
+        // A planned day is a pale ring, still to be filled in.
         if (met.isPlanned) layers.add(circle(middle, width / 2 - 1), { color, opacity, width: 2 });
         else layers.add(dot(middle), { color, opacity, width });
       } else specks += dot(middle);
