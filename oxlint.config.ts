@@ -1,7 +1,7 @@
 import { defineConfig, type OxlintOverride } from "oxlint";
 
 // Each imports only those after it.
-const PACKAGES = ["mobile", "sample", "diary", "backup", "import", "files", "storage", "model"];
+const PACKAGES = ["mobile", "sample", "diary", "backup", "storage", "import", "files", "model"];
 const LAYERS = ["app", "screens", "backup", "components", "state", "device", "theme", "text"];
 
 /** These only draw, or only compute. Any other package is for src/device/ until it is listed. */
@@ -170,6 +170,10 @@ export default defineConfig({
     ban("apps/mobile/index.ts", SAMPLE),
     ban("apps/mobile/src/**", NATIVE),
     ...layerBans,
+    ban("apps/mobile/src/components/{controls,hooks}/**", NATIVE, {
+      regex: `^(\\.\\./)+(${above(LAYERS, "device")}|diary|form|lists|period|screen)/`,
+      message: "A plain control or hook knows nothing of the diary, the store or a screen.",
+    }),
     ban("apps/mobile/src/app/edition.demo.ts"),
     ban("apps/mobile/src/app/failure/**", NATIVE, {
       regex: "/screens/",
