@@ -1,8 +1,8 @@
 import type { FriendFace } from "@meetup/model";
 import type { ReactNode } from "react";
-import { ChipSection } from "../../../components/controls/ChipSection";
 import { FriendChip } from "../../../components/diary/FriendChip";
 import { SomeOf } from "../../../components/lists/SomeOf";
+import { ChipSection } from "../../../components/screen/ChipSection";
 import { useText } from "../../../text/catalogue";
 import { useOpenFriend } from "../../friends/use-open-friend";
 

@@ -1,7 +1,7 @@
 import { COMPANION_MEETUPS } from "@meetup/model";
 import type { ReactNode } from "react";
-import { ChipSection } from "../../../components/controls/ChipSection";
 import { FriendChip } from "../../../components/diary/FriendChip";
+import { ChipSection } from "../../../components/screen/ChipSection";
 import { useCompanionsQuery } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";
 import { useOpenFriend } from "../use-open-friend";

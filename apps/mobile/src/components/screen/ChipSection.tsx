@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../theme/tokens";
-import { Section } from "../screen/Section";
+import { Section } from "./Section";
 
 /** A section of friends' chips, which wrap. */
 export function ChipSection({ title, children }: ComponentProps<typeof Section>): ReactNode {
