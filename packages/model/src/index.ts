@@ -116,6 +116,7 @@ export { groupBy } from "./group-by.ts";
 export { COLOR_COUNT, FACE_COUNT, PHOTO_LIMIT, REMINDER_DELAYS, TEXT_LIMITS } from "./limits.ts";
 export { cursorAtMonth, MOST_UNFOLDED_PLANS, otherOrder, type Plans } from "./meetup-list.ts";
 export { byName, compareKeys, compareNames } from "./names.ts";
+export { createLookDealer, isSameLook, type TakenLook } from "./new-looks.ts";
 export { PHOTO_LONG_EDGE, wallTimeOfExif, withItemAt } from "./photo-intake.ts";
 export { PHOTO_FOLDER, photoFileUri, type PhotoFormat } from "./photo-names.ts";
 export { remember } from "./remember.ts";

@@ -1,4 +1,4 @@
-import type { DiaryRecords, Friend, Purpose, WallSpan, WallTime } from "@meetup/model";
+import type { DiaryRecords, Friend, Purpose, TakenLook, WallSpan, WallTime } from "@meetup/model";
 import type { Database } from "./database.ts";
 import { ownedFiles, type ReleasedFiles } from "./photos.ts";
 import { readPurposes } from "./purposes.ts";
@@ -9,6 +9,7 @@ import { friendTable, putRecords } from "./tables.ts";
 
 interface ImportFacts {
   friends: Friend[];
+  takenLooks: TakenLook[];
   purposes: Purpose[];
   meetups: { startAt: WallTime; friendIds: string[] }[];
 }
@@ -23,6 +24,10 @@ export interface ImportStore {
 const ROWS_PER_STEP = 2000;
 
 const IS_LISTED = "id IN (SELECT value FROM json_each(?))";
+const TAKEN_LOOKS = `
+  SELECT colorIndex, faceIndex,
+    (SELECT count(*) FROM meetupFriends WHERE friendId = friends.id) AS meetupCount
+  FROM friends UNION ALL SELECT colorIndex, faceIndex, 0 FROM profile`;
 const MEETUPS = `
   SELECT startAt, (SELECT group_concat(friendId) FROM meetupFriends WHERE meetupId = id) AS friendIds
   FROM meetups WHERE startAt BETWEEN ? AND ?`;
@@ -76,6 +81,7 @@ export function createImportStore(db: Database): ImportStore {
         ]);
         return {
           friends: await friendTable.select(sql, "ORDER BY createdAt, id"),
+          takenLooks: await sql.all<TakenLook>(TAKEN_LOOKS),
           purposes: await readPurposes(sql),
           meetups: rows.map((row) => ({ ...row, friendIds: row.friendIds?.split(",") ?? [] })),
         };

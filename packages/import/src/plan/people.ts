@@ -1,14 +1,13 @@
 import {
-  COLOR_COUNT,
-  FACE_COUNT,
+  createLookDealer,
   fitted,
   friendSchema,
-  newCharacter,
   shortened,
   TEXT_LIMITS,
   type Friend,
   type Look,
   type Problem,
+  type TakenLook,
 } from "@meetup/model";
 import {
   createAccentKeys,
@@ -22,7 +21,7 @@ import type { CollectedEntry, ImportFile } from "./collect.ts";
 
 /** What the user has said about a file. People go by `Person.key`. */
 export interface Choices {
-  /** In the order given. Everybody else keeps their default. */
+  /** Everybody else keeps their default. */
   ticks: ReadonlyMap<string, boolean>;
   /** For names that are too long. */
   edits: ReadonlyMap<string, string>;
@@ -86,26 +85,22 @@ function nameShortener(taken: Iterable<string>): (name: string) => string {
   };
 }
 
-/** In the order ticked, so that ticking one more changes nobody else's. */
-function giveLooks(people: readonly Person[], friends: readonly Look[], { ticks }: Choices): void {
-  const turns = new Map([...ticks.keys()].map((key, turn) => [key, turn]));
-  const turnOf = ({ key }: Person): number => turns.get(key) ?? -1;
-  const given: Look[] = [];
-  const looks = new Map<string, Look | undefined>();
-  const newcomers = people.filter(({ isTicked, look }) => isTicked && !look);
-  for (const person of newcomers.sort((a, b) => turnOf(a) - turnOf(b))) {
-    if (!looks.has(person.identity)) {
-      if (given.length < COLOR_COUNT * FACE_COUNT) {
-        const { colorIndex, faceIndex } = newCharacter([...friends, ...given]);
-        given.push({ colorIndex, faceIndex });
-      }
-      looks.set(person.identity, given[looks.size % given.length]);
-    }
-    person.look = looks.get(person.identity) ?? null;
+/** `people` come most met first, so those are the easiest to tell apart. */
+function giveLooks(people: readonly Person[], taken: readonly TakenLook[]): void {
+  const deal = createLookDealer(taken);
+  const looks = new Map<string, Look>();
+  for (const person of people.filter(({ isTicked, look }) => isTicked && !look)) {
+    person.look = looks.get(person.identity) ?? deal(person.entryCount);
+    looks.set(person.identity, person.look);
   }
 }
 
-export function findPeople(file: ImportFile, friends: readonly Friend[], choices: Choices): People {
+export function findPeople(
+  file: ImportFile,
+  friends: readonly Friend[],
+  choices: Choices,
+  takenLooks: readonly TakenLook[] = friends,
+): People {
   const { find, needsSpelling } = createFriendFinder(friends);
   const isCalendar = file.kind === "calendar";
   const added = new Set(choices.added.map(nameKey));
@@ -171,6 +166,6 @@ export function findPeople(file: ImportFile, friends: readonly Friend[], choices
   const people = everyone
     .filter(({ written, entryCount }) => entryCount > 0 || added.has(nameKey(written)))
     .sort((a, b) => b.entryCount - a.entryCount);
-  giveLooks(people, friends, choices);
+  giveLooks(people, takenLooks);
   return { people, casts, birthdays };
 }

@@ -1,4 +1,4 @@
-import { remember, type Friend, type WallTime } from "@meetup/model";
+import { remember, type Friend, type TakenLook, type WallTime } from "@meetup/model";
 import type { Change, Mention, Omission } from "../entry.ts";
 import { nameKey } from "../namesakes.ts";
 import type { Doubt } from "../titles/read-title.ts";
@@ -9,6 +9,8 @@ import { createPurposeChooser, type KnownPurpose, type PlannedPurpose } from "./
 /** What planning needs to know of the diary. */
 export interface DiaryFacts {
   friends: readonly Friend[];
+  /** The characters of the owner and the friends, with how often each friend was met. */
+  takenLooks?: readonly TakenLook[];
   purposes: readonly KnownPurpose[];
   /** Those within the file's span are enough. */
   meetups: readonly { startAt: WallTime; friendIds: readonly string[] }[];
@@ -67,7 +69,7 @@ function signaturesOf({ friends, meetups }: DiaryFacts): Set<string> {
 
 /** Pure, and quick enough to run at every tick. */
 export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices): ImportPlan {
-  const { people, casts, birthdays } = findPeople(file, diary.friends, choices);
+  const { people, casts, birthdays } = findPeople(file, diary.friends, choices, diary.takenLooks);
   const ticked = people.filter(({ isTicked }) => isTicked);
   const tickedKeys = new Set(ticked.map(({ written }) => nameKey(written)));
   const byIdentity = new Map([...ticked].reverse().map((person) => [person.identity, person]));
