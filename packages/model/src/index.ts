@@ -117,6 +117,7 @@ export { COLOR_COUNT, FACE_COUNT, PHOTO_LIMIT, REMINDER_DELAYS, TEXT_LIMITS } fr
 export { cursorAtMonth, MOST_UNFOLDED_PLANS, otherOrder, type Plans } from "./meetup-list.ts";
 export { byName, compareKeys, compareNames } from "./names.ts";
 export { createLookDealer, isSameLook, type TakenLook } from "./new-looks.ts";
+export { isPassedPlan, PASSED_PLAN_DAYS, type SavedMeetup } from "./passed-plan.ts";
 export { PHOTO_LONG_EDGE, wallTimeOfExif, withItemAt } from "./photo-intake.ts";
 export { PHOTO_FOLDER, photoFileUri, type PhotoFormat } from "./photo-names.ts";
 export { remember } from "./remember.ts";

@@ -44,3 +44,16 @@ test("a long diary has notes, overdue friends, an archived one and a merge", () 
   expect(friends.filter(isArchived)).toMatchObject([{ name: "Omar", note: "Moved to Lisbon." }]);
   expect(friendMerges).toHaveLength(1);
 });
+
+test.each(["2027-01-01", "2027-01-21", "2028-02-29"])(
+  "on %s, the month has a friend who is met on their birthday",
+  (today) => {
+    const { friends, meetups, meetupFriends } = sampleDiary({ ...options, today });
+    const months = meetupFriends.flatMap(({ meetupId, friendId }) => {
+      const { dateKey } = meetups.find(({ id }) => id === meetupId);
+      const { birthday } = friends.find(({ id }) => id === friendId);
+      return dateKey.slice(5) === birthday ? dateKey.slice(0, 7) : [];
+    });
+    expect(months).toContain(today.slice(0, 7));
+  },
+);

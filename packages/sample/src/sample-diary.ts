@@ -15,6 +15,7 @@ import {
   type Photo,
   type Purpose,
 } from "@meetup/model";
+import { withBirthdays } from "./birthdays.ts";
 import { withStories } from "./friend-stories.ts";
 import { createRandom, type Random } from "./random.ts";
 import { SCENE_SIZE } from "./scenes.ts";
@@ -133,5 +134,5 @@ export function sampleDiary(options: SampleOptions): DiaryRecords {
       photos.push(samplePhoto(random, meetup.id, order));
   }
   const records = { friends, friendMerges: [], purposes, meetups, meetupFriends, photos };
-  return size < STORIES_FROM ? records : withStories(records, random, today);
+  return withBirthdays(size < STORIES_FROM ? records : withStories(records, random, today), today);
 }
