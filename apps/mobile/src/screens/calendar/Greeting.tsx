@@ -12,10 +12,12 @@ import Animated, {
 import { Text } from "../../components/controls/Text";
 import { Touch } from "../../components/controls/Touch";
 import { Character } from "../../components/diary/Character";
+import { Prop } from "../../components/diary/Prop";
 import { useAnnouncement } from "../../components/hooks/use-announcement";
 import { useGreetingQuery } from "../../state/queries/calendar";
 import { useProfileQuery } from "../../state/queries/profile";
 import { useText } from "../../text/catalogue";
+import { MOODS } from "../../theme/prop-art";
 import { cardStyle } from "../../theme/surfaces";
 import { themedStyles } from "../../theme/theme";
 import { SPACE, TOUCH } from "../../theme/tokens";
@@ -61,7 +63,13 @@ export function Greeting({ isCompact }: { isCompact: boolean }): ReactNode {
         onPress={() => navigation.navigate("MyCharacter")}
         style={{ width: size, height: size }}
       >
-        <Hop message={message}>{profile && <Character look={profile} size={size} />}</Hop>
+        <Hop message={message}>
+          {profile && (
+            <Prop art={greeting ? MOODS[greeting] : []} size={size}>
+              <Character look={profile} size={size} />
+            </Prop>
+          )}
+        </Hop>
       </Touch>
       {message && (
         <View style={[styles.bubble, isCompact && styles.compactBubble]}>
