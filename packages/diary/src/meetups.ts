@@ -1,8 +1,14 @@
 import {
+  addDays,
   dateKeyOf,
   meetupChangesSchema,
+  PASSED_PLAN_DAYS,
+  spanOfDays,
   suggestionsFrom,
+  type DateKey,
   type MeetupDraft,
+  type MeetupSummary,
+  type SavedMeetup,
   type Suggestions,
   type WallTime,
   wallTimeAt,
@@ -16,7 +22,11 @@ import { valid } from "./valid.ts";
 
 // Rows commit first. Only then do files and reminders go.
 
-export interface Meetups extends MeetupReads {
+export interface Meetups extends Omit<MeetupReads, "possiblePlans"> {
+  /** Every meetup that could be a passed plan at some time of this day. */
+  possiblePlans(today: DateKey): Promise<(MeetupSummary & SavedMeetup)[]>;
+  /** Says that a passed plan happened. */
+  confirm(id: string): Promise<void>;
   suggestions(now: WallTime): Promise<Suggestions>;
   /** Its photo files must already be written. With `base`, only what differs from that is saved. */
   save(meetup: ValidMeetup, base?: MeetupDraft | null): Promise<void>;
@@ -40,6 +50,12 @@ export function createMeetups(context: Context, reminders: ReminderKeeper, undo:
       await context.photoRemover.remove(released);
     },
     delete: (id) => undo.offer(() => meetups.delete(id)),
+    possiblePlans: (today) =>
+      meetups.possiblePlans(
+        spanOfDays(addDays(today, -PASSED_PLAN_DAYS), today),
+        context.timeZone(),
+      ),
+    confirm: (id) => meetups.touch(id, context.timestamp()),
     memory: async (today) => {
       const hiddenAt = await milestones.get("memoryHidden");
       const hiddenOn = hiddenAt && dateKeyOf(wallTimeAt(Date.parse(hiddenAt), context.timeZone()));

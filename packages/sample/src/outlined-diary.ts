@@ -13,6 +13,7 @@ import {
   type Photo,
   type Purpose,
 } from "@meetup/model";
+import { loggedAfter } from "./logged-after.ts";
 import { createRandom } from "./random.ts";
 import { SCENE_SIZE } from "./scenes.ts";
 
@@ -24,6 +25,8 @@ interface MeetupOutline extends Partial<typeof NEW_MEETUP> {
   purpose?: string;
   /** How many. Only the demo edition writes their files. */
   photos?: number;
+  /** It was saved on 1 January 2027, and asks whether it happened once it has passed. */
+  isPlan?: boolean;
 }
 
 /** A diary in the few words that a test cares about. */
@@ -72,10 +75,13 @@ export function outlinedDiary(outline: DiaryOutline): DiaryRecords {
     friends: names,
     purpose = "Coffee",
     photos: photoCount = 0,
+    isPlan,
     ...fields
   } of outline.meetups ?? []) {
     const rest = { dateKey: dateKeyOf(fields.startAt), purposeId: purposeIdOf(purpose) };
     const meetup = { ...NEW_MEETUP, ...stamps(meetups.length), ...rest, ...fields };
+    const begunAt = loggedAfter(meetup.startAt);
+    if (!isPlan && meetup.updatedAt < begunAt) meetup.updatedAt = begunAt;
     meetups.push(meetup);
     for (let order = 0; order < photoCount; order += 1) {
       const id = random.id();

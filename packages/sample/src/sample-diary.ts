@@ -17,6 +17,7 @@ import {
 } from "@meetup/model";
 import { withBirthdays } from "./birthdays.ts";
 import { withStories } from "./friend-stories.ts";
+import { loggedAfter } from "./logged-after.ts";
 import { createRandom, type Random } from "./random.ts";
 import { SCENE_SIZE } from "./scenes.ts";
 import { FIRST_NAMES, OCCASIONS } from "./vocabulary.ts";
@@ -78,7 +79,7 @@ function sampleMeetup(
     purposeId: BUILT_IN_PURPOSES.find(({ label }) => label === purpose)?.id ?? OTHER_PURPOSE_ID,
     memo: memoLength ? memo.padEnd(memoLength, ` ${random.pick(memos)}`) : memo,
     createdAt: `${startAt}:00.000Z`,
-    updatedAt: `${startAt}:00.000Z`,
+    updatedAt: loggedAfter(startAt),
   };
 }
 

@@ -11,6 +11,8 @@ import {
   type MeetupFilter,
   type MeetupMark,
   type MeetupSummary,
+  type SavedMeetup,
+  type TimeZone,
   type WallSpan,
   type WallTime,
 } from "@meetup/model";
@@ -27,6 +29,7 @@ import {
 } from "./meetup-columns.ts";
 import type { BuiltInNames } from "./meetup-filter.ts";
 import { readMeetupPage } from "./meetup-pages.ts";
+import { readPossiblePlans } from "./passed-plans.ts";
 import { onlyRow, type Sql } from "./sql.ts";
 import { readLatest, readPlaces } from "./suggestions.ts";
 import { meetupTable } from "./tables.ts";
@@ -39,6 +42,8 @@ export interface MeetupReads extends BrowsingReads {
   onDay(day: DateKey): Promise<MeetupSummary[]>;
   /** In time order, for a month or a year of the calendar. */
   marks(span: WallSpan): Promise<MeetupMark[]>;
+  /** In time order: those that may have been saved before their time, for `isPassedPlan` to judge. */
+  possiblePlans(span: WallSpan, zone: TimeZone): Promise<(MeetupSummary & SavedMeetup)[]>;
   activity(now: WallTime): Promise<Activity>;
   /** The last few that have begun, newest first. */
   latest(now: WallTime): Promise<LatestMeetup[]>;
@@ -106,6 +111,7 @@ export function createMeetupReads(db: Database, builtInNames: BuiltInNames): Mee
         friends: parseFriends(friends),
       }));
     },
+    possiblePlans: (span, zone) => db.read((sql) => readPossiblePlans(sql, span, zone)),
     activity: async (now) => {
       const { from, to } = recentSpan(now);
       const row = await db.read((sql) =>

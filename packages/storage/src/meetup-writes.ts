@@ -14,13 +14,16 @@ import { deleteReversibly, type PutBack, type Reversible } from "./reversible.ts
 import { onlyRow, type Sql } from "./sql.ts";
 import { linkTable, meetupTable, photoTable, putRecords } from "./tables.ts";
 
-/** Both also delete the meetup's draft, in the same transaction. */
+/** A save and a delete also delete the meetup's draft, in the same transaction. */
 export interface MeetupWrites {
   save(meetup: ValidMeetup, savedAt: string, base?: MeetupDraft | null): Promise<ReleasedFiles>;
+  /** Counts as a save that changes nothing. */
+  touch(id: string, savedAt: string): Promise<void>;
   delete(id: string): Promise<Reversible>;
 }
 
 const DELETE = "DELETE FROM meetups WHERE id = ?";
+const STAMP = "UPDATE meetups SET updatedAt = ? WHERE id = ?";
 
 // At a new time a meetup is owed a new reminder, even if the old one has fired.
 const FORGET_REMINDERS_IF_MOVED = `
@@ -90,6 +93,7 @@ export function createMeetupWrites(db: Database): MeetupWrites {
         });
         await deleteDraft(sql, meetupId);
       }),
+    touch: (id, savedAt) => db.write((sql) => sql.run(STAMP, [savedAt, id])),
     delete: (id) => deleteReversibly(db, id, (sql) => deleteMeetup(sql, id)),
   };
 }

@@ -11,22 +11,25 @@ interface Props {
   onPress(): void;
   /** Makes it one of a group of radio buttons. */
   isChosen?: boolean;
+  /** The usual answer: it looks chosen, and stays a button. */
+  isLikely?: boolean;
   /** It makes one more chip, and so is dashed, with a "+". */
   adds?: boolean;
 }
 
-export function Chip({ label, onPress, isChosen, adds }: Props): ReactNode {
+export function Chip({ label, onPress, isChosen, isLikely, adds }: Props): ReactNode {
   const styles = useStyles();
+  const isLit = isChosen || isLikely;
   return (
     <Touch
       label={label}
       role={isChosen === undefined ? "button" : "radio"}
       aria-checked={isChosen}
       onPress={onPress}
-      style={[styles.chip, isChosen && styles.chosen, adds && styles.adding]}
+      style={[styles.chip, isLit && styles.chosen, adds && styles.adding]}
     >
       {adds && <Icon name="plus" size={16} />}
-      <Text kind="caption" tone={isChosen || adds ? "accent" : "text"} numberOfLines={1}>
+      <Text kind="caption" tone={isLit || adds ? "accent" : "text"} numberOfLines={1}>
         {label}
       </Text>
     </Touch>

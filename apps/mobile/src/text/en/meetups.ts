@@ -7,6 +7,7 @@ export const meetups = {
   add: "Add meetup",
   title: "Meetup",
   planned: "Planned",
+  passed: { question: "Did it happen?", yes: "Yes", move: "Move", no: "No" },
   noPlace: "Place not set",
   again: "Again",
   offers: { memo: "Add a memo", photos: "Add photos" },

@@ -6,6 +6,7 @@ export const meetups: Catalogue["meetups"] = {
   add: "Añadir encuentro",
   title: "Encuentro",
   planned: "Planeado",
+  passed: { question: "¿Al final se hizo?", yes: "Sí", move: "Aplazar", no: "No" },
   noPlace: "Sin lugar",
   again: "Repetir",
   offers: { memo: "Añadir una nota", photos: "Añadir fotos" },

@@ -6,6 +6,7 @@ export const meetups: Catalogue["meetups"] = {
   add: "만남 추가",
   title: "만남",
   planned: "예정",
+  passed: { question: "예정대로 만났나요?", yes: "네", move: "날짜 변경", no: "아니요" },
   noPlace: "장소 없음",
   again: "또 만나기",
   offers: { memo: "메모 추가", photos: "사진 추가" },

@@ -14,8 +14,8 @@ import type { ScreenProps } from "../../routes";
 import { PhotoCarousel } from "../photos/PhotoCarousel";
 import { useAddMeetup } from "../use-add-meetup";
 import { useDeleteMeetup } from "../use-delete-meetup";
-import { KeepsakeOffers } from "./KeepsakeOffers";
 import { MeetupStory } from "./MeetupStory";
+import { MemoAndPhotoOffers } from "./MemoAndPhotoOffers";
 
 export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): ReactNode {
   const text = useText();
@@ -53,7 +53,7 @@ export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): Reac
       {meetup && (
         <Page cover={cover}>
           <MeetupStory meetup={meetup} />
-          {meetup.memo === "" && !cover && <KeepsakeOffers meetupId={meetupId} />}
+          {meetup.memo === "" && !cover && <MemoAndPhotoOffers meetupId={meetupId} />}
           <View style={styles.foot}>
             <Button
               icon="again"

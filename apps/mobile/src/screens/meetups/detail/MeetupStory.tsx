@@ -4,13 +4,16 @@ import { View } from "react-native";
 import { Text } from "../../../components/controls/Text";
 import { Character } from "../../../components/diary/Character";
 import { useIsPlanned } from "../../../state/hooks";
+import { useIsPassedPlan } from "../../../state/queries/passed-plans";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { capitalised, meetupTitle, purposeName } from "../../../text/wording";
+import { cardStyle } from "../../../theme/surfaces";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import { useOpenFriend } from "../../friends/use-open-friend";
 import { FriendTile } from "../FriendTile";
+import { DidItHappen } from "../passed/DidItHappen";
 import { FRIEND_TILE_GAP, useFriendColumns } from "../use-friend-columns";
 
 const FACE_SIZE = 54;
@@ -24,6 +27,7 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
   const { fullDate, time } = useFormats();
   const { width } = useFriendColumns();
   const isPlanned = useIsPlanned(startAt);
+  const hasPassed = useIsPassedPlan(meetup.id);
   const when = [capitalised(fullDate(startAt)), time(startAt)];
 
   return (
@@ -69,6 +73,7 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
           </View>
         )}
       </View>
+      {hasPassed && <DidItHappen meetup={meetup} style={styles.question} />}
       {memo !== "" && (
         <Text kind="body" selectable>
           {memo}
@@ -80,6 +85,7 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
 
 const useStyles = themedStyles((palette) => ({
   heading: { gap: SPACE.xs },
+  question: { paddingHorizontal: SPACE.l - 2, ...cardStyle(palette) },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s, paddingTop: SPACE.xs },
   tag: {
     paddingHorizontal: SPACE.l - 2,

@@ -9,6 +9,8 @@ import {
 import { useState, type ReactNode } from "react";
 import { useAppSelector } from "../../../state/hooks";
 import type { MeetupPages, Stretch } from "../../../state/queries/meetup-pages";
+import { usePassedPlans } from "../../../state/queries/passed-plans";
+import { PassedPlanCard } from "../passed/PassedPlanCard";
 import { ComingUp } from "./ComingUp";
 import { indexAfter, withMonthHeadings } from "./items";
 import { MeetupItems } from "./MeetupItems";
@@ -23,13 +25,14 @@ interface Props extends MeetupPages {
   onJump(month: MonthKey): void;
 }
 
-/** The list of the Meetups tab: "Coming up", a memory, and months that lead to any other. */
+/** The list of the Meetups tab: a passed plan, "Coming up", a memory, and months to jump from. */
 export function WholeList(props: Props): ReactNode {
   const { stretch, plans, memory, readAbove, readBelow, onJump } = props;
   const { filter, jump } = stretch.start;
   const { order, search = "" } = filter;
   const [pressedMonth, setPressedMonth] = useState<MonthKey | null>(null);
   const showsPlans = useAppSelector(({ browsing }) => browsing.showsPlans);
+  const passedPlan = usePassedPlans().at(-1);
   const words = wordsToMark(search);
 
   const hasHead = search === "" && stretch.reachesTop;
@@ -40,6 +43,9 @@ export function WholeList(props: Props): ReactNode {
     hasFold ? indexAfter(rows, (meetup) => isPlanned(meetup.startAt, now)) : 0,
   );
   const items = [
+    ...(hasHead && passedPlan
+      ? [<PassedPlanCard key="passed" meetup={passedPlan} headsList />]
+      : []),
     ...(hasFold ? [<ComingUp key="plans" plans={plans} isOpen={showsPlans} />] : []),
     ...rows.slice(0, afterPlans),
     ...(hasHead && memory ? [<MemoryCard key="memory" meetup={memory} />] : []),

@@ -14,7 +14,7 @@ const OFFERS = [
 ] as const;
 
 /** For a meetup with no memo and no photo. Each opens the editor at that field. */
-export function KeepsakeOffers({ meetupId }: { meetupId: string }): ReactNode {
+export function MemoAndPhotoOffers({ meetupId }: { meetupId: string }): ReactNode {
   const styles = useStyles();
   const text = useText();
   const navigation = useNavigation();
