@@ -45,6 +45,7 @@ export interface Diary {
   meetups: Meetups;
   drafts: Drafts;
   albums: Repository["albums"];
+  keepsakes: Repository["keepsakes"];
   stats: Repository["stats"];
   year: Repository["year"];
   reminders: Pick<ReminderKeeper, "permission" | "requestPermission" | "settle">;
@@ -109,6 +110,7 @@ export async function openDiary(device: Device, repairChoice?: RepairChoice): Pr
     meetups: createMeetups(context, reminders, undo),
     drafts: createDrafts(context),
     albums: repository.albums,
+    keepsakes: repository.keepsakes,
     stats: repository.stats,
     year: repository.year,
     reminders,

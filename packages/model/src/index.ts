@@ -1,6 +1,6 @@
 // Named one by one, so that the app evaluates a module only when it first uses it.
 
-export type { Album, AlbumPhoto } from "./album.ts";
+export type { Album, AlbumPhoto, YearScope } from "./album.ts";
 export { castLedBy, castOf, type CastMember } from "./calendar/cast.ts";
 export {
   isDimmed,
@@ -30,6 +30,7 @@ export {
   type YearDay,
   type YearReview,
 } from "./calendar/year.ts";
+export { firstKeepsakeYear, KEEPSAKE_PHOTOS, keepsakeOf, type Keepsake } from "./keepsake.ts";
 export { packBubbles, type Bubble } from "./bubbles.ts";
 export type { DiaryContents, DiaryHere, RestorePlan } from "./contents.ts";
 export { isFarTooLong } from "./far-too-long.ts";

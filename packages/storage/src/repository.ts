@@ -15,6 +15,7 @@ import { asOpenError } from "./errors.ts";
 import { createFriendStore, type FriendStore } from "./friends.ts";
 import { createImportStore, type ImportStore } from "./imports.ts";
 import { checkIntegrity } from "./integrity.ts";
+import { createKeepsakeReads, type KeepsakeReads } from "./keepsakes.ts";
 import type { BuiltInNames } from "./meetup-filter.ts";
 import { createMeetupReads, type MeetupReads } from "./meetup-reads.ts";
 import { createMeetupWrites, type MeetupWrites } from "./meetup-writes.ts";
@@ -42,6 +43,7 @@ export interface Repository {
   drafts: DraftStore;
   photos: PhotoStore;
   albums: AlbumReads;
+  keepsakes: KeepsakeReads;
   reminders: ReminderStore;
   milestones: MilestoneStore;
   contents: ContentsStore;
@@ -82,6 +84,7 @@ export async function openRepository(
     drafts: createDraftStore(db),
     photos: createPhotoStore(db),
     albums: createAlbumReads(db),
+    keepsakes: createKeepsakeReads(db),
     reminders: createReminderStore(db),
     milestones: createMilestoneStore(db),
     contents: createContentsStore(db),

@@ -12,6 +12,7 @@ import { MergeScreen } from "../screens/friends/merge/MergeScreen";
 import { MyCharacterScreen } from "../screens/friends/MyCharacterScreen";
 import { FriendScreen } from "../screens/friends/page/FriendScreen";
 import { ImportScreen } from "../screens/import/ImportScreen";
+import { KeepsakeScreen } from "../screens/keepsake/KeepsakeScreen";
 import { MeetupScreen } from "../screens/meetups/detail/MeetupScreen";
 import { MeetupEditorScreen } from "../screens/meetups/editor/MeetupEditorScreen";
 import { PhotosScreen } from "../screens/meetups/photos/PhotosScreen";
@@ -97,6 +98,7 @@ export function Navigation({ unfinished }: { unfinished: EditorRoute[] }): React
             contentStyle: { backgroundColor: PALETTES.dark.page },
           }}
         />
+        <Stack.Screen name="Keepsake" getComponent={() => KeepsakeScreen} />
         <Stack.Screen name="MergeFriend" getComponent={() => MergeScreen} />
         <Stack.Screen name="PurposeMeetups" getComponent={() => PurposeMeetupsScreen} />
         <Stack.Screen name="MyCharacter" getComponent={() => MyCharacterScreen} />

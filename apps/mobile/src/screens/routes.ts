@@ -7,6 +7,7 @@ import type {
   Period,
   StoredEdit,
   WallSpan,
+  YearScope,
 } from "@meetup/model";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
@@ -45,6 +46,7 @@ export type StackRoutes = {
   Friend: { friendId: string };
   Album: { album: Album };
   AlbumViewer: { album: Album; index: number };
+  Keepsake: Partial<YearScope>;
   MergeFriend: { friendId: string };
   PurposeMeetups: { purposeId: string; period: Period; span: WallSpan };
   MyCharacter: undefined;

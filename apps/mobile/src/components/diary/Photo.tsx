@@ -19,6 +19,7 @@ interface Props {
   /** Without one, a screen reader passes over it. */
   label?: string;
   style: StyleProp<ViewStyle>;
+  onMissing?(): void;
 }
 
 /** A stored photo, or the placeholder if its file is missing or damaged. */
@@ -36,13 +37,16 @@ export function Photo(props: Props): ReactNode {
   return <Attempt key={`${fileUri} ${arrivals}`} {...props} />;
 }
 
-function Attempt({ fileUri, use, label, style }: Props): ReactNode {
+function Attempt({ fileUri, use, label, style, onMissing }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
   const uri = usePhotoAddress(STORAGE.photoRoot, fileUri);
   const [hasFailed, setHasFailed] = useState(false);
   const [isOnPaper, setIsOnPaper] = useState(false);
   const isMissing = hasFailed || uri === null;
+  useEffect(() => {
+    if (isMissing) onMissing?.();
+  }, [isMissing, onMissing]);
   const isSmall = use === "thumbnail";
   const naming =
     label === undefined

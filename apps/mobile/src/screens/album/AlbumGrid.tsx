@@ -10,27 +10,41 @@ const GAP = 2;
 const LEAST_SIZE = 104;
 const MOST_COLUMNS = 6;
 
-interface RowProps {
+interface Props {
   album: Album;
-  first: number;
   count: number;
+  /** Without it, a tap opens the viewer. */
+  onPick?(fileUri: string): void;
+}
+
+interface RowProps extends Props {
+  first: number;
   size: number;
 }
 
-function Row({ album, first, count, size }: RowProps): ReactNode {
+function Row({ album, first, count, size, onPick }: RowProps): ReactNode {
   const styles = useStyles();
   const { photoAt } = useAlbumPage(album, first);
   const tiles = Array.from({ length: count }, (_, column) => {
     const index = first + column;
     const photo = photoAt(index);
     if (!photo) return <View key={index} style={[styles.unread, { width: size }]} />;
-    return <Thumbnail key={photo.id} album={album} index={index} photo={photo} size={size} />;
+    return (
+      <Thumbnail
+        key={photo.id}
+        album={album}
+        index={index}
+        photo={photo}
+        size={size}
+        onPick={onPick}
+      />
+    );
   });
   return <View style={[styles.row, { height: size }]}>{tiles}</View>;
 }
 
 /** Only the rows near the screen exist, and each reads its own photos, so length costs nothing. */
-export function AlbumGrid({ album, count }: { album: Album; count: number }): ReactNode {
+export function AlbumGrid({ album, count, onPick }: Props): ReactNode {
   const window = useWindowDimensions();
   const { left, right, bottom } = useSafeAreaInsets();
   const room = window.width - left - right + GAP;
@@ -50,6 +64,7 @@ export function AlbumGrid({ album, count }: { album: Album; count: number }): Re
           first={first}
           count={Math.min(columns, count - first)}
           size={step - GAP}
+          onPick={onPick}
         />
       )}
       contentContainerStyle={{ paddingBottom: bottom }}

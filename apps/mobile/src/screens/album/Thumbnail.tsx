@@ -13,17 +13,21 @@ interface Props {
   photo: AlbumPhoto;
   size: number;
   corner?: number;
+  /** Takes the place of opening the viewer. */
+  onPick?(fileUri: string): void;
 }
 
 /** A square that opens the album's viewer on its photo. */
-export function Thumbnail({ album, index, photo, size, corner }: Props): ReactNode {
+export function Thumbnail({ album, index, photo, size, corner, onPick }: Props): ReactNode {
   const text = useText();
   const navigation = useNavigation();
   const day = useFormats().shortDate(photo.startAt);
+  const nameOf = onPick ? text.keepsake.pickPhoto : text.album.open;
+  const open = (): void => navigation.dispatch(StackActions.push("AlbumViewer", { album, index }));
   return (
     <Touch
-      label={text.album.open(index, meetupTitle(text, photo), day)}
-      onPress={() => navigation.dispatch(StackActions.push("AlbumViewer", { album, index }))}
+      label={nameOf(index, meetupTitle(text, photo), day)}
+      onPress={onPick ? () => onPick(photo.fileUri) : open}
     >
       <Photo
         fileUri={photo.fileUri}

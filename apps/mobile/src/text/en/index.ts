@@ -10,6 +10,7 @@ import { flaws } from "./flaws";
 import { friendPage } from "./friend-page";
 import { friends } from "./friends";
 import { importing } from "./importing";
+import { keepsake } from "./keepsake";
 import { list } from "./list";
 import { meetups } from "./meetups";
 import { merge } from "./merge";
@@ -43,6 +44,7 @@ export const en = {
   friendPage,
   friends,
   importing,
+  keepsake,
   list,
   meetups,
   merge,

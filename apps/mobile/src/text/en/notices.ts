@@ -16,6 +16,9 @@ export const notices = {
   backupFailed: "Couldn't back up",
   restored: "Diary restored",
   restoreFailed: "Couldn't restore",
+  pictureSaved: "Picture saved",
+  noRoomForPicture:
+    "There isn't enough free space for the picture. Free some, or choose another place.",
   jobRunning: "Wait for the backup or restore to finish.",
   fileUnreadable: "Couldn't open that file",
   photosUnread: "Some photos couldn't be opened, so their meetups came in without them.",

@@ -11,6 +11,7 @@ import { flaws } from "./flaws";
 import { friendPage } from "./friend-page";
 import { friends } from "./friends";
 import { importing } from "./importing";
+import { keepsake } from "./keepsake";
 import { list } from "./list";
 import { meetups } from "./meetups";
 import { merge } from "./merge";
@@ -44,6 +45,7 @@ export const es: Catalogue = {
   friendPage,
   friends,
   importing,
+  keepsake,
   list,
   meetups,
   merge,

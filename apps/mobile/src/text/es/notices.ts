@@ -17,6 +17,8 @@ export const notices: Catalogue["notices"] = {
   backupFailed: "No se pudo hacer la copia",
   restored: "Diario restaurado",
   restoreFailed: "No se pudo restaurar",
+  pictureSaved: "Imagen guardada",
+  noRoomForPicture: "No hay espacio para la imagen. Libera un poco o elige otra ubicación.",
   jobRunning: "Espera a que termine la copia o la restauración.",
   fileUnreadable: "No se pudo abrir ese archivo",
   photosUnread: "Algunas fotos no se pudieron abrir, y sus encuentros se importaron sin ellas.",

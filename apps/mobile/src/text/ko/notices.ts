@@ -17,6 +17,8 @@ export const notices: Catalogue["notices"] = {
   backupFailed: "백업하지 못했어요",
   restored: "다이어리를 복원했어요",
   restoreFailed: "복원하지 못했어요",
+  pictureSaved: "이미지를 저장했어요",
+  noRoomForPicture: "이미지를 저장할 공간이 부족해요. 공간을 비우거나 다른 위치를 선택해 주세요.",
   jobRunning: "백업이나 복원이 끝날 때까지 기다려 주세요.",
   fileUnreadable: "파일을 열지 못했어요",
   photosUnread: "열 수 없는 사진이 있어서 그 사진은 빼고 만남을 가져왔어요.",
