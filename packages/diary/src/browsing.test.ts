@@ -96,6 +96,14 @@ describe("on this day", () => {
     expect(await shown()).toBe("2025");
   });
 
+  test("shows 29 February on the 28th in a common year", async () => {
+    const { diary, addMeetup } = await openTestDiary();
+    await addMeetup("2024-02-29T10:00", []);
+    const days = ["2027-02-28", "2027-03-01", "2028-02-28", "2028-02-29"];
+    const memories = await Promise.all(days.map((day) => diary.meetups.memory(day)));
+    expect(memories.map(Boolean)).toEqual([true, false, false, true]);
+  });
+
   test("is hidden for the day, or for good", async () => {
     const { diary, addFriend, addMeetup } = await openTestDiary({ now: "2027-01-21T23:30" });
     const friends = [await addFriend("Mina")];

@@ -1,4 +1,5 @@
 import {
+  bulkChangeSchema,
   addDays,
   dateKeyOf,
   meetupChangesSchema,
@@ -6,6 +7,7 @@ import {
   spanOfDays,
   suggestionsFrom,
   type DateKey,
+  type BulkChange,
   type MeetupDraft,
   type MeetupSummary,
   type SavedMeetup,
@@ -14,7 +16,7 @@ import {
   wallTimeAt,
   type ValidMeetup,
 } from "@meetup/model";
-import type { MeetupReads } from "@meetup/storage";
+import type { BulkOutcome, MeetupReads } from "@meetup/storage";
 import type { Context } from "./context.ts";
 import type { ReminderKeeper } from "./reminders/reminder-keeper.ts";
 import type { Undo, UndoOffer } from "./undo.ts";
@@ -31,6 +33,8 @@ export interface Meetups extends Omit<MeetupReads, "possiblePlans"> {
   /** Its photo files must already be written. With `base`, only what differs from that is saved. */
   save(meetup: ValidMeetup, base?: MeetupDraft | null): Promise<void>;
   delete(id: string): Promise<UndoOffer>;
+  deleteAll(ids: readonly string[]): Promise<UndoOffer>;
+  changeAll(ids: readonly string[], change: BulkChange): Promise<UndoOffer & BulkOutcome>;
   /** Until tomorrow, `memory` finds none. */
   hideMemory(): Promise<void>;
 }
@@ -49,7 +53,22 @@ export function createMeetups(context: Context, reminders: ReminderKeeper, undo:
       void reminders.settleAfterSaving(meetup);
       await context.photoRemover.remove(released);
     },
-    delete: (id) => undo.offer(() => meetups.delete(id)),
+    delete: (id) => undo.offer(() => meetups.deleteAll([id])),
+    deleteAll: (ids) => undo.offer(() => meetups.deleteAll(ids)),
+    changeAll: async (ids, typed) => {
+      const change = valid(bulkChangeSchema, typed);
+      let outcome: BulkOutcome = { changedCount: 0, sparedCount: 0 };
+      const offer = await undo.offer(async () => {
+        const { released, reverse, ...counts } = await meetups.changeAll(
+          ids,
+          change,
+          context.timestamp(),
+        );
+        outcome = counts;
+        return { released, reverse };
+      });
+      return { ...offer, ...outcome };
+    },
     possiblePlans: (today) =>
       meetups.possiblePlans(
         spanOfDays(addDays(today, -PASSED_PLAN_DAYS), today),

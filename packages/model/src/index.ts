@@ -51,6 +51,13 @@ export {
   type CharacterDraft,
   type FriendDraft,
 } from "./forms/character-form.ts";
+export {
+  bulkChangeSchema,
+  checkBulkChange,
+  type BulkChange,
+  type BulkDraft,
+  type SelectionContents,
+} from "./forms/bulk-change.ts";
 export type { Checked, Problem, Problems } from "./forms/check.ts";
 export {
   applyEdit,
@@ -115,7 +122,13 @@ export {
 export { greetingFor, recentSpan, type Activity, type Greeting } from "./greeting.ts";
 export { groupBy } from "./group-by.ts";
 export { COLOR_COUNT, FACE_COUNT, PHOTO_LIMIT, REMINDER_DELAYS, TEXT_LIMITS } from "./limits.ts";
-export { cursorAtMonth, MOST_UNFOLDED_PLANS, otherOrder, type Plans } from "./meetup-list.ts";
+export {
+  cursorAfter,
+  cursorAtMonth,
+  MOST_UNFOLDED_PLANS,
+  otherOrder,
+  type Plans,
+} from "./meetup-list.ts";
 export { byName, compareKeys, compareNames } from "./names.ts";
 export { createLookDealer, isSameLook, type TakenLook } from "./new-looks.ts";
 export { isPassedPlan, PASSED_PLAN_DAYS, type SavedMeetup } from "./passed-plan.ts";

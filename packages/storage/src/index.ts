@@ -1,3 +1,4 @@
+export type { BulkOutcome } from "./bulk-changes.ts";
 export {
   asOpenError,
   causesOf,

@@ -1,4 +1,5 @@
 import {
+  addDays,
   MOST_UNFOLDED_PLANS,
   yearOf,
   type DateKey,
@@ -51,7 +52,7 @@ const MEMORY = `
     WHERE year > (SELECT CAST(min(startAt) AS INTEGER) FROM meetups)
   )
   SELECT ${SUMMARY_COLUMNS} FROM earlier CROSS JOIN meetups m
-    ON m.startAt BETWEEN format('%d%sT00:00', year, ?2) AND format('%d%sT23:59', year, ?2)
+    ON m.startAt BETWEEN format('%d%sT00:00', year, ?2) AND format('%d%sT23:59', year, ?3)
   WHERE NOT EXISTS (
     SELECT 1 FROM meetupFriends link JOIN friends f ON f.id = link.friendId
     WHERE link.meetupId = m.id AND f.archivedAt IS NOT NULL)
@@ -67,7 +68,10 @@ export function createBrowsingReads(db: Database, builtInNames: BuiltInNames): B
       return { count: first.count, friends: [...new Map(friends.map((f) => [f.id, f])).values()] };
     },
     memory: async (today) => {
-      const params = [yearOf(today), today.slice(4)];
+      const date = today.slice(4);
+      // In a common year, the 28th also stands for 29 February.
+      const lastDate = addDays(today, 1).endsWith("-03-01") ? "-02-29" : date;
+      const params = [yearOf(today), date, lastDate];
       const [row] = await db.read((sql) => sql.all<SummaryRow>(MEMORY, params));
       return row ? toSummary(row) : null;
     },

@@ -29,13 +29,14 @@ import {
 } from "./meetup-columns.ts";
 import type { BuiltInNames } from "./meetup-filter.ts";
 import { readMeetupPage } from "./meetup-pages.ts";
+import { createSelectingReads, type SelectingReads } from "./meetup-selecting.ts";
 import { readPossiblePlans } from "./passed-plans.ts";
 import { onlyRow, type Sql } from "./sql.ts";
 import { readLatest, readPlaces } from "./suggestions.ts";
 import { meetupTable } from "./tables.ts";
 
 /** Each of these is one query, and `forEditor` is two. */
-export interface MeetupReads extends BrowsingReads {
+export interface MeetupReads extends BrowsingReads, SelectingReads {
   list(filter: MeetupFilter, after: MeetupCursor | null, limit?: number): Promise<MeetupSummary[]>;
   get(id: string): Promise<MeetupDetail | null>;
   forEditor(id: string): Promise<EditedMeetup>;
@@ -94,6 +95,7 @@ export async function readEditedMeetup(sql: Sql, id: string): Promise<EditedMeet
 export function createMeetupReads(db: Database, builtInNames: BuiltInNames): MeetupReads {
   return {
     ...createBrowsingReads(db, builtInNames),
+    ...createSelectingReads(db, builtInNames),
     list: (filter, after, limit) =>
       db.read((sql) => readMeetupPage(sql, builtInNames, filter, after, limit)),
     get: (id) => db.read((sql) => readMeetup(sql, id)),

@@ -1,17 +1,19 @@
 import {
   changeStoredMeetup,
   dateKeyOf,
+  type BulkChange,
   type Meetup,
   type MeetupDraft,
   type ValidMeetup,
 } from "@meetup/model";
+import { changeMeetups, type BulkOutcome } from "./bulk-changes.ts";
 import type { Database } from "./database.ts";
 import { deleteDraft } from "./drafts.ts";
 import { readEditedMeetup } from "./meetup-reads.ts";
 import { writeReleasingFiles, type ReleasedFiles } from "./photos.ts";
 import { rememberReminders } from "./reminders.ts";
 import { deleteReversibly, type PutBack, type Reversible } from "./reversible.ts";
-import { onlyRow, type Sql } from "./sql.ts";
+import { LISTED, onlyRow, type Sql } from "./sql.ts";
 import { linkTable, meetupTable, photoTable, putRecords } from "./tables.ts";
 
 /** A save and a delete also delete the meetup's draft, in the same transaction. */
@@ -19,10 +21,20 @@ export interface MeetupWrites {
   save(meetup: ValidMeetup, savedAt: string, base?: MeetupDraft | null): Promise<ReleasedFiles>;
   /** Counts as a save that changes nothing. */
   touch(id: string, savedAt: string): Promise<void>;
-  delete(id: string): Promise<Reversible>;
+  deleteAll(ids: readonly string[]): Promise<Reversible>;
+  changeAll(
+    ids: readonly string[],
+    change: BulkChange,
+    changedAt: string,
+  ): Promise<Reversible & BulkOutcome>;
 }
 
-const DELETE = "DELETE FROM meetups WHERE id = ?";
+const DELETE = `DELETE FROM meetups WHERE id IN ${LISTED}`;
+
+const RESTORE_TIMES = `SELECT id, restoredAt FROM meetups WHERE id IN ${LISTED} AND +restoredAt NOT NULL`;
+const PUT_RESTORE_TIMES = `
+  UPDATE meetups SET restoredAt = value ->> 'restoredAt'
+  FROM json_each(?) WHERE meetups.id = value ->> 'id'`;
 const STAMP = "UPDATE meetups SET updatedAt = ? WHERE id = ?";
 
 // At a new time a meetup is owed a new reminder, even if the old one has fired.
@@ -55,19 +67,22 @@ function createdAfter(latest: string, savedAt: string): string {
   return next > Date.parse(savedAt) ? new Date(next).toISOString() : savedAt;
 }
 
-async function deleteMeetup(sql: Sql, id: string): Promise<PutBack> {
+async function deleteMeetups(sql: Sql, ids: readonly string[]): Promise<PutBack> {
+  const listed = [JSON.stringify(ids)];
   const records = {
-    meetups: await meetupTable.select(sql, "WHERE id = ?", [id]),
-    meetupFriends: await linkTable.select(sql, "WHERE meetupId = ?", [id]),
-    photos: await photoTable.select(sql, "WHERE meetupId = ?", [id]),
+    meetups: await meetupTable.select(sql, `WHERE id IN ${LISTED}`, listed),
+    meetupFriends: await linkTable.select(sql, `WHERE meetupId IN ${LISTED}`, listed),
+    photos: await photoTable.select(sql, `WHERE meetupId IN ${LISTED}`, listed),
   };
-  const putReminderBack = await rememberReminders(sql, [id]);
-  await sql.run(DELETE, [id]);
+  const restoreTimes = await sql.all(RESTORE_TIMES, listed);
+  const putRemindersBack = await rememberReminders(sql, ids);
+  await sql.run(DELETE, listed);
   return async (later) => {
-    // A restore may have brought an older version back meanwhile.
-    await later.run(DELETE, [id]);
+    // A restore may have brought older versions back meanwhile.
+    await later.run(DELETE, listed);
     await putRecords(later, records);
-    await putReminderBack(later);
+    await later.run(PUT_RESTORE_TIMES, [JSON.stringify(restoreTimes)]);
+    await putRemindersBack(later);
   };
 }
 
@@ -94,6 +109,7 @@ export function createMeetupWrites(db: Database): MeetupWrites {
         await deleteDraft(sql, meetupId);
       }),
     touch: (id, savedAt) => db.write((sql) => sql.run(STAMP, [savedAt, id])),
-    delete: (id) => deleteReversibly(db, id, (sql) => deleteMeetup(sql, id)),
+    deleteAll: (ids) => deleteReversibly(db, ids, (sql) => deleteMeetups(sql, ids)),
+    changeAll: (ids, change, changedAt) => changeMeetups(db, ids, change, changedAt),
   };
 }

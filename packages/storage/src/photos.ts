@@ -1,5 +1,5 @@
 import type { Database } from "./database.ts";
-import type { Sql } from "./sql.ts";
+import { LISTED, type Sql } from "./sql.ts";
 
 export interface PhotoStore {
   /** Every file that a meetup or a draft refers to. */
@@ -9,12 +9,13 @@ export interface PhotoStore {
 /** Files that a write left without an owner. They may go once it has committed. */
 export type ReleasedFiles = string[];
 
-export async function ownedFiles(sql: Sql, meetupId?: string): Promise<string[]> {
-  const owner = (column: string): string => (meetupId === undefined ? "" : `WHERE ${column} = ?1`);
+export async function ownedFiles(sql: Sql, meetupIds?: readonly string[]): Promise<string[]> {
+  const owner = (column: string): string => (meetupIds ? `WHERE ${column} IN ${LISTED}` : "");
+  const listed = JSON.stringify(meetupIds);
   const rows = await sql.all<{ fileUri: string }>(
     `SELECT fileUri FROM photos ${owner("meetupId")}
      UNION SELECT value ->> 'fileUri' FROM drafts, json_each(form, '$.photos') ${owner("drafts.id")}`,
-    meetupId === undefined ? [] : [meetupId],
+    meetupIds ? [listed, listed] : [],
   );
   return rows.map((row) => row.fileUri);
 }
@@ -26,9 +27,9 @@ export function writeReleasingFiles(
   work: (sql: Sql) => Promise<void>,
 ): Promise<ReleasedFiles> {
   return db.write(async (sql) => {
-    const before = await ownedFiles(sql, meetupId);
+    const before = await ownedFiles(sql, [meetupId]);
     await work(sql);
-    const after = before.length > 0 ? await ownedFiles(sql, meetupId) : [];
+    const after = before.length > 0 ? await ownedFiles(sql, [meetupId]) : [];
     return before.filter((fileUri) => !after.includes(fileUri));
   });
 }

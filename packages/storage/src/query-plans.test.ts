@@ -57,7 +57,7 @@ const seeks = {
       { ...meetup, startAt: NOW, purposeId: OTHER_PURPOSE_ID, friendIds: [friendId], photos: [] },
       NOW,
     ),
-  "deleting a meetup": (r, { meetup }) => r.meetups.delete(meetup.id),
+  "deleting a meetup": (r, { meetup }) => r.meetups.deleteAll([meetup.id]),
   "deleting a friend": (r, { friendId }) => r.friends.delete(friendId),
   "merging friends": (r, { friendId, otherId }) =>
     r.friends.merge({ friendId, intoId: otherId, note: "" }, NOW),

@@ -12,6 +12,9 @@ export interface SqlConnection extends Sql {
   close(): Promise<void>;
 }
 
+/** For `IN`: the values of a list that is bound as one JSON parameter, however long it is. */
+export const LISTED = "(SELECT value FROM json_each(?))";
+
 /** The row of a query that always has one, such as an aggregate. */
 export async function onlyRow<Row>(sql: Sql, statement: string, params?: SqlValue[]): Promise<Row> {
   const [row] = await sql.all<Row>(statement, params);

@@ -1,0 +1,42 @@
+import type { MeetupFilter, SelectionContents } from "@meetup/model";
+import type { Database } from "./database.ts";
+import { selectMeetups, type BuiltInNames } from "./meetup-filter.ts";
+import { LISTED, type SqlValue } from "./sql.ts";
+
+/** What Select reads. */
+export interface SelectingReads {
+  /** Of every meetup that passes, in no order. */
+  ids(filter: Omit<MeetupFilter, "order">): Promise<string[]>;
+  contentsOf(ids: readonly string[]): Promise<SelectionContents>;
+}
+
+const MOST_PLACES = 6;
+
+const PLACES = `
+  SELECT place AS value FROM meetups WHERE id IN ${LISTED} AND place <> ''
+  GROUP BY place ORDER BY count(*) DESC, max(startAt) DESC LIMIT ${MOST_PLACES}`;
+const FRIEND_IDS = `SELECT DISTINCT friendId AS value FROM meetupFriends WHERE meetupId IN ${LISTED}`;
+
+export function createSelectingReads(db: Database, builtInNames: BuiltInNames): SelectingReads {
+  async function valuesOf(query: string, params: SqlValue[]): Promise<string[]> {
+    const rows = await db.read((sql) => sql.all<{ value: string }>(query, params));
+    return rows.map(({ value }) => value);
+  }
+
+  return {
+    ids: (filter) => {
+      const { source, conditions, params } = selectMeetups(filter, builtInNames);
+      return valuesOf(
+        `SELECT m.id AS value FROM ${source} WHERE ${conditions.join(" AND ")}`,
+        params,
+      );
+    },
+    contentsOf: async (ids) => {
+      const listed = [JSON.stringify(ids)];
+      return {
+        places: await valuesOf(PLACES, listed),
+        friendIds: await valuesOf(FRIEND_IDS, listed),
+      };
+    },
+  };
+}
