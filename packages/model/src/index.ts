@@ -1,6 +1,7 @@
 // Named one by one, so that the app evaluates a module only when it first uses it.
 
 export type { Album, AlbumPhoto, YearScope } from "./album.ts";
+export { birthdayIn, birthdaysOfMonth, type BirthdayFriend, type Birthdays } from "./birthday.ts";
 export { castLedBy, castOf, type CastMember } from "./calendar/cast.ts";
 export {
   isDimmed,
