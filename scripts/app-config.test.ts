@@ -110,7 +110,9 @@ test("Android hands the diary to a new phone, and on no version to its cloud bac
   expect(await rulesOf("android:dataExtractionRules")).toEqual({
     "data-extraction-rules": {
       "cloud-backup": [{ exclude: everything }],
-      "device-transfer": [{ include: whole("file") }],
+      "device-transfer": [
+        { include: whole("file"), exclude: [{ $: { domain: "file", path: "this-installation" } }] },
+      ],
     },
   });
   expect(await rulesOf("android:fullBackupContent")).toEqual({

@@ -10,6 +10,8 @@ const ALL_DOMAINS = [...DOMAINS, ...DOMAINS.map((domain) => `device_${domain}`),
 
 const wholeOf = (domain: string): XML.XMLObject => ({ $: { domain, path: "." } });
 const NOTHING = { exclude: ALL_DOMAINS.map(wholeOf) };
+// Two phones with one installation's id would remove each other's files from a shared folder.
+const THIS_INSTALLATION = { $: { domain: "file", path: "this-installation" } };
 
 /** Each file in `res/xml`, by the manifest's attribute that names it. */
 const RULES = {
@@ -19,7 +21,7 @@ const RULES = {
     xml: {
       "data-extraction-rules": {
         "cloud-backup": NOTHING,
-        "device-transfer": { include: wholeOf("file") },
+        "device-transfer": { include: wholeOf("file"), exclude: THIS_INSTALLATION },
       },
     },
   },

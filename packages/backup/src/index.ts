@@ -21,3 +21,8 @@ export { isDiaryJson } from "./format/diary-json.ts";
 export { mendContents, type RawContents } from "./mend/mend.ts";
 export { refuseBackup } from "./problems.ts";
 export { checkBackup } from "./restore/restore.ts";
+export type { Folder, FolderFile, Listing } from "./copy/folder.ts";
+export { findOrAddCopy, installationName } from "./copy/layout.ts";
+export { ledgerSchema, newLedger, type Ledger } from "./copy/ledger.ts";
+export { listCopies, type KeptCopy } from "./copy/open-copy.ts";
+export { updateCopy } from "./copy/update-copy.ts";

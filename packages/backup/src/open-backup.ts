@@ -17,7 +17,7 @@ export interface OpenBackup extends DiaryJson {
   visitPhotos(
     isWanted: (photo: Photo) => boolean,
     task: Task,
-    visit: (photo: Photo, file: ArchiveFile) => Promise<void>,
+    visit: (photo: Photo, file: Pick<ArchiveFile, "read" | "readAgain">) => Promise<void>,
   ): Promise<void>;
 }
 

@@ -1,9 +1,10 @@
 import { ZipError, type ZipProblem } from "@meetup/files";
 
-/** Why a file can't be restored. */
+/** Why a file or a folder can't be restored. */
 export type BackupProblem =
   | ZipProblem
   | { cause: "notDiary" | "severalDiaries" | "notJson" | "newer" }
+  | { cause: "noCopy" | "unreadableFolder" }
   | { cause: "entryTooLarge"; entry: string; limit: number }
   | { cause: "missingSection"; section: string };
 

@@ -125,7 +125,10 @@ export async function openDiary(device: Device, repairChoice?: RepairChoice): Pr
     // What is cancelled, or refused by a full disk, stays owed.
     scrub: (task = {}) =>
       jobs
-        .run(task, async () => void (await repository.scrub().catch(device.noting("scrub"))))
+        .runWhenFree(
+          task,
+          async () => void (await repository.scrub().catch(device.noting("scrub"))),
+        )
         .catch(() => undefined),
     setAside: createSetAside(context),
     repair,

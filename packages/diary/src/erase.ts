@@ -18,6 +18,7 @@ export async function eraseClosedDiary(device: Device): Promise<void> {
     return work();
   }
 
+  await step(device.copyStore.clear);
   for (const { fileUri } of await step(photoFiles.list))
     await step(() => photoFiles.remove(fileUri));
   await step(setAsideFiles.clear);

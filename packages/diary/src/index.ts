@@ -11,6 +11,7 @@ export {
   type SqlConnection,
   type SqlValue,
 } from "@meetup/storage";
+export type { CopyStatus } from "./backup/copy-notes.ts";
 export { openDiary, type Diary } from "./diary.ts";
 export type { ImportAids, OpenImport } from "./import/open-import.ts";
 export type { ImportReport } from "./import/write-import.ts";
@@ -19,9 +20,11 @@ export { formatToStore, IMAGE_HEAD_BYTES } from "./photos/photo-format.ts";
 export type { PickedPhoto, ShrunkPhoto } from "./photos/photo-import.ts";
 export type { PhotoTray, TrayProblems, TrayTile } from "./photos/photo-tray.ts";
 export type {
+  CopyStore,
   DatabaseFiles,
   Device,
   Permission,
+  PickedFolder,
   Reminders,
   SetAsideFiles,
   SystemReminder,

@@ -8,6 +8,8 @@ export interface Jobs {
    * by `stop`. A job that is cancelled before its turn rejects without starting.
    */
   run<Result>(task: Task, work: (task: Task) => Promise<Result>): Promise<Result>;
+  /** The same, for work that nobody waits for. It is also cancelled by any later `run`. */
+  runWhenFree<Result>(task: Task, work: (task: Task) => Promise<Result>): Promise<Result>;
   /** For one transaction and its tidying, such as an Undo, which must not wait for a backup. */
   runAtOnce<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Cancels every job, refuses new ones, and resolves once all have ended. */
@@ -17,6 +19,7 @@ export interface Jobs {
 export function createJobs(): Jobs {
   const inTurn = createQueue();
   const stopping = new AbortController();
+  let givingWay = new AbortController();
   const unfinished = new Set<Promise<unknown>>();
 
   async function runAtOnce<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -26,21 +29,33 @@ export function createJobs(): Jobs {
     return job.finally(() => unfinished.delete(job));
   }
 
+  function enqueue<Result>(
+    task: Task,
+    work: (task: Task) => Promise<Result>,
+    alsoCancelledBy?: AbortSignal,
+  ): Promise<Result> {
+    return runAtOnce(async () => {
+      task.signal?.throwIfAborted();
+      const own = new AbortController();
+      const cancel = (): void => own.abort(task.signal?.reason);
+      const causes = [task.signal, stopping.signal, alsoCancelledBy];
+      for (const cause of causes) cause?.addEventListener("abort", cancel);
+      return inTurn(async () => {
+        own.signal.throwIfAborted();
+        return work({ ...task, signal: own.signal });
+      }).finally(() => {
+        for (const cause of causes) cause?.removeEventListener("abort", cancel);
+      });
+    });
+  }
+
   return {
-    run: (task, work) =>
-      runAtOnce(async () => {
-        task.signal?.throwIfAborted();
-        const own = new AbortController();
-        const cancel = (): void => own.abort(task.signal?.reason);
-        const causes = [task.signal, stopping.signal];
-        for (const cause of causes) cause?.addEventListener("abort", cancel);
-        return inTurn(async () => {
-          own.signal.throwIfAborted();
-          return work({ ...task, signal: own.signal });
-        }).finally(() => {
-          for (const cause of causes) cause?.removeEventListener("abort", cancel);
-        });
-      }),
+    run: (task, work) => {
+      givingWay.abort();
+      givingWay = new AbortController();
+      return enqueue(task, work);
+    },
+    runWhenFree: (task, work) => enqueue(task, work, givingWay.signal),
     runAtOnce,
     stop: async () => {
       stopping.abort();

@@ -1,6 +1,6 @@
 // What the diary needs from a device.
 
-import type { BookStyle } from "@meetup/backup";
+import type { BookStyle, Folder } from "@meetup/backup";
 import type { FileSink, FileSource, PhotoFiles } from "@meetup/files";
 import type { TimeZone } from "@meetup/model";
 import type { DatabaseImage, SqlConnection } from "@meetup/storage";
@@ -21,6 +21,22 @@ export interface SetAsideFiles extends Omit<PhotoFiles, "list"> {
   /** These two read and write in parts, as a database may not fit in memory. */
   open(path: string): Promise<FileSource | null>;
   create(path: string): Promise<FileSink>;
+  clear(): Promise<void>;
+}
+
+export interface PickedFolder extends Folder {
+  /** Makes it the `CopyStore`'s folder. */
+  remember(): Promise<void>;
+}
+
+/** This installation's notes on the copy that it keeps. No backup or transfer carries them. */
+export interface CopyStore {
+  folder(): Promise<Folder>;
+  /** Null for a missing note. */
+  read(name: string): Promise<string | null>;
+  /** The note changes whole or not at all. */
+  write(name: string, text: string): Promise<void>;
+  /** Forgets the notes and the folder, and leaves what is in the folder. */
   clear(): Promise<void>;
 }
 
@@ -51,6 +67,7 @@ export interface Device {
   databaseFiles: DatabaseFiles;
   setAsideFiles: SetAsideFiles;
   photoFiles: PhotoFiles;
+  copyStore: CopyStore;
   reminders: Reminders;
   reminderText(place: string): string;
   /** What the built-in purposes are shown as, in their order. Empty leaves their stored labels. */

@@ -15,6 +15,7 @@ import { PHOTO_FOLDER } from "@meetup/model";
 import { connectToSqlite } from "@meetup/storage/testing";
 import type { Device } from "../src/index.ts";
 import { createMemorySetAsideFiles, databaseFilesAt } from "./database-files.ts";
+import { createMemoryCopyStore } from "./memory-card.ts";
 import { createMemoryReminders } from "./memory-reminders.ts";
 import { PLAIN_BOOK } from "./plain-book.ts";
 
@@ -44,6 +45,7 @@ export function diskDevice(folder: string): Device {
   return {
     connect: async () => connectToSqlite(databaseIn(folder)),
     databaseFiles: databaseFilesAt(databaseIn(folder)),
+    copyStore: createMemoryCopyStore(),
     setAsideFiles: createMemorySetAsideFiles(),
     photoFiles: diskPhotoFiles(folder),
     reminders: createMemoryReminders(clock),

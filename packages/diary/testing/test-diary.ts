@@ -9,6 +9,7 @@ import {
 import { connectToSqlite, type TestConnection } from "@meetup/storage/testing";
 import { openDiary, type Device, type Diary } from "../src/index.ts";
 import { createMemorySetAsideFiles, databaseFilesAt } from "./database-files.ts";
+import { createMemoryCopyStore, type MemoryCopyStore } from "./memory-card.ts";
 import { createMemoryPhotoFiles, type MemoryPhotoFiles } from "./memory-photo-files.ts";
 import { createMemoryReminders, type MemoryReminders } from "./memory-reminders.ts";
 import { PLAIN_BOOK } from "./plain-book.ts";
@@ -21,6 +22,7 @@ export interface TestDiary {
   connection: TestConnection;
   photoFiles: MemoryPhotoFiles;
   reminders: MemoryReminders;
+  copyStore: MemoryCopyStore;
   clock: TestClock;
   addFriend(name: string, fields?: Partial<FriendFace>): Promise<FriendFace>;
   addMeetup(
@@ -44,9 +46,11 @@ export async function openTestDiary({
   const connection = connectToSqlite(path);
   const photoFiles = createMemoryPhotoFiles(clock.now);
   const reminders = createMemoryReminders(clock.now);
+  const copyStore = createMemoryCopyStore();
   const device: Device = {
     connect: async () => connection,
     databaseFiles: databaseFilesAt(path),
+    copyStore,
     setAsideFiles: createMemorySetAsideFiles(),
     photoFiles,
     reminders,
@@ -66,6 +70,7 @@ export async function openTestDiary({
     connection,
     photoFiles,
     reminders,
+    copyStore,
     clock,
     addFriend: async (name, fields) => {
       const friend = { id: randomUUID(), name, colorIndex: 0, faceIndex: 0, ...fields };

@@ -7,6 +7,7 @@ export type Milestone =
   | "earlierDiaryDeleted"
   | "repaired"
   | "lastBackup"
+  | "backupNudgeRested"
   | "characterSet"
   | "remindersSet"
   | "memoryHidden";

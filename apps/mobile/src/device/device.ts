@@ -2,6 +2,7 @@ import type { Device } from "@meetup/diary";
 import { randomUUID } from "expo-crypto";
 import type { Catalogue } from "../text/catalogue";
 import { bookStyleOf } from "./book-style";
+import { createCopyStore } from "./copy/copy-store";
 import { noting } from "./failures/failure-log";
 import { createPhotoFiles } from "./photos/photo-files";
 import { createReminders } from "./reminders/reminders";
@@ -18,6 +19,7 @@ export function createDevice({ name, photoRoot }: StoragePlace, text: () => Cata
     databaseFiles: createDatabaseFiles(name),
     setAsideFiles: createSetAsideFiles(photoRoot),
     photoFiles: createPhotoFiles(photoRoot),
+    copyStore: createCopyStore(name),
     reminders: createReminders(name, () => text().reminders.channel),
     reminderText: (place) => text().reminders.body(place),
     builtInNames: () => text().purposes.names,

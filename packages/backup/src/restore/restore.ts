@@ -3,6 +3,7 @@ import type { DiaryHere, RestorePlan } from "@meetup/model";
 import { compareWithBackup, type Comparison } from "../compare/compare.ts";
 import type { Picks } from "../compare/differences.ts";
 import { planRestore } from "../compare/plan.ts";
+import type { KeptCopy } from "../copy/open-copy.ts";
 import type { Flaw } from "../mend/flaws.ts";
 import { openBackup } from "../open-backup.ts";
 import { checkPhotos, copyPhotos, filesToCopy, readStock } from "./restore-photos.ts";
@@ -27,12 +28,12 @@ export interface CheckedBackup {
 /** Throws a `BackupError` for a file that can't be restored. Checking writes nothing. */
 export async function checkBackup(
   target: RestoreTarget,
-  source: FileSource,
+  source: FileSource | KeptCopy,
   wasRepaired: boolean,
   checkTask: Task,
 ): Promise<CheckedBackup> {
   const { repository, photoRemover } = target;
-  const backup = await openBackup(source);
+  const backup = await ("open" in source ? source.open() : openBackup(source));
   const stockAtCheck = await readStock(target);
   const checked = await checkPhotos(target, backup, stockAtCheck, checkTask);
   const diary = await repository.contents.readHere(wasRepaired);

@@ -1,40 +1,31 @@
-import { checkBackup, refuseBackup, type BackupReport, type CheckedBackup } from "@meetup/backup";
+import {
+  checkBackup,
+  refuseBackup,
+  type BackupReport,
+  type CheckedBackup,
+  type KeptCopy,
+} from "@meetup/backup";
 import type { FileSink, FileSource, Task } from "@meetup/files";
 import { wallTimeAt } from "@meetup/model";
 import type { Context } from "../context.ts";
 import { createSetAside } from "../recovery/set-aside.ts";
 import type { ReminderKeeper } from "../reminders/reminder-keeper.ts";
 import { backUp } from "./back-up.ts";
-
-export interface BackupStatus {
-  /** An ISO timestamp. */
-  lastMadeAt: string | null;
-  /** Logged, edited, imported or restored since then. */
-  newerMeetups: number;
-  /** Whether there are enough of them, or one has waited long enough, to say so. */
-  isDue: boolean;
-}
+import { readNudge, readStatus, type BackupStatus } from "./backup-status.ts";
+import { createCopyKeeper, type CopyKeeper } from "./copy-keeper.ts";
 
 export interface Backups {
   status(): Promise<BackupStatus>;
+  /** How many meetups to warn of on the calendar, if any. `isAtRisk`: the device may drop the diary. */
+  nudge(isAtRisk: boolean): Promise<number>;
+  restNudge(): Promise<void>;
+  copy: CopyKeeper;
   /** For a backup made now. */
   fileName(): string;
   /** Finishes the sink, or discards it if the backup fails or is cancelled. */
   backUp(sink: FileSink, task?: Task): Promise<BackupReport>;
   /** Reads the whole file and says what it would do. The caller closes the source. */
-  check(source: FileSource, task?: Task): Promise<CheckedBackup>;
-}
-
-const DUE_AT_MEETUPS = 20;
-const DUE_AFTER_MS = 30 * 24 * 3_600_000;
-
-async function readStatus({ repository, clock, timestamp }: Context): Promise<BackupStatus> {
-  const lastMadeAt = await repository.milestones.get("lastBackup");
-  // A meetup stamped by a clock that ran ahead would otherwise be newer than every backup.
-  const until = lastMadeAt === null ? undefined : timestamp();
-  const { meetups, earliest } = await repository.contents.changedSince(lastMadeAt ?? "", until);
-  const isOld = earliest !== null && clock() - Date.parse(earliest) >= DUE_AFTER_MS;
-  return { lastMadeAt, newerMeetups: meetups, isDue: meetups >= DUE_AT_MEETUPS || isOld };
+  check(source: FileSource | KeptCopy, task?: Task): Promise<CheckedBackup>;
 }
 
 /** Not every repaired diary has the milestone, and the user can delete the one that was set aside. */
@@ -45,8 +36,12 @@ async function hasBeenRepaired(context: Context): Promise<boolean> {
 
 export function createBackups(context: Context, reminders: ReminderKeeper): Backups {
   const { jobs, photoRemover } = context;
+  const copy = createCopyKeeper(context);
   return {
-    status: () => readStatus(context),
+    status: async () => readStatus(context, await copy.status()),
+    nudge: async (isAtRisk) => readNudge(context, await copy.status(), isAtRisk),
+    restNudge: () => context.repository.milestones.save("backupNudgeRested", context.timestamp()),
+    copy,
     fileName: () => {
       const stamp = wallTimeAt(context.clock(), context.timeZone())
         .replace("T", "-")

@@ -12,6 +12,10 @@ export function causeOf(problem: BackupProblem): string {
       return "This ZIP has a password. Unzip it, and zip it again without one.";
     case "notDiary":
       return "This ZIP is not a diary backup. Choose the file that Back up diary made.";
+    case "noCopy":
+      return "This folder holds no complete copy. Choose the one called Friend Meetup Log, once your sync app has finished.";
+    case "unreadableFolder":
+      return "The folder couldn't be read. Check that its card is in, or copy it to this device.";
     case "severalDiaries":
       return "This ZIP holds several backups. Unzip it, and zip one of them by itself.";
     case "notJson":

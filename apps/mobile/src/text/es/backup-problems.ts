@@ -14,6 +14,10 @@ export function causeOf(problem: BackupProblem): string {
       return "Este ZIP tiene contraseña. Descomprímelo y vuelve a comprimirlo sin ella.";
     case "notDiary":
       return `Este ZIP no es una copia del diario. ${CHOOSE_BACKUP}`;
+    case "noCopy":
+      return "Esta carpeta no tiene ninguna copia completa. Elige la que se llama Friend Meetup Log cuando termine de sincronizarse.";
+    case "unreadableFolder":
+      return "No se pudo leer la carpeta. Comprueba que la tarjeta esté puesta o copia la carpeta a este dispositivo.";
     case "severalDiaries":
       return "Este ZIP contiene varias copias. Descomprímelo y comprime solo una.";
     case "notJson":

@@ -12,6 +12,10 @@ export function causeOf(problem: BackupProblem): string {
       return "암호가 걸린 ZIP 파일이에요. 압축을 풀고 암호 없이 다시 압축해 주세요.";
     case "notDiary":
       return "다이어리 백업이 아닌 ZIP 파일이에요. ‘다이어리 백업’으로 만든 파일을 선택해 주세요.";
+    case "noCopy":
+      return "이 폴더에는 온전한 사본이 없어요. 동기화가 끝난 뒤 Friend Meetup Log 폴더를 선택해 주세요.";
+    case "unreadableFolder":
+      return "폴더를 읽지 못했어요. 메모리 카드가 꽂혀 있는지 확인하거나 폴더를 이 기기로 복사해 주세요.";
     case "severalDiaries":
       return "ZIP 파일에 백업이 여러 개 들어 있어요. 압축을 풀고 하나만 다시 압축해 주세요.";
     case "notJson":
