@@ -1,8 +1,10 @@
 import {
+  byName,
   draftOfMeetup,
   recentSpan,
   spanOfDays,
   type Activity,
+  type BirthdayFriend,
   type DateKey,
   type EditedMeetup,
   type LatestMeetup,
@@ -38,6 +40,8 @@ import { meetupTable } from "./tables.ts";
 /** Each of these is one query, and `forEditor` is two. */
 export interface MeetupReads extends BrowsingReads, SelectingReads {
   list(filter: MeetupFilter, after: MeetupCursor | null, limit?: number): Promise<MeetupSummary[]>;
+  /** The calendar shows these beside the meetups. By name. */
+  birthdays(): Promise<BirthdayFriend[]>;
   get(id: string): Promise<MeetupDetail | null>;
   forEditor(id: string): Promise<EditedMeetup>;
   onDay(day: DateKey): Promise<MeetupSummary[]>;
@@ -98,6 +102,11 @@ export function createMeetupReads(db: Database, builtInNames: BuiltInNames): Mee
     ...createSelectingReads(db, builtInNames),
     list: (filter, after, limit) =>
       db.read((sql) => readMeetupPage(sql, builtInNames, filter, after, limit)),
+    birthdays: async () => {
+      const query = `SELECT id, name, colorIndex, faceIndex, birthday, archivedAt
+        FROM friends WHERE birthday IS NOT NULL`;
+      return (await db.read((sql) => sql.all<BirthdayFriend>(query))).sort(byName);
+    },
     get: (id) => db.read((sql) => readMeetup(sql, id)),
     forEditor: (id) => db.read((sql) => readEditedMeetup(sql, id)),
     onDay: async (day) => {

@@ -1,7 +1,9 @@
 import {
+  birthdaysOfMonth,
   greetingFor,
   lastStart,
   spanOfMonths,
+  type Birthdays,
   type DateKey,
   type FriendFace,
   type MeetupMark,
@@ -23,8 +25,11 @@ const greeting = defineRead(["meetups", "clock"], async (diary, _arg, now) =>
   greetingFor(await diary.meetups.activity(now)),
 );
 
+const birthdays = defineRead(["friends"], (diary) => diary.meetups.birthdays());
+
 export const useMonthQuery = monthMarks.use;
 export const useGreetingQuery = greeting.use;
+const useBirthdaysQuery = birthdays.use;
 
 export const useDayMeetupsQuery = defineRead(
   ["meetups", "friends", "purposes"],
@@ -41,12 +46,19 @@ export function readCalendarAhead(): AppThunk<Promise<unknown>> {
     Promise.all([
       dispatch(monthMarks.fetch(getState().calendar.month)),
       dispatch(greeting.fetch()),
+      dispatch(birthdays.fetch()),
     ]);
 }
 
 /** For a month that may be out of view. Undefined until it has been read. */
 export function useMonthMarks(month: MonthKey): MeetupMark[] | undefined {
   return useMonthQuery(month, { isOptional: true }).currentData;
+}
+
+/** One read serves every month. */
+export function useBirthdays(month: MonthKey): Birthdays {
+  const { data: friends } = useBirthdaysQuery(undefined, { isOptional: true });
+  return birthdaysOfMonth(friends ?? [], month);
 }
 
 /** "Now" as far as these marks can tell, so that the minute's tick redraws nothing. */

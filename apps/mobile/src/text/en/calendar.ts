@@ -1,5 +1,5 @@
 import type { CastMember, MetDay } from "@meetup/model";
-import { meetupCount } from "./grammar";
+import { meetupCount, photoCount } from "./grammar";
 import { meetups } from "./meetups";
 
 export const calendar = {
@@ -20,6 +20,9 @@ export const calendar = {
     const names = met.faces.map((face) => face?.name ?? meetups.friendRemoved).join(", ");
     return met.faces[0] ? `${date}, with ${names}` : `${date}, ${names}`;
   },
+  birthdayOf: (name: string): string => `${name}'s birthday`,
+  photos: (count: number): string => photoCount(count),
+  photosHint: "Shows them on their days",
   more: (count: number): string => `+${count}`,
   noCast: "Friends you meet this month gather here",
   planned: "planned",

@@ -1,5 +1,5 @@
 import type { Catalogue } from "../en";
-import { listOf, meetupCount } from "./grammar";
+import { listOf, meetupCount, photoCount } from "./grammar";
 import { meetups } from "./meetups";
 
 export const calendar: Catalogue["calendar"] = {
@@ -20,6 +20,9 @@ export const calendar: Catalogue["calendar"] = {
     const names = listOf(met.faces.map((face) => face?.name ?? meetups.friendRemoved));
     return met.faces[0] ? `${date}, con ${names}` : `${date}, ${names}`;
   },
+  birthdayOf: (name) => `Cumpleaños de ${name}`,
+  photos: photoCount,
+  photosHint: "Las muestra en sus días",
   more: (count) => `+${count}`,
   noCast: "Aquí se reúnen los amigos que veas este mes",
   planned: "planeado",
