@@ -36,6 +36,8 @@ test("the Undo bar covers no screen's controls", async ({ page }) => {
   await expectClear(/Park/, "Add meetup here", "Next day");
   await tap(page, "Close");
   await expectClear("Today", "Add meetup");
+  await tap(page, "Today");
+  await expectClear(/January 31, 2027/, "Add meetup", "Edit my character", "Next month");
 
   await tap(page, "Friends", "tab");
   await expectClear("Add friend");

@@ -15,6 +15,7 @@ import {
   type MeetupSummary,
   type SavedMeetup,
   type TimeZone,
+  type PhotoFile,
   type WallSpan,
   type WallTime,
 } from "@meetup/model";
@@ -37,6 +38,12 @@ import { onlyRow, type Sql } from "./sql.ts";
 import { readLatest, readPlaces } from "./suggestions.ts";
 import { meetupTable } from "./tables.ts";
 
+interface MonthMark extends MeetupMark {
+ photoCount: number;
+ /** Its first photo. */
+ cover: PhotoFile | null;
+}
+
 /** Each of these is one query, and `forEditor` is two. */
 export interface MeetupReads extends BrowsingReads, SelectingReads {
   list(filter: MeetupFilter, after: MeetupCursor | null, limit?: number): Promise<MeetupSummary[]>;
@@ -46,7 +53,7 @@ export interface MeetupReads extends BrowsingReads, SelectingReads {
   forEditor(id: string): Promise<EditedMeetup>;
   onDay(day: DateKey): Promise<MeetupSummary[]>;
   /** In time order, for a month or a year of the calendar. */
-  marks(span: WallSpan): Promise<MeetupMark[]>;
+  marks(span: WallSpan): Promise<MonthMark[]>;
   /** In time order: those that may have been saved before their time, for `isPassedPlan` to judge. */
   possiblePlans(span: WallSpan, zone: TimeZone): Promise<(MeetupSummary & SavedMeetup)[]>;
   activity(now: WallTime): Promise<Activity>;
@@ -58,15 +65,17 @@ export interface MeetupReads extends BrowsingReads, SelectingReads {
 
 const IN_SPAN = `FROM meetups m WHERE m.startAt BETWEEN ? AND ? ${IN_ORDER}`;
 
+const PHOTO_JSON = "json_object('id', id, 'fileUri', fileUri, 'width', width, 'height', height)";
+
 const DETAIL = `
   SELECT m.*, ${PURPOSE_LABEL}, ${FRIENDS_JSON}, (
-    SELECT json_group_array(
-      json_object('id', id, 'fileUri', fileUri, 'width', width, 'height', height) ORDER BY "order")
+    SELECT json_group_array(${PHOTO_JSON} ORDER BY "order")
     FROM photos WHERE meetupId = m.id
   ) AS photos FROM (SELECT ${meetupTable.columns} FROM meetups WHERE id = ?) m`;
 
 const MARKS = `
-  SELECT m.startAt, EXISTS (SELECT 1 FROM photos WHERE meetupId = m.id) AS hasPhotos,
+  SELECT m.startAt, (SELECT count(*) FROM photos WHERE meetupId = m.id) AS photoCount,
+    (SELECT ${PHOTO_JSON} FROM photos WHERE meetupId = m.id ORDER BY "order" LIMIT 1) AS cover,
     ${FRIENDS_JSON} ${IN_SPAN}`;
 
 const ACTIVITY = `
@@ -82,7 +91,7 @@ const CHOICES = `
   ) AS choices`;
 
 type DetailRow = Omit<MeetupDetail, "friends" | "photos"> & { friends: string; photos: string };
-type MarkRow = { startAt: WallTime; hasPhotos: number; friends: string };
+type MarkRow = { startAt: WallTime; photoCount: number; cover: string | null; friends: string };
 
 async function readMeetup(sql: Sql, id: string): Promise<MeetupDetail | null> {
   const [row] = await sql.all<DetailRow>(DETAIL, [id]);
@@ -116,10 +125,12 @@ export function createMeetupReads(db: Database, builtInNames: BuiltInNames): Mee
     },
     marks: async ({ from, to }) => {
       const rows = await db.read((sql) => sql.all<MarkRow>(MARKS, [from, to]));
-      return rows.map(({ startAt, hasPhotos, friends }) => ({
+      return rows.map(({ startAt, photoCount, cover, friends }) => ({
         startAt,
-        hasPhotos: hasPhotos === 1,
-        friends: parseFriends(friends),
+        hasPhotos: photoCount > 0,
+ photoCount,
+ cover: cover === null ? null : JSON.parse(cover),
+ friends: parseFriends(friends),
       }));
     },
     possiblePlans: (span, zone) => db.read((sql) => readPossiblePlans(sql, span, zone)),

@@ -4,9 +4,11 @@ import { castLedBy, castOf, isDimmed, lastStart, metDays, shownFaces } from "../
 const NOW = "2027-01-20T10:00";
 
 const friend = (name: string) => ({ id: name, name, colorIndex: 0, faceIndex: 0 });
-const mark = (startAt: string, names: string[], hasPhotos = false) => ({
+const mark = (startAt: string, names: string[], fileUri?: string) => ({
   startAt,
-  hasPhotos,
+  hasPhotos: Boolean(fileUri),
+  photoCount: fileUri ? 1 : 0,
+  cover: fileUri ? { fileUri } : null,
   friends: names.map(friend),
 });
 const dayOf = (...marks) => [...metDays(marks, NOW).values()][0];
@@ -39,7 +41,37 @@ test("a day is planned only when all of its meetups are", () => {
 test("a day has photos if any of its meetups has", () => {
   const plain = mark("2027-01-12T09:00", ["Ava"]);
   expect(dayOf(plain).hasPhotos).toBe(false);
-  expect(dayOf(plain, mark("2027-01-12T10:00", ["Ava"], true), plain).hasPhotos).toBe(true);
+  expect(dayOf(plain, mark("2027-01-12T10:00", ["Ava"], "a.jpg"), plain).hasPhotos).toBe(true);
+});
+
+test("within a meetup, those met most that month come first, and plans don't count", () => {
+  const day = dayOf(
+    mark("2027-01-12T09:00", ["A", "B", "C", "D", "E"]),
+    mark("2027-01-13T09:00", ["D", "E"]),
+    mark("2027-01-14T09:00", ["E"]),
+    mark("2027-01-25T09:00", ["C"]),
+  );
+  expect(namesOf(day.faces)).toEqual(["E", "D", "A", "B", "C"]);
+});
+
+test("a friend who is only planned that day is marked, and their spotlight makes the day a plan", () => {
+  const marks = [mark(NOW, ["Mina"]), mark("2027-01-20T18:00", ["Ava", "Mina"])];
+  expect(dayOf(...marks).faces).toMatchObject([
+    { name: "Mina", isPlanned: false },
+    { name: "Ava", isPlanned: true },
+  ]);
+  const isPlan = (id) => metDays(marks, NOW, id).get("2027-01-20").isPlanned;
+  expect([null, "Mina", "Ava", "Zoe"].map(isPlan)).toEqual([false, false, true, false]);
+});
+
+test("a day's cover is its first, or the first with the friend in the spotlight", () => {
+  const marks = [
+    mark("2027-01-12T08:00", ["Zoe"]),
+    mark("2027-01-12T09:00", ["Ava"], "a.jpg"),
+    mark("2027-01-12T18:00", ["Mina"], "m.jpg"),
+  ];
+  const coverFor = (id) => metDays(marks, NOW, id).get("2027-01-12").cover?.fileUri;
+  expect([null, "Mina", "Zoe"].map(coverFor)).toEqual(["a.jpg", "m.jpg", undefined]);
 });
 
 test("three faces fit, and the friend in the spotlight is always one of them", () => {

@@ -4,11 +4,14 @@ import type { ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ADD_BUTTON_CLEARANCE, SMALL_ADD_BUTTON } from "../../components/controls/AddButton";
 import { useFootHeight } from "../../screens/calendar/day/SheetFoot";
+import { useHasSixthWeek } from "../../screens/calendar/use-has-sixth-week";
 import { useIsCompact } from "../../screens/calendar/use-is-compact";
 import { useAppSelector } from "../../state/hooks";
 import { SPACE, TOUCH } from "../../theme/tokens";
 
 const TAB_BAR = 55;
+const HEADER = 53;
+const BESIDE_MY_CHARACTER = 68;
 const BESIDE_ADD = ADD_BUTTON_CLEARANCE - SPACE.xs;
 
 function useFrontScreen(): string | undefined {
@@ -26,11 +29,20 @@ export function useUndoSpot(): ViewStyle {
   const isDayOpen = useAppSelector(({ calendar }) => calendar.openDay !== null);
   const sheetFoot = useFootHeight();
   const isCompact = useIsCompact();
+  const hasSixthWeek = useHasSixthWeek();
   const foot = bottom + SPACE.l;
 
   switch (screen) {
     case "Calendar":
       if (isDayOpen) return { bottom: sheetFoot };
+      if (hasSixthWeek) {
+        // Over the speech bubble, the one part of the screen that isn't a control.
+        return {
+          top: top + HEADER + (isCompact ? SPACE.xs : SPACE.s),
+          left: BESIDE_MY_CHARACTER + (isCompact ? 0 : SPACE.s),
+          ...(isCompact && { minHeight: TOUCH + SPACE.xs }),
+        };
+      }
       if (!isCompact) return { bottom: foot + TAB_BAR, right: BESIDE_ADD };
       return {
         bottom: bottom + TAB_BAR + SPACE.xs,

@@ -1,75 +1,21 @@
 import type { FriendFace } from "@meetup/model";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { useText } from "../../text/catalogue";
-import { chosenStyle } from "../../theme/surfaces";
-import { themedStyles } from "../../theme/theme";
-import { CHIP_TEXT_SCALE, RADIUS, SPACE } from "../../theme/tokens";
-import type { PressProps } from "../controls/Press";
+import { StyleSheet } from "react-native";
+import { CHIP_TEXT_SCALE } from "../../theme/tokens";
+import { CountChip, type CountChipProps } from "../controls/CountChip";
 import { Text } from "../controls/Text";
-import { Touch } from "../controls/Touch";
 import { Character } from "./Character";
 
-interface Props extends Pick<PressProps, "onPress" | "accessibilityHint"> {
-  friend: FriendFace;
-  label: string;
-  /** After the name. A word in its place is drawn smaller. */
-  count?: number | string;
-  /** Makes it a toggle. */
-  isOn?: boolean;
-  isDashed?: boolean;
-}
-
 /** A face, a name and a count, in a pill. */
-export function FriendChip({ friend, count, isOn, isDashed, ...touch }: Props): ReactNode {
-  const styles = useStyles();
-  const text = useText();
+export function FriendChip({ friend, ...chip }: CountChipProps & { friend: FriendFace }): ReactNode {
   return (
-    <Touch
-      {...touch}
-      aria-pressed={isOn}
-      accessibilityState={{ selected: isOn }}
-      style={styles.target}
-    >
-      <View style={[styles.chip, isDashed && styles.dashed, isOn && styles.on]}>
-        <Character look={friend} size={22} />
-        <Text
-          kind="caption"
-          tone={isOn ? "accent" : "text"}
-          numberOfLines={1}
-          maxFontSizeMultiplier={CHIP_TEXT_SCALE}
-          style={styles.name}
-        >
-          {friend.name}
-        </Text>
-        {count !== undefined && (
-          <Text
-            kind={typeof count === "string" ? "small" : "caption"}
-            tone="secondary"
-            maxFontSizeMultiplier={CHIP_TEXT_SCALE}
-          >
-            {typeof count === "string" ? count : text.writing.figure(count)}
-          </Text>
-        )}
-      </View>
-    </Touch>
+    <CountChip {...chip}>
+      <Character look={friend} size={22} />
+      <Text kind="caption" tone={chip.isOn ? "accent" : "text"} numberOfLines={1} maxFontSizeMultiplier={CHIP_TEXT_SCALE} style={styles.name}>
+        {friend.name}
+      </Text>
+    </CountChip>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  target: { justifyContent: "center" },
-  chip: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.s - 2,
-    minHeight: 34,
-    paddingLeft: SPACE.s - 1,
-    paddingRight: SPACE.m,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: RADIUS.round,
-  },
-  dashed: { borderStyle: "dashed", borderColor: palette.secondary },
-  on: chosenStyle(palette),
-  name: { maxWidth: 160 },
-}));
+const styles = StyleSheet.create({ name: { maxWidth: 160 } });

@@ -47,7 +47,7 @@ function Attempt({ fileUri, use, label, style, onMissing }: Props): ReactNode {
   useEffect(() => {
     if (isMissing) onMissing?.();
   }, [isMissing, onMissing]);
-  const isSmall = use === "thumbnail";
+  const isSmall = use === "thumbnail" || use === "miniature";
   const naming =
     label === undefined
       ? { "aria-hidden": true }

@@ -4,8 +4,11 @@ import { StyleSheet } from "react-native";
 
 export interface PhotoImageProps {
   uri: string;
-  /** All but `zoomable` are kept no larger than they are drawn. */
-  use: "thumbnail" | "page" | "zoomable";
+  /**
+   * All but `zoomable` are kept no larger than they are drawn. A `miniature`, one of dozens, is also
+   * decoded that small and never cached. Its box must have the photo's own shape, or it blurs.
+   */
+  use: "miniature" | "thumbnail" | "page" | "zoomable";
   /** Behind the transparent parts of the picture. */
   backgroundColor: string | undefined;
   onLoad?(): void;
@@ -20,8 +23,9 @@ export function PhotoImage({ uri, use, backgroundColor, ...events }: PhotoImageP
       source={{ uri }}
       contentFit="cover"
       allowDownscaling={use !== "zoomable"}
+      enforceEarlyResizing={use === "miniature"}
       // A disk cache would keep a copy of a deleted photo.
-      cachePolicy="memory"
+      cachePolicy={use === "miniature" ? "none" : "memory"}
       accessibilityLabel=""
       style={[StyleSheet.absoluteFill, { backgroundColor }]}
     />

@@ -1,4 +1,4 @@
-import { castLedBy, castOf, type MonthKey } from "@meetup/model";
+import { castLedBy, castOf, isPlanned, type MonthKey } from "@meetup/model";
 import { useDeferredValue, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../components/controls/Text";
@@ -13,6 +13,7 @@ import { useFriendIfAny } from "../../state/queries/friends";
 import { useText } from "../../text/catalogue";
 import { CHIP_TEXT_SCALE, SPACE, TOUCH } from "../../theme/tokens";
 import { CastStrip } from "./CastStrip";
+import { PhotosChip } from "./PhotosChip";
 
 function Chips({ month }: { month: MonthKey }): ReactNode {
   const text = useText();
@@ -26,8 +27,12 @@ function Chips({ month }: { month: MonthKey }): ReactNode {
   const led = leader ? castLedBy(met, leader) : met;
   const isLeftOut = spotlit && !led.some(({ friend }) => friend.id === spotlit.id);
   const cast = isLeftOut ? castLedBy(led, spotlit) : led;
+  const showsPhotos = useAppSelector(({ calendar }) => calendar.showsPhotos);
+  const begun = marks?.filter(({ startAt }) => !isPlanned(startAt, now)) ?? [];
+  const photoCount = begun.reduce((sum, mark) => sum + mark.photoCount, 0);
+  const hasPhotosChip = showsPhotos || photoCount > 0;
 
-  if (cast.length === 0) {
+  if (cast.length === 0 && !hasPhotosChip) {
     return (
       marks && (
         <Text
@@ -42,7 +47,7 @@ function Chips({ month }: { month: MonthKey }): ReactNode {
       )
     );
   }
-  return <CastStrip month={month} cast={cast} spotlightId={spotlightId} />;
+  return <CastStrip month={month} cast={cast} spotlightId={spotlightId}>{hasPhotosChip && <PhotosChip count={photoCount} isOn={showsPhotos} />}</CastStrip>;
 }
 
 /** The month's friends. Its height is fixed, so that the grid beneath never moves. */

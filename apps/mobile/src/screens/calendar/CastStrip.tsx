@@ -18,6 +18,8 @@ interface Props {
   month: MonthKey;
   cast: readonly CastMember[];
   spotlightId: string | null;
+  /** Comes before the friends. */
+  children: ReactNode;
 }
 
 /** Where the spotlit chip is held, once it has reached that edge. */
@@ -29,7 +31,7 @@ interface Pin {
 const GAP = SPACE.s - 2;
 
 /** The chips, which scroll. The spotlit one sticks to the edge, since it explains the dimmed days. */
-export function CastStrip({ month, cast, spotlightId }: Props): ReactNode {
+export function CastStrip({ month, cast, spotlightId, children }: Props): ReactNode {
   const styles = useStyles();
   const window = useWindowDimensions();
   const { count, onScroll } = useChipsInReach(window.width, month);
@@ -75,6 +77,7 @@ export function CastStrip({ month, cast, spotlightId }: Props): ReactNode {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
+        {children}
         {cast.slice(0, count).map((member, place) => {
           const isOn = member.friend.id === spotlightId;
           // Keyed by place, so that the next month redraws the chips and mounts none.

@@ -11,6 +11,7 @@ import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../theme/tokens";
 import { useAddMeetup } from "../meetups/use-add-meetup";
+import { useHasSixthWeek } from "./use-has-sixth-week";
 
 /** "Today" and "+". They sit over the end of the sixth row, which no month reaches. */
 export function FloatingActions({ isCompact }: { isCompact: boolean }): ReactNode {
@@ -20,7 +21,8 @@ export function FloatingActions({ isCompact }: { isCompact: boolean }): ReactNod
   const addMeetup = useAddMeetup();
   const selectedDay = useAppSelector(({ calendar }) => calendar.selectedDay);
   const isAway = useAppSelector(({ calendar }) => calendar.month !== monthKeyOf(calendar.today));
-  const isLifted = useIsUndoOffered();
+  const hasSixthWeek = useHasSixthWeek();
+ const isLifted = useIsUndoOffered() && !hasSixthWeek;
   return (
     <View style={[styles.corner, isCompact && styles.compact]}>
       {isAway && (

@@ -1,3 +1,4 @@
+import type { Diary } from "@meetup/diary";
 import {
   birthdaysOfMonth,
   greetingFor,
@@ -14,6 +15,8 @@ import { BRIEFLY, defineRead } from "../cache/define-read";
 import { useAppSelector } from "../hooks";
 import type { AppThunk } from "../store";
 import { useFriendIfAny } from "./friends";
+
+type MonthMarks = Awaited<ReturnType<Diary["meetups"]["marks"]>>;
 
 const monthMarks = defineRead(
   ["meetups", "friends"],
@@ -51,7 +54,7 @@ export function readCalendarAhead(): AppThunk<Promise<unknown>> {
 }
 
 /** For a month that may be out of view. Undefined until it has been read. */
-export function useMonthMarks(month: MonthKey): MeetupMark[] | undefined {
+export function useMonthMarks(month: MonthKey): MonthMarks | undefined {
   return useMonthQuery(month, { isOptional: true }).currentData;
 }
 

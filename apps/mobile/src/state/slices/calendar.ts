@@ -11,7 +11,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { ticked } from "./clock";
 import { meetupSaved } from "./events";
 
-/** The faces of a meetup that was just saved, which have yet to pop in. */
+/** The faces of a meetup that was just saved, which have yet to land. */
 export interface Arrival {
   day: DateKey;
   friendIds: readonly string[];
@@ -26,6 +26,8 @@ interface CalendarState {
   spotlightId: string | null;
   /** Who heads the cast: whoever had the spotlight when the page turned, so no tap moves a chip. */
   leaderId: string | null;
+  /** Whether each day with photos is drawn as its cover. */
+  showsPhotos: boolean;
   arrival: Arrival | null;
 }
 
@@ -36,6 +38,7 @@ const initialState: CalendarState = {
   openDay: null,
   spotlightId: null,
   leaderId: null,
+  showsPhotos: false,
   arrival: null,
 };
 
@@ -80,6 +83,9 @@ export const calendarSlice = createSlice({
     toggleSpotlight: (state, { payload }: PayloadAction<string>) => {
       state.spotlightId = state.spotlightId === payload ? null : payload;
     },
+    togglePhotos: (state) => {
+ state.showsPhotos = !state.showsPhotos;
+ },
     endArrival: (state) => {
       state.arrival = null;
     },
@@ -115,5 +121,6 @@ export const {
   stepDay,
   closeDay,
   toggleSpotlight,
+  togglePhotos,
   endArrival,
 } = calendarSlice.actions;

@@ -1,3 +1,4 @@
+import type { DateKey } from "@meetup/model";
 import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { EmptyNote } from "../../../components/screen/EmptyNote";
@@ -5,16 +6,18 @@ import { ReadFailure } from "../../../components/screen/ReadFailure";
 import { UndoRoom } from "../../../components/screen/UndoRoom";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
+import { DayBirthdays } from "./DayBirthdays";
 import { DayCard } from "./DayCard";
 import { useFootHeight } from "./SheetFoot";
 import { ShownMeetupsContext } from "./shown-meetups";
 
-export function DayCards(): ReactNode {
+export function DayCards({ day }: { day: DateKey }): ReactNode {
   const text = useText();
   const footHeight = useFootHeight();
   const { meetups, isError } = use(ShownMeetupsContext);
   return (
     <View style={[styles.cards, { paddingBottom: footHeight }]}>
+      <DayBirthdays day={day} />
       {meetups?.map((meetup) => (
         <DayCard key={meetup.id} meetup={meetup} />
       ))}

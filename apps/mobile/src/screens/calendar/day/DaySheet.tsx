@@ -82,7 +82,7 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
         >
           <BottomSheetScrollView ref={cards} stickyHeaderIndices={HEAD_STAYS}>
             <SheetHead title={title} onClose={close} />
-            <DayCards />
+            <DayCards day={shownDay} />
           </BottomSheetScrollView>
         </BottomSheet>
       </ShownMeetupsContext>

@@ -3,39 +3,44 @@ import { useEffect, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withDelay,
   withSpring,
 } from "react-native-reanimated";
 import { Character } from "../../../components/diary/Character";
+import { Prop } from "../../../components/diary/Prop";
 import { useAppDispatch } from "../../../state/hooks";
 import { endArrival } from "../../../state/slices/calendar";
+import { HAT } from "../../../theme/prop-art";
 import type { ArrivingFace } from "./draw-month";
 
 // The editor is still sliding away.
 const WAIT_MS = 200;
-const STAGGER_MS = 70;
-const POP = { duration: 450, dampingRatio: 0.5 };
+const LANDING = { duration: 450, dampingRatio: 0.6 };
+const DROP = 12;
 const OVER_MS = 1200;
 
-function Popping({ face, delay }: { face: ArrivingFace; delay: number | null }): ReactNode {
-  const { x, y, size, friend, opacity } = face;
-  const scale = useSharedValue(0);
-  const growth = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+function Landing({ face, isInView }: { face: ArrivingFace; isInView: boolean }): ReactNode {
+  const { x, y, size, friend, opacity, hasHat } = face;
+  const height = useSharedValue(useReducedMotion() ? 0 : 1);
+  const fall = useAnimatedStyle(() => ({
+    opacity: opacity * Math.min(1, 1 - height.get()),
+    transform: [{ translateY: -DROP * height.get() }],
+  }));
   useEffect(() => {
-    if (delay !== null) scale.set(withDelay(delay, withSpring(1, POP)));
-  }, [delay, scale]);
+    if (isInView) height.set(withDelay(WAIT_MS, withSpring(0, LANDING)));
+  }, [height, isInView]);
   return (
-    <Animated.View
-      testID="arriving-face"
-      style={[styles.face, { left: x, top: y, opacity }, growth]}
-    >
-      <Character look={friend} size={size} />
+    <Animated.View testID="arriving-face" style={[styles.face, { left: x, top: y }, fall]}>
+      <Prop art={hasHat ? HAT : []} size={size}>
+        <Character look={friend} size={size} />
+      </Prop>
     </Animated.View>
   );
 }
 
-/** A saved meetup's faces pop in once the calendar is in view, and then rejoin its drawing. */
+/** A saved meetup's faces land once the calendar is in view, and then rejoin its drawing. */
 export function ArrivingFaces({ faces }: { faces: readonly ArrivingFace[] }): ReactNode {
   const dispatch = useAppDispatch();
   const isInView = useIsFocused();
@@ -45,13 +50,7 @@ export function ArrivingFaces({ faces }: { faces: readonly ArrivingFace[] }): Re
     return () => clearTimeout(timer);
   }, [dispatch, isInView]);
 
-  return faces.map((face, index) => (
-    <Popping
-      key={face.friend.id}
-      face={face}
-      delay={isInView ? WAIT_MS + index * STAGGER_MS : null}
-    />
-  ));
+  return faces.map((face) => <Landing key={face.friend.id} face={face} isInView={isInView} />);
 }
 
 const styles = StyleSheet.create({ face: { position: "absolute" } });

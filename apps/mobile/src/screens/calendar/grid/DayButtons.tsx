@@ -2,8 +2,8 @@ import {
   GRID_ROWS,
   monthGrid,
   type DateKey,
+  type FriendFace,
   type MetDay,
-  type MetDays,
   type MonthKey,
 } from "@meetup/model";
 import { memo, type ReactNode } from "react";
@@ -14,6 +14,7 @@ import { useFormats } from "../../../text/formats";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS } from "../../../theme/tokens";
 import { COLUMN_WIDTH, DayFlow } from "./DayFlow";
+import type { MonthContents } from "./draw-month";
 import type { Geometry } from "./geometry";
 
 interface Actions {
@@ -24,6 +25,8 @@ interface Actions {
 interface ButtonProps extends Actions {
   day: DateKey;
   met: MetDay | undefined;
+  celebrated: readonly FriendFace[] | undefined;
+  hasPassedPlan: boolean;
   isToday: boolean;
   isSelected: boolean;
 }
@@ -34,9 +37,10 @@ function notesOn(
   isToday: boolean,
   isSelected: boolean,
   isPlanned: boolean,
+  hasPassedPlan: boolean,
 ): PressableProps | null {
-  if (!isToday && !isSelected && !isPlanned) return null;
-  const hints = [isToday && text.calendar.today, isPlanned && text.meetups.planned];
+  if (!isToday && !isSelected && !isPlanned && !hasPassedPlan) return null;
+  const hints = [isToday && text.calendar.today, isPlanned && text.meetups.planned, hasPassedPlan && text.meetups.passed.question];
   const aria = { "aria-current": isToday && "date", "aria-pressed": isSelected || undefined };
   return {
     ...aria,
@@ -48,6 +52,8 @@ function notesOn(
 const DayButton = memo(function DayButton({
   day,
   met,
+  celebrated = [],
+  hasPassedPlan,
   isToday,
   isSelected,
   onPress,
@@ -56,11 +62,12 @@ const DayButton = memo(function DayButton({
   const styles = useStyles();
   const text = useText();
   const { fullDate } = useFormats();
+ const birthdays = celebrated.map(({ name }) => text.calendar.birthdayOf(name));
   return (
     <Press
       role="button"
-      aria-label={text.calendar.day(fullDate(day), met)}
-      {...notesOn(text, isToday, isSelected, met?.isPlanned ?? false)}
+      aria-label={text.writing.series([text.calendar.day(fullDate(day), met), ...birthdays])}
+      {...notesOn(text, isToday, isSelected, met?.isPlanned ?? false, hasPassedPlan)}
       onPress={() => onPress(day)}
       onLongPress={() => onLongPress(day)}
       style={({ pressed }) => (pressed ? [styles.day, styles.pressed] : styles.day)}
@@ -70,7 +77,7 @@ const DayButton = memo(function DayButton({
 
 interface Props extends Actions {
   month: MonthKey;
-  days: MetDays;
+  contents: MonthContents;
   geometry: Geometry;
   today: DateKey;
   selectedDay: DateKey;
@@ -78,7 +85,7 @@ interface Props extends Actions {
 
 /** One clear button over each day. Only the month in view has them, and paging reuses them. */
 export function DayButtons(props: Props): ReactNode {
-  const { month, days, geometry, today, selectedDay, onPress, onLongPress } = props;
+  const { month, contents, geometry, today, selectedDay, onPress, onLongPress } = props;
   const grid = monthGrid(month, useFormats().locale.firstWeekday);
   return (
     <DayFlow grid={grid} geometry={geometry}>
@@ -86,7 +93,7 @@ export function DayButtons(props: Props): ReactNode {
         <DayButton
           key={number}
           day={day}
-          met={days.get(day)}
+          met={contents.days.get(day)} celebrated={contents.birthdays.get(day)} hasPassedPlan={contents.passedPlanDays.includes(day)}
           isToday={day === today}
           isSelected={day === selectedDay}
           onPress={onPress}

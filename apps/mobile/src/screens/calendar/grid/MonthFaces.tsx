@@ -2,7 +2,7 @@ import { GRID_ROWS, type GridDay } from "@meetup/model";
 import type { ReactNode } from "react";
 import { Text } from "react-native";
 import { useText } from "../../../text/catalogue";
-import { themedStyles, useScheme } from "../../../theme/theme";
+import { themedStyles, usePalette } from "../../../theme/theme";
 import { ArrivingFaces } from "./ArrivingFaces";
 import { drawMonth, type Overflow, type Scene } from "./draw-month";
 import { Drawing } from "./Drawing";
@@ -22,14 +22,15 @@ function OverflowCount({ x, y, size, count, isDimmed }: Overflow): ReactNode {
   );
 }
 
-interface Props extends Scene {
+interface Props {
+ scene: Scene;
   grid: readonly GridDay[];
 }
 
-export function MonthFaces({ grid, geometry, days, spotlightId, arrival }: Props): ReactNode {
-  const scheme = useScheme();
-  const scene = { geometry, days, spotlightId, arrival };
-  const { layers, overflows, arriving } = drawMonth(grid, scene, scheme);
+export function MonthFaces({ grid, scene }: Props): ReactNode {
+  const palette = usePalette();
+ const { geometry } = scene;
+  const { layers, overflows, arriving } = drawMonth(grid, scene, palette);
   return (
     <>
       {layers.length > 0 && (

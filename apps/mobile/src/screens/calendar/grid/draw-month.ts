@@ -1,16 +1,25 @@
-import { isDimmed, shownFaces, type FriendFace, type GridDay, type MetDays } from "@meetup/model";
+import { isDimmed, shownFaces, type Birthdays, type DateKey, type FriendFace, type GridDay, type MetDay, type MetDays } from "@meetup/model";
 import { ICONS } from "../../../components/controls/Icon";
 import type { Arrival } from "../../../state/slices/calendar";
-import { artOf, INK, LINE_WIDTH } from "../../../theme/character-art";
-import { PALETTES, type Scheme } from "../../../theme/tokens";
-import { badgeOf, seatsOn, stageOf, type Geometry, type Square } from "./geometry";
-import { createLayers, strengthOf, type Layer } from "./layers";
-import { circle, placed, roundedSquare } from "./outlines";
+import { CAKE, HAT } from "../../../theme/prop-art";
+import type { Palette } from "../../../theme/tokens";
+import { createBrush } from "./brush";
+import { badgeOf, coverBox, markBeside, seatsOn, seatsOnCover, stageOf, type Geometry, type Square } from "./geometry";
+import { strengthOf, type Layer } from "./layers";
+import { placed, roundedSquare } from "./outlines";
+
+/** What the diary has on a month's days. */
+export interface MonthContents {
+  days: MetDays;
+  birthdays: Birthdays;
+  passedPlanDays: readonly DateKey[];
+}
 
 export interface Scene {
   geometry: Geometry;
-  days: MetDays;
+  contents: MonthContents;
   spotlightId: string | null;
+  showsPhotos: boolean;
   arrival: Arrival | null;
 }
 
@@ -22,6 +31,7 @@ export interface Overflow extends Square {
 export interface ArrivingFace extends Square {
   friend: FriendFace;
   opacity: number;
+  hasHat: boolean;
 }
 
 export interface MonthDrawing {
@@ -31,61 +41,73 @@ export interface MonthDrawing {
   arriving: ArrivingFace[];
 }
 
-const FACE_GRID = 48;
 const ICON_GRID = 24;
+const QUESTION_MARK = "M8 8.5a4 4 0 1 1 6 3.5q-2 1-2 2.8M12 19.2v.1";
 
-/** A whole month of faces, as one path for each colour and a few for the ink. */
-export function drawMonth(
-  grid: readonly GridDay[],
-  { geometry, days, spotlightId, arrival }: Scene,
-  scheme: Scheme,
-): MonthDrawing {
-  const palette = PALETTES[scheme];
-  const [below, above] = [createLayers(), createLayers()];
+/** A whole month of faces and marks, as a few paths. */
+export function drawMonth(grid: readonly GridDay[], scene: Scene, palette: Palette): MonthDrawing {
+  const { geometry, contents, spotlightId, showsPhotos, arrival } = scene;
+  const brush = createBrush();
   const overflows: Overflow[] = [];
   const arriving: ArrivingFace[] = [];
 
-  for (const place of grid) {
-    const met = days.get(place.day);
-    if (!met) continue;
-    const dimmed = isDimmed(met, spotlightId);
-    // Fading turns a colour pale on paper, but muddy on a dark page, where the dashes are enough.
-    const opacity = strengthOf(met.isPlanned && scheme === "light", dimmed);
-    const markPaint = { color: palette.secondary, opacity: dimmed ? 0.3 : 1, width: 1 };
-    const stage = stageOf(geometry, place);
+  function drawFaces(day: DateKey, met: MetDay, seats: Square[], dimmed: boolean): void {
     const faces = shownFaces(met, spotlightId);
-
-    seatsOn(stage, met.faces.length).forEach((seat, index) => {
+    const celebrated = contents.birthdays.get(day) ?? [];
+    seats.forEach((seat, index) => {
       const friend = faces[index];
       if (friend === undefined) {
-        const radius = seat.size / 2;
-        const disc = circle({ x: seat.x + radius, y: seat.y + radius }, radius);
-        if (!dimmed) below.add(disc, { color: palette.divider, opacity: 1 });
+        if (!dimmed) brush.disc(seat, palette.divider);
         overflows.push({ ...seat, count: met.faces.length - index, isDimmed: dimmed });
-      } else if (friend && arrival?.day === place.day && arrival.friendIds.includes(friend.id)) {
-        arriving.push({ ...seat, friend, opacity });
+        return;
+      }
+      const { isPlanned } = friend ?? met;
+      const opacity = strengthOf(isPlanned, dimmed);
+      const hasHat = !isPlanned && celebrated.some(({ id }) => id === friend?.id);
+      if (friend && arrival?.day === day && arrival.friendIds.includes(friend.id)) {
+        arriving.push({ ...seat, friend, opacity, hasHat });
       } else {
-        const { color, face } = artOf(friend);
-        const scale = seat.size / FACE_GRID;
-        below.add(placed(face.body, scale, seat), { color: color.hex, opacity });
-        above.add(placed(face.fill, scale, seat), { color: INK, opacity });
-        above.add(placed(face.line, scale, seat), {
-          color: INK,
-          opacity,
-          width: LINE_WIDTH * scale,
-        });
+        brush.face(friend, seat, opacity);
+        if (hasHat) brush.prop(HAT, seat, opacity);
       }
     });
+  }
 
+  function drawWithoutCover(place: GridDay, met: MetDay, asks: boolean): void {
+    // Among covers the other days step back, unless they are the spotlit friend's.
+    const dimmed = spotlightId === null ? showsPhotos : isDimmed(met, spotlightId);
+    const paint = { color: palette.secondary, opacity: dimmed ? 0.3 : 1, width: 1 };
+    const stage = stageOf(geometry, place);
+    drawFaces(place.day, met, seatsOn(stage, met.faces.length), dimmed);
     if (met.isPlanned) {
       const frame = { x: stage.x - 1.5, y: stage.y - 1.5, size: stage.size + 3 };
-      above.add(roundedSquare(frame, Math.round(stage.size / 5)), { ...markPaint, isDashed: true });
+      brush.line(roundedSquare(frame, Math.round(stage.size / 5)), { ...paint, isDashed: true });
     }
-    if (met.hasPhotos) {
+    if (met.hasPhotos && !asks) {
       const { x, y, size } = badgeOf(geometry, place);
       const side = Math.min(size / 2, (geometry.cellWidth - size) / 2);
-      above.add(placed(ICONS.photo, side / ICON_GRID, { x: x + size, y }), markPaint);
+      brush.line(placed(ICONS.photo, side / ICON_GRID, { x: x + size, y }), paint);
     }
   }
-  return { layers: [...below.list(), ...above.list()], overflows, arriving };
+
+  for (const place of grid) {
+    const met = contents.days.get(place.day);
+    const isCovered = showsPhotos && Boolean(met?.cover);
+    const asks = contents.passedPlanDays.includes(place.day);
+    if (met && isCovered)
+      drawFaces(place.day, met, seatsOnCover(coverBox(geometry, place), met.faces.length), false);
+    else if (met) drawWithoutCover(place, met, asks);
+
+    if (contents.birthdays.has(place.day)) {
+      const spot = markBeside(geometry, place, "left");
+      brush.prop(CAKE, { ...spot, y: spot.y - spot.size / 8 }, 1);
+    }
+    if (asks) {
+      const spot = markBeside(geometry, place, "right");
+      const paint = { color: palette.accent, opacity: 1, width: spot.size / 9 };
+      if (isCovered) brush.disc(spot, palette.page);
+      brush.line(placed(QUESTION_MARK, spot.size / ICON_GRID, spot), paint);
+    }
+  }
+  return { layers: brush.layers(), overflows, arriving };
 }

@@ -24,6 +24,15 @@ export interface Square extends Point {
   size: number;
 }
 
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+/** Their width, as a share of the text's size. */
+const TWO_DIGITS = 1.2;
 const BADGE_TOP = 3;
 const STAGE_MARGIN = 4;
 const MOST_TEXT_SCALE = 1.6;
@@ -72,6 +81,34 @@ export function stageOf(geometry: Geometry, place: GridDay): Square {
     y: Math.round(y + BADGE_TOP + badge + spare * 0.3),
     size: stage,
   };
+}
+
+/** Beside the day's number, and inside its cell however large the text is. */
+export function markBeside(geometry: Geometry, place: GridDay, side: "left" | "right"): Square {
+  const { cellWidth, badge, numberSize } = geometry;
+  const { x, y } = cellCorner(geometry, place);
+  const size = Math.floor(Math.min(numberSize + 1, (cellWidth - numberSize * TWO_DIGITS) / 2));
+  const margin = Math.max(0, (cellWidth - badge) / 2 - size);
+  return {
+    x: side === "left" ? x + margin : x + cellWidth - margin - size,
+    y: y + numberMiddle(geometry) - size / 2,
+    size,
+  };
+}
+
+/** A day's photo fills its cell, but for a narrow margin. */
+export function coverBox(geometry: Geometry, place: GridDay): Box {
+  const { x, y } = cellCorner(geometry, place);
+  return { left: x + 1, top: y + 2, width: geometry.cellWidth - 2, height: geometry.rowHeight - 3 };
+}
+
+/** The faces stand in a row at a cover's foot, and "+n" above the third, where it can be read. */
+export function seatsOnCover({ left, top, width, height }: Box, faceCount: number): Square[] {
+  const size = Math.floor(Math.min((width - 4) / 3, height / 4));
+  const inRow = Math.min(faceCount, 3);
+  const [x, y] = [left + (width - inRow * size) / 2, top + height - size - 2];
+  const row = Array.from({ length: inRow }, (_, index) => ({ x: x + index * size, y, size }));
+  return faceCount > inRow ? [...row, { x: x + 2 * size, y: y - size - 1, size }] : row;
 }
 
 // For one to four occupants, as shares of the stage: their size, then each one's corner.
