@@ -10,10 +10,14 @@ const HIDDEN = { includeHiddenElements: true };
 const page = (month = "2027-01") => screen.getByTestId(`page-${month}`, HIDDEN);
 const strengthsOf = (color, month?: string) =>
   page(month)
-    .queryAll(({ type, props }) => type === "RNSVGPath" && props.fill?.payload === processColor(color))
+    .queryAll(
+      ({ type, props }) => type === "RNSVGPath" && props.fill?.payload === processColor(color),
+    )
     .map(({ props }) => props.fillOpacity);
 const coveredDays = () =>
-  within(page()).queryAllByTestId(/^cover-/, HIDDEN).map(({ props }) => Number(props.testID.slice(-2)));
+  within(page())
+    .queryAllByTestId(/^cover-/, HIDDEN)
+    .map(({ props }) => Number(props.testID.slice(-2)));
 
 test("a birthday has a cake, a name and Plan, and a friend met on it wears the hat", async () => {
   await launchWith({
@@ -24,7 +28,9 @@ test("a birthday has a cake, a name and Plan, and a friend met on it wears the h
     ],
     meetups: [{ startAt: "2027-01-12T18:00", friends: ["Mina"] }],
   });
-  expect(buttonNames(/birthday/)).toEqual(["Tuesday, January 12, 2027, with Mina, Mina's birthday"]);
+  expect(buttonNames(/birthday/)).toEqual([
+    "Tuesday, January 12, 2027, with Mina, Mina's birthday",
+  ]);
   expect(strengthsOf(HAT[0].fill)).toEqual([1]);
 
   await press("Next month");

@@ -39,9 +39,9 @@ import { readLatest, readPlaces } from "./suggestions.ts";
 import { meetupTable } from "./tables.ts";
 
 interface MonthMark extends MeetupMark {
- photoCount: number;
- /** Its first photo. */
- cover: PhotoFile | null;
+  photoCount: number;
+  /** Its first photo. */
+  cover: PhotoFile | null;
 }
 
 /** Each of these is one query, and `forEditor` is two. */
@@ -128,9 +128,9 @@ export function createMeetupReads(db: Database, builtInNames: BuiltInNames): Mee
       return rows.map(({ startAt, photoCount, cover, friends }) => ({
         startAt,
         hasPhotos: photoCount > 0,
- photoCount,
- cover: cover === null ? null : JSON.parse(cover),
- friends: parseFriends(friends),
+        photoCount,
+        cover: cover === null ? null : JSON.parse(cover),
+        friends: parseFriends(friends),
       }));
     },
     possiblePlans: (span, zone) => db.read((sql) => readPossiblePlans(sql, span, zone)),

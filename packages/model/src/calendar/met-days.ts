@@ -27,7 +27,11 @@ export type MetDays = ReadonlyMap<DateKey, MetDay>;
 const MOST_FACES = 3;
 
 /** `marks` are a month's, in time order. */
-export function metDays(marks: readonly (MeetupMark & Pick<MetDay, "cover">)[], now: WallTime, spotlightId: string | null = null): MetDays {
+export function metDays(
+  marks: readonly (MeetupMark & Pick<MetDay, "cover">)[],
+  now: WallTime,
+  spotlightId: string | null = null,
+): MetDays {
   const ranks = new Map(castOf(marks, now).map(({ friend }, rank) => [friend.id, rank]));
   const rankOf = ({ id }: FriendFace): number => ranks.get(id) ?? 0;
   const isLit = ({ friends }: MeetupMark): boolean =>

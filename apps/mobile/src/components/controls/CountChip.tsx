@@ -19,7 +19,7 @@ export interface CountChipProps extends Pick<PressProps, "onPress" | "accessibil
 
 /** Its children and a count, in a pill. */
 export function CountChip(props: CountChipProps & { children: ReactNode }): ReactNode {
- const { count, isOn, isDashed, children, ...touch } = props;
+  const { count, isOn, isDashed, children, ...touch } = props;
   const styles = useStyles();
   const text = useText();
   return (

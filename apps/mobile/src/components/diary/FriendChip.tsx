@@ -7,11 +7,20 @@ import { Text } from "../controls/Text";
 import { Character } from "./Character";
 
 /** A face, a name and a count, in a pill. */
-export function FriendChip({ friend, ...chip }: CountChipProps & { friend: FriendFace }): ReactNode {
+export function FriendChip({
+  friend,
+  ...chip
+}: CountChipProps & { friend: FriendFace }): ReactNode {
   return (
     <CountChip {...chip}>
       <Character look={friend} size={22} />
-      <Text kind="caption" tone={chip.isOn ? "accent" : "text"} numberOfLines={1} maxFontSizeMultiplier={CHIP_TEXT_SCALE} style={styles.name}>
+      <Text
+        kind="caption"
+        tone={chip.isOn ? "accent" : "text"}
+        numberOfLines={1}
+        maxFontSizeMultiplier={CHIP_TEXT_SCALE}
+        style={styles.name}
+      >
         {friend.name}
       </Text>
     </CountChip>

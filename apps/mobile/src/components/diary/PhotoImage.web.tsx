@@ -6,7 +6,10 @@ function Miniature({ uri, backgroundColor, onLoad, onError }: PhotoImageProps): 
   const canvas = useRef<HTMLCanvasElement>(null);
   const onDone = useEffectEvent((isPainted: boolean) => (isPainted ? onLoad?.() : onError()));
   useEffect(
-    () => (canvas.current ? paintMiniature(canvas.current, uri, (isPainted) => onDone(isPainted)) : undefined),
+    () =>
+      canvas.current
+        ? paintMiniature(canvas.current, uri, (isPainted) => onDone(isPainted))
+        : undefined,
     [uri],
   );
   return <canvas ref={canvas} width={0} height={0} style={{ ...FILL, backgroundColor }} />;
@@ -14,8 +17,8 @@ function Miniature({ uri, backgroundColor, onLoad, onError }: PhotoImageProps): 
 
 /** The library would draw this same element, inside five components and in three passes. */
 export function PhotoImage(props: PhotoImageProps): ReactNode {
- const { uri, use, backgroundColor, onLoad, onError } = props;
- if (use === "miniature") return <Miniature {...props} />;
+  const { uri, use, backgroundColor, onLoad, onError } = props;
+  if (use === "miniature") return <Miniature {...props} />;
   return (
     <img src={uri} alt="" onLoad={onLoad} onError={onError} style={{ ...FILL, backgroundColor }} />
   );

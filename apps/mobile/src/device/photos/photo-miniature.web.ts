@@ -26,7 +26,8 @@ async function paint(job: Job): Promise<void> {
     resizeHeight: height,
     resizeQuality: "medium",
   });
-  if (jobs.has(job)) Object.assign(canvas, { width, height }).getContext("2d")?.drawImage(bitmap, 0, 0);
+  if (jobs.has(job))
+    Object.assign(canvas, { width, height }).getContext("2d")?.drawImage(bitmap, 0, 0);
   bitmap.close();
 }
 
@@ -34,12 +35,19 @@ async function paintNext(): Promise<void> {
   const waiting = [...jobs];
   const job = waiting.find(isInView) ?? waiting[0];
   if (!job) return;
-  const isPainted = await paint(job).then(() => true, () => false);
+  const isPainted = await paint(job).then(
+    () => true,
+    () => false,
+  );
   if (jobs.delete(job)) job.onDone(isPainted);
 }
 
 /** Paints a photo at the canvas's size, those in view first. Returns the function that frees it. */
-export function paintMiniature(canvas: HTMLCanvasElement, uri: string, onDone: Job["onDone"]): () => void {
+export function paintMiniature(
+  canvas: HTMLCanvasElement,
+  uri: string,
+  onDone: Job["onDone"],
+): () => void {
   const job = { canvas, uri, onDone };
   jobs.add(job);
   void inTurn(paintNext);

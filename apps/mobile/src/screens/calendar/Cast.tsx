@@ -47,7 +47,11 @@ function Chips({ month }: { month: MonthKey }): ReactNode {
       )
     );
   }
-  return <CastStrip month={month} cast={cast} spotlightId={spotlightId}>{hasPhotosChip && <PhotosChip count={photoCount} isOn={showsPhotos} />}</CastStrip>;
+  return (
+    <CastStrip month={month} cast={cast} spotlightId={spotlightId}>
+      {hasPhotosChip && <PhotosChip count={photoCount} isOn={showsPhotos} />}
+    </CastStrip>
+  );
 }
 
 /** The month's friends. Its height is fixed, so that the grid beneath never moves. */

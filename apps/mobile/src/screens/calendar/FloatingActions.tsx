@@ -22,7 +22,7 @@ export function FloatingActions({ isCompact }: { isCompact: boolean }): ReactNod
   const selectedDay = useAppSelector(({ calendar }) => calendar.selectedDay);
   const isAway = useAppSelector(({ calendar }) => calendar.month !== monthKeyOf(calendar.today));
   const hasSixthWeek = useHasSixthWeek();
- const isLifted = useIsUndoOffered() && !hasSixthWeek;
+  const isLifted = useIsUndoOffered() && !hasSixthWeek;
   return (
     <View style={[styles.corner, isCompact && styles.compact]}>
       {isAway && (

@@ -1,7 +1,12 @@
 import { dateKeyOf, metDays, monthKeyOf, type DateKey, type MonthKey } from "@meetup/model";
 import type { ReactNode } from "react";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
-import { useBirthdays, useMonthMarks, useSpotlightId, useSteadyNow } from "../../state/queries/calendar";
+import {
+  useBirthdays,
+  useMonthMarks,
+  useSpotlightId,
+  useSteadyNow,
+} from "../../state/queries/calendar";
 import { usePassedPlans } from "../../state/queries/passed-plans";
 import { openDay, selectDay, showMonth } from "../../state/slices/calendar";
 import { useAddMeetup } from "../meetups/use-add-meetup";
@@ -19,7 +24,8 @@ function useMonthContents(month: MonthKey, spotlightId: string | null): MonthCon
   const birthdays = useBirthdays(month);
   const asking = usePassedPlans().filter(({ startAt }) => monthKeyOf(startAt) === month);
   // Most months have none, and need not be drawn again when that is known.
-  const passedPlanDays = asking.length > 0 ? asking.map(({ startAt }) => dateKeyOf(startAt)) : NO_DAYS;
+  const passedPlanDays =
+    asking.length > 0 ? asking.map(({ startAt }) => dateKeyOf(startAt)) : NO_DAYS;
   const days = metDays(marks ?? [], now, spotlightId);
   return { days, birthdays, passedPlanDays };
 }
@@ -29,8 +35,8 @@ const within = (month: MonthKey, day: DateKey): DateKey => (monthKeyOf(day) === 
 
 function MonthPage({ month, geometry }: PageProps): ReactNode {
   const spotlightId = useSpotlightId();
- const contents = useMonthContents(month, spotlightId);
- const showsPhotos = useAppSelector(({ calendar }) => calendar.showsPhotos);
+  const contents = useMonthContents(month, spotlightId);
+  const showsPhotos = useAppSelector(({ calendar }) => calendar.showsPhotos);
   const today = useAppSelector(({ calendar }) => within(month, calendar.today));
   const selectedDay = useAppSelector(({ calendar }) => within(month, calendar.selectedDay));
   const arrival = useAppSelector(({ calendar }) =>
@@ -40,7 +46,8 @@ function MonthPage({ month, geometry }: PageProps): ReactNode {
     <MonthPicture
       month={month}
       geometry={geometry}
-      contents={contents} showsPhotos={showsPhotos}
+      contents={contents}
+      showsPhotos={showsPhotos}
       today={today}
       selectedDay={selectedDay}
       spotlightId={spotlightId}

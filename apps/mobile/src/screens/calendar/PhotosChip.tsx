@@ -10,7 +10,13 @@ export function PhotosChip({ count, isOn }: { count: number; isOn: boolean }): R
   const text = useText();
   const dispatch = useAppDispatch();
   return (
-    <CountChip count={count} label={text.calendar.photos(count)} accessibilityHint={text.calendar.photosHint} isOn={isOn} onPress={() => dispatch(togglePhotos())}>
+    <CountChip
+      count={count}
+      label={text.calendar.photos(count)}
+      accessibilityHint={text.calendar.photosHint}
+      isOn={isOn}
+      onPress={() => dispatch(togglePhotos())}
+    >
       <Icon name="photo" size={22} tone={isOn ? "accent" : "text"} />
     </CountChip>
   );

@@ -15,7 +15,11 @@ export function PlanButton({ friend, day }: { friend: FriendFace; day: DateKey }
   const text = useText();
   const addMeetup = useAddMeetup();
   return (
-    <Touch label={text.friends.planWith(friend.name)} onPress={() => addMeetup(day, { friendIds: [friend.id] })} style={styles.target}>
+    <Touch
+      label={text.friends.planWith(friend.name)}
+      onPress={() => addMeetup(day, { friendIds: [friend.id] })}
+      style={styles.target}
+    >
       <View style={styles.pill}>
         <Text kind="caption" tone="accent">
           {text.friends.plan}

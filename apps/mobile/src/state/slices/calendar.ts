@@ -84,8 +84,8 @@ export const calendarSlice = createSlice({
       state.spotlightId = state.spotlightId === payload ? null : payload;
     },
     togglePhotos: (state) => {
- state.showsPhotos = !state.showsPhotos;
- },
+      state.showsPhotos = !state.showsPhotos;
+    },
     endArrival: (state) => {
       state.arrival = null;
     },

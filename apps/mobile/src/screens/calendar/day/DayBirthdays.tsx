@@ -36,7 +36,14 @@ export function DayBirthdays({ day }: { day: DateKey }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end", columnGap: SPACE.s, paddingTop: SPACE.xs },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACE.s,
+    paddingTop: SPACE.xs,
+  },
   who: { flexGrow: 1, flexBasis: 180, flexDirection: "row", alignItems: "center", gap: SPACE.m },
   words: { flex: 1 },
 });

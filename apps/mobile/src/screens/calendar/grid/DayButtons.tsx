@@ -40,7 +40,11 @@ function notesOn(
   hasPassedPlan: boolean,
 ): PressableProps | null {
   if (!isToday && !isSelected && !isPlanned && !hasPassedPlan) return null;
-  const hints = [isToday && text.calendar.today, isPlanned && text.meetups.planned, hasPassedPlan && text.meetups.passed.question];
+  const hints = [
+    isToday && text.calendar.today,
+    isPlanned && text.meetups.planned,
+    hasPassedPlan && text.meetups.passed.question,
+  ];
   const aria = { "aria-current": isToday && "date", "aria-pressed": isSelected || undefined };
   return {
     ...aria,
@@ -62,7 +66,7 @@ const DayButton = memo(function DayButton({
   const styles = useStyles();
   const text = useText();
   const { fullDate } = useFormats();
- const birthdays = celebrated.map(({ name }) => text.calendar.birthdayOf(name));
+  const birthdays = celebrated.map(({ name }) => text.calendar.birthdayOf(name));
   return (
     <Press
       role="button"
@@ -93,7 +97,9 @@ export function DayButtons(props: Props): ReactNode {
         <DayButton
           key={number}
           day={day}
-          met={contents.days.get(day)} celebrated={contents.birthdays.get(day)} hasPassedPlan={contents.passedPlanDays.includes(day)}
+          met={contents.days.get(day)}
+          celebrated={contents.birthdays.get(day)}
+          hasPassedPlan={contents.passedPlanDays.includes(day)}
           isToday={day === today}
           isSelected={day === selectedDay}
           onPress={onPress}

@@ -14,7 +14,13 @@ interface CoverProps {
   isSelected: boolean;
 }
 
-const Cover = memo(function Cover({ place, geometry, photo, isPlanned, isSelected }: CoverProps): ReactNode {
+const Cover = memo(function Cover({
+  place,
+  geometry,
+  photo,
+  isPlanned,
+  isSelected,
+}: CoverProps): ReactNode {
   const styles = useStyles();
   const { badge, numberSize } = geometry;
   const box = coverBox(geometry, place);
@@ -28,7 +34,14 @@ const Cover = memo(function Cover({ place, geometry, photo, isPlanned, isSelecte
         {place.number}
       </Text>
       {(isPlanned || isSelected) && (
-        <View style={[StyleSheet.absoluteFill, styles.frame, isPlanned && styles.planned, isSelected && styles.selected]} />
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.frame,
+            isPlanned && styles.planned,
+            isSelected && styles.selected,
+          ]}
+        />
       )}
     </View>
   );
@@ -50,7 +63,14 @@ export function MonthCovers({ grid, geometry, days, selectedDay }: Props): React
     const met = days.get(place.day);
     return (
       met?.cover && (
-        <Cover key={place.day} place={place} geometry={geometry} photo={met.cover} isPlanned={met.isPlanned} isSelected={place.day === selectedDay} />
+        <Cover
+          key={place.day}
+          place={place}
+          geometry={geometry}
+          photo={met.cover}
+          isPlanned={met.isPlanned}
+          isSelected={place.day === selectedDay}
+        />
       )
     );
   });

@@ -23,13 +23,13 @@ function OverflowCount({ x, y, size, count, isDimmed }: Overflow): ReactNode {
 }
 
 interface Props {
- scene: Scene;
+  scene: Scene;
   grid: readonly GridDay[];
 }
 
 export function MonthFaces({ grid, scene }: Props): ReactNode {
   const palette = usePalette();
- const { geometry } = scene;
+  const { geometry } = scene;
   const { layers, overflows, arriving } = drawMonth(grid, scene, palette);
   return (
     <>

@@ -15,15 +15,24 @@ interface Props extends Scene {
 
 /** What a month looks like. Touches and screen readers go to `DayButtons`, which lies over it. */
 export function MonthPicture(props: Props): ReactNode {
-  const { month, today, selectedDay, geometry, contents, spotlightId, showsPhotos, arrival } = props;
+  const { month, today, selectedDay, geometry, contents, spotlightId, showsPhotos, arrival } =
+    props;
   const grid = monthGrid(month, useFormats().locale.firstWeekday);
   return (
     <>
       {selectedDay !== today && <SelectedMark day={selectedDay} grid={grid} geometry={geometry} />}
       <DayNumbers grid={grid} geometry={geometry} />
-      {showsPhotos && <MonthCovers key={month} grid={grid} geometry={geometry} days={contents.days} selectedDay={selectedDay} />}
+      {showsPhotos && (
+        <MonthCovers
+          key={month}
+          grid={grid}
+          geometry={geometry}
+          days={contents.days}
+          selectedDay={selectedDay}
+        />
+      )}
       <TodayMark day={today} grid={grid} geometry={geometry} />
-<MonthFaces grid={grid} scene={{ geometry, contents, spotlightId, showsPhotos, arrival }} />
+      <MonthFaces grid={grid} scene={{ geometry, contents, spotlightId, showsPhotos, arrival }} />
     </>
   );
 }

@@ -1,10 +1,28 @@
-import { isDimmed, shownFaces, type Birthdays, type DateKey, type FriendFace, type GridDay, type MetDay, type MetDays } from "@meetup/model";
+import {
+  isDimmed,
+  shownFaces,
+  type Birthdays,
+  type DateKey,
+  type FriendFace,
+  type GridDay,
+  type MetDay,
+  type MetDays,
+} from "@meetup/model";
 import { ICONS } from "../../../components/controls/Icon";
 import type { Arrival } from "../../../state/slices/calendar";
 import { CAKE, HAT } from "../../../theme/prop-art";
 import type { Palette } from "../../../theme/tokens";
 import { createBrush } from "./brush";
-import { badgeOf, coverBox, markBeside, seatsOn, seatsOnCover, stageOf, type Geometry, type Square } from "./geometry";
+import {
+  badgeOf,
+  coverBox,
+  markBeside,
+  seatsOn,
+  seatsOnCover,
+  stageOf,
+  type Geometry,
+  type Square,
+} from "./geometry";
 import { strengthOf, type Layer } from "./layers";
 import { placed, roundedSquare } from "./outlines";
 
