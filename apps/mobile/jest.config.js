@@ -16,6 +16,7 @@ const NEED_BABEL = [
   "@gorhom",
   "@shopify",
   "@reduxjs",
+  "@noble",
   "immer",
   "react-redux",
   "react-error-boundary",

@@ -9,7 +9,7 @@ export {
   type ParsedFile,
   type ZippedFile,
 } from "./formats.ts";
-export { distinctNames, nameKey, namesOneOf } from "./namesakes.ts";
+export { distinctNames, namesOneOf, originKeyOf, spellingOf } from "./namesakes.ts";
 export { collect, type CollectedEntry, type ImportFile } from "./plan/collect.ts";
 export { NO_CHOICES, type Choices, type Person } from "./plan/people.ts";
 export {

@@ -1,43 +1,25 @@
 // Friends who share a name, which `meetups.csv` tells apart by a number.
 
-import { caseless, cleanLine, foldText, groupBy, splitNames, type Friend } from "@meetup/model";
+import {
+  cleanName,
+  createNameMatcher,
+  groupBy,
+  nameKey,
+  spellingKey,
+  splitNames,
+  type Friend,
+} from "@meetup/model";
 
-// Nobody's name is longer, and cleaning a run of combining marks is slow.
-const LONGEST_NAME = 300;
 // No name in a diary has a line break.
 const NUMBERED = /^(.+)\n(\d+)$/;
 // People write a dash, a question mark or "N/A" for nobody.
 const NOBODY = /^(?:[\s\-–—?.]*|n\/a)$/;
-
-const cleanName = (name: string): string => cleanLine(name.slice(0, LONGEST_NAME));
-
-/** Equal for names that differ only in case and accents. */
-export const nameKey = (name: string): string => foldText(cleanName(name));
 
 /** Whether a name is that of one of `friends`. It is only needed if one's name reads as a list. */
 export function namesOneOf(friends: readonly Friend[]): ((name: string) => boolean) | undefined {
   if (friends.every(({ name }) => splitNames(name)[0] === name)) return undefined;
   const keys = new Set(friends.map(({ name }) => nameKey(name)));
   return (name) => keys.has(nameKey(name));
-}
-
-/** The name without case, if it has accents. People leave accents off, but don't swap them. */
-function accented(name: string): string | null {
-  const spelled = caseless(cleanName(name));
-  return /\p{M}|[đøł]/u.test(spelled.normalize("NFD")) && spelled !== nameKey(name)
-    ? spelled
-    : null;
-}
-
-/** Gives a key of its own to each of `names` that only other accents tell from another of them. */
-export function createAccentKeys(names: readonly string[]): (name: string) => string | null {
-  const alike = groupBy([...new Set(names.flatMap((name) => accented(name) ?? []))], nameKey);
-  return (name) => ((alike.get(nameKey(name))?.length ?? 0) > 1 ? accented(name) : null);
-}
-
-function accentsAgree(a: string, b: string): boolean {
-  const [first, second] = [accented(a), accented(b)];
-  return !first || !second || first === second;
 }
 
 /** A name as a file has it. */
@@ -50,6 +32,10 @@ export interface Spelling {
 }
 
 export const withNumber = (name: string, number: number | string): string => `${name}\n${number}`;
+
+/** What the diary remembers a name by. */
+export const originKeyOf = ({ written, number }: Omit<Spelling, "folded">): string =>
+  number ? withNumber(written, number) : spellingKey(written);
 
 export function splitNumber(text: string): [name: string, number: number | null] {
   const [, name = text, number] = NUMBERED.exec(text) ?? [];
@@ -86,14 +72,9 @@ export interface FriendFinder {
 export function createFriendFinder(friends: readonly Friend[]): FriendFinder {
   const byName = groupBy(friends, ({ name }) => name);
   const byKey = groupBy(friends, ({ name }) => nameKey(name));
+  const friendCalled = createNameMatcher(friends);
   return {
-    find: (name, number) => {
-      if (number) return byName.get(name)?.[number - 1];
-      const found =
-        byName.get(name) ??
-        byKey.get(nameKey(name))?.filter((each) => accentsAgree(each.name, name));
-      return found?.find(({ archivedAt }) => !archivedAt) ?? found?.[0];
-    },
+    find: (name, number) => (number ? byName.get(name)?.[number - 1] : friendCalled(name)),
     needsSpelling: ({ written, folded }) =>
       byName.has(written) && byName.get(written)?.length !== byKey.get(folded)?.length,
   };

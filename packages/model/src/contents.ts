@@ -1,4 +1,5 @@
 import type { DiaryRecords } from "./records/diary-records.ts";
+import type { Friend } from "./records/friend.ts";
 import type { Meetup } from "./records/meetup.ts";
 import type { Preferences, Profile } from "./records/profile.ts";
 
@@ -24,4 +25,23 @@ export interface RestorePlan {
   /** The diary's meetups among them, whose links and photos make way. */
   replaced: Meetup[];
   preferences: Partial<Preferences>;
+}
+
+/** A meetup of the diary's, as an import compares it. */
+export interface KnownMeetup extends Meetup {
+  friendIds: readonly string[];
+  photoCount: number;
+}
+
+export interface Revision<Item> {
+  before: Item;
+  after: Item;
+}
+
+/** Everything that an import writes. */
+export interface ImportWrite {
+  /** New ones only. Some links and photos belong to the meetups below. */
+  records: DiaryRecords;
+  changedMeetups: Revision<Meetup>[];
+  changedFriends: Revision<Friend>[];
 }

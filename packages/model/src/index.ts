@@ -33,7 +33,14 @@ export {
 } from "./calendar/year.ts";
 export { firstKeepsakeYear, KEEPSAKE_PHOTOS, keepsakeOf, type Keepsake } from "./keepsake.ts";
 export { packBubbles, type Bubble } from "./bubbles.ts";
-export type { DiaryContents, DiaryHere, RestorePlan } from "./contents.ts";
+export type {
+  DiaryContents,
+  DiaryHere,
+  ImportWrite,
+  KnownMeetup,
+  RestorePlan,
+  Revision,
+} from "./contents.ts";
 export { isFarTooLong } from "./far-too-long.ts";
 export { plainDigits } from "./digits.ts";
 export {
@@ -122,6 +129,18 @@ export {
 } from "./friend-list.ts";
 export { greetingFor, recentSpan, type Activity, type Greeting } from "./greeting.ts";
 export { groupBy } from "./group-by.ts";
+export {
+  cleanName,
+  createAccentKeys,
+  createNameMatcher,
+  isSameName,
+  nameKey,
+  sortPastedNames,
+  spellingKey,
+  type SortedNames,
+} from "./known/names.ts";
+export { indexOrigins, recallAmong, type OriginIndex } from "./known/origins.ts";
+export { pairMeetups, type Likeness } from "./known/pairs.ts";
 export { COLOR_COUNT, FACE_COUNT, PHOTO_LIMIT, REMINDER_DELAYS, TEXT_LIMITS } from "./limits.ts";
 export {
   cursorAfter,
@@ -156,6 +175,7 @@ export {
   type Meetup,
   type MeetupFriend,
 } from "./records/meetup.ts";
+export { originSchema, type Origin } from "./records/origin.ts";
 export { isNamedById, photoSchema, type Photo, type PhotoFile } from "./records/photo.ts";
 export {
   preferenceChangesSchema,

@@ -56,6 +56,8 @@ export interface MeetupFilter {
   friendId?: string;
   purposeId?: string;
   span?: WallSpan;
+  /** Those that the last import added, or those that it changed. */
+  lastImport?: "added" | "changed";
   /** Leaves out what is planned after this time, if there is enough of it to fold. */
   foldsPlansAt?: WallTime;
 }

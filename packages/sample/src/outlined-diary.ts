@@ -98,5 +98,5 @@ export function outlinedDiary(outline: DiaryOutline): DiaryRecords {
       meetupFriends.push({ meetupId: meetup.id, friendId: friend.id });
     }
   }
-  return { friends, friendMerges: [], purposes, meetups, meetupFriends, photos };
+  return { friends, friendMerges: [], purposes, meetups, meetupFriends, photos, origins: [] };
 }

@@ -134,6 +134,14 @@ export function sampleDiary(options: SampleOptions): DiaryRecords {
     for (let order = 0; order < photoCount; order += 1)
       photos.push(samplePhoto(random, meetup.id, order));
   }
-  const records = { friends, friendMerges: [], purposes, meetups, meetupFriends, photos };
+  const records = {
+    friends,
+    friendMerges: [],
+    purposes,
+    meetups,
+    meetupFriends,
+    photos,
+    origins: [],
+  };
   return withBirthdays(size < STORIES_FROM ? records : withStories(records, random, today), today);
 }

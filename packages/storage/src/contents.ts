@@ -11,6 +11,7 @@ import {
   friendTable,
   linkTable,
   meetupTable,
+  originTable,
   photoTable,
   putRecords,
 } from "./tables.ts";
@@ -68,6 +69,7 @@ async function readContents(sql: Sql): Promise<DiaryContents> {
       sql,
       `JOIN meetups m ON m.id = meetupId ORDER BY m.startAt, m.id, "order", photos.id`,
     ),
+    origins: await originTable.select(sql, "ORDER BY digest"),
   };
 }
 

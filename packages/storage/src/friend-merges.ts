@@ -1,7 +1,8 @@
 import { detailsFrom, hasDetail, type Friend, type Merge } from "@meetup/model";
+import { movedTo, takeOrigins } from "./origins.ts";
 import type { PutBack } from "./reversible.ts";
 import { onlyRow, type Sql } from "./sql.ts";
-import { friendMergeTable, friendTable, linkTable } from "./tables.ts";
+import { friendMergeTable, friendTable, linkTable, originTable } from "./tables.ts";
 
 /** Plans count too. */
 export interface MergePreview {
@@ -56,9 +57,12 @@ export async function mergeFriend(
     sql,
     [...earlier, { friendId }].map((merge) => ({ ...merge, intoId })),
   );
+  const origins = await takeOrigins(sql, friendId);
+  await originTable.put(sql, movedTo(intoId, origins));
 
   return async (later) => {
     await friendTable.put(later, [friend]);
+    await originTable.put(later, origins);
     const movedIds = JSON.stringify(moved.map(({ meetupId }) => meetupId));
     await later.run(MOVE_LINKS_BACK, [friendId, intoId, movedIds]);
     // Whoever took the merged friend off a meetup meant both of them.

@@ -19,6 +19,7 @@ import { deleteDraft } from "./drafts.ts";
 import { readFriendList, readOverdue, RECENT_COLUMNS } from "./friend-list.ts";
 import { mergeFriend, previewMerge, type MergePreview } from "./friend-merges.ts";
 import { readCompanions, readStory } from "./friend-story.ts";
+import { takeOrigins } from "./origins.ts";
 import { deleteReversibly, type PutBack, type Reversible } from "./reversible.ts";
 import { onlyRow, type Sql } from "./sql.ts";
 import { friendTable, linkTable, putRecords } from "./tables.ts";
@@ -51,6 +52,7 @@ async function deleteFriend(sql: Sql, id: string): Promise<PutBack> {
   const records = {
     friends: await friendTable.select(sql, "WHERE id = ?", [id]),
     meetupFriends: await linkTable.select(sql, "WHERE friendId = ?", [id]),
+    origins: await takeOrigins(sql, id),
   };
   await sql.run("DELETE FROM friends WHERE id = ?", [id]);
   return (later) => putRecords(later, records);

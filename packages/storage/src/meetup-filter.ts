@@ -66,7 +66,7 @@ export function selectMeetups(
   filter: Omit<MeetupFilter, "order">,
   builtInNames: BuiltInNames,
 ): Selection {
-  const { search = "", friendId, purposeId, span, foldsPlansAt } = filter;
+  const { search = "", friendId, purposeId, span, lastImport, foldsPlansAt } = filter;
   const params: SqlValue[] = [];
   const bind = (value: SqlValue): string => `?${params.push(value)}`;
 
@@ -86,6 +86,10 @@ export function selectMeetups(
   if (friendId !== undefined) conditions.push(`own.friendId = ${bind(friendId)}`);
   if (purposeId !== undefined) conditions.push(`m.purposeId = ${bind(purposeId)}`);
   if (span) conditions.push(`${time} BETWEEN ${bind(span.from)} AND ${bind(span.to)}`);
+  if (lastImport) {
+    const outcome = "(SELECT outcome FROM lastImport WHERE meetupId = m.id)";
+    conditions.push(`${outcome} = ${bind(lastImport)}`);
+  }
   if (foldsPlansAt !== undefined) {
     const now = bind(foldsPlansAt);
     const planCount = `(SELECT count(*) FROM meetups WHERE startAt > ${now})`;

@@ -1,8 +1,9 @@
 import { labelTwin, OTHER_PURPOSE_ID, type Purpose, type PurposeDraft } from "@meetup/model";
 import type { Database } from "./database.ts";
+import { movedTo, takeOrigins } from "./origins.ts";
 import { deleteReversibly, type PutBack, type Reversible } from "./reversible.ts";
 import { onlyRow, type Sql } from "./sql.ts";
-import { purposeTable } from "./tables.ts";
+import { originTable, purposeTable } from "./tables.ts";
 
 export interface PurposeStore {
   list(): Promise<Purpose[]>;
@@ -32,12 +33,14 @@ async function deletePurpose(sql: Sql, id: string): Promise<PutBack> {
     [OTHER_PURPOSE_ID, id],
   );
   await sql.run("DELETE FROM purposes WHERE id = ?", [id]);
+  const origins = await takeOrigins(sql, id);
 
   // The label may have been made anew meanwhile, and a meetup given another purpose.
   return async (later) => {
     for (const purpose of purposes) {
       const twin = labelTwin(purpose, await readPurposes(later));
       if (!twin) await purposeTable.put(later, [purpose]);
+      await originTable.put(later, movedTo(twin?.id ?? id, origins));
       await later.run(
         `UPDATE meetups SET purposeId = ?
          WHERE id IN (SELECT value ->> 'id' FROM json_each(?)) AND +purposeId = ?`,

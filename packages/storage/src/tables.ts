@@ -9,6 +9,7 @@ import {
   type FriendMerge,
   type Meetup,
   type MeetupFriend,
+  type Origin,
   type Photo,
   type Profile,
   type Purpose,
@@ -90,6 +91,17 @@ export const photoTable = defineTable<Photo>({
   },
 });
 
+export const originTable = defineTable<Origin>({
+  name: "origins",
+  columns: {
+    digest: "key",
+    kind: "value",
+    recordId: "value",
+    friendIds: "value",
+    roughAsOf: "value",
+  },
+});
+
 type RecordKind = keyof DiaryRecords;
 type RecordOf<Kind extends RecordKind> = DiaryRecords[Kind][number];
 
@@ -101,6 +113,7 @@ const RECORD_TABLES: { [Kind in RecordKind]: Table<RecordOf<Kind>> } = {
   meetups: meetupTable,
   meetupFriends: linkTable,
   photos: photoTable,
+  origins: originTable,
 };
 
 function putKind<Kind extends RecordKind>(

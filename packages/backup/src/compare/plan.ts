@@ -27,6 +27,7 @@ export function planRestore(comparison: Comparison, picks: Picks): RestorePlan {
         whole.friends.map(({ id }) => ({ meetupId: whole.meetup.id, friendId: id })),
       ),
       photos: meetups.flatMap(({ photos }) => photos),
+      origins: [],
     },
     replaced: replaced.map(({ meetup }) => meetup),
     preferences,

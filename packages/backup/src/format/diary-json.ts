@@ -58,6 +58,7 @@ export function decodeDiary(bytes: Uint8Array): DiaryJson {
     meetups: list("meetups"),
     meetupFriends: list("meetupFriends"),
     photos: list("photos"),
+    origins: list("origins"),
   };
   return { exportedAt, ...mendContents(raw, exportedAt) };
 }

@@ -19,7 +19,7 @@ const UPGRADES: readonly ((json: Json) => Json)[] = [
     friends: withFields(json.friends, { note: "", archivedAt: null, restedOn: null }),
     friendMerges: [],
   }),
-  (json) => ({ ...json, friends: withFields(json.friends, { birthday: null }) }),
+  (json) => ({ ...json, friends: withFields(json.friends, { birthday: null }), origins: [] }),
 ];
 
 export const BACKUP_FORMAT = UPGRADES.length + 1;

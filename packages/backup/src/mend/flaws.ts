@@ -1,6 +1,6 @@
 import type { DiaryRecords, WallTime } from "@meetup/model";
 
-export type RecordKind = keyof DiaryRecords | "profile";
+export type RecordKind = Exclude<keyof DiaryRecords, "origins"> | "profile";
 
 /** A record that could not be carried as it was, named as its owner would know it. */
 export interface Flaw {

@@ -8,6 +8,7 @@ import {
   isNamedById,
   meetupFriendSchema,
   meetupSchema,
+  originSchema,
   OTHER_PURPOSE_ID,
   PHOTO_LIMIT,
   photoSchema,
@@ -116,9 +117,16 @@ export function mendContents(raw: RawContents, now: string): MendedContents {
   for (const extra of albums.flatMap((album) => album.slice(PHOTO_LIMIT)))
     note("photos", "leftOut", extra);
   const photos = albums.flatMap((album) => album.slice(0, PHOTO_LIMIT));
+  // Nobody could recognise one, so the loss of an origin is not reported.
+  const origins = raw.origins
+    .flatMap((origin) => originSchema.safeParse(origin).data ?? [])
+    .filter(
+      ({ kind, recordId }) =>
+        kind === "meetup" || friendIds.has(recordId) || purposeIds.has(recordId),
+    );
 
   return {
-    contents: { profile, friends, friendMerges, purposes, meetups, meetupFriends, photos },
+    contents: { profile, friends, friendMerges, purposes, meetups, meetupFriends, photos, origins },
     flaws,
   };
 }

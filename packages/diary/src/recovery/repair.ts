@@ -95,7 +95,7 @@ async function fillFrom(context: Context, image: DatabaseImage): Promise<RepairR
   await repository.refill(contents, deviceRows);
   const report = { friends: contents.friends.length, meetups: 0, photos: 0, flaws };
   const losses = await readMeetups(async (batch) => {
-    const mended = mendContents({ ...contents, ...batch }, now);
+    const mended = mendContents({ ...contents, origins: [], ...batch }, now);
     await repository.addRecords(mended.contents);
     report.meetups += mended.contents.meetups.length;
     report.photos += mended.contents.photos.length;

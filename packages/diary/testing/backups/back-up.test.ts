@@ -31,6 +31,7 @@ test("another ZIP tool reads the diary and the unchanged photos out of a backup"
     "meetups",
     "meetupFriends",
     "photos",
+    "origins",
   ]);
   expect(json).toMatchObject({ format: 3, exportedAt: now, profile: { name: "Sol" } });
   expect(json.friends[0]).toEqual({

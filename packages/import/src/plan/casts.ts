@@ -1,7 +1,6 @@
 // Who is in each entry of a file.
 
-import { caseless, groupBy, remember } from "@meetup/model";
-import { nameKey } from "../namesakes.ts";
+import { caseless, groupBy, nameKey, remember } from "@meetup/model";
 import { readTitle, whoseBirthday, type Doubt } from "../titles/read-title.ts";
 import { createPhraseLocator, titleWordsOf, writtenWordsOf, type Located } from "../words.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";

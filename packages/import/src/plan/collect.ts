@@ -1,6 +1,6 @@
-import { FIRST_YEAR, LAST_YEAR, remember, yearOf, type WallSpan } from "@meetup/model";
+import { FIRST_YEAR, LAST_YEAR, nameKey, remember, yearOf, type WallSpan } from "@meetup/model";
 import type { Entry, ImportKind, LeftOut, Reader } from "../entry.ts";
-import { nameKey, spellingOf, type Spelling } from "../namesakes.ts";
+import { spellingOf, type Spelling } from "../namesakes.ts";
 import { checkEntryCount, checkSize, checkValues, ImportError } from "../problems.ts";
 import type { Sheet } from "../spreadsheet/layout.ts";
 import { isHeldOnline } from "../titles/read-title.ts";

@@ -1,7 +1,9 @@
 import {
+  createAccentKeys,
   createLookDealer,
   fitted,
   friendSchema,
+  nameKey,
   shortened,
   TEXT_LIMITS,
   type Friend,
@@ -9,13 +11,7 @@ import {
   type Problem,
   type TakenLook,
 } from "@meetup/model";
-import {
-  createAccentKeys,
-  createFriendFinder,
-  nameKey,
-  withNumber,
-  type Spelling,
-} from "../namesakes.ts";
+import { createFriendFinder, withNumber, type Spelling } from "../namesakes.ts";
 import { findCasts, type Casts } from "./casts.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
 

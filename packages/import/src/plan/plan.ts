@@ -1,6 +1,5 @@
-import { remember, type Friend, type TakenLook, type WallTime } from "@meetup/model";
+import { nameKey, remember, type Friend, type TakenLook, type WallTime } from "@meetup/model";
 import type { Change, Mention, Omission } from "../entry.ts";
-import { nameKey } from "../namesakes.ts";
 import type { Doubt } from "../titles/read-title.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
 import { findPeople, type Choices, type Person } from "./people.ts";

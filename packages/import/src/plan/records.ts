@@ -75,7 +75,15 @@ export function recordsOf(plan: ImportPlan, { newId, now, firstSortOrder }: Stam
   });
 
   return {
-    records: { friends, friendMerges: [], purposes, meetups, meetupFriends, photos: [] },
+    records: {
+      friends,
+      friendMerges: [],
+      purposes,
+      meetups,
+      meetupFriends,
+      photos: [],
+      origins: [],
+    },
     photoUses,
   };
 }

@@ -2,6 +2,7 @@ import { z } from "zod/mini";
 import { PHOTO_LIMIT } from "../limits.ts";
 import { friendMergeSchema, friendSchema } from "./friend.ts";
 import { meetupSchema, type MeetupFriend } from "./meetup.ts";
+import type { Origin } from "./origin.ts";
 import { isNamedById, photoSchema, type Photo } from "./photo.ts";
 import { purposeSchema } from "./purpose.ts";
 
@@ -22,6 +23,8 @@ export const diaryRecordsSchema = z.object({
   photos: z
     .array(photoSchema.check(z.refine(isNamedById)))
     .check(z.refine(fitTheirMeetups, "tooMany")),
+  // They hold nothing that a user wrote.
+  origins: z.custom<Origin[]>(Array.isArray),
 });
 
 type Lists = z.infer<typeof diaryRecordsSchema>;

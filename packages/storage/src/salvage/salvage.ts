@@ -133,6 +133,7 @@ export async function salvage(
         ...standInFriends(friends.lostIds, now),
       ],
       friendMerges: rowsOf("friendMerges"),
+      origins: rowsOf("origins"),
       purposes: [
         ...BUILT_IN_PURPOSES,
         ...[...purposes.found, ...standInPurposes(purposes.lostIds, nextOrder)].map((purpose) => ({

@@ -40,6 +40,8 @@ export const SHAPES = {
   photos: [/^R...nnn$/, "id meetupId fileUri width height order"],
   drafts: [/^R.\{.?$/, "id form kind"],
   milestones: [/^Rss$/, "name at"],
+  origins: [/^Kssi..$/, "digest kind recordId friendIds roughAsOf"],
+  lastImport: [/^Kis$/, "- -"],
 
   // Indexes, which hold copies of some columns.
   meetupsByTime: [/^Kwin$/, "startAt id rowid"],

@@ -5,7 +5,7 @@ import { meetupTraces, photoTraces, rebuildMeetups, mergeTraces } from "./rebuil
 import { createFinder, type Found } from "./shapes.ts";
 
 const ROW_TABLES = ["profile", "photos", "drafts", "milestones"] as const;
-const KEY_TABLES = ["friends", "friendMerges", "purposes"] as const;
+const KEY_TABLES = ["friends", "friendMerges", "purposes", "origins"] as const;
 type SmallTable = (typeof ROW_TABLES | typeof KEY_TABLES)[number];
 
 /** All that a damaged file holds but the rows of its meetups, which may not fit in memory. */

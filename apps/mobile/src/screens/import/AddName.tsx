@@ -1,5 +1,4 @@
-import { nameKey } from "@meetup/import";
-import { checkCharacter, newCharacter, TEXT_LIMITS, type Problem } from "@meetup/model";
+import { checkCharacter, nameKey, newCharacter, TEXT_LIMITS, type Problem } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/controls/Button";
