@@ -18,7 +18,10 @@ export interface ImportStore {
   /** What an import is compared with: the meetups within `span`, and all friends and purposes. */
   facts(span: WallSpan): Promise<ImportFacts>;
   /** One transaction. It rolls back if `onProgress` throws. */
-  add(records: DiaryRecords, onProgress: (fraction: number) => void): Promise<Reversible>;
+  add(
+    records: Omit<DiaryRecords, "origins">,
+    onProgress: (fraction: number) => void,
+  ): Promise<Reversible>;
 }
 
 const ROWS_PER_STEP = 2000;
@@ -34,7 +37,7 @@ const MEETUPS = `
 
 async function addInSteps(
   sql: Sql,
-  { meetups, meetupFriends, photos, ...first }: DiaryRecords,
+  { meetups, meetupFriends, photos, ...first }: Omit<DiaryRecords, "origins">,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const steps: Partial<DiaryRecords>[] = [first];
