@@ -33,6 +33,7 @@ export interface Box {
 
 /** Their width, as a share of the text's size. */
 const TWO_DIGITS = 1.2;
+const SMALLEST_MARK = 12;
 const BADGE_TOP = 3;
 const STAGE_MARGIN = 4;
 const MOST_TEXT_SCALE = 1.6;
@@ -83,12 +84,13 @@ export function stageOf(geometry: Geometry, place: GridDay): Square {
   };
 }
 
-/** Beside the day's number, and inside its cell however large the text is. */
+/** Beside the day's number. Large text pushes it a little out of its cell. */
 export function markBeside(geometry: Geometry, place: GridDay, side: "left" | "right"): Square {
   const { cellWidth, badge, numberSize } = geometry;
   const { x, y } = cellCorner(geometry, place);
-  const size = Math.floor(Math.min(numberSize + 1, (cellWidth - numberSize * TWO_DIGITS) / 2));
-  const margin = Math.max(0, (cellWidth - badge) / 2 - size);
+  const room = Math.floor((cellWidth - numberSize * TWO_DIGITS) / 2);
+  const size = Math.max(SMALLEST_MARK, Math.min(numberSize + 1, room));
+  const margin = size > room ? (room - size) / 2 : Math.max(0, (cellWidth - badge) / 2 - size);
   return {
     x: side === "left" ? x + margin : x + cellWidth - margin - size,
     y: y + numberMiddle(geometry) - size / 2,
