@@ -11,7 +11,9 @@ import { createDatabaseFiles } from "../device/storage/database-files";
 import { STORAGE } from "../device/storage/storage-place";
 import { tablesChanged } from "../state/cache/revisions";
 import { tidyBackups } from "../state/jobs/backup-jobs";
+import { copyWhenIdle } from "../state/jobs/copy-when-idle";
 import { cancelJob } from "../state/jobs/run-job";
+import { backupNudge } from "../state/queries/backups";
 import { readCalendarAhead } from "../state/queries/calendar";
 import { runClock } from "../state/slices/clock";
 import { showNotice } from "../state/slices/notice";
@@ -65,9 +67,11 @@ export async function launch(firstText: Catalogue, intent: Intent): Promise<Laun
   const [unfinished] = await Promise.all([
     readUnfinished(diary).catch(noting("launch")),
     store.dispatch(readCalendarAhead()),
+    store.dispatch(backupNudge.fetch()),
   ]);
   const stopSettling = onForeground(settleReminders);
   const stopDiscarding = onBackground(diary.drafts.retryDiscards);
+  const stopCopying = copyWhenIdle(diary, store);
   const stopScrubbing = onIdle((signal) => void diary.scrub({ signal }));
   function wordReminders(): void {
     settleReminders();
@@ -95,6 +99,7 @@ export async function launch(firstText: Catalogue, intent: Intent): Promise<Laun
       stopClock();
       stopSettling();
       stopDiscarding();
+      stopCopying();
       stopScrubbing();
       clearTimeout(housekeeping);
       store.dispatch(cancelJob());

@@ -8,6 +8,7 @@ import { cancelJob } from "../state/jobs/run-job";
 import { backupShown, isFailure } from "../state/slices/backup";
 import { useText } from "../text/catalogue";
 import { BackupCard } from "./BackupCard";
+import { CopyChoice } from "./CopyChoice";
 import { FlawList } from "./FlawList";
 import { outcomeLines } from "./outcome-lines";
 import { Review } from "./review/Review";
@@ -45,6 +46,7 @@ export function BackupFlow({ children }: { children: ReactNode }): ReactNode {
       </BackupCard>
     );
   }
+  if (step.name === "chooseCopy") return <CopyChoice timestamps={step.timestamps} />;
   if (step.name === "review") return <PendingReview />;
   const outcome = step.name === "idle" && step.outcome;
   return (

@@ -11,6 +11,8 @@ export interface CopyKeeper {
   status(): Promise<CopyStatus | null>;
   /** Throws if the folder can't hold a copy. The next `update` fills it. */
   keepIn(folder: PickedFolder): Promise<void>;
+  /** Whether the folder is within reach. If so, the last problem is forgotten. */
+  reconnect(): Promise<boolean>;
   /** Leaves the folder as it is. */
   stop(): Promise<void>;
   /** It gives way to any job that the user starts. It never throws: a failure goes in the status. */
@@ -28,6 +30,12 @@ export function createCopyKeeper(context: Context): CopyKeeper {
     return place === null ? null : { place, ...(progress ?? (await notes.progress.read())) };
   }
 
+  async function reachFolder(): Promise<Folder> {
+    const folder = await copyStore.folder();
+    await folder.list();
+    return folder;
+  }
+
   async function identify(): Promise<string> {
     const stored = await notes.installation.read();
     const installation = stored ?? installationName(context.newId());
@@ -37,8 +45,6 @@ export function createCopyKeeper(context: Context): CopyKeeper {
 
   /** Resolves to the moment that the copy holds, or to null for an empty diary, which writes nothing. */
   async function copyTo(folder: Folder, { signal }: Task): Promise<string | null> {
-    // A missing card is found before the diary is read.
-    await folder.list();
     signal?.throwIfAborted();
     await repository.checkIntegrity();
     const madeAt = context.timestamp();
@@ -65,7 +71,7 @@ export function createCopyKeeper(context: Context): CopyKeeper {
     const before = await status();
     if (!before) return "off";
     try {
-      const folder = await copyStore.folder();
+      const folder = await reachFolder();
       const madeAt = await photoRemover.holding(() => copyTo(folder, task));
       progress = { currentAt: madeAt ?? before.currentAt, problem: null };
     } catch (error) {
@@ -89,6 +95,11 @@ export function createCopyKeeper(context: Context): CopyKeeper {
         await folder.remember();
         await notes.place.write(place);
       }),
+    reconnect: async () => {
+      if (!(await reachFolder().catch(() => null))) return false;
+      progress = { currentAt: (await status())?.currentAt ?? null, problem: null };
+      return true;
+    },
     stop: () => jobs.run({}, () => notes.place.write(null)),
     update: (task = {}) => jobs.runWhenFree(task, update).catch(() => "interrupted"),
   };

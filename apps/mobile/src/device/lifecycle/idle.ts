@@ -11,10 +11,10 @@ export function noteActivity(): void {
 
 /**
  * For slow work that nobody should wait for. Calls the listener once each time the app is left, or
- * has lain untouched for a minute. Its signal aborts when the user is back. Returns the function
- * that stops listening.
+ * has lain untouched, by default for a minute. Its signal aborts when the user is back. Returns the
+ * function that stops listening.
  */
-export function onIdle(listener: (signal: AbortSignal) => void): () => void {
+export function onIdle(listener: (signal: AbortSignal) => void, untouchedMs = UNTOUCHED_MS): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let idleSpell: AbortController | undefined;
 
@@ -32,7 +32,7 @@ export function onIdle(listener: (signal: AbortSignal) => void): () => void {
 
   function waitAgain(): void {
     endSpell();
-    timer = setTimeout(beginSpell, UNTOUCHED_MS);
+    timer = setTimeout(beginSpell, untouchedMs);
   }
 
   waitAgain();

@@ -2,6 +2,8 @@
 export interface StoragePlace {
   name: string;
   photoRoot: readonly string[];
+  /** Nobody needs to be told to back it up. */
+  isSample?: boolean;
 }
 
 /** The real diary. For `npm run demo`, the bundler takes the .demo twin of this file. */

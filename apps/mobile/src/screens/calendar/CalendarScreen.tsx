@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Screen } from "../../components/screen/Screen";
 import { useAppDispatch } from "../../state/hooks";
 import { showToday } from "../../state/slices/calendar";
+import { BackupLine } from "./BackupLine";
 import { CalendarHeader } from "./CalendarHeader";
 import { Cast } from "./Cast";
 import { FloatingActions } from "./FloatingActions";
@@ -24,7 +25,8 @@ export function CalendarScreen(): ReactNode {
     <Screen header={<CalendarHeader />}>
       <MonthLoader />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
-        <Greeting isCompact={isCompact} />
+        <BackupLine />
+<Greeting isCompact={isCompact} />
         <Cast isCompact={isCompact} />
         <GridFrame>{(geometry) => <Months geometry={geometry} />}</GridFrame>
       </ScrollView>

@@ -3,19 +3,25 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../components/controls/IconButton";
 import { useAppSelector } from "../../state/hooks";
-import { useBackupStatusQuery } from "../../state/queries/backups";
+import { useBackupStatusQuery, useCopyStatusQuery } from "../../state/queries/backups";
 import { awaitsReading } from "../../state/slices/backup";
 import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { RADIUS } from "../../theme/tokens";
 
-/** The gear, with a dot when a backup is due or the last one has something to report. */
+/** The gear, with a dot when a backup is due, or the last one or the kept copy has something to report. */
 export function SettingsButton(): ReactNode {
   const styles = useStyles();
   const text = useText();
   const navigation = useNavigation();
   const { data: status } = useBackupStatusQuery(undefined, { isOptional: true });
   const hasReport = useAppSelector(({ backup }) => awaitsReading(backup.step));
+  const { data: copy } = useCopyStatusQuery(undefined, { isOptional: true });
+  const mark = [
+    hasReport && text.backup.hasReport,
+    copy?.problem && text.copy.needsAttention,
+    status?.isDue && text.backup.due,
+  ].find(Boolean);
   return (
     <View>
       <IconButton
@@ -23,11 +29,11 @@ export function SettingsButton(): ReactNode {
         icon="gear"
         onPress={() => navigation.navigate("Settings")}
       />
-      {(hasReport || status?.isDue) && (
+      {mark && (
         <View
           accessible
           role="img"
-          aria-label={hasReport ? text.backup.hasReport : text.backup.due}
+          aria-label={mark}
           style={styles.mark}
         />
       )}

@@ -1,14 +1,14 @@
-import { wallTimeAt } from "@meetup/model";
 import type { ReactNode } from "react";
 import { BackupFlow } from "../../backup/BackupFlow";
+import { useMoment } from "../../backup/use-moment";
 import { REFUSES_DOWNLOADS } from "../../device/picked-files/picked-files";
-import { readTimeZone } from "../../device/settings/time-zone";
+import { DIARY_HOME } from "../../device/storage/diary-home";
 import { useAppDispatch } from "../../state/hooks";
 import { startBackup, startRestore } from "../../state/jobs/backup-jobs";
 import { useBackupStatusQuery } from "../../state/queries/backups";
 import { useText } from "../../text/catalogue";
-import { useFormats } from "../../text/formats";
 import { useBringIn } from "../import/use-bring-in";
+import { FolderRestoreRow } from "./FolderRestoreRow";
 import { SetAsideRows } from "./SetAsideRows";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
@@ -17,19 +17,17 @@ export function BackupSection(): ReactNode {
   const text = useText();
   const dispatch = useAppDispatch();
   const { startImport } = useBringIn();
-  const formats = useFormats();
+  const moment = useMoment();
   const status = useBackupStatusQuery(undefined, { isOptional: true });
   const { lastMadeAt, newerMeetups = 0 } = status.data ?? {};
-  const last = lastMadeAt && wallTimeAt(Date.parse(lastMadeAt), readTimeZone());
-  const madeAt = last
-    ? text.backup.madeAt(formats.shortDate(last), formats.time(last))
-    : text.backup.never;
-  const newer = last ? text.backup.newerMeetups : text.backup.unsavedMeetups;
+  const madeAt = lastMadeAt ? moment(lastMadeAt) : text.backup.never;
+  const newer = lastMadeAt ? text.backup.newerMeetups : text.backup.unsavedMeetups;
+  const ofIPhone = DIARY_HOME === "iPhone" ? [text.copy.inDeviceBackup] : [];
 
   return (
     <SettingsSection
       title={text.backup.section}
-      note={`${text.backup.note}\n${text.importing.sources}`}
+      note={[text.backup.note, ...ofIPhone, text.importing.sources].join("\n")}
     >
       {!status.isError && (
         <SettingsRow
@@ -49,6 +47,7 @@ export function BackupSection(): ReactNode {
           tone="accent"
           onPress={() => void dispatch(startRestore())}
         />
+<FolderRestoreRow />
         <SettingsRow
           title={text.importing.title}
           tone="accent"

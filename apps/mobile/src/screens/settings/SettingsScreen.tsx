@@ -11,6 +11,7 @@ import { useText } from "../../text/catalogue";
 import { myName } from "../../text/wording";
 import type { ScreenProps } from "../routes";
 import { BackupSection } from "./BackupSection";
+import { CopySection } from "./CopySection";
 import { EraseSection } from "./EraseSection";
 import { MemorySection } from "./MemorySection";
 import { PermissionSection } from "./PermissionSection";
@@ -32,6 +33,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
       {(profile || profileFailed) && (purposes || purposesFailed) && (
         <Page>
           <BackupSection />
+<CopySection />
           {profile && !profileFailed && (
             <>
               <SettingsRow

@@ -1,6 +1,7 @@
-import { BackupError, type CheckedBackup, type Picks } from "@meetup/backup";
-import { faultOf, type Diary } from "@meetup/diary";
+import { BackupError, listCopies, type CheckedBackup, type KeptCopy, type Picks } from "@meetup/backup";
+import { faultOf, type Diary, type PickedFolder } from "@meetup/diary";
 import type { FileSource, Task } from "@meetup/files";
+import { pickCopyFolder } from "../../device/copy/copy-store";
 import { noteFailure, noting } from "../../device/failures/failure-log";
 import {
   createPickedFile,
@@ -31,6 +32,7 @@ interface PendingReview {
 
 // Outside the store, as a review can hold thousands of records.
 const reviews = new WeakMap<Diary, PendingReview>();
+const copyChoices = new WeakMap<Diary, (place: number) => void>();
 
 const track = (dispatch: AppDispatch, job: Job, name: BackupJob): Task =>
   job.track((percent) => dispatch(backupStepped({ name: "working", job: name, percent })));
@@ -76,13 +78,26 @@ export const exportSetAside = (): AppThunk<Promise<void>> =>
     return { code: "exported" };
   });
 
-/** Resolves to the user's picks, or rejects once the job is cancelled. */
-function askForPicks(diary: Diary, backup: CheckedBackup, { signal }: Job): Promise<Picks> {
+/** `pose` is handed the way to answer. Rejects once the job is cancelled. */
+function askUser<Answer>({ signal }: Job, pose: (answer: (value: Answer) => void) => void): Promise<Answer> {
   signal.throwIfAborted();
-  return new Promise<Picks>((answer, reject) => {
-    reviews.set(diary, { backup, answer });
+  return new Promise((answer, reject) => {
     signal.addEventListener("abort", reject);
+    pose(answer);
+  });
+}
+
+async function reviewAndRestore(dispatch: AppDispatch, diary: Diary, job: Job, source: FileSource | KeptCopy): Promise<Outcome> {
+  const backup = await diary.backups.check(source, track(dispatch, job, "check"));
+  const picks = await askUser<Picks>(job, (answer) => {
+    reviews.set(diary, { backup, answer });
+    dispatch(backupStepped({ name: "review" }));
   }).finally(() => reviews.delete(diary));
+  // What it would take back may be about to change.
+  dispatch(endUndo());
+  const summary = await backup.restore(track(dispatch, job, "restore"), picks);
+  dispatch(tablesChanged(TABLES));
+  return { code: "restored", summary };
 }
 
 /** Asks for a file, unless it is given one. It closes the file either way. */
@@ -95,19 +110,37 @@ export const startRestore = (picked?: FileSource): AppThunk<Promise<void>> =>
       }));
     if (!source) return null;
     try {
-      const backup = await diary.backups.check(source, track(dispatch, job, "check"));
-      const answered = askForPicks(diary, backup, job);
-      dispatch(backupStepped({ name: "review" }));
-      const picks = await answered;
-      // What it would take back may be about to change.
-      dispatch(endUndo());
-      const summary = await backup.restore(track(dispatch, job, "restore"), picks);
-      dispatch(tablesChanged(TABLES));
-      return { code: "restored", summary };
+      return await reviewAndRestore(dispatch, diary, job, source);
     } finally {
       await source.close().catch(noting("restore"));
     }
   });
+
+/** Resolves to the folder, if the user restored from it. */
+export const startFolderRestore = (): AppThunk<Promise<PickedFolder | null>> => async (run) => {
+  let restoredFrom: PickedFolder | null = null;
+  await run(
+    runBackupJob("restoreFailed", async (dispatch, diary, job) => {
+      const folder = await pickCopyFolder().catch((error: unknown) => {
+        throw new BackupError({ cause: "unreadableFolder" }, error);
+      });
+      if (!folder) return null;
+      const copies = await listCopies(folder);
+      const place = await askUser<number>(job, (answer) => {
+        if (copies.length === 1) return answer(0);
+        copyChoices.set(diary, answer);
+        dispatch(backupStepped({ name: "chooseCopy", timestamps: copies.map(({ madeAt }) => madeAt) }));
+      });
+      const outcome = await reviewAndRestore(dispatch, diary, job, copies[place] ?? copies[0]);
+      restoredFrom = folder;
+      return outcome;
+    }),
+  );
+  return restoredFrom;
+};
+
+export const chooseCopy = (place: number): AppThunk<void> => (_dispatch, _getState, diary) =>
+  copyChoices.get(diary)?.(place);
 
 export const pendingReview =
   (): AppThunk<PendingReview | undefined> => (_dispatch, _getState, diary) =>

@@ -27,11 +27,12 @@ export type BackupStep =
   | { name: "idle"; outcome: Outcome | null }
   | { name: "picking" }
   | { name: "working"; job: BackupJob; percent: number }
+  | { name: "chooseCopy"; timestamps: string[] }
   | { name: "review" };
 
 /** A backup has been picked, and the user has yet to say whether to restore it. */
 export const isUnconfirmedRestore = (step: BackupStep): boolean =>
-  step.name === "review" || (step.name === "working" && step.job === "check");
+  step.name === "review" || step.name === "chooseCopy" || (step.name === "working" && step.job === "check");
 
 /** A job ended badly while no screen showed it. Its outcome stays until one has. */
 export const awaitsReading = (step: BackupStep): boolean =>

@@ -171,6 +171,8 @@ export class FileSystemDirectory extends Entry {
   }
 
   listAsRecords() {
+    // Android swallows the failure of a picked folder's listing.
+    if (isContentUri(this.location) && !this.exists) return [];
     this.requireExists();
     return Array.from(fs.readdirSync(this.path, { withFileTypes: true }), (entry) => ({
       isDirectory: entry.isDirectory(),
@@ -193,8 +195,10 @@ export class FileSystemDirectory extends Entry {
     return { uri: this.childUri(name) };
   }
 
-  createDirectory(name: string) {
+  createDirectory(wanted: string) {
     requireSpace();
+    const isNumbered = isContentUri(this.location) && fs.existsSync(join(this.path, wanted));
+    const name = isNumbered ? `${wanted} (1)` : wanted;
     makeRoom(join(this.path, name));
     fs.mkdirSync(join(this.path, name));
     return { uri: this.childUri(name) };

@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 import { doubleNativeModule } from "../../support/native";
 import { disk } from "../disk";
 import { FileSystemDirectory, FileSystemFile } from "./entries";
-import { toContentUri, toFileUri } from "./uris";
+import { pickedFolders, toContentUri, toFileUri } from "./uris";
 
 let choices: string[] = [];
 
@@ -15,6 +15,7 @@ export const filePicker = {
    * opens with no choice waiting is cancelled.
    */
   willChoose: (name = ".") => void choices.push(join(disk.shared(), name)),
+  revokeFolders: () => void (pickedFolders.isRevoked = true),
 };
 
 function takeChoice() {
@@ -38,7 +39,9 @@ doubleNativeModule("FileSystem", {
   },
 
   async pickDirectoryAsync() {
-    return { uri: (Platform.OS === "ios" ? toFileUri : toContentUri)(takeChoice()) };
+    const path = takeChoice();
+    pickedFolders.isRevoked = false;
+    return { uri: (Platform.OS === "ios" ? toFileUri : toContentUri)(path) };
   },
 
   async pickFileAsync({ multipleFiles = false } = {}) {

@@ -6,6 +6,10 @@ import { disk } from "../disk";
 const PICKED =
   "content://com.android.externalstorage.documents/tree/primary%3A/document/primary%3A";
 
+/** Android's picked folders. Picking one again gives its permission back. */
+export const pickedFolders = { isRevoked: false };
+beforeEach(() => void (pickedFolders.isRevoked = false));
+
 export const isContentUri = (uri: string) => uri.startsWith("content:");
 
 export const toFileUri = (path: string) => pathToFileURL(path).href;
@@ -18,5 +22,7 @@ export function toPath(uri: string) {
   if (!isContentUri(uri)) return fileURLToPath(trimmed);
   const id = trimmed.slice(PICKED.length);
   if (id.includes("/")) throw new Error(`Invalid URI: ${uri}. Use Directory.createFile.`);
+  // Without the permission, Android answers as if nothing were there.
+  if (pickedFolders.isRevoked) return join(disk.shared(), "out of reach", id);
   return join(disk.shared(), decodeURIComponent(id));
 }
