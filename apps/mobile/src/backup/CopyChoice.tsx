@@ -15,12 +15,12 @@ export function CopyChoice({ timestamps }: { timestamps: readonly string[] }): R
   const moment = useMoment();
   const cancel = <Button label={text.common.cancel} onPress={() => dispatch(cancelJob())} />;
   return (
-    <BackupCard title={text.copy.whichCopy} lines={[]} actions={cancel}>
+    <BackupCard title={text.backup.copy.whichCopy} lines={[]} actions={cancel}>
       <View style={styles.copies}>
         {[...timestamps.entries()].map(([place, timestamp]) => (
           <Button
             key={place}
-            label={place === 0 ? text.copy.newest(moment(timestamp)) : moment(timestamp)}
+            label={place === 0 ? text.backup.copy.newest(moment(timestamp)) : moment(timestamp)}
             look={place === 0 ? "strong" : "plain"}
             onPress={() => dispatch(chooseCopy(place))}
           />

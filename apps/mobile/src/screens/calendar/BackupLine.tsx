@@ -24,7 +24,7 @@ function useHasChangedInView(): boolean {
  * by its own ×, so that the grid never moves under a finger.
  */
 export function BackupLine(): ReactNode {
-  const { copy } = useText();
+  const { copy } = useText().backup;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { data: meetups = 0 } = backupNudge.use();

@@ -25,8 +25,8 @@ export function CalendarScreen(): ReactNode {
     <Screen header={<CalendarHeader />}>
       <MonthLoader />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
-        <BackupLine />
-<Greeting isCompact={isCompact} />
+        <Greeting isCompact={isCompact} />
+<BackupLine />
         <Cast isCompact={isCompact} />
         <GridFrame>{(geometry) => <Months geometry={geometry} />}</GridFrame>
       </ScrollView>

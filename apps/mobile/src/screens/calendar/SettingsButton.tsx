@@ -19,7 +19,7 @@ export function SettingsButton(): ReactNode {
   const { data: copy } = useCopyStatusQuery(undefined, { isOptional: true });
   const mark = [
     hasReport && text.backup.hasReport,
-    copy?.problem && text.copy.needsAttention,
+    copy?.problem && text.backup.copy.needsAttention,
     status?.isDue && text.backup.due,
   ].find(Boolean);
   return (

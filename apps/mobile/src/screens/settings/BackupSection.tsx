@@ -22,7 +22,7 @@ export function BackupSection(): ReactNode {
   const { lastMadeAt, newerMeetups = 0 } = status.data ?? {};
   const madeAt = lastMadeAt ? moment(lastMadeAt) : text.backup.never;
   const newer = lastMadeAt ? text.backup.newerMeetups : text.backup.unsavedMeetups;
-  const ofIPhone = DIARY_HOME === "iPhone" ? [text.copy.inDeviceBackup] : [];
+  const ofIPhone = DIARY_HOME === "iPhone" ? [text.backup.copy.inDeviceBackup] : [];
 
   return (
     <SettingsSection

@@ -11,7 +11,8 @@ import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
 
 function CopyActions({ status }: { status: CopyStatus | null }): ReactNode {
-  const { copy, common } = useText();
+  const text = useText();
+  const { copy } = text.backup;
   const dispatch = useAppDispatch();
 
   async function askToStop(): Promise<void> {
@@ -22,7 +23,7 @@ function CopyActions({ status }: { status: CopyStatus | null }): ReactNode {
     <>
       {status?.problem && (
         <SettingsRow
-          title={status.problem === "unreachable" ? copy.reconnect : common.tryAgain}
+          title={status.problem === "unreachable" ? copy.reconnect : text.common.tryAgain}
           detail={copy.problems[status.problem]}
           tone="danger"
           onPress={() => void dispatch(mendCopy())}
@@ -40,7 +41,7 @@ function CopyActions({ status }: { status: CopyStatus | null }): ReactNode {
 
 /** Where the automatic copy is kept, and how fresh it is. */
 export function CopySection(): ReactNode {
-  const { copy } = useText();
+  const { copy } = useText().backup;
   const moment = useMoment();
   const { data: status = null } = useCopyStatusQuery(undefined, { isOptional: true });
   const isFree = useAppSelector(({ backup }) => backup.step.name === "idle");

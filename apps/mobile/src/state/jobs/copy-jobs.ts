@@ -16,7 +16,7 @@ export const keepCopy = (given?: PickedFolder): Write =>
       const folder = given ?? (await pickCopyFolder());
       if (folder) await backups.copy.keepIn(folder);
     },
-    "folderRefused",
+    "backupFailed",
   );
 
 export const stopCopy = (): Write => write(["profile"], ({ backups }) => backups.copy.stop());

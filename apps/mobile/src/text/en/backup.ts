@@ -1,5 +1,6 @@
 import type { BackupReport, RestoreSummary } from "@meetup/backup";
 import { causeOf } from "./backup-problems";
+import { copy } from "./copy";
 import { figure, friendCount, listOf, meetupCount, photoCount, plural } from "./grammar";
 
 function additions({ meetups, friends, photos, purposes }: RestoreSummary): string {
@@ -19,6 +20,7 @@ const differences = (count: number): string =>
   plural(count, "1 difference", `${figure(count)} differences`);
 
 export const backup = {
+  copy,
   section: "Backup",
   backUp: "Back up diary",
   lastBackup: "Last backup",

@@ -1,6 +1,7 @@
 import type { RestoreSummary } from "@meetup/backup";
 import type { Catalogue } from "../en";
 import { causeOf } from "./backup-problems";
+import { copy } from "./copy";
 import { counted, friendCount, listOf, meetupCount, photoCount, plural } from "./grammar";
 
 function adding(summary: RestoreSummary, one: string, many: string): string {
@@ -19,6 +20,7 @@ const lostPhotos = (count: number): string =>
   counted(count, "foto perdida o dañada", "fotos perdidas o dañadas");
 
 export const backup: Catalogue["backup"] = {
+  copy,
   section: "Copia de seguridad",
   backUp: "Hacer una copia",
   lastBackup: "Última copia",

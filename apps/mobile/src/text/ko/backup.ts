@@ -1,6 +1,7 @@
 import type { RestoreSummary } from "@meetup/backup";
 import type { Catalogue } from "../en";
 import { causeOf } from "./backup-problems";
+import { copy } from "./copy";
 import { figure, friendCount, listOf, marked, meetupCount, photoCount } from "./grammar";
 
 function additions({ meetups, friends, photos, purposes }: RestoreSummary): string {
@@ -14,6 +15,7 @@ function additions({ meetups, friends, photos, purposes }: RestoreSummary): stri
 }
 
 export const backup: Catalogue["backup"] = {
+  copy,
   section: "백업",
   backUp: "다이어리 백업",
   lastBackup: "마지막 백업",
