@@ -28,6 +28,7 @@ test("a browser keeps a copy in a folder, asks for it again, and restores from i
   await advanceClock(page, 1);
   await expect(page.getByLabel("The automatic copy has stopped")).toBeVisible();
   await tap(page, "Settings");
+  await page.getByText("Stop keeping a copy").scrollIntoViewIfNeeded(); await page.screenshot({path:".cache/s1.png"}); //SHOT
   await tap(page, "Reconnect the folder");
   await expect(page.getByText("Reconnect the folder")).toBeHidden();
   await advanceClock(page, 60);

@@ -6,7 +6,7 @@ import { Text } from "../../components/controls/Text";
 import { Touch } from "../../components/controls/Touch";
 import { DIARY_HOME } from "../../device/storage/diary-home";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
-import { backupNudge, restBackupNudge } from "../../state/queries/backups";
+import { restBackupNudge, useBackupNudgeQuery } from "../../state/queries/backups";
 import { useText } from "../../text/catalogue";
 import { BAR_TEXT_SCALE, SPACE } from "../../theme/tokens";
 
@@ -27,7 +27,7 @@ export function BackupLine(): ReactNode {
   const { copy } = useText().backup;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { data: meetups = 0 } = backupNudge.use();
+  const { data: meetups = 0 } = useBackupNudgeQuery();
   const hasChangedInView = useHasChangedInView();
   const [shown, setShown] = useState(meetups);
   const [isClosing, setIsClosing] = useState(false);

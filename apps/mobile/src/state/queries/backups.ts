@@ -22,4 +22,6 @@ export const backupNudge = defineRead(STATUS_TABLES, async ({ backups }) => {
   return (await isDiaryAtRisk().then(backups.nudge).catch(noting("backup"))) ?? 0;
 });
 
+export const useBackupNudgeQuery = backupNudge.use;
+
 export const restBackupNudge = (): Write => write(["copy"], (diary) => diary.backups.restNudge());

@@ -7,7 +7,7 @@ const DELETED_STAY = "Lo que elimines sigue en la carpeta hasta que lo sustituya
 const onlyIn = (place: string) => (count: number): string =>
   `${meetupCount(count)} solo ${plural(count, "está", "están")} en ${place}`;
 
-export const copy: Catalogue["copy"] = {
+export const copy: Catalogue["backup"]["copy"] = {
   section: "Copia automática",
   keep: "Mantener una copia en una carpeta",
   note: `Elige una tarjeta de memoria o una carpeta que se sincronice fuera de este dispositivo. Si la carpeta solo está aquí, se pierde con él. ${DELETED_STAY}`,

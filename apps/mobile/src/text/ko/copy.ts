@@ -4,7 +4,7 @@ import { meetupCount } from "./grammar";
 
 const DELETED_STAY = "삭제한 내용은 새 사본으로 바뀔 때까지 폴더에 남아 있어요.";
 
-export const copy: Catalogue["copy"] = {
+export const copy: Catalogue["backup"]["copy"] = {
   section: "자동 사본",
   keep: "폴더에 사본 보관",
   note: `메모리 카드나, 동기화 앱이 다른 곳으로 옮겨 주는 폴더를 선택하세요. 이 기기에만 있는 폴더는 기기를 잃어버리면 함께 사라져요. ${DELETED_STAY}`,
