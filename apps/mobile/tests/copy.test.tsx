@@ -2,7 +2,21 @@ import { mkdirSync, renameSync } from "node:fs";
 import { join } from "node:path";
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { alerts, appState, back, clock, database, disk, filePicker, launchApp, launchWith, logMeetup, press, restartApp, settle } from "./support";
+import {
+  alerts,
+  appState,
+  back,
+  clock,
+  database,
+  disk,
+  filePicker,
+  launchApp,
+  launchWith,
+  logMeetup,
+  press,
+  restartApp,
+  settle,
+} from "./support";
 import { copyFixtureBackup, filesIn, restoreFrom, sharedFiles } from "./support/backups";
 
 const LINE = "25 meetups are only on this phone · Back up";
@@ -79,29 +93,42 @@ if (Platform.OS === "android") {
   });
 
   test.each([
-    ["a revoked permission", "Reconnect the folder", filePicker.revokeFolders, () => filePicker.willChoose("Card")],
-    ["a missing card", "Reconnect the folder", () => renameSync(card(), `${card()} out`), () => renameSync(`${card()} out`, card())],
+    [
+      "a revoked permission",
+      "Reconnect the folder",
+      filePicker.revokeFolders,
+      () => filePicker.willChoose("Card"),
+    ],
+    [
+      "a missing card",
+      "Reconnect the folder",
+      () => renameSync(card(), `${card()} out`),
+      () => renameSync(`${card()} out`, card()),
+    ],
     ["a full card", "Try again", () => disk.leaveRoom(2000), () => (disk.full = false)],
-  ])("%s is shown, keeps the last copy, and takes one tap to mend", async (_, mend, fail, recover) => {
-    await keepCopyOnCard();
-    const copied = filesIn(card());
-    await logAnother();
-    fail();
-    await leaveAndReturn();
-    await back.go();
-    expect(screen.getByLabelText("The automatic copy has stopped")).toBeVisible();
-    await press("Settings");
-    recover();
-    expect(filesIn(card())).toEqual(copied);
-    await press(mend);
-    await leaveAndReturn();
-    expect(screen.queryByText(mend)).toBeNull();
+  ])(
+    "%s is shown, keeps the last copy, and takes one tap to mend",
+    async (_, mend, fail, recover) => {
+      await keepCopyOnCard();
+      const copied = filesIn(card());
+      await logAnother();
+      fail();
+      await leaveAndReturn();
+      await back.go();
+      expect(screen.getByLabelText("The automatic copy has stopped")).toBeVisible();
+      await press("Settings");
+      recover();
+      expect(filesIn(card())).toEqual(copied);
+      await press(mend);
+      await leaveAndReturn();
+      expect(screen.queryByText(mend)).toBeNull();
 
-    const before = diaryNow();
-    await eraseAndPickCard();
-    await press("Restore");
-    expect(diaryNow()).toEqual(before);
-  });
+      const before = diaryNow();
+      await eraseAndPickCard();
+      await press("Restore");
+      expect(diaryNow()).toEqual(before);
+    },
+  );
 
   test("the calendar's line rests for 30 days, and never comes back under a finger", async () => {
     await launchWithMany();

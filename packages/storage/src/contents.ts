@@ -28,8 +28,8 @@ interface Restored {
 
 /** The whole diary at once, which only a backup or a restore needs. */
 export interface ContentsStore {
-  /** As of one moment, oldest first. */
-  read(): Promise<DiaryContents>;
+  /** As of one moment, oldest first. The signal stops it between tables, to free the database. */
+  read(signal?: AbortSignal): Promise<DiaryContents>;
   readHere(wasRepaired: boolean): Promise<DiaryHere>;
   /** The meetups logged, edited or restored after one timestamp and up to another, and the earliest change. */
   changedSince(
@@ -56,6 +56,16 @@ const MARK_RESTORED =
   "UPDATE meetups SET restoredAt = ? WHERE id IN (SELECT value FROM json_each(?))";
 const FORGET_MERGES_OF_RETURNED =
   "DELETE FROM friendMerges WHERE friendId IN (SELECT id FROM friends)";
+
+function untilAborted(sql: Sql, signal?: AbortSignal): Sql {
+  return {
+    ...sql,
+    all: (statement, params) => {
+      signal?.throwIfAborted();
+      return sql.all(statement, params);
+    },
+  };
+}
 
 async function readContents(sql: Sql): Promise<DiaryContents> {
   return {
@@ -116,7 +126,7 @@ async function restore(
 
 export function createContentsStore(db: Database): ContentsStore {
   return {
-    read: () => db.read(readContents),
+    read: (signal) => db.read((sql) => readContents(untilAborted(sql, signal))),
     readHere: (wasRepaired) => db.read((sql) => readHere(sql, wasRepaired)),
     changedSince: (since, until = END_OF_TIME) =>
       db.read((sql) => onlyRow(sql, CHANGED_SINCE, [since, until])),

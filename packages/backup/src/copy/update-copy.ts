@@ -29,7 +29,7 @@ async function addRecords(job: CopyJob, serial: number): Promise<void> {
   for (const { fileUri } of contents.photos) ledger.lastNamedIn[fileUri] = serial;
   await job.saveLedger();
   signal?.throwIfAborted();
-  const bytes = encodeDiary(contents, madeAt).slice();
+  const bytes = encodeDiary(contents, madeAt);
   const name = recordsName(madeAt, serial, bytes);
   await tree.write([installation], name, bytes);
   await removeBrokenRecords(job);

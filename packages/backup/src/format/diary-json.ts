@@ -15,7 +15,7 @@ export interface DiaryJson extends MendedContents {
   exportedAt: string;
 }
 
-export function encodeDiary(contents: DiaryContents, exportedAt: string): Uint8Array {
+export function encodeDiary(contents: DiaryContents, exportedAt: string): Uint8Array<ArrayBuffer> {
   const json = { format: BACKUP_FORMAT, exportedAt, ...contents };
   return new TextEncoder().encode(`${JSON.stringify(json, null, 2)}\n`);
 }

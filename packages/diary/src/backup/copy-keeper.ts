@@ -48,7 +48,7 @@ export function createCopyKeeper(context: Context): CopyKeeper {
     signal?.throwIfAborted();
     await repository.checkIntegrity();
     const madeAt = context.timestamp();
-    const contents = await repository.contents.read();
+    const contents = await repository.contents.read(signal);
     if (contents.meetups.length + contents.friends.length === 0) return null;
     const ledger = await notes.ledger.read();
     const diary = {

@@ -14,7 +14,10 @@ export function noteActivity(): void {
  * has lain untouched, by default for a minute. Its signal aborts when the user is back. Returns the
  * function that stops listening.
  */
-export function onIdle(listener: (signal: AbortSignal) => void, untouchedMs = UNTOUCHED_MS): () => void {
+export function onIdle(
+  listener: (signal: AbortSignal) => void,
+  untouchedMs = UNTOUCHED_MS,
+): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let idleSpell: AbortController | undefined;
 

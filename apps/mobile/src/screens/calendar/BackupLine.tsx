@@ -52,20 +52,37 @@ export function BackupLine(): ReactNode {
         onPress={() => navigation.navigate("Settings")}
         style={styles.words}
       >
-        <Text kind="small" tone="secondary" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.text}>
+        <Text
+          kind="small"
+          tone="secondary"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={styles.text}
+        >
           {lead}
           <Text kind="small" tone="accent" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {copy.backUp}
           </Text>
         </Text>
       </Touch>
-      <IconButton label={copy.rest} icon="close" tone="secondary" size={16} isDisabled={meetups === 0} onPress={rest} />
+      <IconButton
+        label={copy.rest}
+        icon="close"
+        tone="secondary"
+        size={16}
+        isDisabled={meetups === 0}
+        onPress={rest}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", paddingLeft: SPACE.l, paddingRight: SPACE.xs },
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: SPACE.l,
+    paddingRight: SPACE.xs,
+  },
   blank: { opacity: 0 },
   words: { flex: 1, justifyContent: "center" },
   text: { textAlign: "left" },

@@ -26,7 +26,7 @@ export function CalendarScreen(): ReactNode {
       <MonthLoader />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
         <Greeting isCompact={isCompact} />
-<BackupLine />
+        <BackupLine />
         <Cast isCompact={isCompact} />
         <GridFrame>{(geometry) => <Months geometry={geometry} />}</GridFrame>
       </ScrollView>

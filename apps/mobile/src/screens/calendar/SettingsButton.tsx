@@ -29,14 +29,7 @@ export function SettingsButton(): ReactNode {
         icon="gear"
         onPress={() => navigation.navigate("Settings")}
       />
-      {mark && (
-        <View
-          accessible
-          role="img"
-          aria-label={mark}
-          style={styles.mark}
-        />
-      )}
+      {mark && <View accessible role="img" aria-label={mark} style={styles.mark} />}
     </View>
   );
 }

@@ -47,7 +47,7 @@ export function BackupSection(): ReactNode {
           tone="accent"
           onPress={() => void dispatch(startRestore())}
         />
-<FolderRestoreRow />
+        <FolderRestoreRow />
         <SettingsRow
           title={text.importing.title}
           tone="accent"

@@ -16,9 +16,16 @@ export function FolderRestoreRow(): ReactNode {
 
   async function restore(): Promise<void> {
     const folder = await dispatch(startFolderRestore());
-    if (folder && lacksCopy && (await confirm(text.backup.copy.goOnQuestion))) await dispatch(keepCopy(folder));
+    if (folder && lacksCopy && (await confirm(text.backup.copy.goOnQuestion)))
+      await dispatch(keepCopy(folder));
   }
 
   if (!folderAbilities.picks) return null;
-  return <SettingsRow title={text.backup.copy.restoreFrom} tone="accent" onPress={() => void restore()} />;
+  return (
+    <SettingsRow
+      title={text.backup.copy.restoreFrom}
+      tone="accent"
+      onPress={() => void restore()}
+    />
+  );
 }

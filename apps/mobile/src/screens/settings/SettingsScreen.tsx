@@ -33,7 +33,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
       {(profile || profileFailed) && (purposes || purposesFailed) && (
         <Page>
           <BackupSection />
-<CopySection />
+          <CopySection />
           {profile && !profileFailed && (
             <>
               <SettingsRow

@@ -10,7 +10,14 @@ export type Table = (typeof TABLES)[number];
 /** How often each table has changed since launch. */
 export type Revisions = Record<Table, number>;
 
-const initialState: Revisions = { profile: 0, friends: 0, purposes: 0, meetups: 0, clock: 0, copy: 0 };
+const initialState: Revisions = {
+  profile: 0,
+  friends: 0,
+  purposes: 0,
+  meetups: 0,
+  clock: 0,
+  copy: 0,
+};
 
 export const revisionsSlice = createSlice({
   name: "revisions",

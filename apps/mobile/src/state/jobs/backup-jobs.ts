@@ -1,4 +1,10 @@
-import { BackupError, listCopies, type CheckedBackup, type KeptCopy, type Picks } from "@meetup/backup";
+import {
+  BackupError,
+  listCopies,
+  type CheckedBackup,
+  type KeptCopy,
+  type Picks,
+} from "@meetup/backup";
 import { faultOf, type Diary, type PickedFolder } from "@meetup/diary";
 import type { FileSource, Task } from "@meetup/files";
 import { pickCopyFolder } from "../../device/copy/copy-store";
@@ -79,7 +85,10 @@ export const exportSetAside = (): AppThunk<Promise<void>> =>
   });
 
 /** `pose` is handed the way to answer. Rejects once the job is cancelled. */
-function askUser<Answer>({ signal }: Job, pose: (answer: (value: Answer) => void) => void): Promise<Answer> {
+function askUser<Answer>(
+  { signal }: Job,
+  pose: (answer: (value: Answer) => void) => void,
+): Promise<Answer> {
   signal.throwIfAborted();
   return new Promise((answer, reject) => {
     signal.addEventListener("abort", reject);
@@ -87,7 +96,12 @@ function askUser<Answer>({ signal }: Job, pose: (answer: (value: Answer) => void
   });
 }
 
-async function reviewAndRestore(dispatch: AppDispatch, diary: Diary, job: Job, source: FileSource | KeptCopy): Promise<Outcome> {
+async function reviewAndRestore(
+  dispatch: AppDispatch,
+  diary: Diary,
+  job: Job,
+  source: FileSource | KeptCopy,
+): Promise<Outcome> {
   const backup = await diary.backups.check(source, track(dispatch, job, "check"));
   const picks = await askUser<Picks>(job, (answer) => {
     reviews.set(diary, { backup, answer });
@@ -129,7 +143,9 @@ export const startFolderRestore = (): AppThunk<Promise<PickedFolder | null>> => 
       const place = await askUser<number>(job, (answer) => {
         if (copies.length === 1) return answer(0);
         copyChoices.set(diary, answer);
-        dispatch(backupStepped({ name: "chooseCopy", timestamps: copies.map(({ madeAt }) => madeAt) }));
+        dispatch(
+          backupStepped({ name: "chooseCopy", timestamps: copies.map(({ madeAt }) => madeAt) }),
+        );
       });
       const outcome = await reviewAndRestore(dispatch, diary, job, copies[place] ?? copies[0]);
       restoredFrom = folder;
@@ -139,8 +155,10 @@ export const startFolderRestore = (): AppThunk<Promise<PickedFolder | null>> => 
   return restoredFrom;
 };
 
-export const chooseCopy = (place: number): AppThunk<void> => (_dispatch, _getState, diary) =>
-  copyChoices.get(diary)?.(place);
+export const chooseCopy =
+  (place: number): AppThunk<void> =>
+  (_dispatch, _getState, diary) =>
+    copyChoices.get(diary)?.(place);
 
 export const pendingReview =
   (): AppThunk<PendingReview | undefined> => (_dispatch, _getState, diary) =>

@@ -28,7 +28,8 @@ export function copyWhenIdle(diary: Diary, store: AppStore): () => void {
 
   const stopWaiting = onIdle((signal) => {
     idleSpell = signal;
-    const isDue = tried.revision !== revisionNow() || Math.abs(Date.now() - tried.at) >= tried.pause;
+    const isDue =
+      tried.revision !== revisionNow() || Math.abs(Date.now() - tried.at) >= tried.pause;
     if (isDue) void update(signal);
   }, UNTOUCHED_MS);
   // An import, or a save just before the app was left, may end after the spell has begun.

@@ -10,7 +10,9 @@ const STATUS_TABLES = ["profile", "meetups", "clock", "copy"] as const;
 export const useBackupStatusQuery = defineRead(STATUS_TABLES, (diary) =>
   diary.backups.status(),
 ).use;
-export const useCopyStatusQuery = defineRead(["profile", "copy"], (diary) => diary.backups.copy.status()).use;
+export const useCopyStatusQuery = defineRead(["profile", "copy"], (diary) =>
+  diary.backups.copy.status(),
+).use;
 export const useSetAsideQuery = defineRead(["profile"], (diary) => diary.setAside.exists()).use;
 
 export const deleteSetAside = (): Write =>

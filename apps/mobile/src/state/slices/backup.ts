@@ -32,7 +32,9 @@ export type BackupStep =
 
 /** A backup has been picked, and the user has yet to say whether to restore it. */
 export const isUnconfirmedRestore = (step: BackupStep): boolean =>
-  step.name === "review" || step.name === "chooseCopy" || (step.name === "working" && step.job === "check");
+  step.name === "review" ||
+  step.name === "chooseCopy" ||
+  (step.name === "working" && step.job === "check");
 
 /** A job ended badly while no screen showed it. Its outcome stays until one has. */
 export const awaitsReading = (step: BackupStep): boolean =>

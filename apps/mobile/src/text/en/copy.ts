@@ -37,9 +37,17 @@ export const copy = {
     cancelLabel: "Not now",
   },
   onlyOnPhone: (count: number): string =>
-    plural(count, "1 meetup is only on this phone", `${figure(count)} meetups are only on this phone`),
+    plural(
+      count,
+      "1 meetup is only on this phone",
+      `${figure(count)} meetups are only on this phone`,
+    ),
   onlyInBrowser: (count: number): string =>
-    plural(count, "1 meetup is only in this browser", `${figure(count)} meetups are only in this browser`),
+    plural(
+      count,
+      "1 meetup is only in this browser",
+      `${figure(count)} meetups are only in this browser`,
+    ),
   backUp: "Back up",
   rest: "Hide for 30 days",
 };

@@ -2,18 +2,23 @@ import type { Catalogue } from "../en";
 import { question } from "./common";
 import { meetupCount, plural } from "./grammar";
 
-const DELETED_STAY = "Lo que elimines sigue en la carpeta hasta que lo sustituyan copias posteriores.";
+const DELETED_STAY =
+  "Lo que elimines sigue en la carpeta hasta que lo sustituyan copias posteriores.";
 
-const onlyIn = (place: string) => (count: number): string =>
-  `${meetupCount(count)} solo ${plural(count, "está", "están")} en ${place}`;
+const onlyIn =
+  (place: string) =>
+  (count: number): string =>
+    `${meetupCount(count)} solo ${plural(count, "está", "están")} en ${place}`;
 
 export const copy: Catalogue["backup"]["copy"] = {
   section: "Copia automática",
   keep: "Mantener una copia en una carpeta",
   note: `Elige una tarjeta de memoria o una carpeta que se sincronice fuera de este dispositivo. Si la carpeta solo está aquí, se pierde con él. ${DELETED_STAY}`,
-  inDeviceBackup: "Si haces copias de este iPhone en iCloud o en un equipo, también incluyen tu diario.",
+  inDeviceBackup:
+    "Si haces copias de este iPhone en iCloud o en un equipo, también incluyen tu diario.",
   currentAt: (moment) => `Actualizada: ${moment}`,
-  notYet: "Aún no hay una copia completa. Se hace mientras la aplicación está abierta y no la usas.",
+  notYet:
+    "Aún no hay una copia completa. Se hace mientras la aplicación está abierta y no la usas.",
   problems: {
     unreachable: "No se puede acceder a la carpeta. Puede que falte la tarjeta o el permiso.",
     full: "No hay espacio suficiente. Libera un poco o elige otra carpeta.",
@@ -22,7 +27,11 @@ export const copy: Catalogue["backup"]["copy"] = {
   reconnect: "Volver a conectar la carpeta",
   change: "Elegir otra carpeta",
   stop: "Dejar de mantener la copia",
-  stopQuestion: question("¿Dejar de mantener la copia?", "Lo que hay en la carpeta se queda allí.", "Detener"),
+  stopQuestion: question(
+    "¿Dejar de mantener la copia?",
+    "Lo que hay en la carpeta se queda allí.",
+    "Detener",
+  ),
   staysAfterErase: "La copia automática se detiene. Su carpeta se conserva, con tu diario dentro.",
   needsAttention: "La copia automática se ha detenido",
   restoreFrom: "Restaurar desde una carpeta",
