@@ -90,9 +90,13 @@ test.describe("on the smallest phone, in each theme and language, axe finds noth
   test("in an import", async ({ page }) => {
     await openApp(page, { diary: { friends: ["Mina"] } });
     await tap(page, "Settings");
-    await chooseBackup(page, Buffer.from(SHEET), "Import");
-    for (const line of [/^Columns/, /^Cost/, /no date/, "Import 1 meetup"]) await tap(page, line);
+    await tap(page, "Import");
+    await chooseBackup(page, Buffer.from(SHEET), "Choose a file");
+    for (const line of [/^Columns/, /^Cost/, "Next"]) await tap(page, line);
     await expect(page.getByText("Which day is 03/04/2024?")).toBeInViewport();
+    await expectUsable(page);
+    await tap(page, "Mar 4, 2024", "radio");
+    for (const line of ["Next", /no date/]) await tap(page, line);
     await expectUsable(page);
   });
 

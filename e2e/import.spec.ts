@@ -19,15 +19,17 @@ function sixYears(photo: Buffer) {
 
 test.use({ viewport: { width: 320, height: 568 }, reducedMotion: "reduce" });
 
-test("six years of Daylio come in with two taps, and leave again as a book that opens offline", async ({
+test("six years of Daylio come in with three taps, and leave again as a book that opens offline", async ({
   page,
   browser,
 }, testInfo) => {
   await openApp(page);
   const { buffer } = await paint(page, "a.jpg", { width: 2000, height: 1000 });
   await tap(page, "Settings");
-  await chooseBackup(page, sixYears(buffer), "Import");
+  await tap(page, "Import");
+  await chooseBackup(page, sixYears(buffer), "Choose a file");
   await tap(page, "All of People");
+  await tap(page, "Next");
   await tap(page, "Import 438 meetups");
   await expect(page.getByRole("button", { name: "Undo" })).toBeVisible();
 

@@ -6,6 +6,7 @@ import { screen } from "@testing-library/react-native";
 import { daylioBackup } from "../../../packages/diary/testing/imports";
 import { pictureBytes } from "./doubles/photos/picture";
 import {
+  alerts,
   database,
   disk,
   filePicker,
@@ -18,10 +19,11 @@ import {
 import { copyFixtureBackup } from "./support/backups";
 import { cachedFiles, storedPictures } from "./support/photos";
 
-async function choose(content, button = "Import") {
+async function choose(content) {
   writeFileSync(join(disk.shared(), "file"), content);
   filePicker.willChoose("file");
-  await press(button);
+  await press("Import");
+  await press("Choose a file");
 }
 
 const column = (query) => database.query(query).map((row) => Object.values(row)[0]);
@@ -39,9 +41,10 @@ test("Daylio's photos go through the resizer, Cancel stops the import, and Undo 
   await press("Meetups", "tab");
   await choose(daylioBackup(days, { Friends: ["Ava", "Theo"] }, { a: picture }));
   expect(await screen.findByText("Daylio · 3 entries · 2020 to 2024")).toBeOnTheScreen();
-  await press("Import 0 meetups");
-  expect(screen.getByText(/nothing to add/)).toBeOnTheScreen();
+  await press("Next");
+  expect(screen.getByText("Tick somebody first.")).toBeOnTheScreen();
   await press("All of Friends");
+  await press("Next");
   expect(screen.getByText("2 meetups, 1 photo and 2 new friends.")).toBeOnTheScreen();
   await press("1 entry has nobody in it and is left out");
   expect(screen.getByText("Jan 4, 2020 · A long day")).toBeOnTheScreen();
@@ -69,14 +72,15 @@ test("a spreadsheet's dates, columns and long names can be corrected, and a fail
   await choose("Date;Mates\n03/04/2024;Christopher Alexander Smith");
   await press(/^Mates/);
   await press("Friends", "radio");
-  await press("Import 1 meetup");
+  await press("Next");
   expect(screen.getByText(/Choose the day/)).toBeOnTheScreen();
   await press("Mar 4, 2024", "radio");
   await fillIn(/^Name for Christopher/, "");
-  await press("Import 1 meetup");
+  await press("Next");
   expect(starts()).toEqual([]);
 
   await fillIn(/^Name for Christopher/, "Chris");
+  await press("Next");
   database.failNextWrite();
   await press("Import 1 meetup");
   expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
@@ -97,12 +101,72 @@ test("a calendar finds friends and added names in its titles", async () => {
       ),
     ]),
   );
-  expect(await screen.findByText("1 meetup. Mina is already here.")).toBeOnTheScreen();
+  expect(await screen.findByRole("checkbox", { name: "Mina, 1 entry" })).toBeChecked();
   await fillIn("Name", "Theo");
   await press("Add name");
   expect(screen.getByRole("checkbox", { name: "Theo, 2 entries" })).toBeChecked();
+  await press("Next");
+  await press("Next");
+  expect(screen.getByText("3 meetups and 1 new friend. Mina is already here.")).toBeOnTheScreen();
   await press("Import 3 meetups");
   expect(starts()).toEqual(["2024-03-05T19:00", "2024-03-07T19:00", "2024-04-04T19:00"]);
+});
+
+test("activities become the purposes that are chosen, and Cancel asks before losing that", async () => {
+  await launchApp();
+  await press("Settings");
+  await choose("full_date,activities\n2024-03-06,work | Ava | darts\n2024-03-05,Ava | dinner");
+  await press("All of Likely names");
+  await press("Next");
+  expect(screen.getByText("1 of 2 meetups will be “Other”.")).toBeOnTheScreen();
+  await press("darts, 1 meetup, Not a purpose");
+  await press("New: Darts", "radio");
+  await press("Cancel");
+  await alerts.press("Keep editing");
+  await press("1 person, Change");
+  await press("Next");
+  await press("Import 2 meetups");
+  expect(
+    column("SELECT label FROM meetups JOIN purposes ON purposes.id = purposeId ORDER BY startAt"),
+  ).toEqual(["Meal", "Darts"]);
+});
+
+const tickBox = (name) => screen.getByRole("checkbox", { name });
+
+async function reachEvents(events) {
+  await press(/^Settings/);
+  await choose(calendarOf(events));
+  await press("Next");
+  await press("Next");
+}
+
+test("a calendar's events can each be ticked, a series at once, and doubted ones say why", async () => {
+  await launchWith({ friends: ["Mina"] });
+  await reachEvents([
+    eventOf("DTSTART:20240301T090000", "RRULE:FREQ=WEEKLY;COUNT=3", "SUMMARY:Call Mina"),
+    eventOf("DTSTART;VALUE=DATE:19940203", "RRULE:FREQ=YEARLY", "SUMMARY:Mina's birthday"),
+    eventOf("DTSTART:20230101T190000", "SUMMARY:Porto with Mina"),
+    ...[1, 2, 3, 4, 5, 6].map((n) => eventOf(`DTSTART:2025010${n}T190000`, "SUMMARY:Dinner with Mina")),
+  ]);
+  expect(tickBox("Call Mina, Weekly · 3 times · a call")).not.toBeChecked();
+  expect(tickBox("Dinner with Mina, Jan 6, 2025 · Meal")).toBeChecked();
+  expect(tickBox(/^Mina, February 3/)).toBeChecked();
+  await press(/^Call Mina/, "checkbox");
+  await press("All 8 events");
+  await fillIn("Search", "port");
+  await press(/^Porto/, "checkbox");
+  await press("Done");
+  await press("Import 9 meetups");
+  expect(starts()[0]).toBe("2024-03-01T09:00");
+});
+
+test("a picture is told what can be imported, and not how to save itself", async () => {
+  await launchApp();
+  await press("Settings");
+  await choose(Buffer.from("\x89PNG\r\n\x1a\n", "latin1"));
+  expect(await screen.findByText(/^It is a picture/)).toBeOnTheScreen();
+  await press("Cancel");
+  expect(screen.getByRole("button", { name: "Back up diary" })).toBeOnTheScreen();
 });
 
 test("a refused file says how to save it, and one of our own backups goes to the restore", async () => {

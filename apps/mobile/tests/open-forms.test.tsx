@@ -140,7 +140,7 @@ describe("when an import is undone beneath it", () => {
       'Date,Friends,Purpose\n2027-01-12,"Mina, Ava",Karaoke',
     );
     filePicker.willChoose("file");
-    await pressEach("Import", "Import 1 meetup");
+    await pressEach("Import", "Choose a file", "Next", "Import 1 meetup");
   });
 
   test("a new meetup asks for another purpose", async () => {

@@ -12,7 +12,6 @@ export const USUAL_TIME = "18:00";
 export type Omission =
   | "nobody"
   | "alreadyHere"
-  | "unticked"
   | "birthday"
   | "noDate"
   | "noYear"

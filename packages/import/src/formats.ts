@@ -26,6 +26,8 @@ export interface ZippedFile {
 const CALENDAR_START = /^\s*BEGIN:VCALENDAR/;
 const ZIP_START = "PK\x03\x04";
 const OLD_WORKBOOK_START = "\xd0\xcf\x11\xe0";
+// JPEG, PNG, GIF, WebP, PDF, and the container of HEIC and of videos.
+const MEDIA_START = /^(?:\xff\xd8\xff|\x89PNG|GIF8[79]a|RIFF[^]{4}WEBP|%PDF-|[^]{4}ftyp)/;
 // Excel, OpenDocument and Numbers.
 const WORKBOOK_PART = /^(xl\/workbook\.\w+|content\.xml|Index\/Document\.iwa)$/;
 // What a Mac adds to a ZIP.
@@ -56,6 +58,7 @@ function parseCalendars(files: readonly Uint8Array[], present: Present): ParsedF
 /** A spreadsheet, Daylio's CSV or a calendar. It may change `bytes`. */
 export function parseText(bytes: Uint8Array, present: Present): ParsedFile {
   if (signatureOf(bytes) === OLD_WORKBOOK_START) throw new ImportError({ cause: "workbook" });
+  if (MEDIA_START.test(String.fromCharCode(...bytes.subarray(0, 12)))) throw new ImportError({ cause: "media" });
   const start = new TextDecoder().decode(bytes.subarray(0, 200));
   if (CALENDAR_START.test(start)) return parseCalendars([bytes], present);
   // UTF-16 without a byte-order mark passes for UTF-8.

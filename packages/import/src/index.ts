@@ -11,6 +11,7 @@ export {
 } from "./formats.ts";
 export { distinctNames, namesOneOf, originKeyOf, spellingOf } from "./namesakes.ts";
 export { collect, type CollectedEntry, type ImportFile } from "./plan/collect.ts";
+export { eventsMatching, listEvents, type ListedEvent } from "./plan/list-events.ts";
 export { NO_CHOICES, type Choices, type Person } from "./plan/people.ts";
 export {
   planImport,
@@ -20,9 +21,11 @@ export {
   type PlannedMeetup,
   type Remark,
 } from "./plan/plan.ts";
+export type { PlannedPurpose, PurposeWord } from "./plan/purposes.ts";
 export { recordsOf, type ImportRecords } from "./plan/records.ts";
 export { presentIn } from "./present.ts";
 export { checkSize, ImportError, type ImportProblem } from "./problems.ts";
+export { likelyNamesAmong } from "./purposes/meanings.ts";
 export { guardCell, quoted } from "./spreadsheet/cells.ts";
 export { joinNames } from "./spreadsheet/friends-cell.ts";
 export { withRole } from "./spreadsheet/headings.ts";

@@ -12,7 +12,7 @@ export const IMPORT_LIMITS = {
 /** Why a file can't be imported. */
 export type ImportProblem =
   | { cause: "unknown" | "empty" | "notUtf8" | "workbook" | "damaged" | "unreadable" }
-  | { cause: "tooLarge" | "tooManyEntries" | "needsUnzipping" }
+  | { cause: "tooLarge" | "tooManyEntries" | "needsUnzipping" | "media" }
   | { cause: "strayQuote"; row: number };
 
 /** The file was refused, and the diary is as it was. */

@@ -14,6 +14,7 @@ import {
 import { createFriendFinder, withNumber, type Spelling } from "../namesakes.ts";
 import { findCasts, type Casts } from "./casts.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
+import type { PlannedPurpose } from "./purposes.ts";
 
 /** What the user has said about a file. People go by `Person.key`. */
 export interface Choices {
@@ -25,6 +26,10 @@ export interface Choices {
   added: readonly string[];
   /** By `Candidate.key`. Every other entry is ticked unless it is doubted. */
   entryTicks: ReadonlyMap<string, boolean>;
+  /** A ticked person's birthday starts ticked. */
+  birthdayTicks: ReadonlyMap<string, boolean>;
+  /** By `PurposeWord.key`. Null makes a word no purpose. */
+  purposeChoices: ReadonlyMap<string, PlannedPurpose | null>;
 }
 
 export const NO_CHOICES: Choices = {
@@ -32,6 +37,8 @@ export const NO_CHOICES: Choices = {
   edits: new Map(),
   added: [],
   entryTicks: new Map(),
+  birthdayTicks: new Map(),
+  purposeChoices: new Map(),
 };
 
 /** Somebody who may have been there. */

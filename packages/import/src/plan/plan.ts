@@ -3,7 +3,7 @@ import type { Change, Mention, Omission } from "../entry.ts";
 import type { Doubt } from "../titles/read-title.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
 import { findPeople, type Choices, type Person } from "./people.ts";
-import { createPurposeChooser, type KnownPurpose, type PlannedPurpose } from "./purposes.ts";
+import { choosePurposes, type KnownPurpose, type PlannedPurpose, type PurposeWord } from "./purposes.ts";
 
 /** What planning needs to know of the diary. */
 export interface DiaryFacts {
@@ -41,11 +41,15 @@ export interface ImportPlan {
   /** In the file's order. */
   candidates: Candidate[];
   /** `MM-DD`, for each ticked person whose yearly birthday is in the file. */
+  foundBirthdays: Map<Person, string>;
+  /** Those of them that are ticked. */
   birthdays: Map<Person, string>;
   meetups: PlannedMeetup[];
   /** Those in the meetups, each once. */
   friends: Person[];
   newPurposes: PlannedPurpose[];
+  purposeWords: PurposeWord[];
+  offeredPurposes: PlannedPurpose[];
   photoCount: number;
   remarks: Map<Remark, Mention[]>;
 }
@@ -70,10 +74,7 @@ function signaturesOf({ friends, meetups }: DiaryFacts): Set<string> {
 export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices): ImportPlan {
   const { people, casts, birthdays } = findPeople(file, diary.friends, choices, diary.takenLooks);
   const ticked = people.filter(({ isTicked }) => isTicked);
-  const tickedKeys = new Set(ticked.map(({ written }) => nameKey(written)));
   const byIdentity = new Map([...ticked].reverse().map((person) => [person.identity, person]));
-  const isPerson = remember((label: string) => tickedKeys.has(nameKey(label)));
-  const purposeOf = createPurposeChooser(file.kind, diary.purposes, isPerson);
   const keyOf = remember(({ name }: Person) => nameKey(name));
   const inDiary = signaturesOf(diary);
 
@@ -98,8 +99,12 @@ export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices
     const isTicked = choices.entryTicks.get(key) ?? doubt === null;
     const candidate = { key, entry, friends: [...cast], doubt, isTicked };
     candidates.push(candidate);
-    if (!isTicked) return note("unticked", entry);
-    const meetup = { entry, friends: candidate.friends, purpose: purposeOf(entry) };
+  });
+
+  const wanted = candidates.filter(({ isTicked }) => isTicked);
+  const { words, offered, purposeOf } = choosePurposes({ file, entries: wanted.map(({ entry }) => entry), people, known: diary.purposes, chosen: choices.purposeChoices });
+  wanted.forEach(({ entry, friends: cast }) => {
+    const meetup = { entry, friends: cast, purpose: purposeOf(entry) };
     if (inDiary.size > 0 && inDiary.has(signatureOf(entry.startAt, meetup.friends.map(keyOf)))) {
       return note("alreadyHere", entry);
     }
@@ -111,14 +116,18 @@ export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices
   });
   for (const entry of file.leftOut) note(entry.omission, entry);
 
+  const found = [...birthdays].filter(([{ isTicked }]) => isTicked);
   const newPurposes = [...purposes].filter(({ id }) => id === null);
   return {
     people,
     candidates,
-    birthdays: new Map([...birthdays].filter(([{ isTicked }]) => isTicked)),
+    foundBirthdays: new Map(found),
+ birthdays: new Map(found.filter(([{ key }]) => choices.birthdayTicks.get(key) ?? true)),
     meetups,
     friends: [...friends],
     newPurposes,
+    purposeWords: words,
+    offeredPurposes: offered,
     photoCount,
     remarks,
   };

@@ -10,15 +10,15 @@ import { themedStyles } from "../../theme/theme";
 import { BAR_TEXT_SCALE, SPACE } from "../../theme/tokens";
 
 interface Props {
-  count: number;
-  /** Why the last tap imported nothing. */
-  obstacle: string | undefined;
-  percent: number | null;
-  onImport(): void;
+  label: string;
+  /** Why the last tap led nowhere. */
+  obstacle?: string;
+  percent?: number | null;
+  onPress(): void;
 }
 
-/** Fixed under the page, so that the last step is never a long scroll away. */
-export function ImportBar({ count, obstacle, percent, onImport }: Props): ReactNode {
+/** Fixed under the page, so that the next step is never a long scroll away. */
+export function ImportBar({ label, obstacle, percent = null, onPress }: Props): ReactNode {
   const styles = useStyles();
   const { importing } = useText();
   const { bottom } = useSafeAreaInsets();
@@ -29,9 +29,9 @@ export function ImportBar({ count, obstacle, percent, onImport }: Props): ReactN
           {obstacle && <Announcement message={obstacle} maxTextScale={BAR_TEXT_SCALE} />}
           <Button
             look="filled"
-            label={importing.start(count)}
+            label={label}
             maxTextScale={BAR_TEXT_SCALE}
-            onPress={onImport}
+            onPress={onPress}
           />
         </>
       ) : (

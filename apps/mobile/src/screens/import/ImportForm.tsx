@@ -1,74 +1,89 @@
 import type { OpenImport } from "@meetup/diary";
-import { NO_CHOICES, type Choices, type SheetLayout } from "@meetup/import";
-import { useDeferredValue, useRef, useState, type ReactNode } from "react";
+import { listEvents, type Choices, type SheetLayout } from "@meetup/import";
+import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Page } from "../../components/screen/Page";
 import type { ScrollHandle } from "../../device/text-input/keyboard";
 import { useText } from "../../text/catalogue";
-import { problemMessage } from "../../text/wording";
 import { SPACE } from "../../theme/tokens";
-import { AddName } from "./AddName";
-import { Columns } from "./Columns";
-import { DayQuestion } from "./DayQuestion";
+import { AllEvents } from "./AllEvents";
+import type { ChangeChoices } from "./choices";
+import { EventsStep } from "./EventsStep";
 import { ImportBar } from "./ImportBar";
-import { Introduction } from "./Introduction";
-import { LongNames } from "./LongNames";
-import { People } from "./People";
+import { PeopleStep } from "./PeopleStep";
 import { Preview } from "./Preview";
+import { PurposesStep } from "./PurposesStep";
+import { SoFar } from "./SoFar";
+import { obstacleIn, stepsOf, type Step } from "./steps";
 
 interface Props {
   opened: OpenImport;
+  choices: Choices;
   /** While it is being written. */
   percent: number | null;
+  onChange: ChangeChoices;
   onCorrect(layout: SheetLayout): void;
-  onImport(choices: Choices): void;
+  onImport(): void;
 }
 
-export function ImportForm({ opened, percent, onCorrect, onImport }: Props): ReactNode {
+export function ImportForm(props: Props): ReactNode {
+  const { opened, choices, percent, onChange, onCorrect, onImport } = props;
   const text = useText();
-  const { file } = opened;
-  const { sheet } = file;
-  const [choices, setChoices] = useState(NO_CHOICES);
+  const [step, setStep] = useState<Step>("people");
   const [wasRefused, setWasRefused] = useState(false);
+  // While every event is listed, planning waits for "Done", so a tick is quick in any calendar.
+  const [listedWith, setListedWith] = useState<Choices | null>(null);
   const page = useRef<ScrollHandle>(null);
-  const asksDay = sheet?.question && !sheet.dayOrder;
   // Typing a name stays ahead of planning a long file.
-  const plan = opened.plan(useDeferredValue(choices));
+  const planned = useDeferredValue(listedWith ?? choices);
+  const plan = useMemo(() => opened.plan(planned), [opened, planned]);
+  const { file } = opened;
+  const events = useMemo(() => (step === "events" ? listEvents(plan) : []), [plan, step]);
 
-  function obstacleIn({ friends, meetups }: typeof plan): string | undefined {
-    if (asksDay) return text.importing.dayRequired;
-    if (meetups.length === 0) return text.importing.nothingToImport;
-    return problemMessage(
-      text.problems.name,
-      friends.find(({ problem }) => problem)?.problem ?? undefined,
+  const steps = stepsOf(file, plan);
+  const isLast = step === steps.at(-1);
+  const shared = { file, plan, choices, onChange };
+
+  function goTo(next: Step): void {
+    setWasRefused(false);
+    setStep(next);
+  }
+
+  function advance(): void {
+    const latest = planned === choices ? plan : opened.plan(choices);
+    if (obstacleIn(text, file, latest, isLast) !== undefined) {
+      setWasRefused(true);
+      if (file.sheet?.question && !file.sheet.dayOrder) page.current?.scrollTo({ y: 0 });
+    } else if (isLast) onImport();
+    else goTo(stepsOf(file, latest)[steps.indexOf(step) + 1] ?? step);
+  }
+
+  if (listedWith) {
+    return (
+      <>
+        <AllEvents events={events} choices={choices} onChange={onChange} />
+        <ImportBar label={text.importing.done} onPress={() => setListedWith(null)} />
+      </>
     );
   }
-
-  function submit(): void {
-    const isRefused = obstacleIn(opened.plan(choices)) !== undefined;
-    setWasRefused(isRefused);
-    if (asksDay) page.current?.scrollTo({ y: 0 });
-    if (!isRefused) onImport(choices);
-  }
-
   return (
     <>
-      <Page ref={page}>
+      <Page key={step} ref={page}>
         <View style={[styles.form, percent !== null && styles.busy]}>
-          <Introduction file={file} />
-          {sheet && <DayQuestion sheet={sheet} onChange={onCorrect} />}
-          <People file={file} people={plan.people} onChange={setChoices} />
-          {file.kind === "calendar" && <AddName onChange={setChoices} />}
-          <LongNames people={plan.people} edits={choices.edits} onChange={setChoices} />
-          {sheet && <Columns sheet={sheet} onChange={onCorrect} />}
-          <Preview plan={plan} />
+          <SoFar file={file} plan={plan} done={steps.slice(0, steps.indexOf(step))} onReturn={goTo} />
+          {step === "people" && <PeopleStep {...shared} onCorrect={onCorrect} />}
+          {step === "purposes" && <PurposesStep {...shared} />}
+          {step === "events" && (
+            <EventsStep {...shared} events={events} onShowAll={() => setListedWith(choices)} />
+          )}
+          {isLast && <Preview plan={plan} />}
         </View>
       </Page>
       <ImportBar
-        count={plan.meetups.length}
-        obstacle={wasRefused ? obstacleIn(plan) : undefined}
+        label={isLast ? text.importing.start(plan.meetups.length) : text.importing.next}
+        obstacle={wasRefused ? obstacleIn(text, file, plan, isLast) : undefined}
         percent={percent}
-        onImport={submit}
+        onPress={advance}
       />
     </>
   );

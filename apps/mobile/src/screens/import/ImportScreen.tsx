@@ -1,38 +1,55 @@
-import type { Choices } from "@meetup/import";
-import { StackActions, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useState, type ReactNode } from "react";
+import { NO_CHOICES } from "@meetup/import";
+import { usePreventRemove } from "@react-navigation/native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { BackupCard } from "../../backup/BackupCard";
-import { Button } from "../../components/controls/Button";
 import { Header, HeaderAction } from "../../components/screen/Header";
 import { Page } from "../../components/screen/Page";
 import { Screen } from "../../components/screen/Screen";
+import { confirm } from "../../device/dialogs/confirm";
 import { useAppDispatch } from "../../state/hooks";
-import { pickFile, writeImport } from "../../state/jobs/import-jobs";
+import { writeImport } from "../../state/jobs/import-jobs";
 import { cancelJob } from "../../state/jobs/run-job";
 import { useText } from "../../text/catalogue";
 import type { ScreenProps } from "../routes";
+import { ImportBar } from "./ImportBar";
 import { ImportForm } from "./ImportForm";
+import { Opening } from "./Opening";
 import { useImportFile } from "./use-import-file";
 
 export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactNode {
   const { common, importing } = useText();
   const dispatch = useAppDispatch();
-  const { opened, problem, correct } = useImportFile();
+  const { opened, problem, isReading, isCorrected, choose, correct } = useImportFile();
+  const [choices, setChoices] = useState(NO_CHOICES);
   const [progress, setProgress] = useState<number | "stored" | null>(null);
+  const isAsking = useRef(false);
 
-  // Cancel and Back first stop an import that is under way, and keep the choices.
-  usePreventRemove(typeof progress === "number", () => dispatch(cancelJob()));
+  async function askToLeave(leave: () => void): Promise<void> {
+    if (isAsking.current) return;
+    isAsking.current = true;
+    if (await confirm(common.discardQuestion)) leave();
+    isAsking.current = false;
+  }
+
+  const isWriting = typeof progress === "number";
+  const hasChoices = opened !== undefined && (choices !== NO_CHOICES || isCorrected === true);
+  usePreventRemove(isWriting || (hasChoices && progress !== "stored"), ({ data }) => {
+    // Cancel and Back first stop an import that is under way, and keep the choices.
+    if (isWriting) dispatch(cancelJob());
+    else void askToLeave(() => navigation.dispatch(data.action));
+  });
   useEffect(() => {
     if (progress === "stored") navigation.popTo("Tabs", { screen: "Meetups" });
   }, [navigation, progress]);
 
-  async function write(choices: Choices): Promise<void> {
+  async function write(): Promise<void> {
     if (!opened || progress !== null) return;
     setProgress((await dispatch(writeImport(opened, choices, setProgress))) ? "stored" : null);
   }
 
-  async function chooseAnother(): Promise<void> {
-    if (await dispatch(pickFile())) navigation.dispatch(StackActions.replace("Import"));
+  function chooseFile(): void {
+    setChoices(NO_CHOICES);
+    void choose();
   }
 
   const cancel = <HeaderAction label={common.cancel} onPress={() => navigation.goBack()} />;
@@ -41,25 +58,24 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactNode {
       {opened ? (
         <ImportForm
           opened={opened}
+          choices={choices}
           percent={progress === "stored" ? 100 : progress}
+          onChange={setChoices}
           onCorrect={(layout) => void correct(layout)}
-          onImport={(choices) => void write(choices)}
+          onImport={() => void write()}
         />
       ) : (
-        <Page>
-          <BackupCard
-            title={problem ? importing.refused : importing.reading}
-            lines={problem ? [importing.refusal(problem)] : []}
-            isFailure={problem !== undefined}
-          />
-          {problem && (
-            <Button
-              look="filled"
-              label={importing.chooseAnother}
-              onPress={() => void chooseAnother()}
-            />
+        <>
+          <Page>
+            {problem && (
+              <BackupCard title={importing.refused} lines={[importing.refusal(problem)]} isFailure />
+            )}
+            {isReading ? <BackupCard title={importing.reading} lines={[]} /> : !problem && <Opening />}
+          </Page>
+          {!isReading && (
+            <ImportBar label={problem ? importing.chooseAnother : importing.choose} onPress={chooseFile} />
           )}
-        </Page>
+        </>
       )}
     </Screen>
   );

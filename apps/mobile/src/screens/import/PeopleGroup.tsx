@@ -39,7 +39,7 @@ export function PeopleGroup({ title, people, onTick }: Props): ReactNode {
         </Touch>
       </View>
       <View style={styles.chips}>
-        <SomeOf items={people} atFirst={40}>
+        <SomeOf items={people} atFirst={40} allLabel={importing.showAll(people.length)}>
           {(person) => (
             <PersonChip
               key={person.key}

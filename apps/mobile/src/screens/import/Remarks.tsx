@@ -6,8 +6,7 @@ import { SomeOf } from "../../components/lists/SomeOf";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { Disclosure } from "./Disclosure";
-
-const EXCERPT_LENGTH = 200;
+import { excerptOf } from "./excerpt";
 
 /** What is left out or shortened, and why. Each line unfolds into its entries. */
 export function Remarks({ remarks }: Pick<ImportPlan, "remarks">): ReactNode {
@@ -18,7 +17,7 @@ export function Remarks({ remarks }: Pick<ImportPlan, "remarks">): ReactNode {
       [
         row ? importing.row(row) : "",
         startAt ? formats.shortDate(startAt) : "",
-        memo.slice(0, EXCERPT_LENGTH).replace(/\s+/g, " "),
+        excerptOf(memo),
       ].filter(Boolean),
     );
 

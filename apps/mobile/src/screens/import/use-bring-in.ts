@@ -1,20 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAppDispatch } from "../../state/hooks";
 import { startRestore } from "../../state/jobs/backup-jobs";
-import { pickFile, takePickedFile } from "../../state/jobs/import-jobs";
+import { pickFile } from "../../state/jobs/import-jobs";
 
-/** Each asks for a file first, so that cancelling the picker leaves the user where they were. */
-export function useBringIn(): Record<"startImport" | "restoreInSettings", () => Promise<void>> {
+/** A restore asks for a file first, so that cancelling the picker leaves the user where they were. */
+export function useBringIn(): { startImport(): unknown; restoreInSettings(): Promise<void> } {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   return {
-    startImport: async () => {
-      if (await dispatch(pickFile())) navigation.navigate("Import");
-    },
+    startImport: () => navigation.navigate("Import"),
     restoreInSettings: async () => {
-      if (!(await dispatch(pickFile()))) return;
+      const source = await dispatch(pickFile());
+      if (!source) return;
       navigation.navigate("Settings");
-      await dispatch(startRestore(dispatch(takePickedFile())));
+      await dispatch(startRestore(source));
     },
   };
 }

@@ -6,10 +6,14 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { noteFailure, noting } from "../../device/failures/failure-log";
 import { useAppDispatch } from "../../state/hooks";
 import { startRestore } from "../../state/jobs/backup-jobs";
-import { readImport, takePickedFile } from "../../state/jobs/import-jobs";
+import { pickFile, readImport } from "../../state/jobs/import-jobs";
 import { useText } from "../../text/catalogue";
 
-type Reading = { opened?: OpenImport; problem?: ImportProblem };
+interface Reading { opened?: OpenImport; problem?: ImportProblem; isReading?: boolean;
+/** Whether the user has changed how a spreadsheet is read. */
+isCorrected?: boolean }
+
+interface ImportFileState extends Reading { choose(): Promise<void>; correct(layout: SheetLayout): Promise<void> }
 
 function refusalOf(error: unknown): Reading {
   if (error instanceof ImportError) return { problem: error.problem };
@@ -17,20 +21,20 @@ function refusalOf(error: unknown): Reading {
   return { problem: { cause: "unreadable" } };
 }
 
-/** Reads the picked file, and keeps it open while the screen is. A backup goes on to the restore. */
-export function useImportFile(): Reading & { correct(layout: SheetLayout): Promise<void> } {
+/** Asks for a file, reads it, and keeps it open while the screen is. A backup goes on to the restore. */
+export function useImportFile(): ImportFileState {
   const text = useText();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [reading, setReading] = useState<Reading>({});
+  const [source, setSource] = useState<FileSource | null>(null);
   const corrections = useRef(0);
 
-  // The file can be taken only once, so a change of language must not read it again.
-  const read = useEffectEvent((source: FileSource, signal: AbortSignal) =>
-    dispatch(readImport(source, text, signal)),
+  // A change of language must not close the file and read it again.
+  const read = useEffectEvent((picked: FileSource, signal: AbortSignal) =>
+    dispatch(readImport(picked, text, signal)),
   );
   useEffect(() => {
-    const source = dispatch(takePickedFile());
     if (!source) return undefined;
     const controller = new AbortController();
     let isOurs = true;
@@ -48,14 +52,23 @@ export function useImportFile(): Reading & { correct(layout: SheetLayout): Promi
       controller.abort();
       if (isOurs) source.close().catch(noting("import"));
     };
-  }, [dispatch, navigation]);
+  }, [dispatch, navigation, source]);
+
+  async function choose(): Promise<void> {
+    const picked = await dispatch(pickFile());
+    if (!picked) return;
+    // A file from the cloud can arrive after the user has left.
+    if (!navigation.isFocused()) return void picked.close().catch(noting("import"));
+    setReading({ isReading: true });
+    setSource(picked);
+  }
 
   async function correct(layout: SheetLayout): Promise<void> {
     corrections.current += 1;
     const turn = corrections.current;
-    const next = await reading.opened?.withLayout(layout).then((opened) => ({ opened }), refusalOf);
+    const next = await reading.opened?.withLayout(layout).then((opened) => ({ opened, isCorrected: true }), refusalOf);
     if (next && turn === corrections.current) setReading(next);
   }
 
-  return { ...reading, correct };
+  return { ...reading, choose, correct };
 }

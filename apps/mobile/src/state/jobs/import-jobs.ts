@@ -1,4 +1,4 @@
-import type { Diary, OpenImport } from "@meetup/diary";
+import type { OpenImport } from "@meetup/diary";
 import type { FileSource } from "@meetup/files";
 import type { Choices } from "@meetup/import";
 import { noteFailure } from "../../device/failures/failure-log";
@@ -15,11 +15,8 @@ import { isJobRunning, runJob } from "./run-job";
 
 const CHANGED: readonly Table[] = ["friends", "purposes", "meetups"];
 
-// An open file can't travel in a route.
-const picked = new WeakMap<Diary, FileSource>();
-
-/** Resolves to whether the user chose one. `takePickedFile` then hands it over. */
-export function pickFile(): AppThunk<Promise<boolean>> {
+/** Null if the user chose none. The caller closes it. */
+export function pickFile(): AppThunk<Promise<FileSource | null>> {
   return async (dispatch, _getState, diary) => {
     if (isJobRunning(diary)) dispatch(showNotice("jobRunning"));
     let source: FileSource | null = null;
@@ -32,18 +29,9 @@ export function pickFile(): AppThunk<Promise<boolean>> {
         });
       }),
     );
-    if (source) picked.set(diary, source);
-    return source !== null;
-  };
-}
-
-/** The caller closes it. */
-export const takePickedFile =
-  (): AppThunk<FileSource | undefined> => (_dispatch, _getState, diary) => {
-    const source = picked.get(diary);
-    picked.delete(diary);
     return source;
   };
+}
 
 export function readImport(
   source: FileSource,

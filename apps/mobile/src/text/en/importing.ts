@@ -1,8 +1,9 @@
-import type { ImportKind, ImportProblem, Remark } from "@meetup/import";
+import type { Doubt, ImportKind, ImportProblem, Remark } from "@meetup/import";
 import { PHOTO_LIMIT, TEXT_LIMITS } from "@meetup/model";
 import { figure, listOf, meetupCount, photoCount, plural } from "./grammar";
 
 const entries = (count: number): string => plural(count, "1 entry", `${figure(count)} entries`);
+const events = (count: number): string => plural(count, "1 event", `${figure(count)} events`);
 const entriesHave = (count: number): string =>
   plural(count, "1 entry has", `${figure(count)} entries have`);
 const andLeftOut = (count: number): string => plural(count, "and is left out", "and are left out");
@@ -17,6 +18,7 @@ const SAVE_AS_CSV = "In your spreadsheet app, choose Save As or Export, and then
 const REFUSALS: Record<Exclude<ImportProblem["cause"], "strayQuote">, string> = {
   unknown:
     "Choose a spreadsheet saved as CSV with columns for the date and friends, an export from Daylio, or a calendar's .ics file.",
+  media: "It is a picture, a video or a PDF. Import reads Daylio, spreadsheets and calendars.",
   empty: "There are no entries in it.",
   notUtf8: `It isn't UTF-8 text. ${SAVE_AS_CSV}`,
   workbook: `It is a workbook, such as Excel's. ${SAVE_AS_CSV}`,
@@ -34,8 +36,6 @@ const remarks: Record<Remark, (count: number) => string> = {
   alreadyHere: (n) => `${entries(n)} ${plural(n, "is", "are")} already in your diary`,
   noDate: (n) => `${entriesHave(n)} no date that can be read ${andLeftOut(n)}`,
   noYear: (n) => `${entriesHave(n)} a date with no year ${andLeftOut(n)}`,
-  unticked: (n) =>
-    `${entries(n)} ${plural(n, "doesn't look like a meetup", "don't look like meetups")} ${andLeftOut(n)}`,
   birthday: (n) =>
     `${entries(n)} ${plural(n, "is a birthday, not a meetup", "are birthdays, not meetups")}`,
   revised: (n) => `${entriesHave(n)} a newer version in the file ${andLeftOut(n)}`,
@@ -56,9 +56,26 @@ const remarks: Record<Remark, (count: number) => string> = {
   missingPhoto: (n) => `${entriesHave(n)} a photo that isn't in the file`,
 };
 
+const DOUBTS: Record<Exclude<Doubt, "commonWord">, string> = {
+  call: "a call",
+  errand: "an errand",
+  cancelled: "cancelled",
+  birthday: "a birthday",
+  unsure: "did you meet?",
+};
+const WORDS: Record<ImportKind, string> = { spreadsheet: "labels", daylio: "activities", calendar: "words" };
+
 export const importing = {
   title: "Import",
   sources: "Import reads Daylio, spreadsheets and calendars.",
+  opening: "Bring in meetups that you kept somewhere else. You check them before anything is added.",
+  kinds: SOURCES,
+  howToGet: {
+    daylio: "In Daylio, open More, then Export Entries, and choose CSV. To bring photos too, export a backup file from Backup & Restore.",
+    calendar: "On a computer, export an .ics file. Google Calendar has Import & export in its settings, and Apple's Calendar has Export in its File menu.",
+    spreadsheet: "It needs a column for the date and one for the friends. Save it as CSV UTF-8.",
+  },
+  choose: "Choose a file",
   reading: "Reading the file…",
   writing: "Importing…",
   keepOpen: "Nothing is added until all of it is in.",
@@ -71,7 +88,7 @@ export const importing = {
 
   /** `years` are the first and the last, or the only one. */
   source: (kind: ImportKind, count: number, years: readonly number[]): string =>
-    [SOURCES[kind], entries(count), years.join(" to ")].filter(Boolean).join(" · "),
+    [SOURCES[kind], (kind === "calendar" ? events : entries)(count), years.join(" to ")].filter(Boolean).join(" · "),
   questions: {
     spreadsheet: "Who was there?",
     daylio: "Which of these are people?",
@@ -84,6 +101,8 @@ export const importing = {
   },
   people: "People",
   others: { spreadsheet: "Others", daylio: "Other activities", calendar: "Guests" },
+  likelyNames: "Likely names",
+  showAll: (count: number): string => `Show all ${figure(count)}`,
   activities: "Activities",
   all: "All",
   none: "None",
@@ -109,6 +128,47 @@ export const importing = {
   columnAs: (heading: string, role: string): string => `${heading} → ${role}`,
   unused: "Leave out",
 
+  next: "Next",
+  done: "Done",
+  change: "Change",
+  peopleCount: (count: number): string => plural(count, "1 person", `${figure(count)} people`),
+  purposeCount: (count: number): string => plural(count, "1 purpose", `${figure(count)} purposes`),
+  nobodyTicked: "Tick somebody first.",
+
+  whatDone: "What did you do?",
+  whatDoneHints: {
+    spreadsheet: "Choose the purpose that each label stands for.",
+    daylio: "The first that an entry has is its purpose.",
+    calendar: "The first of these in an event is its purpose.",
+  },
+  meetupCount,
+  noPurpose: "Not a purpose",
+  newPurpose: (label: string): string => `New: ${label}`,
+  allWords: (kind: ImportKind, count: number): string => `All ${figure(count)} ${WORDS[kind]}`,
+  otherCount: (meetups: number, others: number, other: string): string =>
+    `${figure(others)} of ${meetupCount(meetups)} will be “${other}”.`,
+
+  whichEvents: "Which were meetups?",
+  repeating: "Repeating",
+  once: "Once",
+  birthdays: "Birthdays",
+  birthdayNote: "Goes on their page, and is no meetup",
+  paces: { daily: "Daily", weekly: "Weekly", fortnightly: "Every two weeks", monthly: "Monthly", yearly: "Yearly" },
+  times: (count: number): string => `${figure(count)} times`,
+  doubt: (doubt: Doubt, names: string): string => doubt === "commonWord" ? `is this ${names}?` : DOUBTS[doubt],
+  eventCount: events,
+  allEvents: (count: number): string => `All ${events(count)}`,
+  searchEvents: "A title or a friend",
+
+  pairs: (count: number): string => `${figure(count)} ${plural(count, "is", "are")} in your diary already`,
+  pairsNote: "Same day and friends. They gain what they lack.",
+  loosePairs: (count: number): string => `${figure(count)} may be in your diary already`,
+  loosePairsNote: "Same day, and some of the same friends. Tick those that are the same meetup.",
+  inDiary: (meetup: string): string => `In your diary: ${meetup}`,
+  deleted: (count: number): string => `${figure(count)} ${plural(count, "was", "were")} deleted from your diary`,
+  deletedNote: "Tick those that should come back.",
+  seeEach: "See each",
+
   preview: "What you will get",
   nothing: "Nothing yet.",
   totals: (meetups: number, friends: number, purposes: number, photos: number): string =>
@@ -127,5 +187,7 @@ export const importing = {
   remarks,
   row: (number: number): string => `Row ${number}`,
   start: (count: number): string => `Import ${meetupCount(count)}`,
-  nothingToImport: "There is nothing to add. Tick somebody, or see what is left out.",
+  update: (count: number): string => `Update ${meetupCount(count)}`,
+  addBirthdays: (count: number): string => plural(count, "Add 1 birthday", `Add ${figure(count)} birthdays`),
+  nothingToImport: "There is nothing to add. See what is unticked or left out.",
 };

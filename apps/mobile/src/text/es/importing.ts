@@ -4,6 +4,7 @@ import type { Catalogue } from "../en";
 import { counted, figure, listOf, meetupCount, photoCount, plural } from "./grammar";
 
 const entries = (count: number): string => counted(count, "entrada");
+const events = (count: number): string => counted(count, "evento");
 const entriesHave = (count: number): string => counted(count, "entrada tiene", "entradas tienen");
 const leftOut = (count: number): string =>
   `${plural(count, "Se omite", "Se omiten")} ${entries(count)}`;
@@ -19,6 +20,7 @@ const SAVE_AS_CSV =
 const REFUSALS: Record<Exclude<ImportProblem["cause"], "strayQuote">, string> = {
   unknown:
     "Elige una hoja de cálculo en CSV con columnas de fecha y amigos, una exportación de Daylio o el archivo .ics de un calendario.",
+  media: "Es una imagen, un vídeo o un PDF. Puedes importar de Daylio, hojas de cálculo y calendarios.",
   empty: "No contiene ninguna entrada.",
   notUtf8: `No es texto UTF-8. ${SAVE_AS_CSV}`,
   workbook: `Es un libro, como los de Excel. ${SAVE_AS_CSV}`,
@@ -31,9 +33,20 @@ const REFUSALS: Record<Exclude<ImportProblem["cause"], "strayQuote">, string> = 
     "Tiene más de 100 000 entradas, contando cada repetición de un evento. Divídelo en archivos más pequeños.",
 };
 
+const DOUBTS = { call: "una llamada", errand: "un recado", cancelled: "cancelado", birthday: "un cumpleaños", unsure: "¿fue un encuentro?" };
+const WORDS: Record<ImportKind, string> = { spreadsheet: "etiquetas", daylio: "actividades", calendar: "palabras" };
+
 export const importing: Catalogue["importing"] = {
   title: "Importar",
   sources: "Puedes importar de Daylio, hojas de cálculo y calendarios.",
+  opening: "Trae los encuentros que anotaste en otro sitio. Podrás revisarlos antes de que se añada nada.",
+  kinds: SOURCES,
+  howToGet: {
+    daylio: "En Daylio, abre Más, luego Exportar entradas, y elige CSV. Para traer también las fotos, exporta un archivo de copia de seguridad.",
+    calendar: "Desde un ordenador, exporta un archivo .ics. Google Calendar tiene Importar y exportar en su configuración, y el Calendario de Apple tiene Exportar en el menú Archivo.",
+    spreadsheet: "Necesita una columna para la fecha y otra para los amigos. Guárdala como CSV UTF-8.",
+  },
+  choose: "Elegir un archivo",
   reading: "Leyendo el archivo…",
   writing: "Importando…",
   keepOpen: "No se añade nada hasta que esté todo.",
@@ -45,7 +58,7 @@ export const importing: Catalogue["importing"] = {
   chooseAnother: "Elegir otro archivo",
 
   source: (kind, count, years) =>
-    [SOURCES[kind], entries(count), years.join(" a ")].filter(Boolean).join(" · "),
+    [SOURCES[kind], (kind === "calendar" ? events : entries)(count), years.join(" a ")].filter(Boolean).join(" · "),
   questions: {
     spreadsheet: "¿Quién estuvo?",
     daylio: "¿Cuáles son personas?",
@@ -59,6 +72,8 @@ export const importing: Catalogue["importing"] = {
   },
   people: "Personas",
   others: { spreadsheet: "Otros", daylio: "Otras actividades", calendar: "Invitados" },
+  likelyNames: "Posibles nombres",
+  showAll: (count) => `Ver todo (${figure(count)})`,
   activities: "Actividades",
   all: "Todo",
   none: "Nada",
@@ -84,6 +99,46 @@ export const importing: Catalogue["importing"] = {
   columnAs: (heading, role) => `${heading} → ${role}`,
   unused: "Omitir",
 
+  next: "Siguiente",
+  done: "Listo",
+  change: "Cambiar",
+  peopleCount: (count) => counted(count, "persona"),
+  purposeCount: (count) => counted(count, "motivo"),
+  nobodyTicked: "Primero marca a alguien.",
+
+  whatDone: "¿Qué hiciste?",
+  whatDoneHints: {
+    spreadsheet: "Elige el motivo que corresponde a cada etiqueta.",
+    daylio: "La primera que tenga una entrada será su motivo.",
+    calendar: "La primera que aparezca en un evento será su motivo.",
+  },
+  meetupCount,
+  noPurpose: "No es un motivo",
+  newPurpose: (label) => `Nuevo: ${label}`,
+  allWords: (kind, count) => `Ver las ${figure(count)} ${WORDS[kind]}`,
+  otherCount: (meetups, others, other) => `${figure(others)} de ${meetupCount(meetups)} ${plural(others, "quedará", "quedarán")} como «${other}».`,
+
+  whichEvents: "¿Cuáles fueron encuentros?",
+  repeating: "Se repiten",
+  once: "Una vez",
+  birthdays: "Cumpleaños",
+  birthdayNote: "Va a su página, y no es un encuentro",
+  paces: { daily: "Cada día", weekly: "Cada semana", fortnightly: "Cada dos semanas", monthly: "Cada mes", yearly: "Cada año" },
+  times: (count) => counted(count, "vez", "veces"),
+  doubt: (doubt, names) => doubt === "commonWord" ? `¿se refiere a ${names}?` : DOUBTS[doubt],
+  eventCount: events,
+  allEvents: (count) => `Ver los ${events(count)}`,
+  searchEvents: "Un título o un amigo",
+
+  pairs: (count) => `${figure(count)} ya ${plural(count, "está", "están")} en tu diario`,
+  pairsNote: "Mismo día y mismos amigos. Se completan con lo que les falta.",
+  loosePairs: (count) => `${figure(count)} quizá ya ${plural(count, "esté", "estén")} en tu diario`,
+  loosePairsNote: "Mismo día y algunos amigos en común. Marca los que sean el mismo encuentro.",
+  inDiary: (meetup) => `En tu diario: ${meetup}`,
+  deleted: (count) => `${figure(count)} se ${plural(count, "eliminó", "eliminaron")} de tu diario`,
+  deletedNote: "Marca los que quieras recuperar.",
+  seeEach: "Ver uno a uno",
+
   preview: "Lo que se añadirá",
   nothing: "Nada por ahora.",
   totals: (meetups, friends, purposes, photos) => {
@@ -104,8 +159,6 @@ export const importing: Catalogue["importing"] = {
     alreadyHere: (n) => `${entries(n)} ya ${plural(n, "está", "están")} en tu diario`,
     noDate: (n) => `${leftOut(n)} sin una fecha legible`,
     noYear: (n) => `${leftOut(n)} con una fecha sin año`,
-    unticked: (n) =>
-      `${leftOut(n)} que no ${plural(n, "parece un encuentro", "parecen encuentros")}`,
     birthday: (n) =>
       `${entries(n)} ${plural(n, "es un cumpleaños, no un encuentro", "son cumpleaños, no encuentros")}`,
     revised: (n) => `${leftOut(n)} con una versión más reciente en el archivo`,
@@ -127,5 +180,7 @@ export const importing: Catalogue["importing"] = {
   },
   row: (number) => `Fila ${number}`,
   start: (count) => `Importar ${meetupCount(count)}`,
-  nothingToImport: "No hay nada que añadir. Marca a alguien o revisa lo que se omite.",
+  update: (count) => `Actualizar ${meetupCount(count)}`,
+  addBirthdays: (count) => `Añadir ${figure(count)} cumpleaños`,
+  nothingToImport: "No hay nada que añadir. Revisa lo que está sin marcar o se omite.",
 };

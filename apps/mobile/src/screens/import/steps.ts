@@ -1,0 +1,25 @@
+import type { ImportFile, ImportPlan } from "@meetup/import";
+import type { Catalogue } from "../../text/catalogue";
+import { problemMessage } from "../../text/wording";
+
+export type Step = "people" | "purposes" | "events";
+
+/** The last of them ends with the preview. */
+export function stepsOf({ kind }: ImportFile, { purposeWords }: ImportPlan): Step[] {
+  if (kind !== "calendar") return ["people", "purposes"];
+  return purposeWords.length > 0 ? ["people", "purposes", "events"] : ["people", "events"];
+}
+
+/** What keeps the user from going on, if anything. */
+export function obstacleIn(
+  { importing, problems }: Catalogue,
+  { sheet }: ImportFile,
+  plan: ImportPlan,
+  isLastStep: boolean,
+): string | undefined {
+  const ticked = plan.people.filter(({ isTicked }) => isTicked);
+  if (sheet?.question && !sheet.dayOrder) return importing.dayRequired;
+  if (plan.meetups.length === 0 && isLastStep) return importing.nothingToImport;
+  if (plan.meetups.length === 0 && ticked.length === 0) return importing.nobodyTicked;
+  return problemMessage(problems.name, ticked.find(({ problem }) => problem)?.problem ?? undefined);
+}
