@@ -146,7 +146,9 @@ test("a calendar's events can each be ticked, a series at once, and doubted ones
     eventOf("DTSTART:20240301T090000", "RRULE:FREQ=WEEKLY;COUNT=3", "SUMMARY:Call Mina"),
     eventOf("DTSTART;VALUE=DATE:19940203", "RRULE:FREQ=YEARLY", "SUMMARY:Mina's birthday"),
     eventOf("DTSTART:20230101T190000", "SUMMARY:Porto with Mina"),
-    ...[1, 2, 3, 4, 5, 6].map((n) => eventOf(`DTSTART:2025010${n}T190000`, "SUMMARY:Dinner with Mina")),
+    ...[1, 2, 3, 4, 5, 6].map((n) =>
+      eventOf(`DTSTART:2025010${n}T190000`, "SUMMARY:Dinner with Mina"),
+    ),
   ]);
   expect(tickBox("Call Mina, Weekly · 3 times · a call")).not.toBeChecked();
   expect(tickBox("Dinner with Mina, Jan 6, 2025 · Meal")).toBeChecked();

@@ -58,7 +58,8 @@ function parseCalendars(files: readonly Uint8Array[], present: Present): ParsedF
 /** A spreadsheet, Daylio's CSV or a calendar. It may change `bytes`. */
 export function parseText(bytes: Uint8Array, present: Present): ParsedFile {
   if (signatureOf(bytes) === OLD_WORKBOOK_START) throw new ImportError({ cause: "workbook" });
-  if (MEDIA_START.test(String.fromCharCode(...bytes.subarray(0, 12)))) throw new ImportError({ cause: "media" });
+  if (MEDIA_START.test(String.fromCharCode(...bytes.subarray(0, 12))))
+    throw new ImportError({ cause: "media" });
   const start = new TextDecoder().decode(bytes.subarray(0, 200));
   if (CALENDAR_START.test(start)) return parseCalendars([bytes], present);
   // UTF-16 without a byte-order mark passes for UTF-8.

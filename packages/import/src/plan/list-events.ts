@@ -50,7 +50,10 @@ export function listEvents({ candidates, meetups }: ImportPlan): ListedEvent[] {
 }
 
 /** Those with every typed word in their title or among their friends. */
-export function eventsMatching(events: readonly ListedEvent[], typed: string): readonly ListedEvent[] {
+export function eventsMatching(
+  events: readonly ListedEvent[],
+  typed: string,
+): readonly ListedEvent[] {
   const sought = wordsOf(typed);
   if (sought.length === 0) return events;
   const wordsIn = remember(wordsOf);

@@ -3,7 +3,12 @@ import type { Change, Mention, Omission } from "../entry.ts";
 import type { Doubt } from "../titles/read-title.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
 import { findPeople, type Choices, type Person } from "./people.ts";
-import { choosePurposes, type KnownPurpose, type PlannedPurpose, type PurposeWord } from "./purposes.ts";
+import {
+  choosePurposes,
+  type KnownPurpose,
+  type PlannedPurpose,
+  type PurposeWord,
+} from "./purposes.ts";
 
 /** What planning needs to know of the diary. */
 export interface DiaryFacts {
@@ -102,7 +107,13 @@ export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices
   });
 
   const wanted = candidates.filter(({ isTicked }) => isTicked);
-  const { words, offered, purposeOf } = choosePurposes({ file, entries: wanted.map(({ entry }) => entry), people, known: diary.purposes, chosen: choices.purposeChoices });
+  const { words, offered, purposeOf } = choosePurposes({
+    file,
+    entries: wanted.map(({ entry }) => entry),
+    people,
+    known: diary.purposes,
+    chosen: choices.purposeChoices,
+  });
   wanted.forEach(({ entry, friends: cast }) => {
     const meetup = { entry, friends: cast, purpose: purposeOf(entry) };
     if (inDiary.size > 0 && inDiary.has(signatureOf(entry.startAt, meetup.friends.map(keyOf)))) {
@@ -122,7 +133,7 @@ export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices
     people,
     candidates,
     foundBirthdays: new Map(found),
- birthdays: new Map(found.filter(([{ key }]) => choices.birthdayTicks.get(key) ?? true)),
+    birthdays: new Map(found.filter(([{ key }]) => choices.birthdayTicks.get(key) ?? true)),
     meetups,
     friends: [...friends],
     newPurposes,

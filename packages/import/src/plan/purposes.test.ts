@@ -8,11 +8,17 @@ const friends = ["Mina", "민아"].map(friendCalled);
 const dayOf = (n) => new Date(Date.UTC(2024, 0, 1 + n)).toISOString().slice(0, 10);
 const times = (count, value) => Array(count).fill(value);
 const daylio = (...days) =>
-  ["full_date,time,activities", ...days.map((day, n) => `${dayOf(n)},20:00,${day}`).reverse()].join("\n");
+  ["full_date,time,activities", ...days.map((day, n) => `${dayOf(n)},20:00,${day}`).reverse()].join(
+    "\n",
+  );
 const calendar = (...titles) =>
   calendarOf(
     titles.map((title, n) =>
-      eventOf(`DTSTART:${dayOf(n).replaceAll("-", "")}T190000`, `SUMMARY:${title}`, "CATEGORIES:Blue"),
+      eventOf(
+        `DTSTART:${dayOf(n).replaceAll("-", "")}T190000`,
+        `SUMMARY:${title}`,
+        "CATEGORIES:Blue",
+      ),
     ),
   );
 const purposesOf = async (file, options = {}) =>
@@ -44,14 +50,29 @@ test("only a frequent activity that comes with people is a new purpose", async (
 });
 
 test("what is done with people wins over a daily habit", async () => {
-  const file = daylio("coffee | pub | Mina", "coffee | Mina", "walk | Mina", ...times(5, "coffee | walk"));
+  const file = daylio(
+    "coffee | pub | Mina",
+    "coffee | Mina",
+    "walk | Mina",
+    ...times(5, "coffee | walk"),
+  );
   expect(await purposesOf(file)).toEqual(["Drinks", "Coffee", "Other"]);
 });
 
 test("a title's frequent topic is a new purpose, and a place or a category is not", async () => {
-  const file = calendar(...times(5, "Darts with Mina"), ...times(5, "Mina at Luigi"), "민아랑 점심약속");
-  const entryTicks = new Map((await preview(file, { friends })).candidates.map(({ key }) => [key, true]));
-  expect(await purposesOf(file, { entryTicks })).toEqual([...times(5, "Darts"), ...times(5, "Other"), "Meal"]);
+  const file = calendar(
+    ...times(5, "Darts with Mina"),
+    ...times(5, "Mina at Luigi"),
+    "민아랑 점심약속",
+  );
+  const entryTicks = new Map(
+    (await preview(file, { friends })).candidates.map(({ key }) => [key, true]),
+  );
+  expect(await purposesOf(file, { entryTicks })).toEqual([
+    ...times(5, "Darts"),
+    ...times(5, "Other"),
+    "Meal",
+  ]);
 });
 
 test("the user's choices hold, move no row, and can share one new purpose", async () => {
@@ -62,10 +83,20 @@ test("the user's choices hold, move no row, and can share one new purpose", asyn
     ["kayak", { id: null, label: "Kayak" }],
     ["canoe", { id: null, label: "Kayak" }],
   ]);
-  const [before, after] = [await preview(file, { friends }), await preview(file, { friends, purposeChoices })];
-  expect(after.meetups.map(({ purpose }) => purpose.label)).toEqual(["Other", "Study", "Kayak", "Kayak"]);
+  const [before, after] = [
+    await preview(file, { friends }),
+    await preview(file, { friends, purposeChoices }),
+  ];
+  expect(after.meetups.map(({ purpose }) => purpose.label)).toEqual([
+    "Other",
+    "Study",
+    "Kayak",
+    "Kayak",
+  ]);
   expect(after.newPurposes).toHaveLength(1);
-  expect(after.purposeWords.map(({ key }) => key)).toEqual(before.purposeWords.map(({ key }) => key));
+  expect(after.purposeWords.map(({ key }) => key)).toEqual(
+    before.purposeWords.map(({ key }) => key),
+  );
 });
 
 test("a diary's own table keeps its purposes", async () => {

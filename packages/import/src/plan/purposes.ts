@@ -17,7 +17,12 @@ import { createTopicFinder } from "../purposes/topics.ts";
 import type { Meaning } from "../purposes/usual-words.ts";
 import { COLUMN_ROLES } from "../vocabulary.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
-import type { Person } from "./people.ts";
+
+interface Named {
+  written: string;
+  name: string;
+  isTicked: boolean;
+}
 
 export interface PlannedPurpose {
   /** Null for one that the import adds. */
@@ -77,7 +82,7 @@ function createPurposeFinder(known: readonly KnownPurpose[]): (label: string) =>
 function createWordFinder(
   { kind }: ImportFile,
   known: readonly KnownPurpose[],
-  people: readonly Person[],
+  people: readonly Named[],
 ): (entry: CollectedEntry) => Tally[] {
   const isCalendar = kind === "calendar";
   const blank = { meetupCount: 0, entryCount: 0, purpose: null, asNew: null, rank: 0 };
@@ -138,7 +143,9 @@ function suggest(
   }
 
   for (const word of words) {
-    const label = sheet ? word.written : word.written.replace(/^./u, (first) => first.toUpperCase());
+    const label = sheet
+      ? word.written
+      : word.written.replace(/^./u, (first) => first.toUpperCase());
     const fits = sheet || fitted(label, purposeSchema.shape.label, TEXT_LIMITS.label);
     const named = fits ? purposeCalled(label) : null;
     word.asNew = named?.id ? null : named;
@@ -150,7 +157,7 @@ interface Sources {
   file: ImportFile;
   /** The entries that are ticked. */
   entries: readonly CollectedEntry[];
-  people: readonly Person[];
+  people: readonly Named[];
   /** A purpose may be listed again under another label, such as its translation. */
   known: readonly KnownPurpose[];
   chosen: ReadonlyMap<string, PlannedPurpose | null>;
@@ -175,7 +182,8 @@ export function choosePurposes({ file, entries, people, known, chosen }: Sources
     word.rank = comesWithPeople(word) ? at : at + words.length;
     const choice = chosen.get(word.key);
     if (choice === undefined) return;
-    word.purpose = choice && (known.find(({ id }) => id === choice.id) ?? purposeCalled(choice.label));
+    word.purpose =
+      choice && (known.find(({ id }) => id === choice.id) ?? purposeCalled(choice.label));
   });
 
   const other = known.find(({ id }) => id === OTHER_PURPOSE_ID) ?? {

@@ -22,7 +22,8 @@ export type Meaning = (typeof MEANINGS)[number];
 const english: Record<Meaning, string> = {
   Meal: "meal, meals, breakfast, brunch, lunch, dinner, supper, restaurant, eat out, eating out, pizza, sushi, ramen, curry, burgers, tacos, bbq, barbecue, picnic, potluck, 🍽",
   Coffee: "coffee, tea, cafe, cuppa, boba, ☕",
-  Drinks: "drinks, pub, bar, beer, beers, pint, pints, wine, cocktails, happy hour, night out, 🍻, 🍺, 🍷",
+  Drinks:
+    "drinks, pub, bar, beer, beers, pint, pints, wine, cocktails, happy hour, night out, 🍻, 🍺, 🍷",
   Study: "study, studying, homework, revision, library, lecture, tutoring",
   Hobby:
     "hobby, hobbies, cinema, movie, movies, film, theatre, theater, concert, gig, museum, gallery, festival, karaoke, quiz, board games, game night, chess, poker, book club, choir, dancing, pottery, hike, hiking, climbing, bouldering, running, cycling, swim, swimming, skiing, surfing, tennis, badminton, football, soccer, basketball, golf, bowling, sport, gym, yoga, walk, gaming",
@@ -49,7 +50,8 @@ const korean: Record<Meaning, string> = {
   company: "친구, 가족, 친척, 부모님, 동료, 지인, 데이트, 만남, 약속, 모임",
   habit:
     "일, 출근, 야근, 재택, 학교, 잠, 수면, 숙면, 낮잠, 휴식, 독서, 명상, 운동, 샤워, 청소, 빨래, 쇼핑, 장보기, 요리, 집밥, 패스트푸드, 두통, 맑음, 흐림, 비, 눈",
-  relative: "엄마, 아빠, 언니, 누나, 오빠, 형, 동생, 할머니, 할아버지, 남편, 아내, 남자친구, 여자친구",
+  relative:
+    "엄마, 아빠, 언니, 누나, 오빠, 형, 동생, 할머니, 할아버지, 남편, 아내, 남자친구, 여자친구",
 };
 
 const spanish: Record<Meaning, string> = {

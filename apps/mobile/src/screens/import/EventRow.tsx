@@ -17,8 +17,13 @@ export function EventRow({ event, choices, onChange }: Props): ReactNode {
   const formats = useFormats();
   const { key, entry, friends, doubt, purpose, count, pace } = event;
   const names = writing.series(friends.map(({ name }) => name));
-  const when = count > 1 ? [pace && importing.paces[pace], importing.times(count)] : [formats.shortDate(entry.startAt)];
-  const what = doubt ? importing.doubt(doubt, names) : purpose && purposeName(text, purpose.id ?? "", purpose.label);
+  const when =
+    count > 1
+      ? [pace && importing.paces[pace], importing.times(count)]
+      : [formats.shortDate(entry.startAt)];
+  const what = doubt
+    ? importing.doubt(doubt, names)
+    : purpose && purposeName(text, purpose.id ?? "", purpose.label);
   return (
     <TickRow
       title={excerptOf(entry.title) || names}

@@ -27,12 +27,7 @@ export function ImportBar({ label, obstacle, percent = null, onPress }: Props): 
       {percent === null ? (
         <>
           {obstacle && <Announcement message={obstacle} maxTextScale={BAR_TEXT_SCALE} />}
-          <Button
-            look="filled"
-            label={label}
-            maxTextScale={BAR_TEXT_SCALE}
-            onPress={onPress}
-          />
+          <Button look="filled" label={label} maxTextScale={BAR_TEXT_SCALE} onPress={onPress} />
         </>
       ) : (
         <>

@@ -70,7 +70,12 @@ export function ImportForm(props: Props): ReactNode {
     <>
       <Page key={step} ref={page}>
         <View style={[styles.form, percent !== null && styles.busy]}>
-          <SoFar file={file} plan={plan} done={steps.slice(0, steps.indexOf(step))} onReturn={goTo} />
+          <SoFar
+            file={file}
+            plan={plan}
+            done={steps.slice(0, steps.indexOf(step))}
+            onReturn={goTo}
+          />
           {step === "people" && <PeopleStep {...shared} onCorrect={onCorrect} />}
           {step === "purposes" && <PurposesStep {...shared} />}
           {step === "events" && (

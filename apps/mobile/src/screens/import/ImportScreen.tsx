@@ -68,12 +68,23 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactNode {
         <>
           <Page>
             {problem && (
-              <BackupCard title={importing.refused} lines={[importing.refusal(problem)]} isFailure />
+              <BackupCard
+                title={importing.refused}
+                lines={[importing.refusal(problem)]}
+                isFailure
+              />
             )}
-            {isReading ? <BackupCard title={importing.reading} lines={[]} /> : !problem && <Opening />}
+            {isReading ? (
+              <BackupCard title={importing.reading} lines={[]} />
+            ) : (
+              !problem && <Opening />
+            )}
           </Page>
           {!isReading && (
-            <ImportBar label={problem ? importing.chooseAnother : importing.choose} onPress={chooseFile} />
+            <ImportBar
+              label={problem ? importing.chooseAnother : importing.choose}
+              onPress={chooseFile}
+            />
           )}
         </>
       )}

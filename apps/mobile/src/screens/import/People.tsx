@@ -14,17 +14,25 @@ interface Props {
 /** In the file's own groups, likely names first. A tick moves nobody, so the next chip stays under the thumb. */
 export function People({ file, people, onChange }: Props): ReactNode {
   const { importing } = useText();
-  const names = likelyNamesAmong(file.kind === "daylio" ? people.map(({ written }) => written) : []);
+  const names = likelyNamesAmong(
+    file.kind === "daylio" ? people.map(({ written }) => written) : [],
+  );
   const isName = ({ written }: Person): boolean => names.has(written);
   const isUndivided =
-    file.kind === "daylio" && names.size === 0 && people.every((each) => !each.group && !each.isTickedByDefault);
+    file.kind === "daylio" &&
+    names.size === 0 &&
+    people.every((each) => !each.group && !each.isTickedByDefault);
   const others = isUndivided ? importing.activities : importing.others[file.kind];
   const groups = groupBy(
     [...people].sort((a, b) => Number(isName(b)) - Number(isName(a))),
-    (each) => each.group ?? (each.isTickedByDefault ? importing.people : isName(each) ? importing.likelyNames : others),
+    (each) =>
+      each.group ??
+      (each.isTickedByDefault ? importing.people : isName(each) ? importing.likelyNames : others),
   );
 
-  return [...new Set([importing.people, importing.likelyNames, ...file.groups.values(), others])].map((title) => {
+  return [
+    ...new Set([importing.people, importing.likelyNames, ...file.groups.values(), others]),
+  ].map((title) => {
     const members = groups.get(title);
     return (
       members && (

@@ -41,4 +41,6 @@ export function PurposePicker({ word, offered, onChoose, onClose }: Props): Reac
   );
 }
 
-const styles = StyleSheet.create({ choices: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s } });
+const styles = StyleSheet.create({
+  choices: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s },
+});

@@ -10,7 +10,13 @@ import { themedStyles } from "../../theme/theme";
 import { RADIUS, SPACE } from "../../theme/tokens";
 import { choiceName } from "./choices";
 
-export function PurposeWordRow({ word, onPress }: { word: PurposeWord; onPress(): void }): ReactNode {
+export function PurposeWordRow({
+  word,
+  onPress,
+}: {
+  word: PurposeWord;
+  onPress(): void;
+}): ReactNode {
   const styles = useStyles();
   const text = useText();
   const { written, meetupCount, purpose } = word;

@@ -24,9 +24,13 @@ export function SoFar({ file, plan, done, onReturn }: Props): ReactNode {
   const { kind, entries, leftOut, span } = file;
   const years = span ? [...new Set([yearOf(span.from), yearOf(span.to)])] : [];
   const ticked = plan.people.filter(({ isTicked }) => isTicked);
-  const purposes = new Set(plan.purposeWords.flatMap(({ purpose }) => purpose?.id ?? purpose?.label ?? []));
+  const purposes = new Set(
+    plan.purposeWords.flatMap(({ purpose }) => purpose?.id ?? purpose?.label ?? []),
+  );
   const summaryOf = (step: Step): string =>
-    step === "people" ? importing.peopleCount(ticked.length) : importing.purposeCount(purposes.size);
+    step === "people"
+      ? importing.peopleCount(ticked.length)
+      : importing.purposeCount(purposes.size);
 
   return (
     <View>
@@ -41,7 +45,9 @@ export function SoFar({ file, plan, done, onReturn }: Props): ReactNode {
           style={styles.line}
         >
           {step === "people" &&
-            ticked.slice(0, 3).map(({ key, look }) => <Character key={key} look={look} size={26} />)}
+            ticked
+              .slice(0, 3)
+              .map(({ key, look }) => <Character key={key} look={look} size={26} />)}
           <Text kind="caption" style={styles.summary}>
             {summaryOf(step)}
           </Text>

@@ -9,11 +9,18 @@ import { startRestore } from "../../state/jobs/backup-jobs";
 import { pickFile, readImport } from "../../state/jobs/import-jobs";
 import { useText } from "../../text/catalogue";
 
-interface Reading { opened?: OpenImport; problem?: ImportProblem; isReading?: boolean;
-/** Whether the user has changed how a spreadsheet is read. */
-isCorrected?: boolean }
+interface Reading {
+  opened?: OpenImport;
+  problem?: ImportProblem;
+  isReading?: boolean;
+  /** Whether the user has changed how a spreadsheet is read. */
+  isCorrected?: boolean;
+}
 
-interface ImportFileState extends Reading { choose(): Promise<void>; correct(layout: SheetLayout): Promise<void> }
+interface ImportFileState extends Reading {
+  choose(): Promise<void>;
+  correct(layout: SheetLayout): Promise<void>;
+}
 
 function refusalOf(error: unknown): Reading {
   if (error instanceof ImportError) return { problem: error.problem };
@@ -66,7 +73,9 @@ export function useImportFile(): ImportFileState {
   async function correct(layout: SheetLayout): Promise<void> {
     corrections.current += 1;
     const turn = corrections.current;
-    const next = await reading.opened?.withLayout(layout).then((opened) => ({ opened, isCorrected: true }), refusalOf);
+    const next = await reading.opened
+      ?.withLayout(layout)
+      .then((opened) => ({ opened, isCorrected: true }), refusalOf);
     if (next && turn === corrections.current) setReading(next);
   }
 

@@ -63,16 +63,23 @@ const DOUBTS: Record<Exclude<Doubt, "commonWord">, string> = {
   birthday: "a birthday",
   unsure: "did you meet?",
 };
-const WORDS: Record<ImportKind, string> = { spreadsheet: "labels", daylio: "activities", calendar: "words" };
+const WORDS: Record<ImportKind, string> = {
+  spreadsheet: "labels",
+  daylio: "activities",
+  calendar: "words",
+};
 
 export const importing = {
   title: "Import",
   sources: "Import reads Daylio, spreadsheets and calendars.",
-  opening: "Bring in meetups that you kept somewhere else. You check them before anything is added.",
+  opening:
+    "Bring in meetups that you kept somewhere else. You check them before anything is added.",
   kinds: SOURCES,
   howToGet: {
-    daylio: "In Daylio, open More, then Export Entries, and choose CSV. To bring photos too, export a backup file from Backup & Restore.",
-    calendar: "On a computer, export an .ics file. Google Calendar has Import & export in its settings, and Apple's Calendar has Export in its File menu.",
+    daylio:
+      "In Daylio, open More, then Export Entries, and choose CSV. To bring photos too, export a backup file from Backup & Restore.",
+    calendar:
+      "On a computer, export an .ics file. Google Calendar has Import & export in its settings, and Apple's Calendar has Export in its File menu.",
     spreadsheet: "It needs a column for the date and one for the friends. Save it as CSV UTF-8.",
   },
   choose: "Choose a file",
@@ -88,7 +95,9 @@ export const importing = {
 
   /** `years` are the first and the last, or the only one. */
   source: (kind: ImportKind, count: number, years: readonly number[]): string =>
-    [SOURCES[kind], (kind === "calendar" ? events : entries)(count), years.join(" to ")].filter(Boolean).join(" · "),
+    [SOURCES[kind], (kind === "calendar" ? events : entries)(count), years.join(" to ")]
+      .filter(Boolean)
+      .join(" · "),
   questions: {
     spreadsheet: "Who was there?",
     daylio: "Which of these are people?",
@@ -153,19 +162,28 @@ export const importing = {
   once: "Once",
   birthdays: "Birthdays",
   birthdayNote: "Goes on their page, and is no meetup",
-  paces: { daily: "Daily", weekly: "Weekly", fortnightly: "Every two weeks", monthly: "Monthly", yearly: "Yearly" },
+  paces: {
+    daily: "Daily",
+    weekly: "Weekly",
+    fortnightly: "Every two weeks",
+    monthly: "Monthly",
+    yearly: "Yearly",
+  },
   times: (count: number): string => `${figure(count)} times`,
-  doubt: (doubt: Doubt, names: string): string => doubt === "commonWord" ? `is this ${names}?` : DOUBTS[doubt],
+  doubt: (doubt: Doubt, names: string): string =>
+    doubt === "commonWord" ? `is this ${names}?` : DOUBTS[doubt],
   eventCount: events,
   allEvents: (count: number): string => `All ${events(count)}`,
   searchEvents: "A title or a friend",
 
-  pairs: (count: number): string => `${figure(count)} ${plural(count, "is", "are")} in your diary already`,
+  pairs: (count: number): string =>
+    `${figure(count)} ${plural(count, "is", "are")} in your diary already`,
   pairsNote: "Same day and friends. They gain what they lack.",
   loosePairs: (count: number): string => `${figure(count)} may be in your diary already`,
   loosePairsNote: "Same day, and some of the same friends. Tick those that are the same meetup.",
   inDiary: (meetup: string): string => `In your diary: ${meetup}`,
-  deleted: (count: number): string => `${figure(count)} ${plural(count, "was", "were")} deleted from your diary`,
+  deleted: (count: number): string =>
+    `${figure(count)} ${plural(count, "was", "were")} deleted from your diary`,
   deletedNote: "Tick those that should come back.",
   seeEach: "See each",
 
@@ -188,6 +206,7 @@ export const importing = {
   row: (number: number): string => `Row ${number}`,
   start: (count: number): string => `Import ${meetupCount(count)}`,
   update: (count: number): string => `Update ${meetupCount(count)}`,
-  addBirthdays: (count: number): string => plural(count, "Add 1 birthday", `Add ${figure(count)} birthdays`),
+  addBirthdays: (count: number): string =>
+    plural(count, "Add 1 birthday", `Add ${figure(count)} birthdays`),
   nothingToImport: "There is nothing to add. See what is unticked or left out.",
 };

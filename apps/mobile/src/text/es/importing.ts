@@ -20,7 +20,8 @@ const SAVE_AS_CSV =
 const REFUSALS: Record<Exclude<ImportProblem["cause"], "strayQuote">, string> = {
   unknown:
     "Elige una hoja de cálculo en CSV con columnas de fecha y amigos, una exportación de Daylio o el archivo .ics de un calendario.",
-  media: "Es una imagen, un vídeo o un PDF. Puedes importar de Daylio, hojas de cálculo y calendarios.",
+  media:
+    "Es una imagen, un vídeo o un PDF. Puedes importar de Daylio, hojas de cálculo y calendarios.",
   empty: "No contiene ninguna entrada.",
   notUtf8: `No es texto UTF-8. ${SAVE_AS_CSV}`,
   workbook: `Es un libro, como los de Excel. ${SAVE_AS_CSV}`,
@@ -33,18 +34,32 @@ const REFUSALS: Record<Exclude<ImportProblem["cause"], "strayQuote">, string> = 
     "Tiene más de 100 000 entradas, contando cada repetición de un evento. Divídelo en archivos más pequeños.",
 };
 
-const DOUBTS = { call: "una llamada", errand: "un recado", cancelled: "cancelado", birthday: "un cumpleaños", unsure: "¿fue un encuentro?" };
-const WORDS: Record<ImportKind, string> = { spreadsheet: "etiquetas", daylio: "actividades", calendar: "palabras" };
+const DOUBTS = {
+  call: "una llamada",
+  errand: "un recado",
+  cancelled: "cancelado",
+  birthday: "un cumpleaños",
+  unsure: "¿fue un encuentro?",
+};
+const WORDS: Record<ImportKind, string> = {
+  spreadsheet: "etiquetas",
+  daylio: "actividades",
+  calendar: "palabras",
+};
 
 export const importing: Catalogue["importing"] = {
   title: "Importar",
   sources: "Puedes importar de Daylio, hojas de cálculo y calendarios.",
-  opening: "Trae los encuentros que anotaste en otro sitio. Podrás revisarlos antes de que se añada nada.",
+  opening:
+    "Trae los encuentros que anotaste en otro sitio. Podrás revisarlos antes de que se añada nada.",
   kinds: SOURCES,
   howToGet: {
-    daylio: "En Daylio, abre Más, luego Exportar entradas, y elige CSV. Para traer también las fotos, exporta un archivo de copia de seguridad.",
-    calendar: "Desde un ordenador, exporta un archivo .ics. Google Calendar tiene Importar y exportar en su configuración, y el Calendario de Apple tiene Exportar en el menú Archivo.",
-    spreadsheet: "Necesita una columna para la fecha y otra para los amigos. Guárdala como CSV UTF-8.",
+    daylio:
+      "En Daylio, abre Más, luego Exportar entradas, y elige CSV. Para traer también las fotos, exporta un archivo de copia de seguridad.",
+    calendar:
+      "Desde un ordenador, exporta un archivo .ics. Google Calendar tiene Importar y exportar en su configuración, y el Calendario de Apple tiene Exportar en el menú Archivo.",
+    spreadsheet:
+      "Necesita una columna para la fecha y otra para los amigos. Guárdala como CSV UTF-8.",
   },
   choose: "Elegir un archivo",
   reading: "Leyendo el archivo…",
@@ -58,7 +73,9 @@ export const importing: Catalogue["importing"] = {
   chooseAnother: "Elegir otro archivo",
 
   source: (kind, count, years) =>
-    [SOURCES[kind], (kind === "calendar" ? events : entries)(count), years.join(" a ")].filter(Boolean).join(" · "),
+    [SOURCES[kind], (kind === "calendar" ? events : entries)(count), years.join(" a ")]
+      .filter(Boolean)
+      .join(" · "),
   questions: {
     spreadsheet: "¿Quién estuvo?",
     daylio: "¿Cuáles son personas?",
@@ -116,16 +133,23 @@ export const importing: Catalogue["importing"] = {
   noPurpose: "No es un motivo",
   newPurpose: (label) => `Nuevo: ${label}`,
   allWords: (kind, count) => `Ver las ${figure(count)} ${WORDS[kind]}`,
-  otherCount: (meetups, others, other) => `${figure(others)} de ${meetupCount(meetups)} ${plural(others, "quedará", "quedarán")} como «${other}».`,
+  otherCount: (meetups, others, other) =>
+    `${figure(others)} de ${meetupCount(meetups)} ${plural(others, "quedará", "quedarán")} como «${other}».`,
 
   whichEvents: "¿Cuáles fueron encuentros?",
   repeating: "Se repiten",
   once: "Una vez",
   birthdays: "Cumpleaños",
   birthdayNote: "Va a su página, y no es un encuentro",
-  paces: { daily: "Cada día", weekly: "Cada semana", fortnightly: "Cada dos semanas", monthly: "Cada mes", yearly: "Cada año" },
+  paces: {
+    daily: "Cada día",
+    weekly: "Cada semana",
+    fortnightly: "Cada dos semanas",
+    monthly: "Cada mes",
+    yearly: "Cada año",
+  },
   times: (count) => counted(count, "vez", "veces"),
-  doubt: (doubt, names) => doubt === "commonWord" ? `¿se refiere a ${names}?` : DOUBTS[doubt],
+  doubt: (doubt, names) => (doubt === "commonWord" ? `¿se refiere a ${names}?` : DOUBTS[doubt]),
   eventCount: events,
   allEvents: (count) => `Ver los ${events(count)}`,
   searchEvents: "Un título o un amigo",

@@ -17,7 +17,8 @@ const SAVE_AS_CSV =
 const REFUSALS: Record<Exclude<ImportProblem["cause"], "strayQuote">, string> = {
   unknown:
     "날짜와 친구 열이 있는 CSV 파일, Daylio에서 내보낸 파일, 캘린더의 .ics 파일 중 하나를 선택해 주세요.",
-  media: "사진, 동영상 또는 PDF 파일이에요. Daylio, 스프레드시트, 캘린더의 기록만 가져올 수 있어요.",
+  media:
+    "사진, 동영상 또는 PDF 파일이에요. Daylio, 스프레드시트, 캘린더의 기록만 가져올 수 있어요.",
   empty: "파일에 항목이 없어요.",
   notUtf8: `UTF-8 텍스트가 아니에요. ${SAVE_AS_CSV}`,
   workbook: `Excel 같은 앱의 통합 문서예요. ${SAVE_AS_CSV}`,
@@ -28,7 +29,13 @@ const REFUSALS: Record<Exclude<ImportProblem["cause"], "strayQuote">, string> = 
   tooManyEntries: "반복 일정을 하나씩 세면 항목이 10만 개를 넘어요. 더 작은 파일로 나눠 주세요.",
 };
 
-const DOUBTS = { call: "통화", errand: "할 일", cancelled: "취소됨", birthday: "생일", unsure: "만난 게 맞나요?" };
+const DOUBTS = {
+  call: "통화",
+  errand: "할 일",
+  cancelled: "취소됨",
+  birthday: "생일",
+  unsure: "만난 게 맞나요?",
+};
 const WORDS: Record<ImportKind, string> = { spreadsheet: "분류", daylio: "활동", calendar: "단어" };
 
 export const importing: Catalogue["importing"] = {
@@ -37,8 +44,10 @@ export const importing: Catalogue["importing"] = {
   opening: "다른 곳에 적어 둔 만남을 가져와요. 추가하기 전에 먼저 확인할 수 있어요.",
   kinds: SOURCES,
   howToGet: {
-    daylio: "Daylio의 ‘더 보기’에서 기록을 CSV로 내보내 주세요. 사진도 가져오려면 ‘백업 및 복원’에서 백업 파일을 내보내 주세요.",
-    calendar: "컴퓨터에서 .ics 파일로 내보내 주세요. Google 캘린더는 설정의 ‘가져오기/내보내기’에, Apple 캘린더는 파일 메뉴의 ‘내보내기’에 있어요.",
+    daylio:
+      "Daylio의 ‘더 보기’에서 기록을 CSV로 내보내 주세요. 사진도 가져오려면 ‘백업 및 복원’에서 백업 파일을 내보내 주세요.",
+    calendar:
+      "컴퓨터에서 .ics 파일로 내보내 주세요. Google 캘린더는 설정의 ‘가져오기/내보내기’에, Apple 캘린더는 파일 메뉴의 ‘내보내기’에 있어요.",
     spreadsheet: "날짜 열과 친구 열이 있어야 해요. CSV UTF-8로 저장해 주세요.",
   },
   choose: "파일 선택",
@@ -53,7 +62,11 @@ export const importing: Catalogue["importing"] = {
   chooseAnother: "다른 파일 선택",
 
   source: (kind, count, years) =>
-    [SOURCES[kind], (kind === "calendar" ? events : entries)(count), years.length > 0 && `${years.join("~")}년`]
+    [
+      SOURCES[kind],
+      (kind === "calendar" ? events : entries)(count),
+      years.length > 0 && `${years.join("~")}년`,
+    ]
       .filter(Boolean)
       .join(" · "),
   questions: {
@@ -112,7 +125,8 @@ export const importing: Catalogue["importing"] = {
   noPurpose: "목적 아님",
   newPurpose: (label) => `새 목적: ${label}`,
   allWords: (kind, count) => `${WORDS[kind]} ${figure(count)}개 모두 보기`,
-  otherCount: (meetups, others, other) => `${meetupCount(meetups)} 중 ‘${other}’에 들어가는 만남은 ${figure(others)}개예요.`,
+  otherCount: (meetups, others, other) =>
+    `${meetupCount(meetups)} 중 ‘${other}’에 들어가는 만남은 ${figure(others)}개예요.`,
 
   whichEvents: "어떤 일정이 만남이었나요?",
   repeating: "반복",
@@ -121,7 +135,7 @@ export const importing: Catalogue["importing"] = {
   birthdayNote: "만남이 아니라 친구 페이지에 들어가요",
   paces: { daily: "매일", weekly: "매주", fortnightly: "격주", monthly: "매월", yearly: "매년" },
   times: (count) => `${figure(count)}번`,
-  doubt: (doubt, names) => doubt === "commonWord" ? `친구 ${names} 맞나요?` : DOUBTS[doubt],
+  doubt: (doubt, names) => (doubt === "commonWord" ? `친구 ${names} 맞나요?` : DOUBTS[doubt]),
   eventCount: events,
   allEvents: (count) => `${events(count)} 모두 보기`,
   searchEvents: "제목이나 친구",
