@@ -10,6 +10,8 @@ export const PLAIN_BOOK: BookStyle = {
   years: "Years",
   friends: "Friends",
   friendRemoved: "Friend removed",
+  birthday: "Birthday",
+  dayOfYear: (day) => day,
   photo: (index, count) => `Photo ${index + 1} of ${count}`,
   purposeName: ({ label }) => label,
   untitled: ({ label }) => label,
@@ -25,4 +27,6 @@ export const PLAIN_BOOK: BookStyle = {
   weekday: () => "Day",
   time: (time) => time.slice(11),
   drawFace: () => '<circle cx="24" cy="24" r="20"/>',
+  hat: '<path d="M26 7L39-9l3 21z"/>',
+  cake: '<path d="M5 23h38v22H5z"/>',
 };

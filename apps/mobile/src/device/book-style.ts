@@ -4,12 +4,27 @@ import type { Catalogue } from "../text/catalogue";
 import { createFormats } from "../text/formats";
 import { capitalised, meetupTitle, purposeName } from "../text/wording";
 import { artOf, INK, LINE_WIDTH } from "../theme/character-art";
+import { CAKE, HAT, type PropArt } from "../theme/prop-art";
 import { readLocale } from "./settings/locale";
+
+const LINE = `stroke-width="${LINE_WIDTH}" stroke-linecap="round" stroke-linejoin="round"`;
+
+function drawShapes(shapes: PropArt): string {
+  return shapes
+    .map(
+      ({ d, fill = "none", stroke = "none" }) =>
+        `<path d="${d}" fill="${fill}" stroke="${stroke}" ${LINE}/>`,
+    )
+    .join("");
+}
 
 function drawFace(look: Look | null): string {
   const { color, face } = artOf(look);
-  const stroke = `stroke="${INK}" stroke-width="${LINE_WIDTH}" stroke-linecap="round" stroke-linejoin="round"`;
-  return `<path d="${face.body}" fill="${color.hex}"/><path d="${face.fill}" fill="${INK}"/><path d="${face.line}" fill="none" ${stroke}/>`;
+  return drawShapes([
+    { d: face.body, fill: color.hex },
+    { d: face.fill, fill: INK },
+    { d: face.line, stroke: INK },
+  ]);
 }
 
 export function bookStyleOf(text: Catalogue): BookStyle {
@@ -29,6 +44,10 @@ export function bookStyleOf(text: Catalogue): BookStyle {
     month: (month) => capitalised(formats.monthTitle(month)),
     weekday: formats.shortWeekday,
     time: formats.time,
+    birthday: text.friends.birthday.label,
+    dayOfYear: formats.birthday,
     drawFace,
+    hat: drawShapes(HAT),
+    cake: drawShapes(CAKE),
   };
 }

@@ -11,7 +11,7 @@ html:lang(ko) { word-break: keep-all }
 h1, h2, h3, h4, p, blockquote, ul { margin: 0; padding: 0 }
 h1, h4, blockquote, li, span { unicode-bidi: plaintext }
 small, time, header p { color: var(--soft) }
-svg { width: 1.75rem; height: 1.75rem; flex: none }
+svg { width: 1.75rem; height: 1.75rem; flex: none; overflow: visible }
 header { padding-top: 4rem; text-align: center }
 header > svg { width: 6rem; height: 6rem }
 h1 { font-size: 2.25rem; line-height: 1.2; margin: .5rem 0 }
@@ -19,7 +19,9 @@ nav { display: flex; flex-wrap: wrap; justify-content: center; gap: .5rem; margi
 nav a { padding: .6rem 1rem; border: 1px solid var(--line); border-radius: 2rem; color: var(--accent); text-decoration: none }
 header ul { display: flex; flex-wrap: wrap; justify-content: center; gap: 1rem .5rem; margin-top: 2rem; list-style: none }
 li { width: 6rem; font-size: .875rem; line-height: 1.3; break-inside: avoid }
-li svg { display: block; width: 3rem; height: 3rem; margin: 0 auto .25rem }
+li > svg { display: block; width: 3rem; height: 3rem; margin: 0 auto .25rem }
+li em { display: block; color: var(--soft); font-size: .75rem; font-style: normal }
+em svg { width: .875rem; height: .875rem; margin-right: .1875rem; vertical-align: -.0625rem }
 li:has(small) { order: 1; width: 12.5rem }
 li small { display: block; white-space: pre-wrap }
 section { margin-top: 4rem; break-before: page }

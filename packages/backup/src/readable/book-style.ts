@@ -12,6 +12,9 @@ export interface BookStyle {
   years: string;
   friends: string;
   friendRemoved: string;
+  birthday: string;
+  /** Spells `MM-DD`. */
+  dayOfYear(birthday: string): string;
   photo(index: number, count: number): string;
   purposeName(purpose: Pick<Purpose, "id" | "label">): string;
   /** The heading of a meetup with no place. */
@@ -23,4 +26,7 @@ export interface BookStyle {
   time(time: WallTime): string;
   /** SVG shapes in a box of 48 by 48. Null is the face of a removed friend. */
   drawFace(look: Look | null): string;
+  /** Shapes in the same box. The hat reaches past it. */
+  hat: string;
+  cake: string;
 }

@@ -1,11 +1,15 @@
 import {
+  birthdayIn,
   byName,
+  dateKeyOf,
   dayOfMonth,
   groupBy,
+  isArchived,
   monthKeyOf,
   remember,
   timeOfDayOf,
   toUtcDate,
+  yearOf,
   type DiaryContents,
   type Friend,
   type Look,
@@ -24,6 +28,21 @@ const ENTITIES: Record<string, string> = { "&": "&amp;", "<": "&lt;", '"': "&quo
 
 const escaped = (text: string): string => text.replace(/[&<"]/g, (mark) => ENTITIES[mark] ?? "");
 
+const placed = (symbol: string): string => `<use href="#${symbol}"/>`;
+
+function castEntry(friend: Friend, face: string, style: BookStyle): string {
+  const { name, birthday, note } = friend;
+  const cake = `<svg role="img" aria-label="${escaped(style.birthday)}">${placed("cake")}</svg>`;
+  return (
+    `<li><svg>${face}</svg>${escaped(name)}` +
+    (birthday && !isArchived(friend)
+      ? `<em>${cake}${escaped(style.dayOfYear(birthday))}</em>`
+      : "") +
+    (note && `<small>${escaped(note)}</small>`) +
+    "</li>"
+  );
+}
+
 function articleWriter(
   style: BookStyle,
   face: (look: Look | null) => string,
@@ -34,8 +53,14 @@ function articleWriter(
   const purposeName = remember((purpose: Page["purpose"]) => escaped(style.purposeName(purpose)));
   const tag = remember(
     (friend: Friend | null) =>
-      `<span>${face(friend)}${escaped(friend?.name ?? style.friendRemoved)}</span>`,
+      `<span><svg>${face(friend)}</svg>${escaped(friend?.name ?? style.friendRemoved)}</span>`,
   );
+  const tagAt =
+    (startAt: WallTime) =>
+    (friend: Friend): string =>
+      birthdayIn(friend, yearOf(startAt)) === dateKeyOf(startAt)
+        ? `<span><svg>${face(friend)}${placed("hat")}</svg>${escaped(friend.name)}<small>${escaped(style.birthday)}</small></span>`
+        : tag(friend);
   const image = ({ fileUri, width, height }: Photo, at: number, all: Photo[]): string =>
     `<a href="${escaped(fileUri)}"><img loading="lazy" src="${escaped(fileUri)}" width="${width}" height="${height}" alt="${escaped(style.photo(at, all.length))}"></a>`;
 
@@ -43,7 +68,7 @@ function articleWriter(
     `<article><time>${weekday(startAt)}<b>${dayOfMonth(startAt)}</b></time>` +
     `<small>${clock(startAt)} · ${purposeName(purpose)}</small>` +
     `<h4>${escaped(place || style.untitled(purpose, friends))}</h4>` +
-    `<p>${friends.length > 0 ? friends.map(tag).join("") : tag(null)}</p>` +
+    `<p>${friends.length > 0 ? friends.map(tagAt(startAt)).join("") : tag(null)}</p>` +
     (memo && `<blockquote>${escaped(memo.trim())}</blockquote>`) +
     (photos.length > 0 ? `<figure>${photos.map(image).join("")}</figure>` : "") +
     "</article>\n";
@@ -56,12 +81,14 @@ export function bookOf(
   madeAt: WallTime,
   style: BookStyle,
 ): string {
-  const symbols: string[] = [];
+  const symbol = (id: string, shapes: string): string =>
+    `<symbol id="${id}" viewBox="0 0 48 48" overflow="visible">${shapes}</symbol>`;
+  const symbols = [symbol("hat", style.hat), symbol("cake", style.cake)];
   const face = remember(
     (look: Look | null) => {
       const id = `f${symbols.length}`;
-      symbols.push(`<symbol id="${id}" viewBox="0 0 48 48">${style.drawFace(look)}</symbol>`);
-      return `<svg><use href="#${id}"/></svg>`;
+      symbols.push(symbol(id, style.drawFace(look)));
+      return placed(id);
     },
     (look) => `${look?.colorIndex} ${look?.faceIndex}`,
   );
@@ -70,13 +97,8 @@ export function bookOf(
 
   const title = escaped(style.title(profile.name));
   const links = years.map(([year]) => `<a href="#y${year}">${year}</a>`);
-  const cast = [...friends]
-    .sort(byName)
-    .map(
-      (each) =>
-        `<li>${face(each)}${escaped(each.name)}${each.note && `<small>${escaped(each.note)}</small>`}</li>`,
-    );
-  const cover = `<header>${face(profile)}<h1>${title}</h1>
+  const cast = [...friends].sort(byName).map((each) => castEntry(each, face(each), style));
+  const cover = `<header><svg>${face(profile)}</svg><h1>${title}</h1>
 <p>${escaped(style.totals(pages.length, friends.length))}</p><p>${escaped(style.madeOn(madeAt))}</p>
 <nav aria-label="${escaped(style.years)}">${links.join("")}</nav>
 <ul aria-label="${escaped(style.friends)}">${cast.join("")}</ul></header>`;

@@ -118,3 +118,17 @@ test("a restore ignores both files", async () => {
   );
   expect(await meetupsOf(other)).toEqual(await meetupsOf(phone));
 });
+
+test("the book gives birthdays, and a hat to whoever is met on theirs", async () => {
+  const phone = await openTestDiary();
+  const mina = await phone.addFriend("Mina", { birthday: "02-29" });
+  const archivedAt = "2026-06-01T00:00:00.000Z";
+  const omar = await phone.addFriend("Omar", { birthday: "03-01", archivedAt });
+  await phone.addMeetup("2026-02-28T10:00", [mina, omar]);
+  await phone.addMeetup("2026-03-01T10:00", [mina, omar]);
+  const [cover, party, dayAfter] = strFromU8(await fileOf(phone, "index.html")).split("<article>");
+  expect(cover).toMatch(/Mina<em>.*02-29/);
+  expect(cover).not.toContain("03-01");
+  expect(party.match(/#hat|Birthday|Mina|Omar/g)).toEqual(["#hat", "Mina", "Birthday", "Omar"]);
+  expect(dayAfter).not.toMatch(/#hat|Birthday/);
+});

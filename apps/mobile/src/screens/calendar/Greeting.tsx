@@ -19,7 +19,7 @@ import { useProfileQuery } from "../../state/queries/profile";
 import { useText } from "../../text/catalogue";
 import { MOODS } from "../../theme/prop-art";
 import { cardStyle } from "../../theme/surfaces";
-import { themedStyles } from "../../theme/theme";
+import { themedStyles, usePalette } from "../../theme/theme";
 import { SPACE, TOUCH } from "../../theme/tokens";
 
 /** Hops when the message changes, once there is somebody to see it. */
@@ -48,6 +48,7 @@ function Hop({ message, children }: { message?: string; children: ReactNode }): 
 /** My character, and what it makes of the last thirty days. */
 export function Greeting({ isCompact }: { isCompact: boolean }): ReactNode {
   const styles = useStyles();
+  const { page } = usePalette();
   const text = useText();
   const navigation = useNavigation();
   const { data: profile } = useProfileQuery();
@@ -65,7 +66,7 @@ export function Greeting({ isCompact }: { isCompact: boolean }): ReactNode {
       >
         <Hop message={message}>
           {profile && (
-            <Prop art={greeting ? MOODS[greeting] : []} size={size}>
+            <Prop art={greeting ? MOODS[greeting] : []} size={size} rim={page}>
               <Character look={profile} size={size} />
             </Prop>
           )}

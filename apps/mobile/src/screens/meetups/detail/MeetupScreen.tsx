@@ -1,6 +1,6 @@
 import { presetOf } from "@meetup/model";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "../../../components/controls/Button";
 import { EmptyNote } from "../../../components/screen/EmptyNote";
 import { BackButton, Header, HeaderAction } from "../../../components/screen/Header";
@@ -8,22 +8,29 @@ import { Page } from "../../../components/screen/Page";
 import { Screen } from "../../../components/screen/Screen";
 import { useToday } from "../../../state/hooks";
 import { useMeetupQuery } from "../../../state/queries/meetups";
+import { useIsPassedPlan } from "../../../state/queries/passed-plans";
 import { useText } from "../../../text/catalogue";
+import { cardStyle } from "../../../theme/surfaces";
+import { themedStyles } from "../../../theme/theme";
 import { SPACE } from "../../../theme/tokens";
 import type { ScreenProps } from "../../routes";
+import { DidItHappen } from "../passed/DidItHappen";
 import { PhotoCarousel } from "../photos/PhotoCarousel";
 import { useAddMeetup } from "../use-add-meetup";
 import { useDeleteMeetup } from "../use-delete-meetup";
+import { MeetupScene } from "./MeetupScene";
 import { MeetupStory } from "./MeetupStory";
 import { MemoAndPhotoOffers } from "./MemoAndPhotoOffers";
 
 export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): ReactNode {
+  const styles = useStyles();
   const text = useText();
   const { meetupId, photoIndex = 0 } = route.params;
   const today = useToday();
   const addMeetup = useAddMeetup();
   const deleteMeetup = useDeleteMeetup();
   const { currentData: meetup } = useMeetupQuery(meetupId);
+  const hasPassed = useIsPassedPlan(meetupId);
 
   async function askToDelete(): Promise<void> {
     if (meetup && (await deleteMeetup(meetup))) navigation.goBack();
@@ -35,7 +42,7 @@ export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): Reac
       onPress={() => navigation.navigate("MeetupEditor", { meetupId })}
     />
   );
-  const cover = meetup && meetup.photos.length > 0 && (
+  const carousel = meetup && meetup.photos.length > 0 && (
     <PhotoCarousel
       // An edit that changes the photos starts the carousel afresh.
       key={meetup.photos.map((photo) => photo.id).join()}
@@ -51,9 +58,19 @@ export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): Reac
     <Screen header={<Header title={text.meetups.title} leading={<BackButton />} trailing={edit} />}>
       {meetup === null && <EmptyNote message={text.notices.meetupGone} />}
       {meetup && (
-        <Page cover={cover}>
+        <Page
+          cover={
+            <>
+              {carousel}
+              <MeetupScene meetup={meetup} />
+            </>
+          }
+        >
+          {hasPassed && (
+            <DidItHappen meetup={meetup} style={styles.question} onDeleted={navigation.goBack} />
+          )}
           <MeetupStory meetup={meetup} />
-          {meetup.memo === "" && !cover && <MemoAndPhotoOffers meetupId={meetupId} />}
+          {!carousel && <MemoAndPhotoOffers meetupId={meetupId} hasMemo={meetup.memo !== ""} />}
           <View style={styles.foot}>
             <Button
               icon="again"
@@ -73,7 +90,8 @@ export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
+  question: { paddingHorizontal: SPACE.l - 2, ...cardStyle(palette) },
   foot: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -81,4 +99,4 @@ const styles = StyleSheet.create({
     columnGap: SPACE.xl,
     marginTop: "auto",
   },
-});
+}));

@@ -13,14 +13,19 @@ const OFFERS = [
   { focus: "photos", icon: "addPhoto" },
 ] as const;
 
-/** For a meetup with no memo and no photo. Each opens the editor at that field. */
-export function MemoAndPhotoOffers({ meetupId }: { meetupId: string }): ReactNode {
+interface Props {
+  meetupId: string;
+  hasMemo: boolean;
+}
+
+/** For a meetup with no photo. Each opens the editor at that field. */
+export function MemoAndPhotoOffers({ meetupId, hasMemo }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
   const navigation = useNavigation();
   return (
     <View style={styles.offers}>
-      {OFFERS.map(({ focus, icon }) => (
+      {OFFERS.filter(({ focus }) => focus !== "memo" || !hasMemo).map(({ focus, icon }) => (
         <Touch
           key={focus}
           label={text.meetups.offers[focus]}

@@ -13,10 +13,11 @@ import { useDeleteMeetup } from "../use-delete-meetup";
 interface Props {
   meetup: MeetupSummary | MeetupDetail;
   style: StyleProp<ViewStyle>;
+  onDeleted?(): void;
 }
 
 /** A passed plan's question, and its three answers. */
-export function DidItHappen({ meetup, style }: Props): ReactNode {
+export function DidItHappen({ meetup, style, onDeleted }: Props): ReactNode {
   const { question, yes, move, no } = useText().meetups.passed;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -32,7 +33,10 @@ export function DidItHappen({ meetup, style }: Props): ReactNode {
           label={move}
           onPress={() => navigation.navigate("MeetupEditor", { meetupId: meetup.id })}
         />
-        <Chip label={no} onPress={() => void deleteMeetup(meetup)} />
+        <Chip
+          label={no}
+          onPress={() => void deleteMeetup(meetup).then((isGone) => isGone && onDeleted?.())}
+        />
       </View>
     </View>
   );

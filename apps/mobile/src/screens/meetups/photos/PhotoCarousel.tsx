@@ -2,12 +2,12 @@ import type { PhotoFile } from "@meetup/model";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Carousel, type CarouselRef } from "react-native-reanimated-carousel";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Press } from "../../../components/controls/Press";
 import { Photo } from "../../../components/diary/Photo";
+import { usePageWidth } from "../../../components/hooks/use-columns";
 import { useText } from "../../../text/catalogue";
 import { usePalette } from "../../../theme/theme";
-import { READING_WIDTH, SPACE } from "../../../theme/tokens";
+import { SPACE } from "../../../theme/tokens";
 import { frameFor, sizeIn } from "./frame";
 import { Position } from "./Position";
 import { TURN, useCarouselPan } from "./use-carousel-pan";
@@ -25,8 +25,7 @@ export function PhotoCarousel({ photos, index, onTurn, onOpen }: Props): ReactNo
   const text = useText();
   const { divider } = usePalette();
   const window = useWindowDimensions();
-  const { left, right } = useSafeAreaInsets();
-  const width = Math.min(window.width - left - right, READING_WIDTH);
+  const width = usePageWidth();
   const frame = frameFor(photos, { width, height: window.height / 2 });
   const carousel = useRef<CarouselRef>(null);
   // A mouse that lets go after a swipe also clicks.
