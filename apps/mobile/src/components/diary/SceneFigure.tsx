@@ -13,6 +13,8 @@ export interface Figure {
   wearsHat?: boolean;
   /** Written under them. */
   name?: string;
+  /** In place of `name`, for a scene with lettering of its own. */
+  caption?(width: number): ReactNode;
   /** Makes them a button. */
   press?: { label: string; onPress(): void };
 }
@@ -23,7 +25,15 @@ interface Props extends Figure {
 }
 
 /** One character of a `Scene`. */
-export function SceneFigure({ look, wearsHat, name, press, size, width }: Props): ReactNode {
+export function SceneFigure({
+  look,
+  wearsHat,
+  name,
+  caption,
+  press,
+  size,
+  width,
+}: Props): ReactNode {
   const character = <Character look={look} size={size} />;
   const style = [styles.figure, { width }];
   const figure = (
@@ -46,6 +56,7 @@ export function SceneFigure({ look, wearsHat, name, press, size, width }: Props)
           {name}
         </Text>
       )}
+      {caption?.(width)}
     </>
   );
   if (!press) return <View style={style}>{figure}</View>;

@@ -5,8 +5,8 @@ import { SchemeContext, themedStyles } from "../../theme/theme";
 import { PALETTES, SPACE } from "../../theme/tokens";
 import { inPoints, PICTURE_UNITS } from "./units";
 
-const TALL_UNITS = 500;
-const SHORT_UNITS = 400;
+const TALL_UNITS = 520;
+const SHORT_UNITS = 450;
 const WIDEST_SHOWN = 440;
 
 interface Props {

@@ -1,19 +1,19 @@
-import { OTHER_PURPOSE_ID, type Keepsake, type Profile } from "@meetup/model";
+import { OTHER_PURPOSE_ID, type Keepsake, type Look, type Profile } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Scene } from "../../components/diary/Scene";
+import type { Figure } from "../../components/diary/SceneFigure";
 import { useText } from "../../text/catalogue";
-import { myName } from "../../text/wording";
 import { artOf } from "../../theme/character-art";
 import { Collage, type CollageProps } from "./Collage";
-import { Company } from "./Company";
 import { Facts } from "./Facts";
 import { Lettering } from "./Lettering";
 import { MonthBeads } from "./MonthBeads";
-import { inPoints } from "./units";
+import { inPoints, PICTURE_UNITS } from "./units";
 
-/** As hex alpha. The ground lies on the wash, and so is deeper. */
-const WASH = "3D";
 const TITLE_ROOM = 324;
+/** More friends than this fill the scene by themselves. */
+const MOST_BESIDE_ME = 2;
 
 interface Props extends CollageProps {
   title: string;
@@ -22,43 +22,48 @@ interface Props extends CollageProps {
   isWithFriend: boolean;
 }
 
+const named = (look: Look & { name: string }): Figure => ({
+  look,
+  caption: (width) => (
+    <Lettering kind="small" size={12} room={width / inPoints(1)}>
+      {look.name}
+    </Lettering>
+  ),
+});
+
 /** What is on the paper. Without photos the characters grow, and the months take their place. */
 export function Picture({ title, keepsake, me, isWithFriend, ...collage }: Props): ReactNode {
   const text = useText();
   const { count, friendCount, friends, months, purpose } = keepsake;
   const hasPhotos = collage.photos.length > 0;
-  const color = artOf(friends[0] ?? me).color.hex;
-  // You stand in the middle, with those met most nearest to you.
-  const members = [
-    ...friends.filter((_, rank) => rank % 2 === 1).reverse(),
-    { ...me, name: myName(text, me.name) },
-    ...friends.filter((_, rank) => rank % 2 === 0),
-  ];
+  const tint = friends[0] ?? me;
+  const figures = friends.map((friend) => (isWithFriend ? { look: friend } : named(friend)));
+  const cast = friends.length > MOST_BESIDE_ME ? figures : [{ look: me }, ...figures];
+  const [withPhotos, without] = isWithFriend ? [28, 32] : [36, 52];
   return (
     <>
-      <View style={[{ backgroundColor: color + WASH }, !hasPhotos && styles.rest]}>
-        <View accessible style={styles.heading}>
-          <Lettering
-            kind="title"
-            size={(isWithFriend ? 28 : 36) + (hasPhotos ? 0 : 4)}
-            room={TITLE_ROOM}
-          >
+      <Scene
+        cast={cast}
+        purposeId={purpose?.purposeId ?? OTHER_PURPOSE_ID}
+        tint={tint}
+        width={inPoints(PICTURE_UNITS)}
+        largest={inPoints(hasPhotos ? 104 : 128)}
+      >
+        <View accessible style={[styles.heading, !hasPhotos && styles.airy]}>
+          <Lettering kind="title" size={hasPhotos ? withPhotos : without} room={TITLE_ROOM}>
             {title}
           </Lettering>
           <Lettering kind="body" size={16} room={TITLE_ROOM}>
             {text.year.totals(count, isWithFriend ? 0 : friendCount)}
           </Lettering>
         </View>
-        <Company
-          members={members}
-          hasNames={!isWithFriend}
-          purposeId={purpose?.purposeId ?? OTHER_PURPOSE_ID}
-          largest={hasPhotos ? 84 : 104}
-          groundColor={color + WASH}
-        />
-      </View>
-      <View style={[styles.foot, hasPhotos && styles.rest]}>
-        {hasPhotos ? <Collage {...collage} /> : <MonthBeads months={months} color={color} />}
+      </Scene>
+      <View style={styles.foot}>
+        {hasPhotos ? (
+          <Collage {...collage} />
+        ) : (
+          <MonthBeads months={months} color={artOf(tint).color.hex} />
+        )}
         <Facts keepsake={keepsake} isWithFriend={isWithFriend} />
       </View>
     </>
@@ -66,14 +71,13 @@ export function Picture({ title, keepsake, me, isWithFriend, ...collage }: Props
 }
 
 const styles = StyleSheet.create({
-  rest: { flex: 1 },
   heading: {
-    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: inPoints(2),
     paddingTop: inPoints(22),
-    paddingBottom: inPoints(16),
+    marginBottom: inPoints(-14),
   },
-  foot: { gap: inPoints(12), padding: inPoints(14) },
+  airy: { minHeight: inPoints(118), paddingTop: inPoints(32), paddingBottom: inPoints(8) },
+  foot: { flex: 1, justifyContent: "space-evenly", gap: inPoints(12), padding: inPoints(14) },
 });

@@ -10,6 +10,7 @@ import { useText } from "../../../text/catalogue";
 import { READING_COLUMN } from "../../../theme/surfaces";
 import { CHIP_TEXT_SCALE, SPACE } from "../../../theme/tokens";
 import { PhotoStrip } from "../../album/PhotoStrip";
+import { KeepsakeLink } from "../../keepsake/KeepsakeLink";
 import { Newcomers } from "./Newcomers";
 import { YearCast } from "./YearCast";
 import { YearMonths } from "./YearMonths";
@@ -48,6 +49,7 @@ export function YearPage({ year, onChoose }: Props): ReactNode {
       )}
       <YearCast key={review.year} cast={review.cast} spotlightId={spotlightId} />
       <YearMonths review={review} spotlightId={spotlightId} onChoose={onChoose} />
+      {count > 0 && <KeepsakeLink {...scope} />}
       {review.newcomers.length > 0 && <Newcomers friends={review.newcomers} />}
       {review.times.length > 0 && <PhotoStrip album={scope} />}
       <UndoRoom />

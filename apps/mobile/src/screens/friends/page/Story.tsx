@@ -7,6 +7,7 @@ import { Section } from "../../../components/screen/Section";
 import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import { PhotoStrip } from "../../album/PhotoStrip";
+import { KeepsakeLink } from "../../keepsake/KeepsakeLink";
 import { Companions } from "./Companions";
 import { MemoLink } from "./MemoLink";
 import { MonthBars } from "./MonthBars";
@@ -32,6 +33,7 @@ export function Story({ story }: { story: FriendStory }): ReactNode {
         {lastMemo && <MemoLink memo={lastMemo} lastMetOn={rhythm?.lastMetOn} />}
         <PhotoStrip album={{ friendId: friend.id }} />
         {months.some(({ count }) => count > 0) && <MonthBars months={months} look={friend} />}
+        {meetupCount > 0 && <KeepsakeLink friendId={friend.id} />}
         <Companions friendId={friend.id} meetupCount={meetupCount} />
         {meetupCount === 0 && !nextPlan && (
           <EmptyNote message={text.friendPage.empty(friend.name)} />
