@@ -25,6 +25,11 @@ export const viewShot = {
   failsNext: false,
 };
 
+// The test renderer gives its views no native tag.
+jest
+  .spyOn(require("react-native"), "findNodeHandle", "get")
+  .mockReturnValue((view: unknown) => view && 1);
+
 NativeModules.RNViewShot = {
   async captureRef(_tag: number, { format, result }: { format: string; result: string }) {
     if (format !== "png" || result !== "base64") throw new Error("The double lacks these options");

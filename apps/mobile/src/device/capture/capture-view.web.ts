@@ -5,11 +5,7 @@ const SCALE = 3;
 export const captureWidth = (): number => 360;
 
 export async function captureView(view: HTMLElement): Promise<Uint8Array> {
-  const { domToBlob } = await import("modern-screenshot");
-  const png = await domToBlob(view, {
-    width: view.offsetWidth,
-    height: view.offsetHeight,
-    scale: SCALE,
-  });
+  const { elementToPng } = await import("./element-to-png.web");
+  const png = await elementToPng(view, SCALE);
   return new Uint8Array(await png.arrayBuffer());
 }

@@ -44,10 +44,15 @@ function Row({ album, first, count, size, onPick }: RowProps): ReactNode {
 }
 
 /** Only the rows near the screen exist, and each reads its own photos, so length costs nothing. */
-export function AlbumGrid({ album, count, onPick }: Props): ReactNode {
+export function AlbumGrid({
+  album,
+  count,
+  onPick,
+  widest = Infinity,
+}: Props & { widest?: number }): ReactNode {
   const window = useWindowDimensions();
   const { left, right, bottom } = useSafeAreaInsets();
-  const room = window.width - left - right + GAP;
+  const room = Math.min(window.width - left - right, widest) + GAP;
   const columns = Math.min(Math.max(1, Math.floor(room / (LEAST_SIZE + GAP))), MOST_COLUMNS);
   const step = room / columns;
   const firsts = Array.from({ length: Math.ceil(count / columns) }, (_, row) => row * columns);

@@ -1,3 +1,4 @@
+import { KEEPSAKE_PHOTOS } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Touch } from "../../components/controls/Touch";
@@ -29,18 +30,20 @@ export function Collage({ photos, onChange, onMissing }: CollageProps): ReactNod
       />
     </Touch>
   ));
-  const [first, second, third, fourth] = tiles;
+  const isGrid = tiles.length === KEEPSAKE_PHOTOS;
+  const split = isGrid ? 2 : 1;
+  const half = [styles.stack, isGrid && styles.across];
   return (
-    <View style={styles.collage}>
-      <View style={styles.column}>{[first, fourth && third]}</View>
-      {second && <View style={styles.column}>{[second, fourth ?? third]}</View>}
+    <View style={[styles.stack, !isGrid && styles.across]}>
+      <View style={half}>{tiles.slice(0, split)}</View>
+      {tiles.length > split && <View style={half}>{tiles.slice(split)}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  collage: { flex: 1, flexDirection: "row", gap: inPoints(6) },
-  column: { flex: 1, gap: inPoints(6) },
+  across: { flexDirection: "row" },
+  stack: { flex: 1, gap: inPoints(6) },
   tile: { flex: 1 },
   photo: { flex: 1, borderRadius: inPoints(9) },
 });

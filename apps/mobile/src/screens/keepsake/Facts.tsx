@@ -4,10 +4,23 @@ import { StyleSheet, View } from "react-native";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { capitalised, purposeName } from "../../text/wording";
+import { roughWidth } from "../../theme/text-width";
 import { Lettering } from "./Lettering";
 import { inPoints } from "./units";
 
 const ROOM = 324;
+const LABEL = 11;
+const VALUE = 14;
+/** A longer fact wraps, and leaves the others their room. */
+const WIDEST = 150;
+
+interface Fact {
+  label: string;
+  value: string;
+}
+
+const wantedWidth = ({ label, value }: Fact): number =>
+  Math.min(WIDEST, Math.max(roughWidth(label, LABEL), roughWidth(value, VALUE)));
 
 export function Facts({
   keepsake,
@@ -20,7 +33,7 @@ export function Facts({
   const words = text.keepsake;
   const { monthName } = useFormats();
   const { purpose, place, busiestMonth } = keepsake;
-  const facts: { label: string; value: string }[] = [];
+  const facts: Fact[] = [];
   if (purpose) {
     const value = purposeName(text, purpose.purposeId, purpose.purposeLabel);
     facts.push({ label: purpose.isMajority ? words.mostly : words.mostOften, value });
@@ -30,15 +43,18 @@ export function Facts({
     facts.push({ label: words.busiestMonth, value: capitalised(monthName(busiestMonth)) });
   if (facts.length === 0) return null;
 
-  const room = ROOM / facts.length;
+  const stretch = ROOM / facts.reduce((sum, fact) => sum + wantedWidth(fact), 0);
+  const even = ROOM / facts.length;
+  const isRoomy = facts.every((fact) => wantedWidth(fact) <= even);
+  const columns = facts.map((fact) => ({ ...fact, room: isRoomy ? even : wantedWidth(fact) * stretch }));
   return (
     <View style={styles.facts}>
-      {facts.map(({ label, value }) => (
+      {columns.map(({ label, value, room }) => (
         <View key={label} accessible style={styles.fact}>
-          <Lettering kind="small" tone="secondary" size={11} room={room}>
+          <Lettering kind="small" tone="secondary" size={LABEL} room={room}>
             {label}
           </Lettering>
-          <Lettering kind="section" size={14} room={room}>
+          <Lettering kind="section" size={VALUE} room={room}>
             {value}
           </Lettering>
         </View>

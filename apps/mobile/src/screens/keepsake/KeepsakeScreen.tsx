@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../components/controls/IconButton";
 import { YearPicker } from "../../components/period/PeriodPickers";
 import { EmptyNote } from "../../components/screen/EmptyNote";
@@ -7,6 +8,7 @@ import { Screen } from "../../components/screen/Screen";
 import { useKeepsakeQuery } from "../../state/queries/keepsakes";
 import { useProfileQuery } from "../../state/queries/profile";
 import { useText } from "../../text/catalogue";
+import { SPACE } from "../../theme/tokens";
 import { TitleButton } from "../calendar/TitleButton";
 import type { ScreenProps } from "../routes";
 import { KeepsakePage } from "./KeepsakePage";
@@ -31,13 +33,15 @@ export function KeepsakeScreen({ navigation, route }: ScreenProps<"Keepsake">): 
       trailing={
         keepsake &&
         years.some((year) => year !== keepsake.year) && (
-          <TitleButton
-            title={String(keepsake.year)}
-            label={text.year.choose(keepsake.year)}
-            fontSize={15}
-            mostSize={17}
-            onPress={() => setIsChoosing(true)}
-          />
+          <View style={styles.year}>
+            <TitleButton
+              title={String(keepsake.year)}
+              label={text.year.choose(keepsake.year)}
+              fontSize={15}
+              mostSize={17}
+              onPress={() => setIsChoosing(true)}
+            />
+          </View>
         )
       }
     />
@@ -66,3 +70,5 @@ export function KeepsakeScreen({ navigation, route }: ScreenProps<"Keepsake">): 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ year: { paddingRight: SPACE.s } });

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Button } from "../../components/controls/Button";
 import { PickerSheet } from "../../components/period/PickerSheet";
 import { useText } from "../../text/catalogue";
+import { READING_WIDTH } from "../../theme/tokens";
 import { AlbumGrid } from "../album/AlbumGrid";
 
 interface Props {
@@ -19,7 +20,7 @@ export function PhotoChooser({ onLeaveOut, onClose, ...grid }: Props): ReactNode
   return (
     <PickerSheet title={text.keepsake.choosePhoto} onClose={onClose}>
       {onLeaveOut && <Button icon="noPhoto" label={text.keepsake.leaveOut} onPress={onLeaveOut} />}
-      <AlbumGrid {...grid} />
+      <AlbumGrid {...grid} widest={READING_WIDTH} />
     </PickerSheet>
   );
 }

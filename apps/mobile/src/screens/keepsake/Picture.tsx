@@ -49,7 +49,10 @@ export function Picture({ title, keepsake, me, isWithFriend, ...collage }: Props
         width={inPoints(PICTURE_UNITS)}
         largest={inPoints(hasPhotos ? 104 : 128)}
       >
-        <View accessible style={[styles.heading, !hasPhotos && styles.airy]}>
+        <View
+          accessible
+          style={[styles.heading, isWithFriend && styles.close, !hasPhotos && styles.airy]}
+        >
           <Lettering kind="title" size={hasPhotos ? withPhotos : without} room={TITLE_ROOM}>
             {title}
           </Lettering>
@@ -76,8 +79,9 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: inPoints(2),
     paddingTop: inPoints(22),
-    marginBottom: inPoints(-14),
   },
+  // A scene leaves more room above large characters than a heading needs.
+  close: { marginBottom: inPoints(-14) },
   airy: { minHeight: inPoints(118), paddingTop: inPoints(32), paddingBottom: inPoints(8) },
   foot: { flex: 1, justifyContent: "space-evenly", gap: inPoints(12), padding: inPoints(14) },
 });
