@@ -4,9 +4,14 @@ import { expect, expectAccessible, openApp, tap, test } from "./support/index.ts
 
 test.use({ edition: "demo" });
 
-test("a keepsake is saved 1,080 pixels wide, the same in both themes and on any screen", async ({ page }) => {
+test("a keepsake is saved 1,080 pixels wide, the same in both themes and on any screen", async ({
+  page,
+}) => {
   async function save() {
-    const [download] = await Promise.all([page.waitForEvent("download"), tap(page, "Save picture")]);
+    const [download] = await Promise.all([
+      page.waitForEvent("download"),
+      tap(page, "Save picture"),
+    ]);
     expect(download.suggestedFilename()).toBe("2026-with-Mina.png");
     return readFile(await download.path());
   }

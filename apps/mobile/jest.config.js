@@ -42,6 +42,10 @@ function project(platform, testMatch) {
     roots: ["<rootDir>/tests"],
     testMatch,
     resolver: "react-native-reanimated/jest/resolver",
+    // jest-expo would follow the path in tsconfig.json, which leads only to types.
+    moduleNameMapper: {
+      "^react-native-view-shot$": "<rootDir>/node_modules/react-native-view-shot/src/index.tsx",
+    },
     transform: { [SCRIPTS]: transformer, "\\.mjs$": transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${NEED_BABEL.join("|")})`,

@@ -1,6 +1,6 @@
 // The native half of react-native-view-shot.
 import { crc32, deflateSync } from "node:zlib";
-import { NativeModules, Platform } from "react-native";
+import { Platform, TurboModuleRegistry } from "react-native";
 
 function chunk(name: string, data: Buffer = Buffer.alloc(0)) {
   const bytes = Buffer.concat([Buffer.alloc(4), Buffer.from(name), data, Buffer.alloc(4)]);
@@ -30,7 +30,7 @@ jest
   .spyOn(require("react-native"), "findNodeHandle", "get")
   .mockReturnValue((view: unknown) => view && 1);
 
-NativeModules.RNViewShot = {
+Object.assign(TurboModuleRegistry.getEnforcing("RNViewShot"), {
   async captureRef(_tag: number, { format, result }: { format: string; result: string }) {
     if (format !== "png" || result !== "base64") throw new Error("The double lacks these options");
     if (viewShot.failsNext) {
@@ -43,6 +43,6 @@ NativeModules.RNViewShot = {
         : chunk("sBIT", Buffer.of(8, 8, 8, 8));
     return onePixel(added).toString("base64");
   },
-};
+});
 
 beforeEach(() => void (viewShot.failsNext = false));

@@ -46,7 +46,10 @@ export function Facts({
   const stretch = ROOM / facts.reduce((sum, fact) => sum + wantedWidth(fact), 0);
   const even = ROOM / facts.length;
   const isRoomy = facts.every((fact) => wantedWidth(fact) <= even);
-  const columns = facts.map((fact) => ({ ...fact, room: isRoomy ? even : wantedWidth(fact) * stretch }));
+  const columns = facts.map((fact) => ({
+    ...fact,
+    room: isRoomy ? even : wantedWidth(fact) * stretch,
+  }));
   return (
     <View style={styles.facts}>
       {columns.map(({ label, value, room }) => (

@@ -30,7 +30,7 @@ export function savePicture(view: ViewInstance, title: string): AppThunk<Promise
         tapLightly();
         dispatch(showNotice("pictureSaved"));
       } catch (error) {
-noteFailure("picture", error);
+        noteFailure("picture", error);
         await sink?.discard().catch(noting("picture"));
         dispatch(showNotice(faultOf(error) === "full" ? "noRoomForPicture" : "saveFailed"));
       }
