@@ -49,7 +49,7 @@ export function createMeetups(context: Context, reminders: ReminderKeeper, undo:
     },
     save: async (changes, base) => {
       const meetup = valid(meetupChangesSchema, changes);
-      const released = await meetups.save(meetup, context.timestamp(), base);
+      const released = await meetups.save(meetup, context.timestamp(), base, context.timeZone());
       void reminders.settleAfterSaving(meetup);
       await context.photoRemover.remove(released);
     },
@@ -74,7 +74,7 @@ export function createMeetups(context: Context, reminders: ReminderKeeper, undo:
         spanOfDays(addDays(today, -PASSED_PLAN_DAYS), today),
         context.timeZone(),
       ),
-    confirm: (id) => meetups.touch(id, context.timestamp()),
+    confirm: (id) => meetups.touch(id, context.timestamp(), context.timeZone()),
     memory: async (today) => {
       const hiddenAt = await milestones.get("memoryHidden");
       const hiddenOn = hiddenAt && dateKeyOf(wallTimeAt(Date.parse(hiddenAt), context.timeZone()));

@@ -63,3 +63,18 @@ test("of an import, only what was still ahead asks", async () => {
   phone.clock.advanceMinutes(7 * DAY);
   expect(await asking(phone)).toEqual(["2027-01-22T11:00"]);
 });
+
+test.each(["America/Los_Angeles", "Pacific/Auckland"])(
+  "a flight from Seoul to %s neither makes a plan nor settles one",
+  async (zone) => {
+    const phone = await openTestDiary();
+    phone.clock.flyTo("Asia/Seoul");
+    const inHours = (hours) => wallTimeAt(phone.clock.now() + hours * 3_600_000, "Asia/Seoul");
+    const mina = await phone.addFriend("Mina");
+    const plannedAt = inHours(1);
+    for (const startAt of [inHours(-1), plannedAt]) await phone.addMeetup(startAt, [mina]);
+    phone.clock.advanceMinutes(2 * DAY);
+    phone.clock.flyTo(zone);
+    expect(await asking(phone)).toEqual([plannedAt]);
+  },
+);

@@ -4,6 +4,7 @@ import {
   type BulkChange,
   type Meetup,
   type MeetupDraft,
+  type TimeZone,
   type ValidMeetup,
 } from "@meetup/model";
 import { changeMeetups, type BulkOutcome } from "./bulk-changes.ts";
@@ -18,9 +19,9 @@ import { linkTable, meetupTable, photoTable, putRecords } from "./tables.ts";
 
 /** A save and a delete also delete the meetup's draft, in the same transaction. */
 export interface MeetupWrites {
-  save(meetup: ValidMeetup, savedAt: string, base?: MeetupDraft | null): Promise<ReleasedFiles>;
+  save(meetup: ValidMeetup, savedAt: string, base?: MeetupDraft | null, zone?: TimeZone): Promise<ReleasedFiles>;
   /** Counts as a save that changes nothing. */
-  touch(id: string, savedAt: string): Promise<void>;
+  touch(id: string, savedAt: string, zone: TimeZone): Promise<void>;
   deleteAll(ids: readonly string[]): Promise<Reversible>;
   changeAll(
     ids: readonly string[],
@@ -31,11 +32,12 @@ export interface MeetupWrites {
 
 const DELETE = `DELETE FROM meetups WHERE id IN ${LISTED}`;
 
-const RESTORE_TIMES = `SELECT id, restoredAt FROM meetups WHERE id IN ${LISTED} AND +restoredAt NOT NULL`;
-const PUT_RESTORE_TIMES = `
-  UPDATE meetups SET restoredAt = value ->> 'restoredAt'
+const DEVICE_COLUMNS = `SELECT id, restoredAt, savedInZone FROM meetups
+  WHERE id IN ${LISTED} AND coalesce(restoredAt, savedInZone) NOT NULL`;
+const PUT_DEVICE_COLUMNS = `
+  UPDATE meetups SET restoredAt = value ->> 'restoredAt', savedInZone = value ->> 'savedInZone'
   FROM json_each(?) WHERE meetups.id = value ->> 'id'`;
-const STAMP = "UPDATE meetups SET updatedAt = ? WHERE id = ?";
+const STAMP = "UPDATE meetups SET updatedAt = ?, savedInZone = ? WHERE id = ?";
 
 // At a new time a meetup is owed a new reminder, even if the old one has fired.
 const FORGET_REMINDERS_IF_MOVED = `
@@ -74,21 +76,21 @@ async function deleteMeetups(sql: Sql, ids: readonly string[]): Promise<PutBack>
     meetupFriends: await linkTable.select(sql, `WHERE meetupId IN ${LISTED}`, listed),
     photos: await photoTable.select(sql, `WHERE meetupId IN ${LISTED}`, listed),
   };
-  const restoreTimes = await sql.all(RESTORE_TIMES, listed);
+  const deviceColumns = await sql.all(DEVICE_COLUMNS, listed);
   const putRemindersBack = await rememberReminders(sql, ids);
   await sql.run(DELETE, listed);
   return async (later) => {
     // A restore may have brought older versions back meanwhile.
     await later.run(DELETE, listed);
     await putRecords(later, records);
-    await later.run(PUT_RESTORE_TIMES, [JSON.stringify(restoreTimes)]);
+    await later.run(PUT_DEVICE_COLUMNS, [JSON.stringify(deviceColumns)]);
     await putRemindersBack(later);
   };
 }
 
 export function createMeetupWrites(db: Database): MeetupWrites {
   return {
-    save: (form, savedAt, base) =>
+    save: (form, savedAt, base, zone) =>
       writeReleasingFiles(db, form.id, async (sql) => {
         const meetupId = form.id;
         const next = base
@@ -106,9 +108,10 @@ export function createMeetupWrites(db: Database): MeetupWrites {
           meetupFriends: friendIds.map((friendId) => ({ meetupId, friendId })),
           photos: photos.map((photo, order) => ({ ...photo, meetupId, order })),
         });
+        await sql.run(STAMP, [savedAt, zone ?? null, meetupId]);
         await deleteDraft(sql, meetupId);
       }),
-    touch: (id, savedAt) => db.write((sql) => sql.run(STAMP, [savedAt, id])),
+    touch: (id, savedAt, zone) => db.write((sql) => sql.run(STAMP, [savedAt, zone, id])),
     deleteAll: (ids) => deleteReversibly(db, ids, (sql) => deleteMeetups(sql, ids)),
     changeAll: (ids, change, changedAt) => changeMeetups(db, ids, change, changedAt),
   };

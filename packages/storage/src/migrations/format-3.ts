@@ -7,6 +7,9 @@ const CHANGES = `
   ALTER TABLE meetups ADD COLUMN restoredAt TEXT;
   CREATE INDEX meetupsByRestore ON meetups (restoredAt, updatedAt) WHERE restoredAt NOT NULL;
 
+  -- Where the device was at the last save, which tells whether that came before the meetup.
+  ALTER TABLE meetups ADD COLUMN savedInZone TEXT;
+
   -- No foreign key: the record is of any kind, and a meetup's origin outlives it.
   CREATE TABLE origins (
     digest TEXT PRIMARY KEY NOT NULL,

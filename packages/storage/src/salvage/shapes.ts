@@ -32,7 +32,7 @@ export const SHAPES = {
   meetups: [
     /^R.{12}/,
     withOtherFields(
-      "id startAt place purposeId - - - createdAt updatedAt - foldedMemo memo -",
+      "id startAt place purposeId - - - createdAt updatedAt - foldedMemo memo - -",
       meetupTable,
     ),
   ],
