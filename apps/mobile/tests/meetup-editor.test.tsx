@@ -102,7 +102,7 @@ describe("logging what was done before", () => {
   test("Again starts one today with the friends, purpose and place, and no more", async () => {
     await launchWith({ meetups });
     for (const name of [/January 12/, /Climbing/]) await press(name);
-    expect(buttonNames(/^Add /)).toEqual([]);
+    expect(buttonNames(/^Add /)).toEqual(["Add photos"]);
     await press("Again");
     expect(form()).toEqual([GROUP, ["Climbing"], "The wall"]);
     await press("Save");
@@ -132,7 +132,7 @@ test("a bare meetup is titled by what and who, and offers a memo or photos", asy
   await launchWith({ meetups: [{ startAt: "2027-01-12T10:00", friends: ["Mina"] }] });
   for (const name of [/January 12/, /Coffee with Mina/]) await press(name);
   expect(screen.getByRole("heading", { name: "Coffee with Mina" })).toBeVisible();
-  expect(screen.getByText(/M\sPlace not set$/)).toBeVisible();
+  expect(screen.getByText(/M · Coffee · Place not set$/)).toBeVisible();
   await press("Add a memo");
   expect(screen.getByLabelText("Memo").props.autoFocus).toBe(true);
   await press("Cancel");

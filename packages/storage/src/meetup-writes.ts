@@ -19,7 +19,12 @@ import { linkTable, meetupTable, photoTable, putRecords } from "./tables.ts";
 
 /** A save and a delete also delete the meetup's draft, in the same transaction. */
 export interface MeetupWrites {
-  save(meetup: ValidMeetup, savedAt: string, base?: MeetupDraft | null, zone?: TimeZone): Promise<ReleasedFiles>;
+  save(
+    meetup: ValidMeetup,
+    savedAt: string,
+    base?: MeetupDraft | null,
+    zone?: TimeZone,
+  ): Promise<ReleasedFiles>;
   /** Counts as a save that changes nothing. */
   touch(id: string, savedAt: string, zone: TimeZone): Promise<void>;
   deleteAll(ids: readonly string[]): Promise<Reversible>;
