@@ -91,7 +91,7 @@ test("a friend is overdue by their last eleven days, unless planned, rested or a
   ]);
 
   await addMeetup("2027-01-21T12:01", [theo]);
-  await diary.friends.rest(yuki);
+  await diary.friends.rest(yuki.id);
   expect(await overdue()).toEqual([]);
   expect(await overdue("2027-02-19T23:59")).toEqual(["Theo"]);
   expect(await overdue("2027-02-20T00:00")).toEqual(["Yuki", "Theo"]);
@@ -122,4 +122,14 @@ test("a list of friends is added whole or not at all, and undone", async () => {
   expect(names(await diary.friends.list(NOW))).toEqual(["Ava", "Bo"]);
   await offer.undo();
   expect(await diary.friends.list(NOW)).toEqual([]);
+});
+
+test("a circle is whoever came twice, with those who join all of the chosen first", async () => {
+  const { diary, addFriend, addMeetup } = await openTestDiary();
+  const [ava, bo, cy, di, eve] = await Promise.all([..."ABCDE"].map((name) => addFriend(name)));
+  for (const day of [1, 2]) await addMeetup(`2020-01-0${day}T10:00`, [ava, bo, cy]);
+  for (const day of [1, 2, 3, 4, 5]) await addMeetup(`2026-01-0${day}T10:00`, [ava, di]);
+  for (const year of [2026, 2028]) await addMeetup(`${year}-02-01T10:00`, [ava, eve]);
+  expect(await diary.friends.circle([ava.id], NOW)).toEqual([di.id, ...[bo.id, cy.id].sort()]);
+  expect(await diary.friends.circle([ava.id, bo.id], NOW)).toEqual([cy.id, di.id]);
 });

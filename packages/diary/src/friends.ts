@@ -7,7 +7,6 @@ import {
   wallTimeAt,
   type CharacterDraft,
   type FriendChanges,
-  type FriendFace,
   type Merge,
 } from "@meetup/model";
 import type { Repository } from "@meetup/storage";
@@ -15,7 +14,7 @@ import type { Context } from "./context.ts";
 import type { Undo, UndoOffer } from "./undo.ts";
 import { valid } from "./valid.ts";
 
-export interface Friends extends Omit<Repository["friends"], "save" | "delete" | "merge"> {
+export interface Friends extends Omit<Repository["friends"], "save" | "rest" | "delete" | "merge"> {
   /** With `base`, only what differs from that is saved. */
   save(friend: FriendChanges, base?: CharacterDraft | null): Promise<void>;
   /** All or none. */
@@ -23,7 +22,7 @@ export interface Friends extends Omit<Repository["friends"], "save" | "delete" |
   /** Saves them too. */
   archive(friend: FriendChanges, base?: CharacterDraft | null): Promise<void>;
   /** Takes them out of "It's been a while" for 30 days. */
-  rest(friend: FriendFace): Promise<void>;
+  rest(id: string): Promise<UndoOffer>;
   delete(id: string): Promise<UndoOffer>;
   merge(merge: Merge): Promise<UndoOffer>;
 }
@@ -48,7 +47,7 @@ export function createFriends(
       return undo.offer(() => imports.add({ ...NO_RECORDS, friends: added }, () => undefined));
     },
     archive: (friend, base) => save({ ...friend, archivedAt: timestamp() }, base),
-    rest: (friend) => save({ ...friend, restedOn: dateKeyOf(wallTimeAt(clock(), timeZone())) }),
+    rest: (id) => undo.offer(() => friends.rest(id, dateKeyOf(wallTimeAt(clock(), timeZone())))),
     delete: (id) => undo.offer(() => friends.delete(id)),
     merge: (merge) => undo.offer(async () => friends.merge(valid(mergeSchema, merge), timestamp())),
   };

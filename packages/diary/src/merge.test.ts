@@ -28,8 +28,8 @@ async function twoMinas() {
 
 test("a merge gives what its preview said, with a shared meetup once and both notes", async () => {
   const { diary, mina, double, merge } = await twoMinas();
-  const preview = await diary.friends.previewMerge(double.id, mina.id);
-  expect(preview).toEqual({ meetupCount: 4, sharedCount: 1 });
+  const preview = await diary.friends.previewMerge(double.id, mina.id, NOW);
+  expect(preview).toEqual({ meetupCount: 4, plannedCount: 1, sharedCount: 1 });
   await merge(double, mina);
   expect(await counts(diary)).toEqual(["Joon 1", "Mina 3"]);
   expect(await diary.friends.countLinks(mina.id)).toBe(4);

@@ -1,7 +1,7 @@
 import { byName, compareKeys } from "./names.ts";
 import type { Friend } from "./records/friend.ts";
 import type { FriendFace } from "./views.ts";
-import { daysBetween, type DateKey } from "./wall-time.ts";
+import { addDays, daysBetween, type DateKey } from "./wall-time.ts";
 
 /** How many of the latest days met a rhythm is taken from. */
 export const RHYTHM_DAYS = 11;
@@ -9,6 +9,7 @@ const LEAST_DAYS_MET = 3;
 const LEAST_DAYS_UNSEEN = 14;
 const DAYS_OF_REST = 30;
 const MOST_OVERDUE = 3;
+const LONG_UNSEEN_DAYS = 180;
 
 export interface Rhythm {
   lastMetOn: DateKey;
@@ -21,6 +22,7 @@ export interface FriendHistory extends FriendFace, Pick<Friend, "archivedAt" | "
   /** At least the latest `RHYTHM_DAYS`, in any order. Plans are not among them. */
   daysMet: readonly DateKey[];
   hasPlan: boolean;
+  meetupCount: number;
   /** Meetups in the last 365 days. */
   yearCount: number;
 }
@@ -56,12 +58,17 @@ function isLeftAlone({ hasPlan, archivedAt, restedOn }: FriendHistory, today: Da
   return hasPlan || archivedAt !== null || isResting;
 }
 
-/** "It's been a while": the few who have gone unseen for long, by their own rhythm. */
-export function overdueFriends(friends: readonly FriendHistory[], today: DateKey): OverdueFriend[] {
+/** The first `most` who are overdue, by a count and then by who was met last. */
+function mostMetOverdue(
+  friends: readonly FriendHistory[],
+  today: DateKey,
+  count: "yearCount" | "meetupCount",
+  most: number,
+): OverdueFriend[] {
   const overdue: OverdueFriend[] = [];
   // The most met come first, so most friends' rhythms are never worked out.
-  for (const friend of [...friends].sort((a, b) => b.yearCount - a.yearCount)) {
-    if (friend.yearCount < (overdue[MOST_OVERDUE - 1]?.yearCount ?? 0)) break;
+  for (const friend of [...friends].sort((a, b) => b[count] - a[count])) {
+    if (friend[count] < (overdue[most - 1]?.[count] ?? 0)) break;
     const rhythm = isLeftAlone(friend, today) ? null : rhythmOf(friend.daysMet, today);
     if (!rhythm?.usualGap) continue;
     const { daysUnseen, usualGap } = rhythm;
@@ -69,10 +76,19 @@ export function overdueFriends(friends: readonly FriendHistory[], today: DateKey
       overdue.push({ ...friend, ...rhythm, usualGap });
   }
   return overdue
-    .sort(
-      (a, b) => b.yearCount - a.yearCount || compareKeys(b.lastMetOn, a.lastMetOn) || byName(a, b),
-    )
-    .slice(0, MOST_OVERDUE);
+    .sort((a, b) => b[count] - a[count] || compareKeys(b.lastMetOn, a.lastMetOn) || byName(a, b))
+    .slice(0, most);
+}
+
+/** "It's been a while": the few who have gone unseen for long, by their own rhythm. */
+export function overdueFriends(friends: readonly FriendHistory[], today: DateKey): OverdueFriend[] {
+  const shown = mostMetOverdue(friends, today, "yearCount", MOST_OVERDUE);
+  // The past year's count alone would lose an old friend for good, so one place is kept.
+  const longAgo = addDays(today, -LONG_UNSEEN_DAYS);
+  const longUnseen = friends.filter(({ daysMet }) => daysMet.every((day) => day <= longAgo));
+  const [oldFriend] = mostMetOverdue(longUnseen, today, "meetupCount", 1);
+  if (!oldFriend || shown.some(({ id }) => id === oldFriend.id)) return shown;
+  return [...shown.slice(0, MOST_OVERDUE - 1), oldFriend];
 }
 
 /** A length of time as a person would say it. */
@@ -89,8 +105,13 @@ export function roughAge(days: number): RoughSpan {
   return { unit, count: Math.floor(days / DAYS_IN[unit]) };
 }
 
-/** A usual gap, to the nearest unit: six to ten days are a week. */
+/** How far rounding may take a gap from the truth, as a share of it. */
+const MOST_ROUNDING = 0.15;
+
+/** A usual gap, in the largest unit that stays near it: 8 days are a week, and 45 are 6 weeks. */
 export function roughGap(days: number): RoughSpan {
-  const unit = days < 5.5 ? "day" : days < 24.5 ? "week" : days < 335 ? "month" : "year";
-  return { unit, count: Math.round(days / DAYS_IN[unit]) };
+  const inUnit = (unit: RoughSpan["unit"]): RoughSpan => ({ unit, count: Math.round(days / DAYS_IN[unit]) });
+  const isNear = ({ unit, count }: RoughSpan): boolean =>
+    Math.abs(count * DAYS_IN[unit] - days) <= days * MOST_ROUNDING;
+  return (["year", "month", "week"] as const).map(inUnit).find(isNear) ?? inUnit("day");
 }

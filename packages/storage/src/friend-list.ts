@@ -11,20 +11,23 @@ import {
 } from "@meetup/model";
 import type { Sql } from "./sql.ts";
 
-// Each figure is one range of a friend's index: no meetup's row is read.
+// Each figure is one range of a friend's index. Only their next plan's row is read.
 
 const LINKS = "FROM meetupFriends WHERE friendId = friends.id";
 export const RECENT_COLUMNS = `id, name, colorIndex, faceIndex, archivedAt,
   (SELECT max(startAt) ${LINKS} AND startAt <= ?1) AS lastMetAt`;
+const MEETUP_COUNT = `(SELECT count(*) ${LINKS} AND startAt <= ?1) AS meetupCount`;
 
 const LIST = `
-  SELECT ${RECENT_COLUMNS}, note,
-    (SELECT count(*) ${LINKS} AND startAt <= ?1) AS meetupCount,
-    (SELECT min(startAt) ${LINKS} AND startAt > ?1) AS nextPlanAt
+  SELECT ${RECENT_COLUMNS}, note, birthday, ${MEETUP_COUNT},
+    (SELECT min(startAt) ${LINKS} AND startAt > ?1) AS nextPlanAt,
+    (SELECT m.place FROM meetupFriends own CROSS JOIN meetups m ON m.id = own.meetupId
+      WHERE own.friendId = friends.id AND own.startAt > ?1
+      ORDER BY own.startAt, m.createdAt, m.id LIMIT 1) AS nextPlanPlace
   FROM friends ORDER BY foldedName`;
 
 const HISTORIES = `
-  SELECT id, name, colorIndex, faceIndex, archivedAt, restedOn,
+  SELECT id, name, colorIndex, faceIndex, archivedAt, restedOn, ${MEETUP_COUNT},
     EXISTS (SELECT 1 ${LINKS} AND startAt > ?1) AS hasPlan,
     (SELECT count(*) ${LINKS} AND startAt BETWEEN ?2 AND ?1) AS yearCount,
     (SELECT group_concat(day) FROM (

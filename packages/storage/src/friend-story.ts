@@ -35,8 +35,9 @@ const STORY = `
       WHERE friendId = ?1 AND startAt BETWEEN value AND min(value || '-32', ?2))))
       FROM json_each(?3)) AS months,
     (SELECT json_object(
-      'id', id, 'startAt', startAt, 'purposeId', purposeId, 'purposeLabel', purposeLabel) FROM (
-      SELECT m.id, m.startAt, m.purposeId, ${PURPOSE_LABEL} ${THEIRS} AND own.startAt > ?2
+      'id', id, 'startAt', startAt, 'place', place,
+      'purposeId', purposeId, 'purposeLabel', purposeLabel) FROM (
+      SELECT m.id, m.startAt, m.place, m.purposeId, ${PURPOSE_LABEL} ${THEIRS} AND own.startAt > ?2
       ORDER BY own.startAt, m.createdAt, m.id LIMIT 1)) AS nextPlan,
     (SELECT json_object('id', m.id, 'startAt', m.startAt, 'place', m.place, 'memo', m.memo)
       ${THEIRS} AND own.startAt <= ?2 AND m.memo <> ''

@@ -23,6 +23,21 @@ const PLACES = `
   SELECT (SELECT place FROM meetups WHERE foldedPlace = folded ORDER BY startAt DESC) AS place
   FROM best ORDER BY isInside, usedAt DESC`;
 
+/** Of each chosen friend's, so that a circle that last met years ago is found as quickly. */
+const CIRCLE_MEETUPS = 60;
+
+// A meetup counts for far more the more of the chosen were at it.
+const CIRCLE = `
+  SELECT link.friendId FROM (
+    SELECT m.id, count(*) AS chosenCount FROM json_each(?1) chosen CROSS JOIN meetups m ON m.id IN (
+      SELECT meetupId FROM meetupFriends WHERE friendId = chosen.value AND startAt <= ?2
+      ORDER BY startAt DESC LIMIT ${CIRCLE_MEETUPS}
+    ) GROUP BY m.id
+  ) shared CROSS JOIN meetupFriends link ON link.meetupId = shared.id
+  WHERE link.friendId NOT IN (SELECT value FROM json_each(?1))
+  GROUP BY link.friendId HAVING count(*) > 1
+  ORDER BY sum(chosenCount * chosenCount) DESC, max(link.startAt) DESC, link.friendId`;
+
 type LatestRow = Omit<LatestMeetup, "friendIds"> & { friendIds: string };
 
 export async function readLatest(sql: Sql, now: WallTime): Promise<LatestMeetup[]> {
@@ -33,4 +48,9 @@ export async function readLatest(sql: Sql, now: WallTime): Promise<LatestMeetup[
 export async function readPlaces(sql: Sql, typed: string): Promise<string[]> {
   const rows = await sql.all<{ place: string }>(PLACES, [searchPhrase(typed)]);
   return rows.map((row) => row.place);
+}
+
+export async function readCircle(sql: Sql, ids: readonly string[], now: WallTime): Promise<string[]> {
+  const rows = await sql.all<{ friendId: string }>(CIRCLE, [JSON.stringify(ids), now]);
+  return rows.map((row) => row.friendId);
 }

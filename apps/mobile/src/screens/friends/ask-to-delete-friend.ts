@@ -18,13 +18,16 @@ export function askToDeleteFriend(
   text: Catalogue,
   edit?: Edit<CharacterDraft>,
 ): Write {
-  return async (dispatch, _getState, diary) => {
-    const links = await diary.friends.countLinks(friend.id).catch(noting("read"));
-    if (links === null) {
+  return async (dispatch, getState, diary) => {
+    const counts = await Promise.all([
+      diary.friends.countLinks(friend.id),
+      diary.friends.countLinks(friend.id, getState().now),
+    ]).catch(noting("read"));
+    if (counts === null) {
       dispatch(showNotice("readFailed"));
       return false;
     }
-    const answer = await ask(text.friends.deleteQuestion(friend.name, links, !isArchived(friend)));
+    const answer = await ask(text.friends.deleteQuestion(friend.name, ...counts, !isArchived(friend)));
     if (answer === "gentler")
       return dispatch(archiveFriend({ ...friend, ...edit?.form }, edit?.base));
     return answer === "confirm" && dispatch(deleteFriend(friend.id));

@@ -2,7 +2,6 @@ import type {
   CharacterDraft,
   Friend,
   FriendChanges,
-  FriendFace,
   FriendMerge,
   Merge,
 } from "@meetup/model";
@@ -47,8 +46,8 @@ export const useCompanionsQuery = defineRead(
 ).use;
 
 export const useMergePreviewQuery = defineRead(
-  ["friends", "meetups"],
-  (diary, { friendId, intoId }: FriendMerge) => diary.friends.previewMerge(friendId, intoId),
+  ["friends", "meetups", "clock"],
+  (diary, { friendId, intoId }: FriendMerge, now) => diary.friends.previewMerge(friendId, intoId, now),
 ).use;
 
 export const saveFriend = (friend: FriendChanges, base?: CharacterDraft | null): Write =>
@@ -71,8 +70,8 @@ export function archiveFriend(friend: FriendChanges, base?: CharacterDraft | nul
   };
 }
 
-export const restFriend = (friend: FriendFace): Write =>
-  write(["friends"], (diary) => diary.friends.rest(friend));
+export const restFriend = (id: string): Write =>
+  writeWithUndo("friendRested", ["friends"], (diary) => diary.friends.rest(id));
 
 export const mergeFriend = (merge: Merge): Write =>
   writeWithUndo("friendsMerged", ["friends", "meetups"], (diary) => diary.friends.merge(merge));

@@ -1,13 +1,17 @@
 import type { FriendFace } from "@meetup/model";
+import { friendCount } from "./grammar";
 import { meetups } from "./meetups";
 
 export const editor = {
   newTitle: "New meetup",
   editTitle: "Edit meetup",
   sameAgain: "Same again",
-  /** `what` is a purpose and any place. */
+  /** `what` is a purpose and a place, either or neither. */
   habit: (what: string, friends: readonly FriendFace[]): string =>
-    `${what}, with ${meetups.friends(friends)}`,
+    `${what === "" ? "With" : `${what}, with`} ${meetups.friends(friends)}`,
+  chosen: friendCount,
+  nobodyChosen: "Nobody chosen yet",
+  circle: "Often with them",
   friends: "Friends",
   newFriend: "New friend",
   findFriend: "Find a friend",

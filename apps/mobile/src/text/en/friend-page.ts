@@ -10,8 +10,8 @@ export const friendPage = {
   archived: "Archived",
   empty: (name: string): string => `Your meetups with ${name} will be here.`,
   /** `day` is a weekday or a date. */
-  next: (days: number, day: string, time: string, purpose: string): string =>
-    `Next: ${["Today", "Tomorrow"][days] ?? day}, ${time} · ${purpose}`,
+  next: (days: number, day: string, time: string): string =>
+    `Next: ${["Today", "Tomorrow"][days] ?? day}, ${time}`,
   note: "To remember",
   lastTime: "Last time",
   lastMemo: "Last memo",

@@ -1,16 +1,16 @@
 import type { Names, Question } from "../shapes";
 import { common, question } from "./common";
-import { figure, plural } from "./grammar";
+import { figure, meetupCount, plural } from "./grammar";
 
 const ARCHIVE = "Archive";
 
-function whatStays(name: string, count: number): string {
+/** Says so if plans are among them, since plans are counted nowhere else. */
+export const countWithPlans = (count: number, planned: number): string =>
+  meetupCount(count) + (planned > 0 ? ` (${figure(planned)} planned)` : "");
+
+function whatStays(name: string, count: number, planned: number): string {
   if (count === 0) return `${name} is in 0 meetups.`;
-  return plural(
-    count,
-    `${name} is in 1 meetup. It stays in your diary, without ${name}.`,
-    `${name} is in ${figure(count)} meetups. They stay in your diary, without ${name}.`,
-  );
+  return `${name} is in ${countWithPlans(count, planned)}. ${plural(count, "It stays", "They stay")} in your diary, without ${name}.`;
 }
 
 export const friends = {
@@ -79,12 +79,12 @@ export const friends = {
   preview: (color: string, face: string): string => `${color} ${face}`,
   namesake: (name: string): string =>
     `You already have a friend called ${name}. You can have both.`,
-  deleteQuestion: (name: string, count: number, canArchive: boolean): Question => ({
+  deleteQuestion: (name: string, count: number, planned: number, canArchive: boolean): Question => ({
     ...question(
       `Delete ${name}?`,
       canArchive
-        ? `${whatStays(name, count)} Or archive ${name}, and keep everything.`
-        : whatStays(name, count),
+        ? `${whatStays(name, count, planned)} Or archive ${name}, and keep everything.`
+        : whatStays(name, count, planned),
       common.delete,
     ),
     gentlerLabel: canArchive ? ARCHIVE : undefined,

@@ -1,14 +1,14 @@
 import { TEXT_LIMITS } from "@meetup/model";
-import { figure, meetupCount, plural } from "./grammar";
+import { countWithPlans } from "./friends";
+import { figure, plural } from "./grammar";
 
-function together(count: number, shared: number): string {
-  if (count === 0) return "";
+function together(count: number, planned: number, shared: number): string {
   const once = plural(
     shared,
     " The one they share counts once.",
     ` The ${figure(shared)} they share count once.`,
   );
-  return ` That makes ${meetupCount(count)}, counting any plans.${shared > 0 ? once : ""}`;
+  return `That makes ${countWithPlans(count, planned)}.${shared > 0 ? once : ""}`;
 }
 
 export const merge = {
@@ -18,7 +18,10 @@ export const merge = {
   choice: (count: number, isArchived: boolean): string =>
     isArchived ? `${meetupCount(count)} · Archived` : meetupCount(count),
   chooseAgain: "Choose someone else",
-  result: (name: string, kept: string, count: number, shared: number): string =>
-    `${name} becomes part of ${kept}, whose name and character stay.${together(count, shared)}`,
+  result: (name: string, kept: string): string =>
+    `${name} becomes part of ${kept}, whose name and character stay.`,
+  together,
+  birthday: (kept: string, lost: string): string => `The birthday stays ${kept}, not ${lost}.`,
+  unarchives: (kept: string): string => `${kept} comes out of the archive.`,
   notesTooLong: `Together the notes pass ${TEXT_LIMITS.note} characters. Shorten them to merge.`,
 };

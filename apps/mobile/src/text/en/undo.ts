@@ -3,6 +3,7 @@ export const undo = {
   done: {
     meetupDeleted: "Meetup deleted",
     friendDeleted: "Friend deleted",
+    friendRested: "Hidden for 30 days",
     friendsAdded: "Friends added",
     friendsMerged: "Friends merged",
     purposeDeleted: "Purpose deleted",

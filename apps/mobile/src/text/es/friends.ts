@@ -1,12 +1,15 @@
 import type { Catalogue } from "../en";
 import { common, question } from "./common";
-import { figure, meetupCount, plural } from "./grammar";
+import { counted, figure, meetupCount, plural } from "./grammar";
 
 const ARCHIVE = "Archivar";
 
-function whatStays(name: string, count: number): string {
+export const countWithPlans = (count: number, planned: number): string =>
+  meetupCount(count) + (planned > 0 ? ` (${counted(planned, "planeado")})` : "");
+
+function whatStays(name: string, count: number, planned: number): string {
   if (count === 0) return `${name} no está en ningún encuentro.`;
-  return `${name} está en ${meetupCount(count)}, que ${plural(count, "seguirá", "seguirán")} en tu diario sin ${name}.`;
+  return `${name} está en ${countWithPlans(count, planned)}, que ${plural(count, "seguirá", "seguirán")} en tu diario sin ${name}.`;
 }
 
 export const friends: Catalogue["friends"] = {
@@ -71,12 +74,12 @@ export const friends: Catalogue["friends"] = {
   ],
   preview: (color, face) => `${face} de color ${color.toLowerCase()}`,
   namesake: (name) => `Ya tienes a alguien que se llama ${name}. Puedes repetir el nombre.`,
-  deleteQuestion: (name, count, canArchive) => ({
+  deleteQuestion: (name, count, planned, canArchive) => ({
     ...question(
       `¿Eliminar a ${name}?`,
       canArchive
-        ? `${whatStays(name, count)} Para conservarlo todo, elige Archivar.`
-        : whatStays(name, count),
+        ? `${whatStays(name, count, planned)} Para conservarlo todo, elige Archivar.`
+        : whatStays(name, count, planned),
       common.delete,
     ),
     gentlerLabel: canArchive ? ARCHIVE : undefined,

@@ -5,6 +5,7 @@ export const undo: Catalogue["undo"] = {
   done: {
     meetupDeleted: "Encuentro eliminado",
     friendDeleted: "Amigo eliminado",
+    friendRested: "Aviso oculto 30 días",
     friendsAdded: "Amigos añadidos",
     friendsMerged: "Amigos unidos",
     purposeDeleted: "Motivo eliminado",

@@ -1,12 +1,15 @@
 import type { Catalogue } from "../en";
-import { marked } from "./grammar";
+import { friendCount, marked } from "./grammar";
 import { meetups } from "./meetups";
 
 export const editor: Catalogue["editor"] = {
   newTitle: "새 만남",
   editTitle: "만남 수정",
   sameAgain: "지난번처럼",
-  habit: (what, friends) => `${what}, ${marked(meetups.friends(friends), "과")} 함께`,
+  habit: (what, friends) => `${what && `${what}, `}${marked(meetups.friends(friends), "과")} 함께`,
+  chosen: friendCount,
+  nobodyChosen: "아직 고른 친구가 없어요",
+  circle: "자주 함께한 친구",
   friends: "친구",
   newFriend: "새 친구",
   findFriend: "친구 찾기",

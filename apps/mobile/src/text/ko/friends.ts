@@ -4,9 +4,12 @@ import { figure, marked, meetupCount } from "./grammar";
 
 const ARCHIVE = "보관";
 
-function whatStays(name: string, count: number): string {
+export const countWithPlans = (count: number, planned: number): string =>
+  (planned > 0 ? `약속 ${figure(planned)}개를 포함한 ` : "") + meetupCount(count);
+
+function whatStays(name: string, count: number, planned: number): string {
   if (count === 0) return `${marked(name, "과")} 함께한 만남은 없어요.`;
-  return `${marked(name, "과")} 함께한 ${meetupCount(count)}는 다이어리에 남고, 이 친구만 빠져요.`;
+  return `${marked(name, "과")} 함께한 ${countWithPlans(count, planned)}는 다이어리에 남고, 이 친구만 빠져요.`;
 }
 
 export const friends: Catalogue["friends"] = {
@@ -61,12 +64,12 @@ export const friends: Catalogue["friends"] = {
   preview: (color, face) => `${color}색 ${face}`,
   namesake: (name) =>
     `${marked(name, "과")} 이름이 같은 친구가 이미 있어요. 그래도 저장할 수 있어요.`,
-  deleteQuestion: (name, count, canArchive) => ({
+  deleteQuestion: (name, count, planned, canArchive) => ({
     ...question(
       `${marked(name, "을")} 삭제할까요?`,
       canArchive
-        ? `${whatStays(name, count)} 삭제하는 대신 보관하면 모두 그대로 남아요.`
-        : whatStays(name, count),
+        ? `${whatStays(name, count, planned)} 삭제하는 대신 보관하면 모두 그대로 남아요.`
+        : whatStays(name, count, planned),
       common.delete,
     ),
     gentlerLabel: canArchive ? ARCHIVE : undefined,

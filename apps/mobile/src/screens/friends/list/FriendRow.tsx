@@ -26,7 +26,7 @@ function useStanding(friend: ListedFriend): string[] {
   const text = useText();
   const today = useToday();
   const { shortDayNear, weekday } = useFormats();
-  const { lastMetAt: last, nextPlanAt: next } = friend;
+  const { lastMetAt: last, nextPlanAt: next, nextPlanPlace: place } = friend;
   // The row is narrow, and a line that breaks does so before the date.
   const date = (time: WallTime): string => shortDayNear(time, today).replaceAll(" ", "\u00a0");
   const lines = [
@@ -36,7 +36,8 @@ function useStanding(friend: ListedFriend): string[] {
   ];
   if (next !== null) {
     const days = daysBetween(today, dateKeyOf(next));
-    lines.push(text.friends.nextPlan(days, days < WEEK ? weekday(next) : date(next)));
+    const when = text.friends.nextPlan(days, days < WEEK ? weekday(next) : date(next));
+    lines.push(text.writing.line(place ? [when, place] : [when]));
   }
   if (isArchived(friend)) lines.push(text.friendPage.archived);
   return lines;

@@ -58,7 +58,7 @@ export function Overdue({ friends }: { friends: readonly OverdueFriend[] }): Rea
               icon="close"
               tone="secondary"
               size={20}
-              onPress={() => void dispatch(restFriend(friend))}
+              onPress={() => void dispatch(restFriend(id))}
               style={styles.rest}
             />
           </View>

@@ -1,4 +1,4 @@
-import { checkMerge, joinNotes, MERGE_FIELDS, TEXT_LIMITS, type Friend } from "@meetup/model";
+import { checkMerge, isArchived, joinNotes, MERGE_FIELDS, TEXT_LIMITS, type Friend } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Announcement } from "../../../components/controls/Announcement";
@@ -10,6 +10,7 @@ import { useForm } from "../../../components/form/use-form";
 import { useAppDispatch } from "../../../state/hooks";
 import { mergeFriend, useFriendQuery, useMergePreviewQuery } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";
+import { useFormats } from "../../../text/formats";
 import { cardStyle } from "../../../theme/surfaces";
 import { themedStyles } from "../../../theme/theme";
 import { SPACE } from "../../../theme/tokens";
@@ -24,9 +25,16 @@ interface Props {
 export function MergeResult({ friend, intoId, onChooseAgain }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
+  const { birthday } = useFormats();
   const { currentData: kept } = useFriendQuery(intoId);
   const { currentData: preview } = useMergePreviewQuery({ friendId: friend.id, intoId });
   if (!kept || !preview) return null;
+  const { meetupCount, plannedCount, sharedCount } = preview;
+  const lines = [text.merge.result(friend.name, kept.name)];
+  if (meetupCount > 0) lines.push(text.merge.together(meetupCount, plannedCount, sharedCount));
+  if (kept.birthday && friend.birthday && kept.birthday !== friend.birthday)
+    lines.push(text.merge.birthday(birthday(kept.birthday), birthday(friend.birthday)));
+  if (isArchived(kept) && !isArchived(friend)) lines.push(text.merge.unarchives(kept.name));
   return (
     <>
       <View style={styles.card}>
@@ -37,12 +45,7 @@ export function MergeResult({ friend, intoId, onChooseAgain }: Props): ReactNode
         </View>
         <Announcement
           tone="text"
-          message={text.merge.result(
-            friend.name,
-            kept.name,
-            preview.meetupCount,
-            preview.sharedCount,
-          )}
+          message={lines.join(" ")}
         />
       </View>
       <MergeForm friend={friend} kept={kept} />
