@@ -117,8 +117,10 @@ test.describe("with 200 friends", () => {
     await expect(page.getByRole("checkbox")).toHaveCount(9);
     await control(page, "Search", "textbox").fill("tomas e.");
     await tap(page, "Tomás E.", "checkbox");
-    await tap(page, "Clear search");
+    await expect(control(page, "Search", "textbox")).toBeFocused();
     await expect(page.getByRole("checkbox")).toHaveCount(10);
     await expect(control(page, "Tomás E.", "checkbox")).toBeChecked();
+    await control(page, "Add photo").scrollIntoViewIfNeeded();
+    await expect(page.getByText("1 friend · Tomás E.")).toBeInViewport({ ratio: 1 });
   });
 });

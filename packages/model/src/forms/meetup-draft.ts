@@ -14,20 +14,33 @@ export function presetOf({ friends, purposeId, place }: Habit | MeetupDetail): F
   return { friendIds: friends.map(({ id }) => id), purposeId, place };
 }
 
-export function isHabitOf({ friendIds, purposeId, place }: FullPreset, habit: Habit): boolean {
+/** A habit that has no place spares the one that the user entered. */
+const filledIn = (habit: Habit, entered: FullPreset): FullPreset => ({
+  ...presetOf(habit),
+  place: habit.place || entered.place,
+});
+
+/** `entered` is what the form held before any habit was tapped. */
+export function isHabitOf(form: FullPreset, habit: Habit, entered = form): boolean {
+  const { friendIds, purposeId, place } = filledIn(habit, entered);
   return (
-    purposeId === habit.purposeId &&
-    place === habit.place &&
-    friendIds.length === habit.friends.length &&
-    habit.friends.every(({ id }) => friendIds.includes(id))
+    form.purposeId === purposeId &&
+    form.place === place &&
+    form.friendIds.length === friendIds.length &&
+    friendIds.every((id) => form.friendIds.includes(id))
   );
 }
 
-/** Fills in a habit, or takes it back. One that has no place spares a place that the user typed. */
-export function toggleHabit(form: FullPreset, habit: Habit, offered: readonly Habit[]): FullPreset {
-  if (isHabitOf(form, habit)) return { friendIds: [], purposeId: "", place: "" };
-  const typed = offered.some(({ place }) => place === form.place) ? "" : form.place;
-  return { ...presetOf(habit), place: habit.place || typed };
+/** Fills in a habit, or puts back what was `entered`, which it returns for the next tap. */
+export function toggleHabit(
+  form: FullPreset,
+  habit: Habit,
+  offered: readonly Habit[],
+  entered = form,
+): { form: FullPreset; entered?: FullPreset } {
+  if (isHabitOf(form, habit, entered)) return { form: entered };
+  const own = offered.some((other) => isHabitOf(form, other, entered)) ? entered : form;
+  return { form: filledIn(habit, own), entered: own };
 }
 
 function startingTime(day: DateKey, now: WallTime): string {

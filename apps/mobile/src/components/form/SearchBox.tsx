@@ -1,5 +1,5 @@
 import { TEXT_LIMITS } from "@meetup/model";
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
 import { useText } from "../../text/catalogue";
 import { useInputBox } from "../../theme/input-box";
@@ -9,13 +9,15 @@ import { Icon } from "../controls/Icon";
 import { IconButton } from "../controls/IconButton";
 import { LimitedInput } from "./LimitedInput";
 
-interface Props {
+interface Props extends Pick<ComponentProps<typeof LimitedInput>, "ref"> {
   hint: string;
   value: string;
   onChange(value: string): void;
+  /** With this, Return keeps the keyboard. */
+  onReturn?(): void;
 }
 
-export function SearchBox({ hint, value, onChange }: Props): ReactNode {
+export function SearchBox({ hint, value, onChange, onReturn, ref }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
   const box = useInputBox(false);
@@ -23,6 +25,7 @@ export function SearchBox({ hint, value, onChange }: Props): ReactNode {
   return (
     <View>
       <LimitedInput
+        ref={ref}
         aria-label={text.common.search}
         placeholder={hint}
         placeholderTextColor={secondary}
@@ -33,6 +36,8 @@ export function SearchBox({ hint, value, onChange }: Props): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
+        onSubmitEditing={onReturn}
+        submitBehavior={onReturn && "submit"}
         style={[box, styles.input, value !== "" && styles.besideClear]}
       />
       <View style={[styles.inset, styles.lens]}>

@@ -30,6 +30,8 @@ export function PlatformInput({ accepts, onChangeText, ...input }: PlatformInput
       <TextInput
         {...input}
         {...(input.multiline && MULTILINE)}
+        // react-native-web knows `submitBehavior` only by its older name.
+        blurOnSubmit={input.submitBehavior === "submit" ? false : undefined}
         // An input method's text can't be stopped beforehand.
         onChangeText={(text) => accepts(text) && onChangeText?.(text)}
       />

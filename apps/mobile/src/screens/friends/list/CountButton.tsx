@@ -18,7 +18,6 @@ const WORDS_FROM = 350;
 
 /** The end of a friend's row, which opens their page. */
 export function CountButton({ friend, onPress }: Props): ReactNode {
-  const styles = useStyles();
   const text = useText();
   const { name, meetupCount } = friend;
   const wordsFor = useTextRoom() < WORDS_FROM ? text.writing.figure : text.friendPage.count;

@@ -1,7 +1,7 @@
 import type { RecentFriend } from "@meetup/model";
 import { useNavigation, useRoute } from "@react-navigation/native";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useRef, type ComponentRef, type ReactNode } from "react";
+import { View, type TextInput } from "react-native";
 import { Button } from "../../../components/controls/Button";
 import { Icon } from "../../../components/controls/Icon";
 import { Text } from "../../../components/controls/Text";
@@ -33,11 +33,9 @@ export function FriendsField({ friends, chosenIds, isMissing, change }: Props): 
   const navigation = useNavigation();
   const { newFriendId, ...meetup } = useRoute<ScreenProps<"MeetupEditor">["route"]>().params;
   const { columns, width } = useFriendColumns();
-  const { shown, moreCount, needsFilter, filter, setFilter, showMore } = useFriendChoices(
-    friends,
-    chosenIds,
-    columns,
-  );
+  const choices = useFriendChoices(friends, chosenIds, columns);
+  const { shown, circle, loneMatch, moreCount, filter, setFilter } = choices;
+  const search = useRef<ComponentRef<typeof TextInput>>(null);
 
   const awaitFriend = useAwaited(
     friends,
@@ -56,15 +54,30 @@ export function FriendsField({ friends, chosenIds, isMissing, change }: Props): 
         ? friendIds.filter((other) => other !== id)
         : [...friendIds, id],
     }));
+    choices.noteTick();
+    // A browser gives the focus to the tile, which would put the keyboard away.
+    if (filter !== "") search.current?.focus();
   }
+
+  function tickLoneMatch(): void {
+    if (!loneMatch) return;
+    if (chosenIds.includes(loneMatch.id)) setFilter("");
+    else toggle(loneMatch.id);
+  }
+
+  const tileOf = (friend: RecentFriend): ReactNode => (
+    <FriendTile key={friend.id} name={friend.name} width={width} isChecked={chosenIds.includes(friend.id)} onPress={() => toggle(friend.id)}>
+      <Character look={friend} size={FACE_SIZE} />
+    </FriendTile>
+  );
 
   return (
     <Field
       label={text.editor.friends}
       error={isMissing ? text.problems.friends.required : undefined}
     >
-      {needsFilter && (
-        <SearchBox hint={text.editor.findFriend} value={filter} onChange={setFilter} />
+      {choices.needsFilter && (
+        <SearchBox ref={search} hint={text.editor.findFriend} value={filter} onChange={setFilter} onReturn={tickLoneMatch} />
       )}
       {filter !== "" && shown.length === 0 && (
         <Text kind="caption" tone="secondary">
@@ -72,24 +85,21 @@ export function FriendsField({ friends, chosenIds, isMissing, change }: Props): 
         </Text>
       )}
       <View role="group" aria-label={text.editor.friends} style={styles.tiles}>
-        {shown.map((friend) => (
-          <FriendTile
-            key={friend.id}
-            name={friend.name}
-            width={width}
-            isChecked={chosenIds.includes(friend.id)}
-            onPress={() => toggle(friend.id)}
-          >
-            <Character look={friend} size={FACE_SIZE} />
-          </FriendTile>
-        ))}
+        {shown.map(tileOf)}
         <FriendTile name={text.editor.newFriend} tone="accent" width={width} onPress={makeFriend}>
           <View style={styles.plus}>
             <Icon name="plus" size={20} />
           </View>
         </FriendTile>
       </View>
-      {moreCount > 0 && <Button label={text.common.showMore(moreCount)} onPress={showMore} />}
+      {circle.length > 0 && (
+        <Field label={text.editor.circle}>
+          <View role="group" aria-label={text.editor.circle} style={styles.tiles}>
+            {circle.map(tileOf)}
+          </View>
+        </Field>
+      )}
+      {moreCount > 0 && <Button label={text.common.showMore(moreCount)} onPress={choices.showAll} />}
     </Field>
   );
 }

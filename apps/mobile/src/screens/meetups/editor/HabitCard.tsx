@@ -11,6 +11,7 @@ import { SPACE } from "../../../theme/tokens";
 
 interface Props {
   habit: Habit;
+  /** Empty for Other, which says nothing. */
   purpose: string;
   isOn: boolean;
   mostWidth: number;
@@ -25,13 +26,14 @@ export function HabitCard({ habit, purpose, isOn, mostWidth, onPress }: Props): 
   const styles = useStyles();
   const text = useText();
   const { friends, place } = habit;
+  const what = text.writing.line([purpose, place].filter(Boolean));
   const faces = friends.slice(0, MOST_FACES);
   // A large group huddles, since it is by its faces that a habit is known.
   const room = mostWidth - SPACE.m * 2 - FACE_SIZE;
   const width = Math.min(FACE_SIZE + FACE_GAP, room / faces.length);
   return (
     <Touch
-      label={text.editor.habit(text.writing.line([purpose, place].filter(Boolean)), friends)}
+      label={text.editor.habit(what, friends)}
       aria-pressed={isOn}
       accessibilityState={{ selected: isOn }}
       onPress={onPress}
@@ -45,13 +47,13 @@ export function HabitCard({ habit, purpose, isOn, mostWidth, onPress }: Props): 
         ))}
       </View>
       <Text kind="small" numberOfLines={1} style={styles.words}>
-        {purpose}
-        {place !== "" && (
-          <Text kind="small" tone="secondary">
-            {text.writing.line(["", place])}
-          </Text>
-        )}
+        {text.meetups.friends(friends)}
       </Text>
+      {what !== "" && (
+        <Text kind="small" tone="secondary" numberOfLines={1} style={styles.words}>
+          {what}
+        </Text>
+      )}
     </Touch>
   );
 }

@@ -1,5 +1,5 @@
-import { isHabitOf, toggleHabit, type Habit, type MeetupPreset, type Purpose } from "@meetup/model";
-import type { ReactNode } from "react";
+import { isHabitOf, OTHER_PURPOSE_ID, toggleHabit, type Habit, type MeetupPreset, type Purpose } from "@meetup/model";
+import { useState, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { Field } from "../../../components/form/Field";
 import { Strip } from "../../../components/lists/Strip";
@@ -21,7 +21,16 @@ const MOST_SHARE = 0.7;
 export function HabitsField({ habits, purposes, change, ...chosen }: Props): ReactNode {
   const text = useText();
   const { width } = useWindowDimensions();
-  const labelOf = (id: string): string => purposes.find((one) => one.id === id)?.label ?? "";
+  const [entered, setEntered] = useState<Required<MeetupPreset>>();
+  const nameOf = (id: string): string =>
+    id === OTHER_PURPOSE_ID ? "" : purposeName(text, id, purposes.find((one) => one.id === id)?.label ?? "");
+
+  function toggle(habit: Habit): void {
+    const next = toggleHabit(chosen, habit, habits, entered);
+    setEntered(next.entered);
+    change(next.form);
+  }
+
   return (
     <Field label={text.editor.sameAgain}>
       <Strip>
@@ -29,10 +38,10 @@ export function HabitsField({ habits, purposes, change, ...chosen }: Props): Rea
           <HabitCard
             key={rank}
             habit={habit}
-            purpose={purposeName(text, habit.purposeId, labelOf(habit.purposeId))}
-            isOn={isHabitOf(chosen, habit)}
+            purpose={nameOf(habit.purposeId)}
+            isOn={isHabitOf(chosen, habit, entered)}
             mostWidth={width * MOST_SHARE}
-            onPress={() => change((draft) => toggleHabit(draft, habit, habits))}
+            onPress={() => toggle(habit)}
           />
         ))}
       </Strip>

@@ -6,6 +6,7 @@ import type { StackRoutes } from "../../routes";
 import { PhotoBar } from "../photos/PhotoBar";
 import { usePhotoWait } from "../photos/use-photo-wait";
 import { useRecoveredPick } from "../photos/use-recovered-pick";
+import { ChosenBar } from "./ChosenBar";
 import { MeetupFields } from "./MeetupFields";
 import type { EditorStart } from "./use-editor-start";
 import { useMeetupForm } from "./use-meetup-form";
@@ -35,7 +36,7 @@ export function MeetupForm(props: Props): ReactNode {
       refusals={refusals}
       isGone={isGone}
       onSave={() => validate() && afterPhotos(submit)}
-      banner={<PhotoBar tray={tray} isSaveWaiting={isWaiting} />}
+      banner={<><PhotoBar tray={tray} isSaveWaiting={isWaiting} />{suggested && <ChosenBar friends={suggested.friends} chosenIds={draft.friendIds} />}</>}
       opensAtEnd={focus === "photos"}
     >
       {suggested && purposes && (

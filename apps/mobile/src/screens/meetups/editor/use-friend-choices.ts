@@ -1,48 +1,80 @@
-import { findFriends, isArchived, type RecentFriend } from "@meetup/model";
+import { byName, findFriends, isArchived, type RecentFriend } from "@meetup/model";
 import { useState } from "react";
+import { useCircleQuery } from "../../../state/queries/suggestions";
 
-const MORE_ROWS = 6;
+const FIRST_ROWS = 2;
 
 export interface FriendChoices {
   shown: RecentFriend[];
-  /** How many `showMore` would add. */
+  /** Those often met with the chosen ones, apart from any in `shown`. */
+  circle: RecentFriend[];
+  /** The only friend that the filter finds. */
+  loneMatch: RecentFriend | undefined;
+  /** How many `showAll` would add. */
   moreCount: number;
   /** Whether some are not shown: there are too many, or they are archived. */
   needsFilter: boolean;
   filter: string;
   setFilter(filter: string): void;
-  showMore(): void;
+  showAll(): void;
+  /** After a tick: clears the filter, and starts offering the circle. */
+  noteTick(): void;
 }
 
-/** The most recently met friends, or those that match the filter, and always the chosen ones. */
+/** Whether there are too many to show them all. The last tile is "New friend". */
+export const isCrowd = (friends: readonly RecentFriend[], columns: number): boolean =>
+  friends.length >= columns * (FIRST_ROWS + 1);
+
+/** In the order of the ids. */
+export const friendsWithIds = (friends: readonly RecentFriend[], ids: readonly string[]): RecentFriend[] =>
+  ids.flatMap((id) => friends.find((friend) => friend.id === id) ?? []);
+
+/**
+ * The likeliest friends and the chosen ones, or those that match the filter. A tick only ever adds
+ * tiles at the end, and an unticked one stays, so that nothing moves under the finger.
+ */
 export function useFriendChoices(
   friends: readonly RecentFriend[],
   chosenIds: readonly string[],
   columns: number,
 ): FriendChoices {
   const [filter, setFilter] = useState("");
-  const [rows, setRows] = useState(2);
-  // A tile stays after it is unticked, so that nothing moves under the finger.
+  const [showsAll, setShowsAll] = useState(false);
   const [everChosen, setEverChosen] = useState(chosenIds);
   if (chosenIds.some((id) => !everChosen.includes(id)))
     setEverChosen([...new Set([...everChosen, ...chosenIds])]);
 
-  // The last tile is "New friend".
-  const isCrowded = friends.length >= columns * 3;
-  const room = isCrowded ? rows * columns - 1 : friends.length;
-  const matches =
-    findFriends(friends, filter) ??
-    friends.filter((friend) => !isArchived(friend) || everChosen.includes(friend.id));
-  const within = (tiles: number): RecentFriend[] =>
-    matches.filter(({ id }, rank) => rank < tiles || everChosen.includes(id));
-  const shown = within(room);
+  const isFolded = isCrowd(friends, columns) && !showsAll;
+  const room = isFolded ? FIRST_ROWS * columns - 1 : friends.length;
+  const active = friends.filter((friend) => !isArchived(friend));
+  const atHand = [...new Set([...active.slice(0, room), ...friendsWithIds(friends, everChosen)])];
 
+  // Null until the first tick, so that opening the editor reads nothing for it.
+  const [offeredIds, setOfferedIds] = useState<string[] | null>(null);
+  const skip = !offeredIds || !isFolded;
+  const { currentData: circleIds = [] } = useCircleQuery(chosenIds, { skip, isOptional: true });
+  const unoffered = friendsWithIds(active, circleIds)
+    .filter((friend) => !atHand.includes(friend))
+    .slice(0, columns)
+    .flatMap(({ id }) => (offeredIds?.includes(id) ? [] : id));
+  if (offeredIds && unoffered.length > 0) setOfferedIds([...offeredIds, ...unoffered]);
+
+  const found = findFriends(friends, filter);
+  const circle = found || skip ? [] : friendsWithIds(friends, offeredIds);
+  const shown = found?.slice(0, room) ?? atHand.filter((friend) => !circle.includes(friend));
   return {
-    shown,
-    moreCount: within(room + MORE_ROWS * columns).length - shown.length,
-    needsFilter: isCrowded || friends.some(isArchived),
+    shown: showsAll ? [...shown].sort(byName) : shown,
+    circle,
+    loneMatch: found?.length === 1 ? found[0] : undefined,
+    moreCount: (found ?? active).filter((one) => !shown.includes(one) && !circle.includes(one)).length,
+    needsFilter: isCrowd(friends, columns) || friends.some(isArchived),
     filter,
     setFilter,
-    showMore: () => setRows(rows + MORE_ROWS),
+    showAll: () => setShowsAll(true),
+    noteTick: () => {
+      // Leaving a search redraws the tiles anyway, so earlier offers can go.
+      if (found || !offeredIds) setOfferedIds([]);
+      setFilter("");
+    },
   };
 }
