@@ -39,7 +39,7 @@ test("acceptance 11: deleting a friend mentions their 2 meetups, which remain", 
   const row = screen.getByRole("button", { name: "Mina, Last met Jan 12, Next on Feb 1" });
   await fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "delete" } });
   await settle();
-  expect(alerts.current().message).toContain("2 meetups");
+  expect(alerts.current().message).toContain("2 meetups (1 planned)");
   await alerts.press("Delete");
   expect(screen.getByText("Create your first friend")).toBeVisible();
   await press("Meetups", "tab");
@@ -122,6 +122,8 @@ test("an overdue friend leaves the card when a meetup is planned, or when dismis
   expect(buttonNames(/^Plan with/)).toEqual(["Plan with Yuki"]);
   await press("Don't suggest Yuki for 30 days");
   expect(screen.queryByText("It's been a while")).toBeNull();
+  await press("Undo");
+  expect(buttonNames(/^Plan with/)).toEqual(["Plan with Yuki"]);
 });
 
 test("an archived friend is folded away, and in the picker only when searched for", async () => {
@@ -206,9 +208,9 @@ test("on the empty tab, a name and Return makes a character, and a pasted list m
   expect(field).toHaveDisplayValue(long);
   expect(screen.getByText(/at most 20 characters/)).toBeVisible();
   expect(stored("name, colorIndex, faceIndex")).toEqual([
-    ["Ava", 2, 2],
-    ["Joon", 1, 1],
-    ["Mina", 0, 0],
+    ["Ava", 3, 3],
+    ["Joon", 2, 2],
+    ["Mina", 0, 1],
   ]);
   await press("Undo");
   expect(rows()).toEqual(["Mina"]);
@@ -235,7 +237,7 @@ test("in Add friend, Return keeps the chosen look and stays ready, with nothing 
   expect(rows()).toEqual(["Ava", "Bo", "Mina"]);
   expect(stored("colorIndex, note")).toEqual([
     [10, "From work"],
-    [1, ""],
+    [2, ""],
     [0, ""],
   ]);
   await restartApp();
@@ -254,4 +256,80 @@ test("in Add friend, Save reads a list as Return does, and leaves once all of it
   expect(rows()).toEqual(["Ava", "Bo & Cy", "Mina"]);
   await restartApp();
   expect(screen.queryByLabelText("Name")).toBeNull();
+});
+
+test("a pasted list doubles nobody and says so, and Undo is always for the last list", async () => {
+  await launchWith({ friends: ["Émile"] });
+  await press("Friends", "tab");
+  await press("Add friend");
+  await fillIn("Note", "From work");
+  await fillIn("Name", "emile\nAva\nBo\nAVA");
+  expect(screen.getByText(/Already in your diary: Émile\s.*added once: Ava$/)).toBeVisible();
+  expect(stored("name || note").flat()).toEqual(["Ava", "Bo", "Émile"]);
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("From work");
+  await fillIn("Name", "Bo\nCy");
+  await press("Undo");
+  expect(stored().flat()).toEqual(["Ava", "Bo", "Émile"]);
+
+  await fillIn("Name", "Cy\nDi");
+  await enter("Bo");
+  expect(buttonNames(/^Undo$/)).toEqual([]);
+  expect(stored().flat()).toEqual(["Ava", "Bo", "Bo", "Cy", "Di", "Émile"]);
+});
+
+test("the editor says who has the chosen character, and a search doesn't hide the new friend", async () => {
+  await launchWith({ friends: ["Mina", ..."BCDEFGHI"] });
+  await press("Friends", "tab");
+  await fillIn("Search", "mina");
+  await press("Add friend");
+  expect(screen.queryByText(/^Same character/)).toBeNull();
+  for (const choice of ["Coral", "Round"]) await press(choice, "radio");
+  expect(screen.getByText("Same character as Mina")).toBeVisible();
+  await press("Orange", "radio");
+  expect(screen.getByText("Same character as you")).toBeVisible();
+  await fillIn("Name", "Ava");
+  await press("Save");
+  expect(rows()[0]).toBe("Ava");
+});
+
+test("a row has a birthday for the two weeks before, the page always, and both a plan's place", async () => {
+  await launchWith({
+    friends: [
+      { name: "Ava", birthday: "01-20" },
+      { name: "Bo", birthday: "02-03" },
+      { name: "Cy", birthday: "02-04" },
+      { name: "Di", birthday: "01-19" },
+    ],
+    meetups: [{ startAt: "2027-01-23T09:00", friends: ["Cy"], purpose: "Other", place: "Pier" }],
+  });
+  await press("Friends", "tab");
+  expect(buttonNames(/Not met yet/)).toEqual([
+    "Ava, Not met yet, Birthday today",
+    "Bo, Not met yet, Birthday on Feb\u00a03",
+    "Cy, Not met yet, Next on Saturday · Pier",
+    "Di, Not met yet",
+  ]);
+  await press("0 meetups with Cy");
+  expect(screen.getByText("Birthday: February 4")).toBeVisible();
+  expect(buttonNames(/^Next: Saturday, 9:00\sAM · Pier$/)).toHaveLength(1);
+});
+
+test("a merge into an archived friend hides nobody, and says so, with its plans and birthday", async () => {
+  await launchWith({
+    friends: [
+      { name: "Mina", birthday: "03-01", archivedAt: "2026-01-01T00:00:00.000Z" },
+      { name: "Mina K", birthday: "04-02" },
+    ],
+    meetups: meetups(["Mina K"], "2027-01-06", "2027-03-06"),
+  });
+  await press("Friends", "tab");
+  for (const name of [/^Mina K,/, "Merge"]) await press(name);
+  await press(/^Mina,/, "radio");
+  expect(screen.getByText(/becomes part of/)).toHaveTextContent(
+    /2 meetups \(1 planned\). The birthday stays March 1, not April 2. Mina comes out of the archive.$/,
+  );
+  await press("Merge");
+  expect(rows()).toEqual(["Mina"]);
+  await press("Undo");
+  expect([rows(), buttonNames(/^Archived/)]).toEqual([["Mina K"], ["Archived (1)"]]);
 });

@@ -14,6 +14,7 @@ import {
 
 const mockDraws = { friends: 0, photos: 0 };
 jest.mock("../src/screens/meetups/editor/use-friend-choices", () => ({
+  ...jest.requireActual("../src/screens/meetups/editor/use-friend-choices"),
   useFriendChoices: (...args) => {
     mockDraws.friends += 1;
     return jest

@@ -1,4 +1,4 @@
-import { cleanLine, compareNames, TEXT_LIMITS, type CharacterDraft } from "@meetup/model";
+import { isSameName, TEXT_LIMITS, type CharacterDraft } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Announcement } from "../../components/controls/Announcement";
@@ -11,6 +11,7 @@ import { problemMessage } from "../../text/wording";
 import { COLORS } from "../../theme/character-art";
 import { RADIUS, SPACE } from "../../theme/tokens";
 import { BirthdayField } from "./BirthdayField";
+import { CharacterPreview } from "./CharacterPreview";
 import { LookChoices } from "./LookChoices";
 
 interface Props {
@@ -18,6 +19,8 @@ interface Props {
   form: Form<CharacterDraft>;
   /** Names to point out, though not to refuse. */
   takenNames?: readonly string[];
+  /** Who else has the chosen character. It is empty if nobody does. */
+  lookRemark?: string;
   /** In place of the plain one, whose Return saves. */
   nameField?: ReactNode;
   onSave?(): void;
@@ -30,6 +33,7 @@ export function CharacterForm({
   title,
   form: { draft, problems, refusals, isGone, change, submit },
   takenNames = [],
+  lookRemark,
   nameField,
   onSave = submit,
   children,
@@ -37,19 +41,11 @@ export function CharacterForm({
   const text = useText();
   const { name, colorIndex, faceIndex, birthday, note } = draft;
   const { colors, faces } = text.friends;
-  const cleanName = cleanLine(name);
-  const namesake = takenNames.find((taken) => compareNames(taken, cleanName) === 0);
+  const namesake = takenNames.find((taken) => isSameName(taken, name));
 
   return (
     <FormScreen title={title} refusals={refusals} isGone={isGone} onSave={onSave}>
-      <View
-        accessible
-        role="img"
-        aria-label={text.friends.preview(colors[colorIndex] ?? "", faces[faceIndex] ?? "")}
-        style={styles.preview}
-      >
-        <Character look={{ colorIndex, faceIndex }} size={112} />
-      </View>
+      <CharacterPreview look={draft} remark={lookRemark} />
       <View style={styles.name}>
         {nameField || (
           <TextField
@@ -103,7 +99,6 @@ export function CharacterForm({
 }
 
 const styles = StyleSheet.create({
-  preview: { alignSelf: "center" },
   name: { gap: SPACE.s },
   swatch: { width: 34, height: 34, borderRadius: RADIUS.round },
 });

@@ -2,13 +2,15 @@ import {
   CHARACTER_FIELDS,
   checkCharacter,
   cleanLine,
+  createLookDealer,
   draftOfFriend,
   hasAnyDetail,
+  isSameLook,
   NEW_FRIEND,
-  newCharacter,
   readNames,
-  type FriendFace,
+  type FriendOverview,
   type FriendStory,
+  type Look,
 } from "@meetup/model";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
@@ -22,23 +24,25 @@ import { CharacterForm } from "./CharacterForm";
 import { FriendActions } from "./FriendActions";
 import { JustAdded } from "./quick-add/JustAdded";
 import { NamesField } from "./quick-add/NamesField";
+import { NotAdded } from "./quick-add/NotAdded";
 import { useQuickAdd, withNamesBack } from "./quick-add/use-quick-add";
 
 interface Props {
   params: StackRoutes["FriendEditor"];
   /** Null for a new friend. */
   story: FriendStory | null;
-  others: readonly FriendFace[];
+  others: readonly FriendOverview[];
+  owner: Look;
 }
 
-export function FriendForm({ params, story, others }: Props): ReactNode {
+export function FriendForm({ params, story, others, owner }: Props): ReactNode {
   const text = useText();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { drafts } = useDiary();
   const { friendId: id, meetup } = params;
   const untouched = draftOfFriend(
-    story?.friend ?? { ...newCharacter(others), ...NEW_FRIEND, name: params.name ?? "" },
+    story?.friend ?? { ...createLookDealer([owner, ...others])(), ...NEW_FRIEND, name: params.name ?? "" },
   );
   const form = useForm({
     fields: CHARACTER_FIELDS,
@@ -53,7 +57,7 @@ export function FriendForm({ params, story, others }: Props): ReactNode {
     save: (character, base) => dispatch(saveFriend({ ...character, id }, base)),
   });
   const { draft, problems, change } = form;
-  const { added, add } = useQuickAdd(others);
+  const { added, skipped, add } = useQuickAdd(others, owner);
 
   /** Resolves to whether everybody was stored. */
   async function addAndStay(typed: string): Promise<boolean> {
@@ -63,17 +67,18 @@ export function FriendForm({ params, story, others }: Props): ReactNode {
       form.validate();
       return false;
     }
-    const { next, isSaved } = add(names, draft);
-    form.restart(draftOfFriend({ ...next, ...NEW_FRIEND }));
-    change({ name: rest });
-    if (await isSaved) return rest === "";
+    const { next, isFirstAdded, isAnySkipped, isSaved } = add(typed, draft);
+    form.restart(draftOfFriend({ ...next, ...NEW_FRIEND, name: "" }));
+    // A note or a birthday that went to nobody stays in the form.
+    change({ ...(!isFirstAdded && { ...draft, ...next }), name: rest });
+    if (await isSaved) return rest === "" && !isAnySkipped;
     change((since) => ({ ...draft, name: withNamesBack(names, since.name) }));
     return false;
   }
 
   // From a meetup's editor, Return saves the one friend and goes back to tick them.
   const takesMany = form.base === null && !meetup;
-  const isAllSaved = added.length > 0 && draft.name.trim() === "" && !hasAnyDetail(draft);
+  const isAllSaved = added.length + skipped.known.length > 0 && draft.name.trim() === "" && !hasAnyDetail(draft);
 
   /** It reads a list as Return does, and then leaves. */
   async function save(): Promise<void> {
@@ -93,14 +98,19 @@ export function FriendForm({ params, story, others }: Props): ReactNode {
         onEnter={(typed) => void addAndStay(typed)}
       />
       <JustAdded friends={added} />
+<NotAdded {...skipped} />
     </>
   );
+
+  const twins = others.filter((other) => isSameLook(other, draft)).map(({ name }) => name);
+  const ownLook = isSameLook(owner, draft) ? text.friends.ownLook : "";
 
   return (
     <CharacterForm
       title={story ? text.friends.editTitle : text.friends.newTitle}
       form={form}
       takenNames={others.map((other) => other.name)}
+      lookRemark={twins.length > 0 ? text.friends.takenLook(twins) : ownLook}
       nameField={namesField}
       onSave={() => void save()}
     >

@@ -21,10 +21,18 @@ export function useFriendSearch<Friend extends FriendFace>(
   const [typed, setTyped] = useState("");
   // Typing stays ahead of drawing the results.
   const search = useDeferredValue(typed);
+  const found = findFriends(friends, search, noteOf);
+  // A search that would hide a friend who has just been added is cleared.
+  const [counts, setCounts] = useState({ all: friends.length, hidden: 0 });
+  const hidden = friends.length - (found ?? friends).length;
+  if (friends.length !== counts.all || hidden !== counts.hidden) {
+    if (friends.length > counts.all && hidden > counts.hidden) setTyped("");
+    setCounts({ all: friends.length, hidden });
+  }
   const isWanted = friends.length > SCREENFUL || typed !== "";
   return {
     box: isWanted && <SearchBox hint={text.editor.findFriend} value={typed} onChange={setTyped} />,
-    found: findFriends(friends, search, noteOf),
+    found,
     words: searchWords(search),
   };
 }

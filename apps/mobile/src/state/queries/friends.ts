@@ -7,7 +7,7 @@ import type {
 } from "@meetup/model";
 import { defineRead } from "../cache/define-read";
 import { write, type Write } from "../cache/write";
-import { writeWithUndo } from "../cache/write-with-undo";
+import { endUndo, writeWithUndo } from "../cache/write-with-undo";
 import { showNotice } from "../slices/notice";
 
 export const useFriendQuery = defineRead(["friends"], (diary, id: string) =>
@@ -21,18 +21,15 @@ export function useFriendIfAny(id: string | null): Friend | null | undefined {
 
 /** One read, so that "It's been a while" never arrives late and pushes the rows down. */
 export const useFriendListQuery = defineRead(
-  ["friends", "meetups", "clock"],
+  ["friends", "meetups", "profile", "clock"],
   async (diary, _arg, now) => {
-    const [friends, overdue] = await Promise.all([
+    const [friends, overdue, owner] = await Promise.all([
       diary.friends.list(now),
       diary.friends.overdue(now),
+diary.profile.get(),
     ]);
-    return { friends, overdue };
+    return { friends, overdue, owner };
   },
-).use;
-
-export const useRecentFriendsQuery = defineRead(["friends", "meetups"], (diary, _arg, now) =>
-  diary.friends.listRecent(now),
 ).use;
 
 export const useFriendStoryQuery = defineRead(
@@ -53,11 +50,17 @@ export const useMergePreviewQuery = defineRead(
 export const saveFriend = (friend: FriendChanges, base?: CharacterDraft | null): Write =>
   write(["friends"], (diary) => diary.friends.save(friend, base));
 
-/** A list can be undone, since the wrong text is easily pasted. */
-export function addFriends(friends: readonly FriendChanges[]): Write {
-  const [first, second] = friends;
-  if (first && !second) return saveFriend(first);
-  return writeWithUndo("friendsAdded", ["friends"], (diary) => diary.friends.addAll(friends));
+/** A list can be undone, since the wrong text is easily pasted. An earlier list's Undo ends. */
+export function addFriends(friends: readonly FriendChanges[], isList: boolean): Write {
+  return async (dispatch, getState) => {
+    const { message } = getState().undo;
+    if (message === "friendAdded" || message === "friendsAdded") dispatch(endUndo());
+    const [first, second] = friends;
+    if (!first) return true;
+    if (!isList) return dispatch(saveFriend(first));
+    const done = second ? "friendsAdded" : "friendAdded";
+    return dispatch(writeWithUndo(done, ["friends"], (diary) => diary.friends.addAll(friends)));
+  };
 }
 
 export function archiveFriend(friend: FriendChanges, base?: CharacterDraft | null): Write {

@@ -1,6 +1,6 @@
 import type { Names, Question } from "../shapes";
 import { common, question } from "./common";
-import { figure, meetupCount, plural } from "./grammar";
+import { figure, listOf, meetupCount, plural } from "./grammar";
 
 const ARCHIVE = "Archive";
 
@@ -34,6 +34,10 @@ export const friends = {
   addHint: "Press Return after each name, or paste a list.",
   added: (last: string, others: number): string =>
     others === 0 ? `Added ${last}` : `Added ${last} and ${figure(others)} more`,
+  alreadyHere: (names: readonly string[]): string => `Already in your diary: ${listOf(names)}`,
+  repeated: (names: readonly string[]): string => `Repeated in the list, and added once: ${listOf(names)}`,
+  takenLook: (names: readonly string[]): string => `Same character as ${listOf(names)}`,
+  ownLook: "Same character as you",
   newTitle: "New friend",
   editTitle: "Edit friend",
   myCharacter: "My character",
@@ -45,6 +49,7 @@ export const friends = {
     label: "Birthday",
     add: "Add a birthday",
     on: (day: string): string => `Birthday: ${day}`,
+    soon: (daysAhead: number, day: string): string => `Birthday ${["today", "tomorrow"][daysAhead] ?? `on ${day}`}`,
     remove: "Remove birthday",
     none: "No birthday",
   },

@@ -4,6 +4,7 @@ export const undo = {
     meetupDeleted: "Meetup deleted",
     friendDeleted: "Friend deleted",
     friendRested: "Hidden for 30 days",
+    friendAdded: "Friend added",
     friendsAdded: "Friends added",
     friendsMerged: "Friends merged",
     purposeDeleted: "Purpose deleted",

@@ -1,6 +1,6 @@
 import type { Catalogue } from "../en";
 import { common, question } from "./common";
-import { counted, figure, meetupCount, plural } from "./grammar";
+import { counted, figure, listOf, meetupCount, plural } from "./grammar";
 
 const ARCHIVE = "Archivar";
 
@@ -30,6 +30,10 @@ export const friends: Catalogue["friends"] = {
   addHint: "Pulsa Intro tras cada nombre o pega una lista.",
   added: (last, others) =>
     others === 0 ? `Añadiste a ${last}` : `Añadiste a ${last} y a ${figure(others)} más`,
+  alreadyHere: (names) => `Ya ${plural(names.length, "estaba", "estaban")} en tu diario: ${listOf(names)}`,
+  repeated: (names) => `Nombres repetidos, añadidos una sola vez: ${listOf(names)}`,
+  takenLook: (names) => `El mismo personaje que ${listOf(names)}`,
+  ownLook: "El mismo personaje que el tuyo",
   newTitle: "Nuevo amigo",
   editTitle: "Editar amigo",
   myCharacter: "Mi personaje",
@@ -41,6 +45,7 @@ export const friends: Catalogue["friends"] = {
     label: "Cumpleaños",
     add: "Añadir cumpleaños",
     on: (day) => `Cumpleaños: ${day}`,
+    soon: (daysAhead, day) => `Cumple años ${["hoy", "mañana"][daysAhead] ?? `el ${day}`}`,
     remove: "Quitar cumpleaños",
     none: "Sin fecha de cumpleaños",
   },

@@ -6,6 +6,7 @@ export const undo: Catalogue["undo"] = {
     meetupDeleted: "Encuentro eliminado",
     friendDeleted: "Amigo eliminado",
     friendRested: "Aviso oculto 30 días",
+    friendAdded: "Amigo añadido",
     friendsAdded: "Amigos añadidos",
     friendsMerged: "Amigos unidos",
     purposeDeleted: "Motivo eliminado",

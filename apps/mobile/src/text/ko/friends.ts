@@ -1,6 +1,6 @@
 import type { Catalogue } from "../en";
 import { common, question } from "./common";
-import { figure, marked, meetupCount } from "./grammar";
+import { figure, listOf, marked, meetupCount } from "./grammar";
 
 const ARCHIVE = "보관";
 
@@ -30,6 +30,10 @@ export const friends: Catalogue["friends"] = {
   addHint: "이름마다 엔터를 누르거나 목록을 붙여 넣으세요.",
   added: (last, others) =>
     `${marked(others === 0 ? last : `${last} 외 ${figure(others)}명`, "을")} 추가했어요`,
+  alreadyHere: (names) => `이미 있는 친구: ${listOf(names)}`,
+  repeated: (names) => `목록에 여러 번 있어 한 번만 추가한 친구: ${listOf(names)}`,
+  takenLook: (names) => `${marked(listOf(names), "과")} 같은 캐릭터예요`,
+  ownLook: "내 캐릭터와 같아요",
   newTitle: "새 친구",
   editTitle: "친구 수정",
   myCharacter: "내 캐릭터",
@@ -41,6 +45,7 @@ export const friends: Catalogue["friends"] = {
     label: "생일",
     add: "생일 추가",
     on: (day) => `생일: ${day}`,
+    soon: (daysAhead, day) => `${["오늘", "내일"][daysAhead] ?? day} 생일`,
     remove: "생일 지우기",
     none: "생일 없음",
   },

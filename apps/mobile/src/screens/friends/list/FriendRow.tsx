@@ -1,8 +1,10 @@
 import {
+  birthdayIn,
   dateKeyOf,
   daysBetween,
   excerptAround,
   isArchived,
+  yearOf,
   type ListedFriend,
   type WallTime,
 } from "@meetup/model";
@@ -20,8 +22,9 @@ import { useOpenFriend } from "../use-open-friend";
 import { CountButton } from "./CountButton";
 
 const WEEK = 7;
+const BIRTHDAY_NOTICE_DAYS = 14;
 
-/** A line each: when you last met, when you next will, and whether they are archived. */
+/** A line each: when you last met, when you next will, a near birthday, and whether they are archived. */
 function useStanding(friend: ListedFriend): string[] {
   const text = useText();
   const today = useToday();
@@ -29,16 +32,24 @@ function useStanding(friend: ListedFriend): string[] {
   const { lastMetAt: last, nextPlanAt: next, nextPlanPlace: place } = friend;
   // The row is narrow, and a line that breaks does so before the date.
   const date = (time: WallTime): string => shortDayNear(time, today).replaceAll(" ", "\u00a0");
+  const coming = (time: WallTime): [daysAhead: number, day: string] => {
+    const days = daysBetween(today, dateKeyOf(time));
+    return [days, days < WEEK ? weekday(time) : date(time)];
+  };
   const lines = [
     last === null
       ? text.friends.notMetYet
       : text.friends.lastMet(daysBetween(dateKeyOf(last), today), date(last)),
   ];
   if (next !== null) {
-    const days = daysBetween(today, dateKeyOf(next));
-    const when = text.friends.nextPlan(days, days < WEEK ? weekday(next) : date(next));
+    const when = text.friends.nextPlan(...coming(next));
     lines.push(text.writing.line(place ? [when, place] : [when]));
   }
+  const birthday = [0, 1]
+    .map((ahead) => birthdayIn(friend, yearOf(today) + ahead))
+    .find((day) => day !== null && day >= today);
+  if (birthday && daysBetween(today, birthday) <= BIRTHDAY_NOTICE_DAYS)
+    lines.push(text.friends.birthday.soon(...coming(birthday)));
   if (isArchived(friend)) lines.push(text.friendPage.archived);
   return lines;
 }

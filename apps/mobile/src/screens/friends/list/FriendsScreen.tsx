@@ -24,9 +24,9 @@ export function FriendsScreen(): ReactNode {
   const canSort = friends.length > 1 && friends.some(({ meetupCount }) => meetupCount > 0);
   const openEditor = (name?: string): void =>
     navigation.navigate("FriendEditor", { friendId: diary.newId(), name });
-  const intro = (friends.length === 0 || isAddingFirst) && (
+  const intro = list && (friends.length === 0 || isAddingFirst) && (
     <FirstFriends
-      everyone={friends}
+      everyone={friends} owner={list.owner}
       onUse={() => setIsAddingFirst(true)}
       onOpenEditor={openEditor}
     />
@@ -41,7 +41,7 @@ export function FriendsScreen(): ReactNode {
         />
       }
     >
-      {list && <FriendList {...list} order={order} intro={intro} />}
+      {list && <FriendList friends={friends} overdue={list.overdue} order={order} intro={intro} />}
       {friends.length > 0 && <AddButton label={text.friends.add} onPress={() => openEditor()} />}
     </Screen>
   );

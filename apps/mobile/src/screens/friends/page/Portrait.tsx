@@ -18,7 +18,7 @@ const SIDE_BY_SIDE_FROM = 260;
 /** Their character on a wash of its colour, and how things stand between you. */
 export function Portrait({ story }: { story: FriendStory }): ReactNode {
   const text = useText();
-  const { monthTitle } = useFormats();
+  const { birthday, monthTitle } = useFormats();
   const { friend, meetupCount, firstMetAt, rhythm } = story;
   const backgroundColor = artOf(friend).color.hex + WASH[useScheme()];
   const isStacked = useTextRoom() < SIDE_BY_SIDE_FROM;
@@ -39,6 +39,11 @@ export function Portrait({ story }: { story: FriendStory }): ReactNode {
         {firstMetAt !== null && (
           <Text kind="small" tone="secondary">
             {text.friendPage.since(meetupCount, monthTitle(firstMetAt))}
+          </Text>
+        )}
+        {friend.birthday !== null && !isArchived(friend) && (
+          <Text kind="small" tone="secondary">
+            {text.friends.birthday.on(birthday(friend.birthday))}
           </Text>
         )}
         {isArchived(friend) && (

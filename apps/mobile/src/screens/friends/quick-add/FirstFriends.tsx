@@ -1,4 +1,4 @@
-import { readNames, type FriendFace } from "@meetup/model";
+import { readNames, type FriendOverview, type Look } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/controls/Button";
@@ -7,19 +7,21 @@ import { useText } from "../../../text/catalogue";
 import { SPACE } from "../../../theme/tokens";
 import { JustAdded } from "./JustAdded";
 import { NamesField } from "./NamesField";
+import { NotAdded } from "./NotAdded";
 import { useQuickAdd, withNamesBack } from "./use-quick-add";
 
 interface Props {
-  everyone: readonly FriendFace[];
+  everyone: readonly FriendOverview[];
+  owner: Look;
   onUse(): void;
   onOpenEditor(name: string): void;
 }
 
 /** The empty Friends tab. Its field stays, with the keyboard, as the first friends arrive below. */
-export function FirstFriends({ everyone, onUse, onOpenEditor }: Props): ReactNode {
+export function FirstFriends({ everyone, owner, onUse, onOpenEditor }: Props): ReactNode {
   const text = useText();
   const [typed, setTyped] = useState("");
-  const { added, add } = useQuickAdd(everyone);
+  const { added, skipped, add } = useQuickAdd(everyone, owner);
   const isEmpty = everyone.length === 0;
 
   async function enter(entered: string): Promise<void> {
@@ -27,7 +29,7 @@ export function FirstFriends({ everyone, onUse, onOpenEditor }: Props): ReactNod
     setTyped(rest);
     if (names.length === 0) return;
     onUse();
-    if (!(await add(names).isSaved)) setTyped((since) => withNamesBack(names, since));
+    if (!(await add(entered).isSaved)) setTyped((since) => withNamesBack(names, since));
   }
 
   return (
@@ -36,6 +38,7 @@ export function FirstFriends({ everyone, onUse, onOpenEditor }: Props): ReactNod
       <View style={styles.field}>
         <NamesField value={typed} onChange={setTyped} onEnter={(names) => void enter(names)} />
         <JustAdded friends={added} />
+<NotAdded {...skipped} />
       </View>
       {isEmpty && (
         <View style={styles.action}>
