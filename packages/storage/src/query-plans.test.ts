@@ -50,6 +50,7 @@ const seeks = {
   "the friends list": (r) => r.friends.list(NOW),
   "the overdue friends": (r) => r.friends.overdue(NOW),
   "the editor's friends": (r) => r.friends.listRecent(NOW),
+  "the editor's circle": (r, { friendId, otherId }) => r.friends.circle([friendId, otherId], NOW),
   "the editor's habits": (r) => r.meetups.latest(NOW),
   "the editor's places": (r) => r.meetups.places("a"),
   "a save": (r, { meetup, friendId }) =>
