@@ -1,6 +1,5 @@
 import { z } from "zod/mini";
 import { detailsFrom } from "../friend-details.ts";
-import { COLOR_COUNT, FACE_COUNT } from "../limits.ts";
 import {
   characterFields,
   friendDetailsSchema,
@@ -8,7 +7,6 @@ import {
   type FriendChanges,
   type FriendDetails,
 } from "../records/friend.ts";
-import type { Look } from "../views.ts";
 import { checkForm, type Checked } from "./check.ts";
 import { applyEdit } from "./edit.ts";
 import { LINE, LINES, type FieldRules } from "./field-rules.ts";
@@ -64,24 +62,4 @@ export function changeStoredFriend(
   if (!stored) return null;
   const checked = checkCharacter(applyEdit(CHARACTER_FIELDS, { form: friend, base }, stored));
   return checked.ok ? { ...friend, ...checked.value } : null;
-}
-
-function leastUsed(choices: number, used: readonly number[]): number {
-  const counts = Array.from({ length: choices }, (_, i) => used.filter((n) => n === i).length);
-  return counts.indexOf(Math.min(...counts));
-}
-
-/** A new friend starts with the colour and the face that fewest others have. */
-export function newCharacter(others: readonly Look[]): CharacterDraft {
-  return {
-    name: "",
-    colorIndex: leastUsed(
-      COLOR_COUNT,
-      others.map((other) => other.colorIndex),
-    ),
-    faceIndex: leastUsed(
-      FACE_COUNT,
-      others.map((other) => other.faceIndex),
-    ),
-  };
 }
