@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from "@meetup/model";
 import { countWithPlans } from "./friends";
-import { figure, plural } from "./grammar";
+import { figure, meetupCount, plural } from "./grammar";
 
 function together(count: number, planned: number, shared: number): string {
   const once = plural(

@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from "@meetup/model";
 import type { Catalogue } from "../en";
 import { countWithPlans } from "./friends";
-import { figure, plural } from "./grammar";
+import { figure, meetupCount, plural } from "./grammar";
 
 function together(count: number, planned: number, shared: number): string {
   const once = plural(
