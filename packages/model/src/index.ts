@@ -55,7 +55,6 @@ export {
   checkCharacter,
   draftOfFriend,
   friendDraftSchema,
-  newCharacter,
   type CharacterDraft,
   type FriendDraft,
 } from "./forms/character-form.ts";

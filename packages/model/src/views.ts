@@ -18,8 +18,9 @@ export interface FriendOverview extends RecentFriend {
   meetupCount: number;
 }
 
-export interface ListedFriend extends FriendOverview, Pick<Friend, "note"> {
+export interface ListedFriend extends FriendOverview, Pick<Friend, "note" | "birthday"> {
   nextPlanAt: WallTime | null;
+  nextPlanPlace: string | null;
 }
 
 /** What the calendar needs of a meetup. Here and below, friends are in name order. */

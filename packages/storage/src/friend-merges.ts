@@ -1,4 +1,4 @@
-import { detailsFrom, hasDetail, type Friend, type Merge } from "@meetup/model";
+import { detailsFrom, hasDetail, type Friend, type Merge, type WallTime } from "@meetup/model";
 import { movedTo, takeOrigins } from "./origins.ts";
 import type { PutBack } from "./reversible.ts";
 import { onlyRow, type Sql } from "./sql.ts";
@@ -8,12 +8,14 @@ import { friendMergeTable, friendTable, linkTable, originTable } from "./tables.
 export interface MergePreview {
   /** What the two have between them. */
   meetupCount: number;
+  plannedCount: number;
   /** Those that both are in. */
   sharedCount: number;
 }
 
 const PREVIEW = `
-  SELECT count(DISTINCT meetupId) AS meetupCount, count(*) - count(DISTINCT meetupId) AS sharedCount
+  SELECT count(DISTINCT meetupId) AS meetupCount, count(*) - count(DISTINCT meetupId) AS sharedCount,
+    count(DISTINCT CASE WHEN startAt > ? THEN meetupId END) AS plannedCount
   FROM meetupFriends WHERE friendId IN (?, ?)`;
 
 // A link that the kept friend has already is left behind, and goes with its friend.
@@ -23,8 +25,8 @@ const MOVE_LINKS_BACK = `
   UPDATE OR IGNORE meetupFriends SET friendId = ?1
   WHERE friendId = ?2 AND meetupId IN (SELECT value FROM json_each(?3))`;
 
-export function previewMerge(sql: Sql, friendId: string, intoId: string): Promise<MergePreview> {
-  return onlyRow(sql, PREVIEW, [friendId, intoId]);
+export function previewMerge(sql: Sql, friendId: string, intoId: string, now: WallTime): Promise<MergePreview> {
+  return onlyRow(sql, PREVIEW, [now, friendId, intoId]);
 }
 
 /** A detail that has been edited since the merge stays as it is. */
@@ -33,7 +35,8 @@ async function unmergeDetails(sql: Sql, before: Friend, merged: Friend): Promise
   if (!now) return;
   const sourceOf = (field: keyof Friend): Friend => (now[field] === merged[field] ? before : now);
   const { updatedAt } = sourceOf("updatedAt");
-  await friendTable.put(sql, [{ ...now, ...detailsFrom(sourceOf), updatedAt }]);
+  const { archivedAt } = sourceOf("archivedAt");
+  await friendTable.put(sql, [{ ...now, ...detailsFrom(sourceOf), archivedAt, updatedAt }]);
 }
 
 /** Meetups' drafts need no change: they are read through `friendMerges`. */
@@ -51,7 +54,9 @@ export async function mergeFriend(
   const earlier = await friendMergeTable.select(sql, "WHERE intoId = ?", [friendId]);
   await sql.run("DELETE FROM friends WHERE id = ?", [friendId]);
   const details = detailsFrom((detail) => (hasDetail(kept, detail) ? kept : friend));
-  const merged = { ...kept, ...details, note, updatedAt: mergedAt };
+  // Only two archived friends make an archived one.
+  const archivedAt = friend.archivedAt && kept.archivedAt;
+  const merged = { ...kept, ...details, note, archivedAt, updatedAt: mergedAt };
   await friendTable.put(sql, [merged]);
   await friendMergeTable.put(
     sql,

@@ -5,6 +5,7 @@ import {
   NEW_FRIEND,
   type CharacterDraft,
   type Companion,
+  type DateKey,
   type Friend,
   type FriendChanges,
   type FriendStory,
@@ -22,6 +23,7 @@ import { readCompanions, readStory } from "./friend-story.ts";
 import { takeOrigins } from "./origins.ts";
 import { deleteReversibly, type PutBack, type Reversible } from "./reversible.ts";
 import { onlyRow, type Sql } from "./sql.ts";
+import { readCircle } from "./suggestions.ts";
 import { friendTable, linkTable, putRecords } from "./tables.ts";
 
 export interface FriendStore {
@@ -35,11 +37,14 @@ export interface FriendStore {
   story(id: string, now: WallTime): Promise<FriendStory | null>;
   /** The few who were most often there too, and at least twice. */
   companions(id: string, now: WallTime): Promise<Companion[]>;
-  /** Every linked meetup, planned ones too. */
-  countLinks(id: string): Promise<number>;
+  /** The ids of the others who were at least twice with these friends, the likeliest first. */
+  circle(ids: readonly string[], now: WallTime): Promise<string[]>;
+  /** Every linked meetup, planned ones too, or only those later than `after`. */
+  countLinks(id: string, after?: WallTime): Promise<number>;
   save(friend: FriendChanges, savedAt: string, base?: CharacterDraft | null): Promise<void>;
+  rest(id: string, today: DateKey): Promise<Reversible>;
   delete(id: string): Promise<Reversible>;
-  previewMerge(friendId: string, intoId: string): Promise<MergePreview>;
+  previewMerge(friendId: string, intoId: string, now: WallTime): Promise<MergePreview>;
   merge(merge: Merge, mergedAt: string): Promise<Reversible>;
 }
 
@@ -58,6 +63,17 @@ async function deleteFriend(sql: Sql, id: string): Promise<PutBack> {
   return (later) => putRecords(later, records);
 }
 
+async function restFriend(db: Database, id: string, today: DateKey): Promise<Reversible> {
+  const swapIn = (day: DateKey | null): Promise<DateKey | null> =>
+    db.write(async (sql) => {
+      const friend = await readFriend(sql, id);
+      await sql.run("UPDATE friends SET restedOn = ? WHERE id = ?", [day, id]);
+      return friend?.restedOn ?? null;
+    });
+  const before = await swapIn(today);
+  return { released: [], reverse: () => swapIn(before).then(() => []) };
+}
+
 export function createFriendStore(db: Database): FriendStore {
   return {
     list: (now) => db.read((sql) => readFriendList(sql, now)),
@@ -72,9 +88,10 @@ export function createFriendStore(db: Database): FriendStore {
     get: (id) => db.read((sql) => readFriend(sql, id)),
     story: (id, now) => db.read((sql) => readStory(sql, id, now)),
     companions: (id, now) => db.read((sql) => readCompanions(sql, id, now)),
-    countLinks: async (id) => {
-      const query = "SELECT count(*) AS links FROM meetupFriends WHERE friendId = ?";
-      return (await db.read((sql) => onlyRow<{ links: number }>(sql, query, [id]))).links;
+    circle: (ids, now) => db.read((sql) => readCircle(sql, ids, now)),
+    countLinks: async (id, after = "") => {
+      const query = "SELECT count(*) AS links FROM meetupFriends WHERE friendId = ? AND startAt > ?";
+      return (await db.read((sql) => onlyRow<{ links: number }>(sql, query, [id, after]))).links;
     },
     save: (form, savedAt, base) =>
       db.write(async (sql) => {
@@ -85,8 +102,9 @@ export function createFriendStore(db: Database): FriendStore {
         await friendTable.put(sql, [{ ...before, ...changes, updatedAt: savedAt }]);
         await deleteDraft(sql, changes.id);
       }),
+    rest: (id, today) => restFriend(db, id, today),
     delete: (id) => deleteReversibly(db, id, (sql) => deleteFriend(sql, id)),
-    previewMerge: (friendId, intoId) => db.read((sql) => previewMerge(sql, friendId, intoId)),
+    previewMerge: (friendId, intoId, now) => db.read((sql) => previewMerge(sql, friendId, intoId, now)),
     merge: (merge, mergedAt) =>
       deleteReversibly(db, merge.friendId, (sql) => mergeFriend(sql, merge, mergedAt)),
   };

@@ -1,4 +1,4 @@
-import { checkCharacter, nameKey, newCharacter, TEXT_LIMITS, type Problem } from "@meetup/model";
+import { checkCharacter, nameKey, TEXT_LIMITS, type Problem } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/controls/Button";
@@ -14,7 +14,7 @@ export function AddName({ onChange }: { onChange: ChangeChoices }): ReactNode {
   const [problem, setProblem] = useState<Problem>();
 
   function add(): void {
-    const checked = checkCharacter({ ...newCharacter([]), name: typed });
+    const checked = checkCharacter({ name: typed, colorIndex: 0, faceIndex: 0 });
     setProblem(checked.ok ? undefined : checked.problems.name);
     if (!checked.ok) return;
     const { name } = checked.value;

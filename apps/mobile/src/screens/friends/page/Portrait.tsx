@@ -6,12 +6,9 @@ import { Character } from "../../../components/diary/Character";
 import { useTextRoom } from "../../../components/hooks/use-text-room";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
-import { artOf } from "../../../theme/character-art";
-import { useScheme } from "../../../theme/theme";
 import { SPACE } from "../../../theme/tokens";
+import { useWash } from "../../../theme/wash";
 
-/** The strongest wash of any of the colours on which grey text keeps its contrast, as hex alpha. */
-const WASH = { light: "33", dark: "28" };
 /** With less room than this, for the size of the text, the words go under the character. */
 const SIDE_BY_SIDE_FROM = 260;
 
@@ -20,7 +17,7 @@ export function Portrait({ story }: { story: FriendStory }): ReactNode {
   const text = useText();
   const { birthday, monthTitle } = useFormats();
   const { friend, meetupCount, firstMetAt, rhythm } = story;
-  const backgroundColor = artOf(friend).color.hex + WASH[useScheme()];
+  const backgroundColor = useWash(friend);
   const isStacked = useTextRoom() < SIDE_BY_SIDE_FROM;
   const usualGap = isArchived(friend) ? null : (rhythm?.usualGap ?? null);
   return (
