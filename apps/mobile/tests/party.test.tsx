@@ -11,7 +11,9 @@ const meetups = [
 ];
 
 const namesOf = (role, state) =>
-  screen.queryAllByRole(role, state).map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
+  screen
+    .queryAllByRole(role, state)
+    .map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
 const tiles = () => namesOf("checkbox");
 const ticked = (role = "checkbox") => namesOf(role, { checked: true });
 
@@ -30,13 +32,18 @@ test("a party of fifteen takes one search and a tap each, with no tile moved and
   expect(screen.getByLabelText("Search")).toHaveDisplayValue("");
   for (let count = 1; count < CHOIR.length; count += 1) {
     const before = tiles();
-    await press(namesOf("checkbox", { checked: false }).find((name) => CHOIR.includes(name)), "checkbox");
+    await press(
+      namesOf("checkbox", { checked: false }).find((name) => CHOIR.includes(name)),
+      "checkbox",
+    );
     expect(tiles().slice(0, before.length)).toEqual(before);
   }
   expect(screen.getByText(/^15 friends · (Singer \d+, ){14}Singer 17$/)).toBeVisible();
   await press("Hobby", "radio");
   await press("Save");
-  expect(database.query("SELECT 1 FROM meetupFriends WHERE startAt > '2027-01-20'")).toHaveLength(15);
+  expect(database.query("SELECT 1 FROM meetupFriends WHERE startAt > '2027-01-20'")).toHaveLength(
+    15,
+  );
 });
 
 test("Return ticks a lone match and unticks nobody, and Show more opens everyone by name", async () => {
@@ -46,7 +53,10 @@ test("Return ticks a lone match and unticks nobody, and Show more opens everyone
   expect(ticked()).toEqual([]);
   for (const typed of ["regular 12", "regular 12"]) await searchAndReturn(typed);
   expect(ticked()).toEqual(["Regular 12"]);
-  expect(screen.getByLabelText("Search").props).toMatchObject({ value: "", submitBehavior: "submit" });
+  expect(screen.getByLabelText("Search").props).toMatchObject({
+    value: "",
+    submitBehavior: "submit",
+  });
 
   await press(`Show more (${60 - tiles().length})`);
   expect(tiles()).toEqual([...REGULARS, ...CHOIR]);

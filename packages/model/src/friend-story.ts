@@ -4,7 +4,10 @@ import type { MonthCount } from "./stats.ts";
 import type { FriendFace, MeetupSummary } from "./views.ts";
 import type { WallTime } from "./wall-time.ts";
 
-export type NextPlan = Pick<MeetupSummary, "id" | "startAt" | "place" | "purposeId" | "purposeLabel">;
+export type NextPlan = Pick<
+  MeetupSummary,
+  "id" | "startAt" | "place" | "purposeId" | "purposeLabel"
+>;
 
 export interface LastMemo extends Pick<MeetupSummary, "id" | "startAt" | "place"> {
   memo: string;

@@ -136,6 +136,6 @@ test("spans are said roughly", () => {
     "13 day, 2 week, 9 week, 2 month, 12 month, 23 month, 2 year",
   );
   expect(said(roughGap, [1, 5, 8, 10, 14, 24, 28, 45, 91, 335, 540])).toBe(
-"1 day, 5 day, 1 week, 10 day, 2 week, 3 week, 1 month, 6 week, 3 month, 1 year, 18 month",
+    "1 day, 5 day, 1 week, 10 day, 2 week, 3 week, 1 month, 6 week, 3 month, 1 year, 18 month",
   );
 });

@@ -110,7 +110,10 @@ const MOST_ROUNDING = 0.15;
 
 /** A usual gap, in the largest unit that stays near it: 8 days are a week, and 45 are 6 weeks. */
 export function roughGap(days: number): RoughSpan {
-  const inUnit = (unit: RoughSpan["unit"]): RoughSpan => ({ unit, count: Math.round(days / DAYS_IN[unit]) });
+  const inUnit = (unit: RoughSpan["unit"]): RoughSpan => ({
+    unit,
+    count: Math.round(days / DAYS_IN[unit]),
+  });
   const isNear = ({ unit, count }: RoughSpan): boolean =>
     Math.abs(count * DAYS_IN[unit] - days) <= days * MOST_ROUNDING;
   return (["year", "month", "week"] as const).map(inUnit).find(isNear) ?? inUnit("day");

@@ -25,7 +25,12 @@ const MOVE_LINKS_BACK = `
   UPDATE OR IGNORE meetupFriends SET friendId = ?1
   WHERE friendId = ?2 AND meetupId IN (SELECT value FROM json_each(?3))`;
 
-export function previewMerge(sql: Sql, friendId: string, intoId: string, now: WallTime): Promise<MergePreview> {
+export function previewMerge(
+  sql: Sql,
+  friendId: string,
+  intoId: string,
+  now: WallTime,
+): Promise<MergePreview> {
   return onlyRow(sql, PREVIEW, [now, friendId, intoId]);
 }
 

@@ -90,7 +90,8 @@ export function createFriendStore(db: Database): FriendStore {
     companions: (id, now) => db.read((sql) => readCompanions(sql, id, now)),
     circle: (ids, now) => db.read((sql) => readCircle(sql, ids, now)),
     countLinks: async (id, after = "") => {
-      const query = "SELECT count(*) AS links FROM meetupFriends WHERE friendId = ? AND startAt > ?";
+      const query =
+        "SELECT count(*) AS links FROM meetupFriends WHERE friendId = ? AND startAt > ?";
       return (await db.read((sql) => onlyRow<{ links: number }>(sql, query, [id, after]))).links;
     },
     save: (form, savedAt, base) =>
@@ -104,7 +105,8 @@ export function createFriendStore(db: Database): FriendStore {
       }),
     rest: (id, today) => restFriend(db, id, today),
     delete: (id) => deleteReversibly(db, id, (sql) => deleteFriend(sql, id)),
-    previewMerge: (friendId, intoId, now) => db.read((sql) => previewMerge(sql, friendId, intoId, now)),
+    previewMerge: (friendId, intoId, now) =>
+      db.read((sql) => previewMerge(sql, friendId, intoId, now)),
     merge: (merge, mergedAt) =>
       deleteReversibly(db, merge.friendId, (sql) => mergeFriend(sql, merge, mergedAt)),
   };

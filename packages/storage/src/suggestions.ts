@@ -50,7 +50,11 @@ export async function readPlaces(sql: Sql, typed: string): Promise<string[]> {
   return rows.map((row) => row.place);
 }
 
-export async function readCircle(sql: Sql, ids: readonly string[], now: WallTime): Promise<string[]> {
+export async function readCircle(
+  sql: Sql,
+  ids: readonly string[],
+  now: WallTime,
+): Promise<string[]> {
   const rows = await sql.all<{ friendId: string }>(CIRCLE, [JSON.stringify(ids), now]);
   return rows.map((row) => row.friendId);
 }

@@ -18,7 +18,14 @@ export function CharacterPreview({ look, remark }: { look: Look; remark?: string
         <Character look={look} size={112} />
       </View>
       {remark !== undefined && (
-        <Text {...spoken} kind="small" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.remark}>
+        <Text
+          {...spoken}
+          kind="small"
+          tone="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={styles.remark}
+        >
           {remark || "\u00a0"}
         </Text>
       )}

@@ -9,5 +9,13 @@ export function FriendEditorScreen({ route: { params } }: ScreenProps<"FriendEdi
   const { currentData: story } = useFriendStoryQuery(params.friendId);
   if (!list || story === undefined) return <NotReady />;
   const others = list.friends.filter(({ id }) => id !== params.friendId);
-  return <FriendForm key={params.friendId} params={params} story={story} others={others} owner={list.owner} />;
+  return (
+    <FriendForm
+      key={params.friendId}
+      params={params}
+      story={story}
+      others={others}
+      owner={list.owner}
+    />
+  );
 }

@@ -42,7 +42,11 @@ export function FriendForm({ params, story, others, owner }: Props): ReactNode {
   const { drafts } = useDiary();
   const { friendId: id, meetup } = params;
   const untouched = draftOfFriend(
-    story?.friend ?? { ...createLookDealer([owner, ...others])(), ...NEW_FRIEND, name: params.name ?? "" },
+    story?.friend ?? {
+      ...createLookDealer([owner, ...others])(),
+      ...NEW_FRIEND,
+      name: params.name ?? "",
+    },
   );
   const form = useForm({
     fields: CHARACTER_FIELDS,
@@ -78,7 +82,8 @@ export function FriendForm({ params, story, others, owner }: Props): ReactNode {
 
   // From a meetup's editor, Return saves the one friend and goes back to tick them.
   const takesMany = form.base === null && !meetup;
-  const isAllSaved = added.length + skipped.known.length > 0 && draft.name.trim() === "" && !hasAnyDetail(draft);
+  const isAllSaved =
+    added.length + skipped.known.length > 0 && draft.name.trim() === "" && !hasAnyDetail(draft);
 
   /** It reads a list as Return does, and then leaves. */
   async function save(): Promise<void> {
@@ -98,7 +103,7 @@ export function FriendForm({ params, story, others, owner }: Props): ReactNode {
         onEnter={(typed) => void addAndStay(typed)}
       />
       <JustAdded friends={added} />
-<NotAdded {...skipped} />
+      <NotAdded {...skipped} />
     </>
   );
 

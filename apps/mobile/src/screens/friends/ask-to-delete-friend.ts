@@ -27,7 +27,9 @@ export function askToDeleteFriend(
       dispatch(showNotice("readFailed"));
       return false;
     }
-    const answer = await ask(text.friends.deleteQuestion(friend.name, ...counts, !isArchived(friend)));
+    const answer = await ask(
+      text.friends.deleteQuestion(friend.name, ...counts, !isArchived(friend)),
+    );
     if (answer === "gentler")
       return dispatch(archiveFriend({ ...friend, ...edit?.form }, edit?.base));
     return answer === "confirm" && dispatch(deleteFriend(friend.id));

@@ -1,10 +1,4 @@
-import type {
-  CharacterDraft,
-  Friend,
-  FriendChanges,
-  FriendMerge,
-  Merge,
-} from "@meetup/model";
+import type { CharacterDraft, Friend, FriendChanges, FriendMerge, Merge } from "@meetup/model";
 import { defineRead } from "../cache/define-read";
 import { write, type Write } from "../cache/write";
 import { endUndo, writeWithUndo } from "../cache/write-with-undo";
@@ -26,7 +20,7 @@ export const useFriendListQuery = defineRead(
     const [friends, overdue, owner] = await Promise.all([
       diary.friends.list(now),
       diary.friends.overdue(now),
-diary.profile.get(),
+      diary.profile.get(),
     ]);
     return { friends, overdue, owner };
   },
@@ -44,7 +38,8 @@ export const useCompanionsQuery = defineRead(
 
 export const useMergePreviewQuery = defineRead(
   ["friends", "meetups", "clock"],
-  (diary, { friendId, intoId }: FriendMerge, now) => diary.friends.previewMerge(friendId, intoId, now),
+  (diary, { friendId, intoId }: FriendMerge, now) =>
+    diary.friends.previewMerge(friendId, intoId, now),
 ).use;
 
 export const saveFriend = (friend: FriendChanges, base?: CharacterDraft | null): Write =>

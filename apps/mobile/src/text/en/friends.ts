@@ -35,7 +35,8 @@ export const friends = {
   added: (last: string, others: number): string =>
     others === 0 ? `Added ${last}` : `Added ${last} and ${figure(others)} more`,
   alreadyHere: (names: readonly string[]): string => `Already in your diary: ${listOf(names)}`,
-  repeated: (names: readonly string[]): string => `Repeated in the list, and added once: ${listOf(names)}`,
+  repeated: (names: readonly string[]): string =>
+    `Repeated in the list, and added once: ${listOf(names)}`,
   takenLook: (names: readonly string[]): string => `Same character as ${listOf(names)}`,
   ownLook: "Same character as you",
   newTitle: "New friend",
@@ -49,7 +50,8 @@ export const friends = {
     label: "Birthday",
     add: "Add a birthday",
     on: (day: string): string => `Birthday: ${day}`,
-    soon: (daysAhead: number, day: string): string => `Birthday ${["today", "tomorrow"][daysAhead] ?? `on ${day}`}`,
+    soon: (daysAhead: number, day: string): string =>
+      `Birthday ${["today", "tomorrow"][daysAhead] ?? `on ${day}`}`,
     remove: "Remove birthday",
     none: "No birthday",
   },
@@ -84,7 +86,12 @@ export const friends = {
   preview: (color: string, face: string): string => `${color} ${face}`,
   namesake: (name: string): string =>
     `You already have a friend called ${name}. You can have both.`,
-  deleteQuestion: (name: string, count: number, planned: number, canArchive: boolean): Question => ({
+  deleteQuestion: (
+    name: string,
+    count: number,
+    planned: number,
+    canArchive: boolean,
+  ): Question => ({
     ...question(
       `Delete ${name}?`,
       canArchive

@@ -9,8 +9,7 @@ export const friendPage: Catalogue["friendPage"] = {
     plural(count, `1 encuentro, en ${month}`, `${figure(count)} encuentros desde ${month}`),
   archived: "En Archivados",
   empty: (name) => `Aquí estarán tus encuentros con ${name}.`,
-  next: (days, day, time) =>
-    `Próximo: ${["hoy", "mañana"][days] ?? day}, ${time}`,
+  next: (days, day, time) => `Próximo: ${["hoy", "mañana"][days] ?? day}, ${time}`,
   note: "Para recordar",
   lastTime: "La última vez",
   lastMemo: "Última nota",

@@ -30,7 +30,8 @@ export const friends: Catalogue["friends"] = {
   addHint: "Pulsa Intro tras cada nombre o pega una lista.",
   added: (last, others) =>
     others === 0 ? `Añadiste a ${last}` : `Añadiste a ${last} y a ${figure(others)} más`,
-  alreadyHere: (names) => `Ya ${plural(names.length, "estaba", "estaban")} en tu diario: ${listOf(names)}`,
+  alreadyHere: (names) =>
+    `Ya ${plural(names.length, "estaba", "estaban")} en tu diario: ${listOf(names)}`,
   repeated: (names) => `Nombres repetidos, añadidos una sola vez: ${listOf(names)}`,
   takenLook: (names) => `El mismo personaje que ${listOf(names)}`,
   ownLook: "El mismo personaje que el tuyo",

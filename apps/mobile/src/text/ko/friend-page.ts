@@ -9,8 +9,7 @@ export const friendPage: Catalogue["friendPage"] = {
     count === 1 ? `${month}에 1번 만남` : `${month}부터 ${timesMet(count)}`,
   archived: "보관됨",
   empty: (name) => `${marked(name, "과")}의 만남이 여기에 모여요.`,
-  next: (days, day, time) =>
-    `다음 약속: ${["오늘", "내일"][days] ?? day} ${time}`,
+  next: (days, day, time) => `다음 약속: ${["오늘", "내일"][days] ?? day} ${time}`,
   note: "기억할 것",
   lastTime: "지난 만남",
   lastMemo: "마지막 메모",

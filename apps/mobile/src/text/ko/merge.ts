@@ -14,7 +14,8 @@ export const merge: Catalogue["merge"] = {
   question: (name) => `${marked(name, "과")} 같은 사람은 누구인가요?`,
   choice: (count, isArchived) => (isArchived ? `${timesMet(count)} · 보관됨` : timesMet(count)),
   chooseAgain: "다른 친구 선택",
-  result: (name, kept) => `${name}의 기록을 ${kept}에게 합쳐요. 이름과 캐릭터는 ${kept}의 것이 남아요.`,
+  result: (name, kept) =>
+    `${name}의 기록을 ${kept}에게 합쳐요. 이름과 캐릭터는 ${kept}의 것이 남아요.`,
   together,
   birthday: (kept, lost) => `생일은 ${lost} 대신 ${marked(kept, "이")} 남아요.`,
   unarchives: (kept) => `${kept}의 보관은 해제돼요.`,

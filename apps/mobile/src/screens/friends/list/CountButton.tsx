@@ -32,5 +32,12 @@ export function CountButton({ friend, onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1, flexDirection: "row", alignItems: "center", justifyContent: "flex-end", gap: SPACE.xs, paddingLeft: SPACE.s },
+  target: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: SPACE.xs,
+    paddingLeft: SPACE.s,
+  },
 });

@@ -26,7 +26,8 @@ export function FriendsScreen(): ReactNode {
     navigation.navigate("FriendEditor", { friendId: diary.newId(), name });
   const intro = list && (friends.length === 0 || isAddingFirst) && (
     <FirstFriends
-      everyone={friends} owner={list.owner}
+      everyone={friends}
+      owner={list.owner}
       onUse={() => setIsAddingFirst(true)}
       onOpenEditor={openEditor}
     />

@@ -1,4 +1,11 @@
-import { checkMerge, isArchived, joinNotes, MERGE_FIELDS, TEXT_LIMITS, type Friend } from "@meetup/model";
+import {
+  checkMerge,
+  isArchived,
+  joinNotes,
+  MERGE_FIELDS,
+  TEXT_LIMITS,
+  type Friend,
+} from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Announcement } from "../../../components/controls/Announcement";
@@ -43,10 +50,7 @@ export function MergeResult({ friend, intoId, onChooseAgain }: Props): ReactNode
           <Icon name="right" tone="secondary" size={20} />
           <Character look={kept} size={64} />
         </View>
-        <Announcement
-          tone="text"
-          message={lines.join(" ")}
-        />
+        <Announcement tone="text" message={lines.join(" ")} />
       </View>
       <MergeForm friend={friend} kept={kept} />
       <Button label={text.merge.chooseAgain} onPress={onChooseAgain} />

@@ -38,7 +38,7 @@ export function FirstFriends({ everyone, owner, onUse, onOpenEditor }: Props): R
       <View style={styles.field}>
         <NamesField value={typed} onChange={setTyped} onEnter={(names) => void enter(names)} />
         <JustAdded friends={added} />
-<NotAdded {...skipped} />
+        <NotAdded {...skipped} />
       </View>
       {isEmpty && (
         <View style={styles.action}>

@@ -1,4 +1,13 @@
-import { createLookDealer, readNames, sortPastedNames, splitNames, type CharacterDraft, type FriendFace, type FriendOverview, type Look } from "@meetup/model";
+import {
+  createLookDealer,
+  readNames,
+  sortPastedNames,
+  splitNames,
+  type CharacterDraft,
+  type FriendFace,
+  type FriendOverview,
+  type Look,
+} from "@meetup/model";
 import { useState } from "react";
 import { useAppDispatch, useDiary } from "../../../state/hooks";
 import { addFriends } from "../../../state/queries/friends";
@@ -41,7 +50,11 @@ export function useQuickAdd(everyone: readonly FriendOverview[], owner: Look): Q
     const chosen = first && isFirstAdded ? [first] : [];
     const unstored = made.filter(({ id }) => !stored.has(id));
     const deal = createLookDealer([owner, ...everyone, ...unstored, ...chosen]);
-    const friends = newNames.map((name, index) => ({ ...(chosen[index] ?? deal()), name, id: diary.newId() }));
+    const friends = newNames.map((name, index) => ({
+      ...(chosen[index] ?? deal()),
+      name,
+      id: diary.newId(),
+    }));
     setMade([...made, ...friends]);
     setSkipped({ known: known.map(({ name }) => name), repeated });
     return {

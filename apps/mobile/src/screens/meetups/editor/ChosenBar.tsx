@@ -34,7 +34,12 @@ export function ChosenBar({ friends, chosenIds }: Props): ReactNode {
   return (
     <View style={[styles.room, { height }]}>
       <View style={[styles.bar, { minHeight: height }]}>
-        <Text kind="small" numberOfLines={MOST_LINES} maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.names}>
+        <Text
+          kind="small"
+          numberOfLines={MOST_LINES}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={styles.names}
+        >
           <Text {...spoken} kind="label" tone="secondary" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {count}
           </Text>

@@ -1,7 +1,7 @@
 import type { RecentFriend } from "@meetup/model";
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useRef, type ComponentRef, type ReactNode } from "react";
-import { View, type TextInput } from "react-native";
+import { useRef, type ReactNode } from "react";
+import { View, type TextInputInstance } from "react-native";
 import { Button } from "../../../components/controls/Button";
 import { Icon } from "../../../components/controls/Icon";
 import { Text } from "../../../components/controls/Text";
@@ -35,7 +35,7 @@ export function FriendsField({ friends, chosenIds, isMissing, change }: Props): 
   const { columns, width } = useFriendColumns();
   const choices = useFriendChoices(friends, chosenIds, columns);
   const { shown, circle, loneMatch, moreCount, filter, setFilter } = choices;
-  const search = useRef<ComponentRef<typeof TextInput>>(null);
+  const search = useRef<TextInputInstance>(null);
 
   const awaitFriend = useAwaited(
     friends,
@@ -66,7 +66,13 @@ export function FriendsField({ friends, chosenIds, isMissing, change }: Props): 
   }
 
   const tileOf = (friend: RecentFriend): ReactNode => (
-    <FriendTile key={friend.id} name={friend.name} width={width} isChecked={chosenIds.includes(friend.id)} onPress={() => toggle(friend.id)}>
+    <FriendTile
+      key={friend.id}
+      name={friend.name}
+      width={width}
+      isChecked={chosenIds.includes(friend.id)}
+      onPress={() => toggle(friend.id)}
+    >
       <Character look={friend} size={FACE_SIZE} />
     </FriendTile>
   );
@@ -77,7 +83,13 @@ export function FriendsField({ friends, chosenIds, isMissing, change }: Props): 
       error={isMissing ? text.problems.friends.required : undefined}
     >
       {choices.needsFilter && (
-        <SearchBox ref={search} hint={text.editor.findFriend} value={filter} onChange={setFilter} onReturn={tickLoneMatch} />
+        <SearchBox
+          ref={search}
+          hint={text.editor.findFriend}
+          value={filter}
+          onChange={setFilter}
+          onReturn={tickLoneMatch}
+        />
       )}
       {filter !== "" && shown.length === 0 && (
         <Text kind="caption" tone="secondary">
@@ -99,7 +111,9 @@ export function FriendsField({ friends, chosenIds, isMissing, change }: Props): 
           </View>
         </Field>
       )}
-      {moreCount > 0 && <Button label={text.common.showMore(moreCount)} onPress={choices.showAll} />}
+      {moreCount > 0 && (
+        <Button label={text.common.showMore(moreCount)} onPress={choices.showAll} />
+      )}
     </Field>
   );
 }

@@ -1,4 +1,11 @@
-import { isHabitOf, OTHER_PURPOSE_ID, toggleHabit, type Habit, type MeetupPreset, type Purpose } from "@meetup/model";
+import {
+  isHabitOf,
+  OTHER_PURPOSE_ID,
+  toggleHabit,
+  type Habit,
+  type MeetupPreset,
+  type Purpose,
+} from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { Field } from "../../../components/form/Field";
@@ -23,7 +30,9 @@ export function HabitsField({ habits, purposes, change, ...chosen }: Props): Rea
   const { width } = useWindowDimensions();
   const [entered, setEntered] = useState<Required<MeetupPreset>>();
   const nameOf = (id: string): string =>
-    id === OTHER_PURPOSE_ID ? "" : purposeName(text, id, purposes.find((one) => one.id === id)?.label ?? "");
+    id === OTHER_PURPOSE_ID
+      ? ""
+      : purposeName(text, id, purposes.find((one) => one.id === id)?.label ?? "");
 
   function toggle(habit: Habit): void {
     const next = toggleHabit(chosen, habit, habits, entered);

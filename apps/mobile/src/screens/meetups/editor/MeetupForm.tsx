@@ -36,7 +36,12 @@ export function MeetupForm(props: Props): ReactNode {
       refusals={refusals}
       isGone={isGone}
       onSave={() => validate() && afterPhotos(submit)}
-      banner={<><PhotoBar tray={tray} isSaveWaiting={isWaiting} />{suggested && <ChosenBar friends={suggested.friends} chosenIds={draft.friendIds} />}</>}
+      banner={
+        <>
+          <PhotoBar tray={tray} isSaveWaiting={isWaiting} />
+          {suggested && <ChosenBar friends={suggested.friends} chosenIds={draft.friendIds} />}
+        </>
+      }
       opensAtEnd={focus === "photos"}
     >
       {suggested && purposes && (

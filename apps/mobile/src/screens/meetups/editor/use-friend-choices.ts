@@ -26,8 +26,10 @@ export const isCrowd = (friends: readonly RecentFriend[], columns: number): bool
   friends.length >= columns * (FIRST_ROWS + 1);
 
 /** In the order of the ids. */
-export const friendsWithIds = (friends: readonly RecentFriend[], ids: readonly string[]): RecentFriend[] =>
-  ids.flatMap((id) => friends.find((friend) => friend.id === id) ?? []);
+export const friendsWithIds = (
+  friends: readonly RecentFriend[],
+  ids: readonly string[],
+): RecentFriend[] => ids.flatMap((id) => friends.find((friend) => friend.id === id) ?? []);
 
 /**
  * The likeliest friends and the chosen ones, or those that match the filter. A tick only ever adds
@@ -66,7 +68,8 @@ export function useFriendChoices(
     shown: showsAll ? [...shown].sort(byName) : shown,
     circle,
     loneMatch: found?.length === 1 ? found[0] : undefined,
-    moreCount: (found ?? active).filter((one) => !shown.includes(one) && !circle.includes(one)).length,
+    moreCount: (found ?? active).filter((one) => !shown.includes(one) && !circle.includes(one))
+      .length,
     needsFilter: isCrowd(friends, columns) || friends.some(isArchived),
     filter,
     setFilter,
