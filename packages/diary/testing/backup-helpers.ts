@@ -1,4 +1,4 @@
-import type { DiaryContents } from "@meetup/model";
+import type { DiaryContents, Origin } from "@meetup/model";
 import { openRepository } from "@meetup/storage";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { backupOf } from "./memory-backups.ts";
@@ -7,17 +7,24 @@ import { openTestDiary, type TestDiary } from "./test-diary.ts";
 
 export type ZipFiles = Record<string, Uint8Array>;
 
-export interface DiaryState extends DiaryContents {
+export interface DiaryState extends Omit<DiaryContents, "origins"> {
   files: ZipFiles;
 }
 
-/** Every record and every photo file, for comparing two diaries. */
-export async function stateOf({ connection, photoFiles, diary }: TestDiary): Promise<DiaryState> {
+async function contentsOf({ connection, diary }: TestDiary): Promise<DiaryContents> {
   await diary.reminders.settle();
-  const repository = await openRepository(connection, new Date(0).toISOString());
-  const files = [...photoFiles.files].map(([fileUri, { bytes }]) => [fileUri, bytes]);
-  return { ...(await repository.contents.read()), files: Object.fromEntries(files) };
+  return (await openRepository(connection, new Date(0).toISOString())).contents.read();
 }
+
+/** Every record that a user can see and every photo file, for comparing two diaries. */
+export async function stateOf(phone: TestDiary): Promise<DiaryState> {
+  const { origins: _, ...records } = await contentsOf(phone);
+  const files = [...phone.photoFiles.files].map(([fileUri, { bytes }]) => [fileUri, bytes]);
+  return { ...records, files: Object.fromEntries(files) };
+}
+
+export const originsOf = async (phone: TestDiary): Promise<readonly Origin[]> =>
+  (await contentsOf(phone)).origins;
 
 export async function smallDiaryWithBackup(): Promise<TestDiary & { backup: Uint8Array }> {
   const phone = await openTestDiary();

@@ -25,7 +25,7 @@ export function compareMeetup(
   ours: WholeMeetup,
   theirs: WholeMeetup,
   { returning, wasRepaired }: Circumstances,
-): "same" | "rejoined" | Difference {
+): "same" | "rejoined" | Extract<Difference, { kind: "meetup" }> {
   if (!meetupsDiffer(ours, theirs)) return "same";
 
   const missing = theirs.friends.filter((friend) => !ours.friends.includes(friend));

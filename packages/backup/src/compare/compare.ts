@@ -1,15 +1,18 @@
-import type {
-  DiaryContents,
-  DiaryHere,
-  Friend,
-  FriendMerge,
-  Preferences,
-  Purpose,
+import {
+  indexOrigins,
+  type DiaryContents,
+  type DiaryHere,
+  type Friend,
+  type FriendMerge,
+  type Origin,
+  type Preferences,
+  type Purpose,
 } from "@meetup/model";
 import type { Difference, Picks, Side, WholeMeetup } from "./differences.ts";
 import { differ } from "./differing-fields.ts";
 import { matchFriends } from "./match-friends.ts";
 import { matchMeetups } from "./match-meetups.ts";
+import { carryOrigins, idKeyOf } from "./match-origins.ts";
 import { matchPurposes } from "./match-purposes.ts";
 
 /** What a backup adds whatever the user picks, and what there is to pick. */
@@ -20,6 +23,8 @@ export interface Comparison {
   meetups: WholeMeetup[];
   rejoined: WholeMeetup[];
   differences: Difference[];
+  /** What to remember, given the ids of the backup's meetups that are kept beside their pairs. */
+  originsWith(keptApart: ReadonlySet<string>): Origin[];
 }
 
 /** The groups in which the review offers preferences. */
@@ -60,10 +65,25 @@ export function compareWithBackup(
   backup: DiaryContents,
   picks: Picks,
 ): Comparison {
-  const friends = matchFriends(diary, backup, picks);
-  const purposes = matchPurposes(diary.purposes, backup.purposes);
-  const meetups = matchMeetups(diary, backup, friends, purposes);
+  const origins = indexOrigins([...backup.origins, ...diary.origins]);
+  const friends = matchFriends(diary, backup, picks, origins);
+  const purposes = matchPurposes(diary.purposes, backup.purposes, origins);
+  const meetups = matchMeetups(diary, backup, friends, purposes, origins);
+
+  function originsWith(keptApart: ReadonlySet<string>): Origin[] {
+    const pairs = new Map([...meetups.idsHere].filter(([id]) => !keptApart.has(id)));
+    const idHere = (id: string): string =>
+      (friends.resolved.get(id) ?? purposes.resolved.get(id))?.id ?? pairs.get(id) ?? id;
+    return [
+      ...carryOrigins(diary, backup, idHere),
+      ...friends.origins,
+      ...purposes.origins,
+      ...[...pairs].flatMap(([id, ourId]) => origins.note("meetup", idKeyOf(id), ourId)),
+    ];
+  }
+
   return {
+    originsWith,
     friends: friends.added,
     friendMerges: friends.merges,
     purposes: purposes.added,

@@ -1,7 +1,10 @@
-import type { Friend, Meetup, Photo, Preferences, Purpose } from "@meetup/model";
+import type { Friend, Meetup, Origin, Photo, Preferences, Purpose } from "@meetup/model";
 
-/** `combined` is the diary's version, with something that it lacks added from the backup's. */
-export type Side = "diary" | "backup" | "combined";
+/**
+ * `combined` is the diary's version, with something that it lacks added from the backup's.
+ * `both` keeps the diary's meetup, and adds the backup's as another.
+ */
+export type Side = "diary" | "backup" | "combined" | "both";
 
 /** A meetup with everything that is part of its version. */
 export interface WholeMeetup {
@@ -19,6 +22,7 @@ interface Offer<Version> {
   diary: Version;
   backup: Version;
   combined?: Version;
+  both?: Version;
   byDefault: Side;
 }
 
@@ -82,4 +86,6 @@ export interface Match<Item> {
   /** The resulting ids of those that the diary had deleted, or never had. */
   returning: Set<string>;
   differences: Difference[];
+  /** What those were taken for. */
+  origins: Origin[];
 }

@@ -1,16 +1,26 @@
+import { distinctNames, originKeyOf, spellingOf } from "@meetup/import";
 import {
-  foldText,
+  createAccentKeys,
   groupBy,
+  nameKey,
+  recallAmong,
   type DiaryHere,
   type DiaryRecords,
   type Friend,
   type FriendMerge,
+  type OriginIndex,
 } from "@meetup/model";
 import { fillFriendGaps } from "./after-repair.ts";
 import { byId, offerVersions, type Match, type Picks } from "./differences.ts";
 import { differ } from "./differing-fields.ts";
+import { idKeyOf } from "./match-origins.ts";
 
-const nameOf = ({ name }: Friend): string => foldText(name);
+/** As an import of the backup's table remembers them, so that either can follow the other. */
+function createOriginKeys(friends: readonly Friend[]): (friend: Friend) => string {
+  const names = distinctNames(friends);
+  return ({ id, name }) =>
+    originKeyOf(spellingOf(names.get(id) ?? name) ?? { written: name, number: null });
+}
 
 /** Follows merges until it reaches somebody who is in `friends`. */
 function mergedInto(
@@ -33,6 +43,8 @@ function findNamesakes(
   ours: readonly Friend[],
   inBackup: ReadonlySet<string | undefined>,
 ): Map<string, Friend> {
+  const accentKeyOf = createAccentKeys([...ours, ...strangers].map(({ name }) => name));
+  const nameOf = ({ name }: Friend): string => accentKeyOf(name) ?? nameKey(name);
   const oursByName = groupBy(ours, nameOf);
   const namesakes = new Map<string, Friend>();
   for (const [name, [stranger, ...otherStrangers]] of groupBy(strangers, nameOf)) {
@@ -49,6 +61,7 @@ export function matchFriends(
   diary: DiaryHere,
   backup: DiaryRecords,
   picks: Picks,
+  origins: OriginIndex,
 ): Match<Friend> & { merges: FriendMerge[] } {
   const ours = byId(diary.friends);
   const wasMerged = new Set(diary.friendMerges.map(({ friendId }) => friendId));
@@ -61,24 +74,31 @@ export function matchFriends(
   const isMergedAway = ({ id }: Friend): boolean =>
     !remaining.has(id) && mergedInto(id, merges, remaining) !== undefined;
   const mergedAway = absent.filter(isMergedAway);
-  const namesakes = findNamesakes(
-    absent.filter((friend) => !isMergedAway(friend)),
-    diary.friends,
-    new Set([
-      ...backup.friends.map(({ id }) => id),
-      ...mergedAway.map(({ id }) => mergedInto(id, merges, ours)?.id),
-    ]),
-  );
+  const inBackup = new Set([
+    ...backup.friends.map(({ id }) => id),
+    ...mergedAway.map(({ id }) => mergedInto(id, merges, ours)?.id),
+  ]);
+  const strangers = absent.filter((friend) => !isMergedAway(friend));
+  const namesakes = findNamesakes(strangers, diary.friends, inBackup);
+  const originKeyFor = createOriginKeys(backup.friends);
+  const onlyHere = byId(diary.friends.filter(({ id }) => !inBackup.has(id)));
+  const takenFor = (stranger: Friend): Friend | undefined =>
+    recallAmong(origins, "friend", idKeyOf(stranger.id), ours) ??
+    namesakes.get(stranger.id) ??
+    recallAmong(origins, "friend", originKeyFor(stranger), onlyHere);
 
   const match: Match<Friend> = {
     added: [],
     resolved: new Map(),
     returning: new Set(),
     differences: [],
+    origins: [],
   };
+  // Several of the backup's friends may be one here, who is compared with only one of them.
+  const compared = new Set([...inBackup, ...Array.from(namesakes.values(), ({ id }) => id)]);
   for (const theirs of backup.friends) {
     if (isMergedAway(theirs)) continue;
-    const namesake = namesakes.get(theirs.id);
+    const namesake = ours.has(theirs.id) ? undefined : takenFor(theirs);
     const key = `namesake ${theirs.id}`;
     if (namesake) {
       const versions = { diary: namesake, backup: theirs };
@@ -86,7 +106,16 @@ export function matchFriends(
     }
     const same = ours.get(theirs.id) ?? (picks.get(key) === "backup" ? undefined : namesake);
     match.resolved.set(theirs.id, same ?? theirs);
-    if (!ours.has(theirs.id)) match.returning.add((same ?? theirs).id);
+    if (!ours.has(theirs.id)) {
+      const { id } = same ?? theirs;
+      match.returning.add(id);
+      const keys = [idKeyOf(theirs.id), originKeyFor(theirs)];
+      match.origins.push(...keys.flatMap((each) => origins.note("friend", each, id)));
+    }
+    if (same && same.id !== theirs.id && same !== namesakes.get(theirs.id)) {
+      if (compared.has(same.id)) continue;
+      compared.add(same.id);
+    }
     if (!same) {
       match.added.push(theirs);
     } else if (differ(same, theirs)) {

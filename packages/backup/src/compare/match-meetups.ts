@@ -1,13 +1,20 @@
 import {
   groupBy,
   OTHER_PURPOSE_ID,
+  pairMeetups,
+  recallAmong,
   type DiaryHere,
   type DiaryRecords,
   type Friend,
+  type Likeness,
+  type OriginIndex,
   type Purpose,
 } from "@meetup/model";
 import { compareMeetup } from "./compare-meetup.ts";
 import { byId, type Difference, type Match, type WholeMeetup } from "./differences.ts";
+import { idKeyOf } from "./match-origins.ts";
+
+const PAIR_RULES = { friends: "all", withinHours: 3 } as const;
 
 export interface MeetupMatch {
   added: WholeMeetup[];
@@ -15,6 +22,8 @@ export interface MeetupMatch {
   rejoined: WholeMeetup[];
   /** Newest first. */
   differences: Difference[];
+  /** For the backup's meetups that the diary has under another id, that id. */
+  idsHere: Map<string, string>;
 }
 
 function wholeMeetups(
@@ -38,29 +47,77 @@ function wholeMeetups(
   });
 }
 
+function likenessOf(whole: WholeMeetup): Likeness & { whole: WholeMeetup } {
+  return { ...whole.meetup, friendIds: whole.friends.map(({ id }) => id), whole };
+}
+
+/** The diary's meetup for each of the backup's: by its id, by what is remembered, or as a likely pair. */
+function findOurs(
+  theirMeetups: readonly WholeMeetup[],
+  diary: DiaryRecords,
+  backup: DiaryRecords,
+  origins: OriginIndex,
+): Map<WholeMeetup, WholeMeetup> {
+  const ourMeetups = wholeMeetups(diary, byId(diary.friends), byId(diary.purposes));
+  const free = new Map(ourMeetups.map((whole) => [whole.meetup.id, whole]));
+  const found = new Map<WholeMeetup, WholeMeetup>();
+  const unfound = (): WholeMeetup[] =>
+    free.size > 0 ? theirMeetups.filter((theirs) => !found.has(theirs)) : [];
+  function take(theirs: WholeMeetup, ours: WholeMeetup | undefined): void {
+    if (ours && free.delete(ours.meetup.id)) found.set(theirs, ours);
+  }
+
+  for (const theirs of unfound()) take(theirs, free.get(theirs.meetup.id));
+  const ourIds = new Map(diary.origins.map(({ digest, recordId }) => [digest, recordId]));
+  const theirOrigins = groupBy(backup.origins, ({ recordId }) => recordId);
+  for (const theirs of unfound()) {
+    const { id } = theirs.meetup;
+    const ofSameEntry = theirOrigins
+      .get(id)
+      ?.map(({ digest }) => free.get(ourIds.get(digest) ?? ""));
+    take(theirs, recallAmong(origins, "meetup", idKeyOf(id), free) ?? ofSameEntry?.find(Boolean));
+  }
+  const pairs = pairMeetups(
+    unfound().map(likenessOf),
+    [...free.values()].map(likenessOf),
+    PAIR_RULES,
+  );
+  for (const [theirs, ours] of pairs) take(theirs.whole, ours.whole);
+  return found;
+}
+
 export function matchMeetups(
   diary: DiaryHere,
   backup: DiaryRecords,
   friends: Match<Friend>,
   purposes: Match<Purpose>,
+  origins: OriginIndex,
 ): MeetupMatch {
-  const ourMeetups = wholeMeetups(diary, byId(diary.friends), byId(diary.purposes));
-  const ourById = new Map(ourMeetups.map((whole) => [whole.meetup.id, whole]));
-  // A photo never moves from the meetup that has it here to another.
-  const owners = new Map(diary.photos.map(({ id, meetupId }) => [id, meetupId]));
-  const photos = backup.photos.filter(
-    ({ id, meetupId }) => (owners.get(id) ?? meetupId) === meetupId,
-  );
+  const theirMeetups = wholeMeetups(backup, friends.resolved, purposes.resolved);
+  const ourVersions = findOurs(theirMeetups, diary, backup, origins);
   const circumstances = {
     returning: new Set([...friends.returning, ...purposes.returning]),
     wasRepaired: diary.wasRepaired,
   };
 
-  const match: MeetupMatch = { added: [], rejoined: [], differences: [] };
-  for (const theirs of wholeMeetups({ ...backup, photos }, friends.resolved, purposes.resolved)) {
-    const ours = ourById.get(theirs.meetup.id);
+  const owners = new Map(diary.photos.map(({ id, meetupId }) => [id, meetupId]));
+  function storedAs(whole: WholeMeetup, { id, createdAt }: WholeMeetup["meetup"]): WholeMeetup {
+    // A photo never moves from the meetup that has it here to another.
+    const photos = whole.photos.filter((photo) => (owners.get(photo.id) ?? id) === id);
+    if (id === whole.meetup.id) return { ...whole, photos };
+    const meetup = { ...whole.meetup, id, createdAt };
+    return { ...whole, meetup, photos: photos.map((photo) => ({ ...photo, meetupId: id })) };
+  }
+
+  const match: MeetupMatch = { added: [], rejoined: [], differences: [], idsHere: new Map() };
+  for (const whole of theirMeetups) {
+    const ours = ourVersions.get(whole);
+    const theirs = storedAs(whole, (ours ?? whole).meetup);
+    const isPair = theirs.meetup.id !== whole.meetup.id;
+    if (isPair) match.idsHere.set(whole.meetup.id, theirs.meetup.id);
+    const both = isPair ? storedAs(whole, whole.meetup) : undefined;
     const result = ours ? compareMeetup(ours, theirs, circumstances) : "added";
-    if (typeof result === "object") match.differences.push(result);
+    if (typeof result === "object") match.differences.push({ ...result, both });
     else if (result !== "same") match[result].push(theirs);
   }
   match.differences.reverse();

@@ -1,6 +1,7 @@
-import { caseless, type Purpose } from "@meetup/model";
+import { caseless, recallAmong, type OriginIndex, type Purpose } from "@meetup/model";
 import { isStandInName } from "./after-repair.ts";
 import { byId, type Match } from "./differences.ts";
+import { idKeyOf } from "./match-origins.ts";
 
 /**
  * No two purposes share a label. So a new one whose label is taken becomes the purpose that has
@@ -9,14 +10,18 @@ import { byId, type Match } from "./differences.ts";
 export function matchPurposes(
   diary: readonly Purpose[],
   backup: readonly Purpose[],
+  origins: OriginIndex,
 ): Match<Purpose> {
   const ours = byId(diary);
+  const inBackup = byId(backup);
+  const onlyHere = byId(diary.filter(({ id }) => !inBackup.has(id)));
   const byLabel = new Map(diary.map((purpose) => [caseless(purpose.label), purpose]));
   const match: Match<Purpose> = {
     added: [],
     resolved: byId(diary),
     returning: new Set(),
     differences: [],
+    origins: [],
   };
   let sortOrder = diary.reduce((last, purpose) => Math.max(last, purpose.sortOrder), 0);
 
@@ -25,10 +30,16 @@ export function matchPurposes(
     const twin = byLabel.get(label);
     const same = ours.get(theirs.id);
     if (!same) {
-      sortOrder = twin ? sortOrder : Math.max(sortOrder + 1, theirs.sortOrder);
-      const purpose = twin ?? { ...theirs, builtIn: false, sortOrder };
-      if (!twin) match.added.push(purpose);
+      const known =
+        twin ??
+        recallAmong(origins, "purpose", idKeyOf(theirs.id), ours) ??
+        recallAmong(origins, "purpose", label, onlyHere);
+      sortOrder = known ? sortOrder : Math.max(sortOrder + 1, theirs.sortOrder);
+      const purpose = known ?? { ...theirs, builtIn: false, sortOrder };
+      if (!known) match.added.push(purpose);
       byLabel.set(label, purpose);
+      const keys = [idKeyOf(theirs.id), label];
+      match.origins.push(...keys.flatMap((key) => origins.note("purpose", key, purpose.id)));
       match.resolved.set(theirs.id, purpose);
       match.returning.add(purpose.id);
     } else if (!same.builtIn && same.label !== theirs.label && (twin ?? same) === same) {

@@ -1,22 +1,24 @@
 import type { Preferences, RestorePlan } from "@meetup/model";
 import type { Comparison } from "./compare.ts";
-import { pickedSide, type Picks } from "./differences.ts";
+import { pickedSide, type Picks, type WholeMeetup } from "./differences.ts";
 
 export function planRestore(comparison: Comparison, picks: Picks): RestorePlan {
   const friends = [...comparison.friends];
   const purposes = [...comparison.purposes];
   const replaced = [...comparison.rejoined];
+  const keptApart: WholeMeetup[] = [];
   const preferences: Partial<Preferences> = {};
   for (const difference of comparison.differences) {
     const side = pickedSide(difference, picks);
     if (side === "diary") continue;
     if (difference.kind === "friend") friends.push(difference[side] ?? difference.diary);
     else if (difference.kind === "purpose") purposes.push(difference.backup);
-    else if (difference.kind === "meetup") replaced.push(difference[side] ?? difference.diary);
-    else if (difference.kind !== "namesake") Object.assign(preferences, difference.backup);
+    else if (difference.kind === "meetup") {
+      (side === "both" ? keptApart : replaced).push(difference[side] ?? difference.diary);
+    } else if (difference.kind !== "namesake") Object.assign(preferences, difference.backup);
   }
 
-  const meetups = [...comparison.meetups, ...replaced];
+  const meetups = [...comparison.meetups, ...keptApart, ...replaced];
   return {
     records: {
       friends,
@@ -27,7 +29,7 @@ export function planRestore(comparison: Comparison, picks: Picks): RestorePlan {
         whole.friends.map(({ id }) => ({ meetupId: whole.meetup.id, friendId: id })),
       ),
       photos: meetups.flatMap(({ photos }) => photos),
-      origins: [],
+      origins: comparison.originsWith(new Set(keptApart.map(({ meetup }) => meetup.id))),
     },
     replaced: replaced.map(({ meetup }) => meetup),
     preferences,

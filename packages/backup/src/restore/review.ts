@@ -43,21 +43,23 @@ export function summarise(
   checked: CheckedPhotos,
   stock: PhotoStock,
 ): RestoreSummary {
-  const photos = comparison.meetups.flatMap((whole) => whole.photos);
   const versions = comparison.differences.filter(({ kind }) => kind !== "namesake");
   const picked = (side: Side): Difference[] =>
     versions.filter((difference) => pickedSide(difference, picks) === side);
   const taken = picked("backup");
+  const keptApart = picked("both").flatMap((one) => (one.kind === "meetup" && one.both) || []);
+  const meetups = [...comparison.meetups, ...keptApart];
+  const photos = meetups.flatMap((whole) => whole.photos);
   return {
     friends: comparison.friends.length,
     purposes: comparison.purposes.length,
-    meetups: comparison.meetups.length,
+    meetups: meetups.length,
     photos: photos.length,
     photosWithoutFile: photos.filter(({ fileUri }) => !checked.usable.has(fileUri)).length,
     refilledPhotos: refillsOf(checked, stock).length,
     rejoinedMeetups: comparison.rejoined.length,
     taken: taken.length,
-    kept: picked("diary").length,
+    kept: picked("diary").length + keptApart.length,
     combined: picked("combined").length,
     droppedPhotos: taken.flatMap((one) =>
       one.kind === "meetup" ? photosOnlyIn(one.diary, one.backup) : [],

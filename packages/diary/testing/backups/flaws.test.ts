@@ -120,7 +120,7 @@ test("whichever bit of a record flips, what is mended restores, with every meetu
   const { backup } = await smallDiaryWithBackup();
   const random = createRandom(11);
   for (let trial = 0; trial < 200; trial += 1) {
-    const raw = structuredClone(whole);
+    const raw = { ...structuredClone(whole), origins: [] };
     const records = Object.values(raw).flat();
     const record = records[random.below(records.length)];
     const field = Object.keys(record)[random.below(Object.keys(record).length)];

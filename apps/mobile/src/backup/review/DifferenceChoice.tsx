@@ -8,7 +8,7 @@ import { SPACE } from "../../theme/tokens";
 import { detailsOf, headingOf } from "./describe";
 import { VersionChoice } from "./VersionChoice";
 
-const SIDES = ["diary", "combined", "backup"] as const;
+const SIDES = ["diary", "combined", "backup", "both"] as const;
 
 interface Props {
   difference: Difference;

@@ -6,7 +6,14 @@ import {
   type Side,
   type WholeMeetup,
 } from "@meetup/backup";
-import { byName, type Friend, type Look, type Meetup, type PhotoFile } from "@meetup/model";
+import {
+  byName,
+  isSameName,
+  type Friend,
+  type Look,
+  type Meetup,
+  type PhotoFile,
+} from "@meetup/model";
 import type { Catalogue } from "../../text/catalogue";
 import type { Formats } from "../../text/formats";
 import { myName, purposeName } from "../../text/wording";
@@ -120,6 +127,7 @@ export function detailsOf(wording: Wording, difference: Difference, side: Side):
   const { text } = wording;
   const other = side === "diary" ? "backup" : "diary";
   if (side === "combined") return combinedDetails(wording, difference);
+  if (side === "both") return [{ value: text.review.keepsBoth }];
   switch (difference.kind) {
     case "character":
       return [
@@ -150,12 +158,15 @@ export function detailsOf(wording: Wording, difference: Difference, side: Side):
 export const meetupTitle = (text: Catalogue, { meetup, purpose }: WholeMeetup): string =>
   meetup.place || purposeName(text, purpose.id, purpose.label);
 
+const namesakeTitle = ({ review }: Catalogue, theirs: string, ours: string): string =>
+  isSameName(theirs, ours) ? review.namesake.title(ours) : review.namesake.renamed(theirs, ours);
+
 /** The record's kind and its name, as the diary has them. */
 export function headingOf({ text, formats }: Wording, difference: Difference): [string, string] {
-  const { kinds, titles, namesake, meetupOn } = text.review;
+  const { kinds, titles, meetupOn } = text.review;
   switch (difference.kind) {
     case "namesake":
-      return [kinds.friend, namesake.title(difference.diary.name)];
+      return [kinds.friend, namesakeTitle(text, difference.backup.name, difference.diary.name)];
     case "friend":
       return [kinds.friend, difference.diary.name];
     case "purpose":

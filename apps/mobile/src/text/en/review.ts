@@ -24,7 +24,9 @@ export const review = {
     diary: "In your diary",
     backup: "In the backup",
     combined: "Yours, with what it lacks put back",
+    both: "Keep both",
   },
+  keepsBoth: "They are two meetups. The backup's is added beside yours.",
   /** A version's name for a screen reader. */
   version: (side: string, details: readonly string[]): string => [side, ...details].join(", "),
   detail: (label: string, value: string): string => `${label}: ${value}`,
@@ -34,6 +36,7 @@ export const review = {
 
   namesake: {
     title: (name: string): string => `Is this the same ${name}?`,
+    renamed: (theirs: string, ours: string): string => `Is the backup's ${theirs} your ${ours}?`,
     sides: { diary: "The same person", backup: "Two different people" },
     diary: "The backup's meetups go to the friend you have.",
     backup: "The backup's friend is added beside yours.",

@@ -24,7 +24,9 @@ export const review: Catalogue["review"] = {
     diary: "En tu diario",
     backup: "En la copia",
     combined: "Tu versión, más lo que le falta",
+    both: "Conservar los dos",
   },
+  keepsBoth: "Son dos encuentros. El de la copia se añade junto al tuyo.",
   version: (side, details) => [side, ...details].join(", "),
   detail: (label, value) => `${label}: ${value}`,
   kinds: { setting: "Ajuste", friend: "Amigo", purpose: "Motivo" },
@@ -37,6 +39,7 @@ export const review: Catalogue["review"] = {
 
   namesake: {
     title: (name) => `¿${name} es la misma persona?`,
+    renamed: (theirs, ours) => `¿${theirs}, de la copia, es ${ours}?`,
     sides: { diary: "La misma persona", backup: "Dos personas distintas" },
     diary: "Los encuentros de la copia pasan a la persona que ya tienes.",
     backup: "La persona de la copia se añade junto a la tuya.",

@@ -13,7 +13,13 @@ export const review: Catalogue["review"] = {
     `내 기록 ${figure(kept)}개 · 백업 내용 ${figure(taken)}개${combined > 0 ? ` · 합친 내용 ${figure(combined)}개` : ""}`,
   dropsPhotos: (count) => `내 ${photoCount(count)}이 삭제돼요.`,
 
-  sides: { diary: "내 다이어리", backup: "백업", combined: "내 기록에 빠진 내용만 채우기" },
+  sides: {
+    diary: "내 다이어리",
+    backup: "백업",
+    combined: "내 기록에 빠진 내용만 채우기",
+    both: "둘 다 남기기",
+  },
+  keepsBoth: "서로 다른 만남이에요. 백업의 만남을 따로 추가해요.",
   version: (side, details) => [side, ...details].join(", "),
   detail: (label, value) => `${label}: ${value}`,
   kinds: { setting: "설정", friend: "친구", purpose: "목적" },
@@ -22,6 +28,7 @@ export const review: Catalogue["review"] = {
 
   namesake: {
     title: (name) => `${name}, 같은 사람인가요?`,
+    renamed: (theirs, ours) => `백업의 ${theirs}, 내 다이어리의 ${ours}. 같은 사람인가요?`,
     sides: { diary: "같은 사람", backup: "다른 사람" },
     diary: "백업의 만남을 지금 있는 친구에게 넣어요.",
     backup: "백업의 친구를 따로 추가해요.",
