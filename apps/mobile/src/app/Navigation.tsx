@@ -16,6 +16,7 @@ import { KeepsakeScreen } from "../screens/keepsake/KeepsakeScreen";
 import { MeetupScreen } from "../screens/meetups/detail/MeetupScreen";
 import { MeetupEditorScreen } from "../screens/meetups/editor/MeetupEditorScreen";
 import { PhotosScreen } from "../screens/meetups/photos/PhotosScreen";
+import { ChangeMeetupsScreen } from "../screens/meetups/select/ChangeMeetupsScreen";
 import type { StackRoutes } from "../screens/routes";
 import { PurposeEditorScreen } from "../screens/settings/PurposeEditorScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
@@ -101,6 +102,7 @@ export function Navigation({ unfinished }: { unfinished: EditorRoute[] }): React
         <Stack.Screen name="Keepsake" getComponent={() => KeepsakeScreen} />
         <Stack.Screen name="MergeFriend" getComponent={() => MergeScreen} />
         <Stack.Screen name="PurposeMeetups" getComponent={() => PurposeMeetupsScreen} />
+        <Stack.Screen name="ChangeMeetups" getComponent={() => ChangeMeetupsScreen} />
         <Stack.Screen name="MyCharacter" getComponent={() => MyCharacterScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />

@@ -5,9 +5,11 @@ import { Icon, type IconName } from "../components/controls/Icon";
 import { Text } from "../components/controls/Text";
 import { Touch } from "../components/controls/Touch";
 import type { TabRoutes } from "../screens/routes";
+import { useAppSelector } from "../state/hooks";
 import { useText } from "../text/catalogue";
+import { FOOT_BAR_BUTTON, footBarStyle } from "../theme/surfaces";
 import { themedStyles } from "../theme/theme";
-import { BAR_TEXT_SCALE, SPACE } from "../theme/tokens";
+import { BAR_TEXT_SCALE } from "../theme/tokens";
 
 const TABS: readonly { name: keyof TabRoutes; icon: IconName }[] = [
   { name: "Calendar", icon: "calendar" },
@@ -58,12 +60,19 @@ function Tab({ name, icon, isActive, navigation }: TabProps): ReactNode {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const active = state.routes[state.index]?.name;
+  const active = state.routes[state.index];
+  const isSelecting = useAppSelector(({ selecting }) => selecting.routeKey === active?.key);
+  if (isSelecting) return null;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map((tab) => (
-          <Tab key={tab.name} {...tab} isActive={tab.name === active} navigation={navigation} />
+          <Tab
+            key={tab.name}
+            {...tab}
+            isActive={tab.name === active?.name}
+            navigation={navigation}
+          />
         ))}
       </View>
     </View>
@@ -71,8 +80,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const useStyles = themedStyles((palette) => ({
-  bar: { borderTopWidth: 1, borderTopColor: palette.outline, backgroundColor: palette.bar },
+  bar: footBarStyle(palette),
   tabs: { flexDirection: "row" },
-  tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: SPACE.s, paddingBottom: SPACE.s - 2 },
+  tab: FOOT_BAR_BUTTON,
   active: { fontWeight: "600" },
 }));

@@ -1,5 +1,6 @@
 import type {
   Album,
+  BulkChange,
   CharacterDraft,
   DateKey,
   FriendDraft,
@@ -49,6 +50,7 @@ export type StackRoutes = {
   Keepsake: Partial<YearScope>;
   MergeFriend: { friendId: string };
   PurposeMeetups: { purposeId: string; period: Period; span: WallSpan };
+  ChangeMeetups: { kind: BulkChange["kind"]; ids: readonly string[] };
   MyCharacter: undefined;
   Settings: undefined;
   /** Of the file that `pickFile` has just been given. */

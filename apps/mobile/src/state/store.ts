@@ -25,6 +25,7 @@ const reducer = combineSlices(
   undoSlice,
   calendarSlice,
   browsingSlice,
+  selectingSlice,
 );
 
 export type AppState = ReturnType<typeof reducer>;

@@ -44,7 +44,11 @@ function Offer({ message }: { message: UndoMessage }): ReactNode {
       style={[styles.bar, spot, { marginLeft: left, marginRight: right }]}
     >
       <View style={styles.message}>
-        <Announcement message={text.undo.done[message]} tone="text" maxTextScale={BAR_TEXT_SCALE} />
+        <Announcement
+          message={{ ...text.undo.done, ...text.selecting.outcomes }[message]}
+          tone="text"
+          maxTextScale={BAR_TEXT_SCALE}
+        />
       </View>
       <Button
         look="strong"

@@ -14,17 +14,19 @@ const HEADER = 53;
 const BESIDE_MY_CHARACTER = 68;
 const BESIDE_ADD = ADD_BUTTON_CLEARANCE - SPACE.xs;
 
-function useFrontScreen(): string | undefined {
+function useFrontScreen(part: "name" | "key"): string | undefined {
   const navigator = use(NavigationContainerRefContext);
   return useSyncExternalStore(
     (onChange) => navigator?.addListener("state", onChange) ?? (() => undefined),
-    () => navigator?.getCurrentRoute()?.name,
+    () => navigator?.getCurrentRoute()?.[part],
   );
 }
 
 /** Where the Undo bar hides none of the front screen's controls. */
 export function useUndoSpot(): ViewStyle {
-  const screen = useFrontScreen();
+  const screen = useFrontScreen("name");
+  const routeKey = useFrontScreen("key");
+  const isSelecting = useAppSelector(({ selecting }) => selecting.routeKey === routeKey);
   const { top, bottom } = useSafeAreaInsets();
   const isDayOpen = useAppSelector(({ calendar }) => calendar.openDay !== null);
   const sheetFoot = useFootHeight();
@@ -32,6 +34,7 @@ export function useUndoSpot(): ViewStyle {
   const hasSixthWeek = useHasSixthWeek();
   const foot = bottom + SPACE.l;
 
+  if (isSelecting) return { bottom: foot + TAB_BAR };
   switch (screen) {
     case "Calendar":
       if (isDayOpen) return { bottom: sheetFoot };

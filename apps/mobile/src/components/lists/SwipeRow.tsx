@@ -7,6 +7,7 @@ import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 import { Press } from "../controls/Press";
 import { Text } from "../controls/Text";
+import { TickBox } from "../controls/TickBox";
 import { Touch } from "../controls/Touch";
 import { useRowSwipe } from "./use-row-swipe";
 
@@ -16,6 +17,10 @@ interface Props {
   label: string;
   onPress(): void;
   onDelete(): void;
+  /** For a long press, which a screen reader offers as an action too. */
+  onSelect?(): void;
+  /** Makes it a checkbox, which doesn't slide. */
+  isTicked?: boolean;
   /** A control of its own at the row's end. It acts through `press`, so that a swipe is no tap. */
   beside?(press: (act: () => void) => void): ReactNode;
   children: ReactNode;
@@ -32,16 +37,21 @@ const Back = (): ReactNode => use(SidesContext).back;
 const Front = (): ReactNode => use(SidesContext).front;
 
 /** A list row that slides left to show Delete, which a screen reader offers as an action. */
-export function SwipeRow({ id, label, onPress, onDelete, beside, children }: Props): ReactNode {
+export function SwipeRow(props: Props): ReactNode {
+  const { id, label, onPress, onDelete, onSelect, isTicked, beside, children } = props;
+  const isButton = isTicked === undefined;
   const styles = useStyles();
   const text = useText();
-  const { offset, swipe, isAside, close, press } = useRowSwipe(id, ACTION_WIDTH);
+  const { offset, swipe, isAside, close, press } = useRowSwipe(id, ACTION_WIDTH, isButton);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   function askToDelete(): void {
     close();
     onDelete();
   }
+
+  const actions = [{ name: "delete", label: text.common.delete }];
+  if (onSelect) actions.push({ name: "select", label: text.selecting.start });
 
   const back = isAside && (
     <Touch label={text.common.delete} onPress={askToDelete} style={styles.delete}>
@@ -52,12 +62,17 @@ export function SwipeRow({ id, label, onPress, onDelete, beside, children }: Pro
   );
   const front = (
     <>
+      {isTicked && <View style={styles.ticked} />}
       {/* Gesture Handler's Pressable fires so early that a browser's click hits the next screen. */}
       <Press
-        role="button"
+        role={isButton ? "button" : "checkbox"}
+        aria-checked={isTicked}
         aria-label={label}
-        accessibilityActions={[{ name: "delete", label: text.common.delete }]}
-        onAccessibilityAction={onDelete}
+        accessibilityActions={isButton ? actions : []}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === "select" ? onSelect?.() : onDelete()
+        }
+        onLongPress={onSelect}
         onPress={() => press(onPress)}
         style={({ pressed }) => [
           styles.row,
@@ -65,6 +80,11 @@ export function SwipeRow({ id, label, onPress, onDelete, beside, children }: Pro
           pressed && styles.pressed,
         ]}
       >
+        {!isButton && (
+          <View style={styles.tick}>
+            <TickBox isTicked={isTicked} />
+          </View>
+        )}
         {children}
       </Press>
       {beside !== undefined && <View style={styles.beside}>{beside(press)}</View>}
@@ -105,6 +125,8 @@ const useStyles = themedStyles((palette) => ({
     borderBottomWidth: 1,
     borderBottomColor: palette.divider,
   },
+  tick: { alignSelf: "flex-start", paddingTop: SPACE.m },
+  ticked: { position: "absolute", inset: 0, backgroundColor: palette.selection },
   pressed: { opacity: 0.55 },
   delete: {
     position: "absolute",

@@ -29,7 +29,7 @@ function takeTurn(row: typeof latest): void {
 }
 
 /** One gesture and one value a row. Gesture Handler's Swipeable is far slower to draw. */
-export function useRowSwipe(id: string, width: number): RowSwipe {
+export function useRowSwipe(id: string, width: number, isEnabled: boolean): RowSwipe {
   const offset = useSharedValue(0);
   const wasDragged = useSharedValue(false);
   const [isAside, setIsAside] = useState(false);
@@ -51,13 +51,14 @@ export function useRowSwipe(id: string, width: number): RowSwipe {
   }
 
   // A list hands the row on to another item, which starts closed.
-  useOnChange(id, () => {
+  useOnChange(isEnabled && id, () => {
     if (!isAside) return;
     offset.set(0);
     close();
   });
 
   const swipe = usePanInPage({
+    enabled: isEnabled,
     // A closed row leaves a swipe to the right alone, for the iPhone's way back.
     activeOffsetX: isAside ? [-10, 10] : -10,
     failOffsetY: [-16, 16],

@@ -4,12 +4,13 @@ import { Text } from "../../components/controls/Text";
 import { EmptyNote } from "../../components/screen/EmptyNote";
 import { BackButton, Header } from "../../components/screen/Header";
 import { NotReady } from "../../components/screen/NotReady";
-import { Screen } from "../../components/screen/Screen";
 import { usePurposesQuery } from "../../state/queries/purposes";
 import { useText } from "../../text/catalogue";
 import { purposeName } from "../../text/wording";
 import { BAR_TEXT_SCALE } from "../../theme/tokens";
 import { MeetupList } from "../meetups/list/MeetupList";
+import { SelectableScreen } from "../meetups/select/SelectableScreen";
+import { SelectButton } from "../meetups/select/SelectButton";
 import type { ScreenProps } from "../routes";
 import { usePeriodName } from "./use-period-name";
 
@@ -33,12 +34,15 @@ export function PurposeMeetupsScreen({ route }: ScreenProps<"PurposeMeetups">): 
     </>
   );
   return (
-    <Screen header={<Header title={title} leading={<BackButton />} />}>
+    <SelectableScreen
+      filter={{ purposeId, span }}
+      header={<Header title={title} leading={<BackButton />} trailing={<SelectButton />} />}
+    >
       <MeetupList
         filter={{ order: "newest", purposeId, span }}
         whenEmpty={<EmptyNote message={text.stats.noneLeft} />}
       />
-    </Screen>
+    </SelectableScreen>
   );
 }
 

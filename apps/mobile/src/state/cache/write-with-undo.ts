@@ -20,6 +20,13 @@ export function offerUndo(open: OpenOffer): AppThunk<void> {
   };
 }
 
+const DELETIONS: readonly UndoMessage[] = [
+  "meetupDeleted",
+  "meetupsDeleted",
+  "friendDeleted",
+  "purposeDeleted",
+];
+
 /** Like `write`, and then offers Undo. */
 export function writeWithUndo(
   message: UndoMessage,
@@ -28,8 +35,10 @@ export function writeWithUndo(
 ): Write {
   return (dispatch) =>
     dispatch(
-      write(changed, async (diary) =>
-        dispatch(offerUndo({ offer: await action(diary), changed, message })),
+      write(
+        changed,
+        async (diary) => dispatch(offerUndo({ offer: await action(diary), changed, message })),
+        DELETIONS.includes(message) ? "deleteFailed" : "saveFailed",
       ),
     );
 }

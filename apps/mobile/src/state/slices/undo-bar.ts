@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Catalogue } from "../../text/catalogue";
 
-/** What was done, as a key of `text.undo.done`. */
-export type UndoMessage = keyof Catalogue["undo"]["done"];
+/** What was done, as a key of `text.undo.done` or `text.selecting.outcomes`. */
+export type UndoMessage =
+  | keyof Catalogue["undo"]["done"]
+  | keyof Catalogue["selecting"]["outcomes"];
 
 interface UndoState {
   message: UndoMessage | null;

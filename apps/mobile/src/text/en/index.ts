@@ -23,6 +23,7 @@ import { reminders } from "./reminders";
 import { repair } from "./repair";
 import { review } from "./review";
 import { rhythm } from "./rhythm";
+import { selecting } from "./selecting";
 import { setAside } from "./set-aside";
 import { settings } from "./settings";
 import { stats } from "./stats";
@@ -57,6 +58,7 @@ export const en = {
   review,
   repair,
   rhythm,
+  selecting,
   setAside,
   settings,
   stats,

@@ -18,6 +18,7 @@ export const problems = {
     invalid: "Label is not valid",
   },
   place: {
+    required: "Type a place, or choose one",
     tooLong: `Place can have at most ${TEXT_LIMITS.place} characters`,
     invalid: "Place is not valid",
   },

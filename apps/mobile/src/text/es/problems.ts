@@ -17,6 +17,7 @@ export const problems: Catalogue["problems"] = {
     duplicate: "Ese motivo ya existe",
   },
   place: {
+    required: "Escribe un lugar o elige uno",
     tooLong: `El lugar puede tener ${atMost(TEXT_LIMITS.place)}`,
     invalid: "El lugar no es válido",
   },

@@ -24,6 +24,7 @@ import { reminders } from "./reminders";
 import { repair } from "./repair";
 import { review } from "./review";
 import { rhythm } from "./rhythm";
+import { selecting } from "./selecting";
 import { setAside } from "./set-aside";
 import { settings } from "./settings";
 import { stats } from "./stats";
@@ -58,6 +59,7 @@ export const ko: Catalogue = {
   review,
   repair,
   rhythm,
+  selecting,
   setAside,
   settings,
   stats,

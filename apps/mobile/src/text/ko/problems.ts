@@ -18,6 +18,7 @@ export const problems: Catalogue["problems"] = {
     duplicate: "이미 있는 목적이에요",
   },
   place: {
+    required: "장소를 입력하거나 골라 주세요",
     tooLong: `장소는 ${TEXT_LIMITS.place}자까지 쓸 수 있어요`,
     invalid: "장소를 다시 확인해 주세요",
   },

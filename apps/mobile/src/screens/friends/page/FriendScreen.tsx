@@ -3,12 +3,12 @@ import { useEffect, useState, type ReactNode } from "react";
 import { AddButton } from "../../../components/controls/AddButton";
 import { BackButton, Header, HeaderAction } from "../../../components/screen/Header";
 import { NotReady } from "../../../components/screen/NotReady";
-import { Screen } from "../../../components/screen/Screen";
 import { useToday } from "../../../state/hooks";
 import { useNewestPhotos } from "../../../state/queries/albums";
 import { useFriendStoryQuery } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";
 import { MeetupList } from "../../meetups/list/MeetupList";
+import { SelectableScreen } from "../../meetups/select/SelectableScreen";
 import { useAddMeetup } from "../../meetups/use-add-meetup";
 import type { ScreenProps } from "../../routes";
 import { Story } from "./Story";
@@ -38,12 +38,19 @@ export function FriendScreen({ navigation, route }: ScreenProps<"Friend">): Reac
   const edit = (): void =>
     navigation.navigate("FriendEditor", { friendId }, { pop: true, merge: true });
   return (
-    <Screen
+    <SelectableScreen
+      filter={{ friendId }}
       header={
         <Header
           title={isScrolled ? story.friend.name : null}
           leading={<BackButton />}
           trailing={<HeaderAction label={text.common.edit} onPress={edit} />}
+        />
+      }
+      addButton={
+        <AddButton
+          label={text.meetups.add}
+          onPress={() => addMeetup(today, { friendIds: [friendId] })}
         />
       }
     >
@@ -52,10 +59,6 @@ export function FriendScreen({ navigation, route }: ScreenProps<"Friend">): Reac
         header={<Story story={story} />}
         onScroll={(offset) => setIsScrolled(offset > NAME_GONE_AT)}
       />
-      <AddButton
-        label={text.meetups.add}
-        onPress={() => addMeetup(today, { friendIds: [friendId] })}
-      />
-    </Screen>
+    </SelectableScreen>
   );
 }

@@ -8,12 +8,11 @@ import { usePlacesQuery } from "../../../state/queries/meetups";
 import { useText } from "../../../text/catalogue";
 import { problemMessage } from "../../../text/wording";
 import { SPACE } from "../../../theme/tokens";
-import type { Change } from "./use-meetup-form";
 
 interface Props {
   place: string;
   problem: Problem | undefined;
-  change: Change;
+  change(edit: { place: string }): void;
 }
 
 export function PlaceField({ place, problem, change }: Props): ReactNode {

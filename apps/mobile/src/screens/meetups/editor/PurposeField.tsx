@@ -7,13 +7,12 @@ import { Field } from "../../../components/form/Field";
 import { useText } from "../../../text/catalogue";
 import { problemMessage, purposeName } from "../../../text/wording";
 import { useAwaited } from "./use-awaited";
-import type { Change } from "./use-meetup-form";
 
 interface Props {
   purposes: readonly Purpose[];
   chosenId: string;
   problem: Problem | undefined;
-  change: Change;
+  change(edit: { purposeId: string }): void;
 }
 
 export function PurposeField({ purposes, chosenId, problem, change }: Props): ReactNode {

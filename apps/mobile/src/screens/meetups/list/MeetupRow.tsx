@@ -1,5 +1,5 @@
 import { dayOfMonth, type MeetupSummary } from "@meetup/model";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../../components/controls/Text";
 import { MeetupGlance } from "../../../components/diary/MeetupGlance";
@@ -7,6 +7,7 @@ import { useGlance } from "../../../components/diary/use-glance";
 import { SwipeRow } from "../../../components/lists/SwipeRow";
 import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
+import { SelectionContext } from "../select/use-selection";
 
 interface Props {
   meetup: MeetupSummary;
@@ -21,11 +22,14 @@ export function MeetupRow({ meetup, words, onOpen, onDelete }: Props): ReactNode
   const day = dayOfMonth(startAt);
   const { series } = useText().writing;
   const glance = useGlance(meetup);
+  const selection = use(SelectionContext);
   return (
     <SwipeRow
       id={id}
       label={series([`${weekday} ${day}`, glance.label])}
-      onPress={() => onOpen(id)}
+      isTicked={selection?.isOn ? selection.isTicked(id) : undefined}
+      onPress={() => (selection?.isOn ? selection.toggle(id) : onOpen(id))}
+      onSelect={() => (selection?.isOn ? selection.toggle(id) : selection?.start(id))}
       onDelete={() => onDelete(meetup)}
     >
       <View style={styles.day}>

@@ -12,6 +12,7 @@ import { useText } from "../../../text/catalogue";
 import { READING_COLUMN } from "../../../theme/surfaces";
 import { SPACE } from "../../../theme/tokens";
 import { BringInOffer } from "../../import/BringInOffer";
+import { SelectableScreen } from "../select/SelectableScreen";
 import { useAddMeetup } from "../use-add-meetup";
 import { OrderButton } from "./OrderButton";
 import { HiddenSave, MatchCount } from "./SearchNotes";
@@ -46,7 +47,9 @@ export function MeetupsScreen(): ReactNode {
 
   const found = stretch?.below.length ? stretch.start.filter.search : undefined;
   return (
-    <Screen
+    <SelectableScreen
+      filter={isTooLong ? null : { search }}
+      addButton={<AddButton {...add} />}
       header={
         <Header
           title={text.common.tabs.Meetups}
@@ -63,8 +66,7 @@ export function MeetupsScreen(): ReactNode {
       {!isTooLong && stretch && (
         <WholeList {...browsing} stretch={stretch} plans={head.plans} memory={head.memory} />
       )}
-      <AddButton {...add} />
-    </Screen>
+    </SelectableScreen>
   );
 }
 

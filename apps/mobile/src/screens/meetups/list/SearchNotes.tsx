@@ -6,7 +6,8 @@ import { useAnnouncement } from "../../../components/hooks/use-announcement";
 import { useAppSelector } from "../../../state/hooks";
 import { useIsHiddenQuery, useMatchCountQuery } from "../../../state/queries/browsing";
 import { useText } from "../../../text/catalogue";
-import { SPACE } from "../../../theme/tokens";
+import { SPACE, TOUCH } from "../../../theme/tokens";
+import { SelectButton } from "../select/SelectButton";
 import { useOpenMeetup } from "../use-open-meetup";
 
 export function MatchCount({ search }: { search: string }): ReactNode {
@@ -16,9 +17,13 @@ export function MatchCount({ search }: { search: string }): ReactNode {
   const spoken = useAnnouncement(matches, "changes");
   // The space holds the line open, so that the rows don't move when the count arrives.
   return (
-    <Text {...spoken} kind="small" tone="secondary" style={styles.count}>
-      {matches || "\u00a0"}
-    </Text>
+    <View style={styles.line}>
+      {" "}
+      <Text {...spoken} kind="small" tone="secondary" style={styles.count}>
+        {matches || "\u00a0"}
+      </Text>
+      <SelectButton />
+    </View>
   );
 }
 
@@ -44,6 +49,13 @@ export function HiddenSave({ search }: { search: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  count: { paddingTop: SPACE.s },
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: TOUCH,
+    marginRight: -SPACE.m,
+    marginBottom: -SPACE.xs,
+  },
+  count: { flex: 1 },
   saved: { paddingTop: SPACE.s - 2 },
 });

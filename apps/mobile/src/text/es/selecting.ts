@@ -1,0 +1,36 @@
+import type { Catalogue } from "../en";
+import { common, question } from "./common";
+import { counted, meetupCount } from "./grammar";
+
+export const selecting: Catalogue["selecting"] = {
+  start: "Seleccionar",
+  done: "Listo",
+  all: "Todos",
+  none: "Ninguno",
+  count: (count) => counted(count, "marcado"),
+  deleteQuestion: (count) =>
+    question(
+      `¿Eliminar ${meetupCount(count)}?`,
+      "También se eliminarán sus notas y sus fotos.",
+      common.delete,
+    ),
+  title: meetupCount,
+  presentPlaces: "Usados en estos encuentros",
+  clearPlace: "Quitar el lugar",
+  addOrRemove: "Añadir o quitar amigos",
+  addFriends: "Añadir",
+  removeFriends: "Quitar",
+  nobodyLeft: "Si un encuentro fuera a quedarse sin nadie, se deja como está.",
+  outcomes: {
+    meetupsDeleted: "Encuentros eliminados",
+    meetupChanged: "Encuentro modificado",
+    meetupsChanged: "Encuentros modificados",
+  },
+  lastImport: {
+    title: "Última importación",
+    added: (count) => counted(count, "añadido"),
+    changed: (count) => counted(count, "modificado"),
+    changedNote: "Ya estaban en tu diario. La importación solo los completó.",
+    empty: "No queda ningún encuentro de la última importación.",
+  },
+};
