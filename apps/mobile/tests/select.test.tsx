@@ -10,6 +10,7 @@ import {
   launchApp,
   launchWith,
   press,
+  restartApp,
   screenReader,
   settle,
   withDiary,
@@ -47,7 +48,7 @@ test("three spellings of a place become one in eight taps, loaded or not", async
   await press("All");
   await press(/Hole in the Wall/, "checkbox");
   expect(title()).toBe("63 selected");
-  expect(screenReader.spoken()).toContain("63 selected");
+  expect(screenReader.spoken).toContain("63 selected");
   expect(buttonNames(/^(All|None|Add meetup)$/)).toEqual(["None"]);
   expect(screen.queryAllByRole("tab")).toEqual([]);
   await press("Place");
@@ -148,4 +149,23 @@ test("a stored draft follows a change to its meetup", async () => {
   await launchApp();
   expect(screen.getByLabelText("Place")).toHaveDisplayValue("Common");
   expect(screen.getByLabelText("Memo")).toHaveDisplayValue("Windy");
+});
+
+test("Last import keeps what was added apart from what was changed", async () => {
+  await launchWith({ meetups: [DINNER, PICNIC, CLIMBS[0], CLIMBS[1]] });
+  await press("Settings");
+  expect(buttonNames(/Last import/)).toEqual([]);
+  database.query(`INSERT INTO lastImport (meetupId, outcome)
+    SELECT id, iif(place = 'Park', 'changed', 'added') FROM meetups WHERE place NOT LIKE 'Hole%'`);
+  await restartApp();
+  await press("Settings");
+  await press("Last import");
+  await press("Select");
+  await press("All");
+  await press("Delete");
+  expect(alerts.current().title).toBe("Delete 2 meetups?");
+  await alerts.press("Delete");
+  expect(screen.getByRole("radio", { name: "0 added" })).toBeChecked();
+  await press("1 changed", "radio");
+  expect(buttonNames(/Coffee, /)).toEqual([expect.stringContaining("Park")]);
 });

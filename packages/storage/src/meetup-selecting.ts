@@ -1,13 +1,17 @@
 import type { MeetupFilter, SelectionContents } from "@meetup/model";
 import type { Database } from "./database.ts";
 import { selectMeetups, type BuiltInNames } from "./meetup-filter.ts";
-import { LISTED, type SqlValue } from "./sql.ts";
+import { LISTED, onlyRow, type SqlValue } from "./sql.ts";
 
-/** What Select reads. */
+type LastImportCounts = Record<NonNullable<MeetupFilter["lastImport"]>, number>;
+
+/** What Select and Last import read. */
 export interface SelectingReads {
   /** Of every meetup that passes, in no order. */
   ids(filter: Omit<MeetupFilter, "order">): Promise<string[]>;
   contentsOf(ids: readonly string[]): Promise<SelectionContents>;
+  /** Of its meetups that are still in the diary. */
+  countLastImport(): Promise<LastImportCounts>;
 }
 
 const MOST_PLACES = 6;
@@ -16,6 +20,11 @@ const PLACES = `
   SELECT place AS value FROM meetups WHERE id IN ${LISTED} AND place <> ''
   GROUP BY place ORDER BY count(*) DESC, max(startAt) DESC LIMIT ${MOST_PLACES}`;
 const FRIEND_IDS = `SELECT DISTINCT friendId AS value FROM meetupFriends WHERE meetupId IN ${LISTED}`;
+
+const LAST_IMPORT = `
+  SELECT count(*) FILTER (WHERE outcome = 'added') AS added,
+    count(*) FILTER (WHERE outcome = 'changed') AS changed
+  FROM lastImport CROSS JOIN meetups ON id = meetupId`;
 
 export function createSelectingReads(db: Database, builtInNames: BuiltInNames): SelectingReads {
   async function valuesOf(query: string, params: SqlValue[]): Promise<string[]> {
@@ -31,6 +40,7 @@ export function createSelectingReads(db: Database, builtInNames: BuiltInNames): 
         params,
       );
     },
+    countLastImport: () => db.read((sql) => onlyRow(sql, LAST_IMPORT)),
     contentsOf: async (ids) => {
       const listed = [JSON.stringify(ids)];
       return {

@@ -12,6 +12,7 @@ import { MergeScreen } from "../screens/friends/merge/MergeScreen";
 import { MyCharacterScreen } from "../screens/friends/MyCharacterScreen";
 import { FriendScreen } from "../screens/friends/page/FriendScreen";
 import { ImportScreen } from "../screens/import/ImportScreen";
+import { LastImportScreen } from "../screens/import/LastImportScreen";
 import { KeepsakeScreen } from "../screens/keepsake/KeepsakeScreen";
 import { MeetupScreen } from "../screens/meetups/detail/MeetupScreen";
 import { MeetupEditorScreen } from "../screens/meetups/editor/MeetupEditorScreen";
@@ -106,6 +107,7 @@ export function Navigation({ unfinished }: { unfinished: EditorRoute[] }): React
         <Stack.Screen name="MyCharacter" getComponent={() => MyCharacterScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+        <Stack.Screen name="LastImport" getComponent={() => LastImportScreen} />
         <Stack.Screen name="PurposeEditor" getComponent={() => PurposeEditorScreen} />
       </Stack.Navigator>
       {isReady && <BrowserBack />}

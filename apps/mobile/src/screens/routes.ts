@@ -53,6 +53,7 @@ export type StackRoutes = {
   ChangeMeetups: { kind: BulkChange["kind"]; ids: readonly string[] };
   MyCharacter: undefined;
   Settings: undefined;
+  LastImport: undefined;
   /** Of the file that `pickFile` has just been given. */
   Import: undefined;
   /** A new purpose, if none has the id yet. */

@@ -13,6 +13,7 @@ import { browsingSlice } from "./slices/browsing";
 import { calendarSlice } from "./slices/calendar";
 import { clockSlice } from "./slices/clock";
 import { noticeSlice } from "./slices/notice";
+import { selectingSlice } from "./slices/selecting";
 import { statsPeriodSlice } from "./slices/stats";
 import { undoSlice } from "./slices/undo-bar";
 

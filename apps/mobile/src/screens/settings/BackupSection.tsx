@@ -9,6 +9,7 @@ import { useBackupStatusQuery } from "../../state/queries/backups";
 import { useText } from "../../text/catalogue";
 import { useBringIn } from "../import/use-bring-in";
 import { FolderRestoreRow } from "./FolderRestoreRow";
+import { LastImportRow } from "./LastImportRow";
 import { SetAsideRows } from "./SetAsideRows";
 import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
@@ -53,6 +54,7 @@ export function BackupSection(): ReactNode {
           tone="accent"
           onPress={() => void startImport()}
         />
+        <LastImportRow />
         <SetAsideRows />
       </BackupFlow>
     </SettingsSection>

@@ -17,6 +17,10 @@ export const useSelectionContentsQuery = defineRead(
   BRIEFLY,
 ).use;
 
+export const useLastImportQuery = defineRead(["meetups"], (diary) =>
+  diary.meetups.countLastImport(),
+).use;
+
 export function changeMeetups(ids: readonly string[], change: BulkChange): Write {
   return (dispatch) =>
     dispatch(

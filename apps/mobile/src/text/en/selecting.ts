@@ -31,6 +31,6 @@ export const selecting = {
     added: (count: number): string => `${figure(count)} added`,
     changed: (count: number): string => `${figure(count)} changed`,
     changedNote: "These were in your diary before. The import only filled them in.",
-    empty: "None of the last import's meetups are left.",
+    empty: "No meetups here",
   },
 };

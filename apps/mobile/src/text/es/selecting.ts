@@ -31,6 +31,6 @@ export const selecting: Catalogue["selecting"] = {
     added: (count) => counted(count, "añadido"),
     changed: (count) => counted(count, "modificado"),
     changedNote: "Ya estaban en tu diario. La importación solo los completó.",
-    empty: "No queda ningún encuentro de la última importación.",
+    empty: "Aquí no hay encuentros",
   },
 };

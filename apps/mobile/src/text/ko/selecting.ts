@@ -27,6 +27,6 @@ export const selecting: Catalogue["selecting"] = {
     added: (count) => `${figure(count)}개 추가됨`,
     changed: (count) => `${figure(count)}개 변경됨`,
     changedNote: "원래 다이어리에 있던 만남이에요. 가져오면서 내용만 보탰어요.",
-    empty: "마지막으로 가져온 만남이 남아 있지 않아요.",
+    empty: "해당하는 만남이 없어요",
   },
 };

@@ -18,7 +18,6 @@ export function MatchCount({ search }: { search: string }): ReactNode {
   // The space holds the line open, so that the rows don't move when the count arrives.
   return (
     <View style={styles.line}>
-      {" "}
       <Text {...spoken} kind="small" tone="secondary" style={styles.count}>
         {matches || "\u00a0"}
       </Text>
