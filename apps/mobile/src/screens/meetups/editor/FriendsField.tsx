@@ -1,133 +1,19 @@
-import type { RecentFriend } from "@meetup/model";
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useRef, type ReactNode } from "react";
-import { View, type TextInputInstance } from "react-native";
-import { Button } from "../../../components/controls/Button";
-import { Icon } from "../../../components/controls/Icon";
-import { Text } from "../../../components/controls/Text";
-import { Character } from "../../../components/diary/Character";
-import { Field } from "../../../components/form/Field";
-import { SearchBox } from "../../../components/form/SearchBox";
-import { useText } from "../../../text/catalogue";
-import { themedStyles } from "../../../theme/theme";
-import { RADIUS } from "../../../theme/tokens";
+import type { ReactNode } from "react";
 import type { ScreenProps } from "../../routes";
-import { FriendTile } from "../FriendTile";
-import { FRIEND_TILE_GAP, useFriendColumns } from "../use-friend-columns";
+import { FriendPicker, type FriendPickerProps } from "./FriendPicker";
 import { useAwaited } from "./use-awaited";
-import { useFriendChoices } from "./use-friend-choices";
-import type { Change } from "./use-meetup-form";
 
-interface Props {
-  friends: readonly RecentFriend[];
-  chosenIds: readonly string[];
-  isMissing: boolean;
-  change: Change;
-}
-
-const FACE_SIZE = 42;
-
-export function FriendsField({ friends, chosenIds, isMissing, change }: Props): ReactNode {
-  const styles = useStyles();
-  const text = useText();
+/** The editor's friends. One who is made on the way comes back ticked. */
+export function FriendsField(picker: Omit<FriendPickerProps, "onNew">): ReactNode {
   const navigation = useNavigation();
   const { newFriendId, ...meetup } = useRoute<ScreenProps<"MeetupEditor">["route"]>().params;
-  const { columns, width } = useFriendColumns();
-  const choices = useFriendChoices(friends, chosenIds, columns);
-  const { shown, circle, loneMatch, moreCount, filter, setFilter } = choices;
-  const search = useRef<TextInputInstance>(null);
-
   const awaitFriend = useAwaited(
-    friends,
-    (id) => change(({ friendIds }) => ({ friendIds: [...friendIds, id] })),
+    picker.friends,
+    (id) => picker.change(({ friendIds }) => ({ friendIds: [...friendIds, id] })),
     newFriendId,
   );
-
-  function makeFriend(): void {
-    navigation.navigate("FriendEditor", { friendId: awaitFriend(), name: filter, meetup });
-    setFilter("");
-  }
-
-  function toggle(id: string): void {
-    change(({ friendIds }) => ({
-      friendIds: friendIds.includes(id)
-        ? friendIds.filter((other) => other !== id)
-        : [...friendIds, id],
-    }));
-    choices.noteTick();
-    // A browser gives the focus to the tile, which would put the keyboard away.
-    if (filter !== "") search.current?.focus();
-  }
-
-  function tickLoneMatch(): void {
-    if (!loneMatch) return;
-    if (chosenIds.includes(loneMatch.id)) setFilter("");
-    else toggle(loneMatch.id);
-  }
-
-  const tileOf = (friend: RecentFriend): ReactNode => (
-    <FriendTile
-      key={friend.id}
-      name={friend.name}
-      width={width}
-      isChecked={chosenIds.includes(friend.id)}
-      onPress={() => toggle(friend.id)}
-    >
-      <Character look={friend} size={FACE_SIZE} />
-    </FriendTile>
-  );
-
-  return (
-    <Field
-      label={text.editor.friends}
-      error={isMissing ? text.problems.friends.required : undefined}
-    >
-      {choices.needsFilter && (
-        <SearchBox
-          ref={search}
-          hint={text.editor.findFriend}
-          value={filter}
-          onChange={setFilter}
-          onReturn={tickLoneMatch}
-        />
-      )}
-      {filter !== "" && shown.length === 0 && (
-        <Text kind="caption" tone="secondary">
-          {text.editor.noFriendFound}
-        </Text>
-      )}
-      <View role="group" aria-label={text.editor.friends} style={styles.tiles}>
-        {shown.map(tileOf)}
-        <FriendTile name={text.editor.newFriend} tone="accent" width={width} onPress={makeFriend}>
-          <View style={styles.plus}>
-            <Icon name="plus" size={20} />
-          </View>
-        </FriendTile>
-      </View>
-      {circle.length > 0 && (
-        <Field label={text.editor.circle}>
-          <View role="group" aria-label={text.editor.circle} style={styles.tiles}>
-            {circle.map(tileOf)}
-          </View>
-        </Field>
-      )}
-      {moreCount > 0 && (
-        <Button label={text.common.showMore(moreCount)} onPress={choices.showAll} />
-      )}
-    </Field>
-  );
+  const makeFriend = (name: string): void =>
+    navigation.navigate("FriendEditor", { friendId: awaitFriend(), name, meetup });
+  return <FriendPicker {...picker} onNew={makeFriend} />;
 }
-
-const useStyles = themedStyles((palette) => ({
-  tiles: { flexDirection: "row", flexWrap: "wrap", gap: FRIEND_TILE_GAP },
-  plus: {
-    width: FACE_SIZE,
-    height: FACE_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderColor: palette.accent,
-    borderRadius: RADIUS.round,
-  },
-}));

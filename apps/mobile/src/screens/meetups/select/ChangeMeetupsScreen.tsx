@@ -5,8 +5,10 @@ import { useForm } from "../../../components/form/use-form";
 import { useAppDispatch } from "../../../state/hooks";
 import { usePurposesQuery } from "../../../state/queries/purposes";
 import { changeMeetups, useSelectionContentsQuery } from "../../../state/queries/selecting";
+import { useSuggestionsQuery } from "../../../state/queries/suggestions";
 import { useText } from "../../../text/catalogue";
 import type { ScreenProps } from "../../routes";
+import { ChosenBar } from "../editor/ChosenBar";
 import { PurposeField } from "../editor/PurposeField";
 import { FriendsChange } from "./FriendsChange";
 import { PlaceChange } from "./PlaceChange";
@@ -18,6 +20,8 @@ export function ChangeMeetupsScreen({ route }: ScreenProps<"ChangeMeetups">): Re
   const dispatch = useAppDispatch();
   const { data: purposes } = usePurposesQuery(undefined, { skip: kind !== "purpose" });
   const { data: contents } = useSelectionContentsQuery(ids, { skip: kind === "purpose" });
+  const isOfFriends = kind !== "purpose" && kind !== "place";
+  const friends = useSuggestionsQuery(undefined, { skip: !isOfFriends }).data?.friends;
   const save = (change: BulkChange): Promise<boolean> => dispatch(changeMeetups(ids, change));
   const form = useForm<BulkDraft, BulkChange>({
     fields: {},
@@ -33,6 +37,7 @@ export function ChangeMeetupsScreen({ route }: ScreenProps<"ChangeMeetups">): Re
       refusals={form.refusals}
       isGone={false}
       onSave={form.submit}
+      banner={friends && <ChosenBar friends={friends} chosenIds={form.draft.friendIds} />}
     >
       {purposes && (
         <PurposeField
@@ -49,8 +54,8 @@ export function ChangeMeetupsScreen({ route }: ScreenProps<"ChangeMeetups">): Re
           onClear={() => form.finish(() => save({ kind, place: "" }))}
         />
       )}
-      {contents && kind !== "place" && (
-        <FriendsChange form={form} presentIds={contents.friendIds} />
+      {contents && friends && (
+        <FriendsChange form={form} friends={friends} presentIds={contents.friendIds} />
       )}
     </FormScreen>
   );
