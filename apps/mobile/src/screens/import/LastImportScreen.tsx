@@ -35,7 +35,7 @@ export function LastImportScreen(): ReactNode {
           options={OUTCOMES}
           chosen={outcome}
           labelOf={(option) => words[option](counts[option])}
-          onChoose={setOutcome}
+          onChoose={(option) => setOutcome(option)}
         />
         {outcome === "changed" && counts.changed > 0 && (
           <Text kind="small" tone="secondary">
