@@ -1,4 +1,4 @@
-import { mkdirSync, renameSync } from "node:fs";
+import { mkdirSync, renameSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
@@ -129,6 +129,27 @@ if (Platform.OS === "android") {
       expect(diaryNow()).toEqual(before);
     },
   );
+
+  test("a folder that refuses the copy says why, and no copy is kept", async () => {
+    mkdirSync(card());
+    await launchApp();
+    await press("Settings");
+    async function expectRefusal(reason) {
+      filePicker.willChoose("Card");
+      await press("Keep a copy in a folder");
+      expect(screen.getByText(reason)).toBeVisible();
+      expect(screen.queryByText("Stop keeping a copy")).toBeNull();
+    }
+
+    disk.full = true;
+    await expectRefusal(/^There isn't enough free space for the copy/);
+    disk.full = false;
+    // With its name taken by a file, Android gives the new folder another.
+    writeFileSync(join(card(), "Friend Meetup Log"), "");
+    await expectRefusal(/^This folder changes file names/);
+    renameSync(card(), `${card()} out`);
+    await expectRefusal(/^The app couldn't write in this folder/);
+  });
 
   test("the calendar's line rests for 30 days, and never comes back under a finger", async () => {
     await launchWithMany();

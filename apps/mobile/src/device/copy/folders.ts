@@ -1,5 +1,6 @@
 import type { Folder, FolderFile } from "@meetup/backup";
 import { Directory, File } from "expo-file-system";
+import { NamelessFolderError } from "./nameless-folder";
 
 // With any other type, Android may add an extension to the name.
 const ANY_TYPE = "application/octet-stream";
@@ -16,7 +17,7 @@ function nameOf({ name, uri }: File | Directory): string {
 function named<Entry extends File | Directory>(entry: Entry, name: string): Entry {
   if (nameOf(entry) === name) return entry;
   entry.delete();
-  throw new Error("The folder doesn't keep the names of its files");
+  throw new NamelessFolderError();
 }
 
 function fileOf(file: File): FolderFile {

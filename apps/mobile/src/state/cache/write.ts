@@ -11,14 +11,14 @@ export type Write = AppThunk<Promise<boolean>>;
 export function write(
   changed: readonly Table[],
   action: (diary: Diary) => Promise<void>,
-  failure: NoticeMessage = "saveFailed",
+  failure: NoticeMessage | ((error: unknown) => NoticeMessage) = "saveFailed",
 ): Write {
   return async (dispatch, _getState, diary) => {
     try {
       await action(diary);
     } catch (error) {
       noteFailure("write", error);
-      dispatch(showNotice(failure));
+      dispatch(showNotice(typeof failure === "function" ? failure(error) : failure));
       return false;
     }
     tapLightly();

@@ -1,10 +1,17 @@
-import type { PickedFolder } from "@meetup/diary";
+import { faultOf, type PickedFolder } from "@meetup/diary";
 import { askForFolderAgain, pickCopyFolder } from "../../device/copy/copy-store";
+import { NamelessFolderError } from "../../device/copy/nameless-folder";
 import { noting } from "../../device/failures/failure-log";
 import { tablesChanged } from "../cache/revisions";
 import { write, type Write } from "../cache/write";
+import type { NoticeMessage } from "../slices/notice";
 import type { AppThunk } from "../store";
 import { runJob } from "./run-job";
+
+function whyRefused(error: unknown): NoticeMessage {
+  if (error instanceof NamelessFolderError) return "folderNameless";
+  return faultOf(error) === "full" ? "noRoomForCopy" : "folderUnwritable";
+}
 
 // Each counts as a change of the profile, after which the copy is brought up to date.
 
@@ -16,7 +23,7 @@ export const keepCopy = (given?: PickedFolder): Write =>
       const folder = given ?? (await pickCopyFolder());
       if (folder) await backups.copy.keepIn(folder);
     },
-    "backupFailed",
+    whyRefused,
   );
 
 export const stopCopy = (): Write => write(["profile"], ({ backups }) => backups.copy.stop());

@@ -16,6 +16,10 @@ export const notices = {
   backedUp: "Backup saved",
   backedUpInPart: "Backup saved, but some of the diary is missing or damaged. See Settings.",
   backupFailed: "Couldn't back up",
+  noRoomForCopy: "There isn't enough free space for the copy. Free some, or choose another folder.",
+  folderNameless:
+    "This folder changes file names, as cloud drives do. Choose one on this device or its card.",
+  folderUnwritable: "The app couldn't write in this folder. Choose another.",
   restored: "Diary restored",
   restoreFailed: "Couldn't restore",
   pictureSaved: "Picture saved",

@@ -17,6 +17,10 @@ export const notices: Catalogue["notices"] = {
   backedUp: "Copia guardada",
   backedUpInPart: "Copia guardada, pero parte del diario falta o está dañada. Revisa Ajustes.",
   backupFailed: "No se pudo hacer la copia",
+  noRoomForCopy: "No hay espacio suficiente para la copia. Libera un poco o elige otra carpeta.",
+  folderNameless:
+    "Esta carpeta cambia los nombres de los archivos, como hacen las de la nube. Elige una del dispositivo o de su tarjeta.",
+  folderUnwritable: "La aplicación no pudo escribir en esta carpeta. Elige otra.",
   restored: "Diario restaurado",
   restoreFailed: "No se pudo restaurar",
   pictureSaved: "Imagen guardada",

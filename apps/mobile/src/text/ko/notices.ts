@@ -17,6 +17,10 @@ export const notices: Catalogue["notices"] = {
   backedUp: "백업을 저장했어요",
   backedUpInPart: "백업을 저장했지만 빠지거나 손상된 내용이 있어요. 설정에서 확인해 주세요.",
   backupFailed: "백업하지 못했어요",
+  noRoomForCopy: "사본을 저장할 공간이 부족해요. 공간을 비우거나 다른 폴더를 선택해 주세요.",
+  folderNameless:
+    "이 폴더는 클라우드 드라이브처럼 파일 이름을 바꿔요. 이 기기나 메모리 카드의 폴더를 선택해 주세요.",
+  folderUnwritable: "이 폴더에는 파일을 저장할 수 없어요. 다른 폴더를 선택해 주세요.",
   restored: "다이어리를 복원했어요",
   restoreFailed: "복원하지 못했어요",
   pictureSaved: "이미지를 저장했어요",
