@@ -12,7 +12,7 @@ import type { Difference, Picks, Side, WholeMeetup } from "./differences.ts";
 import { differ } from "./differing-fields.ts";
 import { matchFriends } from "./match-friends.ts";
 import { matchMeetups } from "./match-meetups.ts";
-import { carryOrigins, idKeyOf } from "./match-origins.ts";
+import { originsAfter } from "./match-origins.ts";
 import { matchPurposes } from "./match-purposes.ts";
 
 /** What a backup adds whatever the user picks, and what there is to pick. */
@@ -71,15 +71,10 @@ export function compareWithBackup(
   const meetups = matchMeetups(diary, backup, friends, purposes, origins);
 
   function originsWith(keptApart: ReadonlySet<string>): Origin[] {
-    const pairs = new Map([...meetups.idsHere].filter(([id]) => !keptApart.has(id)));
-    const idHere = (id: string): string =>
-      (friends.resolved.get(id) ?? purposes.resolved.get(id))?.id ?? pairs.get(id) ?? id;
-    return [
-      ...carryOrigins(diary, backup, idHere),
-      ...friends.origins,
-      ...purposes.origins,
-      ...[...pairs].flatMap(([id, ourId]) => origins.note("meetup", idKeyOf(id), ourId)),
-    ];
+    const idsHere = new Map(meetups.idsHere);
+    for (const id of keptApart) idsHere.set(id, id);
+    for (const [id, here] of [...friends.resolved, ...purposes.resolved]) idsHere.set(id, here.id);
+    return originsAfter(diary, backup, origins, idsHere);
   }
 
   return {

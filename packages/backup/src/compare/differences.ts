@@ -1,4 +1,4 @@
-import type { Friend, Meetup, Origin, Photo, Preferences, Purpose } from "@meetup/model";
+import type { Friend, Meetup, Photo, Preferences, Purpose } from "@meetup/model";
 
 /**
  * `combined` is the diary's version, with something that it lacks added from the backup's.
@@ -86,6 +86,4 @@ export interface Match<Item> {
   /** The resulting ids of those that the diary had deleted, or never had. */
   returning: Set<string>;
   differences: Difference[];
-  /** What those were taken for. */
-  origins: Origin[];
 }

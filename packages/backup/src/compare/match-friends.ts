@@ -1,9 +1,5 @@
-import { distinctNames, originKeyOf, spellingOf } from "@meetup/import";
 import {
-  createAccentKeys,
-  groupBy,
-  nameKey,
-  recallAmong,
+  isSameName,
   type DiaryHere,
   type DiaryRecords,
   type Friend,
@@ -13,14 +9,7 @@ import {
 import { fillFriendGaps } from "./after-repair.ts";
 import { byId, offerVersions, type Match, type Picks } from "./differences.ts";
 import { differ } from "./differing-fields.ts";
-import { idKeyOf } from "./match-origins.ts";
-
-/** As an import of the backup's table remembers them, so that either can follow the other. */
-function createOriginKeys(friends: readonly Friend[]): (friend: Friend) => string {
-  const names = distinctNames(friends);
-  return ({ id, name }) =>
-    originKeyOf(spellingOf(names.get(id) ?? name) ?? { written: name, number: null });
-}
+import { findSamePeople } from "./same-people.ts";
 
 /** Follows merges until it reaches somebody who is in `friends`. */
 function mergedInto(
@@ -35,26 +24,6 @@ function mergedInto(
     next = merges.get(next);
   }
   return undefined;
-}
-
-/** For each stranger whose name is theirs alone, the diary's only friend of that name. */
-function findNamesakes(
-  strangers: readonly Friend[],
-  ours: readonly Friend[],
-  inBackup: ReadonlySet<string | undefined>,
-): Map<string, Friend> {
-  const accentKeyOf = createAccentKeys([...ours, ...strangers].map(({ name }) => name));
-  const nameOf = ({ name }: Friend): string => accentKeyOf(name) ?? nameKey(name);
-  const oursByName = groupBy(ours, nameOf);
-  const namesakes = new Map<string, Friend>();
-  for (const [name, [stranger, ...otherStrangers]] of groupBy(strangers, nameOf)) {
-    const [namesake, ...otherNamesakes] = oursByName.get(name) ?? [];
-    const isClear = otherStrangers.length === 0 && otherNamesakes.length === 0;
-    if (stranger && namesake && isClear && !inBackup.has(namesake.id)) {
-      namesakes.set(stranger.id, namesake);
-    }
-  }
-  return namesakes;
 }
 
 export function matchFriends(
@@ -79,26 +48,26 @@ export function matchFriends(
     ...mergedAway.map(({ id }) => mergedInto(id, merges, ours)?.id),
   ]);
   const strangers = absent.filter((friend) => !isMergedAway(friend));
-  const namesakes = findNamesakes(strangers, diary.friends, inBackup);
-  const originKeyFor = createOriginKeys(backup.friends);
-  const onlyHere = byId(diary.friends.filter(({ id }) => !inBackup.has(id)));
-  const takenFor = (stranger: Friend): Friend | undefined =>
-    recallAmong(origins, "friend", idKeyOf(stranger.id), ours) ??
-    namesakes.get(stranger.id) ??
-    recallAmong(origins, "friend", originKeyFor(stranger), onlyHere);
+  const people = { ours: diary.friends, theirs: backup.friends, strangers, inBackup };
+  const namesakes = findSamePeople(people, origins);
+
+  // Several of the backup's friends may be one here, who gets the version of at most one of them:
+  // never of one who may have been merged into them.
+  const compared = new Set(inBackup);
+  const mergeTargets = new Set(diary.friendMerges.map(({ intoId }) => intoId));
+  const isVersionOf = (same: Friend, theirs: Friend): boolean =>
+    same.id === theirs.id ||
+    (!compared.has(same.id) && (isSameName(same.name, theirs.name) || !mergeTargets.has(same.id)));
 
   const match: Match<Friend> = {
     added: [],
     resolved: new Map(),
     returning: new Set(),
     differences: [],
-    origins: [],
   };
-  // Several of the backup's friends may be one here, who is compared with only one of them.
-  const compared = new Set([...inBackup, ...Array.from(namesakes.values(), ({ id }) => id)]);
   for (const theirs of backup.friends) {
     if (isMergedAway(theirs)) continue;
-    const namesake = ours.has(theirs.id) ? undefined : takenFor(theirs);
+    const namesake = namesakes.get(theirs.id);
     const key = `namesake ${theirs.id}`;
     if (namesake) {
       const versions = { diary: namesake, backup: theirs };
@@ -106,19 +75,11 @@ export function matchFriends(
     }
     const same = ours.get(theirs.id) ?? (picks.get(key) === "backup" ? undefined : namesake);
     match.resolved.set(theirs.id, same ?? theirs);
-    if (!ours.has(theirs.id)) {
-      const { id } = same ?? theirs;
-      match.returning.add(id);
-      const keys = [idKeyOf(theirs.id), originKeyFor(theirs)];
-      match.origins.push(...keys.flatMap((each) => origins.note("friend", each, id)));
-    }
-    if (same && same.id !== theirs.id && same !== namesakes.get(theirs.id)) {
-      if (compared.has(same.id)) continue;
-      compared.add(same.id);
-    }
+    if (!ours.has(theirs.id)) match.returning.add((same ?? theirs).id);
     if (!same) {
       match.added.push(theirs);
-    } else if (differ(same, theirs)) {
+    } else if (isVersionOf(same, theirs) && differ(same, theirs)) {
+      compared.add(same.id);
       const version = namesake ? { ...theirs, id: same.id, createdAt: same.createdAt } : theirs;
       const preferred = fillFriendGaps(same, version, diary.wasRepaired);
       match.differences.push({

@@ -2,7 +2,6 @@ import {
   groupBy,
   OTHER_PURPOSE_ID,
   pairMeetups,
-  recallAmong,
   type DiaryHere,
   type DiaryRecords,
   type Friend,
@@ -12,7 +11,7 @@ import {
 } from "@meetup/model";
 import { compareMeetup } from "./compare-meetup.ts";
 import { byId, type Difference, type Match, type WholeMeetup } from "./differences.ts";
-import { idKeyOf } from "./match-origins.ts";
+import { recallIds } from "./match-origins.ts";
 
 const PAIR_RULES = { friends: "all", withinHours: 3 } as const;
 
@@ -64,18 +63,23 @@ function findOurs(
   const unfound = (): WholeMeetup[] =>
     free.size > 0 ? theirMeetups.filter((theirs) => !found.has(theirs)) : [];
   function take(theirs: WholeMeetup, ours: WholeMeetup | undefined): void {
-    if (ours && free.delete(ours.meetup.id)) found.set(theirs, ours);
+    if (ours && !found.has(theirs) && free.delete(ours.meetup.id)) found.set(theirs, ours);
   }
 
   for (const theirs of unfound()) take(theirs, free.get(theirs.meetup.id));
+  const recalled = recallIds(
+    origins,
+    "meetup",
+    unfound().map(({ meetup }) => meetup),
+    free,
+  );
+  for (const theirs of unfound()) take(theirs, recalled.get(theirs.meetup.id));
+  // Two that were imported from one entry.
   const ourIds = new Map(diary.origins.map(({ digest, recordId }) => [digest, recordId]));
   const theirOrigins = groupBy(backup.origins, ({ recordId }) => recordId);
   for (const theirs of unfound()) {
-    const { id } = theirs.meetup;
-    const ofSameEntry = theirOrigins
-      .get(id)
-      ?.map(({ digest }) => free.get(ourIds.get(digest) ?? ""));
-    take(theirs, recallAmong(origins, "meetup", idKeyOf(id), free) ?? ofSameEntry?.find(Boolean));
+    for (const { digest } of theirOrigins.get(theirs.meetup.id) ?? [])
+      take(theirs, free.get(ourIds.get(digest) ?? ""));
   }
   const pairs = pairMeetups(
     unfound().map(likenessOf),
@@ -95,10 +99,7 @@ export function matchMeetups(
 ): MeetupMatch {
   const theirMeetups = wholeMeetups(backup, friends.resolved, purposes.resolved);
   const ourVersions = findOurs(theirMeetups, diary, backup, origins);
-  const circumstances = {
-    returning: new Set([...friends.returning, ...purposes.returning]),
-    wasRepaired: diary.wasRepaired,
-  };
+  const returning = new Set([...friends.returning, ...purposes.returning]);
 
   const owners = new Map(diary.photos.map(({ id, meetupId }) => [id, meetupId]));
   function storedAs(whole: WholeMeetup, { id, createdAt }: WholeMeetup["meetup"]): WholeMeetup {
@@ -116,7 +117,9 @@ export function matchMeetups(
     const isPair = theirs.meetup.id !== whole.meetup.id;
     if (isPair) match.idsHere.set(whole.meetup.id, theirs.meetup.id);
     const both = isPair ? storedAs(whole, whole.meetup) : undefined;
-    const result = ours ? compareMeetup(ours, theirs, circumstances) : "added";
+    // A repair keeps ids, so what a pair lacks was not lost in one.
+    const wasRepaired = diary.wasRepaired && !isPair;
+    const result = ours ? compareMeetup(ours, theirs, { returning, wasRepaired }) : "added";
     if (typeof result === "object") match.differences.push({ ...result, both });
     else if (result !== "same") match[result].push(theirs);
   }

@@ -1,7 +1,7 @@
 import { caseless, recallAmong, type OriginIndex, type Purpose } from "@meetup/model";
 import { isStandInName } from "./after-repair.ts";
 import { byId, type Match } from "./differences.ts";
-import { idKeyOf } from "./match-origins.ts";
+import { recallIds } from "./match-origins.ts";
 
 /**
  * No two purposes share a label. So a new one whose label is taken becomes the purpose that has
@@ -15,13 +15,14 @@ export function matchPurposes(
   const ours = byId(diary);
   const inBackup = byId(backup);
   const onlyHere = byId(diary.filter(({ id }) => !inBackup.has(id)));
+  const absent = backup.filter(({ id }) => !ours.has(id));
+  const recalled = recallIds(origins, "purpose", absent, ours);
   const byLabel = new Map(diary.map((purpose) => [caseless(purpose.label), purpose]));
   const match: Match<Purpose> = {
     added: [],
     resolved: byId(diary),
     returning: new Set(),
     differences: [],
-    origins: [],
   };
   let sortOrder = diary.reduce((last, purpose) => Math.max(last, purpose.sortOrder), 0);
 
@@ -31,15 +32,13 @@ export function matchPurposes(
     const same = ours.get(theirs.id);
     if (!same) {
       const known =
-        twin ??
-        recallAmong(origins, "purpose", idKeyOf(theirs.id), ours) ??
-        recallAmong(origins, "purpose", label, onlyHere);
+        recalled.get(theirs.id) ?? twin ?? recallAmong(origins, "purpose", label, onlyHere);
       sortOrder = known ? sortOrder : Math.max(sortOrder + 1, theirs.sortOrder);
       const purpose = known ?? { ...theirs, builtIn: false, sortOrder };
-      if (!known) match.added.push(purpose);
-      byLabel.set(label, purpose);
-      const keys = [idKeyOf(theirs.id), label];
-      match.origins.push(...keys.flatMap((key) => origins.note("purpose", key, purpose.id)));
+      if (!known) {
+        match.added.push(purpose);
+        byLabel.set(label, purpose);
+      }
       match.resolved.set(theirs.id, purpose);
       match.returning.add(purpose.id);
     } else if (!same.builtIn && same.label !== theirs.label && (twin ?? same) === same) {

@@ -24,7 +24,7 @@ test("any diary that the app can build backs up and restores to an equal one", a
 });
 
 test("whatever happened since the backup, a restore does what its review says, and no more", async () => {
-  const sides = fc.array(fc.constantFrom("diary", "backup", "combined"), {
+  const sides = fc.array(fc.constantFrom("diary", "backup", "combined", "both"), {
     minLength: 7,
     maxLength: 7,
   });

@@ -163,7 +163,7 @@ const namesakeTitle = ({ review }: Catalogue, theirs: string, ours: string): str
 
 /** The record's kind and its name, as the diary has them. */
 export function headingOf({ text, formats }: Wording, difference: Difference): [string, string] {
-  const { kinds, titles, meetupOn } = text.review;
+  const { kinds, titles, meetupOn, pairOn } = text.review;
   switch (difference.kind) {
     case "namesake":
       return [kinds.friend, namesakeTitle(text, difference.backup.name, difference.diary.name)];
@@ -173,7 +173,7 @@ export function headingOf({ text, formats }: Wording, difference: Difference): [
       return [kinds.purpose, difference.diary.label];
     case "meetup":
       return [
-        meetupOn(formats.fieldDate(difference.diary.meetup.startAt)),
+        (difference.both ? pairOn : meetupOn)(formats.fieldDate(difference.diary.meetup.startAt)),
         meetupTitle(text, difference.diary),
       ];
     default:

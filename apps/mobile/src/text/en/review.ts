@@ -32,6 +32,7 @@ export const review = {
   detail: (label: string, value: string): string => `${label}: ${value}`,
   kinds: { setting: "Setting", friend: "Friend", purpose: "Purpose" },
   meetupOn: (date: string): string => `Meetup · ${date}`,
+  pairOn: (date: string): string => `Probably the same meetup · ${date}`,
   titles: { character: "My character", reminders: "Memo reminders", memories: "On this day" },
 
   namesake: {

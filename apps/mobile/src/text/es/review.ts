@@ -31,6 +31,7 @@ export const review: Catalogue["review"] = {
   detail: (label, value) => `${label}: ${value}`,
   kinds: { setting: "Ajuste", friend: "Amigo", purpose: "Motivo" },
   meetupOn: (date) => `Encuentro · ${date}`,
+  pairOn: (date) => `Parece el mismo encuentro · ${date}`,
   titles: {
     character: "Mi personaje",
     reminders: "Recordatorios de notas",

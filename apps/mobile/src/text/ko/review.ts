@@ -24,6 +24,7 @@ export const review: Catalogue["review"] = {
   detail: (label, value) => `${label}: ${value}`,
   kinds: { setting: "설정", friend: "친구", purpose: "목적" },
   meetupOn: (date) => `만남 · ${date}`,
+  pairOn: (date) => `같은 만남인 것 같아요 · ${date}`,
   titles: { character: "내 캐릭터", reminders: "메모 알림", memories: "그날의 추억" },
 
   namesake: {
