@@ -12,6 +12,8 @@ export const USUAL_TIME = "18:00";
 export type Omission =
   | "nobody"
   | "alreadyHere"
+  // It came in before, and its meetup gains newly ticked people or its photos.
+  | "extended"
   | "birthday"
   | "noDate"
   | "noYear"
@@ -42,6 +44,8 @@ export interface Mention {
 
 export interface Entry extends Mention {
   startAt: WallTime;
+  /** False for the stand-in, and for Daylio's, which is when the entry was written. */
+  hasExactTime: boolean;
   /** A calendar's UID, with the day that an occurrence has in its series. */
   idInFile: string | null;
   /** Equal for the occurrences of one repeating event, moved ones too. */
@@ -85,6 +89,7 @@ export interface Present {
 
 export const BLANK_ENTRY: Omit<Entry, "startAt"> = {
   row: null,
+  hasExactTime: false,
   idInFile: null,
   series: null,
   memo: "",

@@ -10,17 +10,14 @@ export {
   type ZippedFile,
 } from "./formats.ts";
 export { distinctNames, namesOneOf, originKeyOf, spellingOf } from "./namesakes.ts";
-export { collect, type CollectedEntry, type ImportFile } from "./plan/collect.ts";
+export { collect, createIdentifier, type CollectedEntry, type ImportFile } from "./plan/collect.ts";
+export type { DiaryFacts } from "./plan/facts.ts";
+export type { Gains } from "./plan/gains.ts";
 export { eventsMatching, listEvents, type ListedEvent } from "./plan/list-events.ts";
+export type { Pair } from "./plan/pairs.ts";
 export { NO_CHOICES, type Choices, type Person } from "./plan/people.ts";
-export {
-  planImport,
-  type Candidate,
-  type DiaryFacts,
-  type ImportPlan,
-  type PlannedMeetup,
-  type Remark,
-} from "./plan/plan.ts";
+export { createPlanner, type Candidate, type ImportPlan, type Remark } from "./plan/plan.ts";
+export type { PlannedMeetup } from "./plan/planned-meetup.ts";
 export type { PlannedPurpose, PurposeWord } from "./plan/purposes.ts";
 export { recordsOf, type ImportRecords } from "./plan/records.ts";
 export { presentIn } from "./present.ts";

@@ -27,10 +27,15 @@ export function writtenWordsOf(title: string): { word: string; before: string }[
 const PARTICLE = /(?:랑|하고|[와과]의?|네(?:서|집)?|의|[을를가]|한테|에게|께)$/;
 const FAMILIAR = /[이님씨]$/;
 
+/** The word, and then what is left as each Korean ending is taken off. */
+export function bareForms(word: string): string[] {
+  const bare = word.replace(PARTICLE, "");
+  return [word, bare, bare.replace(FAMILIAR, "")];
+}
+
 function withoutParticle(word: string, known: ReadonlySet<string>): string {
   if (known.has(word) || !(PARTICLE.test(word) || FAMILIAR.test(word))) return word;
-  const bare = word.replace(PARTICLE, "");
-  return [bare, bare.replace(FAMILIAR, "")].find((form) => known.has(form)) ?? word;
+  return bareForms(word).find((form) => known.has(form)) ?? word;
 }
 
 /** A phrase among some words. */

@@ -1,10 +1,10 @@
-import { BUILT_IN_PURPOSES, NEW_FRIEND, type Friend } from "@meetup/model";
+import { BUILT_IN_PURPOSES, indexOrigins, NEW_FRIEND, type Friend } from "@meetup/model";
 import {
   collect,
+  createPlanner,
   namesOneOf,
   NO_CHOICES,
   parseText,
-  planImport,
   presentIn,
   type Choices,
   type DiaryFacts,
@@ -42,8 +42,15 @@ export async function preview(
   const reader = parseText(bytes, PRESENT)(options.layout, namesOneOf(options.friends ?? []));
   const file = await collect(reader, async () => undefined);
   const ticks = new Map(options.tick?.map((key) => [key, true]));
-  const diary = { friends: [], purposes: BUILT_IN_PURPOSES, meetups: [], ...options };
-  const plan = planImport(file, diary, { ...NO_CHOICES, ticks, ...options });
+  const diary = {
+    friends: [],
+    friendMerges: [],
+    origins: indexOrigins([]),
+    purposes: BUILT_IN_PURPOSES,
+    meetups: [],
+    ...options,
+  };
+  const plan = createPlanner(file, diary)({ ...NO_CHOICES, ticks, ...options });
   const rows = plan.meetups.map(({ entry, friends, purpose }) =>
     [
       entry.startAt,

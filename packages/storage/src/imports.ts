@@ -1,27 +1,40 @@
-import type { DiaryRecords, Friend, Purpose, TakenLook, WallSpan, WallTime } from "@meetup/model";
+import type {
+  DiaryRecords,
+  Friend,
+  FriendMerge,
+  ImportWrite,
+  KnownMeetup,
+  Origin,
+  Purpose,
+  TakenLook,
+} from "@meetup/model";
 import type { Database } from "./database.ts";
+import { applyImportChanges } from "./import-changes.ts";
 import { ownedFiles, type ReleasedFiles } from "./photos.ts";
 import { readPurposes } from "./purposes.ts";
-import type { Reversible } from "./reversible.ts";
+import type { PutBack, Reversible } from "./reversible.ts";
 import { markScrubDue } from "./scrub.ts";
 import type { Sql } from "./sql.ts";
-import { friendTable, putRecords } from "./tables.ts";
+import { friendMergeTable, friendTable, meetupTable, originTable, putRecords } from "./tables.ts";
 
 interface ImportFacts {
   friends: Friend[];
   takenLooks: TakenLook[];
   purposes: Purpose[];
-  meetups: { startAt: WallTime; friendIds: string[] }[];
+  friendMerges: FriendMerge[];
+  meetups: KnownMeetup[];
+  origins: Origin[];
 }
 
+type NewRecords = Omit<DiaryRecords, "origins">;
+
 export interface ImportStore {
-  /** What an import is compared with: the meetups within `span`, and all friends and purposes. */
-  facts(span: WallSpan): Promise<ImportFacts>;
+  /** What an import is compared with. It has every meetup, as one may have been moved to any day. */
+  facts(): Promise<ImportFacts>;
   /** One transaction. It rolls back if `onProgress` throws. */
-  add(
-    records: Omit<DiaryRecords, "origins">,
-    onProgress: (fraction: number) => void,
-  ): Promise<Reversible>;
+  add(records: NewRecords, onProgress: (fraction: number) => void): Promise<Reversible>;
+  /** As `add`, with the changes to what the diary has. It becomes the last import. */
+  write(write: ImportWrite, onProgress: (fraction: number) => void): Promise<Reversible>;
 }
 
 const ROWS_PER_STEP = 2000;
@@ -32,12 +45,16 @@ const TAKEN_LOOKS = `
     (SELECT count(*) FROM meetupFriends WHERE friendId = friends.id) AS meetupCount
   FROM friends UNION ALL SELECT colorIndex, faceIndex, 0 FROM profile`;
 const MEETUPS = `
-  SELECT startAt, (SELECT group_concat(friendId) FROM meetupFriends WHERE meetupId = id) AS friendIds
-  FROM meetups WHERE startAt BETWEEN ? AND ?`;
+  SELECT ${meetupTable.columns},
+    (SELECT group_concat(friendId) FROM meetupFriends WHERE meetupId = meetups.id) AS friendIds,
+    (SELECT count(*) FROM photos WHERE meetupId = meetups.id) AS photoCount
+  FROM meetups ORDER BY startAt, createdAt, id`;
+
+type MeetupRow = Omit<KnownMeetup, "friendIds"> & { friendIds: string | null };
 
 async function addInSteps(
   sql: Sql,
-  { meetups, meetupFriends, photos, ...first }: Omit<DiaryRecords, "origins">,
+  { meetups, meetupFriends, photos, ...first }: NewRecords,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const steps: Partial<DiaryRecords>[] = [first];
@@ -58,8 +75,10 @@ async function addInSteps(
 async function takeBack(
   sql: Sql,
   { meetups, friends, purposes }: Record<"meetups" | "friends" | "purposes", string>,
+  putBack?: PutBack,
 ): Promise<ReleasedFiles> {
   const before = await ownedFiles(sql);
+  await putBack?.(sql);
   await sql.run(`DELETE FROM drafts WHERE ${IS_LISTED}`, [meetups]);
   await sql.run(`DELETE FROM meetups WHERE ${IS_LISTED}`, [meetups]);
   const isUnmet = "NOT EXISTS (SELECT 1 FROM meetupFriends WHERE friendId = friends.id)";
@@ -75,30 +94,42 @@ async function takeBack(
 }
 
 export function createImportStore(db: Database): ImportStore {
+  async function add(
+    records: NewRecords,
+    onProgress: (fraction: number) => void,
+    change?: (sql: Sql) => Promise<PutBack>,
+  ): Promise<Reversible> {
+    const putBack = await db.write(async (sql) => {
+      await addInSteps(sql, records, onProgress);
+      return change?.(sql);
+    });
+    const idsOf = (items: readonly { id: string }[]): string =>
+      JSON.stringify(items.map(({ id }) => id));
+    const added = {
+      meetups: idsOf(records.meetups),
+      friends: idsOf(records.friends),
+      purposes: idsOf(records.purposes),
+    };
+    return { released: [], reverse: () => db.write((sql) => takeBack(sql, added, putBack)) };
+  }
+
   return {
-    facts: ({ from, to }) =>
+    facts: () =>
       db.read(async (sql) => {
-        const rows = await sql.all<{ startAt: WallTime; friendIds: string | null }>(MEETUPS, [
-          from,
-          to,
-        ]);
+        const rows = await sql.all<MeetupRow>(MEETUPS);
         return {
           friends: await friendTable.select(sql, "ORDER BY createdAt, id"),
+          friendMerges: await friendMergeTable.select(sql),
           takenLooks: await sql.all<TakenLook>(TAKEN_LOOKS),
           purposes: await readPurposes(sql),
           meetups: rows.map((row) => ({ ...row, friendIds: row.friendIds?.split(",") ?? [] })),
+          origins: await originTable.select(sql),
         };
       }),
-    add: async (records, onProgress) => {
-      await db.write((sql) => addInSteps(sql, records, onProgress));
-      const idsOf = (items: readonly { id: string }[]): string =>
-        JSON.stringify(items.map(({ id }) => id));
-      const added = {
-        meetups: idsOf(records.meetups),
-        friends: idsOf(records.friends),
-        purposes: idsOf(records.purposes),
-      };
-      return { released: [], reverse: () => db.write((sql) => takeBack(sql, added)) };
+    add,
+    write: (write, onProgress) => {
+      const { origins: _, ...records } = write.records;
+      return add(records, onProgress, (sql) => applyImportChanges(sql, write));
     },
   };
 }

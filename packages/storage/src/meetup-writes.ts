@@ -50,16 +50,19 @@ const FORGET_REMINDERS_IF_MOVED = `
     reminderState = iif(reminderState = 'scheduled', 'cancelled', 'none')
   FROM json_each(?) WHERE meetups.id = value ->> 0 AND startAt <> value ->> 1`;
 
+type Timed = Pick<Meetup, "id" | "startAt">;
+
+export function forgetRemindersIfMoved(sql: Sql, meetups: readonly Timed[]): Promise<void> {
+  const rows = JSON.stringify(meetups.map(({ id, startAt }) => [id, startAt]));
+  return sql.run(FORGET_REMINDERS_IF_MOVED, [rows]);
+}
+
 /** Clears the way for new versions of these meetups, with their links and photos. */
-export async function makeWayFor(
-  sql: Sql,
-  meetups: readonly Pick<Meetup, "id" | "startAt">[],
-): Promise<void> {
-  const rows = [JSON.stringify(meetups.map(({ id, startAt }) => [id, startAt]))];
-  const ids = "(SELECT value ->> 0 FROM json_each(?))";
-  await sql.run(FORGET_REMINDERS_IF_MOVED, rows);
-  await sql.run(`DELETE FROM meetupFriends WHERE meetupId IN ${ids}`, rows);
-  await sql.run(`DELETE FROM photos WHERE meetupId IN ${ids}`, rows);
+export async function makeWayFor(sql: Sql, meetups: readonly Timed[]): Promise<void> {
+  const ids = [JSON.stringify(meetups.map(({ id }) => id))];
+  await forgetRemindersIfMoved(sql, meetups);
+  await sql.run(`DELETE FROM meetupFriends WHERE meetupId IN ${LISTED}`, ids);
+  await sql.run(`DELETE FROM photos WHERE meetupId IN ${LISTED}`, ids);
 }
 
 const BEFORE_SAVING = `

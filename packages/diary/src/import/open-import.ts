@@ -1,15 +1,15 @@
 import type { FileSource, Task } from "@meetup/files";
 import {
   collect,
+  createPlanner,
   namesOneOf,
-  planImport,
   type Choices,
   type DiaryFacts,
   type ImportFile,
   type ImportPlan,
   type SheetLayout,
 } from "@meetup/import";
-import type { Purpose } from "@meetup/model";
+import { indexOrigins, type Purpose } from "@meetup/model";
 import type { PhotoIntake } from "./copy-photos.ts";
 import { parseSource } from "./parse-source.ts";
 import { writeImport, type ImportReport, type ImportTools } from "./write-import.ts";
@@ -55,26 +55,33 @@ export async function openImport(
   const parsed = await parseSource(context, source);
   if (!parsed) return null;
 
-  async function readFacts(span: ImportFile["span"]): Promise<[DiaryFacts, Purpose[]]> {
-    const facts = await context.repository.imports.facts(span ?? { from: "", to: "" });
+  async function readFacts(): Promise<[DiaryFacts, Purpose[]]> {
+    const facts = await context.repository.imports.facts();
     const shown = facts.purposes.map((each) => ({ ...each, label: aids.purposeName(each) }));
-    return [{ ...facts, purposes: [...facts.purposes, ...shown] }, facts.purposes];
+    return [
+      { ...facts, origins: indexOrigins(facts.origins), purposes: [...facts.purposes, ...shown] },
+      facts.purposes,
+    ];
   }
 
-  const [{ friends }] = await readFacts(null);
+  const [facts] = await readFacts();
   const read = async (task: Task, layout?: SheetLayout): Promise<OpenImport> => {
-    const file = await collect(parsed(layout, namesOneOf(friends)), pauser(task));
-    const [facts] = await readFacts(file.span);
+    const file = await collect(parsed(layout, namesOneOf(facts.friends)), pauser(task));
     return {
       file,
-      plan: (choices) => planImport(file, facts, choices),
+      plan: createPlanner(file, facts),
       withLayout: (corrected) => read({}, corrected),
       // It is planned again, as the diary may have changed since the preview.
       write: (choices, writeTask = {}) =>
         context.jobs.run(writeTask, async (jobTask) => {
-          const [present, purposes] = await readFacts(file.span);
-          const plan = planImport(file, present, choices);
-          return writeImport(tools, plan, purposes, { source, intake: aids.photoFrom }, jobTask);
+          const [present, purposes] = await readFacts();
+          const plan = createPlanner(file, present)(choices);
+          return writeImport(
+            tools,
+            { plan, facts: present, purposes },
+            { source, intake: aids.photoFrom },
+            jobTask,
+          );
         }),
     };
   };

@@ -1,5 +1,5 @@
 import type { Task } from "@meetup/files";
-import { recordsOf, type ImportPlan } from "@meetup/import";
+import { recordsOf, type DiaryFacts, type ImportPlan } from "@meetup/import";
 import { diaryRecordsSchema, type Photo, type Purpose } from "@meetup/model";
 import type { Context } from "../context.ts";
 import type { ReminderKeeper } from "../reminders/reminder-keeper.ts";
@@ -20,20 +20,29 @@ export interface ImportReport {
   unreadPhotos: number;
 }
 
+interface Planned {
+  plan: ImportPlan;
+  facts: DiaryFacts;
+  purposes: readonly Purpose[];
+}
+
 // Resizing a photo takes about as long as storing this many meetups.
 const MEETUPS_PER_PHOTO = 1000;
 
 /** Files first, then one transaction: until it commits, the files are strays that nothing shows. */
 export async function writeImport(
   { context, undo, reminders }: ImportTools,
-  plan: ImportPlan,
-  purposes: readonly Purpose[],
+  { plan, facts, purposes }: Planned,
   photoSource: PhotoSource,
   { signal, onProgress }: Task,
 ): Promise<ImportReport> {
   const { repository, photoRemover, newId, clock } = context;
   const firstSortOrder = 1 + purposes.reduce((most, { sortOrder }) => Math.max(most, sortOrder), 0);
-  const { records, photoUses } = recordsOf(plan, { newId, now: clock(), firstSortOrder });
+  const { records, photoUses, ...changes } = recordsOf(plan, facts, {
+    newId,
+    now: clock(),
+    firstSortOrder,
+  });
   const photoWork = photoUses.size * MEETUPS_PER_PHOTO;
   const photoShare = photoWork && photoWork / (photoWork + plan.meetups.length);
   const photos: Photo[] = [];
@@ -45,8 +54,8 @@ export async function writeImport(
         signal,
         onProgress: (fraction) => onProgress?.(fraction * photoShare),
       });
-      return await repository.imports.add(
-        valid(diaryRecordsSchema, { ...records, photos }),
+      return await repository.imports.write(
+        { ...changes, records: valid(diaryRecordsSchema, { ...records, photos }) },
         (fraction) => {
           onProgress?.(photoShare + fraction * (1 - photoShare));
           signal?.throwIfAborted();

@@ -87,7 +87,8 @@ export function readCalendars(calendars: readonly string[], { today, fromUtc }: 
     function undated(event: CalendarEvent): Omit<Entry, "startAt"> {
       const { title, location: place, categories: labels } = event;
       const memo = joinLines(title.trim(), plainText(event.description));
-      return { ...BLANK_ENTRY, names: namesOf(event), title, labels, place, memo };
+      const hasExactTime = !event.lastsAllDay && !(event.start ?? event.replaces)?.isWholeDay;
+      return { ...BLANK_ENTRY, hasExactTime, names: namesOf(event), title, labels, place, memo };
     }
 
     function single(event: CalendarEvent, startAt: WallTime): Entry {

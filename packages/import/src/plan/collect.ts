@@ -33,7 +33,10 @@ export interface ImportFile {
 
 const ENTRIES_PER_PAUSE = 500;
 
-function createIdentifier(kind: ImportKind): (entry: Entry) => string {
+/** Gives each entry its `identity`, when called in the file's order. */
+export function createIdentifier(
+  kind: ImportKind,
+): (entry: Pick<Entry, "idInFile" | "startAt">) => string {
   const counts = new Map<string, number>();
   return ({ idInFile, startAt }) => {
     const shared = idInFile === null ? `${kind}\n${startAt}` : `uid\n${idInFile}`;

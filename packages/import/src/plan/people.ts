@@ -4,16 +4,17 @@ import {
   fitted,
   friendSchema,
   nameKey,
+  recallAmong,
   shortened,
   TEXT_LIMITS,
-  type Friend,
   type Look,
   type Problem,
   type TakenLook,
 } from "@meetup/model";
-import { createFriendFinder, withNumber, type Spelling } from "../namesakes.ts";
+import { createFriendFinder, originKeyOf, withNumber, type Spelling } from "../namesakes.ts";
 import { findCasts, type Casts } from "./casts.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
+import type { DiaryFacts } from "./facts.ts";
 import type { PlannedPurpose } from "./purposes.ts";
 
 /** What the user has said about a file. People go by `Person.key`. */
@@ -30,6 +31,10 @@ export interface Choices {
   birthdayTicks: ReadonlyMap<string, boolean>;
   /** By `PurposeWord.key`. Null makes a word no purpose. */
   purposeChoices: ReadonlyMap<string, PlannedPurpose | null>;
+  /** By `CollectedEntry.identity`: whether it is the diary's meetup that it resembles. */
+  pairings: ReadonlyMap<string, boolean>;
+  /** By `CollectedEntry.identity`: whether it comes in again, though its meetup was deleted. */
+  returns: ReadonlyMap<string, boolean>;
 }
 
 export const NO_CHOICES: Choices = {
@@ -39,6 +44,8 @@ export const NO_CHOICES: Choices = {
   entryTicks: new Map(),
   birthdayTicks: new Map(),
   purposeChoices: new Map(),
+  pairings: new Map(),
+  returns: new Map(),
 };
 
 /** Somebody who may have been there. */
@@ -56,6 +63,8 @@ export interface Person {
   /** With the edited name. */
   problem: Problem | null;
   friendId: string | null;
+  /** The friend whom the name was taken for last time. */
+  formerId: string | null;
   /** A friend's, or the one that a new friend gets once ticked. */
   look: Look | null;
   isTicked: boolean;
@@ -98,17 +107,23 @@ function giveLooks(people: readonly Person[], taken: readonly TakenLook[]): void
   }
 }
 
+/** `formerNames` are looked for in a calendar's titles, as the friends' present names are. */
 export function findPeople(
   file: ImportFile,
-  friends: readonly Friend[],
+  { friends, origins, takenLooks = friends }: DiaryFacts,
+  formerNames: readonly string[],
   choices: Choices,
-  takenLooks: readonly TakenLook[] = friends,
 ): People {
+  const friendsById = new Map(friends.map((friend) => [friend.id, friend]));
   const { find, needsSpelling } = createFriendFinder(friends);
   const isCalendar = file.kind === "calendar";
   const added = new Set(choices.added.map(nameKey));
 
-  const sought = [...friends.map(({ name }) => name), ...choices.added];
+  const sought = [
+    ...friends.map(({ name }) => name),
+    ...formerNames.filter((name) => !find(name, null)),
+    ...choices.added,
+  ];
   const accentKeyOf = createAccentKeys([
     ...sought,
     ...[...file.spellings.values()].flatMap((spelling) => spelling?.written ?? []),
@@ -138,10 +153,13 @@ export function findPeople(
     const short = whole ?? shorten(written);
     const wanted = choices.edits.get(key) ?? short;
     const valid = wanted === whole ? whole : fittedName(wanted);
-    const friend = find(valid || short, number);
+    const former = recallAmong(origins, "friend", originKeyOf({ written, number }), friendsById);
+    // A shortened name may be somebody else's by chance.
+    const usual =
+      whole === null ? (former ?? find(short, number)) : (find(short, number) ?? former);
+    const friend = valid && choices.edits.has(key) ? find(valid, number) : usual;
     const name = friend?.name ?? (valid || short);
-    const isTickedByDefault =
-      file.kind === "spreadsheet" || added.has(folded) || Boolean(find(short, number));
+    const isTickedByDefault = file.kind === "spreadsheet" || added.has(folded) || Boolean(usual);
     byKey.set(key, {
       key,
       written,
@@ -151,6 +169,7 @@ export function findPeople(
       isTooLong: whole === null,
       problem: valid === null ? "tooLong" : valid === "" ? "required" : null,
       friendId: friend?.id ?? null,
+      formerId: former?.id ?? null,
       look: friend ? { colorIndex: friend.colorIndex, faceIndex: friend.faceIndex } : null,
       isTicked: choices.ticks.get(key) ?? isTickedByDefault,
       isTickedByDefault,

@@ -1,37 +1,19 @@
-import { nameKey, remember, type Friend, type TakenLook, type WallTime } from "@meetup/model";
 import type { Change, Mention, Omission } from "../entry.ts";
 import type { Doubt } from "../titles/read-title.ts";
-import type { CollectedEntry, ImportFile } from "./collect.ts";
+import type { ImportFile } from "./collect.ts";
+import type { DiaryFacts } from "./facts.ts";
+import { formerNamesIn } from "./former-names.ts";
+import { gainsAnything, type Gains } from "./gains.ts";
+import { createMeetupSorter, type Match, type Pair } from "./pairs.ts";
 import { findPeople, type Choices, type Person } from "./people.ts";
-import {
-  choosePurposes,
-  type KnownPurpose,
-  type PlannedPurpose,
-  type PurposeWord,
-} from "./purposes.ts";
-
-/** What planning needs to know of the diary. */
-export interface DiaryFacts {
-  friends: readonly Friend[];
-  /** The characters of the owner and the friends, with how often each friend was met. */
-  takenLooks?: readonly TakenLook[];
-  purposes: readonly KnownPurpose[];
-  /** Those within the file's span are enough. */
-  meetups: readonly { startAt: WallTime; friendIds: readonly string[] }[];
-}
-
-export interface PlannedMeetup {
-  entry: CollectedEntry;
-  friends: Person[];
-  purpose: PlannedPurpose;
-}
+import type { PlannedMeetup } from "./planned-meetup.ts";
+import { choosePurposes, type PlannedPurpose, type PurposeWord } from "./purposes.ts";
+import { createEntryRecaller, type Recalled } from "./recall.ts";
 
 /** An entry with somebody ticked in it, which becomes a meetup if it is ticked itself. */
-export interface Candidate {
+export interface Candidate extends Omit<PlannedMeetup, "purpose"> {
   /** For `Choices.entryTicks`. The occurrences of a series share one. */
   key: string;
-  entry: CollectedEntry;
-  friends: Person[];
   /** Why it starts unticked, if it does. */
   doubt: Doubt | null;
   isTicked: boolean;
@@ -39,18 +21,26 @@ export interface Candidate {
 
 export type Remark = Omission | Change;
 
-/** What an import will add, and what it won't. */
+/** What an import will add and change, and what it won't. */
 export interface ImportPlan {
   /** Everybody who can be ticked. */
   people: Person[];
-  /** In the file's order. */
+  /** In the file's order, without the deleted. */
   candidates: Candidate[];
-  /** `MM-DD`, for each ticked person whose yearly birthday is in the file. */
+  /** They came in before, and their meetups were deleted. */
+  deleted: Candidate[];
+  pairs: Pair[];
+  /** `MM-DD`, for each ticked person who has no birthday, and whose yearly one is in the file. */
   foundBirthdays: Map<Person, string>;
   /** Those of them that are ticked. */
   birthdays: Map<Person, string>;
+  /** The new ones. */
   meetups: PlannedMeetup[];
-  /** Those in the meetups, each once. */
+  /** The entries that came in before, or are paired. */
+  matches: Match[];
+  /** One for each of the diary's meetups that changes. */
+  updates: Gains[];
+  /** Those who get a meetup or a birthday, each once. */
   friends: Person[];
   newPurposes: PlannedPurpose[];
   purposeWords: PurposeWord[];
@@ -59,87 +49,122 @@ export interface ImportPlan {
   remarks: Map<Remark, Mention[]>;
 }
 
-// By name, as most files can't tell namesakes apart.
-const signatureOf = (startAt: WallTime, nameKeys: readonly string[]): string =>
-  `${startAt}\n${[...new Set(nameKeys)].sort().join("\n")}`;
+const wasDeleted = ({ earlier }: Pick<Recalled, "earlier">): boolean =>
+  earlier !== null && !earlier.meetup;
 
-function signaturesOf({ friends, meetups }: DiaryFacts): Set<string> {
-  const nameKeys = new Map(friends.map(({ id, name }) => [id, nameKey(name)]));
-  return new Set(
-    meetups.map(({ startAt, friendIds }) =>
-      signatureOf(
-        startAt,
-        friendIds.map((id) => nameKeys.get(id) ?? id),
-      ),
-    ),
-  );
+/** Two entries may have become one meetup, in different imports. */
+function updatesOf(matches: readonly Match[]): Gains[] {
+  const updates = new Map<string, Gains>();
+  for (const { gains } of matches) {
+    if (!gainsAnything(gains)) continue;
+    const first = updates.get(gains.meetup.id) ?? gains;
+    updates.set(gains.meetup.id, {
+      ...first,
+      friends: [...new Set([...first.friends, ...gains.friends])],
+    });
+  }
+  return [...updates.values()];
 }
 
-/** Pure, and quick enough to run at every tick. */
-export function planImport(file: ImportFile, diary: DiaryFacts, choices: Choices): ImportPlan {
-  const { people, casts, birthdays } = findPeople(file, diary.friends, choices, diary.takenLooks);
-  const ticked = people.filter(({ isTicked }) => isTicked);
-  const byIdentity = new Map([...ticked].reverse().map((person) => [person.identity, person]));
-  const keyOf = remember(({ name }: Person) => nameKey(name));
-  const inDiary = signaturesOf(diary);
-
-  const remarks = new Map<Remark, Mention[]>();
-  function note(remark: Remark, mention: Mention): void {
-    if (!remarks.get(remark)?.push(mention)) remarks.set(remark, [mention]);
+function totalsOf(
+  meetups: readonly PlannedMeetup[],
+  updates: readonly Gains[],
+  birthdays: ReadonlyMap<Person, string>,
+): Pick<ImportPlan, "friends" | "newPurposes" | "photoCount"> {
+  const people = new Set<Person>();
+  const newPurposes = new Set<PlannedPurpose>();
+  for (const { friends, purpose } of [...meetups, ...updates]) {
+    for (const person of friends) people.add(person);
+    if (purpose?.id === null) newPurposes.add(purpose);
   }
-  const candidates: Candidate[] = [];
-  const meetups: PlannedMeetup[] = [];
-  const friends = new Set<Person>();
-  const purposes = new Set<PlannedPurpose>();
-  let photoCount = 0;
+  for (const person of birthdays.keys()) people.add(person);
+  const withPhotos = [...meetups.map(({ entry }) => entry), ...updates];
+  const photoCount = withPhotos.reduce((sum, { photos }) => sum + photos.length, 0);
+  return { friends: [...people], newPurposes: [...newPurposes], photoCount };
+}
 
-  file.entries.forEach((entry, index) => {
-    const cast = new Set<Person>();
-    const { people: named = [], doubt = null } = casts[index] ?? {};
-    for (const person of named) {
-      if (person.isTicked) cast.add(byIdentity.get(person.identity) ?? person);
+/** The result is pure, and quick enough to run at every tick. */
+export function createPlanner(
+  file: ImportFile,
+  diary: DiaryFacts,
+): (choices: Choices) => ImportPlan {
+  const formerNames = formerNamesIn(file, diary.origins);
+  const recall = createEntryRecaller(file, diary);
+  const sortMeetups = createMeetupSorter(file, diary);
+  const haveBirthdays = new Set(diary.friends.flatMap(({ id, birthday }) => (birthday ? id : [])));
+
+  return (choices) => {
+    const { people, casts, birthdays: inFile } = findPeople(file, diary, formerNames, choices);
+    const ticked = people.filter(({ isTicked }) => isTicked);
+    const byIdentity = new Map(ticked.reverse().map((person) => [person.identity, person]));
+    const asOne = (person: Person): Person => byIdentity.get(person.identity) ?? person;
+
+    const remarks = new Map<Remark, Mention[]>();
+    function note(remark: Remark, mention: Mention): void {
+      if (!remarks.get(remark)?.push(mention)) remarks.set(remark, [mention]);
     }
-    if (cast.size === 0 && !entry.friendsRemoved) return note("nobody", entry);
-    const key = entry.series ?? entry.identity;
-    const isTicked = choices.entryTicks.get(key) ?? doubt === null;
-    const candidate = { key, entry, friends: [...cast], doubt, isTicked };
-    candidates.push(candidate);
-  });
 
-  const wanted = candidates.filter(({ isTicked }) => isTicked);
-  const { words, offered, purposeOf } = choosePurposes({
-    file,
-    entries: wanted.map(({ entry }) => entry),
-    people,
-    known: diary.purposes,
-    chosen: choices.purposeChoices,
-  });
-  wanted.forEach(({ entry, friends: cast }) => {
-    const meetup = { entry, friends: cast, purpose: purposeOf(entry) };
-    if (inDiary.size > 0 && inDiary.has(signatureOf(entry.startAt, meetup.friends.map(keyOf)))) {
-      return note("alreadyHere", entry);
-    }
-    meetups.push(meetup);
-    for (const person of cast) friends.add(person);
-    purposes.add(meetup.purpose);
-    photoCount += entry.photos.length;
-    for (const change of entry.changes) note(change, entry);
-  });
-  for (const entry of file.leftOut) note(entry.omission, entry);
+    const candidates: Candidate[] = [];
+    file.entries.forEach((entry, index) => {
+      const cast = new Set<Person>();
+      const { people: named = [], doubt = null } = casts[index] ?? {};
+      for (const person of named) if (person.isTicked) cast.add(asOne(person));
+      if (cast.size === 0 && !entry.friendsRemoved) return note("nobody", entry);
+      const key = entry.series ?? entry.identity;
+      const { originKey, earlier } = recall(entry, named);
+      const isTicked = wasDeleted({ earlier })
+        ? (choices.returns.get(entry.identity) ?? false)
+        : (choices.entryTicks.get(key) ?? (doubt === null || earlier !== null));
+      candidates.push({ key, entry, friends: [...cast], doubt, isTicked, originKey, earlier });
+    });
 
-  const found = [...birthdays].filter(([{ isTicked }]) => isTicked);
-  const newPurposes = [...purposes].filter(({ id }) => id === null);
-  return {
-    people,
-    candidates,
-    foundBirthdays: new Map(found),
-    birthdays: new Map(found.filter(([{ key }]) => choices.birthdayTicks.get(key) ?? true)),
-    meetups,
-    friends: [...friends],
-    newPurposes,
-    purposeWords: words,
-    offeredPurposes: offered,
-    photoCount,
-    remarks,
+    const wanted = candidates.filter(({ isTicked }) => isTicked);
+    const { words, offered, purposeOf } = choosePurposes({
+      file,
+      entries: wanted.map(({ entry }) => entry),
+      people,
+      casts,
+      origins: diary.origins,
+      known: diary.purposes,
+      chosen: choices.purposeChoices,
+    });
+    const { added, repeats, pairs } = sortMeetups(
+      wanted.map(({ entry, friends, originKey, earlier }) => ({
+        entry,
+        friends,
+        originKey,
+        earlier,
+        purpose: purposeOf(entry),
+      })),
+      choices.pairings,
+    );
+    const paired = pairs.filter(({ isPaired }) => isPaired);
+    for (const { entry, gains } of repeats)
+      note(gainsAnything(gains) ? "extended" : "alreadyHere", entry);
+    for (const { entry } of [...added, ...paired])
+      for (const change of entry.changes) note(change, entry);
+    for (const entry of file.leftOut) note(entry.omission, entry);
+
+    const found = [...inFile]
+      .filter(([{ isTicked, identity }]) => isTicked && !haveBirthdays.has(identity))
+      .map(([person, birthday]) => [asOne(person), birthday] as const);
+    const birthdays = new Map(found.filter(([{ key }]) => choices.birthdayTicks.get(key) ?? true));
+    const matches = [...repeats, ...paired];
+    const updates = updatesOf(matches);
+    return {
+      people,
+      candidates: candidates.filter((candidate) => !wasDeleted(candidate)),
+      deleted: candidates.filter(wasDeleted),
+      pairs,
+      foundBirthdays: new Map(found),
+      birthdays,
+      meetups: added,
+      matches,
+      updates,
+      ...totalsOf(added, updates, birthdays),
+      purposeWords: words,
+      offeredPurposes: offered,
+      remarks,
+    };
   };
 }

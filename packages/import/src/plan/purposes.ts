@@ -8,14 +8,17 @@ import {
   nameKey,
   OTHER_PURPOSE_ID,
   purposeSchema,
+  recallAmong,
   remember,
   TEXT_LIMITS,
+  type OriginIndex,
   type Purpose,
 } from "@meetup/model";
 import { likelyNamesAmong, meaningIn, meaningOf } from "../purposes/meanings.ts";
 import { createTopicFinder } from "../purposes/topics.ts";
 import type { Meaning } from "../purposes/usual-words.ts";
 import { COLUMN_ROLES } from "../vocabulary.ts";
+import type { Cast } from "./casts.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
 
 interface Named {
@@ -56,6 +59,8 @@ export interface Purposes {
 interface Tally extends PurposeWord {
   /** In the whole file. */
   entryCount: number;
+  /** How many of those seem to have people in them, ticked or not. */
+  companyCount: number;
   /** A calendar's category, such as "Blue", seldom says what was done. */
   isCategory: boolean;
   rank: number;
@@ -63,9 +68,10 @@ interface Tally extends PurposeWord {
 
 const FREQUENT = 5;
 const NEARLY_ALWAYS = 0.8;
+const MOST_DAYS = 2 / 3;
 
-const comesWithPeople = ({ meetupCount, entryCount }: Tally): boolean =>
-  meetupCount >= entryCount * NEARLY_ALWAYS;
+const comesWithPeople = ({ companyCount, entryCount }: Tally): boolean =>
+  companyCount >= entryCount * NEARLY_ALWAYS;
 
 /** The diary's purpose of that name, or else a new one, which is the same object each time. */
 function createPurposeFinder(known: readonly KnownPurpose[]): (label: string) => PlannedPurpose {
@@ -85,7 +91,14 @@ function createWordFinder(
   people: readonly Named[],
 ): (entry: CollectedEntry) => Tally[] {
   const isCalendar = kind === "calendar";
-  const blank = { meetupCount: 0, entryCount: 0, purpose: null, asNew: null, rank: 0 };
+  const blank = {
+    meetupCount: 0,
+    entryCount: 0,
+    companyCount: 0,
+    purpose: null,
+    asNew: null,
+    rank: 0,
+  };
   const tallyOf = remember(
     (written: string): Tally => ({ ...blank, key: caseless(written), written, isCategory: false }),
     caseless,
@@ -113,9 +126,9 @@ function createWordFinder(
 
 /** Gives each word its default purpose. */
 function suggest(
-  { kind, sheet }: ImportFile,
+  { file: { kind, sheet }, known, origins }: Sources,
   words: readonly Tally[],
-  known: readonly KnownPurpose[],
+  names: ReadonlySet<string>,
   purposeCalled: (label: string) => PlannedPurpose,
 ): void {
   function builtIn(meaning: Meaning | undefined): KnownPurpose | null {
@@ -124,7 +137,11 @@ function suggest(
   }
   // The columns of `meetups.csv`, whose labels were purposes in a diary.
   const isOurTable = sheet?.columns.join() === COLUMN_ROLES.join();
-  const names = likelyNamesAmong(kind === "daylio" ? words.map(({ written }) => written) : []);
+  const isOwn = ({ id }: KnownPurpose): boolean =>
+    !BUILT_IN_PURPOSES.some((each) => each.id === id);
+  const recallable = new Map(
+    (isOurTable ? known.filter(isOwn) : [...known]).reverse().map((each) => [each.id, each]),
+  );
 
   function forLabel({ written, asNew }: Tally): PlannedPurpose | null {
     const meaning = meaningOf(written);
@@ -138,7 +155,7 @@ function suggest(
       return meaning === "Hobby" ? null : builtIn(meaning);
     }
     const meaning = meaningIn(word.written);
-    const standsAlone = word.meetupCount >= FREQUENT && comesWithPeople(word) && !word.isCategory;
+    const standsAlone = word.companyCount >= FREQUENT && comesWithPeople(word) && !word.isCategory;
     return (standsAlone && (meaning ?? "Hobby") === "Hobby" && word.asNew) || builtIn(meaning);
   }
 
@@ -149,7 +166,10 @@ function suggest(
     const fits = sheet || fitted(label, purposeSchema.shape.label, TEXT_LIMITS.label);
     const named = fits ? purposeCalled(label) : null;
     word.asNew = named?.id ? null : named;
-    word.purpose = named?.id ? named : sheet ? forLabel(word) : forActivity(word);
+    word.purpose = named?.id
+      ? named
+      : (recallAmong(origins, "purpose", word.key, recallable) ??
+        (sheet ? forLabel(word) : forActivity(word)));
   }
 }
 
@@ -158,25 +178,48 @@ interface Sources {
   /** The entries that are ticked. */
   entries: readonly CollectedEntry[];
   people: readonly Named[];
+  /** One for each of the file's entries. */
+  casts: readonly Cast<Named>[];
+  origins: OriginIndex;
   /** A purpose may be listed again under another label, such as its translation. */
   known: readonly KnownPurpose[];
   chosen: ReadonlyMap<string, PlannedPurpose | null>;
 }
 
-export function choosePurposes({ file, entries, people, known, chosen }: Sources): Purposes {
+/** Which entries seem to have people, ticked or not. So ticking them in a later import gives the same purposes. */
+function findCompany({ file, casts }: Sources, likelyNames: ReadonlySet<string>): boolean[] {
+  if (file.kind !== "daylio") return casts.map(({ people, doubt }) => people.length > 0 && !doubt);
+  const found = casts.map(({ people }) => people.some(({ written }) => likelyNames.has(written)));
+  // If most days have one, some of the likely names are daily habits.
+  return found.filter(Boolean).length > casts.length * MOST_DAYS ? [] : found;
+}
+
+export function choosePurposes(sources: Sources): Purposes {
+  const { file, entries, people, known, chosen } = sources;
   const wordsIn = remember(createWordFinder(file, known, people));
   const purposeCalled = createPurposeFinder(known);
 
-  const words: Tally[] = [];
-  for (const entry of file.entries) for (const word of wordsIn(entry)) word.entryCount += 1;
-  for (const entry of entries) {
-    for (const word of wordsIn(entry)) if ((word.meetupCount += 1) === 1) words.push(word);
-  }
-  suggest(file, words, known, purposeCalled);
+  const names = likelyNamesAmong(
+    file.kind === "daylio" ? people.map(({ written }) => written) : [],
+  );
+  const seemsShared = findCompany(sources, names);
+  const ticked = new Set(entries);
+  const inCompany: Tally[] = [];
+  file.entries.forEach((entry, at) => {
+    const isTicked = ticked.has(entry);
+    const hasCompany = isTicked || seemsShared[at];
+    for (const word of wordsIn(entry)) {
+      word.entryCount += 1;
+      if (isTicked) word.meetupCount += 1;
+      if (hasCompany && (word.companyCount += 1) === 1) inCompany.push(word);
+    }
+  });
+  const words = inCompany.filter(({ meetupCount }) => meetupCount > 0);
+  suggest(sources, words, names, purposeCalled);
 
   // By the defaults alone, so that a choice moves no row.
   const tierOf = (word: Tally): number => (word.purpose ? 0 : 2) + (comesWithPeople(word) ? 0 : 1);
-  words.sort((a, b) => tierOf(a) - tierOf(b) || b.meetupCount - a.meetupCount);
+  words.sort((a, b) => tierOf(a) - tierOf(b) || b.companyCount - a.companyCount);
   words.forEach((word, at) => {
     // What is done with people wins over a daily habit, whoever made it a purpose.
     word.rank = comesWithPeople(word) ? at : at + words.length;

@@ -103,6 +103,7 @@ export function readSheet(
       ...BLANK_ENTRY,
       row: row.number,
       startAt: time?.isUtc ? fromUtc(startAt) : startAt,
+      hasExactTime: Boolean(time),
       names: friendsRemoved ? [] : namesIn(checkedNameList(friendsOf(row))),
       friendsRemoved,
       labels: [labelOf(row)],

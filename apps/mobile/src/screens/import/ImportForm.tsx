@@ -14,7 +14,7 @@ import { PeopleStep } from "./PeopleStep";
 import { Preview } from "./Preview";
 import { PurposesStep } from "./PurposesStep";
 import { SoFar } from "./SoFar";
-import { obstacleIn, stepsOf, type Step } from "./steps";
+import { importLabel, obstacleIn, stepsOf, type Step } from "./steps";
 
 interface Props {
   opened: OpenImport;
@@ -85,7 +85,7 @@ export function ImportForm(props: Props): ReactNode {
         </View>
       </Page>
       <ImportBar
-        label={isLast ? text.importing.start(plan.meetups.length) : text.importing.next}
+        label={isLast ? importLabel(text, plan) : text.importing.next}
         obstacle={wasRefused ? obstacleIn(text, file, plan, isLast) : undefined}
         percent={percent}
         onPress={advance}

@@ -10,6 +10,18 @@ export function stepsOf({ kind }: ImportFile, { purposeWords }: ImportPlan): Ste
   return purposeWords.length > 0 ? ["people", "purposes", "events"] : ["people", "events"];
 }
 
+export function importLabel(
+  { importing }: Catalogue,
+  { meetups, updates, birthdays }: ImportPlan,
+): string {
+  const [added, updated] = [meetups.length, updates.length];
+  if (updated > 0)
+    return added > 0 ? importing.startAndUpdate(added, updated) : importing.update(updated);
+  return added === 0 && birthdays.size > 0
+    ? importing.addBirthdays(birthdays.size)
+    : importing.start(added);
+}
+
 /** What keeps the user from going on, if anything. */
 export function obstacleIn(
   { importing, problems }: Catalogue,
@@ -19,7 +31,8 @@ export function obstacleIn(
 ): string | undefined {
   const ticked = plan.people.filter(({ isTicked }) => isTicked);
   if (sheet?.question && !sheet.dayOrder) return importing.dayRequired;
-  if (plan.meetups.length === 0 && isLastStep) return importing.nothingToImport;
+  const changeCount = plan.meetups.length + plan.updates.length + plan.birthdays.size;
+  if (changeCount === 0 && isLastStep) return importing.nothingToImport;
   if (plan.meetups.length === 0 && ticked.length === 0) return importing.nobodyTicked;
   return problemMessage(problems.name, ticked.find(({ problem }) => problem)?.problem ?? undefined);
 }

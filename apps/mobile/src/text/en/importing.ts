@@ -34,6 +34,8 @@ const REFUSALS: Record<Exclude<ImportProblem["cause"], "strayQuote">, string> = 
 const remarks: Record<Remark, (count: number) => string> = {
   nobody: (n) => `${entriesHave(n)} nobody in ${plural(n, "it", "them")} ${andLeftOut(n)}`,
   alreadyHere: (n) => `${entries(n)} ${plural(n, "is", "are")} already in your diary`,
+  extended: (n) =>
+    `${entries(n)} came in before, and ${plural(n, "gains", "gain")} people or photos`,
   noDate: (n) => `${entriesHave(n)} no date that can be read ${andLeftOut(n)}`,
   noYear: (n) => `${entriesHave(n)} a date with no year ${andLeftOut(n)}`,
   birthday: (n) =>
@@ -182,6 +184,11 @@ export const importing = {
   loosePairs: (count: number): string => `${figure(count)} may be in your diary already`,
   loosePairsNote: "Same day, and some of the same friends. Tick those that are the same meetup.",
   inDiary: (meetup: string): string => `In your diary: ${meetup}`,
+  gains: (parts: readonly string[]): string => `Gains ${listOf(parts)}`,
+  gainsNothing: "Has all of this already",
+  gainedWords: "words in its memo",
+  photoCount,
+  keptApart: "Comes in as a meetup of its own",
   deleted: (count: number): string =>
     `${figure(count)} ${plural(count, "was", "were")} deleted from your diary`,
   deletedNote: "Tick those that should come back.",
@@ -206,6 +213,8 @@ export const importing = {
   row: (number: number): string => `Row ${number}`,
   start: (count: number): string => `Import ${meetupCount(count)}`,
   update: (count: number): string => `Update ${meetupCount(count)}`,
+  startAndUpdate: (added: number, updated: number): string =>
+    `Import ${figure(added)}, update ${figure(updated)}`,
   addBirthdays: (count: number): string =>
     plural(count, "Add 1 birthday", `Add ${figure(count)} birthdays`),
   nothingToImport: "There is nothing to add. See what is unticked or left out.",

@@ -159,6 +159,11 @@ export const importing: Catalogue["importing"] = {
   loosePairs: (count) => `${figure(count)} quizá ya ${plural(count, "esté", "estén")} en tu diario`,
   loosePairsNote: "Mismo día y algunos amigos en común. Marca los que sean el mismo encuentro.",
   inDiary: (meetup) => `En tu diario: ${meetup}`,
+  gains: (parts) => `Se completa con ${listOf(parts)}`,
+  gainsNothing: "Ya tiene todo esto",
+  gainedWords: "texto en su nota",
+  photoCount,
+  keptApart: "Se importa como otro encuentro",
   deleted: (count) => `${figure(count)} se ${plural(count, "eliminó", "eliminaron")} de tu diario`,
   deletedNote: "Marca los que quieras recuperar.",
   seeEach: "Ver uno a uno",
@@ -181,6 +186,8 @@ export const importing: Catalogue["importing"] = {
   remarks: {
     nobody: (n) => `${leftOut(n)} sin ninguna persona`,
     alreadyHere: (n) => `${entries(n)} ya ${plural(n, "está", "están")} en tu diario`,
+    extended: (n) =>
+      `${entries(n)} ya se ${plural(n, "importó, y recibe", "importaron, y reciben")} más personas o fotos`,
     noDate: (n) => `${leftOut(n)} sin una fecha legible`,
     noYear: (n) => `${leftOut(n)} con una fecha sin año`,
     birthday: (n) =>
@@ -205,6 +212,7 @@ export const importing: Catalogue["importing"] = {
   row: (number) => `Fila ${number}`,
   start: (count) => `Importar ${meetupCount(count)}`,
   update: (count) => `Actualizar ${meetupCount(count)}`,
+  startAndUpdate: (added, updated) => `Importar ${figure(added)} y actualizar ${figure(updated)}`,
   addBirthdays: (count) => `Añadir ${figure(count)} cumpleaños`,
   nothingToImport: "No hay nada que añadir. Revisa lo que está sin marcar o se omite.",
 };

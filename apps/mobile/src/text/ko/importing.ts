@@ -145,6 +145,11 @@ export const importing: Catalogue["importing"] = {
   loosePairs: (count) => `${figure(count)}개는 이미 다이어리에 있을 수도 있어요`,
   loosePairsNote: "날짜가 같고 친구가 일부 겹쳐요. 같은 만남이면 선택해 주세요.",
   inDiary: (meetup) => `다이어리: ${meetup}`,
+  gains: (parts) => `채울 내용: ${listOf(parts)}`,
+  gainsNothing: "채울 내용이 없어요",
+  gainedWords: "메모",
+  photoCount,
+  keptApart: "별도의 만남으로 가져와요",
   deleted: (count) => `${figure(count)}개는 다이어리에서 삭제한 만남이에요`,
   deletedNote: "다시 가져올 만남을 선택해 주세요.",
   seeEach: "하나씩 보기",
@@ -165,6 +170,7 @@ export const importing: Catalogue["importing"] = {
   remarks: {
     nobody: (n) => `${entries(n)}는 함께한 사람이 없어서 제외해요`,
     alreadyHere: (n) => `${entries(n)}는 이미 다이어리에 있어요`,
+    extended: (n) => `${entries(n)}는 전에 가져온 만남에 사람이나 사진을 더해요`,
     noDate: (n) => `${entries(n)}는 날짜를 읽을 수 없어서 제외해요`,
     noYear: (n) => `${entries(n)}는 날짜에 연도가 없어서 제외해요`,
     birthday: (n) => `${entries(n)}는 만남이 아니라 생일이에요`,
@@ -185,6 +191,7 @@ export const importing: Catalogue["importing"] = {
   row: (number) => `${number}행`,
   start: (count) => `${meetupCount(count)} 가져오기`,
   update: (count) => `${meetupCount(count)} 업데이트`,
+  startAndUpdate: (added, updated) => `${figure(added)}개 가져오고 ${figure(updated)}개 업데이트`,
   addBirthdays: (count) => `생일 ${figure(count)}개 추가`,
   nothingToImport: "추가할 내용이 없어요. 선택하지 않았거나 제외된 항목을 확인해 주세요.",
 };
