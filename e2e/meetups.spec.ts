@@ -2,8 +2,10 @@ import {
   addFriend,
   control,
   expect,
+  fillMeetup,
   logMeetup,
   openApp,
+  save,
   swipe,
   tap,
   test,
@@ -32,6 +34,8 @@ test("a second tab says so, and opens once the first has closed", async ({ page,
   await tap(second, "Friends", "tab");
   await expect(control(second, /^Mina/)).toBeVisible();
 });
+
+const topOf = async (target) => Math.round((await target.boundingBox()).y);
 
 function nameOfTopRow(rows) {
   const inView = rows
@@ -68,7 +72,6 @@ test.describe("a long list", () => {
     await openApp(page, { size: 1500, meetupsPerYear: 300 });
     await tap(page, "Meetups", "tab");
     const heading = (month) => control(page, `${month}, choose a month`);
-    const topOf = async (target) => Math.round((await target.boundingBox()).y);
     const rows = control(page, /^\w+ \d+, \d+:\d\d/);
     const top = await topOf(control(page, /^Coming up/));
     await page.mouse.move(150, 400);
@@ -91,6 +94,45 @@ test.describe("a long list", () => {
       await page.mouse.wheel(0, 1500);
       await expect(heading("March 2023")).toBeInViewport({ timeout: 100 });
     }).toPass({ intervals: [0] });
+  });
+
+  test("a saved plan unfolds without moving it, and after a jump Coming up unfolds in view", async ({
+    page,
+  }) => {
+    const meetups = Array.from({ length: 120 }, (_, at) => ({
+      startAt: new Date(Date.UTC(2026, 11, 12 + at, 18)).toISOString().slice(0, 16),
+      friends: ["Mina"],
+      place: `Place ${at}`,
+    }));
+    await openApp(page, { diary: { meetups } });
+    await tap(page, "Meetups", "tab");
+    const [fold, row, nearest] = [/^Coming up/, /Place 25,/, /Place 39,/].map((name) =>
+      control(page, name),
+    );
+    await fold.hover();
+    await page.mouse.wheel(0, 1100);
+    await expect(row).toBeInViewport();
+    await tap(page, "Add meetup");
+    const before = await topOf(page.locator('[aria-label*="Place 25,"]'));
+    await fillMeetup(page, { friends: ["Mina"], purpose: "Coffee", date: "2027-02-02" });
+    await save(page);
+    await expect.poll(() => topOf(row)).toBeCloseTo(before, -1);
+
+    await tap(page, "Meetups", "tab");
+    await expect(nearest).toBeInViewport();
+    await fold.tap();
+    for (const button of ["January 2027, choose a month", "2026", "December 2026"])
+      await tap(page, button);
+    await expect(control(page, /Place 19,/)).toBeInViewport();
+    await page.mouse.move(150, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, -1500);
+      await expect(fold).toBeInViewport({ ratio: 1, timeout: 200 });
+    }).toPass({ intervals: [0] });
+    await page.mouse.wheel(0, 10);
+    await fold.tap();
+    await expect(nearest).toBeInViewport();
+    await expect(fold).toBeInViewport();
   });
 
   test("one row at a time is swiped open, and none that scrolls into view", async ({ page }) => {

@@ -90,23 +90,63 @@ test("a meetup that is saved while a search hides it is acknowledged", async () 
   expect(note()).toBeNull();
 });
 
-test("a fourth plan folds them all, until their line is tapped or another is saved", async () => {
-  const plan = (day) => ({
-    startAt: `2027-02-0${day}T10:00`,
-    friends: ["Mina"],
-    place: `Plan ${day}`,
+test("a row names people once and leaves out Other, which the Day sheet keeps", async () => {
+  const party = ["Ava", "Dan", "Joon", "Mina"];
+  await launchWith({
+    meetups: [
+      { startAt: "2027-01-12T12:00", friends: ["Dan", "Mina"], purpose: "Other" },
+      { startAt: "2027-01-12T11:00", friends: party },
+      { ...CAFE, purpose: "Other" },
+    ],
   });
-  await launchWith({ meetups: [CAFE, ...[1, 2, 3, 4].map(plan)] });
+  const glances = () => buttonNames(/:00\s[AP]M, /).map((name) => name.split("M, ")[1]);
+  await press("Meetups", "tab");
+  expect(glances()).toEqual([
+    "Place not set, Meetup with Dan and Mina",
+    "Place not set, Coffee with Ava, Dan and 2 others, Joon, Mina",
+    "Café, Mina",
+  ]);
+  expect(screen.queryByText(/Other|^Dan, Mina$/)).toBeNull();
+  await press("Calendar", "tab");
+  await press(/January 12/);
+  expect(glances()).toContain("Other, Place not set, Meetup with Dan and Mina");
+});
+
+const PLANS = [1, 2, 3, 4].map((day) => ({
+  startAt: `2027-02-0${day}T10:00`,
+  friends: ["Mina"],
+  place: `Plan ${day}`,
+}));
+
+test("choosing a month that has only plans unfolds them, even if it is this month", async () => {
+  await launchWith({ meetups: [MARKET, PARK, ...PLANS] });
+  await press("Meetups", "tab");
+  for (const [month, place] of [
+    ["January 2027", "Park"],
+    ["February 2027", "Plan 1"],
+  ]) {
+    await press("December 2026, choose a month");
+    await press("2027");
+    await press(month);
+    expect(months()).toContain(month);
+    expect(places()).toContain(place);
+    await press("Coming up, 5 plans");
+    expect(places()).toEqual(["Market"]);
+  }
+});
+
+test("a fourth plan folds them all, and a tap or another plan unfolds them, the nearest first", async () => {
+  await launchWith({ meetups: [CAFE, ...PLANS] });
   await press("Meetups", "tab");
   expect(places()).toEqual(["Café"]);
   await press("Coming up, 4 plans");
-  expect(places()).toEqual(["Plan 4", "Plan 3", "Plan 2", "Plan 1", "Café"]);
+  expect(places()).toEqual(["Plan 1", "Plan 2", "Plan 3", "Plan 4", "Café"]);
   await press("Coming up, 4 plans");
   await logMeetup({ friends: ["Mina"], time: "09:00", place: "Past" });
   expect(places()).toEqual(["Past", "Café"]);
   await logMeetup({ friends: ["Mina"], time: "23:00", place: "Tonight" });
   expect(screen.getByRole("button", { name: "Coming up, 5 plans" })).toBeExpanded();
-  expect(places()).toContain("Tonight");
+  expect(places()[0]).toBe("Tonight");
 
   await press("Coming up, 5 plans");
   await clock.set("2027-02-01T10:00");

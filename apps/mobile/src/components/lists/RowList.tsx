@@ -16,8 +16,10 @@ export interface RowListProps<Item> {
   rowHeight: number;
   /** Items that stay at the top until the next of them arrives. */
   stickyIndices?: number[];
-  /** The list opens on this item, and keeps its place as items are added above. */
+  /** The list opens on this item. */
   opensAt?: number;
+  /** Away from its top, the list stays on the same rows as items come and go above them. */
+  keepsPlace?: boolean;
   /** The list goes back to its top whenever this changes. */
   startsOverOn?: string;
   /** Scrolls with the rows. */
@@ -43,6 +45,8 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
   // A list is often only looked at or searched, so until it moves it keeps one row ready, not three.
   const [hasMoved, setHasMoved] = useState(opensAt !== undefined);
   const readyAtRest = props.headerHeight ? READY_UNDER_HEADER : props.rowHeight;
+  // Starting over counts as being at the top at once, before the list has got there.
+  const [awayOn, setAwayOn] = useState(opensAt === undefined ? null : startsOverOn);
   useOnChange(startsOverOn, () => list.current?.scrollToOffset({ offset: 0, animated: false }));
 
   return (
@@ -59,7 +63,7 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
       stickyHeaderIndices={stickyIndices}
       initialScrollIndex={firstIndex}
       maintainVisibleContentPosition={{
-        data: opensAt !== undefined,
+        data: props.keepsPlace === true && awayOn === startsOverOn,
         // A heading moves away from its rows when more of them come in under it.
         shouldRestorePosition: (_item, index) => !stickyIndices?.includes(index),
       }}
@@ -67,6 +71,7 @@ export function RowList<Item>(props: RowListProps<Item>): ReactNode {
       estimatedHeaderSize={props.headerHeight}
       onScroll={({ nativeEvent }) => {
         setHasMoved(true);
+        setAwayOn(nativeEvent.contentOffset.y > 0 || opensAt !== undefined ? startsOverOn : null);
         onScroll?.(nativeEvent.contentOffset.y);
       }}
       onStartReached={props.onNearStart}

@@ -1,5 +1,6 @@
 import type { FriendFace } from "@meetup/model";
 import type { Question } from "../shapes";
+import { titleNames } from "../title-names";
 import { common, question } from "./common";
 import { listOf } from "./grammar";
 
@@ -18,7 +19,8 @@ export const meetups = {
   untitled: (purpose: string | null, names: readonly string[]): string => {
     const what = purpose ?? "Meetup";
     if (names.length === 0) return what;
-    const named = names.length > 3 ? [...names.slice(0, 2), `${names.length - 2} others`] : names;
+    const { named, others } = titleNames(names);
+    if (others.length > 0) named.push(`${others.length} others`);
     return `${what} with ${listOf(named)}`;
   },
   deleteQuestion: (title: string, day: string): Question =>

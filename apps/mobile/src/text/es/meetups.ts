@@ -1,4 +1,5 @@
 import type { Catalogue } from "../en";
+import { titleNames } from "../title-names";
 import { common, question } from "./common";
 import { listOf } from "./grammar";
 
@@ -15,7 +16,8 @@ export const meetups: Catalogue["meetups"] = {
   untitled: (purpose, names) => {
     const what = purpose ?? "Encuentro";
     if (names.length === 0) return what;
-    const named = names.length > 3 ? [...names.slice(0, 2), `${names.length - 2} más`] : names;
+    const { named, others } = titleNames(names);
+    if (others.length > 0) named.push(`${others.length} más`);
     return `${what} con ${listOf(named)}`;
   },
   deleteQuestion: (title, day) =>

@@ -1,4 +1,5 @@
 import type { Catalogue } from "../en";
+import { titleNames } from "../title-names";
 import { common, question } from "./common";
 import { listOf, marked } from "./grammar";
 
@@ -14,9 +15,9 @@ export const meetups: Catalogue["meetups"] = {
   friends: (friends) => listOf(friends.map((friend) => friend.name)) || meetups.friendRemoved,
   untitled: (purpose, names) => {
     if (names.length === 0) return purpose ?? "만남";
-    const named =
-      names.length > 3 ? `${listOf(names.slice(0, 2))} 외 ${names.length - 2}명` : listOf(names);
-    return purpose === null ? `${marked(named, "과")}의 만남` : `${marked(named, "과")} ${purpose}`;
+    const { named, others } = titleNames(names);
+    const who = others.length > 0 ? `${listOf(named)} 외 ${others.length}명` : listOf(named);
+    return purpose === null ? `${marked(who, "과")}의 만남` : `${marked(who, "과")} ${purpose}`;
   },
   deleteQuestion: (title, day) =>
     question(

@@ -7,8 +7,6 @@ import { Touch } from "../../../components/controls/Touch";
 import { CountBadge } from "../../../components/diary/CountBadge";
 import { Faces } from "../../../components/diary/Faces";
 import { useTextRoom } from "../../../components/hooks/use-text-room";
-import { useAppDispatch } from "../../../state/hooks";
-import { showPlans } from "../../../state/slices/browsing";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
 import { SPACE } from "../../../theme/tokens";
@@ -17,17 +15,22 @@ const MOST_FACES = 3;
 /** With less room than this, the words need the whole line. */
 const ROOM_FOR_FACES = 280;
 
+interface Props {
+  plans: Plans;
+  isOpen: boolean;
+  onPress(): void;
+}
+
 /** The line that plans fold into, with the first faces to be met. */
-export function ComingUp({ plans, isOpen }: { plans: Plans; isOpen: boolean }): ReactNode {
+export function ComingUp({ plans, isOpen, onPress }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
-  const dispatch = useAppDispatch();
   const showsFaces = useTextRoom() > ROOM_FOR_FACES;
   return (
     <Touch
       label={text.list.comingUpName(plans.count)}
       aria-expanded={isOpen}
-      onPress={() => dispatch(showPlans(!isOpen))}
+      onPress={onPress}
       style={styles.line}
     >
       <Text kind="strong" style={styles.title}>

@@ -1,7 +1,7 @@
 import type { MeetupFilter } from "@meetup/model";
 import type { ReactElement, ReactNode } from "react";
 import { useMeetupPages } from "../../../state/queries/meetup-pages";
-import { withMonthHeadings } from "./items";
+import { rowsOf } from "./items";
 import { MeetupItems } from "./MeetupItems";
 
 /** A header is taken to fill most of the screen. */
@@ -18,7 +18,7 @@ interface Props {
 /** Some of the diary's meetups, grouped by month and read a page at a time. */
 export function MeetupList({ filter, whenEmpty, header, onScroll }: Props): ReactNode {
   const { stretch, readBelow } = useMeetupPages({ filter });
-  const items = stretch ? withMonthHeadings(stretch) : [];
+  const items = stretch ? rowsOf(stretch) : [];
   if (items.length === 0 && !header) return stretch && whenEmpty;
   return (
     <MeetupItems

@@ -21,7 +21,7 @@ export function MeetupRow({ meetup, words, onOpen, onDelete }: Props): ReactNode
   const weekday = useFormats().shortWeekday(startAt);
   const day = dayOfMonth(startAt);
   const { series } = useText().writing;
-  const glance = useGlance(meetup);
+  const glance = useGlance(meetup, "row");
   const selection = use(SelectionContext);
   return (
     <SwipeRow

@@ -16,20 +16,12 @@ export function kindOf(item: Item): string {
   return isMonth(item) ? "month" : isMeetup(item) ? "meetup" : keyOf(item);
 }
 
-/** The place just past the last meetup that passes, or the top if none does. */
-export function indexAfter(
-  items: readonly Item[],
-  passes: (meetup: MeetupSummary) => boolean,
-): number {
-  return items.reduce<number>(
-    (found, item, at) => (isMeetup(item) && passes(item) ? at + 1 : found),
-    0,
-  );
-}
-
-export function withMonthHeadings({ above, below }: Stretch): Item[] {
-  return [...[...above].reverse(), ...below].flatMap((meetup, index, meetups) => {
+export function withMonthHeadings(meetups: readonly MeetupSummary[]): Item[] {
+  return meetups.flatMap((meetup, index) => {
     const month = monthKeyOf(meetup.startAt);
     return meetups[index - 1]?.startAt.startsWith(month) ? [meetup] : [month, meetup];
   });
 }
+
+export const rowsOf = ({ above, below }: Stretch): Item[] =>
+  withMonthHeadings([...[...above].reverse(), ...below]);

@@ -1,31 +1,35 @@
-import { monthKeyOf, type ListOrder, type MonthKey } from "@meetup/model";
+import type { ListOrder, MonthKey } from "@meetup/model";
 import { useScrollToTop } from "@react-navigation/native";
 import { useRef, useState } from "react";
-import { useAppDispatch, useAppSelector, useToday } from "../../../state/hooks";
+import { useAppDispatch, useAppSelector } from "../../../state/hooks";
 import { useMeetupPages, type Jump, type MeetupPages } from "../../../state/queries/meetup-pages";
 import { showPlans } from "../../../state/slices/browsing";
 
-/** The pages of the Meetups tab. A jump lasts until the list is another, or its tab is tapped again. */
-export function useBrowsing(
-  order: ListOrder,
-  search: string,
-): MeetupPages & { onJump(month: MonthKey): void } {
+export interface Browsing extends MeetupPages {
+  onJump(month: MonthKey): void;
+  onShowPlans(shows: boolean): void;
+}
+
+/** The pages of the Meetups tab. A jump lasts until the list is another, or its tab or "Coming up" is tapped. */
+export function useBrowsing(order: ListOrder, search: string): Browsing {
   const dispatch = useAppDispatch();
-  const thisMonth = monthKeyOf(useToday());
-  const showsPlans = useAppSelector(({ browsing }) => browsing.showsPlans);
+  const fold = useAppSelector(({ browsing }) => (browsing.showsPlans ? "open" : "closed"));
   const list = `${order} ${search}`;
   const [place, setPlace] = useState<{ list: string; jump?: Jump }>({ list });
   if (place.list !== list) setPlace({ list });
   const { jump } = place;
-  useScrollToTop(useRef({ scrollToTop: () => setPlace((before) => ({ list: before.list })) }));
+  const endJump = (): void => setPlace((before) => ({ list: before.list }));
+  useScrollToTop(useRef({ scrollToTop: endJump }));
 
   const canFold = order === "newest" && search === "";
-  const pages = useMeetupPages({ filter: { order, search }, jump }, canFold && !showsPlans);
+  const pages = useMeetupPages({ filter: { order, search }, jump }, canFold ? fold : undefined);
 
-  function onJump(month: MonthKey): void {
-    if (canFold && month > thisMonth) dispatch(showPlans(true));
-    setPlace({ list, jump: { month, serial: (jump?.serial ?? 0) + 1 } });
-  }
-
-  return { ...pages, onJump };
+  return {
+    ...pages,
+    onJump: (month) => setPlace({ list, jump: { month, serial: (jump?.serial ?? 0) + 1 } }),
+    onShowPlans: (shows) => {
+      dispatch(showPlans(shows));
+      endJump();
+    },
+  };
 }
