@@ -138,7 +138,7 @@ test.describe("on the smallest phone, in each theme and language, axe finds noth
     await expectUsable(page);
   });
 
-  test("in an earlier year's stats, and among a purpose's meetups", async ({ page }) => {
+  test("in an earlier year's stats, and while selecting a purpose's meetups", async ({ page }) => {
     await openApp(page, { size: 60 });
     await tap(page, "Stats", "tab");
     await tap(page, "This year", "radio");
@@ -147,8 +147,10 @@ test.describe("on the smallest phone, in each theme and language, axe finds noth
     await page.getByText("Total meetups").evaluate((card) => card.scrollIntoView());
     await expect(control(page, /^\d\. Coffee,/)).toBeVisible();
     await expectUsable(page);
-    await tap(page, /^\d\. Coffee,/);
-    await expectUsable(page);
+    for (const steps of [[/^\d\. Coffee,/], ["Select", "All"], ["Place"], ["Cancel", "Friends"]]) {
+      for (const step of steps) await tap(page, step);
+      await expectUsable(page);
+    }
   });
 
   test("on each tab", async ({ page }) => {

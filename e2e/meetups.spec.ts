@@ -4,6 +4,7 @@ import {
   expect,
   fillMeetup,
   logMeetup,
+  longPress,
   openApp,
   save,
   swipe,
@@ -133,6 +134,17 @@ test.describe("a long list", () => {
     await fold.tap();
     await expect(nearest).toBeInViewport();
     await expect(fold).toBeInViewport();
+  });
+
+  test("a long press ticks its row and lets go of it, and Back leaves Select", async ({ page }) => {
+    await openApp(page, { size: 70 });
+    await tap(page, "Meetups", "tab");
+    await longPress(control(page, /^\w+ \d+, \d+:\d\d/).nth(1));
+    await expect(page.getByRole("checkbox", { checked: true })).toHaveCSS("opacity", "1");
+    await page.getByRole("checkbox", { checked: false }).first().tap();
+    await expect(control(page, "2 selected", "heading")).toBeVisible();
+    await page.goBack();
+    await expect(control(page, "Newest first")).toBeVisible();
   });
 
   test("one row at a time is swiped open, and none that scrolls into view", async ({ page }) => {

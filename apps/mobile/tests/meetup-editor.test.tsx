@@ -48,7 +48,7 @@ test("four taps log a meetup, and a second tap on Save adds no other", async () 
   await fireEvent.press(save);
   await settle();
   expect(buttonNames(/Coffee/)).toEqual([
-    expect.stringMatching(/^Wed 20, 10:00\sAM, Place not set, Coffee with Mina, Mina$/),
+    expect.stringMatching(/^Wed 20, 10:00\sAM, Place not set, Coffee with Mina$/),
   ]);
   expect(haptics.played).toHaveLength(1);
 });

@@ -1,3 +1,5 @@
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import {
@@ -5,6 +7,8 @@ import {
   back,
   buttonNames,
   database,
+  disk,
+  filePicker,
   fillIn,
   killApp,
   launchApp,
@@ -28,7 +32,8 @@ const PICNIC = { startAt: "2027-01-10T12:00", friends: ["Mina", "Joon"], place: 
 const title = () => screen.queryByRole("heading", { name: /selected$/ })?.props.children;
 
 async function longPress(name: RegExp) {
-  await fireEvent(screen.getByRole("button", { name }), "longPress");
+  const row = screen.getByRole("button", { name });
+  for (const event of ["longPress", "pressOut"]) await fireEvent(row, event);
   await settle();
 }
 
@@ -135,6 +140,19 @@ test("a screen reader starts it, on a friend's page too, and Back or Done leaves
   expect(buttonNames(/^Edit$/)).toHaveLength(1);
 });
 
+test("a purpose's meetups are relabelled together, but only those of the period", async () => {
+  await launchWith({ meetups: [DINNER, PICNIC, CLIMBS[0]] });
+  await press("Stats", "tab");
+  for (const name of [/^1\. Coffee,/, "Select", "All", "Purpose"]) await press(name);
+  await press("Meal", "radio");
+  await press("Save");
+  expect(buttonNames(/Hole|Park|^Select$/)).toEqual([]);
+  await press("Back");
+  await press("All time", "radio");
+  await screen.findByRole("button", { name: /^1\. Meal, 2 / });
+  expect(buttonNames(/^2\. Coffee, 1 /)).toHaveLength(1);
+});
+
 test("a stored draft follows a change to its meetup", async () => {
   await launchWith({ meetups: [PICNIC] });
   await press("Meetups", "tab");
@@ -152,11 +170,14 @@ test("a stored draft follows a change to its meetup", async () => {
 });
 
 test("Last import keeps what was added apart from what was changed", async () => {
-  await launchWith({ meetups: [DINNER, PICNIC, CLIMBS[0], CLIMBS[1]] });
+  await launchWith({ meetups: [DINNER, PICNIC] });
   await press("Settings");
   expect(buttonNames(/Last import/)).toEqual([]);
-  database.query(`INSERT INTO lastImport (meetupId, outcome)
-    SELECT id, iif(place = 'Park', 'changed', 'added') FROM meetups WHERE place NOT LIKE 'Hole%'`);
+  const sheet = "Date,Who,Memo\n2027-01-10,Mina & Joon,Windy\n2026-05-01,Mina,\n2026-05-02,Joon,";
+  writeFileSync(join(disk.shared(), "sheet.csv"), sheet);
+  filePicker.willChoose("sheet.csv");
+  for (const name of ["Import", "Choose a file", "Next", /^Import \d/]) await press(name);
+  await screen.findByRole("button", { name: "Undo" });
   await restartApp();
   await press("Settings");
   await press("Last import");
@@ -167,5 +188,5 @@ test("Last import keeps what was added apart from what was changed", async () =>
   await alerts.press("Delete");
   expect(screen.getByRole("radio", { name: "0 added" })).toBeChecked();
   await press("1 changed", "radio");
-  expect(buttonNames(/Coffee, /)).toEqual([expect.stringContaining("Park")]);
+  expect(buttonNames(/Coffee, /)).toEqual([expect.stringMatching(/Park, .*Windy$/)]);
 });

@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from "react";
+import { createContext, use, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -39,15 +39,23 @@ const Front = (): ReactNode => use(SidesContext).front;
 /** A list row that slides left to show Delete, which a screen reader offers as an action. */
 export function SwipeRow(props: Props): ReactNode {
   const { id, label, onPress, onDelete, onSelect, isTicked, beside, children } = props;
-  const isButton = isTicked === undefined;
+  const hasTick = isTicked !== undefined;
+  // In a browser another role is another element, which would never hear the finger lift.
+  const [isHeld, setIsHeld] = useState(false);
+  const isButton = !hasTick || isHeld;
   const styles = useStyles();
   const text = useText();
-  const { offset, swipe, isAside, close, press } = useRowSwipe(id, ACTION_WIDTH, isButton);
+  const { offset, swipe, isAside, close, press } = useRowSwipe(id, ACTION_WIDTH, !hasTick);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   function askToDelete(): void {
     close();
     onDelete();
+  }
+
+  function hold(): void {
+    setIsHeld(!hasTick);
+    onSelect?.();
   }
 
   const actions = [{ name: "delete", label: text.common.delete }];
@@ -66,13 +74,14 @@ export function SwipeRow(props: Props): ReactNode {
       {/* Gesture Handler's Pressable fires so early that a browser's click hits the next screen. */}
       <Press
         role={isButton ? "button" : "checkbox"}
-        aria-checked={isTicked}
+        aria-checked={isButton ? undefined : isTicked}
         aria-label={label}
         accessibilityActions={isButton ? actions : []}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === "select" ? onSelect?.() : onDelete()
         }
-        onLongPress={onSelect}
+        onLongPress={onSelect && hold}
+        onPressOut={() => setIsHeld(false)}
         onPress={() => press(onPress)}
         style={({ pressed }) => [
           styles.row,
@@ -80,7 +89,7 @@ export function SwipeRow(props: Props): ReactNode {
           pressed && styles.pressed,
         ]}
       >
-        {!isButton && (
+        {hasTick && (
           <View style={styles.tick}>
             <TickBox isTicked={isTicked} />
           </View>

@@ -4,6 +4,7 @@ import { Text } from "../../components/controls/Text";
 import { EmptyNote } from "../../components/screen/EmptyNote";
 import { BackButton, Header } from "../../components/screen/Header";
 import { NotReady } from "../../components/screen/NotReady";
+import { useMeetupPages } from "../../state/queries/meetup-pages";
 import { usePurposesQuery } from "../../state/queries/purposes";
 import { useText } from "../../text/catalogue";
 import { purposeName } from "../../text/wording";
@@ -20,6 +21,8 @@ export function PurposeMeetupsScreen({ route }: ScreenProps<"PurposeMeetups">): 
   const { purposeId, period, span } = route.params;
   const periodName = usePeriodName(period);
   const purpose = usePurposesQuery().data?.find(({ id }) => id === purposeId);
+  const filter = { order: "newest", purposeId, span } as const;
+  const isEmpty = useMeetupPages({ filter }).stretch?.below.length === 0;
   if (!purpose) return <NotReady />;
 
   const line = { numberOfLines: 1, maxFontSizeMultiplier: BAR_TEXT_SCALE, style: styles.line };
@@ -35,13 +38,12 @@ export function PurposeMeetupsScreen({ route }: ScreenProps<"PurposeMeetups">): 
   );
   return (
     <SelectableScreen
-      filter={{ purposeId, span }}
-      header={<Header title={title} leading={<BackButton />} trailing={<SelectButton />} />}
+      filter={filter}
+      header={
+        <Header title={title} leading={<BackButton />} trailing={!isEmpty && <SelectButton />} />
+      }
     >
-      <MeetupList
-        filter={{ order: "newest", purposeId, span }}
-        whenEmpty={<EmptyNote message={text.stats.noneLeft} />}
-      />
+      <MeetupList filter={filter} whenEmpty={<EmptyNote message={text.stats.noneLeft} />} />
     </SelectableScreen>
   );
 }

@@ -3,7 +3,7 @@ import { common, question } from "./common";
 import { counted, meetupCount } from "./grammar";
 
 export const selecting: Catalogue["selecting"] = {
-  start: "Seleccionar",
+  start: "Marcar",
   done: "Listo",
   all: "Todos",
   none: "Ninguno",
