@@ -162,6 +162,59 @@ test("a calendar's events can each be ticked, a series at once, and doubted ones
   expect(starts()[0]).toBe("2024-03-01T09:00");
 });
 
+async function importSheet(rows) {
+  await press(/^Settings/);
+  await choose(["Date,Who,Where", ...rows].join("\n"));
+  await press("Next");
+}
+
+async function afterImporting(rows) {
+  await launchApp();
+  await importSheet(rows);
+  await press(/^Import \d/);
+  await press("Calendar", "tab");
+}
+
+test("pairs say what they gain, and can be kept apart or made by hand", async () => {
+  await afterImporting(["2024-03-01,Mina,", "2024-03-02,Mina,", "2024-03-03,Mina & Joon,Home"]);
+  await reachEvents([
+    ...[1, 2].map((n) =>
+      eventOf(`DTSTART:2024030${n}T190000`, "SUMMARY:Dinner with Mina", "LOCATION:Luigi's"),
+    ),
+    eventOf("DTSTART:20240303T120000", "SUMMARY:Lunch with Mina"),
+    eventOf("DTSTART;VALUE=DATE:19940203", "RRULE:FREQ=YEARLY", "SUMMARY:Mina's birthday"),
+  ]);
+  expect(screen.getByRole("button", { name: "Import 1, update 2" })).toBeOnTheScreen();
+  await press("See each, 2 are in your diary already");
+  await press(
+    /Mar 2.*In your diary: 6:00.PM · Mina · Other, Gains 7:00.PM, Luigi's and Meal$/,
+    "checkbox",
+  );
+  await press("Done");
+  expect(tickBox(/^2 are in your diary.*1 kept apart/)).not.toBeChecked();
+  await press(/^1 may be in your diary/, "checkbox");
+  await press("Import 1, update 2");
+  expect(starts()).toEqual([
+    "2024-03-01T19:00",
+    "2024-03-02T18:00",
+    "2024-03-02T19:00",
+    "2024-03-03T12:00",
+  ]);
+  expect(column("SELECT birthday FROM friends ORDER BY name")).toEqual([null, "02-03"]);
+});
+
+test("entries whose meetups were deleted stay out, until one tap ticks them all", async () => {
+  const rows = ["2024-03-01,Mina,", "2024-03-02,Mina,"];
+  await afterImporting(rows);
+  database.query("DELETE FROM meetups");
+  await importSheet(rows);
+  await press("Import 0 meetups");
+  expect(screen.getByText(/^There is nothing to add/)).toBeOnTheScreen();
+  await press(/^2 were deleted/, "checkbox");
+  await press("Import 2 meetups");
+  expect(starts()).toHaveLength(2);
+});
+
 test("a picture is told what can be imported, and not how to save itself", async () => {
   await launchApp();
   await press("Settings");

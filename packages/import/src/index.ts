@@ -12,8 +12,7 @@ export {
 export { distinctNames, namesOneOf, originKeyOf, spellingOf } from "./namesakes.ts";
 export { collect, createIdentifier, type CollectedEntry, type ImportFile } from "./plan/collect.ts";
 export type { DiaryFacts } from "./plan/facts.ts";
-export type { Gains } from "./plan/gains.ts";
-export { eventsMatching, listEvents, type ListedEvent } from "./plan/list-events.ts";
+export { eventsMatching, latestFirst, listEvents, type ListedEvent } from "./plan/list-events.ts";
 export type { Pair } from "./plan/pairs.ts";
 export { NO_CHOICES, type Choices, type Person } from "./plan/people.ts";
 export { createPlanner, type Candidate, type ImportPlan, type Remark } from "./plan/plan.ts";

@@ -21,7 +21,9 @@ export interface ListedEvent extends Candidate {
   purpose: PlannedPurpose | null;
 }
 
-const latestFirst = (a: Candidate, b: Candidate): number =>
+type Dated = Pick<Candidate, "entry">;
+
+export const latestFirst = (a: Dated, b: Dated): number =>
   Number(a.entry.startAt < b.entry.startAt) - Number(a.entry.startAt > b.entry.startAt);
 
 function paceOf(series: readonly Candidate[]): Pace | null {

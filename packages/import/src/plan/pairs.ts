@@ -18,6 +18,8 @@ export interface Pair extends Match {
   /** Those that share only some friends start apart. */
   sharesAll: boolean;
   isPaired: boolean;
+  /** Of the diary's meetup. */
+  inDiary: { names: string[]; purposeLabel: string };
 }
 
 interface Sorted {
@@ -37,6 +39,11 @@ export function createMeetupSorter(
   const hasRoughTime = ({ id, startAt, createdAt, updatedAt }: KnownMeetup): boolean =>
     originsOf.get(id)?.some(({ roughAsOf }) => roughAsOf === updatedAt) ??
     (timeOfDayOf(startAt) === USUAL_TIME && updatedAt <= createdAt);
+  const names = new Map(diary.friends.map(({ id, name }) => [id, name]));
+  const describe = ({ friendIds, purposeId }: KnownMeetup): Pair["inDiary"] => ({
+    names: friendIds.flatMap((id) => names.get(id) ?? []),
+    purposeLabel: diary.purposes.find(({ id }) => id === purposeId)?.label ?? "",
+  });
 
   return (incoming, pairings) => {
     const free = new Set(diary.meetups);
@@ -75,6 +82,7 @@ export function createMeetupSorter(
           gains,
           sharesAll,
           isPaired: pairings.get(identity) ?? sharesAll,
+          inDiary: describe(meetup),
         });
         free.delete(meetup);
       }

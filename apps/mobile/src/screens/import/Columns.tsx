@@ -31,7 +31,7 @@ export function Columns({
       {filled.map(({ role, at, heading }) => (
         <Disclosure
           key={at}
-          title={importing.columnAs(heading, role ? book.headings[role] : importing.unused)}
+          title={importing.takenAs(heading, role ? book.headings[role] : importing.unused)}
           detail={samples[at]}
         >
           <ChipRow label={heading}>

@@ -10,6 +10,9 @@ import { AllEvents } from "./AllEvents";
 import type { ChangeChoices } from "./choices";
 import { EventsStep } from "./EventsStep";
 import { ImportBar } from "./ImportBar";
+import { MATCH_GROUPS, type MatchGroup } from "./match-groups";
+import { MatchCard } from "./MatchCard";
+import { MatchList } from "./MatchList";
 import { PeopleStep } from "./PeopleStep";
 import { Preview } from "./Preview";
 import { PurposesStep } from "./PurposesStep";
@@ -31,11 +34,11 @@ export function ImportForm(props: Props): ReactNode {
   const text = useText();
   const [step, setStep] = useState<Step>("people");
   const [wasRefused, setWasRefused] = useState(false);
-  // While every event is listed, planning waits for "Done", so a tick is quick in any calendar.
-  const [listedWith, setListedWith] = useState<Choices | null>(null);
+  // While a long list is open, planning waits for "Done", so a tick is quick in any file.
+  const [list, setList] = useState<{ of: MatchGroup | "events"; openedWith: Choices } | null>(null);
   const page = useRef<ScrollHandle>(null);
   // Typing a name stays ahead of planning a long file.
-  const planned = useDeferredValue(listedWith ?? choices);
+  const planned = useDeferredValue(list?.openedWith ?? choices);
   const plan = useMemo(() => opened.plan(planned), [opened, planned]);
   const { file } = opened;
   const events = useMemo(() => (step === "events" ? listEvents(plan) : []), [plan, step]);
@@ -58,11 +61,15 @@ export function ImportForm(props: Props): ReactNode {
     else goTo(stepsOf(file, latest)[steps.indexOf(step) + 1] ?? step);
   }
 
-  if (listedWith) {
+  if (list) {
     return (
       <>
-        <AllEvents events={events} choices={choices} onChange={onChange} />
-        <ImportBar label={text.importing.done} onPress={() => setListedWith(null)} />
+        {list.of === "events" ? (
+          <AllEvents events={events} choices={choices} onChange={onChange} />
+        ) : (
+          <MatchList {...shared} group={list.of} />
+        )}
+        <ImportBar label={text.importing.done} onPress={() => setList(null)} />
       </>
     );
   }
@@ -79,8 +86,21 @@ export function ImportForm(props: Props): ReactNode {
           {step === "people" && <PeopleStep {...shared} onCorrect={onCorrect} />}
           {step === "purposes" && <PurposesStep {...shared} />}
           {step === "events" && (
-            <EventsStep {...shared} events={events} onShowAll={() => setListedWith(choices)} />
+            <EventsStep
+              {...shared}
+              events={events}
+              onShowAll={() => setList({ of: "events", openedWith: choices })}
+            />
           )}
+          {isLast &&
+            MATCH_GROUPS.map((group) => (
+              <MatchCard
+                key={group}
+                {...shared}
+                group={group}
+                onSeeEach={() => setList({ of: group, openedWith: choices })}
+              />
+            ))}
           {isLast && <Preview plan={plan} />}
         </View>
       </Page>

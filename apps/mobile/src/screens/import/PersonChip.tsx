@@ -1,4 +1,5 @@
 import type { Person } from "@meetup/import";
+import { isSameName } from "@meetup/model";
 import type { ReactNode } from "react";
 import { Text } from "../../components/controls/Text";
 import { Touch } from "../../components/controls/Touch";
@@ -12,7 +13,9 @@ export function PersonChip({ person, onPress }: { person: Person; onPress(): voi
   const styles = useStyles();
   const { importing, writing } = useText();
   const { isTicked, look, entryCount } = person;
-  const name = person.isTooLong ? person.written : person.name;
+  const isRenamed = !person.isTooLong && !isSameName(person.written, person.name);
+  const plainName = person.isTooLong ? person.written : person.name;
+  const name = isRenamed ? importing.takenAs(person.written, person.name) : plainName;
   return (
     <Touch
       role="checkbox"

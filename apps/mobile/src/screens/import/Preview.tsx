@@ -25,12 +25,20 @@ function latestOf(meetups: readonly PlannedMeetup[]): PlannedMeetup[] {
 export function Preview({ plan }: { plan: ImportPlan }): ReactNode {
   const styles = useStyles();
   const { importing } = useText();
-  const { meetups, friends, newPurposes, photoCount } = plan;
+  const { meetups, updates, birthdays, friends, newPurposes, photoCount } = plan;
   const known = friends.filter(({ friendId }) => friendId).map(({ name }) => name);
-  const totals = [
-    importing.totals(meetups.length, friends.length - known.length, newPurposes.length, photoCount),
-    known.length > 0 ? importing.alreadyFriends(known) : "",
-  ];
+  const newCounts = [
+    meetups.length,
+    friends.length - known.length,
+    newPurposes.length,
+    photoCount,
+  ] as const;
+  const sentences = [
+    newCounts.some(Boolean) && importing.totals(...newCounts),
+    updates.length > 0 && importing.updated(updates.length),
+    birthdays.size > 0 && importing.birthdaysAdded(birthdays.size),
+    meetups.length > 0 && known.length > 0 && importing.alreadyFriends(known),
+  ].filter(Boolean);
   return (
     <Field label={importing.preview}>
       {meetups.length > 0 && (
@@ -40,7 +48,7 @@ export function Preview({ plan }: { plan: ImportPlan }): ReactNode {
           ))}
         </View>
       )}
-      <Text kind="caption">{meetups.length > 0 ? totals.join(" ").trim() : importing.nothing}</Text>
+      <Text kind="caption">{sentences.join(" ") || importing.nothing}</Text>
       <Remarks remarks={plan.remarks} />
     </Field>
   );

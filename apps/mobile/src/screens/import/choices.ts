@@ -23,7 +23,11 @@ export function withTicks(choices: Choices, keys: readonly string[], isTicked: b
 }
 
 export const withAnswers =
-  (question: "entryTicks" | "birthdayTicks", keys: readonly string[], answer: boolean) =>
+  (
+    question: "entryTicks" | "birthdayTicks" | "pairings" | "returns",
+    keys: readonly string[],
+    answer: boolean,
+  ) =>
   (choices: Choices): Choices => ({
     ...choices,
     [question]: new Map([...choices[question], ...keys.map((key) => [key, answer] as const)]),

@@ -136,7 +136,7 @@ export const importing = {
       .filter(Boolean)
       .join(" "),
   column: (position: number): string => `Column ${position}`,
-  columnAs: (heading: string, role: string): string => `${heading} → ${role}`,
+  takenAs: (heading: string, role: string): string => `${heading} → ${role}`,
   unused: "Leave out",
 
   next: "Next",
@@ -192,10 +192,12 @@ export const importing = {
   deleted: (count: number): string =>
     `${figure(count)} ${plural(count, "was", "were")} deleted from your diary`,
   deletedNote: "Tick those that should come back.",
+  apartCount: (count: number): string => `${figure(count)} kept apart, to come in as new.`,
+  tickCount: (count: number): string => `${figure(count)} ticked.`,
   seeEach: "See each",
 
   preview: "What you will get",
-  nothing: "Nothing yet.",
+  nothing: "Nothing new.",
   totals: (meetups: number, friends: number, purposes: number, photos: number): string =>
     `${listOf(
       [
@@ -205,6 +207,10 @@ export const importing = {
         purposes > 0 && plural(purposes, "1 new purpose", `${figure(purposes)} new purposes`),
       ].filter((part) => part !== false),
     )}.`,
+  updated: (count: number): string =>
+    `${meetupCount(count)} in your diary ${plural(count, "is", "are")} updated.`,
+  birthdaysAdded: (count: number): string =>
+    plural(count, "1 friend gets a birthday.", `${figure(count)} friends get a birthday.`),
   alreadyFriends: (names: readonly string[]): string =>
     names.length > 3
       ? `${figure(names.length)} of your friends are already here.`

@@ -113,7 +113,7 @@ export const importing: Catalogue["importing"] = {
       .filter(Boolean)
       .join(" "),
   column: (position) => `Columna ${position}`,
-  columnAs: (heading, role) => `${heading} → ${role}`,
+  takenAs: (heading, role) => `${heading} → ${role}`,
   unused: "Omitir",
 
   next: "Siguiente",
@@ -166,10 +166,13 @@ export const importing: Catalogue["importing"] = {
   keptApart: "Se importa como otro encuentro",
   deleted: (count) => `${figure(count)} se ${plural(count, "eliminó", "eliminaron")} de tu diario`,
   deletedNote: "Marca los que quieras recuperar.",
+  apartCount: (count) =>
+    `${figure(count)} se ${plural(count, "importa", "importan")} por separado.`,
+  tickCount: (count) => `${counted(count, "marcado")}.`,
   seeEach: "Ver uno a uno",
 
   preview: "Lo que se añadirá",
-  nothing: "Nada por ahora.",
+  nothing: "Nada nuevo.",
   totals: (meetups, friends, purposes, photos) => {
     const parts = [
       meetupCount(meetups),
@@ -179,6 +182,9 @@ export const importing: Catalogue["importing"] = {
     ];
     return `${listOf(parts.filter((part) => part !== false))}.`;
   },
+  updated: (count) =>
+    `Se ${plural(count, "actualiza", "actualizan")} ${meetupCount(count)} de tu diario.`,
+  birthdaysAdded: (count) => `Se ${plural(count, "añade", "añaden")} ${figure(count)} cumpleaños.`,
   alreadyFriends: (names) =>
     names.length > 3
       ? `${figure(names.length)} de tus amigos ya están aquí.`

@@ -105,7 +105,7 @@ export const importing: Catalogue["importing"] = {
       .filter(Boolean)
       .join(" "),
   column: (position) => `${position}열`,
-  columnAs: (heading, role) => `${heading} → ${role}`,
+  takenAs: (heading, role) => `${heading} → ${role}`,
   unused: "제외",
 
   next: "다음",
@@ -152,10 +152,12 @@ export const importing: Catalogue["importing"] = {
   keptApart: "별도의 만남으로 가져와요",
   deleted: (count) => `${figure(count)}개는 다이어리에서 삭제한 만남이에요`,
   deletedNote: "다시 가져올 만남을 선택해 주세요.",
+  apartCount: (count) => `${figure(count)}개는 별도의 만남으로 가져와요.`,
+  tickCount: (count) => `${figure(count)}개를 선택했어요.`,
   seeEach: "하나씩 보기",
 
   preview: "가져올 내용",
-  nothing: "아직 없어요.",
+  nothing: "새로운 내용이 없어요.",
   totals: (meetups, friends, purposes, photos) => {
     const parts = [
       meetupCount(meetups),
@@ -165,6 +167,8 @@ export const importing: Catalogue["importing"] = {
     ];
     return `${marked(listOf(parts.filter((part) => part !== false)), "이")} 생겨요.`;
   },
+  updated: (count) => `다이어리의 ${marked(meetupCount(count), "이")} 업데이트돼요.`,
+  birthdaysAdded: (count) => `${friendCount(count)}의 생일이 추가돼요.`,
   alreadyFriends: (names) =>
     `${marked(names.length > 3 ? friendCount(names.length) : listOf(names), "은")} 이미 다이어리에 있어요.`,
   remarks: {
