@@ -154,9 +154,9 @@ export function findPeople(
     const wanted = choices.edits.get(key) ?? short;
     const valid = wanted === whole ? whole : fittedName(wanted);
     const former = recallAmong(origins, "friend", originKeyOf({ written, number }), friendsById);
-    // A shortened name may be somebody else's by chance.
+    // A shortened name may be somebody else's by chance, and a namesake's number shifts.
     const usual =
-      whole === null ? (former ?? find(short, number)) : (find(short, number) ?? former);
+      whole === null || number ? (former ?? find(short, number)) : (find(short, number) ?? former);
     const friend = valid && choices.edits.has(key) ? find(valid, number) : usual;
     const name = friend?.name ?? (valid || short);
     const isTickedByDefault = file.kind === "spreadsheet" || added.has(folded) || Boolean(usual);

@@ -17,6 +17,7 @@ import {
 import { likelyNamesAmong, meaningIn, meaningOf } from "../purposes/meanings.ts";
 import { createTopicFinder } from "../purposes/topics.ts";
 import type { Meaning } from "../purposes/usual-words.ts";
+import { cuesOf } from "../titles/cues.ts";
 import { COLUMN_ROLES } from "../vocabulary.ts";
 import type { Cast } from "./casts.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
@@ -188,7 +189,12 @@ interface Sources {
 
 /** Which entries seem to have people, ticked or not. So ticking them in a later import gives the same purposes. */
 function findCompany({ file, casts }: Sources, likelyNames: ReadonlySet<string>): boolean[] {
-  if (file.kind !== "daylio") return casts.map(({ people, doubt }) => people.length > 0 && !doubt);
+  if (file.kind !== "daylio") {
+    const saysWith = remember((words: readonly string[]) => cuesOf(words).includes("with"));
+    return casts.map(({ people, doubt }, at) =>
+      people.length > 0 ? !doubt : saysWith(file.entries[at]?.titleWords ?? []),
+    );
+  }
   const found = casts.map(({ people }) => people.some(({ written }) => likelyNames.has(written)));
   // If most days have one, some of the likely names are daily habits.
   return found.filter(Boolean).length > casts.length * MOST_DAYS ? [] : found;

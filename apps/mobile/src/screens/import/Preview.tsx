@@ -33,12 +33,15 @@ export function Preview({ plan }: { plan: ImportPlan }): ReactNode {
     newPurposes.length,
     photoCount,
   ] as const;
-  const sentences = [
+  const news = [
     newCounts.some(Boolean) && importing.totals(...newCounts),
+    meetups.length > 0 && known.length > 0 && importing.alreadyFriends(known),
+  ];
+  const lines = [
+    news.filter(Boolean).join(" "),
     updates.length > 0 && importing.updated(updates.length),
     birthdays.size > 0 && importing.birthdaysAdded(birthdays.size),
-    meetups.length > 0 && known.length > 0 && importing.alreadyFriends(known),
-  ].filter(Boolean);
+  ];
   return (
     <Field label={importing.preview}>
       {meetups.length > 0 && (
@@ -48,7 +51,7 @@ export function Preview({ plan }: { plan: ImportPlan }): ReactNode {
           ))}
         </View>
       )}
-      <Text kind="caption">{sentences.join(" ") || importing.nothing}</Text>
+      <Text kind="caption">{lines.filter(Boolean).join("\n") || importing.nothing}</Text>
       <Remarks remarks={plan.remarks} />
     </Field>
   );
