@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { processColor } from "react-native";
 import art from "../src/theme/character-art.json";
+import { PALETTES } from "../src/theme/tokens";
 import {
   addFriend,
   alerts,
@@ -44,6 +45,13 @@ test("acceptance 11: deleting a friend mentions their 2 meetups, which remain", 
   expect(screen.getByText("Create your first friend")).toBeVisible();
   await press("Meetups", "tab");
   expect(buttonNames(/Friend removed/)).toHaveLength(2);
+});
+
+test("a friend's count is a button, in quiet words", async () => {
+  await launchWithMeetups([["2027-01-12T10:00", "Mina"]]);
+  await press("Friends", "tab");
+  const count = within(screen.getByRole("button", { name: "1 meetup with Mina" }));
+  expect(count.getByText("1 meetup")).toHaveStyle({ color: PALETTES.light.secondary });
 });
 
 test("a name is required, and a namesake is pointed out but saved", async () => {

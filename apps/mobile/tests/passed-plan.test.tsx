@@ -7,6 +7,7 @@ import {
   fillIn,
   fillMeetup,
   launchWith,
+  notifications,
   press,
   restartApp,
 } from "./support";
@@ -37,11 +38,13 @@ test("the newest passed plan heads Meetups, and Yes settles each for good", asyn
   expect(buttonNames(/Pier|Park/)).toHaveLength(2);
 });
 
-test("a plan's card starts to ask after three hours, and Move opens the editor", async () => {
-  await launchWith({ meetups: [plan("2027-01-20T07:05", "Pier")] });
+test("a plan's card starts to ask after three hours, with no notification, and Move edits it", async () => {
+  notifications.permission = "granted";
+  await launchWith({ meetups: [{ ...plan("2027-01-20T07:05", "Pier"), memo: "Bring a kite" }] });
   await press(/^Wednesday, January 20/);
   expect(asks()).toBe(false);
   await clock.advance(5);
+  expect([notifications.pending(), notifications.showing()]).toEqual([[], []]);
   await press("Move");
   await fillMeetup({ date: "2027-01-27" });
   await press("Save");

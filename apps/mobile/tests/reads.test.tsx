@@ -13,6 +13,7 @@ const tab = (name) => () => press(name, "tab");
 const tap = (name) => () => press(name);
 const choose = (name) => () => press(name, "radio");
 const MEETUP = /Meetup with Mina/;
+const FINDING = [tab("Meetups"), () => fillIn("Search", "mina")];
 
 async function rename(from, to) {
   await press("Friends", "tab");
@@ -35,6 +36,14 @@ describe("a screen that can't read says so, has a way back, and can try again", 
     ["its editor", [tab("Meetups"), tap(MEETUP)], tap("Edit"), "Back", "Save"],
     ["its friend's page", [tab("Meetups"), tap(MEETUP)], tap("Mina"), "Back", MEETUP],
     ["a friend's editor", [tab("Friends")], tap(/^Mina, /), "Back", "Save"],
+    ["Select", FINDING, tap("Select"), "Done", "Place"],
+    [
+      "a change to many",
+      [...FINDING, tap("Select"), tap("All")],
+      tap("Purpose"),
+      "Cancel",
+      "New purpose",
+    ],
     ["a merge", [tab("Friends"), tap(/^Mina, /), tap("Merge")], choose(/^Joon/), "Cancel", "Merge"],
   ])("%s", async (_name, before, open, back, wanted) => {
     const meetups = [{ startAt: "2027-01-12T12:00", friends: ["Mina"], purpose: "Other" }];

@@ -27,7 +27,7 @@ export function LastImportScreen(): ReactNode {
   return (
     <SelectableScreen
       filter={{ lastImport: outcome }}
-      header={<Header title={words.title} leading={<BackButton />} trailing={select} />}
+      header={<Header title={words.shortTitle} leading={<BackButton />} trailing={select} />}
     >
       <View style={styles.choice}>
         <Segments

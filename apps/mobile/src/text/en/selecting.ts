@@ -28,6 +28,8 @@ export const selecting = {
   },
   lastImport: {
     title: "Last import",
+    /** It shares the header with Select. */
+    shortTitle: "Last import",
     added: (count: number): string => `${figure(count)} added`,
     changed: (count: number): string => `${figure(count)} changed`,
     changedNote: "These were in your diary before. The import only filled them in.",

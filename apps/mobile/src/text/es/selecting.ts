@@ -28,6 +28,7 @@ export const selecting: Catalogue["selecting"] = {
   },
   lastImport: {
     title: "Última importación",
+    shortTitle: "Importación",
     added: (count) => counted(count, "añadido"),
     changed: (count) => counted(count, "modificado"),
     changedNote: "Ya estaban en tu diario. La importación solo los completó.",

@@ -24,6 +24,7 @@ export const selecting: Catalogue["selecting"] = {
   },
   lastImport: {
     title: "마지막 가져오기",
+    shortTitle: "마지막 가져오기",
     added: (count) => `${figure(count)}개 추가됨`,
     changed: (count) => `${figure(count)}개 변경됨`,
     changedNote: "원래 다이어리에 있던 만남이에요. 가져오면서 내용만 보탰어요.",
