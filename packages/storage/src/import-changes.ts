@@ -7,6 +7,7 @@ import { LISTED, type Sql } from "./sql.ts";
 import type { Table } from "./table.ts";
 import { friendTable, meetupTable, originTable } from "./tables.ts";
 
+const MEETUPS_PER_STEP = 500;
 const ROWS = "SELECT value ->> 0, value ->> 1 FROM json_each(?)";
 
 const listOf = <Item>(items: readonly Item[], valueOf: (item: Item) => unknown): string[] => [
@@ -35,11 +36,16 @@ async function revised<Item extends { id: string }>(
 async function revise(
   sql: Sql,
   { changedMeetups, changedFriends }: Omit<ImportWrite, "records">,
+  onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  const meetups = await revised(sql, meetupTable, changedMeetups);
-  await forgetRemindersIfMoved(sql, meetups);
-  await meetupTable.put(sql, meetups);
   await friendTable.put(sql, await revised(sql, friendTable, changedFriends));
+  for (let at = 0; at < changedMeetups.length; at += MEETUPS_PER_STEP) {
+    const step = changedMeetups.slice(at, at + MEETUPS_PER_STEP);
+    const meetups = await revised(sql, meetupTable, step);
+    await forgetRemindersIfMoved(sql, meetups);
+    await meetupTable.put(sql, meetups);
+    onProgress?.((at + step.length) / changedMeetups.length);
+  }
 }
 
 const reversed = <Item>(revisions: readonly Revision<Item>[]): Revision<Item>[] =>
@@ -57,12 +63,16 @@ async function replaceLastImport(sql: Sql, outcomes: readonly Outcome[]): Promis
 }
 
 /** Runs after the import's new records are added, as a meetup may gain a new purpose. */
-export async function applyImportChanges(sql: Sql, write: ImportWrite): Promise<PutBack> {
+export async function applyImportChanges(
+  sql: Sql,
+  write: ImportWrite,
+  onProgress: (fraction: number) => void,
+): Promise<PutBack> {
   const { records, changedMeetups, changedFriends } = write;
   const digests = listOf(records.origins, ({ digest }) => digest);
   const overwritten = await originTable.select(sql, `WHERE digest IN ${LISTED}`, digests);
   await originTable.put(sql, records.origins);
-  await revise(sql, write);
+  await revise(sql, write, onProgress);
   const outcomes = [
     ...records.meetups.map(({ id }) => ({ meetupId: id, outcome: "added" })),
     ...changedMeetups.map(({ after }) => ({ meetupId: after.id, outcome: "changed" })),

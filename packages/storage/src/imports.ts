@@ -129,7 +129,16 @@ export function createImportStore(db: Database): ImportStore {
     add,
     write: (write, onProgress) => {
       const { origins: _, ...records } = write.records;
-      return add(records, onProgress, (sql) => applyImportChanges(sql, write));
+      const [added, changed] = [records.meetups.length, write.changedMeetups.length];
+      const addedShare = changed > 0 ? added / (added + changed) : 1;
+      return add(
+        records,
+        (done) => onProgress(done * addedShare),
+        (sql) =>
+          applyImportChanges(sql, write, (done) =>
+            onProgress(addedShare + done * (1 - addedShare)),
+          ),
+      );
     },
   };
 }

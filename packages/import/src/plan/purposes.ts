@@ -191,8 +191,9 @@ interface Sources {
 function findCompany({ file, casts }: Sources, likelyNames: ReadonlySet<string>): boolean[] {
   if (file.kind !== "daylio") {
     const saysWith = remember((words: readonly string[]) => cuesOf(words).includes("with"));
-    return casts.map(({ people, doubt }, at) =>
-      people.length > 0 ? !doubt : saysWith(file.entries[at]?.titleWords ?? []),
+    return casts.map(
+      ({ people, doubt }, at) =>
+        (people.length > 0 && !doubt) || saysWith(file.entries[at]?.titleWords ?? []),
     );
   }
   const found = casts.map(({ people }) => people.some(({ written }) => likelyNames.has(written)));

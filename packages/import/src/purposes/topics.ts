@@ -16,8 +16,10 @@ export function createTopicFinder(
 ): (title: string, words: readonly string[]) => string[] {
   const locate = createPhraseLocator([
     ...names.map((name) => [name, NAME] as const),
-    ...[...purposeLabels, ...USUAL_PHRASES.map(([phrase]) => phrase)].map(
-      (phrase) => [phrase, phrase] as const,
+    ...purposeLabels.map((label) => [label, label] as const),
+    ...USUAL_PHRASES.map(
+      ([phrase, meaning]) =>
+        [phrase, meaning === "relative" || meaning === "company" ? NAME : phrase] as const,
     ),
   ]);
 
