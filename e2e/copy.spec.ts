@@ -6,6 +6,8 @@ import {
   openApp,
   advanceClock,
   restartApp,
+  revokeFolder,
+  standInForFolderPicker,
   tap,
   test,
 } from "./support/index.ts";
@@ -13,18 +15,7 @@ import {
 test("a browser keeps a copy in a folder, asks for it again, and restores from it", async ({
   page,
 }) => {
-  // No test can answer the system's picker, so it hands over a folder of the browser's own.
-  await page.addInitScript(() => {
-    window.showDirectoryPicker = async () =>
-      (await navigator.storage.getDirectory()).getDirectoryHandle("Sync", { create: true });
-    const { prototype } = FileSystemDirectoryHandle;
-    const { values } = prototype;
-    prototype.values = function () {
-      if (sessionStorage.isRevoked) throw new DOMException("Not allowed", "NotAllowedError");
-      return values.call(this);
-    };
-    prototype.requestPermission = async () => sessionStorage.removeItem("isRevoked");
-  });
+  await standInForFolderPicker(page);
   await openApp(page);
   await tap(page, "Settings");
   await chooseBackup(page, await readFile(OLD_BACKUP));
@@ -34,7 +25,7 @@ test("a browser keeps a copy in a folder, asks for it again, and restores from i
   await advanceClock(page, 1);
   await expect(page.getByText(/^Up to date as of Jan 20, 2027/)).toBeVisible();
 
-  await page.evaluate(() => sessionStorage.setItem("isRevoked", "yes"));
+  await revokeFolder(page);
   await restartApp(page);
   await advanceClock(page, 1);
   await expect(page.getByLabel("The automatic copy has stopped")).toBeVisible();

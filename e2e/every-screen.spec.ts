@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { sampleDiary } from "@meetup/sample";
 import {
+  advanceClock,
   chooseBackup,
   control,
   expect,
@@ -8,6 +9,9 @@ import {
   expectTranslated,
   OLD_BACKUP,
   openApp,
+  restartApp,
+  revokeFolder,
+  standInForFolderPicker,
   tap,
   test,
 } from "./support/index.ts";
@@ -24,7 +28,8 @@ const WRITTEN = [
   ...sample.meetups.flatMap(({ place, memo }) => [place, memo]),
   ...sample.purposes.map(({ label, builtIn }) => (builtIn ? "" : label)),
   SHEET,
-  "Alexande Moved Sol",
+  "Alexande Moved Sol Café Ünye She said Two lines one backslash",
+  "Sync/Friend Meetup Log",
 ].join(" ");
 
 async function expectUsable(page) {
@@ -79,11 +84,19 @@ test.describe("on the smallest phone, in each theme and language, axe finds noth
     }
   });
 
+  test("with the calendar's backup line, and an automatic copy that has stopped", async ({
+    page,
+  }) => {
+    PLACE;
+  });
+
   test("in the review of a restore", async ({ page }) => {
-    await openApp(page, { diary: { friends: ["Mina"] } });
+    const lunch = { startAt: "2026-12-24T13:00", friends: ["Mina", "준 👨‍👩‍👧"], purpose: "Meal" };
+    await openApp(page, { diary: { meetups: [lunch] } });
     await tap(page, "Settings");
     await chooseBackup(page, await readFile(OLD_BACKUP));
     await expect(page.getByText("Is this the same Mina?")).toBeVisible();
+    await tap(page, /^Keep both/, "radio");
     await expectUsable(page);
   });
 
