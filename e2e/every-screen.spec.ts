@@ -84,15 +84,39 @@ test.describe("on the smallest phone, in each theme and language, axe finds noth
     }
   });
 
-  test("with the calendar's backup line, and an automatic copy that has stopped", async ({
-    page,
-  }) => {
-    PLACE;
+  test.describe("in a real diary, which the app warns about", () => {
+    test.use({ edition: "release" });
+
+    test("with the calendar's backup line, and an automatic copy that has stopped", async ({
+      page,
+    }) => {
+      const rows = Array.from({ length: 20 }, (_, day) => `2026-12-${10 + day},Mina`);
+      await standInForFolderPicker(page);
+      await openApp(page);
+      for (const button of ["Settings", "Import"]) await tap(page, button);
+      await chooseBackup(page, Buffer.from(["Date,Who", ...rows].join("\n")), "Choose a file");
+      for (const button of ["Next", "Import 20 meetups"]) await tap(page, button);
+      await tap(page, "Calendar", "tab");
+      await expect(control(page, /only in this browser/)).toBeVisible();
+      await expectUsable(page);
+
+      for (const button of [/only in this browser/, "Keep a copy in a folder"])
+        await tap(page, button);
+      await expect(page.getByText("Sync/Friend Meetup Log")).toBeVisible();
+      await revokeFolder(page);
+      await restartApp(page);
+      await advanceClock(page, 1);
+      await tap(page, "Settings");
+      await control(page, /^Reconnect the folder/).scrollIntoViewIfNeeded();
+      await expectUsable(page);
+    });
   });
 
   test("in the review of a restore", async ({ page }) => {
-    const lunch = { startAt: "2026-12-24T13:00", friends: ["Mina", "준 👨‍👩‍👧"], purpose: "Meal" };
-    await openApp(page, { diary: { meetups: [lunch] } });
+    const friends = [{ name: "Mina" }, { name: "준 👨‍👩‍👧", colorIndex: 11, faceIndex: 9 }];
+    const names = friends.map(({ name }) => name);
+    const meetups = [{ startAt: "2026-12-24T13:00", friends: names, purpose: "Meal" }];
+    await openApp(page, { diary: { friends, meetups } });
     await tap(page, "Settings");
     await chooseBackup(page, await readFile(OLD_BACKUP));
     await expect(page.getByText("Is this the same Mina?")).toBeVisible();

@@ -41,6 +41,7 @@ export async function openTestDiary({
   now = "2027-01-21T12:00",
   path = ":memory:",
   builtInNames = [] as string[],
+  newId = (): string => randomUUID(),
 } = {}): Promise<TestDiary> {
   const clock = createTestClock(now);
   const connection = connectToSqlite(path);
@@ -59,7 +60,7 @@ export async function openTestDiary({
     bookStyle: () => PLAIN_BOOK,
     clock: clock.now,
     timeZone: clock.zone,
-    newId: randomUUID,
+    newId,
     noting: () => () => null,
   };
   const diary = await openDiary(device);

@@ -1,19 +1,15 @@
 import {
   groupBy,
   OTHER_PURPOSE_ID,
-  pairMeetups,
   type DiaryHere,
   type DiaryRecords,
   type Friend,
-  type Likeness,
   type OriginIndex,
   type Purpose,
 } from "@meetup/model";
 import { compareMeetup } from "./compare-meetup.ts";
 import { byId, type Difference, type Match, type WholeMeetup } from "./differences.ts";
-import { recallIds } from "./match-origins.ts";
-
-const PAIR_RULES = { friends: "all", withinHours: 3 } as const;
+import { findSameMeetups } from "./same-meetups.ts";
 
 export interface MeetupMatch {
   added: WholeMeetup[];
@@ -46,50 +42,6 @@ function wholeMeetups(
   });
 }
 
-function likenessOf(whole: WholeMeetup): Likeness & { whole: WholeMeetup } {
-  return { ...whole.meetup, friendIds: whole.friends.map(({ id }) => id), whole };
-}
-
-/** The diary's meetup for each of the backup's: by its id, by what is remembered, or as a likely pair. */
-function findOurs(
-  theirMeetups: readonly WholeMeetup[],
-  diary: DiaryRecords,
-  backup: DiaryRecords,
-  origins: OriginIndex,
-): Map<WholeMeetup, WholeMeetup> {
-  const ourMeetups = wholeMeetups(diary, byId(diary.friends), byId(diary.purposes));
-  const free = new Map(ourMeetups.map((whole) => [whole.meetup.id, whole]));
-  const found = new Map<WholeMeetup, WholeMeetup>();
-  const unfound = (): WholeMeetup[] =>
-    free.size > 0 ? theirMeetups.filter((theirs) => !found.has(theirs)) : [];
-  function take(theirs: WholeMeetup, ours: WholeMeetup | undefined): void {
-    if (ours && !found.has(theirs) && free.delete(ours.meetup.id)) found.set(theirs, ours);
-  }
-
-  for (const theirs of unfound()) take(theirs, free.get(theirs.meetup.id));
-  const recalled = recallIds(
-    origins,
-    "meetup",
-    unfound().map(({ meetup }) => meetup),
-    free,
-  );
-  for (const theirs of unfound()) take(theirs, recalled.get(theirs.meetup.id));
-  // Two that were imported from one entry.
-  const ourIds = new Map(diary.origins.map(({ digest, recordId }) => [digest, recordId]));
-  const theirOrigins = groupBy(backup.origins, ({ recordId }) => recordId);
-  for (const theirs of unfound()) {
-    for (const { digest } of theirOrigins.get(theirs.meetup.id) ?? [])
-      take(theirs, free.get(ourIds.get(digest) ?? ""));
-  }
-  const pairs = pairMeetups(
-    unfound().map(likenessOf),
-    [...free.values()].map(likenessOf),
-    PAIR_RULES,
-  );
-  for (const [theirs, ours] of pairs) take(theirs.whole, ours.whole);
-  return found;
-}
-
 export function matchMeetups(
   diary: DiaryHere,
   backup: DiaryRecords,
@@ -98,7 +50,12 @@ export function matchMeetups(
   origins: OriginIndex,
 ): MeetupMatch {
   const theirMeetups = wholeMeetups(backup, friends.resolved, purposes.resolved);
-  const ourVersions = findOurs(theirMeetups, diary, backup, origins);
+  const ourMeetups = wholeMeetups(diary, byId(diary.friends), byId(diary.purposes));
+  const ourVersions = findSameMeetups(
+    { records: diary, meetups: ourMeetups },
+    { records: backup, meetups: theirMeetups },
+    origins,
+  );
   const returning = new Set([...friends.returning, ...purposes.returning]);
 
   const owners = new Map(diary.photos.map(({ id, meetupId }) => [id, meetupId]));
