@@ -177,7 +177,7 @@ test("a diary whose headers are overwritten is repaired, and the damaged file ca
   await tap(page, "Settings");
   const [download] = await Promise.all([
     page.waitForEvent("download"),
-    tap(page, "Export the diary set aside"),
+    tap(page, /^Export the diary set aside/),
   ]);
   const files = unzipSync(await readFile(await download.path()));
   expect(strFromU8(files["1/diary.db"])).toMatch(/^Damaged.*Café Ünye/s);

@@ -30,7 +30,7 @@ test("a browser keeps a copy in a folder, asks for it again, and restores from i
   await advanceClock(page, 1);
   await expect(page.getByLabel("The automatic copy has stopped")).toBeVisible();
   await tap(page, "Settings");
-  await tap(page, "Reconnect the folder");
+  await tap(page, /^Reconnect the folder/);
   await expect(page.getByText("Reconnect the folder")).toBeHidden();
   await advanceClock(page, 60);
   await expect(page.getByText(/^Up to date as of Jan 20, 2027, 11:/)).toBeVisible();

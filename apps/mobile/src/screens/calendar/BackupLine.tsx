@@ -10,6 +10,8 @@ import { restBackupNudge, useBackupNudgeQuery } from "../../state/queries/backup
 import { useText } from "../../text/catalogue";
 import { BAR_TEXT_SCALE, SPACE } from "../../theme/tokens";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 /** Whether anything has changed since the calendar came to the front. */
 function useHasChangedInView(): boolean {
   const isFocused = useIsFocused();
@@ -60,7 +62,7 @@ export function BackupLine(): ReactNode {
         >
           {lead}
           <Text kind="small" tone="accent" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-            {copy.backUp}
+            {copy.backUp.replaceAll(" ", NO_BREAK_SPACE)}
           </Text>
         </Text>
       </Touch>

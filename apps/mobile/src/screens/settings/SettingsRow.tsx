@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Text, type Tone } from "../../components/controls/Text";
 import { Touch } from "../../components/controls/Touch";
+import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { SPACE, TOUCH } from "../../theme/tokens";
 
@@ -31,6 +32,7 @@ export function SettingsRow({
   label,
 }: Props): ReactNode {
   const styles = useStyles();
+  const { writing } = useText();
   const content = (
     <>
       {leading}
@@ -48,9 +50,11 @@ export function SettingsRow({
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
+  // A browser has no hints, so there the second line is part of the name.
+  const name = detail && Platform.OS === "web" ? writing.series([title, detail]) : title;
   return (
     <Touch
-      label={label ?? title}
+      label={label ?? name}
       accessibilityHint={label === undefined ? detail : undefined}
       onPress={onPress}
       style={styles.row}
