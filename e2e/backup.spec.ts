@@ -26,14 +26,19 @@ async function restore(page: Page, buffer: Buffer) {
   await expect(page.getByText("Diary restored")).toBeVisible();
 }
 
-/** What a backup holds, apart from when it was made. */
+/** What a backup holds, apart from when it was made and what its restores remember. */
 function contentsOf(buffer: Buffer) {
   const { "diary.json": json, "index.html": _book, ...photos } = unzipSync(buffer);
   const hex = Object.entries(photos).map(([name, bytes]) => [
     name,
     Buffer.from(bytes).toString("hex"),
   ]);
-  return { ...JSON.parse(strFromU8(json)), exportedAt: null, files: Object.fromEntries(hex) };
+  return {
+    ...JSON.parse(strFromU8(json)),
+    exportedAt: null,
+    origins: null,
+    files: Object.fromEntries(hex),
+  };
 }
 
 test.describe("with a diary", () => {
@@ -50,7 +55,7 @@ test.describe("with a diary", () => {
     expect(Object.keys(before.files).length).toBeGreaterThan(3);
 
     const other = await (await browser.newContext({ baseURL })).newPage();
-    await openApp(other, { size: 0 });
+    await openApp(other, { diary: {} });
     await tap(other, "Settings");
     await chooseBackup(other, backup.buffer);
     await expect(other.getByText(/^Adds 30 meetups.* photos/)).toBeVisible();
