@@ -262,6 +262,20 @@ test.describe("on the sample diary", () => {
     await expect(control(page, "Edit")).toBeVisible();
   });
 
+  test("the photo count follows a spotlight, and moves no chip", async ({ page }) => {
+    const meetups = [
+      { startAt: "2027-01-05T10:00", friends: ["Mina"], photos: 5 },
+      { startAt: "2027-01-12T10:00", friends: ["Joon"], photos: 5 },
+    ];
+    await openApp(page, { diary: { meetups } });
+    await expect(control(page, "10 photos")).toBeVisible();
+    const mina = control(page, "Mina, 1 meetup");
+    const before = await mina.boundingBox();
+    await mina.tap();
+    await expect(control(page, "5 photos")).toBeVisible();
+    expect((await mina.boundingBox()).x).toBe(before.x);
+  });
+
   test("on the shortest phone, in the dark, no day, chip or planned face is lost", async ({
     page,
   }) => {

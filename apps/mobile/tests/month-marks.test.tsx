@@ -44,6 +44,38 @@ test("a birthday has a cake, a name and Plan, and a friend met on it wears the h
   expect(database.query("SELECT max(dateKey) AS day FROM meetups")[0].day).toBe("2027-02-28");
 });
 
+test("Plan is offered only while the birthday is ahead and has no meetup with them", async () => {
+  await launchWith({
+    friends: [
+      { name: "Mina", birthday: "01-19" },
+      { name: "Joon", birthday: "01-20" },
+      { name: "Ava", birthday: "01-21" },
+      { name: "Bo", birthday: "01-21" },
+    ],
+    meetups: [{ startAt: "2027-01-21T18:00", friends: ["Ava"] }],
+  });
+  await press(/January 19/);
+  expect(screen.getByText("Mina's birthday")).toBeOnTheScreen();
+  expect(buttonNames(/^Plan with/)).toEqual([]);
+  await press("Next day");
+  expect(buttonNames(/^Plan with/)).toEqual(["Plan with Joon"]);
+  await press("Next day");
+  expect(buttonNames(/^Plan with/)).toEqual(["Plan with Bo"]);
+});
+
+test("a friend keeps a place at their own party, also on its cover", async () => {
+  await launchWith({
+    friends: [{ name: "Mina", birthday: "01-12" }],
+    meetups: [{ startAt: "2027-01-12T18:00", friends: ["Ava", "Bo", "Cy", "Mina"], photos: 1 }],
+  });
+  const minaAndHat = () => [COLORS[0].hex, HAT[0].fill].map((color) => strengthsOf(color));
+  expect(minaAndHat()).toEqual([[1], [1]]);
+  expect(within(page()).getByText("+1", HIDDEN)).toBeTruthy();
+  await press("1 photo");
+  expect(minaAndHat()).toEqual([[1], [1]]);
+  expect(within(page()).getByText("+2", HIDDEN)).toBeTruthy();
+});
+
 test("a friend who is only planned is pale, and a passed plan's day asks", async () => {
   await launchWith({
     meetups: [
@@ -62,19 +94,20 @@ test("the photos chip turns days into covers, follows a spotlight, and stays on"
   await launchWith({
     meetups: [
       { startAt: "2027-01-02T18:00", friends: ["Mina"], photos: 2 },
-      { startAt: "2027-01-09T18:00", friends: ["Joon"], photos: 1 },
+      { startAt: "2027-01-29T18:00", friends: ["Joon"], photos: 1 },
     ],
   });
   expect(imageViews()).toHaveLength(0);
   await press("3 photos");
-  expect(coveredDays()).toEqual([2, 9]);
+  expect(coveredDays()).toEqual([2, 29]);
   expect(imageViews()[0].props).toMatchObject({ enforceEarlyResizing: true, cachePolicy: "none" });
 
   // The outline writes no files, so these become placeholders.
   await loadImages();
   expect(imageViews()).toHaveLength(0);
-  await press("Joon, 1 meetup");
-  expect(coveredDays()).toEqual([9]);
+  await press("Joon, planned");
+  expect(coveredDays()).toEqual([29]);
+  expect(buttonNames(/photos?$/)).toEqual(["1 photo"]);
 
   await press("Next month");
   await press("0 photos");

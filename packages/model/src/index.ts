@@ -4,6 +4,7 @@ export type { Album, AlbumPhoto, YearScope } from "./album.ts";
 export { birthdayIn, birthdaysOfMonth, type BirthdayFriend, type Birthdays } from "./birthday.ts";
 export { castLedBy, castOf, type CastMember } from "./calendar/cast.ts";
 export {
+  countPhotos,
   isDimmed,
   lastStart,
   metDays,

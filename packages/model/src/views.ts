@@ -26,7 +26,9 @@ export interface ListedFriend extends FriendOverview, Pick<Friend, "note" | "bir
 /** What the calendar needs of a meetup. Here and below, friends are in name order. */
 export interface MeetupMark {
   startAt: WallTime;
-  hasPhotos: boolean;
+  photoCount: number;
+  /** Its first photo. */
+  cover: PhotoFile | null;
   friends: FriendFace[];
 }
 

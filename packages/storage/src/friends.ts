@@ -3,6 +3,7 @@ import {
   changeStoredFriend,
   compareKeys,
   NEW_FRIEND,
+  type BirthdayFriend,
   type CharacterDraft,
   type Companion,
   type DateKey,
@@ -33,6 +34,8 @@ export interface FriendStore {
   overdue(now: WallTime): Promise<OverdueFriend[]>;
   /** Most recently met first. It counts nothing, so a long diary does not slow it. */
   listRecent(now: WallTime): Promise<RecentFriend[]>;
+  /** Those who have one, by name. */
+  birthdays(): Promise<BirthdayFriend[]>;
   get(id: string): Promise<Friend | null>;
   story(id: string, now: WallTime): Promise<FriendStory | null>;
   /** The few who were most often there too, and at least twice. */
@@ -84,6 +87,11 @@ export function createFriendStore(db: Database): FriendStore {
       return friends.sort(
         (a, b) => compareKeys(b.lastMetAt ?? "", a.lastMetAt ?? "") || byName(a, b),
       );
+    },
+    birthdays: async () => {
+      const query = `SELECT id, name, colorIndex, faceIndex, birthday, archivedAt
+        FROM friends WHERE birthday IS NOT NULL`;
+      return (await db.read((sql) => sql.all<BirthdayFriend>(query))).sort(byName);
     },
     get: (id) => db.read((sql) => readFriend(sql, id)),
     story: (id, now) => db.read((sql) => readStory(sql, id, now)),

@@ -1,10 +1,8 @@
 import {
-  byName,
   draftOfMeetup,
   recentSpan,
   spanOfDays,
   type Activity,
-  type BirthdayFriend,
   type DateKey,
   type EditedMeetup,
   type LatestMeetup,
@@ -15,7 +13,6 @@ import {
   type MeetupSummary,
   type SavedMeetup,
   type TimeZone,
-  type PhotoFile,
   type WallSpan,
   type WallTime,
 } from "@meetup/model";
@@ -38,22 +35,14 @@ import { onlyRow, type Sql } from "./sql.ts";
 import { readLatest, readPlaces } from "./suggestions.ts";
 import { meetupTable } from "./tables.ts";
 
-interface MonthMark extends MeetupMark {
-  photoCount: number;
-  /** Its first photo. */
-  cover: PhotoFile | null;
-}
-
 /** Each of these is one query, and `forEditor` is two. */
 export interface MeetupReads extends BrowsingReads, SelectingReads {
   list(filter: MeetupFilter, after: MeetupCursor | null, limit?: number): Promise<MeetupSummary[]>;
-  /** The calendar shows these beside the meetups. By name. */
-  birthdays(): Promise<BirthdayFriend[]>;
   get(id: string): Promise<MeetupDetail | null>;
   forEditor(id: string): Promise<EditedMeetup>;
   onDay(day: DateKey): Promise<MeetupSummary[]>;
-  /** In time order, for a month or a year of the calendar. */
-  marks(span: WallSpan): Promise<MonthMark[]>;
+  /** In time order, for the calendar. */
+  marks(span: WallSpan): Promise<MeetupMark[]>;
   /** In time order: those that may have been saved before their time, for `isPassedPlan` to judge. */
   possiblePlans(span: WallSpan, zone: TimeZone): Promise<(MeetupSummary & SavedMeetup)[]>;
   activity(now: WallTime): Promise<Activity>;
@@ -111,11 +100,6 @@ export function createMeetupReads(db: Database, builtInNames: BuiltInNames): Mee
     ...createSelectingReads(db, builtInNames),
     list: (filter, after, limit) =>
       db.read((sql) => readMeetupPage(sql, builtInNames, filter, after, limit)),
-    birthdays: async () => {
-      const query = `SELECT id, name, colorIndex, faceIndex, birthday, archivedAt
-        FROM friends WHERE birthday IS NOT NULL`;
-      return (await db.read((sql) => sql.all<BirthdayFriend>(query))).sort(byName);
-    },
     get: (id) => db.read((sql) => readMeetup(sql, id)),
     forEditor: (id) => db.read((sql) => readEditedMeetup(sql, id)),
     onDay: async (day) => {
@@ -127,7 +111,6 @@ export function createMeetupReads(db: Database, builtInNames: BuiltInNames): Mee
       const rows = await db.read((sql) => sql.all<MarkRow>(MARKS, [from, to]));
       return rows.map(({ startAt, photoCount, cover, friends }) => ({
         startAt,
-        hasPhotos: photoCount > 0,
         photoCount,
         cover: cover === null ? null : JSON.parse(cover),
         friends: parseFriends(friends),

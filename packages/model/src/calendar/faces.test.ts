@@ -1,12 +1,19 @@
 import { expect, test } from "vitest";
-import { castLedBy, castOf, isDimmed, lastStart, metDays, shownFaces } from "../index.ts";
+import {
+  castLedBy,
+  castOf,
+  countPhotos,
+  isDimmed,
+  lastStart,
+  metDays,
+  shownFaces,
+} from "../index.ts";
 
 const NOW = "2027-01-20T10:00";
 
 const friend = (name: string) => ({ id: name, name, colorIndex: 0, faceIndex: 0 });
 const mark = (startAt: string, names: string[], fileUri?: string) => ({
   startAt,
-  hasPhotos: Boolean(fileUri),
   photoCount: fileUri ? 1 : 0,
   cover: fileUri ? { fileUri } : null,
   friends: names.map(friend),
@@ -76,10 +83,27 @@ test("a day's cover is its first, or the first with the friend in the spotlight"
 
 test("three faces fit, and the friend in the spotlight is always one of them", () => {
   const day = dayOf(mark("2027-01-12T09:00", ["A", "B", "C", "D", "E"]));
-  expect(namesOf(shownFaces(day, null))).toEqual(["A", "B", "C"]);
-  expect(namesOf(shownFaces(day, "B"))).toEqual(["A", "B", "C"]);
-  expect(namesOf(shownFaces(day, "E"))).toEqual(["A", "B", "E"]);
+  expect(namesOf(shownFaces(day, [null]))).toEqual(["A", "B", "C"]);
+  expect(namesOf(shownFaces(day, ["B"]))).toEqual(["A", "B", "C"]);
+  expect(namesOf(shownFaces(day, ["E"]))).toEqual(["A", "B", "E"]);
   expect([null, "E", "Z"].map((id) => isDimmed(day, id))).toEqual([false, false, true]);
+});
+
+test("several favoured friends keep places, and the first named wins when there are too few", () => {
+  const day = dayOf(
+    mark("2027-01-12T09:00", ["A", "B", "C", "D", "E"]),
+    mark("2027-01-12T10:00", []),
+  );
+  expect(namesOf(shownFaces(day, [null, "E", "C", "Z"]))).toEqual(["A", "C", "E"]);
+  expect(namesOf(shownFaces(day, ["E", "C", "D"], 2))).toEqual(["C", "E"]);
+});
+
+test("the photos that are counted are those of the meetups that can give a cover", () => {
+  const marks = [
+    mark("2027-01-02T09:00", ["Mina"], "past.jpg"),
+    mark("2027-01-25T09:00", ["Joon"], "plan.jpg"),
+  ];
+  expect([null, "Joon", "Zoe"].map((id) => countPhotos(marks, id))).toEqual([2, 1, 0]);
 });
 
 const MONTH = [

@@ -26,16 +26,19 @@ export type MetDays = ReadonlyMap<DateKey, MetDay>;
 
 const MOST_FACES = 3;
 
+function litBy(marks: readonly MeetupMark[], spotlightId: string | null): readonly MeetupMark[] {
+  if (spotlightId === null) return marks;
+  return marks.filter(({ friends }) => friends.some(({ id }) => id === spotlightId));
+}
+
 /** `marks` are a month's, in time order. */
 export function metDays(
-  marks: readonly (MeetupMark & Pick<MetDay, "cover">)[],
+  marks: readonly MeetupMark[],
   now: WallTime,
   spotlightId: string | null = null,
 ): MetDays {
   const ranks = new Map(castOf(marks, now).map(({ friend }, rank) => [friend.id, rank]));
   const rankOf = ({ id }: FriendFace): number => ranks.get(id) ?? 0;
-  const isLit = ({ friends }: MeetupMark): boolean =>
-    spotlightId === null || friends.some(({ id }) => id === spotlightId);
 
   function facesOf(meetups: readonly MeetupMark[]): DayFace[] {
     const faces = new Map<string, DayFriend>();
@@ -50,21 +53,32 @@ export function metDays(
 
   const days = new Map<DateKey, MetDay>();
   for (const [day, meetups] of groupBy(marks, ({ startAt }) => dateKeyOf(startAt))) {
-    const lit = meetups.filter(isLit);
+    const lit = litBy(meetups, spotlightId);
     days.set(day, {
       faces: facesOf(meetups),
       isPlanned: (lit.length > 0 ? lit : meetups).every(({ startAt }) => isPlanned(startAt, now)),
       cover: lit.find(({ cover }) => cover)?.cover ?? null,
-      hasPhotos: meetups.some(({ hasPhotos }) => hasPhotos),
+      hasPhotos: meetups.some(({ photoCount }) => photoCount > 0),
     });
   }
   return days;
 }
 
-/** The faces that fit a cell. A friend in the spotlight takes the last place rather than hide. */
-export function shownFaces({ faces }: MetDay, spotlightId: string | null): DayFace[] {
-  const hidden = faces.slice(MOST_FACES).find((face) => face?.id === spotlightId);
-  return hidden ? [...faces.slice(0, MOST_FACES - 1), hidden] : faces.slice(0, MOST_FACES);
+/** The photos behind the days' covers: a plan's too, and under a spotlight only that friend's. */
+export function countPhotos(marks: readonly MeetupMark[], spotlightId: string | null): number {
+  return litBy(marks, spotlightId).reduce((sum, { photoCount }) => sum + photoCount, 0);
+}
+
+/** The faces that fit, in their order. The favoured get their places first, in the order given. */
+export function shownFaces(
+  { faces }: MetDay,
+  favouredIds: readonly (string | null)[] = [],
+  room: number = MOST_FACES,
+): DayFace[] {
+  if (faces.length <= room) return faces;
+  const favoured = favouredIds.flatMap((id) => faces.filter((face) => face?.id === id));
+  const shown = [...new Set([...favoured, ...faces])].slice(0, room);
+  return faces.filter((face) => shown.includes(face));
 }
 
 export function isDimmed({ faces }: MetDay, spotlightId: string | null): boolean {

@@ -1,4 +1,4 @@
-import { castLedBy, castOf, isPlanned, type MonthKey } from "@meetup/model";
+import { castLedBy, castOf, countPhotos, type MonthKey } from "@meetup/model";
 import { useDeferredValue, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../components/controls/Text";
@@ -28,9 +28,8 @@ function Chips({ month }: { month: MonthKey }): ReactNode {
   const isLeftOut = spotlit && !led.some(({ friend }) => friend.id === spotlit.id);
   const cast = isLeftOut ? castLedBy(led, spotlit) : led;
   const showsPhotos = useAppSelector(({ calendar }) => calendar.showsPhotos);
-  const begun = marks?.filter(({ startAt }) => !isPlanned(startAt, now)) ?? [];
-  const photoCount = begun.reduce((sum, mark) => sum + mark.photoCount, 0);
-  const hasPhotosChip = showsPhotos || photoCount > 0;
+  const photoTotal = countPhotos(marks ?? [], null);
+  const hasPhotosChip = showsPhotos || photoTotal > 0;
 
   if (cast.length === 0 && !hasPhotosChip) {
     return (
@@ -49,7 +48,13 @@ function Chips({ month }: { month: MonthKey }): ReactNode {
   }
   return (
     <CastStrip month={month} cast={cast} spotlightId={spotlightId}>
-      {hasPhotosChip && <PhotosChip count={photoCount} isOn={showsPhotos} />}
+      {hasPhotosChip && (
+        <PhotosChip
+          count={countPhotos(marks ?? [], spotlightId)}
+          total={photoTotal}
+          isOn={showsPhotos}
+        />
+      )}
     </CastStrip>
   );
 }

@@ -1,4 +1,3 @@
-import type { Diary } from "@meetup/diary";
 import {
   birthdaysOfMonth,
   greetingFor,
@@ -16,8 +15,6 @@ import { useAppSelector } from "../hooks";
 import type { AppThunk } from "../store";
 import { useFriendIfAny } from "./friends";
 
-type MonthMarks = Awaited<ReturnType<Diary["meetups"]["marks"]>>;
-
 const monthMarks = defineRead(
   ["meetups", "friends"],
   (diary, month: MonthKey) => diary.meetups.marks(spanOfMonths(month, month)),
@@ -28,7 +25,7 @@ const greeting = defineRead(["meetups", "clock"], async (diary, _arg, now) =>
   greetingFor(await diary.meetups.activity(now)),
 );
 
-const birthdays = defineRead(["friends"], (diary) => diary.meetups.birthdays());
+const birthdays = defineRead(["friends"], (diary) => diary.friends.birthdays());
 
 export const useMonthQuery = monthMarks.use;
 export const useGreetingQuery = greeting.use;
@@ -54,7 +51,7 @@ export function readCalendarAhead(): AppThunk<Promise<unknown>> {
 }
 
 /** For a month that may be out of view. Undefined until it has been read. */
-export function useMonthMarks(month: MonthKey): MonthMarks | undefined {
+export function useMonthMarks(month: MonthKey): MeetupMark[] | undefined {
   return useMonthQuery(month, { isOptional: true }).currentData;
 }
 

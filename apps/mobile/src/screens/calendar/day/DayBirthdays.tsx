@@ -1,23 +1,28 @@
 import { monthKeyOf, type DateKey } from "@meetup/model";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../../components/controls/Text";
 import { Touch } from "../../../components/controls/Touch";
 import { Character } from "../../../components/diary/Character";
 import { Prop } from "../../../components/diary/Prop";
+import { useToday } from "../../../state/hooks";
 import { useBirthdays } from "../../../state/queries/calendar";
 import { useText } from "../../../text/catalogue";
 import { HAT } from "../../../theme/prop-art";
 import { BAR_TEXT_SCALE, SPACE } from "../../../theme/tokens";
 import { PlanButton } from "../../friends/PlanButton";
 import { useOpenFriend } from "../../friends/use-open-friend";
+import { ShownMeetupsContext } from "./shown-meetups";
 
-/** A row for each friend whose birthday it is. */
+/** A row for each friend whose birthday it is, with Plan while there is something to plan. */
 export function DayBirthdays({ day }: { day: DateKey }): ReactNode {
   const text = useText();
   const openFriend = useOpenFriend();
-  const friends = useBirthdays(monthKeyOf(day)).get(day);
-  return friends?.map((friend) => {
+  const today = useToday();
+  const { meetups } = use(ShownMeetupsContext);
+  const metIds = meetups?.flatMap(({ friends }) => friends.map(({ id }) => id)) ?? [];
+  const celebrated = useBirthdays(monthKeyOf(day)).get(day);
+  return celebrated?.map((friend) => {
     const words = text.calendar.birthdayOf(friend.name);
     return (
       <View key={friend.id} style={styles.row}>
@@ -29,7 +34,7 @@ export function DayBirthdays({ day }: { day: DateKey }): ReactNode {
             {words}
           </Text>
         </Touch>
-        <PlanButton friend={friend} day={day} />
+        {day >= today && !metIds.includes(friend.id) && <PlanButton friend={friend} day={day} />}
       </View>
     );
   });

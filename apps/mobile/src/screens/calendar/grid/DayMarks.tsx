@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Text, View } from "react-native";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS } from "../../../theme/tokens";
-import { badgeOf, cellCorner, type Geometry } from "./geometry";
+import { badgeOf, cellCorner, pillOf, type Geometry } from "./geometry";
 
 // Each draws nothing if its day is in another month.
 interface Props {
@@ -23,15 +23,21 @@ export function SelectedMark({ day, grid, geometry }: Props): ReactNode {
 }
 
 /** A filled disc over the day's number. */
-export function TodayMark({ day, grid, geometry }: Props): ReactNode {
+export function TodayMark({
+  day,
+  grid,
+  geometry,
+  hasCake,
+}: Props & { hasCake: boolean }): ReactNode {
   const styles = useStyles();
   const place = grid.find((other) => other.day === day);
   if (!place) return null;
   const { x, y, size } = badgeOf(geometry, place);
+  const pill = pillOf(geometry, hasCake);
   return (
     <View
       testID="today-mark"
-      style={[styles.today, { left: x, top: y, width: size, height: size }]}
+      style={[styles.today, pill, { left: x + (size - pill.width) / 2, top: y, height: size }]}
     >
       <Text allowFontScaling={false} style={[styles.number, { fontSize: geometry.numberSize - 1 }]}>
         {place.number}

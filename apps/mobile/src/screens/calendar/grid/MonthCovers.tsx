@@ -1,15 +1,17 @@
-import type { DateKey, GridDay, MetDays, PhotoFile } from "@meetup/model";
+import type { DateKey, GridDay, PhotoFile } from "@meetup/model";
 import { memo, useDeferredValue, type ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { Photo } from "../../../components/diary/Photo";
 import { themedStyles } from "../../../theme/theme";
 import { RADIUS } from "../../../theme/tokens";
-import { coverBox, type Geometry } from "./geometry";
+import type { MonthContents } from "./draw-month";
+import { coverBox, pillOf, type Geometry } from "./geometry";
 
 interface CoverProps {
   place: GridDay;
   geometry: Geometry;
   photo: PhotoFile;
+  hasCake: boolean;
   isPlanned: boolean;
   isSelected: boolean;
 }
@@ -18,6 +20,7 @@ const Cover = memo(function Cover({
   place,
   geometry,
   photo,
+  hasCake,
   isPlanned,
   isSelected,
 }: CoverProps): ReactNode {
@@ -26,7 +29,7 @@ const Cover = memo(function Cover({
   const box = coverBox(geometry, place);
   const scale = Math.max(box.width / photo.width, box.height / photo.height);
   const uncropped = { width: photo.width * scale, height: photo.height * scale };
-  const pill = { width: badge, lineHeight: badge - 4, fontSize: numberSize - 1 };
+  const pill = { ...pillOf(geometry, hasCake), lineHeight: badge - 4, fontSize: numberSize - 1 };
   return (
     <View testID={`cover-${place.day}`} style={[styles.cover, box]}>
       <Photo fileUri={photo.fileUri} use="miniature" style={uncropped} />
@@ -50,17 +53,17 @@ const Cover = memo(function Cover({
 interface Props {
   grid: readonly GridDay[];
   geometry: Geometry;
-  days: MetDays;
+  contents: MonthContents;
   selectedDay: DateKey;
 }
 
 /** Each day's photo, beneath its faces. */
-export function MonthCovers({ grid, geometry, days, selectedDay }: Props): ReactNode {
+export function MonthCovers({ grid, geometry, contents, selectedDay }: Props): ReactNode {
   // The page turns first, and its covers follow between frames.
   const isDue = useDeferredValue(true, false);
   if (!isDue) return null;
   return grid.map((place) => {
-    const met = days.get(place.day);
+    const met = contents.days.get(place.day);
     return (
       met?.cover && (
         <Cover
@@ -68,6 +71,7 @@ export function MonthCovers({ grid, geometry, days, selectedDay }: Props): React
           place={place}
           geometry={geometry}
           photo={met.cover}
+          hasCake={contents.birthdays.has(place.day)}
           isPlanned={met.isPlanned}
           isSelected={place.day === selectedDay}
         />

@@ -7,12 +7,9 @@ import { ArrivingFaces } from "./ArrivingFaces";
 import { drawMonth, type Overflow, type Scene } from "./draw-month";
 import { Drawing } from "./Drawing";
 
-function OverflowCount({ x, y, size, count, isDimmed }: Overflow): ReactNode {
+function OverflowCount({ x, y, size, count, fontSize, isDimmed }: Overflow): ReactNode {
   const styles = useStyles();
   const text = useText();
-  const share = count < 10 ? 0.56 : count < 100 ? 0.46 : 0.38;
-  // On the smallest phones, being legible matters more than staying inside the disc.
-  const fontSize = Math.max(size, 17) * share;
   // Wider than its disc, so that no font makes it wrap.
   const place = { left: x - size / 2, top: y, width: size * 2, lineHeight: size, fontSize };
   return (

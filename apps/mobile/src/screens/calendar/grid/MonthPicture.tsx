@@ -9,7 +9,6 @@ import { MonthFaces } from "./MonthFaces";
 
 interface Props extends Scene {
   month: MonthKey;
-  today: DateKey;
   selectedDay: DateKey;
 }
 
@@ -27,12 +26,20 @@ export function MonthPicture(props: Props): ReactNode {
           key={month}
           grid={grid}
           geometry={geometry}
-          days={contents.days}
+          contents={contents}
           selectedDay={selectedDay}
         />
       )}
-      <TodayMark day={today} grid={grid} geometry={geometry} />
-      <MonthFaces grid={grid} scene={{ geometry, contents, spotlightId, showsPhotos, arrival }} />
+      <TodayMark
+        day={today}
+        grid={grid}
+        geometry={geometry}
+        hasCake={contents.birthdays.has(today)}
+      />
+      <MonthFaces
+        grid={grid}
+        scene={{ geometry, contents, today, spotlightId, showsPhotos, arrival }}
+      />
     </>
   );
 }

@@ -15,8 +15,10 @@ import type { Palette } from "../../../theme/tokens";
 import { createBrush } from "./brush";
 import {
   badgeOf,
+  cakeOf,
   coverBox,
   markBeside,
+  measureCount,
   seatsOn,
   seatsOnCover,
   stageOf,
@@ -36,6 +38,7 @@ export interface MonthContents {
 export interface Scene {
   geometry: Geometry;
   contents: MonthContents;
+  today: DateKey;
   spotlightId: string | null;
   showsPhotos: boolean;
   arrival: Arrival | null;
@@ -43,6 +46,7 @@ export interface Scene {
 
 export interface Overflow extends Square {
   count: number;
+  fontSize: number;
   isDimmed: boolean;
 }
 
@@ -64,24 +68,27 @@ const QUESTION_MARK = "M8 8.5a4 4 0 1 1 6 3.5q-2 1-2 2.8M12 19.2v.1";
 
 /** A whole month of faces and marks, as a few paths. */
 export function drawMonth(grid: readonly GridDay[], scene: Scene, palette: Palette): MonthDrawing {
-  const { geometry, contents, spotlightId, showsPhotos, arrival } = scene;
+  const { geometry, contents, today, spotlightId, showsPhotos, arrival } = scene;
   const brush = createBrush();
   const overflows: Overflow[] = [];
   const arriving: ArrivingFace[] = [];
 
   function drawFaces(day: DateKey, met: MetDay, seats: Square[], dimmed: boolean): void {
-    const faces = shownFaces(met, spotlightId);
-    const celebrated = contents.birthdays.get(day) ?? [];
+    const celebratedIds = contents.birthdays.get(day)?.map(({ id }) => id) ?? [];
+    const room = seats.length < met.faces.length ? seats.length - 1 : undefined;
+    const faces = shownFaces(met, [spotlightId, ...celebratedIds], room);
     seats.forEach((seat, index) => {
       const friend = faces[index];
       if (friend === undefined) {
-        if (!dimmed) brush.disc(seat, palette.divider);
-        overflows.push({ ...seat, count: met.faces.length - index, isDimmed: dimmed });
+        const count = met.faces.length - index;
+        const { fontSize, width } = measureCount(seat.size, count);
+        if (!dimmed) brush.disc(seat, palette.divider, width);
+        overflows.push({ ...seat, count, fontSize, isDimmed: dimmed });
         return;
       }
       const { isPlanned } = friend ?? met;
       const opacity = strengthOf(isPlanned, dimmed);
-      const hasHat = !isPlanned && celebrated.some(({ id }) => id === friend?.id);
+      const hasHat = !isPlanned && friend !== null && celebratedIds.includes(friend.id);
       if (friend && arrival?.day === day && arrival.friendIds.includes(friend.id)) {
         arriving.push({ ...seat, friend, opacity, hasHat });
       } else {
@@ -91,7 +98,7 @@ export function drawMonth(grid: readonly GridDay[], scene: Scene, palette: Palet
     });
   }
 
-  function drawWithoutCover(place: GridDay, met: MetDay, asks: boolean): void {
+  function drawWithoutCover(place: GridDay, met: MetDay, isCornerTaken: boolean): void {
     // Among covers the other days step back, unless they are the spotlit friend's.
     const dimmed = spotlightId === null ? showsPhotos : isDimmed(met, spotlightId);
     const paint = { color: palette.secondary, opacity: dimmed ? 0.3 : 1, width: 1 };
@@ -101,7 +108,7 @@ export function drawMonth(grid: readonly GridDay[], scene: Scene, palette: Palet
       const frame = { x: stage.x - 1.5, y: stage.y - 1.5, size: stage.size + 3 };
       brush.line(roundedSquare(frame, Math.round(stage.size / 5)), { ...paint, isDashed: true });
     }
-    if (met.hasPhotos && !asks) {
+    if (met.hasPhotos && !isCornerTaken) {
       const { x, y, size } = badgeOf(geometry, place);
       const side = Math.min(size / 2, (geometry.cellWidth - size) / 2);
       brush.line(placed(ICONS.photo, side / ICON_GRID, { x: x + size, y }), paint);
@@ -112,16 +119,19 @@ export function drawMonth(grid: readonly GridDay[], scene: Scene, palette: Palet
     const met = contents.days.get(place.day);
     const isCovered = showsPhotos && Boolean(met?.cover);
     const asks = contents.passedPlanDays.includes(place.day);
+    const hasCake = contents.birthdays.has(place.day);
+    const isToday = place.day === today;
     if (met && isCovered)
       drawFaces(place.day, met, seatsOnCover(coverBox(geometry, place), met.faces.length), false);
-    else if (met) drawWithoutCover(place, met, asks);
+    else if (met) drawWithoutCover(place, met, asks || (hasCake && isToday));
 
-    if (contents.birthdays.has(place.day)) {
-      const spot = markBeside(geometry, place, "left");
-      brush.prop(CAKE, { ...spot, y: spot.y - spot.size / 8 }, 1);
+    if (hasCake) {
+      const spot = cakeOf(geometry, place, isCovered || isToday);
+      brush.edge(CAKE, spot);
+      brush.prop(CAKE, spot, 1);
     }
     if (asks) {
-      const spot = markBeside(geometry, place, "right");
+      const spot = markBeside(geometry, place);
       const paint = { color: palette.accent, opacity: 1, width: spot.size / 9 };
       if (isCovered) brush.disc(spot, palette.page);
       brush.line(placed(QUESTION_MARK, spot.size / ICON_GRID, spot), paint);

@@ -49,9 +49,10 @@ export function placed(drawing: string, scale: number, { x, y }: Point): string 
   return `M${x} ${y}${steps}`;
 }
 
-export function circle({ x, y }: Point, radius: number): string {
-  const half = `a${radius} ${radius} 0 1 0`;
-  return `M${x - radius} ${y}${half} ${radius * 2} 0${half} ${-radius * 2} 0`;
+/** With a `stretch`, it is a pill that much wider. */
+export function circle({ x, y }: Point, radius: number, stretch = 0): string {
+  const half = `a${radius} ${radius} 0 0 1 0`;
+  return `M${x + stretch / 2} ${y - radius}${half} ${radius * 2}h${-stretch}${half} ${-radius * 2}`;
 }
 
 export function roundedSquare({ x, y, size }: Square, radius: number): string {
