@@ -1,12 +1,12 @@
 // Friend Meetup Log/
 //   .nomedia
-//   <installation>/diary-<time>-<serial>-<checksum>.json
+//   <installation>/diary-<time>-<serial>-<counts>-<checksum>.json
 //   <installation>/photos/3/f/3f….jpg
 //
 // An installation writes and removes only inside its own folder, and reads photos from any.
 import { PHOTO_FOLDER } from "@meetup/model";
 import type { FolderTree, Path } from "./folder-tree.ts";
-import type { Folder, FolderFile } from "./folder.ts";
+import type { Folder } from "./folder.ts";
 
 /** A folder of its own, so that `.nomedia` hides none of the user's other pictures. */
 export const COPY_FOLDER = "Friend Meetup Log";
@@ -27,6 +27,10 @@ export async function findOrAddCopy(picked: Folder): Promise<Folder> {
   return (await findCopy(picked)) ?? picked.addFolder(COPY_FOLDER);
 }
 
+/** The path to show, from the picked folder down. */
+export const placeOfCopy = (picked: Folder, copy: Folder): string =>
+  copy === picked ? copy.name : `${picked.name}/${copy.name}`;
+
 export async function installationsIn(tree: FolderTree): Promise<string[]> {
   const { folders } = await tree.list([]);
   return folders.map(({ name }) => name).filter((name) => INSTALLATION.test(name));
@@ -36,18 +40,4 @@ export async function installationsIn(tree: FolderTree): Promise<string[]> {
 export function placeOfPhoto(installation: string, fileUri: string): [Path, string] {
   const name = fileUri.slice(PHOTO_FOLDER.length + 1);
   return [[installation, PHOTO_FOLDER, ...name.slice(0, 2).toLowerCase().split("")], name];
-}
-
-/** The largest of its files, as a write that was cut off leaves a shorter one. */
-export async function findPhoto(
-  tree: FolderTree,
-  fileUri: string,
-): Promise<{ file: FolderFile; size: number } | undefined> {
-  let largest: { file: FolderFile; size: number } | undefined;
-  for (const installation of await installationsIn(tree)) {
-    const file = await tree.find(...placeOfPhoto(installation, fileUri));
-    const size = (await file?.size()) ?? 0;
-    if (file && size > (largest?.size ?? 0)) largest = { file, size };
-  }
-  return largest;
 }

@@ -19,6 +19,8 @@ export const ledgerSchema = z.object({
   sizes: z.record(z.string(), z.int()),
   /** The files from before a repair or a large deletion, and until when they stay. */
   heldUntil: z.record(z.string(), z.number()),
+  /** The file from before the latest deletion of any size, which the user may yet undo. */
+  undoable: z.optional(z.object({ name: z.string(), until: z.number() })),
 });
 
 export type Ledger = z.infer<typeof ledgerSchema>;

@@ -1,43 +1,23 @@
 import { dateKeyOf, wallTimeAt } from "@meetup/model";
 import type { CopyJob } from "./copy-job.ts";
+import { fullestRecords, HOLD_MS, isHeld } from "./hold-records.ts";
 import { installationsIn, placeOfPhoto } from "./layout.ts";
 import { listRecords, readRecords } from "./records-files.ts";
 
 const DAYS_KEPT = 7;
-const HOLD_MS = 30 * 24 * 3_600_000;
-/** A deletion is large if it takes this many records, or this share of them. */
-const LARGE_DELETION = { records: 20, share: 0.25 };
 const FILE_URI = /"fileUri": "([^"]+)"/g;
-
-/** For new records called `name`: keeps the ones from before a repair or a large deletion. */
-export function holdEarlierRecords(job: CopyJob, name: string): void {
-  const { ledger, database, madeAt, contents } = job;
-  const { friends, meetups, meetupFriends, photos } = contents;
-  const size = friends.length + meetups.length + meetupFriends.length + photos.length;
-  const [larger] =
-    Object.entries(ledger.sizes)
-      .filter(
-        ([, was]) => was - size >= Math.min(LARGE_DELETION.records, was * LARGE_DELETION.share),
-      )
-      .at(-1) ?? [];
-  const held = ledger.last && ledger.last.database !== database ? ledger.last.name : larger;
-  if (held) {
-    ledger.heldUntil[held] = Date.parse(madeAt) + HOLD_MS;
-    ledger.sizes = {};
-  }
-  ledger.sizes[name] = size;
-}
 
 /** Resolves to the serial of the oldest records that stay. */
 async function removeOldRecords(job: CopyJob): Promise<number> {
   const { tree, ledger, installation, timeZone } = job;
   const days = new Set<string>();
+  const fullest = fullestRecords(ledger);
   let oldest = 0;
   for (const { file, madeAt, serial } of await listRecords(tree, installation)) {
     const day = dateKeyOf(wallTimeAt(Date.parse(madeAt), timeZone));
     const isLastOfRecentDay = !days.has(day) && days.size < DAYS_KEPT;
-    days.add(day);
-    if (isLastOfRecentDay || (ledger.heldUntil[file.name] ?? 0) > Date.parse(job.madeAt)) {
+    if (isLastOfRecentDay) days.add(day);
+    if (isLastOfRecentDay || (file.name === fullest && days.has(day)) || isHeld(job, file.name)) {
       oldest = serial;
       continue;
     }

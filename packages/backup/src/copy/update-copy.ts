@@ -3,9 +3,10 @@ import { addPhotos } from "./add-photos.ts";
 import type { CopyJob, DiaryToCopy } from "./copy-job.ts";
 import { openTree } from "./folder-tree.ts";
 import type { Folder } from "./folder.ts";
+import { holdEarlierRecords } from "./hold-records.ts";
 import { findOrAddCopy, NO_MEDIA } from "./layout.ts";
 import { listRecords, readRecords, recordsName } from "./records-files.ts";
-import { holdEarlierRecords, removeOld } from "./remove-old.ts";
+import { removeOld } from "./remove-old.ts";
 
 /** Reads back the records that are not known to be whole, and removes those that aren't. */
 async function removeBrokenRecords({ tree, installation, ledger }: CopyJob): Promise<void> {
@@ -20,7 +21,7 @@ async function hasCurrentRecords(job: CopyJob): Promise<boolean> {
   const { last } = job.ledger;
   const [newest] = await listRecords(tree, installation);
   if (!newest || last?.database !== database) return false;
-  const name = recordsName(last.madeAt, last.serial, encodeDiary(contents, last.madeAt));
+  const name = recordsName(last.madeAt, last.serial, contents, encodeDiary(contents, last.madeAt));
   return name === newest.file.name && (await readRecords(newest)) !== null;
 }
 
@@ -30,11 +31,11 @@ async function addRecords(job: CopyJob, serial: number): Promise<void> {
   await job.saveLedger();
   signal?.throwIfAborted();
   const bytes = encodeDiary(contents, madeAt);
-  const name = recordsName(madeAt, serial, bytes);
+  const name = recordsName(madeAt, serial, contents, bytes);
   await tree.write([installation], name, bytes);
   await removeBrokenRecords(job);
   if (!(await tree.find([installation], name))) throw new Error("The records didn't read back");
-  holdEarlierRecords(job, name);
+  await holdEarlierRecords(job, name, serial);
   ledger.last = { name, serial, madeAt, database };
   await job.saveLedger();
 }

@@ -1,4 +1,11 @@
-import { findOrAddCopy, installationName, updateCopy, type Folder } from "@meetup/backup";
+import {
+  findOrAddCopy,
+  installationName,
+  listCopies,
+  placeOfCopy,
+  updateCopy,
+  type Folder,
+} from "@meetup/backup";
 import type { Task } from "@meetup/files";
 import { faultOf } from "@meetup/storage";
 import type { Context } from "../context.ts";
@@ -13,6 +20,8 @@ export interface CopyKeeper {
   keepIn(folder: PickedFolder): Promise<void>;
   /** Whether the folder is within reach. If so, the last problem is forgotten. */
   reconnect(): Promise<boolean>;
+  /** The copies to restore from, in any folder. */
+  listIn(folder: Folder): ReturnType<typeof listCopies>;
   /** Leaves the folder as it is. */
   stop(): Promise<void>;
   /** It gives way to any job that the user starts. It never throws: a failure goes in the status. */
@@ -87,8 +96,7 @@ export function createCopyKeeper(context: Context): CopyKeeper {
     status,
     keepIn: (folder) =>
       jobs.run({}, async () => {
-        const copy = await findOrAddCopy(folder);
-        const place = copy === folder ? copy.name : `${folder.name}/${copy.name}`;
+        const place = placeOfCopy(folder, await findOrAddCopy(folder));
         // It may be another folder than before, so no photo is taken to be there.
         await notes.ledger.write({ ...(await notes.ledger.read()), copied: [] });
         await notes.progress.write((progress = NOT_STARTED));
@@ -100,6 +108,8 @@ export function createCopyKeeper(context: Context): CopyKeeper {
       progress = { currentAt: (await status())?.currentAt ?? null, problem: null };
       return true;
     },
+    listIn: async (folder) =>
+      listCopies(folder, await notes.installation.read().catch(noting("copy"))),
     stop: () => jobs.run({}, () => notes.place.write(null)),
     update: (task = {}) => jobs.runWhenFree(task, update).catch(() => "interrupted"),
   };

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { listCopies } from "@meetup/backup";
 import { expect, test } from "vitest";
 import { eraseClosedDiary, openDiary } from "../../src/index.ts";
 import { stateOf } from "../backup-helpers.ts";
@@ -7,7 +6,7 @@ import { backupOf } from "../memory-backups.ts";
 import { createMemoryCard } from "../memory-card.ts";
 import { fillSmallDiary } from "../small-diary.ts";
 import { openTestDiary } from "../test-diary.ts";
-import { filesOn, openCopyingPhone, restoredFrom } from "./copying-phone.ts";
+import { filesOn, openCopyingPhone, restoredFrom, secondPhoneOn } from "./copying-phone.ts";
 
 const DAY = 24 * 60;
 
@@ -20,13 +19,6 @@ async function stepsOf(phone) {
 }
 
 const writesOf = async (phone) => (await stepsOf(phone)).filter((step) => step.startsWith("write"));
-
-async function secondPhoneOn(card) {
-  const phone = await openCopyingPhone(card);
-  const [newest] = await listCopies(card.root);
-  await (await phone.diary.backups.check(newest)).restore();
-  return phone;
-}
 
 test("a copy restores the whole diary, and hides only its own folder from galleries", async () => {
   const phone = await openCopyingPhone();

@@ -60,3 +60,11 @@ export async function restoredFrom(card: MemoryCard, at = 0): Promise<DiaryState
   await (await phone.diary.backups.check(copies.at(at) ?? copies[0])).restore();
   return stateOf(phone);
 }
+
+/** It has restored the newest copy, and has yet to write its own. */
+export async function secondPhoneOn(card: MemoryCard): Promise<CopyingPhone> {
+  const phone = await openCopyingPhone(card);
+  const [newest] = await listCopies(card.root);
+  await (await phone.diary.backups.check(newest)).restore();
+  return phone;
+}
