@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { processColor } from "react-native";
 import art from "../src/theme/character-art.json";
+import { CAKE } from "../src/theme/prop-art";
 import { PALETTES } from "../src/theme/tokens";
 import {
   addFriend,
@@ -317,6 +318,7 @@ test("a row has a birthday for the two weeks before, the page always, and both a
     "Cy, Not met yet, Next on Saturday · Pier",
     "Di, Not met yet",
   ]);
+  expect(screen.root.queryAll(({ props }) => props.d === CAKE[0].d)).toHaveLength(2);
   await press("0 meetups with Cy");
   expect(screen.getByText("Birthday: February 4")).toBeVisible();
   expect(buttonNames(/^Next: Saturday, 9:00\sAM · Pier$/)).toHaveLength(1);

@@ -141,7 +141,7 @@ test("a bare meetup is titled by what and who, and offers a memo or photos", asy
   await photoLibrary.choose("a.jpg");
   await press("Save");
   expect(database.query("SELECT id FROM photos")).toHaveLength(1);
-  expect(buttonNames(/^Add /)).toEqual([]);
+  expect(buttonNames(/^Add /)).toEqual(["Add a memo"]);
 });
 
 test("a failed write says so and keeps the form, and Save then works", async () => {

@@ -19,7 +19,7 @@ const coveredDays = () =>
     .queryAllByTestId(/^cover-/, HIDDEN)
     .map(({ props }) => Number(props.testID.slice(-2)));
 
-test("a birthday has a cake, a name and Plan, and a friend met on it wears the hat", async () => {
+test("a birthday has a cake, a name and Plan, and a friend met or planned on it wears the hat", async () => {
   await launchWith({
     friends: [
       { name: "Mina", birthday: "01-12" },
@@ -42,6 +42,7 @@ test("a birthday has a cake, a name and Plan, and a friend met on it wears the h
   await fillMeetup({ purpose: "Coffee" });
   await press("Save");
   expect(database.query("SELECT max(dateKey) AS day FROM meetups")[0].day).toBe("2027-02-28");
+  expect(strengthsOf(HAT[0].fill, "2027-02")).toHaveLength(1);
 });
 
 test("Plan is offered only while the birthday is ahead and has no meetup with them", async () => {

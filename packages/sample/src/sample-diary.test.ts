@@ -1,6 +1,6 @@
 import { friendSchema, isArchived, meetupSchema, overdueFriends, photoSchema } from "@meetup/model";
 import { expect, test } from "vitest";
-import { sampleDiary } from "./index.ts";
+import { paintScenes, sampleDiary } from "./index.ts";
 
 const options = { seed: 7, size: 300, today: "2027-01-21" };
 
@@ -10,6 +10,11 @@ test("a seed decides the diary, and a larger size only adds older meetups", () =
   expect(sampleDiary({ ...options, size: 900 }).meetups.slice(0, 300)).toEqual(
     sampleDiary(options).meetups,
   );
+});
+
+test("there is a different picture for each of the demo's photos", () => {
+  const { photos } = sampleDiary({ ...options, seed: 1, size: 600 });
+  expect(new Set(paintScenes().map(String)).size).toBeGreaterThanOrEqual(photos.length);
 });
 
 test("the extreme shapes are valid diaries", () => {

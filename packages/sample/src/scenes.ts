@@ -12,7 +12,18 @@ const PALETTES = [
   [0x323a6b, 0xb06d94, 0x45395c, 0x25222f],
   [0x8fc7e8, 0xfbe9c8, 0x5fa3bd, 0x2f6f92],
   [0xf9e3a8, 0xf3b27a, 0xb9744f, 0x6f4436],
+  [0xc9d6e8, 0xf7f1ee, 0xaebfd4, 0xf1f5fa],
+  [0xf3c4d3, 0xfdf0e4, 0xb5c98e, 0x7a9e62],
+  [0x14304a, 0x3f8a8c, 0x1f5260, 0x112c38],
+  [0x7fd0d6, 0xe6f7ee, 0x2fa3b0, 0xf0d9a6],
+  [0xd8dfd2, 0xf6ecd2, 0xd9903f, 0x9c4a2c],
+  [0xb9aee6, 0xfbdcd2, 0x9480c4, 0x5d4f96],
+  [0x6fb1ea, 0xdff0fa, 0x9db65a, 0xe8c34e],
+  [0xd9585a, 0xfbc078, 0x8f3a52, 0x4a2438],
 ] as const;
+
+/** It shares no factor with the number of palettes, so each pairing comes up once. */
+const LANDSCAPES = 9;
 
 const SUN = 0xfff6dd;
 const SUN_RADIUS = 30;
@@ -46,10 +57,11 @@ function paint(shift: number): Bytes {
   for (let y = 0; y < height; y += 1)
     pixels.fill(shade(BLENDS.sky, y / (height * 0.6)), y * stride + 1, (y + 1) * stride);
 
+  const sun = (70 + ((shift * 2) % 5) * 16) * stride + 110 + ((shift * 4) % LANDSCAPES) * 32;
   for (let y = -SUN_RADIUS; y <= SUN_RADIUS; y += 1) {
     for (let x = -SUN_RADIUS; x <= SUN_RADIUS; x += 1) {
       const depth = SUN_RADIUS - Math.hypot(x, y);
-      if (depth > 0) pixels[(110 + y) * stride + 111 + shift * 60 + x] = shade(BLENDS.sun, depth);
+      if (depth > 0) pixels[sun + y * stride + x] = shade(BLENDS.sun, depth);
     }
   }
 
@@ -62,7 +74,7 @@ function paint(shift: number): Bytes {
       for (let y = edge + 1; y < height; y += 1) pixels[y * stride + 1 + x] = solid;
     }
   }
-  paintHills(BLENDS.far, 0.6, 70);
+  paintHills(BLENDS.far, 0.6, 28 + ((shift * 5) % LANDSCAPES) * 9);
   paintHills(BLENDS.near, 0.8, 110);
   return pixels;
 }
@@ -74,16 +86,20 @@ function chunk(type: string, data: ArrayLike<number>): number[] {
   return [...uint32(data.length), ...body, ...uint32(CRC32.buf(body))];
 }
 
-/** A few small landscapes as PNG files, for the sample diary's photos to share. */
+/** Small landscapes as PNG files, enough for each of the demo's photos to have its own. */
 export function paintScenes(): Bytes[] {
   const header = [...uint32(SCENE_SIZE.width), ...uint32(SCENE_SIZE.height), 8, 3, 0, 0, 0];
-  return PALETTES.map((palette, index) =>
+  const colors = PALETTES.map((palette) => chunk("PLTE", colorTable(palette)));
+  const shapes = Array.from({ length: LANDSCAPES }, (_, shift) =>
+    chunk("IDAT", zlibSync(paint(shift), { level: 1 })),
+  );
+  return Array.from({ length: colors.length * shapes.length }, (_, index) =>
     Uint8Array.from([
       ...uint32(0x89504e47),
       ...uint32(0x0d0a1a0a),
       ...chunk("IHDR", header),
-      ...chunk("PLTE", colorTable(palette)),
-      ...chunk("IDAT", zlibSync(paint(index), { level: 1 })),
+      ...(colors[index % colors.length] ?? []),
+      ...(shapes[index % shapes.length] ?? []),
       ...chunk("IEND", []),
     ]),
   );

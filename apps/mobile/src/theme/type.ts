@@ -16,7 +16,7 @@ function withoutLora(style: TextStyle): TextStyle {
 }
 
 const IN_LORA: Kinds = StyleSheet.create(TYPE);
-const IN_SYSTEM_FONTS: Kinds = {
+export const IN_SYSTEM_FONTS: Kinds = {
   ...IN_LORA,
   ...StyleSheet.create({
     title: withoutLora(TYPE.title),

@@ -88,7 +88,7 @@ export function drawMonth(grid: readonly GridDay[], scene: Scene, palette: Palet
       }
       const { isPlanned } = friend ?? met;
       const opacity = strengthOf(isPlanned, dimmed);
-      const hasHat = !isPlanned && friend !== null && celebratedIds.includes(friend.id);
+      const hasHat = friend !== null && celebratedIds.includes(friend.id);
       if (friend && arrival?.day === day && arrival.friendIds.includes(friend.id)) {
         arriving.push({ ...seat, friend, opacity, hasHat });
       } else {

@@ -2,7 +2,6 @@ import { addDays, type OverdueFriend } from "@meetup/model";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../../components/controls/IconButton";
-import { Text } from "../../../components/controls/Text";
 import { Touch } from "../../../components/controls/Touch";
 import { FriendSummary } from "../../../components/diary/FriendSummary";
 import { useTextRoom } from "../../../components/hooks/use-text-room";
@@ -11,8 +10,8 @@ import { restFriend } from "../../../state/queries/friends";
 import { useText } from "../../../text/catalogue";
 import { cardStyle } from "../../../theme/surfaces";
 import { themedStyles } from "../../../theme/theme";
-import { RADIUS, SPACE, TOUCH } from "../../../theme/tokens";
-import { useAddMeetup } from "../../meetups/use-add-meetup";
+import { SPACE } from "../../../theme/tokens";
+import { PlanButton } from "../PlanButton";
 import { useOpenFriend } from "../use-open-friend";
 
 /** With less room than this, as with large text, the buttons go under the name. */
@@ -23,7 +22,6 @@ export function Overdue({ friends }: { friends: readonly OverdueFriend[] }): Rea
   const styles = useStyles();
   const text = useText();
   const dispatch = useAppDispatch();
-  const addMeetup = useAddMeetup();
   const openFriend = useOpenFriend();
   const tomorrow = addDays(useToday(), 1);
   const isStacked = useTextRoom() < ONE_LINE_FROM;
@@ -42,17 +40,7 @@ export function Overdue({ friends }: { friends: readonly OverdueFriend[] }): Rea
             >
               <FriendSummary friend={friend} detail={detail} />
             </Touch>
-            <Touch
-              label={text.friends.planWith(name)}
-              onPress={() => addMeetup(tomorrow, { friendIds: [id] })}
-              style={styles.target}
-            >
-              <View style={styles.plan}>
-                <Text kind="caption" tone="accent">
-                  {text.friends.plan}
-                </Text>
-              </View>
-            </Touch>
+            <PlanButton friend={friend} day={tomorrow} />
             <IconButton
               label={text.friends.rest(name)}
               icon="close"
@@ -80,15 +68,5 @@ const useStyles = themedStyles((palette) => ({
   divided: { borderTopWidth: 1, borderTopColor: palette.divider },
   who: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.m, paddingRight: SPACE.s },
   wholeLine: { flexBasis: "100%" },
-  target: { alignItems: "center", justifyContent: "center" },
   rest: { marginRight: -SPACE.m + 2 },
-  plan: {
-    justifyContent: "center",
-    minHeight: TOUCH - 4,
-    paddingHorizontal: SPACE.l - 2,
-    borderWidth: 1,
-    borderColor: palette.accent,
-    borderRadius: RADIUS.round,
-    backgroundColor: palette.selection,
-  },
 }));

@@ -70,7 +70,7 @@ export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): Reac
             <DidItHappen meetup={meetup} style={styles.question} onDeleted={navigation.goBack} />
           )}
           <MeetupStory meetup={meetup} />
-          {!carousel && <MemoAndPhotoOffers meetupId={meetupId} hasMemo={meetup.memo !== ""} />}
+          <MemoAndPhotoOffers meetup={meetup} />
           <View style={styles.foot}>
             <Button
               icon="again"

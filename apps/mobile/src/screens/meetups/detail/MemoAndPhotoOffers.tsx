@@ -1,3 +1,4 @@
+import type { MeetupDetail } from "@meetup/model";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -13,23 +14,20 @@ const OFFERS = [
   { focus: "photos", icon: "addPhoto" },
 ] as const;
 
-interface Props {
-  meetupId: string;
-  hasMemo: boolean;
-}
-
-/** For a meetup with no photo. Each opens the editor at that field. */
-export function MemoAndPhotoOffers({ meetupId, hasMemo }: Props): ReactNode {
+/** For whichever the meetup lacks. Each opens the editor at that field. */
+export function MemoAndPhotoOffers({ meetup }: { meetup: MeetupDetail }): ReactNode {
   const styles = useStyles();
   const text = useText();
   const navigation = useNavigation();
+  const offers = OFFERS.filter(({ focus }) => meetup[focus].length === 0);
+  if (offers.length === 0) return null;
   return (
     <View style={styles.offers}>
-      {OFFERS.filter(({ focus }) => focus !== "memo" || !hasMemo).map(({ focus, icon }) => (
+      {offers.map(({ focus, icon }) => (
         <Touch
           key={focus}
           label={text.meetups.offers[focus]}
-          onPress={() => navigation.navigate("MeetupEditor", { meetupId, focus })}
+          onPress={() => navigation.navigate("MeetupEditor", { meetupId: meetup.id, focus })}
           style={styles.offer}
         >
           <Icon name={icon} />
