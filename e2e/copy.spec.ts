@@ -23,7 +23,7 @@ test("a browser keeps a copy in a folder, asks for it again, and restores from i
   await tap(page, "Keep a copy in a folder");
   await expect(page.getByText("Sync/Friend Meetup Log")).toBeVisible();
   await advanceClock(page, 1);
-  await expect(page.getByText(/^Up to date as of Jan 20, 2027/)).toBeVisible();
+  await expect(page.getByText(/^Last copied Jan 20, 2027/)).toBeVisible();
 
   await revokeFolder(page);
   await restartApp(page);
@@ -33,7 +33,7 @@ test("a browser keeps a copy in a folder, asks for it again, and restores from i
   await tap(page, /^Reconnect the folder/);
   await expect(page.getByText("Reconnect the folder")).toBeHidden();
   await advanceClock(page, 60);
-  await expect(page.getByText(/^Up to date as of Jan 20, 2027, 11:/)).toBeVisible();
+  await expect(page.getByText(/^Last copied Jan 20, 2027, 11:/)).toBeVisible();
 
   await tap(page, "Delete all data");
   await expect(page.getByText(/The automatic copy stops/)).toBeVisible();
@@ -48,5 +48,5 @@ test("a browser keeps a copy in a folder, asks for it again, and restores from i
   await tap(page, "Keep a copy");
   await expect(page.getByText("Added 2 meetups, 2 friends, 3 photos and 1 purpose.")).toBeVisible();
   await expect(page.getByText(/no file in the backup/)).toBeHidden();
-  await expect(page.getByText("Sync/Friend Meetup Log")).toBeVisible();
+  await expect(page.getByText("Sync/Friend Meetup Log", { exact: true })).toBeVisible();
 });

@@ -20,6 +20,7 @@ import {
 import { copyFixtureBackup, filesIn, restoreFrom, sharedFiles } from "./support/backups";
 
 const LINE = "25 meetups are only on this phone · Back up";
+const OFFER = "Go on keeping a copy in Card/Friend Meetup Log?";
 const card = () => join(disk.shared(), "Card");
 const records = () => sharedFiles().filter((name) => name.endsWith(".json"));
 const diaryNow = () => ({
@@ -57,6 +58,10 @@ async function eraseAndPickCard() {
   await alerts.press("Delete everything");
   await leaveAndReturn();
   await press("Settings");
+  await pickCard();
+}
+
+async function pickCard() {
   filePicker.willChoose("Card");
   await press("Restore from a folder");
 }
@@ -70,7 +75,7 @@ if (Platform.OS === "android") {
   test("the copy outlives Delete all data, restores an earlier day, and goes on under a new id", async () => {
     await keepCopyOnCard();
     expect(screen.getByText("Card/Friend Meetup Log")).toBeVisible();
-    expect(screen.getByText(/^Up to date as of Jan 20, 2027/)).toBeVisible();
+    expect(screen.getByText(/^Last copied Jan 20, 2027/)).toBeVisible();
     // The direct transfer leaves out this folder.
     expect(disk.list(disk.documents())).toContain("this-installation/diary/installation");
     const firstDay = diaryNow();
@@ -83,13 +88,53 @@ if (Platform.OS === "android") {
     await eraseAndPickCard();
     expect(filesIn(card())).toEqual(copied);
     expect(screen.getByText(/^Newest: Jan 21, 2027/)).toBeVisible();
+    expect(screen.getByText("3 meetups, 2 friends and 3 photos")).toBeVisible();
     await press(/^Jan 20, 2027/);
+    expect(screen.queryByText(/once it has finished/)).toBeNull();
     await press("Restore");
     expect(diaryNow()).toEqual(firstDay);
-    await alerts.press("Keep a copy");
+    await press("Keep a copy");
     await leaveAndReturn();
     expect(filesIn(card())).toMatchObject(copied);
     expect(disk.list(card())).toHaveLength(Object.keys(copied).length + 1);
+    expect(screen.queryByText(OFFER)).toBeNull();
+
+    await pickCard();
+    expect(screen.getByText("From this diary")).toBeVisible();
+    expect(screen.getByText(/^From another device or a deleted diary/)).toBeVisible();
+  });
+
+  test("a half-synced folder says what it lacks, and restoring again completes the diary", async () => {
+    await keepCopyOnCard();
+    await clock.advance(24 * 60);
+    await logAnother();
+    await leaveAndReturn();
+    const [before, copied] = [diaryNow(), filesIn(card())];
+    const pathOf = (name) =>
+      join(
+        card(),
+        Object.keys(copied).find((path) => name.test(path)),
+      );
+    writeFileSync(pathOf(/01-21T.*json$/), "{");
+    writeFileSync(pathOf(/jpg$/), "ffd8ffe0", "hex");
+
+    await eraseAndPickCard();
+    await press(/^Newest: Jan 21/);
+    expect(screen.getByText(/^The copy of Jan 21, 2027.* is cut short or damaged/)).toBeVisible();
+    const warnings = () => screen.getAllByText(/^1 photo is cut short|once it has finished/);
+    expect(warnings()).toHaveLength(2);
+    await press("Restore");
+    expect(warnings()).toHaveLength(2);
+
+    for (const [name, hex] of Object.entries(copied)) writeFileSync(join(card(), name), hex, "hex");
+    await pickCard();
+    await press(/^Newest: Jan 21/);
+    await press("Restore");
+    expect(diaryNow()).toEqual(before);
+    expect(screen.queryByText(/once it has finished/)).toBeNull();
+    // A dialog would open over whatever screen the user had gone to meanwhile.
+    expect(alerts.current()).toBeFalsy();
+    expect(screen.getByText(OFFER)).toBeVisible();
   });
 
   test.each([
@@ -117,6 +162,7 @@ if (Platform.OS === "android") {
       await back.go();
       expect(screen.getByLabelText("The automatic copy has stopped")).toBeVisible();
       await press("Settings");
+      expect(screen.getByText(/^Last copied .*Later changes aren't in the copy/s)).toBeVisible();
       recover();
       expect(filesIn(card())).toEqual(copied);
       await press(mend);

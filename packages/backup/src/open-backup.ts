@@ -13,6 +13,8 @@ import { BackupError } from "./problems.ts";
 type Listing = Pick<ArchiveFile, "name" | "size">;
 
 export interface OpenBackup extends DiaryJson {
+  /** When the copy that was chosen in a folder was made, if it is broken and this is another. */
+  insteadOf?: string;
   /** Those that are wanted and have a file, one at a time, in the archive's order. */
   visitPhotos(
     isWanted: (photo: Photo) => boolean,

@@ -9,6 +9,7 @@ import { backupShown, isFailure } from "../state/slices/backup";
 import { useText } from "../text/catalogue";
 import { BackupCard } from "./BackupCard";
 import { CopyChoice } from "./CopyChoice";
+import { CopyOffer } from "./CopyOffer";
 import { FlawList } from "./FlawList";
 import { outcomeLines } from "./outcome-lines";
 import { Review } from "./review/Review";
@@ -46,9 +47,9 @@ export function BackupFlow({ children }: { children: ReactNode }): ReactNode {
       </BackupCard>
     );
   }
-  if (step.name === "chooseCopy") return <CopyChoice timestamps={step.timestamps} />;
+  if (step.name === "chooseCopy") return <CopyChoice copies={step.copies} />;
   if (step.name === "review") return <PendingReview />;
-  const outcome = step.name === "idle" && step.outcome;
+  const outcome = step.name === "idle" ? step.outcome : null;
   return (
     <>
       {outcome && (
@@ -59,6 +60,9 @@ export function BackupFlow({ children }: { children: ReactNode }): ReactNode {
         >
           {outcome.code === "backedUp" && <FlawList flaws={outcome.report.flaws} />}
         </BackupCard>
+      )}
+      {outcome?.code === "restored" && outcome.place !== null && (
+        <CopyOffer place={outcome.place} />
       )}
       {children}
     </>

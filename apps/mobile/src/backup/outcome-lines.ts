@@ -34,6 +34,7 @@ function changeLines(
     refilledPhotos > 0 && backup[stage].refills(refilledPhotos),
     rejoinedMeetups > 0 && backup[stage].rejoins(rejoinedMeetups),
     photosWithoutFile > 0 && backup.withoutFile(photosWithoutFile),
+    summary.damagedPhotos > 0 && backup.damagedPhotos(summary.damagedPhotos),
   ].filter((line) => line !== false);
 }
 
@@ -64,7 +65,9 @@ export function outcomeLines(text: Catalogue, outcome: Outcome): string[] {
       return [backup.holds(report), ...damage, ...flawLines(text, report.flaws), ...advice];
     }
     case "restored":
-      return restoredLines(text, outcome.summary);
+      return restoredLines(text, outcome.summary).concat(
+        outcome.isPartialCopy ? backup.copy.partial : [],
+      );
     case "backupFailed":
       return [backup.notMade, backup.backupFaults[outcome.fault ?? "unknown"]];
     case "exported":

@@ -47,9 +47,11 @@ function withPhotos(tree: FolderTree, installation: string, records: Uint8Array)
 }
 
 async function openFirstGood(tree: FolderTree, files: RecordsFile[]): Promise<OpenBackup> {
+  let insteadOf: string | undefined;
   for (const file of files) {
     const records = await readRecords(file).catch(refuseFolder);
-    if (records) return withPhotos(tree, file.installation, records);
+    if (records) return { ...withPhotos(tree, file.installation, records), insteadOf };
+    insteadOf ??= file.madeAt;
   }
   throw new BackupError({ cause: "noCopy" });
 }

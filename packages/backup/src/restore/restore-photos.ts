@@ -8,6 +8,8 @@ import type { RestoreTarget } from "./restore-target.ts";
 export interface CheckedPhotos {
   /** The backup has a picture for these. */
   usable: ReadonlySet<string>;
+  /** Of those, the ones that lack a part. */
+  damaged: ReadonlySet<string>;
   /** Our file of these is damaged, and the backup's mends it. */
   worn: ReadonlySet<string>;
 }
@@ -33,20 +35,23 @@ export async function checkPhotos(
   task: Task,
 ): Promise<CheckedPhotos> {
   const usable = new Set<string>();
+  const damaged = new Set<string>();
   const worn = new Set<string>();
   await backup.visitPhotos(
     () => true,
     task,
     async ({ fileUri }, file) => {
       const theirs = await file.read();
-      if (healthOf(theirs) === "blank") return;
+      const health = healthOf(theirs);
+      if (health === "blank") return;
+      if (health === "damaged") damaged.add(fileUri);
       usable.add(fileUri);
       if (!stored.has(fileUri)) return;
       const ours = await photoFiles.read(fileUri).catch(() => null);
       if (!ours || isMendedBy(ours, theirs)) worn.add(fileUri);
     },
   );
-  return { usable, worn };
+  return { usable, damaged, worn };
 }
 
 /** The diary's photos that get their picture back. */

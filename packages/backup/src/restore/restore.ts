@@ -5,7 +5,7 @@ import type { Picks } from "../compare/differences.ts";
 import { planRestore } from "../compare/plan.ts";
 import type { KeptCopy } from "../copy/open-copy.ts";
 import type { Flaw } from "../mend/flaws.ts";
-import { openBackup } from "../open-backup.ts";
+import { openBackup, type OpenBackup } from "../open-backup.ts";
 import { checkPhotos, copyPhotos, filesToCopy, readStock } from "./restore-photos.ts";
 import type { RestoreTarget } from "./restore-target.ts";
 import {
@@ -16,8 +16,9 @@ import {
   type RestoreSummary,
 } from "./review.ts";
 
-export interface CheckedBackup {
-  exportedAt: string;
+export interface CheckedBackup extends Pick<OpenBackup, "exportedAt" | "insteadOf"> {
+  /** It is from a folder that lacks something, which a sync app may yet bring. */
+  isPartialCopy: boolean;
   flaws: readonly Flaw[];
   /** What restoring with these picks will do. Cheap enough to call at each pick. */
   review(picks?: Picks): RestoreReview;
@@ -62,5 +63,8 @@ export async function checkBackup(
     return summarise(comparison, picks, checked, stock);
   }
 
-  return { exportedAt: backup.exportedAt, flaws: backup.flaws, review, restore };
+  const { exportedAt, insteadOf, flaws, contents } = backup;
+  const lacksPhotos = checked.usable.size - checked.damaged.size < contents.photos.length;
+  const isPartialCopy = "open" in source && (insteadOf !== undefined || lacksPhotos);
+  return { exportedAt, insteadOf, isPartialCopy, flaws, review, restore };
 }

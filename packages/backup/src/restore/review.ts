@@ -17,6 +17,8 @@ export interface RestoreSummary {
   photos: number;
   /** Of those photos, the ones that the backup has no picture for. */
   photosWithoutFile: number;
+  /** And the ones whose picture lacks a part. */
+  damagedPhotos: number;
   /** Photos already in the diary that get their lost picture back. */
   refilledPhotos: number;
   /** Meetups already in the diary that get a deleted friend or purpose back. */
@@ -56,6 +58,7 @@ export function summarise(
     meetups: meetups.length,
     photos: photos.length,
     photosWithoutFile: photos.filter(({ fileUri }) => !checked.usable.has(fileUri)).length,
+    damagedPhotos: photos.filter(({ fileUri }) => checked.damaged.has(fileUri)).length,
     refilledPhotos: refillsOf(checked, stock).length,
     rejoinedMeetups: comparison.rejoined.length,
     taken: taken.length,

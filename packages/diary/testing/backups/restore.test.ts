@@ -20,6 +20,7 @@ const NOTHING = {
   meetups: 0,
   photos: 0,
   photosWithoutFile: 0,
+  damagedPhotos: 0,
   refilledPhotos: 0,
   rejoinedMeetups: 0,
   taken: 0,

@@ -11,6 +11,7 @@ import { themedStyles } from "../../theme/theme";
 import { SPACE } from "../../theme/tokens";
 import { FlawList } from "../FlawList";
 import { flawLines, reviewLines } from "../outcome-lines";
+import { useMoment } from "../use-moment";
 import { AdditionList } from "./AdditionList";
 
 /** Fewer than this are as quickly picked one by one. */
@@ -27,6 +28,7 @@ export function ReviewIntro({ backup, review, onPick }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
   const formats = useFormats();
+  const moment = useMoment();
   const { differences } = review;
   const madeAt = wallTimeAt(Date.parse(backup.exportedAt), readTimeZone());
   const pickAll = (side: Side): void =>
@@ -44,11 +46,17 @@ export function ReviewIntro({ backup, review, onPick }: Props): ReactNode {
           {formats.time(madeAt)}
         </Text>
       </View>
+      {backup.insteadOf !== undefined && (
+        <Text kind="control" tone="danger">
+          {text.backup.copy.insteadOf(moment(backup.insteadOf))}
+        </Text>
+      )}
       {[...reviewLines(text, review), ...flawLines(text, backup.flaws)].map((line) => (
         <Text key={line} kind="control">
           {line}
         </Text>
       ))}
+      {backup.isPartialCopy && <Text kind="control">{text.backup.copy.partial}</Text>}
       <FlawList flaws={backup.flaws} />
       <AdditionList added={review.added} />
       {differences.length > 0 && (

@@ -45,15 +45,17 @@ export function CopySection(): ReactNode {
   const moment = useMoment();
   const { data: status = null } = useCopyStatusQuery(undefined, { isOptional: true });
   const isFree = useAppSelector(({ backup }) => backup.step.name === "idle");
+
+  function freshnessOf({ currentAt, problem }: CopyStatus): string {
+    if (!currentAt) return copy.notYet;
+    const lastCopied = copy.currentAt(moment(currentAt));
+    return problem ? `${lastCopied}\n${copy.lacksLater}` : lastCopied;
+  }
+
   if (!folderAbilities.keeps) return null;
   return (
     <SettingsSection title={copy.section} note={copy.note}>
-      {status && (
-        <SettingsRow
-          title={status.place}
-          detail={status.currentAt ? copy.currentAt(moment(status.currentAt)) : copy.notYet}
-        />
-      )}
+      {status && <SettingsRow title={status.place} detail={freshnessOf(status)} />}
       {isFree && <CopyActions status={status} />}
     </SettingsSection>
   );

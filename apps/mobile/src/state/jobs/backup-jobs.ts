@@ -1,10 +1,4 @@
-import {
-  BackupError,
-  listCopies,
-  type CheckedBackup,
-  type KeptCopy,
-  type Picks,
-} from "@meetup/backup";
+import { BackupError, type CheckedBackup, type KeptCopy, type Picks } from "@meetup/backup";
 import { faultOf, type Diary, type PickedFolder } from "@meetup/diary";
 import type { FileSource, Task } from "@meetup/files";
 import { pickCopyFolder } from "../../device/copy/copy-store";
@@ -16,6 +10,7 @@ import {
 } from "../../device/picked-files/picked-files";
 import { tapLightly } from "../../device/taps/haptics";
 import { TABLES, tablesChanged } from "../cache/revisions";
+import type { Write } from "../cache/write";
 import { endUndo } from "../cache/write-with-undo";
 import {
   backupHidden,
@@ -29,6 +24,7 @@ import {
 } from "../slices/backup";
 import { showNotice } from "../slices/notice";
 import type { AppDispatch, AppThunk } from "../store";
+import { keepCopy } from "./copy-jobs";
 import { cancelJob, isJobRunning, runJob, type Job } from "./run-job";
 
 interface PendingReview {
@@ -39,6 +35,7 @@ interface PendingReview {
 // Outside the store, as a review can hold thousands of records.
 const reviews = new WeakMap<Diary, PendingReview>();
 const copyChoices = new WeakMap<Diary, (place: number) => void>();
+const restoredFolders = new WeakMap<Diary, PickedFolder>();
 
 const track = (dispatch: AppDispatch, job: Job, name: BackupJob): Task =>
   job.track((percent) => dispatch(backupStepped({ name: "working", job: name, percent })));
@@ -111,7 +108,8 @@ async function reviewAndRestore(
   dispatch(endUndo());
   const summary = await backup.restore(track(dispatch, job, "restore"), picks);
   dispatch(tablesChanged(TABLES));
-  return { code: "restored", summary };
+  const place = "open" in source ? source.place : null;
+  return { code: "restored", summary, isPartialCopy: backup.isPartialCopy, place };
 }
 
 /** Asks for a file, unless it is given one. It closes the file either way. */
@@ -130,30 +128,25 @@ export const startRestore = (picked?: FileSource): AppThunk<Promise<void>> =>
     }
   });
 
-/** Resolves to the folder, if the user restored from it. */
-export const startFolderRestore = (): AppThunk<Promise<PickedFolder | null>> => async (run) => {
-  let restoredFrom: PickedFolder | null = null;
-  await run(
-    runBackupJob("restoreFailed", async (dispatch, diary, job) => {
-      const folder = await pickCopyFolder().catch((error: unknown) => {
-        throw new BackupError({ cause: "unreadableFolder" }, error);
-      });
-      if (!folder) return null;
-      const copies = await listCopies(folder);
-      const place = await askUser<number>(job, (answer) => {
-        if (copies.length === 1) return answer(0);
-        copyChoices.set(diary, answer);
-        dispatch(
-          backupStepped({ name: "chooseCopy", timestamps: copies.map(({ madeAt }) => madeAt) }),
-        );
-      });
-      const outcome = await reviewAndRestore(dispatch, diary, job, copies[place] ?? copies[0]);
-      restoredFrom = folder;
-      return outcome;
-    }),
-  );
-  return restoredFrom;
-};
+export const startFolderRestore = (): AppThunk<Promise<void>> =>
+  runBackupJob("restoreFailed", async (dispatch, diary, job) => {
+    const folder = await pickCopyFolder().catch((error: unknown) => {
+      throw new BackupError({ cause: "unreadableFolder" }, error);
+    });
+    if (!folder) return null;
+    const kept = await diary.backups.copy.listIn(folder);
+    const place = await askUser<number>(job, (answer) => {
+      if (kept.length === 1) return answer(0);
+      copyChoices.set(diary, answer);
+      const copies = kept.map(({ open: _open, ...label }) => label);
+      dispatch(backupStepped({ name: "chooseCopy", copies }));
+    });
+    restoredFolders.set(diary, folder);
+    return reviewAndRestore(dispatch, diary, job, kept[place] ?? kept[0]);
+  });
+
+export const keepCopyWhereRestored = (): Write => (dispatch, _getState, diary) =>
+  dispatch(keepCopy(restoredFolders.get(diary)));
 
 export const chooseCopy =
   (place: number): AppThunk<void> =>

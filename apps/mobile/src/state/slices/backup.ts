@@ -1,4 +1,4 @@
-import type { BackupProblem, BackupReport, RestoreSummary } from "@meetup/backup";
+import type { BackupProblem, BackupReport, CopyLabel, RestoreSummary } from "@meetup/backup";
 import type { Fault } from "@meetup/diary";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
@@ -8,7 +8,8 @@ export type FailureCode = "backupFailed" | "restoreFailed" | "exportFailed";
 
 export type Outcome =
   | { code: "backedUp"; report: BackupReport }
-  | { code: "restored"; summary: RestoreSummary }
+  /** `place` is the path of the folder, if it was from one. */
+  | { code: "restored"; summary: RestoreSummary; isPartialCopy: boolean; place: string | null }
   | { code: "exported" }
   /** A problem lies with the file, and a fault with this device. */
   | {
@@ -27,7 +28,7 @@ export type BackupStep =
   | { name: "idle"; outcome: Outcome | null }
   | { name: "picking" }
   | { name: "working"; job: BackupJob; percent: number }
-  | { name: "chooseCopy"; timestamps: string[] }
+  | { name: "chooseCopy"; copies: CopyLabel[] }
   | { name: "review" };
 
 /** A backup has been picked, and the user has yet to say whether to restore it. */

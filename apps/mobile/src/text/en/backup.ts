@@ -86,6 +86,8 @@ export const backup = {
       "1 photo has no file in the backup, and shows as a placeholder.",
       `${figure(count)} photos have no file in the backup, and show as placeholders.`,
     ),
+  damagedPhotos: (count: number): string =>
+    `${photoCount(count)} ${plural(count, "is", "are")} cut short or damaged in the backup, and may show only in part.`,
   cause: causeOf,
   restoreFaults: {
     full: "There isn't enough free space on this device. Free some, then try again.",

@@ -1,6 +1,7 @@
+import type { CopyCounts } from "@meetup/backup";
 import type { CopyStatus } from "@meetup/diary";
 import { question } from "./common";
-import { figure, plural } from "./grammar";
+import { figure, friendCount, listOf, meetupCount, photoCount, plural } from "./grammar";
 
 const WHAT_IT_IS =
   "Choose a memory card, or a folder that your sync app carries off this device. A folder on this device alone is lost with it.";
@@ -18,7 +19,8 @@ export const copy = {
   note: `${WHAT_IT_IS} ${DELETED_STAY}`,
   inDeviceBackup:
     "If you back up this iPhone to iCloud or a computer, that backup holds your diary too.",
-  currentAt: (moment: string): string => `Up to date as of ${moment}`,
+  currentAt: (moment: string): string => `Last copied ${moment}`,
+  lacksLater: "Later changes aren't in the copy.",
   notYet: "No complete copy yet. It is made while the app is open and you aren't using it.",
   problems,
   reconnect: "Reconnect the folder",
@@ -30,11 +32,18 @@ export const copy = {
   restoreFrom: "Restore from a folder",
   whichCopy: "Which copy?",
   newest: (moment: string): string => `Newest: ${moment}`,
-  goOnQuestion: {
-    title: "Go on keeping a copy here?",
-    message: `The app will keep this folder up to date. ${DELETED_STAY}`,
-    confirmLabel: "Keep a copy",
-    cancelLabel: "Not now",
+  counts: ({ meetups, friends, photos }: CopyCounts): string =>
+    listOf([meetupCount(meetups), friendCount(friends), photoCount(photos)]),
+  fromHere: "From this diary",
+  fromElsewhere: (tag: string): string => `From another device or a deleted diary (${tag})`,
+  insteadOf: (moment: string): string =>
+    `The copy of ${moment} is cut short or damaged, so this is the next good one.`,
+  partial:
+    "The folder is incomplete. If your sync app is still bringing it, restore again once it has finished.",
+  goOn: {
+    question: (place: string): string => `Go on keeping a copy in ${place}?`,
+    note: `The app will keep this folder up to date. ${DELETED_STAY}`,
+    keep: "Keep a copy",
   },
   onlyOnPhone: (count: number): string =>
     plural(

@@ -78,6 +78,12 @@ export const backup: Catalogue["backup"] = {
       "foto no tiene archivo en la copia y se ve como un recuadro vacío.",
       "fotos no tienen archivo en la copia y se ven como recuadros vacíos.",
     ),
+  damagedPhotos: (count) =>
+    counted(
+      count,
+      "foto está incompleta o dañada en la copia y puede verse solo en parte.",
+      "fotos están incompletas o dañadas en la copia y pueden verse solo en parte.",
+    ),
   cause: causeOf,
   restoreFaults: {
     full: "No hay espacio suficiente en este dispositivo. Libera un poco y vuelve a intentarlo.",

@@ -1,6 +1,6 @@
 import type { Catalogue } from "../en";
 import { question } from "./common";
-import { meetupCount, plural } from "./grammar";
+import { friendCount, listOf, meetupCount, photoCount, plural } from "./grammar";
 
 const DELETED_STAY =
   "Lo que elimines sigue en la carpeta hasta que lo sustituyan copias posteriores.";
@@ -16,7 +16,8 @@ export const copy: Catalogue["backup"]["copy"] = {
   note: `Elige una tarjeta de memoria o una carpeta que se sincronice fuera de este dispositivo. Si la carpeta solo está aquí, se pierde con él. ${DELETED_STAY}`,
   inDeviceBackup:
     "Si haces copias de este iPhone en iCloud o en un equipo, también incluyen tu diario.",
-  currentAt: (moment) => `Actualizada: ${moment}`,
+  currentAt: (moment) => `Copiado por última vez: ${moment}`,
+  lacksLater: "Los cambios posteriores no están en la copia.",
   notYet:
     "Aún no hay una copia completa. Se hace mientras la aplicación está abierta y no la usas.",
   problems: {
@@ -37,11 +38,18 @@ export const copy: Catalogue["backup"]["copy"] = {
   restoreFrom: "Restaurar desde una carpeta",
   whichCopy: "¿Qué copia?",
   newest: (moment) => `La más reciente: ${moment}`,
-  goOnQuestion: {
-    title: "¿Seguir manteniendo una copia aquí?",
-    message: `La aplicación mantendrá esta carpeta al día. ${DELETED_STAY}`,
-    confirmLabel: "Mantener la copia",
-    cancelLabel: "Ahora no",
+  counts: ({ meetups, friends, photos }) =>
+    listOf([meetupCount(meetups), friendCount(friends), photoCount(photos)]),
+  fromHere: "De este diario",
+  fromElsewhere: (tag) => `De otro dispositivo o de un diario eliminado (${tag})`,
+  insteadOf: (moment) =>
+    `La copia del ${moment} está incompleta o dañada, así que esta es la siguiente en buen estado.`,
+  partial:
+    "La carpeta está incompleta. Si aún se está sincronizando, vuelve a restaurar cuando termine.",
+  goOn: {
+    question: (place) => `¿Seguir manteniendo una copia en ${place}?`,
+    note: `La aplicación mantendrá esta carpeta al día. ${DELETED_STAY}`,
+    keep: "Mantener la copia",
   },
   onlyOnPhone: onlyIn("este teléfono"),
   onlyInBrowser: onlyIn("este navegador"),

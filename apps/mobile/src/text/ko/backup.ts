@@ -63,6 +63,8 @@ export const backup: Catalogue["backup"] = {
   kept: (count) => `서로 다른 항목 ${figure(count)}개는 내 기록을 그대로 뒀어요.`,
   nothingToAdd: "추가할 내용이 없어요. 다이어리에 이미 모두 있어요.",
   withoutFile: (count) => `${photoCount(count)}은 백업에 파일이 없어서 빈 칸으로 보여요.`,
+  damagedPhotos: (count) =>
+    `${photoCount(count)}은 백업의 파일이 잘리거나 손상되어 일부만 보일 수 있어요.`,
   cause: causeOf,
   restoreFaults: {
     full: "이 기기의 저장 공간이 부족해요. 공간을 비운 뒤 다시 시도해 주세요.",

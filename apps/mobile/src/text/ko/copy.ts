@@ -1,6 +1,6 @@
 import type { Catalogue } from "../en";
 import { question } from "./common";
-import { meetupCount } from "./grammar";
+import { friendCount, listOf, meetupCount, photoCount } from "./grammar";
 
 const DELETED_STAY = "삭제한 내용은 새 사본으로 바뀔 때까지 폴더에 남아 있어요.";
 
@@ -9,7 +9,8 @@ export const copy: Catalogue["backup"]["copy"] = {
   keep: "폴더에 사본 보관",
   note: `메모리 카드나, 동기화 앱이 다른 곳으로 옮겨 주는 폴더를 선택하세요. 이 기기에만 있는 폴더는 기기를 잃어버리면 함께 사라져요. ${DELETED_STAY}`,
   inDeviceBackup: "이 iPhone을 iCloud나 컴퓨터에 백업하면 다이어리도 함께 백업돼요.",
-  currentAt: (moment) => `${moment} 기준 최신`,
+  currentAt: (moment) => `마지막 복사: ${moment}`,
+  lacksLater: "그 뒤에 바뀐 내용은 사본에 없어요.",
   notYet: "아직 완성된 사본이 없어요. 앱을 열어 둔 채 쓰지 않는 동안 만들어져요.",
   problems: {
     unreachable: "폴더에 접근할 수 없어요. 메모리 카드가 빠졌거나 권한이 없어졌을 수 있어요.",
@@ -25,11 +26,16 @@ export const copy: Catalogue["backup"]["copy"] = {
   restoreFrom: "폴더에서 복원",
   whichCopy: "어느 사본을 복원할까요?",
   newest: (moment) => `최신: ${moment}`,
-  goOnQuestion: {
-    title: "이 폴더에 계속 사본을 보관할까요?",
-    message: `앱이 이 폴더를 최신으로 유지해요. ${DELETED_STAY}`,
-    confirmLabel: "사본 보관",
-    cancelLabel: "나중에",
+  counts: ({ meetups, friends, photos }) =>
+    listOf([meetupCount(meetups), friendCount(friends), photoCount(photos)]),
+  fromHere: "이 다이어리의 사본",
+  fromElsewhere: (tag) => `다른 기기나 삭제한 다이어리의 사본 (${tag})`,
+  insteadOf: (moment) => `${moment} 사본이 잘리거나 손상되어, 그다음의 온전한 사본을 열었어요.`,
+  partial: "폴더에 빠진 내용이 있어요. 아직 동기화 중이라면 끝난 뒤에 다시 복원해 주세요.",
+  goOn: {
+    question: (place) => `${place} 폴더에 계속 사본을 보관할까요?`,
+    note: `앱이 이 폴더를 최신으로 유지해요. ${DELETED_STAY}`,
+    keep: "사본 보관",
   },
   onlyOnPhone: (count) => `${meetupCount(count)}가 이 휴대폰에만 있어요`,
   onlyInBrowser: (count) => `${meetupCount(count)}가 이 브라우저에만 있어요`,
