@@ -1,8 +1,10 @@
 // On iOS and Android.
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { PixelRatio, StyleSheet } from "react-native";
+import { factsLayout, TEXT_ROOM } from "../src/screens/keepsake/fitting";
+import { widthInTwoLines } from "../src/theme/text-width";
 import { viewShot } from "./doubles/view-shot";
-import { disk, filePicker, launchWith, press, settle } from "./support";
+import { buttonNames, disk, filePicker, launchWith, press, screenReader, settle } from "./support";
 import { filesIn, sharedFiles } from "./support/backups";
 import { cachedFiles, imageViews } from "./support/photos";
 
@@ -34,7 +36,7 @@ async function openFriendsKeepsake(meetups = MEETUPS, count = /meetups with Mina
 
 async function save() {
   filePicker.willChoose();
-  await press("Save picture");
+  await press(/^Save picture|^Picture saved/);
 }
 
 test("the year's heading, photos and keepsake follow the spotlight, and leave out plans", async () => {
@@ -65,11 +67,15 @@ test("a friend's keepsake has facts and no memo, and its photos and year can be 
 
   const [first, second, third, last] = shownFiles();
   await press("Change photo 1");
-  await press(/^Use photo .*Nov 5/);
+  expect(buttonNames(/This one$/)).toEqual([expect.stringContaining("Mar 1")]);
+  expect(buttonNames(/In use$/)).toHaveLength(3);
+  expect(screen.getByText(/to swap the two/)).toBeOnTheScreen();
+  await press(/^Use photo .*Nov 5.*In use$/);
   expect(shownFiles()).toEqual([last, second, third, first]);
   await press("Change photo 2");
   await press("Leave out");
   await press("Add photo");
+  expect(button(/^Use photo .*Nov 5/)).toBeDisabled();
   await press(/^Use photo .*Aug 1/);
   expect(shownFiles()).toEqual([last, third, first, second]);
   await fireEvent(tiles()[0], "error", { nativeEvent: { error: "No such file" } });
@@ -81,6 +87,28 @@ test("a friend's keepsake has facts and no memo, and its photos and year can be 
   expect(screen.getByText("2025 with Mina")).toBeOnTheScreen();
   expect(button(/photo/)).toBeNull();
   expect(screen.queryByText("Mostly")).toBeNull();
+  await press("2025, choose a year");
+  await press("2026");
+  expect(shownFiles()).toEqual([third, first, second]);
+});
+
+test("a long Korean name has a line of its own in an English title, and is as bold", async () => {
+  const name = "김수한무거북이와두루미삼천갑자동방삭";
+  await openFriendsKeepsake([{ startAt: "2026-05-01T18:00", friends: [name] }], /^1 meetup with/);
+  const title = screen.getByText(`2026 with\n${name}`, { normalizer: (words) => words });
+  expect(within(title).getByText(name)).toHaveStyle({ fontWeight: "700" });
+});
+
+test("long facts share the row, each on two lines at most", () => {
+  const { valueSize, columns } = factsLayout([
+    { label: "Mostly", value: "Bouldering club" },
+    { label: "Most visited", value: "The Extraordinarily Long Climbing Hall of Munich" },
+    { label: "Busiest month", value: "September" },
+  ]);
+  expect(valueSize).toBeGreaterThan(11);
+  expect(columns.reduce((sum, { room }) => sum + room, 0)).toBeLessThan(TEXT_ROOM);
+  for (const { value, room } of columns)
+    expect(widthInTwoLines(value, valueSize)).toBeLessThan(room);
 });
 
 test("the picture is laid out 1,080 pixels wide, and saved without metadata beside any earlier one", async () => {
@@ -95,7 +123,8 @@ test("the picture is laid out 1,080 pixels wide, and saved without metadata besi
     .slice(-1);
   expect(StyleSheet.flatten(paper.props.style).width * PixelRatio.get()).toBe(1080);
   await save();
-  expect(screen.getByText("Picture saved")).toBeOnTheScreen();
+  expect(button("Picture saved")).toBeOnTheScreen();
+  expect(screenReader.spoken).toContain("Picture saved");
   expect(sharedFiles()).toEqual(["2026-with-민아-1.png"]);
   await save();
   const bare = viewShot.barePicture.toString("hex");

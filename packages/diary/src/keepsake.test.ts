@@ -1,4 +1,4 @@
-import { firstKeepsakeYear } from "@meetup/model";
+import { BUILT_IN_PURPOSES, firstKeepsakeYear } from "@meetup/model";
 import { outlinedDiary } from "@meetup/sample";
 import { expect, test } from "vitest";
 import { openTestDiary } from "../testing/index.ts";
@@ -89,6 +89,18 @@ test.each([
   );
   const { photos } = await get({ year: 2026 }, NOW);
   expect([...new Set(photos)].map(dayOf)).toEqual(months.map((month) => `2026-0${month}-01`));
+});
+
+test.each([
+  [["Coffee"], "Coffee"],
+  [["Meal", "Meal", "Coffee"], "Meal"],
+  [["Meal", "Drinks"], "Drinks"],
+])("the scene of %j has the thing of %s, though it is no fact", async (purposes, label) => {
+  const keepsake = await of2026(
+    purposes.map((purpose, at) => on(`2026-0${at + 1}-01`, { purpose })),
+  );
+  const { id } = BUILT_IN_PURPOSES.find((purpose) => purpose.label === label);
+  expect(keepsake).toMatchObject({ commonestPurposeId: id, purpose: null });
 });
 
 test("a friend's keepsake opens on the latest year, but in January on the one just ended", () => {

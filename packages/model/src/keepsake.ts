@@ -39,6 +39,8 @@ export interface Keepsake {
   /** Those met most, the most met first. */
   friends: FriendFace[];
   months: YearMonth[];
+  /** For the scene, which needs no clear winner: of equals, the latest. */
+  commonestPurposeId: string;
   /** Each of these three facts is null unless it has a clear winner. */
   purpose: (Pick<KeepsakeMeetup, "purposeId" | "purposeLabel"> & { isMajority: boolean }) | null;
   place: string | null;
@@ -61,6 +63,12 @@ function clearWinner(
 
 const byTime = (a: { startAt: WallTime }, b: { startAt: WallTime }): number =>
   compareKeys(a.startAt, b.startAt);
+
+function commonestPurposeId(meetups: readonly KeepsakeMeetup[]): string {
+  const latestFirst = [...meetups].sort((a, b) => byTime(b, a));
+  const groups = [...groupBy(latestFirst, ({ purposeId }) => purposeId)];
+  return groups.sort(([, a], [, b]) => b.length - a.length)[0]?.[0] ?? OTHER_PURPOSE_ID;
+}
 
 /** Covers at even steps through the year. A meetup gives a second photo only if covers are too few. */
 function spreadPhotos(photos: readonly KeepsakePhoto[]): string[] {
@@ -90,6 +98,7 @@ export function keepsakeOf({ year, meetups, friends, photos }: KeepsakeSource): 
     friendCount: friends.length,
     friends: [...friends].sort((a, b) => b.count - a.count || byName(a, b)).slice(0, MOST_FRIENDS),
     months,
+    commonestPurposeId: commonestPurposeId(meetups),
     purpose:
       usual && usual.purposeId !== OTHER_PURPOSE_ID
         ? {

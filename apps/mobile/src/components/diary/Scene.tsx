@@ -1,23 +1,16 @@
 import type { Look } from "@meetup/model";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { thingOf } from "../../theme/prop-art";
-import { roughWidth } from "../../theme/text-width";
-import { CHIP_TEXT_SCALE, SPACE, TYPE } from "../../theme/tokens";
+import { SPACE } from "../../theme/tokens";
 import { useWash } from "../../theme/wash";
 import { Prop } from "./Prop";
 import { sceneLayout } from "./scene-layout";
 import { SceneFigure, type Figure } from "./SceneFigure";
 
-const LEAST_PLACE = 58;
-/** In a crowd, one long name doesn't push everybody further apart than this. */
-const MOST_CROWD_PLACE = 72;
-const CROWD_FROM = 4;
-
 // As shares of a character's size.
-const THING = 0.72;
 const HORIZON = 0.88;
-const HEADROOM = 0.45;
+const HEADROOM = { oneRow: 0.45, more: 0.25 };
 
 interface Props {
   /** At least one. */
@@ -28,57 +21,68 @@ interface Props {
   width: number;
   /** The size of a character who stands alone. */
   largest: number;
+  /** What each one's caption needs, from `roomForNames`. */
+  nameWidth: number | null;
+  /** On the floor, in front of them. */
+  legend?: ReactNode;
   /** On the wash, above their heads. */
   children?: ReactNode;
 }
 
-function placeForNames(cast: readonly Figure[], textScale: number): number {
-  const widths = cast.map(({ name = "" }) => roughWidth(name, TYPE.small.fontSize) + SPACE.s);
-  const wanted = Math.max(LEAST_PLACE, Math.max(...widths) * textScale);
-  return cast.length < CROWD_FROM ? wanted : Math.min(wanted, MOST_CROWD_PLACE * textScale);
-}
-
-/** Characters standing together around a purpose's thing. A crowd fills the floor in rows. */
-export function Scene({ cast, purposeId, tint, width, largest, children }: Props): ReactNode {
+/** Characters standing together around a purpose's thing. */
+export function Scene({
+  cast,
+  purposeId,
+  tint,
+  width,
+  largest,
+  nameWidth,
+  legend,
+  children,
+}: Props): ReactNode {
   const wash = { backgroundColor: useWash(tint) };
-  const textScale = Math.min(useWindowDimensions().fontScale, CHIP_TEXT_SCALE);
-  const { rows, size, placeWidth } = sceneLayout(cast, {
-    width: width - SPACE.m * 2,
-    leastPlace: placeForNames(cast, textScale),
+  const { rows, size, place, thing } = sceneLayout(cast, {
+    width,
+    nameWidth: nameWidth ?? 0,
     largest,
   });
-  const figures = rows.map((row) =>
-    row.map((figure, place) => (
-      <SceneFigure key={place} {...figure} size={size} width={placeWidth} />
-    )),
+  const overhang = (size - place.height) / 2;
+  const figures = rows.map(({ members }) =>
+    members.map((figure, at) => <SceneFigure key={at} {...figure} size={size} place={place} />),
   );
   const front = figures.at(-1) ?? [];
-  const thingPlace = { height: size, width: Math.min(size * THING + SPACE.m, placeWidth) };
   front.splice(
     Math.max(1, Math.floor(front.length / 2)),
     0,
-    <View key="thing" style={[styles.thing, thingPlace]}>
-      <Prop art={thingOf(purposeId)} size={size * THING} />
+    <View
+      key="thing"
+      style={[styles.thing, { width: thing.width, height: place.height, top: overhang }]}
+    >
+      <Prop art={thingOf(purposeId)} size={thing.size} />
     </View>,
   );
+  const marginTop = size * (rows.length > 1 ? HEADROOM.more : HEADROOM.oneRow);
 
   return (
     <View style={wash}>
       {children}
-      <View style={[styles.rows, { marginTop: size * HEADROOM }]}>
+      <View style={[styles.floor, { marginTop }]}>
         <View style={[StyleSheet.absoluteFill, wash, { top: Math.round(size * HORIZON) }]} />
-        {figures.map((row, depth) => (
-          <View key={depth} style={styles.row}>
-            {row}
-          </View>
-        ))}
+        <View style={{ paddingVertical: overhang }}>
+          {rows.map(({ shift }, depth) => (
+            <View key={depth} style={[styles.row, { left: shift }]}>
+              {figures[depth]}
+            </View>
+          ))}
+        </View>
+        {legend}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: SPACE.m, paddingBottom: SPACE.m },
+  floor: { paddingBottom: SPACE.m },
   row: { flexDirection: "row", justifyContent: "center" },
   thing: { alignItems: "center", justifyContent: "flex-end" },
 });

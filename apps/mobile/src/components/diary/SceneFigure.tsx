@@ -2,8 +2,7 @@ import type { Look } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { HAT } from "../../theme/prop-art";
-import { CHIP_TEXT_SCALE, SPACE } from "../../theme/tokens";
-import { Text } from "../controls/Text";
+import { SPACE } from "../../theme/tokens";
 import { Touch } from "../controls/Touch";
 import { Character } from "./Character";
 import { Prop } from "./Prop";
@@ -12,8 +11,6 @@ export interface Figure {
   look: Look | null;
   wearsHat?: boolean;
   /** Written under them. */
-  name?: string;
-  /** In place of `name`, for a scene with lettering of its own. */
   caption?(width: number): ReactNode;
   /** Makes them a button. */
   press?: { label: string; onPress(): void };
@@ -21,41 +18,33 @@ export interface Figure {
 
 interface Props extends Figure {
   size: number;
-  width: number;
+  place: { width: number; height: number };
 }
 
 /** One character of a `Scene`. */
 export function SceneFigure({
   look,
   wearsHat,
-  name,
   caption,
   press,
   size,
-  width,
+  place: { width, height },
 }: Props): ReactNode {
   const character = <Character look={look} size={size} />;
   const style = [styles.figure, { width }];
   const figure = (
     <>
-      {wearsHat ? (
-        <Prop art={HAT} size={size}>
-          {character}
-        </Prop>
-      ) : (
-        character
-      )}
-      {name !== undefined && (
-        <Text
-          kind="small"
-          // One long word is cut short, not broken in two.
-          numberOfLines={name.includes(" ") ? 2 : 1}
-          maxFontSizeMultiplier={CHIP_TEXT_SCALE}
-          style={styles.name}
-        >
-          {name}
-        </Text>
-      )}
+      <View style={[styles.place, { height }]}>
+        <View>
+          {wearsHat ? (
+            <Prop art={HAT} size={size}>
+              {character}
+            </Prop>
+          ) : (
+            character
+          )}
+        </View>
+      </View>
       {caption?.(width)}
     </>
   );
@@ -69,5 +58,5 @@ export function SceneFigure({
 
 const styles = StyleSheet.create({
   figure: { alignItems: "center", gap: SPACE.xs },
-  name: { maxWidth: "100%", paddingHorizontal: 2, textAlign: "center" },
+  place: { justifyContent: "center", pointerEvents: "none" },
 });

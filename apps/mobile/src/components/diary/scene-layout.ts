@@ -1,37 +1,95 @@
+import { widthInTwoLines } from "../../theme/text-width";
+import { SPACE, TOUCH } from "../../theme/tokens";
+
 const GAP = 12;
-/** Of the largest size: two friends or more stand a little back, and a crowd further. */
-const SHARE = { alone: 1, together: 0.8, crowd: 0.56 };
-const SMALLEST = 36;
+/** With less room each than this, they huddle. */
+const LEAST_IN_LINE = 56;
+/** Of the largest size: two friends or more stand a little back, and a huddle further. */
+const SHARE = { together: 0.8, huddled: 0.66 };
+/** A huddle fills its rows to about this many before it starts another. */
+const PLACES_ACROSS = 6.5;
+
+// As shares of a character's size.
+const THING = 0.72;
+const SHOULDERS = 0.9;
+const STEP = 0.7;
+
+export interface SceneRow<Member> {
+  members: Member[];
+  /** Sideways, so that each head is between two of the next row's. */
+  shift: number;
+}
 
 export interface SceneLayout<Member> {
-  /** From back to front. */
-  rows: Member[][];
-  /** Of each one's place, and of the character in it. */
-  placeWidth: number;
+  /** From back to front. The front one also has the purpose's thing. */
+  rows: SceneRow<Member>[];
+  /** Of a character. In a huddle it is more than their place, so they overlap and targets don't. */
   size: number;
+  place: { width: number; height: number };
+  thing: { size: number; width: number };
+}
+
+const placeInLine = (count: number, width: number): number =>
+  Math.floor((width - 2 * SPACE.m) / (count + 1));
+
+const placeForNames = (names: readonly string[], fontSize: number): number =>
+  Math.max(LEAST_IN_LINE, ...names.map((name) => widthInTwoLines(name, fontSize) + SPACE.xs));
+
+/** The width that these names need, one under each character, or null if any would be broken. */
+export function roomForNames(
+  names: readonly string[],
+  fontSize: number,
+  width: number,
+): number | null {
+  const needed = placeForNames(names, fontSize);
+  return needed <= placeInLine(names.length, width) ? needed : null;
 }
 
 interface Room {
   width: number;
-  /** What the names need. */
-  leastPlace: number;
+  nameWidth: number;
   largest: number;
 }
 
-/** Rows as even as they can be, with a place kept in the front one for the purpose's thing. */
-export function sceneLayout<Member>(
+function line<Member>(
   cast: readonly Member[],
-  { width, leastPlace, largest }: Room,
+  { width, nameWidth, largest }: Room,
 ): SceneLayout<Member> {
+  const widest = placeInLine(cast.length, width);
+  const size = Math.min(Math.round(largest * (cast.length > 1 ? SHARE.together : 1)), widest - GAP);
+  return {
+    rows: [{ members: [...cast], shift: 0 }],
+    size,
+    place: { width: Math.min(widest, Math.max(nameWidth, size) + GAP), height: size },
+    thing: { size: size * THING, width: size * THING + GAP },
+  };
+}
+
+function huddle<Member>(cast: readonly Member[], { width, largest }: Room): SceneLayout<Member> {
   const places = cast.length + 1;
-  const columns = Math.max(3, Math.floor(width / leastPlace));
-  const rowCount = Math.ceil(places / columns);
-  const startOf = (row: number): number => Math.floor((row * places) / rowCount);
-  const rows = Array.from({ length: rowCount }, (_, row) =>
-    cast.slice(startOf(row), startOf(row + 1)),
-  );
-  const share = rowCount > 1 ? SHARE.crowd : cast.length > 1 ? SHARE.together : SHARE.alone;
-  const widest = Math.floor(width / Math.ceil(places / rowCount));
-  const size = Math.min(Math.max(SMALLEST, Math.round(largest * share)), widest - GAP);
-  return { rows, size, placeWidth: Math.min(widest, Math.max(leastPlace, size + GAP)) };
+  const room = width - 2 * SPACE.s;
+  const most = Math.max(TOUCH, largest * SHARE.huddled);
+  const across = Math.min(room / TOUCH, Math.max(PLACES_ACROSS, room / most));
+  // Shifted rows take half a place more.
+  const rowCount = places <= across ? 1 : Math.ceil(places / Math.floor(across - 0.5));
+  const startOf = (row: number): number => Math.round((row * places) / rowCount);
+  const lengths = Array.from({ length: rowCount }, (_, row) => startOf(row + 1) - startOf(row));
+  const sides = lengths.map((length, row) => ((length + row) % 2 === 0 ? 1 : -1));
+  const shift = new Set(sides).size > 1 ? 0.25 : 0;
+  const placeWidth = Math.floor(Math.min(most, room / (Math.max(...lengths) + 2 * shift)));
+  const size = Math.round(placeWidth / SHOULDERS);
+  return {
+    rows: sides.map((side, row) => ({
+      members: cast.slice(startOf(row), startOf(row + 1)),
+      shift: side * shift * placeWidth,
+    })),
+    size,
+    place: { width: placeWidth, height: Math.max(TOUCH, Math.round(size * STEP)) },
+    thing: { size: placeWidth, width: placeWidth },
+  };
+}
+
+/** A few stand in a line, and more huddle as for a group photo. */
+export function sceneLayout<Member>(cast: readonly Member[], room: Room): SceneLayout<Member> {
+  return (placeInLine(cast.length, room.width) < LEAST_IN_LINE ? huddle : line)(cast, room);
 }

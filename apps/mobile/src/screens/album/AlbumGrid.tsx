@@ -4,7 +4,7 @@ import { FlatList, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAlbumPage } from "../../state/queries/albums";
 import { themedStyles } from "../../theme/theme";
-import { Thumbnail } from "./Thumbnail";
+import { Thumbnail, type Picker } from "./Thumbnail";
 
 const GAP = 2;
 const LEAST_SIZE = 104;
@@ -14,7 +14,7 @@ interface Props {
   album: Album;
   count: number;
   /** Without it, a tap opens the viewer. */
-  onPick?(fileUri: string): void;
+  picker?: Picker;
 }
 
 interface RowProps extends Props {
@@ -22,7 +22,7 @@ interface RowProps extends Props {
   size: number;
 }
 
-function Row({ album, first, count, size, onPick }: RowProps): ReactNode {
+function Row({ album, first, count, size, picker }: RowProps): ReactNode {
   const styles = useStyles();
   const { photoAt } = useAlbumPage(album, first);
   const tiles = Array.from({ length: count }, (_, column) => {
@@ -36,7 +36,7 @@ function Row({ album, first, count, size, onPick }: RowProps): ReactNode {
         index={index}
         photo={photo}
         size={size}
-        onPick={onPick}
+        picker={picker}
       />
     );
   });
@@ -47,7 +47,7 @@ function Row({ album, first, count, size, onPick }: RowProps): ReactNode {
 export function AlbumGrid({
   album,
   count,
-  onPick,
+  picker,
   widest = Infinity,
 }: Props & { widest?: number }): ReactNode {
   const window = useWindowDimensions();
@@ -69,7 +69,7 @@ export function AlbumGrid({
           first={first}
           count={Math.min(columns, count - first)}
           size={step - GAP}
-          onPick={onPick}
+          picker={picker}
         />
       )}
       contentContainerStyle={{ paddingBottom: bottom }}

@@ -6,6 +6,12 @@ import { Photo } from "../../components/diary/Photo";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { meetupTitle } from "../../text/wording";
+import { PhotoMark, type Mark } from "./PhotoMark";
+
+export interface Picker {
+  onPick(fileUri: string): void;
+  markOf(fileUri: string): Mark | undefined;
+}
 
 interface Props {
   album: Album;
@@ -14,26 +20,30 @@ interface Props {
   size: number;
   corner?: number;
   /** Takes the place of opening the viewer. */
-  onPick?(fileUri: string): void;
+  picker?: Picker;
 }
 
 /** A square that opens the album's viewer on its photo. */
-export function Thumbnail({ album, index, photo, size, corner, onPick }: Props): ReactNode {
+export function Thumbnail({ album, index, photo, size, corner, picker }: Props): ReactNode {
   const text = useText();
   const navigation = useNavigation();
   const day = useFormats().shortDate(photo.startAt);
-  const nameOf = onPick ? text.keepsake.pickPhoto : text.album.open;
+  const nameOf = picker ? text.keepsake.pickPhoto : text.album.open;
+  const name = nameOf(index, meetupTitle(text, photo), day);
+  const mark = picker?.markOf(photo.fileUri);
   const open = (): void => navigation.dispatch(StackActions.push("AlbumViewer", { album, index }));
   return (
     <Touch
-      label={nameOf(index, meetupTitle(text, photo), day)}
-      onPress={onPick ? () => onPick(photo.fileUri) : open}
+      label={mark ? text.writing.series([name, mark.label]) : name}
+      disabled={mark?.isRefused}
+      onPress={picker ? () => picker.onPick(photo.fileUri) : open}
     >
       <Photo
         fileUri={photo.fileUri}
         use="thumbnail"
         style={{ width: size, height: size, borderRadius: corner }}
       />
+      {mark && <PhotoMark {...mark} />}
     </Touch>
   );
 }

@@ -4,23 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { capitalised, purposeName } from "../../text/wording";
-import { roughWidth } from "../../theme/text-width";
+import { factsLayout, TEXT_ROOM, type Fact } from "./fitting";
 import { Lettering } from "./Lettering";
 import { inPoints } from "./units";
-
-const ROOM = 324;
-const LABEL = 11;
-const VALUE = 14;
-/** A longer fact wraps, and leaves the others their room. */
-const WIDEST = 150;
-
-interface Fact {
-  label: string;
-  value: string;
-}
-
-const wantedWidth = ({ label, value }: Fact): number =>
-  Math.min(WIDEST, Math.max(roughWidth(label, LABEL), roughWidth(value, VALUE)));
 
 export function Facts({
   keepsake,
@@ -43,21 +29,15 @@ export function Facts({
     facts.push({ label: words.busiestMonth, value: capitalised(monthName(busiestMonth)) });
   if (facts.length === 0) return null;
 
-  const stretch = ROOM / facts.reduce((sum, fact) => sum + wantedWidth(fact), 0);
-  const even = ROOM / facts.length;
-  const isRoomy = facts.every((fact) => wantedWidth(fact) <= even);
-  const columns = facts.map((fact) => ({
-    ...fact,
-    room: isRoomy ? even : wantedWidth(fact) * stretch,
-  }));
+  const { labelSize, valueSize, columns } = factsLayout(facts);
   return (
     <View style={styles.facts}>
       {columns.map(({ label, value, room }) => (
         <View key={label} accessible style={styles.fact}>
-          <Lettering kind="small" tone="secondary" size={LABEL} room={room}>
+          <Lettering kind="small" tone="secondary" size={labelSize} room={room}>
             {label}
           </Lettering>
-          <Lettering kind="section" size={VALUE} room={room}>
+          <Lettering kind="section" size={valueSize} room={room}>
             {value}
           </Lettering>
         </View>
@@ -67,6 +47,12 @@ export function Facts({
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: "row", justifyContent: "space-around", paddingBottom: inPoints(2) },
+  facts: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    alignSelf: "center",
+    width: inPoints(TEXT_ROOM),
+    paddingBottom: inPoints(2),
+  },
   fact: { gap: inPoints(2) },
 });

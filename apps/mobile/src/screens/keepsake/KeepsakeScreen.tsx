@@ -16,6 +16,7 @@ import { KeepsakePage } from "./KeepsakePage";
 export function KeepsakeScreen({ navigation, route }: ScreenProps<"Keepsake">): ReactNode {
   const text = useText();
   const [isChoosing, setIsChoosing] = useState(false);
+  const [photosByYear, setPhotosByYear] = useState<Record<number, string[]>>({});
   const { data: me } = useProfileQuery();
   const { keepsake, years = [] } = useKeepsakeQuery(route.params).data ?? {};
 
@@ -57,6 +58,13 @@ export function KeepsakeScreen({ navigation, route }: ScreenProps<"Keepsake">): 
           keepsake={keepsake}
           me={me}
           friendId={route.params.friendId}
+          photos={photosByYear[keepsake.year] ?? keepsake.photos}
+          onPhotos={(change) =>
+            setPhotosByYear((all) => ({
+              ...all,
+              [keepsake.year]: change(all[keepsake.year] ?? keepsake.photos),
+            }))
+          }
         />
       )}
       {isChoosing && (

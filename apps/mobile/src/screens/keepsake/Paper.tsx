@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from "react";
 import { useWindowDimensions, View, type ViewInstance } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CARD_BORDER, cardStyle } from "../../theme/surfaces";
 import { SchemeContext, themedStyles } from "../../theme/theme";
 import { PALETTES, SPACE } from "../../theme/tokens";
@@ -8,6 +9,10 @@ import { inPoints, PICTURE_UNITS } from "./units";
 const TALL_UNITS = 520;
 const SHORT_UNITS = 450;
 const WIDEST_SHOWN = 440;
+/** On a screen too low for this, the page scrolls. */
+const NARROWEST_SHOWN = 240;
+/** The header, the hint and Save picture. */
+const HEIGHT_AROUND = 200;
 
 interface Props {
   /** The view to capture. */
@@ -21,7 +26,14 @@ export function Paper({ ref, isTall, children }: Props): ReactNode {
   const styles = useStyles();
   const width = inPoints(PICTURE_UNITS);
   const height = inPoints(isTall ? TALL_UNITS : SHORT_UNITS);
-  const shown = Math.min(useWindowDimensions().width - 2 * SPACE.l, WIDEST_SHOWN);
+  const window = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const whole = ((window.height - top - bottom - HEIGHT_AROUND) * width) / height;
+  const shown = Math.min(
+    window.width - 2 * SPACE.l,
+    WIDEST_SHOWN,
+    Math.max(NARROWEST_SHOWN, whole),
+  );
   const scale = (shown - 2 * CARD_BORDER) / width;
   return (
     <View style={[styles.frame, { width: shown, height: height * scale + 2 * CARD_BORDER }]}>

@@ -1,17 +1,19 @@
-import { OTHER_PURPOSE_ID, type Keepsake, type Look, type Profile } from "@meetup/model";
+import type { Keepsake, Look, Profile } from "@meetup/model";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Scene } from "../../components/diary/Scene";
+import { roomForNames } from "../../components/diary/scene-layout";
 import type { Figure } from "../../components/diary/SceneFigure";
 import { useText } from "../../text/catalogue";
 import { artOf } from "../../theme/character-art";
 import { Collage, type CollageProps } from "./Collage";
 import { Facts } from "./Facts";
+import { TEXT_ROOM, titleSize } from "./fitting";
 import { Lettering } from "./Lettering";
 import { MonthBeads } from "./MonthBeads";
+import { NAME_SIZE, NameList } from "./NameList";
 import { inPoints, PICTURE_UNITS } from "./units";
 
-const TITLE_ROOM = 324;
 /** More friends than this fill the scene by themselves. */
 const MOST_BESIDE_ME = 2;
 
@@ -25,7 +27,7 @@ interface Props extends CollageProps {
 const named = (look: Look & { name: string }): Figure => ({
   look,
   caption: (width) => (
-    <Lettering kind="small" size={12} room={width / inPoints(1)}>
+    <Lettering kind="small" size={NAME_SIZE} room={width / inPoints(1)}>
       {look.name}
     </Lettering>
   ),
@@ -34,29 +36,38 @@ const named = (look: Look & { name: string }): Figure => ({
 /** What is on the paper. Without photos the characters grow, and the months take their place. */
 export function Picture({ title, keepsake, me, isWithFriend, ...collage }: Props): ReactNode {
   const text = useText();
-  const { count, friendCount, friends, months, purpose } = keepsake;
+  const { count, friendCount, friends, months, commonestPurposeId } = keepsake;
   const hasPhotos = collage.photos.length > 0;
   const tint = friends[0] ?? me;
-  const figures = friends.map((friend) => (isWithFriend ? { look: friend } : named(friend)));
-  const cast = friends.length > MOST_BESIDE_ME ? figures : [{ look: me }, ...figures];
+  const width = inPoints(PICTURE_UNITS);
+  const hosts = friends.length > MOST_BESIDE_ME ? [] : [{ look: me }];
+  const names = [...hosts.map(() => ""), ...friends.map(({ name }) => name)];
+  const nameWidth = isWithFriend ? null : roomForNames(names, inPoints(NAME_SIZE), width);
+  const figures = friends.map((friend) => (nameWidth === null ? { look: friend } : named(friend)));
   const [withPhotos, without] = isWithFriend ? [28, 32] : [36, 52];
   return (
     <>
       <Scene
-        cast={cast}
-        purposeId={purpose?.purposeId ?? OTHER_PURPOSE_ID}
+        cast={[...hosts, ...figures]}
+        purposeId={commonestPurposeId}
         tint={tint}
-        width={inPoints(PICTURE_UNITS)}
+        width={width}
+        nameWidth={nameWidth}
+        legend={!isWithFriend && nameWidth === null && <NameList friends={friends} />}
         largest={inPoints(hasPhotos ? 104 : 128)}
       >
         <View
           accessible
           style={[styles.heading, isWithFriend && styles.close, !hasPhotos && styles.airy]}
         >
-          <Lettering kind="title" size={hasPhotos ? withPhotos : without} room={TITLE_ROOM}>
+          <Lettering
+            kind="title"
+            size={titleSize(title, hasPhotos ? withPhotos : without)}
+            room={TEXT_ROOM}
+          >
             {title}
           </Lettering>
-          <Lettering kind="body" size={16} room={TITLE_ROOM}>
+          <Lettering kind="body" size={16} room={TEXT_ROOM}>
             {text.year.totals(count, isWithFriend ? 0 : friendCount)}
           </Lettering>
         </View>

@@ -17,9 +17,11 @@ function fileNameOf(title: string): string {
   return `${Array.from(words.join("-")).slice(0, MOST_LETTERS).join("")}.png`;
 }
 
-/** Asks where, writes the view there as it looks, and says how that went. */
-export function savePicture(view: ViewInstance, title: string): AppThunk<Promise<void>> {
+/** Asks where, writes the view there as it looks, and gives whether it did. A failure gets a notice. */
+export function savePicture(view: ViewInstance, title: string): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, diary) => {
+    let isSaved = false;
+
     async function save(): Promise<void> {
       let sink: FileSink | null = null;
       try {
@@ -28,7 +30,7 @@ export function savePicture(view: ViewInstance, title: string): AppThunk<Promise
         await sink.write(pngWithoutMetadata(await captureView(view)));
         await sink.finish();
         tapLightly();
-        dispatch(showNotice("pictureSaved"));
+        isSaved = true;
       } catch (error) {
         noteFailure("picture", error);
         await sink?.discard().catch(noting("picture"));
@@ -38,5 +40,6 @@ export function savePicture(view: ViewInstance, title: string): AppThunk<Promise
 
     if (isJobRunning(diary)) dispatch(showNotice("jobRunning"));
     else await dispatch(runJob(save));
+    return isSaved;
   };
 }

@@ -11,10 +11,14 @@ export const keepsake = {
   choosePhoto: "Choose a photo",
   pickPhoto: (index: number, title: string, day: string): string =>
     `Use photo ${index + 1}, ${title}, ${day}`,
+  thisPhoto: "This one",
+  inUse: "In use",
+  swapHint: "Choose one in use to swap the two.",
   leaveOut: "Leave out",
   hint: "Tap a photo to change it. Memos are never in the picture.",
   hintWithoutPhotos: "Memos are never in the picture.",
   save: "Save picture",
   saving: "Saving…",
+  saved: "Picture saved",
   empty: "Log a meetup in this year, and it will have a keepsake.",
 };

@@ -7,11 +7,13 @@ import { useText } from "../../../text/catalogue";
 import { useFormats } from "../../../text/formats";
 import { capitalised, meetupTitle, purposeName } from "../../../text/wording";
 import { SPACE } from "../../../theme/tokens";
+import { useNameWidth } from "./use-name-width";
 
 /** When, why, where, and what was written down. */
 export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
   const text = useText();
-  const { startAt, place, purposeId, purposeLabel, memo } = meetup;
+  const { startAt, place, purposeId, purposeLabel, memo, friends } = meetup;
+  const areNamedInScene = useNameWidth(friends) !== null;
   const { fullDate, time } = useFormats();
   const isPlanned = useIsPlanned(startAt);
   const facts = [
@@ -34,6 +36,11 @@ export function MeetupStory({ meetup }: { meetup: MeetupDetail }): ReactNode {
         <Text role="heading" aria-level={2} kind="title" selectable>
           {meetupTitle(text, meetup)}
         </Text>
+        {!areNamedInScene && (
+          <Text kind="caption" tone="secondary">
+            {text.writing.series(friends.map(({ name }) => name))}
+          </Text>
+        )}
       </View>
       {memo !== "" && (
         <Text kind="body" selectable>
