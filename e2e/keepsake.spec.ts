@@ -4,14 +4,13 @@ import { expect, expectAccessible, openApp, tap, test } from "./support/index.ts
 
 test.use({ edition: "demo" });
 
+const SAVE = /^Save picture|^Picture saved/;
+
 test("a keepsake is saved 1,080 pixels wide, the same in both themes and on any screen", async ({
   page,
 }) => {
   async function save() {
-    const [download] = await Promise.all([
-      page.waitForEvent("download"),
-      tap(page, /^Save picture|^Picture saved/),
-    ]);
+    const [download] = await Promise.all([page.waitForEvent("download"), tap(page, SAVE)]);
     expect(download.suggestedFilename()).toBe("2026-with-Mina.png");
     return readFile(await download.path());
   }
@@ -31,6 +30,7 @@ test("a keepsake is saved 1,080 pixels wide, the same in both themes and on any 
 
   await page.emulateMedia({ colorScheme: "dark" });
   await page.setViewportSize({ width: 320, height: 568 });
+  await expect(page.getByRole("button", { name: SAVE })).toBeInViewport({ ratio: 1 });
   expect(light.equals(await save())).toBe(true);
 
   await tap(page, "Change photo 1");

@@ -57,7 +57,7 @@ function paint(shift: number): Bytes {
   for (let y = 0; y < height; y += 1)
     pixels.fill(shade(BLENDS.sky, y / (height * 0.6)), y * stride + 1, (y + 1) * stride);
 
-  const sun = (70 + ((shift * 2) % 5) * 16) * stride + 110 + ((shift * 4) % LANDSCAPES) * 32;
+  const sun = (104 + ((shift * 2) % 5) * 9) * stride + 110 + ((shift * 4) % LANDSCAPES) * 32;
   for (let y = -SUN_RADIUS; y <= SUN_RADIUS; y += 1) {
     for (let x = -SUN_RADIUS; x <= SUN_RADIUS; x += 1) {
       const depth = SUN_RADIUS - Math.hypot(x, y);

@@ -41,7 +41,11 @@ export function Scene({
   children,
 }: Props): ReactNode {
   const wash = { backgroundColor: useWash(tint) };
-  const { rows, size, place, thing } = sceneLayout(cast, {
+  // The first stand at the back, where a hat hides nobody.
+  const hatsFirst = [...cast].sort(
+    (a, b) => Number(b.wearsHat ?? false) - Number(a.wearsHat ?? false),
+  );
+  const { rows, size, place, thing } = sceneLayout(hatsFirst, {
     width,
     nameWidth: nameWidth ?? 0,
     largest,
@@ -56,7 +60,10 @@ export function Scene({
     0,
     <View
       key="thing"
-      style={[styles.thing, { width: thing.width, height: place.height, top: overhang }]}
+      style={[
+        styles.thing,
+        { width: thing.width, height: place.height, top: overhang + thing.forward },
+      ]}
     >
       <Prop art={thingOf(purposeId)} size={thing.size} />
     </View>,
@@ -68,7 +75,7 @@ export function Scene({
       {children}
       <View style={[styles.floor, { marginTop }]}>
         <View style={[StyleSheet.absoluteFill, wash, { top: Math.round(size * HORIZON) }]} />
-        <View style={{ paddingVertical: overhang }}>
+        <View style={{ paddingVertical: overhang, marginBottom: thing.forward / 2 }}>
           {rows.map(({ shift }, depth) => (
             <View key={depth} style={[styles.row, { left: shift }]}>
               {figures[depth]}

@@ -5,14 +5,14 @@ const GAP = 12;
 /** With less room each than this, they huddle. */
 const LEAST_IN_LINE = 56;
 /** Of the largest size: two friends or more stand a little back, and a huddle further. */
-const SHARE = { together: 0.8, huddled: 0.66 };
+const SHARE = { together: 0.8, huddled: 0.6 };
 /** A huddle fills its rows to about this many before it starts another. */
 const PLACES_ACROSS = 6.5;
 
 // As shares of a character's size.
 const THING = 0.72;
-const SHOULDERS = 0.9;
-const STEP = 0.7;
+const SHOULDERS = 0.96;
+const STEP = 0.78;
 
 export interface SceneRow<Member> {
   members: Member[];
@@ -23,10 +23,11 @@ export interface SceneRow<Member> {
 export interface SceneLayout<Member> {
   /** From back to front. The front one also has the purpose's thing. */
   rows: SceneRow<Member>[];
-  /** Of a character. In a huddle it is more than their place, so they overlap and targets don't. */
+  /** Of a character. In a huddle they overlap, but their places, which take the taps, don't. */
   size: number;
   place: { width: number; height: number };
-  thing: { size: number; width: number };
+  /** In front of several rows it stands `forward`, or it would be lost among them. */
+  thing: { size: number; width: number; forward: number };
 }
 
 const placeInLine = (count: number, width: number): number =>
@@ -61,7 +62,7 @@ function line<Member>(
     rows: [{ members: [...cast], shift: 0 }],
     size,
     place: { width: Math.min(widest, Math.max(nameWidth, size) + GAP), height: size },
-    thing: { size: size * THING, width: size * THING + GAP },
+    thing: { size: size * THING, width: size * THING + GAP, forward: 0 },
   };
 }
 
@@ -85,7 +86,7 @@ function huddle<Member>(cast: readonly Member[], { width, largest }: Room): Scen
     })),
     size,
     place: { width: placeWidth, height: Math.max(TOUCH, Math.round(size * STEP)) },
-    thing: { size: placeWidth, width: placeWidth },
+    thing: { size, width: placeWidth, forward: rowCount > 1 ? SPACE.l : 0 },
   };
 }
 

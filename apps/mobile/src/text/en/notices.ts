@@ -22,7 +22,6 @@ export const notices = {
   folderUnwritable: "The app couldn't write in this folder. Choose another.",
   restored: "Diary restored",
   restoreFailed: "Couldn't restore",
-  pictureSaved: "Picture saved",
   noRoomForPicture:
     "There isn't enough free space for the picture. Free some, or choose another place.",
   jobRunning: "Wait for the backup or restore to finish.",

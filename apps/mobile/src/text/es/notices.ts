@@ -23,7 +23,6 @@ export const notices: Catalogue["notices"] = {
   folderUnwritable: "La aplicación no pudo escribir en esta carpeta. Elige otra.",
   restored: "Diario restaurado",
   restoreFailed: "No se pudo restaurar",
-  pictureSaved: "Imagen guardada",
   noRoomForPicture: "No hay espacio para la imagen. Libera un poco o elige otra ubicación.",
   jobRunning: "Espera a que termine la copia o la restauración.",
   fileUnreadable: "No se pudo abrir ese archivo",

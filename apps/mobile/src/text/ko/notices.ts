@@ -23,7 +23,6 @@ export const notices: Catalogue["notices"] = {
   folderUnwritable: "이 폴더에는 파일을 저장할 수 없어요. 다른 폴더를 선택해 주세요.",
   restored: "다이어리를 복원했어요",
   restoreFailed: "복원하지 못했어요",
-  pictureSaved: "이미지를 저장했어요",
   noRoomForPicture: "이미지를 저장할 공간이 부족해요. 공간을 비우거나 다른 위치를 선택해 주세요.",
   jobRunning: "백업이나 복원이 끝날 때까지 기다려 주세요.",
   fileUnreadable: "파일을 열지 못했어요",
