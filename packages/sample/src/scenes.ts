@@ -20,6 +20,7 @@ const PALETTES = [
   [0xb9aee6, 0xfbdcd2, 0x9480c4, 0x5d4f96],
   [0x6fb1ea, 0xdff0fa, 0x9db65a, 0xe8c34e],
   [0xd9585a, 0xfbc078, 0x8f3a52, 0x4a2438],
+  [0xbfd8d0, 0xf3f5e6, 0x6f9c8a, 0x2f5a4e],
 ] as const;
 
 /** It shares no factor with the number of palettes, so each pairing comes up once. */

@@ -18,7 +18,7 @@ h1 { font-size: 2.25rem; line-height: 1.2; margin: .5rem 0 }
 nav { display: flex; flex-wrap: wrap; justify-content: center; gap: .5rem; margin: 2rem 0 }
 nav a { padding: .6rem 1rem; border: 1px solid var(--line); border-radius: 2rem; color: var(--accent); text-decoration: none }
 header ul { display: flex; flex-wrap: wrap; justify-content: center; gap: 1rem .5rem; margin-top: 2rem; list-style: none }
-li { width: 6.5rem; font-size: .875rem; line-height: 1.3; break-inside: avoid }
+li { width: 6.5rem; min-width: min-content; font-size: .875rem; line-height: 1.3; break-inside: avoid }
 li > svg { display: block; width: 3rem; height: 3rem; margin: 0 auto .25rem }
 li em { display: flex; justify-content: center; white-space: nowrap; color: var(--soft); font-size: .75rem; font-style: normal }
 em svg { width: .875rem; height: .875rem; margin-right: .1875rem }
