@@ -15,6 +15,10 @@ export interface FolderTree {
   remove(path: Path, name: string): Promise<void>;
 }
 
+async function removeLeftover(folder: Folder, name: string): Promise<void> {
+  await (await folder.list()).files.find((file) => file.name === name)?.remove();
+}
+
 export function openTree(root: Folder): FolderTree {
   const listingOf = remember((folder: Folder) => folder.list());
 
@@ -53,7 +57,11 @@ export function openTree(root: Folder): FolderTree {
       for (const step of path)
         folder = (await childOf(folder, step)) ?? (await addChild(folder, step));
       await remove(path, name);
-      const file = await folder.addFile(name, bytes);
+      const file = await folder.addFile(name, bytes).catch(async (error: unknown) => {
+        // The first failure is the one to report.
+        await removeLeftover(folder, name).catch(() => undefined);
+        throw error;
+      });
       (await listingOf(folder)).files.push(file);
       // Android may write as much as fits, and report success.
       if ((await file.size()) === bytes.length) return file;

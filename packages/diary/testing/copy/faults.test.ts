@@ -101,3 +101,14 @@ test("a folder without a copy is refused", async () => {
     problem: { cause: "noCopy" },
   });
 });
+
+test("a write that is refused leaves no empty file to be listed as the newest copy", async () => {
+  const phone = await openCopyingPhone();
+  await phone.live(1);
+  const before = filesOn(phone.card, ".json");
+  phone.card.beforeStep = (step) => {
+    if (step.startsWith("write")) throw new Error("Quota exceeded");
+  };
+  await phone.live(1);
+  expect(filesOn(phone.card, ".json")).toEqual(before);
+});
