@@ -63,6 +63,8 @@
         [style*="z-index: -1"] > [aria-hidden="true"] {
           display: flex !important;
           content-visibility: hidden;
+          /* A prepared screen comes after the one in front. */
+          z-index: -1;
         }
       }
       /* The Day sheet hangs below its frame, which a focus could otherwise scroll. */

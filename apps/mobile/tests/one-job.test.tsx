@@ -137,11 +137,11 @@ test("a reminder that is tapped over a month picker closes it", async () => {
   await launchWith(DIARY);
   await press("Meetups", "tab");
   await press(/January 2027/);
-  expect(screen.getByRole("button", { name: "Close" })).toBeVisible();
+  const closePicker = screen.getByRole("button", { name: "Close" });
   await clock.advance(125);
   await notifications.tap();
   expect(screen.getByLabelText("Place")).toHaveDisplayValue("Park");
-  expect(screen.queryByLabelText("Close", { includeHiddenElements: true })).toBeNull();
+  expect(closePicker).not.toBeOnTheScreen();
 });
 
 test("the file is rewritten only when the app has lain untouched for a minute", async () => {

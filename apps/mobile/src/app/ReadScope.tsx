@@ -1,6 +1,7 @@
-import { useNavigationState } from "@react-navigation/native";
+import { useNavigation, useNavigationState } from "@react-navigation/native";
 import { createContext, use, useState, type ReactNode } from "react";
 import { useStore } from "react-redux";
+import { InFrontContext } from "../components/controls/in-front";
 import { TroubleContext } from "../components/screen/Screen";
 import type { Revisions } from "../state/cache/revisions";
 import { ScreenReadsContext, type ScreenReads, type Trouble } from "../state/cache/screen-reads";
@@ -20,6 +21,17 @@ function useSight(routeKey: string): Sight {
   });
 }
 
+/** It asks the navigator, as a prepared screen's own `isFocused` would say no for ever. */
+function useIsInFront(routeKey: string): () => boolean {
+  const isOuterInFront = use(InFrontContext);
+  const navigation = useNavigation();
+  const [isInFront] = useState(() => (): boolean => {
+    const state = navigation.getState();
+    return state?.routes[state.index]?.key === routeKey && isOuterInFront();
+  });
+  return isInFront;
+}
+
 const namesDiffer = (a: Revisions, b: Revisions): boolean =>
   a.friends !== b.friends || a.purposes !== b.purposes || a.profile !== b.profile;
 
@@ -32,6 +44,7 @@ export function ReadScope({
   children: ReactNode;
 }): ReactNode {
   const sight = useSight(routeKey);
+  const isInFront = useIsInFront(routeKey);
   const [isPaused, setPaused] = useState(false);
   const isStill = isPaused || sight === "hidden";
   const latest = useAppSelector((state) => (isStill ? null : state.revisions));
@@ -63,7 +76,9 @@ export function ReadScope({
   return (
     <SightContext value={sight}>
       <ScreenReadsContext value={{ revisions, setPaused, report }}>
-        <TroubleContext value={trouble}>{children}</TroubleContext>
+        <TroubleContext value={trouble}>
+          <InFrontContext value={isInFront}>{children}</InFrontContext>
+        </TroubleContext>
       </ScreenReadsContext>
     </SightContext>
   );

@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Icon, type IconName } from "../components/controls/Icon";
 import { Text } from "../components/controls/Text";
 import { Touch } from "../components/controls/Touch";
+import { useSpareTime } from "../components/hooks/use-spare-time";
 import type { TabRoutes } from "../screens/routes";
 import { useAppSelector } from "../state/hooks";
 import { useText } from "../text/catalogue";
@@ -22,13 +23,23 @@ interface TabProps {
   name: keyof TabRoutes;
   icon: IconName;
   isActive: boolean;
+  isLikely: boolean;
   navigation: BottomTabBarProps["navigation"];
 }
 
-function Tab({ name, icon, isActive, navigation }: TabProps): ReactNode {
+function Tab({ name, icon, isActive, isLikely, navigation }: TabProps): ReactNode {
   const styles = useStyles();
   const label = useText().common.tabs[name];
   const tone = isActive ? "accent" : "secondary";
+
+  const [isDrawn, setIsDrawn] = useState(isActive);
+  if (isActive && !isDrawn) setIsDrawn(true);
+
+  function prepare(): void {
+    if (!isDrawn) navigation.preload(name);
+    setIsDrawn(true);
+  }
+  useSpareTime(prepare, isLikely && !isDrawn);
 
   function press(): void {
     const target = navigation.getState().routes.find((route) => route.name === name)?.key;
@@ -42,6 +53,7 @@ function Tab({ name, icon, isActive, navigation }: TabProps): ReactNode {
       repeats
       label={label}
       aria-selected={isActive}
+      onPressIn={prepare}
       onPress={press}
       style={styles.tab}
     >
@@ -71,6 +83,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             key={tab.name}
             {...tab}
             isActive={tab.name === active?.name}
+            // Somebody who stays on the calendar may only want to log a meetup.
+            isLikely={state.index > 0}
             navigation={navigation}
           />
         ))}

@@ -2,13 +2,16 @@ import { screen } from "@testing-library/react-native";
 import { BackHandler, DeviceEventEmitter, Platform } from "react-native";
 import { settle } from "../support/settle";
 import { alerts } from "./alert";
+import { isInStack } from "./native-stack";
 
 let leftApp = false;
 
 Object.assign(BackHandler, { exitApp: () => void (leftApp = true) });
 
 function swipeRight(isFromEdge: boolean) {
-  const screens = screen.container.queryAll(({ props }) => "onNativeDismissCancelled" in props);
+  const screens = screen.container
+    .queryAll(({ props }) => "onNativeDismissCancelled" in props)
+    .filter(isInStack);
   const { props } = screens.at(-1) ?? {};
   if (!props || screens.length < 2 || props.gestureEnabled === false) return;
   // Since iOS 26 a swipe from anywhere goes back, unless the screen says otherwise.

@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { onAppKilled } from "../support/native";
 import { settle } from "../support/settle";
+import { isInStack } from "./native-stack";
 
 type Mode = "date" | "time";
 
@@ -45,6 +46,7 @@ jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 function inlinePickers(): Picker[] {
   return screen.container
     .queryAll(({ type }) => type === "RNDateTimePicker")
+    .filter(isInStack)
     .map(({ props }) => ({
       mode: props.mode,
       value: props.date,

@@ -2,16 +2,22 @@ import { ledgerSchema, newLedger, type Ledger } from "@meetup/backup";
 import { z } from "zod/mini";
 import type { Device } from "../ports.ts";
 
-const progressSchema = z.object({
-  /** When the copy last held all of the diary, as an ISO timestamp. */
-  currentAt: z.nullable(z.string()),
-  problem: z.nullable(z.enum(["unreachable", "full", "damaged"])),
-});
+const PROBLEMS = ["unreachable", "full", "damaged"] as const;
 
-export type CopyProgress = z.infer<typeof progressSchema>;
+export interface CopyProgress {
+  /** When the copy last held all of the diary, as an ISO timestamp. */
+  currentAt: string | null;
+  problem: (typeof PROBLEMS)[number] | null;
+}
+
 export type CopyStatus = CopyProgress & { place: string };
 
 export const NOT_STARTED: CopyProgress = { currentAt: null, problem: null };
+
+// Functions, so that a launch with no copy doesn't load the validator.
+const textSchema = (): z.ZodMiniType<string | null> => z.nullable(z.string());
+const progressSchema = (): z.ZodMiniType<CopyProgress> =>
+  z.object({ currentAt: textSchema(), problem: z.nullable(z.enum(PROBLEMS)) });
 
 interface Note<Value> {
   read(): Promise<Value>;
@@ -30,10 +36,10 @@ export function createCopyNotes({ copyStore, noting }: Device): CopyNotes {
   /** One that is missing or damaged reads as blank. */
   function note<Value>(
     name: string,
-    schema: z.ZodMiniType<Value>,
+    schema: () => z.ZodMiniType<Value>,
     blank: () => Value,
   ): Note<Value> {
-    const parse = async (text: string): Promise<Value> => schema.parse(JSON.parse(text));
+    const parse = async (text: string): Promise<Value> => schema().parse(JSON.parse(text));
     return {
       read: async () => {
         const text = await copyStore.read(name);
@@ -43,9 +49,13 @@ export function createCopyNotes({ copyStore, noting }: Device): CopyNotes {
     };
   }
   return {
-    installation: note("installation", z.nullable(z.string()), () => null),
-    place: note("place", z.nullable(z.string()), () => null),
+    installation: note("installation", textSchema, () => null),
+    place: note("place", textSchema, () => null),
     progress: note("progress", progressSchema, () => NOT_STARTED),
-    ledger: note("ledger", ledgerSchema, newLedger),
+    ledger: note(
+      "ledger",
+      () => ledgerSchema,
+      () => newLedger(),
+    ),
   };
 }

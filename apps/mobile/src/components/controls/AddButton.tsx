@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../theme/theme";
 import { RADIUS, SPACE } from "../../theme/tokens";
 import { Icon } from "./Icon";
+import type { PressProps } from "./Press";
 import { Touch } from "./Touch";
 
 const SIZE = 56;
@@ -18,22 +19,18 @@ export function useFootInset(): number {
   return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
 }
 
-interface Props {
+interface Props extends Pick<PressProps, "onPressIn"> {
   label: string;
   onPress(): void;
   isSmall?: boolean;
 }
 
 /** The floating "+". */
-export function AddButton({ label, onPress, isSmall }: Props): ReactNode {
+export function AddButton({ isSmall, ...touch }: Props): ReactNode {
   const styles = useStyles();
   const marginBottom = useFootInset();
   return (
-    <Touch
-      label={label}
-      onPress={onPress}
-      style={[styles.button, isSmall && styles.small, { marginBottom }]}
-    >
+    <Touch {...touch} style={[styles.button, isSmall && styles.small, { marginBottom }]}>
       <Icon name="plus" tone="onAccent" size={30} />
     </Touch>
   );

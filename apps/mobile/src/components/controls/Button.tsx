@@ -8,7 +8,7 @@ import { Touch } from "./Touch";
 
 type Look = "filled" | "plain" | "strong" | "danger";
 
-interface Props extends Pick<PressProps, "repeats"> {
+interface Props extends Pick<PressProps, "repeats" | "onPressIn"> {
   label: string;
   onPress(): void;
   look?: Look;

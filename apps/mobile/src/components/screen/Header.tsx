@@ -48,7 +48,7 @@ export function Header({ title, leading, trailing }: Props): ReactNode {
 
 interface ActionProps extends Pick<
   ComponentProps<typeof Button>,
-  "label" | "onPress" | "icon" | "repeats"
+  "label" | "onPress" | "onPressIn" | "icon" | "repeats"
 > {
   isMain?: boolean;
 }

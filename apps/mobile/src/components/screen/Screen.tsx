@@ -23,7 +23,11 @@ export function Screen({
       {header}
       <View role="main" style={styles.body}>
         {trouble === "failed" && <ReadFailure />}
-        <View collapsable={false} style={trouble ? styles[trouble] : styles.body}>
+        <View
+          aria-hidden={trouble === "stale"}
+          collapsable={false}
+          style={trouble ? styles[trouble] : styles.body}
+        >
           {children}
         </View>
       </View>

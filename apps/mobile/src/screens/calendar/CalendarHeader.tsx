@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { IconButton } from "../../components/controls/IconButton";
@@ -9,6 +8,7 @@ import { useText } from "../../text/catalogue";
 import { useFormats } from "../../text/formats";
 import { capitalised } from "../../text/wording";
 import { TYPE } from "../../theme/tokens";
+import { usePreparedScreen } from "../use-prepared-screen";
 import { SettingsButton } from "./SettingsButton";
 import { TitleButton } from "./TitleButton";
 
@@ -19,7 +19,7 @@ const LONGEST_ENGLISH_TITLE = 14;
 
 function MonthTitle(): ReactNode {
   const text = useText();
-  const navigation = useNavigation();
+  const year = usePreparedScreen("Year", () => undefined);
   const { width } = useWindowDimensions();
   const month = useAppSelector(({ calendar }) => calendar.month);
   const title = capitalised(useFormats().monthTitle(month));
@@ -31,7 +31,7 @@ function MonthTitle(): ReactNode {
       label={text.calendar.showYear(title)}
       fontSize={TYPE.title.fontSize}
       mostSize={fitting}
-      onPress={() => navigation.navigate("Year")}
+      {...year}
     />
   );
 }

@@ -4,13 +4,14 @@ import { View } from "react-native";
 import { AddButton } from "../../components/controls/AddButton";
 import { Text } from "../../components/controls/Text";
 import { Touch } from "../../components/controls/Touch";
+import { useSpareTime } from "../../components/hooks/use-spare-time";
 import { useIsUndoOffered } from "../../components/screen/UndoRoom";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import { showToday } from "../../state/slices/calendar";
 import { useText } from "../../text/catalogue";
 import { themedStyles } from "../../theme/theme";
 import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../theme/tokens";
-import { useAddMeetup } from "../meetups/use-add-meetup";
+import { usePreparedEditor } from "../meetups/use-add-meetup";
 import { useHasSixthWeek } from "./use-has-sixth-week";
 
 /** "Today" and "+". They sit over the end of the sixth row, which no month reaches. */
@@ -18,8 +19,8 @@ export function FloatingActions({ isCompact }: { isCompact: boolean }): ReactNod
   const styles = useStyles();
   const text = useText();
   const dispatch = useAppDispatch();
-  const addMeetup = useAddMeetup();
-  const selectedDay = useAppSelector(({ calendar }) => calendar.selectedDay);
+  const editor = usePreparedEditor();
+  useSpareTime(editor.onPressIn);
   const isAway = useAppSelector(({ calendar }) => calendar.month !== monthKeyOf(calendar.today));
   const hasSixthWeek = useHasSixthWeek();
   const isLifted = useIsUndoOffered() && !hasSixthWeek;
@@ -36,11 +37,7 @@ export function FloatingActions({ isCompact }: { isCompact: boolean }): ReactNod
           </Text>
         </Touch>
       )}
-      <AddButton
-        label={text.meetups.add}
-        isSmall={isCompact}
-        onPress={() => addMeetup(selectedDay)}
-      />
+      <AddButton label={text.meetups.add} isSmall={isCompact} {...editor} />
     </View>
   );
 }

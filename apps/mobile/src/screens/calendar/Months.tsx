@@ -8,7 +8,7 @@ import {
   useSteadyNow,
 } from "../../state/queries/calendar";
 import { usePassedPlans } from "../../state/queries/passed-plans";
-import { openDay, selectDay, showMonth } from "../../state/slices/calendar";
+import { openDay, selectDay, showMonth, touchDay } from "../../state/slices/calendar";
 import { useAddMeetup } from "../meetups/use-add-meetup";
 import { DayButtons } from "./grid/DayButtons";
 import type { MonthContents } from "./grid/draw-month";
@@ -69,6 +69,7 @@ function MonthButtons({ month, geometry }: PageProps): ReactNode {
       contents={contents}
       today={today}
       selectedDay={selectedDay}
+      onPressIn={(day) => dispatch(touchDay(day))}
       onPress={(day) => dispatch(openDay(day))}
       onLongPress={(day) => {
         dispatch(selectDay(day));

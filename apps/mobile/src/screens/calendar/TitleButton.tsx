@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "../../components/controls/Icon";
+import type { PressProps } from "../../components/controls/Press";
 import { Text } from "../../components/controls/Text";
 import { Touch } from "../../components/controls/Touch";
 import { useAnnouncement } from "../../components/hooks/use-announcement";
 import { BAR_TEXT_SCALE, SPACE, TOUCH } from "../../theme/tokens";
 
-interface Props {
+interface Props extends Pick<PressProps, "onPressIn"> {
   title: string;
   label: string;
   fontSize: number;
@@ -16,13 +17,13 @@ interface Props {
 }
 
 /** A header's title that opens a wider view of time. */
-export function TitleButton({ title, label, fontSize, mostSize, onPress }: Props): ReactNode {
+export function TitleButton({ title, fontSize, mostSize, ...touch }: Props): ReactNode {
   const scale = Math.min(useWindowDimensions().fontScale, BAR_TEXT_SCALE);
   const size = Math.min(fontSize * scale, mostSize);
   const spoken = useAnnouncement(title, "changes");
   return (
     <View role="heading" {...spoken} style={styles.heading}>
-      <Touch label={label} onPress={onPress} style={styles.button}>
+      <Touch {...touch} style={styles.button}>
         <Text
           kind="title"
           numberOfLines={1}

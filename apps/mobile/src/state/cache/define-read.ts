@@ -23,7 +23,7 @@ type Query<Arg, Data> = (
   cached: (arg: Arg) => Data | undefined,
 ) => Promise<Data>;
 
-interface Options {
+export interface ReadOptions {
   skip?: boolean;
   /** The screen can do without it, so a failure doesn't take the screen over. */
   isOptional?: boolean;
@@ -34,11 +34,13 @@ export interface Reading<Data> {
   data: Data | undefined;
   /** The latest result for this argument. */
   currentData: Data | undefined;
+  /** Whether the diary has changed since these were read. */
+  isStale: boolean;
   isError: boolean;
 }
 
 export interface Read<Arg, Data> {
-  use(this: void, arg: Arg, options?: Options): Reading<Data>;
+  use(this: void, arg: Arg, options?: ReadOptions): Reading<Data>;
   /** For outside React. Resolves to undefined if the read fails. */
   fetch(arg: Arg): AppThunk<Promise<Data | undefined>>;
 }
@@ -80,7 +82,10 @@ export function defineRead<Data, Arg = void>(
     };
   }
 
-  function useRead(arg: Arg, { skip = false, isOptional = false }: Options = {}): Reading<Data> {
+  function useRead(
+    arg: Arg,
+    { skip = false, isOptional = false }: ReadOptions = {},
+  ): Reading<Data> {
     const dispatch = useAppDispatch();
     const cache = cacheFor(useDiary());
     const screenReads = use(ScreenReadsContext);
@@ -112,7 +117,8 @@ export function defineRead<Data, Arg = void>(
     const report = isOptional ? undefined : screenReads?.report;
     useLayoutEffect(() => (trouble ? report?.(trouble) : undefined), [report, trouble]);
 
-    return { data: held?.data, currentData: held?.key === key ? held.data : undefined, isError };
+    const currentData = held?.key === key ? held.data : undefined;
+    return { data: held?.data, currentData, isStale, isError };
   }
 
   return {

@@ -23,6 +23,8 @@ interface CalendarState {
   selectedDay: DateKey;
   /** The day whose sheet is open. */
   openDay: DateKey | null;
+  /** The day under the finger, whose sheet is drawn out of sight. */
+  touchedDay: DateKey | null;
   spotlightId: string | null;
   /** Who heads the cast: whoever had the spotlight when the page turned, so no tap moves a chip. */
   leaderId: string | null;
@@ -36,6 +38,7 @@ const initialState: CalendarState = {
   month: "",
   selectedDay: "",
   openDay: null,
+  touchedDay: null,
   spotlightId: null,
   leaderId: null,
   showsPhotos: false,
@@ -48,6 +51,7 @@ function turnTo(state: CalendarState, month: MonthKey): void {
   state.month = month;
   state.selectedDay = state.today;
   state.openDay = null;
+  state.touchedDay = null;
   if (!state.arrival?.day.startsWith(month)) state.arrival = null;
 }
 
@@ -57,6 +61,7 @@ function openOn(state: CalendarState, day: DateKey): void {
   if (month !== state.month) turnTo(state, month);
   state.selectedDay = day;
   state.openDay = day;
+  state.touchedDay = null;
 }
 
 export const calendarSlice = createSlice({
@@ -72,6 +77,9 @@ export const calendarSlice = createSlice({
     },
     selectDay: (state, { payload }: PayloadAction<DateKey>) => {
       state.selectedDay = payload;
+    },
+    touchDay: (state, { payload }: PayloadAction<DateKey>) => {
+      state.touchedDay = payload;
     },
     openDay: (state, { payload }: PayloadAction<DateKey>) => openOn(state, payload),
     stepDay: (state, { payload }: PayloadAction<1 | -1>) => {
@@ -117,6 +125,7 @@ export const {
   stepMonth,
   showToday,
   selectDay,
+  touchDay,
   openDay,
   stepDay,
   closeDay,

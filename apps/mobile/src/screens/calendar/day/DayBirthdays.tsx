@@ -1,5 +1,5 @@
-import { monthKeyOf, type DateKey } from "@meetup/model";
-import { use, type ReactNode } from "react";
+import { monthKeyOf } from "@meetup/model";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../../components/controls/Text";
 import { Touch } from "../../../components/controls/Touch";
@@ -12,14 +12,13 @@ import { HAT } from "../../../theme/prop-art";
 import { BAR_TEXT_SCALE, SPACE } from "../../../theme/tokens";
 import { PlanButton } from "../../friends/PlanButton";
 import { useOpenFriend } from "../../friends/use-open-friend";
-import { ShownMeetupsContext } from "./shown-meetups";
+import type { ShownDay } from "./shown-day";
 
 /** A row for each friend whose birthday it is, with Plan while there is something to plan. */
-export function DayBirthdays({ day }: { day: DateKey }): ReactNode {
+export function DayBirthdays({ day, meetups }: ShownDay): ReactNode {
   const text = useText();
   const openFriend = useOpenFriend();
   const today = useToday();
-  const { meetups } = use(ShownMeetupsContext);
   const metIds = meetups?.flatMap(({ friends }) => friends.map(({ id }) => id)) ?? [];
   const celebrated = useBirthdays(monthKeyOf(day)).get(day);
   return celebrated?.map((friend) => {

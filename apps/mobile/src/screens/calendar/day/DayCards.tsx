@@ -1,4 +1,3 @@
-import type { DateKey } from "@meetup/model";
 import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { EmptyNote } from "../../../components/screen/EmptyNote";
@@ -9,20 +8,22 @@ import { SPACE } from "../../../theme/tokens";
 import { DayBirthdays } from "./DayBirthdays";
 import { DayCard } from "./DayCard";
 import { useFootHeight } from "./SheetFoot";
-import { ShownMeetupsContext } from "./shown-meetups";
+import { ShownDayContext } from "./shown-day";
 
-export function DayCards({ day }: { day: DateKey }): ReactNode {
+export function DayCards(): ReactNode {
   const text = useText();
   const footHeight = useFootHeight();
-  const { meetups, isError } = use(ShownMeetupsContext);
+  const shown = use(ShownDayContext);
+  if (!shown) return null;
+  const { meetups } = shown;
   return (
     <View style={[styles.cards, { paddingBottom: footHeight }]}>
-      <DayBirthdays day={day} />
+      <DayBirthdays {...shown} />
       {meetups?.map((meetup) => (
         <DayCard key={meetup.id} meetup={meetup} />
       ))}
       {meetups?.length === 0 && <EmptyNote message={text.calendar.emptyDay} />}
-      {isError && <ReadFailure />}
+      {!meetups && <ReadFailure />}
       <UndoRoom />
     </View>
   );

@@ -21,13 +21,20 @@ import { DayCards } from "./DayCards";
 import { Scrim } from "./Scrim";
 import { SheetFoot } from "./SheetFoot";
 import { Grip, SheetHead } from "./SheetHead";
-import { ShownMeetupsContext } from "./shown-meetups";
+import { ShownDayContext } from "./shown-day";
+import { Slide } from "./Slide";
 
 const SLIDE = { duration: 240 };
 const HEAD_STAYS = [0];
 
+interface Props {
+  /** Null while it waits, empty, below the screen. */
+  day: DateKey | null;
+  isOpen: boolean;
+}
+
 /** A day's meetups. It is as tall as they need, and scrolls when they need more than there is. */
-export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): ReactNode {
+export function DaySheet({ day, isOpen }: Props): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isInView = useIsFocused();
@@ -35,42 +42,41 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
   const { top } = useSafeAreaInsets();
   const today = useToday();
   const { dayTitle, fullDate } = useFormats();
-  const { data, currentData, isError } = useDayMeetupsQuery(day);
+  const { data, currentData, isStale, isError } = useDayMeetupsQuery(day ?? today, { skip: !day });
   const meetups = isError ? undefined : data;
-  const sheet = useRef<BottomSheet>(null);
   const sheetTop = useSharedValue(height);
   const cards = useRef<BottomSheetScrollViewMethods>(null);
   // It waits for each read, so as to go straight to its height, and to title the cards that it shows.
   const [shownDay, setShownDay] = useState<DateKey | null>(null);
-  if (shownDay !== day && (currentData || isError)) setShownDay(day);
+  if (shownDay !== day && (!day || (currentData && !isStale) || isError)) setShownDay(day);
 
   const close = (): void => void dispatch(closeDay());
 
-  useOnChange(shownDay ?? day, () => cards.current?.scrollTo({ y: 0, animated: false }));
-  useEffect(() => (isOpen ? undefined : sheet.current?.close()), [isOpen]);
+  useOnChange(shownDay, () => cards.current?.scrollTo({ y: 0, animated: false }));
   useEffect(
     () => (isOpen && isInView ? onDismissKey(() => dispatch(closeDay())) : undefined),
     [dispatch, isOpen, isInView],
   );
 
-  if (shownDay === null) return null;
-  const title = capitalised((yearOf(shownDay) === yearOf(today) ? dayTitle : fullDate)(shownDay));
+  const titleOf = (date: DateKey): string =>
+    capitalised((yearOf(date) === yearOf(today) ? dayTitle : fullDate)(date));
+  const shown = shownDay === null ? null : { day: shownDay, title: titleOf(shownDay), meetups };
   const margin = Math.max(0, (width - READING_WIDTH) / 2);
   return (
     <View
       role="dialog"
-      aria-label={title}
+      aria-label={shown?.title}
       onAccessibilityEscape={close}
       collapsable={false}
       style={StyleSheet.absoluteFill}
     >
-      <ShownMeetupsContext value={{ meetups, isError }}>
+      <ShownDayContext value={shown}>
         <BottomSheet
-          ref={sheet}
+          index={-1}
+          animationConfigs={SLIDE}
           enablePanDownToClose
           maxDynamicContentSize={height - top - TOUCH - SPACE.xl}
           animatedPosition={sheetTop}
-          animationConfigs={SLIDE}
           onClose={isOpen ? close : undefined}
           backdropComponent={Scrim}
           backgroundComponent={null}
@@ -80,12 +86,13 @@ export function DaySheet({ day, isOpen }: { day: DateKey; isOpen: boolean }): Re
           accessibilityLabel={null}
           style={[styles.sheet, { marginHorizontal: margin }]}
         >
+          <Slide to={isOpen ? (shownDay === day ? "up" : null) : "down"} />
           <BottomSheetScrollView ref={cards} stickyHeaderIndices={HEAD_STAYS}>
-            <SheetHead title={title} onClose={close} />
-            <DayCards day={shownDay} />
+            <SheetHead onClose={close} />
+            <DayCards />
           </BottomSheetScrollView>
         </BottomSheet>
-      </ShownMeetupsContext>
+      </ShownDayContext>
       <SheetFoot sheetTop={sheetTop} margin={margin} />
     </View>
   );

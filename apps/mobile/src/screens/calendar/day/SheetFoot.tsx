@@ -4,12 +4,12 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../../components/controls/Button";
 import { IconButton } from "../../../components/controls/IconButton";
-import { useAppDispatch, useAppSelector } from "../../../state/hooks";
+import { useAppDispatch } from "../../../state/hooks";
 import { stepDay } from "../../../state/slices/calendar";
 import { useText } from "../../../text/catalogue";
 import { themedStyles } from "../../../theme/theme";
 import { BAR_TEXT_SCALE, RADIUS, SPACE } from "../../../theme/tokens";
-import { useAddMeetup } from "../../meetups/use-add-meetup";
+import { usePreparedEditor } from "../../meetups/use-add-meetup";
 
 /** Large text may take two lines. */
 export function useFootHeight(): number {
@@ -30,8 +30,7 @@ export function SheetFoot({ sheetTop, margin }: Props): ReactNode {
   const styles = useStyles();
   const text = useText();
   const dispatch = useAppDispatch();
-  const addMeetup = useAddMeetup();
-  const day = useAppSelector(({ calendar }) => calendar.openDay);
+  const editor = usePreparedEditor();
   const height = useFootHeight();
   const { bottom } = useSafeAreaInsets();
   const restingTop = useWindowDimensions().height - height;
@@ -53,7 +52,7 @@ export function SheetFoot({ sheetTop, margin }: Props): ReactNode {
           icon="plus"
           label={text.calendar.addHere}
           maxTextScale={BAR_TEXT_SCALE}
-          onPress={() => day !== null && addMeetup(day)}
+          {...editor}
         />
       </View>
       <IconButton

@@ -18,6 +18,7 @@ import type { MonthContents } from "./draw-month";
 import type { Geometry } from "./geometry";
 
 interface Actions {
+  onPressIn(day: DateKey): void;
   onPress(day: DateKey): void;
   onLongPress(day: DateKey): void;
 }
@@ -60,6 +61,7 @@ const DayButton = memo(function DayButton({
   hasPassedPlan,
   isToday,
   isSelected,
+  onPressIn,
   onPress,
   onLongPress,
 }: ButtonProps): ReactNode {
@@ -72,6 +74,7 @@ const DayButton = memo(function DayButton({
       role="button"
       aria-label={text.writing.series([text.calendar.day(fullDate(day), met), ...birthdays])}
       {...notesOn(text, isToday, isSelected, met?.isPlanned ?? false, hasPassedPlan)}
+      onPressIn={() => onPressIn(day)}
       onPress={() => onPress(day)}
       onLongPress={() => onLongPress(day)}
       style={({ pressed }) => (pressed ? [styles.day, styles.pressed] : styles.day)}
@@ -89,7 +92,7 @@ interface Props extends Actions {
 
 /** One clear button over each day. Only the month in view has them, and paging reuses them. */
 export function DayButtons(props: Props): ReactNode {
-  const { month, contents, geometry, today, selectedDay, onPress, onLongPress } = props;
+  const { month, contents, geometry, today, selectedDay, ...actions } = props;
   const grid = monthGrid(month, useFormats().locale.firstWeekday);
   return (
     <DayFlow grid={grid} geometry={geometry}>
@@ -102,8 +105,7 @@ export function DayButtons(props: Props): ReactNode {
           hasPassedPlan={contents.passedPlanDays.includes(day)}
           isToday={day === today}
           isSelected={day === selectedDay}
-          onPress={onPress}
-          onLongPress={onLongPress}
+          {...actions}
         />
       ))}
     </DayFlow>

@@ -21,7 +21,7 @@ export function ChangeMeetupsScreen({ route }: ScreenProps<"ChangeMeetups">): Re
   const { data: purposes } = usePurposesQuery(undefined, { skip: kind !== "purpose" });
   const { data: contents } = useSelectionContentsQuery(ids, { skip: kind === "purpose" });
   const isOfFriends = kind !== "purpose" && kind !== "place";
-  const friends = useSuggestionsQuery(undefined, { skip: !isOfFriends }).data?.friends;
+  const friends = useSuggestionsQuery({ skip: !isOfFriends }).data?.friends;
   const save = (change: BulkChange): Promise<boolean> => dispatch(changeMeetups(ids, change));
   const form = useForm<BulkDraft, BulkChange>({
     fields: {},
