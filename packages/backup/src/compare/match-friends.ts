@@ -38,10 +38,9 @@ export function matchFriends(
     [...backup.friendMerges, ...diary.friendMerges].map((merge) => [merge.friendId, merge.intoId]),
   );
   const absent = backup.friends.filter(({ id }) => !ours.has(id));
-  const remaining = byId([...diary.friends, ...absent.filter(({ id }) => !wasMerged.has(id))]);
-  // One who was merged into somebody whom neither side has returns, like a deleted friend.
+  // One who was merged into somebody since deleted returns, with their note and birthday.
   const isMergedAway = ({ id }: Friend): boolean =>
-    !remaining.has(id) && mergedInto(id, merges, remaining) !== undefined;
+    wasMerged.has(id) && !ours.has(id) && mergedInto(id, merges, ours) !== undefined;
   const mergedAway = absent.filter(isMergedAway);
   const inBackup = new Set([
     ...backup.friends.map(({ id }) => id),

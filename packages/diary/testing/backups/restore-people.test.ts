@@ -99,18 +99,31 @@ describe("a friend who was merged away", () => {
   const merge = ({ diary }, friendId, intoId) =>
     diary.friends.merge({ friendId, intoId, note: "" });
 
-  test("never comes back: their meetups go to whoever they became, once", async () => {
+  test("stays away: their meetups go to whoever they became, once", async () => {
     const phone = await laterOn();
     await phone.diary.friends.save({ ...NEW_MINA, name: "M" });
     await merge(phone, MINA.id, NEW_MINA.id);
     await merge(phone, NEW_MINA.id, JOON.id);
     for (const { id } of [LUNCH, CLIMB]) await phone.diary.meetups.delete(id);
-    await phone.diary.friends.delete(JOON.id);
 
     await restoreInto(phone.diary, phone.backup, () => "backup");
     expect(await everyone(phone)).toEqual([JOON.id]);
     expect(await friendsAt(phone.diary, LUNCH)).toEqual([JOON.id]);
     expect(await friendsAt(phone.diary, CLIMB)).toEqual([JOON.id]);
+  });
+
+  test("returns with their details once whoever they became has been deleted", async () => {
+    const phone = await laterOn();
+    const details = { birthday: "02-29", note: "No nuts" };
+    await phone.diary.friends.save({ ...MINA, ...details });
+    const backup = await backupOf(phone.diary);
+    await merge(phone, MINA.id, JOON.id);
+    await phone.diary.friends.delete(JOON.id);
+
+    await restoreInto(phone.diary, backup);
+    expect(await everyone(phone)).toEqual([MINA.id, JOON.id]);
+    expect(await phone.diary.friends.get(MINA.id)).toMatchObject(details);
+    expect(await friendsAt(phone.diary, LUNCH)).toContain(MINA.id);
   });
 
   test("stays away on the next phone, but a backup's merge removes nobody here", async () => {
