@@ -75,7 +75,7 @@ test.describe("on the smallest phone, in each theme and language, axe finds noth
     const meetups = ["05", "12"].map((day) => ({ startAt: `2027-01-${day}T19:00`, friends }));
     await openApp(page, { diary: { meetups } });
     for (const steps of [
-      ["Add meetup", /^Coffee, with/],
+      ["Add meetup", /Theo, Coffee$/],
       ["Save", /January 20,/],
       [/Coffee with/],
     ]) {

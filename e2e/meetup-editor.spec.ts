@@ -104,7 +104,7 @@ test.describe("travelling", () => {
     await fillMeetup(page, { memo: "Aloha" });
     await save(page);
     await expect(
-      page.getByText(/^Tuesday, January 12, 2027 · 8:00\sAM\sPlace not set$/),
+      page.getByText(/^Tuesday, January 12, 2027 · 8:00\sAM · Coffee · Place not set$/),
     ).toBeVisible();
   });
 });

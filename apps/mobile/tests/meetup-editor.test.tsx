@@ -56,7 +56,7 @@ test("four taps log a meetup, and a second tap on Save adds no other", async () 
 describe("logging what was done before", () => {
   const GROUP = ["Ava", "Joon", "Mina", "Noor", "Sam", "Theo"];
   const CLIMBING = { friends: GROUP, purpose: "Climbing", place: "The wall", memo: "Blue route" };
-  const HABIT = `Climbing · The wall, with ${GROUP.join(", ")}`;
+  const HABIT = `${GROUP.join(", ")}, Climbing · The wall`;
   const meetups = [
     { startAt: "2027-01-01T09:00", friends: ["Yuki"] },
     { startAt: "2027-01-02T09:00", friends: ["Yuki"] },
@@ -89,13 +89,13 @@ describe("logging what was done before", () => {
     await press("Add meetup");
     await press(HABIT);
     expect(form()).toEqual([GROUP, ["Climbing"], "The wall"]);
-    await press("Coffee, with Yuki");
+    await press("Yuki, Coffee");
     expect(form()).toEqual([["Yuki"], ["Coffee"], ""]);
-    expect(buttonNames(/, with /)).toEqual([HABIT, "Coffee, with Yuki"]);
-    await press("Coffee, with Yuki");
+    expect(buttonNames(/, (Climbing|Coffee)/)).toEqual([HABIT, "Yuki, Coffee"]);
+    await press("Yuki, Coffee");
     expect(form()).toEqual([[], [], ""]);
     await fillIn("Place", "Pier");
-    await press("Coffee, with Yuki");
+    await press("Yuki, Coffee");
     expect(form()).toEqual([["Yuki"], ["Coffee"], "Pier"]);
   });
 

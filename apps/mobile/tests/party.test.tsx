@@ -74,12 +74,12 @@ test("Same again names its people, leaves out Other, and a second tap puts back 
   const form = () => [...ticked(), ...ticked("radio"), screen.getByLabelText("Place").props.value];
   await press("Add meetup");
   expect(screen.queryByText("Nobody chosen yet")).toBeNull();
-  expect(screen.getByRole("button", { name: "With Ava, Bo" })).toHaveTextContent("Ava, Bo");
+  expect(screen.getByRole("button", { name: "Ava, Bo" })).toHaveTextContent("Ava, Bo");
   await fillMeetup({ friends: ["Zoe"], purpose: "Meal", place: "Home" });
-  await press("Coffee · Pier, with Cy");
+  await press("Cy, Coffee · Pier");
   expect(form()).toEqual(["Cy", "Coffee", "Pier"]);
-  await press("With Ava, Bo");
+  await press("Ava, Bo");
   expect(form()).toEqual(["Ava", "Bo", "Other", "Home"]);
-  await press("With Ava, Bo");
+  await press("Ava, Bo");
   expect(form()).toEqual(["Zoe", "Meal", "Home"]);
 });

@@ -1,14 +1,10 @@
-import type { FriendFace } from "@meetup/model";
 import { friendCount } from "./grammar";
-import { meetups } from "./meetups";
 
 export const editor = {
   newTitle: "New meetup",
   editTitle: "Edit meetup",
   sameAgain: "Same again",
   /** `what` is a purpose and a place, either or neither. */
-  habit: (what: string, friends: readonly FriendFace[]): string =>
-    `${what === "" ? "With" : `${what}, with`} ${meetups.friends(friends)}`,
   chosen: friendCount,
   nobodyChosen: "Nobody chosen yet",
   circle: "Often with them",

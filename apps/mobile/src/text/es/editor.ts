@@ -1,12 +1,10 @@
 import type { Catalogue } from "../en";
 import { friendCount } from "./grammar";
-import { meetups } from "./meetups";
 
 export const editor: Catalogue["editor"] = {
   newTitle: "Nuevo encuentro",
   editTitle: "Editar encuentro",
   sameAgain: "Lo de siempre",
-  habit: (what, friends) => `${what === "" ? "Con" : `${what}, con`} ${meetups.friends(friends)}`,
   chosen: friendCount,
   nobodyChosen: "Aún no has elegido a nadie",
   circle: "Suelen venir también",

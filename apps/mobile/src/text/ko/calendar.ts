@@ -1,5 +1,5 @@
 import type { Catalogue } from "../en";
-import { listOf, marked, meetupCount, photoCount, timesSpoken } from "./grammar";
+import { figure, listOf, marked, meetupCount, timesSpoken } from "./grammar";
 import { meetups } from "./meetups";
 
 export const calendar: Catalogue["calendar"] = {
@@ -21,7 +21,8 @@ export const calendar: Catalogue["calendar"] = {
     return met.faces[0] ? `${date}, ${marked(names, "과")} 함께` : `${date}, ${names}`;
   },
   birthdayOf: (name) => `${name} 생일`,
-  photos: photoCount,
+  // The chip shows the bare number, which must be a word of its own in its name.
+  photos: (count) => `사진 ${figure(count)} 장`,
   photosHint: "달력에 그날의 사진을 보여 줘요",
   more: (count) => `+${count}`,
   noCast: "이번 달에 만나는 친구들이 여기 모여요",

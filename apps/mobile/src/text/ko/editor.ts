@@ -1,12 +1,10 @@
 import type { Catalogue } from "../en";
-import { friendCount, marked } from "./grammar";
-import { meetups } from "./meetups";
+import { friendCount } from "./grammar";
 
 export const editor: Catalogue["editor"] = {
   newTitle: "새 만남",
   editTitle: "만남 수정",
   sameAgain: "지난번처럼",
-  habit: (what, friends) => `${what && `${what}, `}${marked(meetups.friends(friends), "과")} 함께`,
   chosen: friendCount,
   nobodyChosen: "아직 고른 친구가 없어요",
   circle: "자주 함께한 친구",

@@ -26,6 +26,7 @@ export function HabitCard({ habit, purpose, isOn, mostWidth, onPress }: Props): 
   const styles = useStyles();
   const text = useText();
   const { friends, place } = habit;
+  const who = text.meetups.friends(friends);
   const what = text.writing.line([purpose, place].filter(Boolean));
   const faces = friends.slice(0, MOST_FACES);
   // A large group huddles, since it is by its faces that a habit is known.
@@ -33,7 +34,7 @@ export function HabitCard({ habit, purpose, isOn, mostWidth, onPress }: Props): 
   const width = Math.min(FACE_SIZE + FACE_GAP, room / faces.length);
   return (
     <Touch
-      label={text.editor.habit(what, friends)}
+      label={text.writing.series([who, what].filter(Boolean))}
       aria-pressed={isOn}
       accessibilityState={{ selected: isOn }}
       onPress={onPress}
@@ -47,7 +48,7 @@ export function HabitCard({ habit, purpose, isOn, mostWidth, onPress }: Props): 
         ))}
       </View>
       <Text kind="small" numberOfLines={1} style={styles.words}>
-        {text.meetups.friends(friends)}
+        {who}
       </Text>
       {what !== "" && (
         <Text kind="small" tone="secondary" numberOfLines={1} style={styles.words}>
