@@ -102,8 +102,10 @@ test("a calendar finds friends and added names in its titles", async () => {
     ]),
   );
   expect(await screen.findByRole("checkbox", { name: "Mina, 1 entry" })).toBeChecked();
-  await fillIn("Name", "Theo");
+  expect(tickBox("Theo, 2 entries")).not.toBeChecked();
+  await fillIn("Name", "Alexandra, Theo and Christopher");
   await press("Add name");
+  expect(tickBox("Christopher, 0 entries")).toBeChecked();
   expect(screen.getByRole("checkbox", { name: "Theo, 2 entries" })).toBeChecked();
   await press("Next");
   await press("Next");
@@ -129,6 +131,21 @@ test("activities become the purposes that are chosen, and Cancel asks before los
   expect(
     column("SELECT label FROM meetups JOIN purposes ON purposes.id = purposeId ORDER BY startAt"),
   ).toEqual(["Meal", "Darts"]);
+});
+
+test("the count of Other takes in the meetups that the diary has, as the rows above it do", async () => {
+  await launchApp();
+  await press("Settings");
+  const sheet = "Date,Who,What\n2024-03-05,Ava,dinner";
+  await choose(sheet);
+  await press("Next");
+  await press("Import 1 meetup");
+  await press("Calendar", "tab");
+  await press(/^Settings/);
+  await choose(`${sheet}\n2024-03-06,Ava,dinner\n2024-03-07,Ava,`);
+  await press("Next");
+  expect(screen.getByRole("button", { name: "dinner, 2 meetups, Meal" })).toBeOnTheScreen();
+  expect(screen.getByText("1 of 3 meetups will be “Other”.")).toBeOnTheScreen();
 });
 
 const tickBox = (name) => screen.getByRole("checkbox", { name });

@@ -9,7 +9,7 @@ export {
   type ParsedFile,
   type ZippedFile,
 } from "./formats.ts";
-export { distinctNames, namesOneOf, originKeyOf, spellingOf } from "./namesakes.ts";
+export { distinctNames, originKeyOf, spellingOf } from "./namesakes.ts";
 export { collect, createIdentifier, type CollectedEntry, type ImportFile } from "./plan/collect.ts";
 export type { DiaryFacts } from "./plan/facts.ts";
 export { eventsMatching, latestFirst, listEvents, type ListedEvent } from "./plan/list-events.ts";
@@ -23,7 +23,7 @@ export { presentIn } from "./present.ts";
 export { checkSize, ImportError, type ImportProblem } from "./problems.ts";
 export { likelyNamesAmong } from "./purposes/meanings.ts";
 export { guardCell, quoted } from "./spreadsheet/cells.ts";
-export { joinNames } from "./spreadsheet/friends-cell.ts";
+export { joinNames, namesOneOf } from "./spreadsheet/friends-cell.ts";
 export { withRole } from "./spreadsheet/headings.ts";
 export type { Sheet, SheetLayout } from "./spreadsheet/layout.ts";
 export type { Doubt } from "./titles/read-title.ts";

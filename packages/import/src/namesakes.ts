@@ -6,7 +6,6 @@ import {
   groupBy,
   nameKey,
   spellingKey,
-  splitNames,
   type Friend,
 } from "@meetup/model";
 
@@ -15,12 +14,15 @@ const NUMBERED = /^(.+)\n(\d+)$/;
 // People write a dash, a question mark or "N/A" for nobody.
 const NOBODY = /^(?:[\s\-–—?.]*|n\/a)$/;
 
-/** Whether a name is that of one of `friends`. It is only needed if one's name reads as a list. */
-export function namesOneOf(friends: readonly Friend[]): ((name: string) => boolean) | undefined {
-  if (friends.every(({ name }) => splitNames(name)[0] === name)) return undefined;
-  const keys = new Set(friends.map(({ name }) => nameKey(name)));
-  return (name) => keys.has(nameKey(name));
-}
+const NO_NAMES = [
+  /^(?:me|myself|i|yo|나|저|본인)$/i,
+  /^(?:\d|etc\.?|alone|nobody|everyone|nadie|todos|혼자|(?:외 ?)?\d+ ?명)$/i,
+  /^(?:(?:\d+|a few|some|two|three) )?(?:others?|more|people|friends|más|otr[oa]s|amig[oa]s|친구들)$/i,
+  /^(?:his|her|their|sus?) /,
+];
+
+/** Such as "me", "2 others" or "her mum". */
+export const mayBeNoName = (text: string): boolean => NO_NAMES.some((each) => each.test(text));
 
 /** A name as a file has it. */
 export interface Spelling {
@@ -53,7 +55,8 @@ export function spellingOf(text: string): Spelling | null {
 export function distinctNames(friends: readonly Friend[]): Map<string, string> {
   const names = new Map<string, string>();
   for (const [folded, alike] of groupBy(friends, ({ name }) => nameKey(name))) {
-    const isClear = alike.length === 1 && !NOBODY.test(folded);
+    const isClear =
+      alike.length === 1 && !NOBODY.test(folded) && !alike.some(({ name }) => mayBeNoName(name));
     for (const same of groupBy(alike, ({ name }) => name).values()) {
       same.forEach(({ id, name }, at) => names.set(id, isClear ? name : withNumber(name, at + 1)));
     }

@@ -105,7 +105,7 @@ export {
   mergeSchema,
   type Merge,
 } from "./forms/merge-form.ts";
-export { readNames, splitNames } from "./forms/name-list.ts";
+export { KOREAN_AND, readNames, splitNames } from "./forms/name-list.ts";
 export {
   checkPurpose,
   labelTwin,

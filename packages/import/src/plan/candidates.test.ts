@@ -21,6 +21,17 @@ test.each([
   ["Coffee with Mina about Sam", "Mina"],
   ["Walk With Mina In May", "Mina"],
   ["Lunch with Mina, will be late", "Mina"],
+  ["Dinner with Mina (Sam can't come)", "Mina"],
+  ["Dinner with Mina, Sam can't come", "Mina"],
+  ["Lunch with Mina (plan Sam's gift)", "Mina"],
+  ["Lunch with Mina (and Sam)", "Mina Sam"],
+  ["Lunch with Mina (Sam's sister) and Ana", "Mina Ana"],
+  ["Dinner (Mina's place)", "Mina"],
+  ["Dinner with Mina Friday", "Mina"],
+  ["Gift shopping with Rosa", "Rosa"],
+  ["Pub - Will", "Will"],
+  ["Will - brunch", "Will"],
+  ["☕ Will", "Will"],
   ["Lunch", "Sam", GUEST],
   ["Lunch", "Sam", GUEST, "LOCATION:Canteen", "DESCRIPTION:https://meet.google.com/abc"],
   ["Phở with Hưng", "Hưng"],
@@ -49,6 +60,15 @@ test.each([
   ["Book a table for dinner with Sam", "errand"],
   ["Comprar vino para Ana", "errand"],
   ["민아 생일선물", "errand"],
+  ["Reschedule lunch with Mina", "errand"],
+  ["Aplazar cena con Ana", "errand"],
+  ["민아랑 약속 변경", "errand"],
+  ["Gift shopping for Mina", "errand"],
+  ["Lunch with Mina (Sam cancelled)", "cancelled"],
+  ["Meeting with Dr Rosa", "unsure"],
+  ["Dinner with Sam Thompson", "unsure"],
+  ["Book club - May", "commonWord"],
+  ["Solicitor - Will", "commonWord"],
   ["Plumber will come", "commonWord"],
   ["May bank holiday", "commonWord"],
   ["Lunch may be late", "commonWord"],
@@ -66,6 +86,27 @@ test.each([
   const { candidates, counts, meetups } = await read([titled(title, ...lines)]);
   expect(candidates).toMatchObject([{ doubt, isTicked: false }]);
   expect([meetups, counts]).toEqual([[], {}]);
+});
+
+test("names that titles often say you were with are offered, unticked", async () => {
+  const often = [
+    "Pints with Grace at The Crown",
+    "Lunch w/ Tom B & Mary-Jo",
+    "Walk With Grace In May",
+    "Café con José y Lucía",
+    "지훈이랑 저녁",
+    "민지와의 점심",
+    "Dinner with Friends",
+    "Tea with Al's aunt",
+    "Help with taxes",
+    "피부과 예약",
+    "운동하고 저녁",
+  ];
+  const events = [...often, ...often, "Tea with Once"].map((title) => titled(title));
+  const { people, meetups } = await read(events, { friends: [] });
+  expect(people.map(({ name }) => name).join()).toBe("Grace,Tom B,Mary-Jo,José,Lucía,지훈,민지");
+  expect(meetups).toEqual([]);
+  expect((await read(events, { friends: [], tick: ["grace"] })).meetups).toHaveLength(4);
 });
 
 const WEEKLY = ["UID:w", "DTSTART;TZID=Asia/Seoul:20240603T080000", "RRULE:FREQ=WEEKLY;COUNT=3"];

@@ -11,7 +11,14 @@ import {
   type Problem,
   type TakenLook,
 } from "@meetup/model";
-import { createFriendFinder, originKeyOf, withNumber, type Spelling } from "../namesakes.ts";
+import {
+  createFriendFinder,
+  mayBeNoName,
+  originKeyOf,
+  withNumber,
+  type Spelling,
+} from "../namesakes.ts";
+import { bareForms } from "../words.ts";
 import { findCasts, type Casts } from "./casts.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
 import type { DiaryFacts } from "./facts.ts";
@@ -69,6 +76,8 @@ export interface Person {
   look: Look | null;
   isTicked: boolean;
   isTickedByDefault: boolean;
+  /** A calendar has them as no event's guest. */
+  isOnlyInTitles: boolean;
   /** The title of their group in the file. */
   group: string | null;
   entryCount: number;
@@ -107,11 +116,11 @@ function giveLooks(people: readonly Person[], taken: readonly TakenLook[]): void
   }
 }
 
-/** `formerNames` are looked for in a calendar's titles, as the friends' present names are. */
+/** `titleNames` are looked for in a calendar's titles, as the friends' present names are. */
 export function findPeople(
   file: ImportFile,
   { friends, origins, takenLooks = friends }: DiaryFacts,
-  formerNames: readonly string[],
+  titleNames: Record<"former" | "suggested", readonly string[]>,
   choices: Choices,
 ): People {
   const friendsById = new Map(friends.map((friend) => [friend.id, friend]));
@@ -121,7 +130,8 @@ export function findPeople(
 
   const sought = [
     ...friends.map(({ name }) => name),
-    ...formerNames.filter((name) => !find(name, null)),
+    ...titleNames.suggested.filter((name) => !bareForms(name).some((form) => find(form, null))),
+    ...titleNames.former.filter((name) => !find(name, null)),
     ...choices.added,
   ];
   const accentKeyOf = createAccentKeys([
@@ -159,7 +169,8 @@ export function findPeople(
       whole === null || number ? (former ?? find(short, number)) : (find(short, number) ?? former);
     const friend = valid && choices.edits.has(key) ? find(valid, number) : usual;
     const name = friend?.name ?? (valid || short);
-    const isTickedByDefault = file.kind === "spreadsheet" || added.has(folded) || Boolean(usual);
+    const isSheetName = file.kind === "spreadsheet" && (number !== null || !mayBeNoName(written));
+    const isTickedByDefault = isSheetName || added.has(folded) || Boolean(usual);
     byKey.set(key, {
       key,
       written,
@@ -173,6 +184,7 @@ export function findPeople(
       look: friend ? { colorIndex: friend.colorIndex, faceIndex: friend.faceIndex } : null,
       isTicked: choices.ticks.get(key) ?? isTickedByDefault,
       isTickedByDefault,
+      isOnlyInTitles: !names.has(key),
       group: file.groups.get(folded) ?? null,
       entryCount: 0,
     });

@@ -1,5 +1,6 @@
 import type { Change, Mention, Omission } from "../entry.ts";
 import type { Doubt } from "../titles/read-title.ts";
+import { suggestedNamesIn } from "../titles/suggested-names.ts";
 import type { ImportFile } from "./collect.ts";
 import type { DiaryFacts } from "./facts.ts";
 import { formerNamesIn } from "./former-names.ts";
@@ -88,13 +89,16 @@ export function createPlanner(
   file: ImportFile,
   diary: DiaryFacts,
 ): (choices: Choices) => ImportPlan {
-  const formerNames = formerNamesIn(file, diary.origins);
+  const titleNames = {
+    former: formerNamesIn(file, diary.origins),
+    suggested: file.kind === "calendar" ? suggestedNamesIn(file.entries) : [],
+  };
   const recall = createEntryRecaller(file, diary);
   const sortMeetups = createMeetupSorter(file, diary);
   const haveBirthdays = new Set(diary.friends.flatMap(({ id, birthday }) => (birthday ? id : [])));
 
   return (choices) => {
-    const { people, casts, birthdays: inFile } = findPeople(file, diary, formerNames, choices);
+    const { people, casts, birthdays: inFile } = findPeople(file, diary, titleNames, choices);
     const ticked = people.filter(({ isTicked }) => isTicked);
     const byIdentity = new Map(ticked.reverse().map((person) => [person.identity, person]));
     const asOne = (person: Person): Person => byIdentity.get(person.identity) ?? person;

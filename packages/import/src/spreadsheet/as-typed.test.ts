@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { friendCalled, PRESENT, preview } from "../../testing/preview.ts";
-import { joinNames, parseArchive, quoted } from "../index.ts";
+import { distinctNames, joinNames, parseArchive, quoted } from "../index.ts";
 
 async function namesIn(cell, friends = []) {
   const { meetups } = await preview(`Date,Who\n2024-03-05,${quoted(cell)}`, {
@@ -13,6 +13,28 @@ test("a list of names is split, except for a friend's own name", async () => {
   expect(await namesIn("Tom and Ann, Joon/Sam")).toEqual(["Tom", "Ann", "Joon", "Sam"]);
   expect(await namesIn("Bo and tom and ann", ["Tom and Ann"])).toEqual(["Bo", "Tom and Ann"]);
   expect(await namesIn("N/A")).toEqual([]);
+});
+
+test.each([
+  ["with Ana", ["Ana"]],
+  ["con Ana y 2 más", ["Ana"]],
+  ["Ana +1, Bo (+2), Cy + 1", ["Ana", "Bo", "Cy"]],
+  ["me and Mina?", ["Mina"]],
+  ["Mina, Joon etc.", ["Mina", "Joon"]],
+  ["Joon and 2 others, her mum, etc.", ["Joon"]],
+  ["민지 외 2명, 나, 지훈 등", ["민지", "지훈"]],
+  ["Con O'Neill, Mei, 50 Cent, 나리", ["Con O'Neill", "Mei", "50 Cent", "나리"]],
+])("the cell %s ticks only %j", async (cell, names) => {
+  expect(await namesIn(cell)).toEqual(names);
+});
+
+test("what may be no name is listed unticked, unless a friend is called so", async () => {
+  const { people } = await preview("Date,Who\n2024-03-05,Yo");
+  expect(people).toMatchObject([{ name: "Yo", isTicked: false }]);
+  const names = ["Yo", "Ana +1"];
+  expect(await namesIn("Yo, Ana +1", names)).toEqual(names);
+  const inOwnTable = joinNames([...distinctNames(names.map(friendCalled)).values()]);
+  expect(await namesIn(inOwnTable)).toEqual(names);
 });
 
 test("names that look like lists come back whole from the diary's own table", async () => {

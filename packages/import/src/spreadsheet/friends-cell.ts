@@ -1,6 +1,6 @@
 // How a meetup's friends are written into a cell of `meetups.csv`, and read from any sheet's.
 
-import { splitNames } from "@meetup/model";
+import { nameKey, splitNames, type Friend } from "@meetup/model";
 import { splitNumber, withNumber } from "../namesakes.ts";
 import { quoted } from "./cells.ts";
 
@@ -10,6 +10,12 @@ const QUOTED_NAME = /^"((?:[^"]|"")+)"(?: #(\d+))?$/;
 const PAGE_LINK = / \((?:https?:[^\s()]*|[^\s()]*\.md)\)/g;
 // Either would take in the names that follow.
 const QUOTE_OR_OPEN_BRACKET = /["“]|[([（][^)\]）]*$/;
+// What people write around a name. With a capital, Con is a name itself.
+const BEFORE_NAME = /^(?:(?:[Ww]ith|con|[Mm]aybe) +|¿)(?=\S)/;
+const AFTER_NAME =
+  /(?<=\S)(?: ?(?:\?{1,3}|\(\?\)|\+\d|\(\+\d\)|외 ?\d+ ?명)| (?:etc\.?|et al\.?|외|등))$/;
+
+const bareName = (text: string): string => text.replace(BEFORE_NAME, "").replace(AFTER_NAME, "");
 
 /** The friends cell of a meetup whose friends were all removed. It belongs to no language. */
 export const FRIENDS_REMOVED = "(—)";
@@ -17,9 +23,16 @@ export const FRIENDS_REMOVED = "(—)";
 export function namesInCell(cell: string, isKnown?: (name: string) => boolean): string[] {
   return splitNames(cell.replace(PAGE_LINK, ""), isKnown).map((part) => {
     const [, inQuotes, number] = QUOTED_NAME.exec(part) ?? [];
-    const name = inQuotes?.replaceAll('""', '"') ?? part;
+    const name = inQuotes?.replaceAll('""', '"') ?? (isKnown?.(part) ? part : bareName(part));
     return number ? withNumber(name, number) : name;
   });
+}
+
+/** Whether a name is that of one of `friends`. It is only needed if one's name would be misread. */
+export function namesOneOf(friends: readonly Friend[]): ((name: string) => boolean) | undefined {
+  if (friends.every(({ name }) => namesInCell(name)[0] === name)) return undefined;
+  const keys = new Set(friends.map(({ name }) => nameKey(name)));
+  return (name) => keys.has(nameKey(name));
 }
 
 function writtenInCell(text: string): string {

@@ -2,6 +2,7 @@
 
 import { writtenWordsOf, type Located } from "../words.ts";
 import { cuesOf } from "./cues.ts";
+import { mayBeName, MONTHS } from "./name-words.ts";
 import type { Cue } from "./title-words.ts";
 
 /** Why an event with somebody in it may be no meetup. */
@@ -10,6 +11,7 @@ export type Doubt = "cancelled" | "call" | "errand" | "birthday" | "commonWord" 
 /** How a title uses a name: "with Mina", "Mina", "Mina's", "for Mina", or the "May" of "in May". */
 type Role = "company" | "named" | "owner" | "spokenOf" | "commonWord";
 type Cues = readonly (Cue | undefined)[];
+type Written = ReturnType<typeof writtenWordsOf>;
 
 const CAPITAL = /^\p{Lu}/u;
 const LIST_MARK = /[,&+/·]/;
@@ -17,15 +19,17 @@ const BREAK_MARK = /[:;@|–—]| -/;
 const WITH_PARTICLE = /(?:랑|하고|[와과]의?)$/;
 const OWNER_PARTICLE = /네|의/;
 const ABOUT_PARTICLE = /한테|에게|께/;
+const SURNAME = /^\p{Lu}.*\p{Ll}/u;
+const EMOJI = /\p{So}/u;
+const JOINERS = new Set<Cue | undefined>(["with", "and", "at"]);
 
 function rolesOf(
-  title: string,
+  written: Written,
   words: readonly string[],
   cues: Cues,
   names: readonly Located<unknown>[],
   isName: readonly boolean[],
 ): Role[] {
-  const written = writtenWordsOf(title);
   const isCapital = (at: number): boolean => CAPITAL.test(written[at]?.word ?? "");
   const isJoined = (at: number): boolean =>
     cues[at - 1] === "and" || LIST_MARK.test(written[at]?.before ?? "");
@@ -40,7 +44,24 @@ function rolesOf(
     return isInList;
   });
 
-  return names.map(({ from, to, particle }, index) => {
+  // As in "Pub - Will" and "☕ Grace". "Book club - May" says when.
+  function isSetApart(at: number): boolean {
+    const gap = Math.max(at, 1);
+    return (
+      (BREAK_MARK.test(written[gap]?.before ?? "") || words.some((word) => EMOJI.test(word))) &&
+      cues.every((cue, other) => other === at || cue === "gathering") &&
+      !MONTHS.has(words[at] ?? "")
+    );
+  }
+
+  // "Mark Thompson" may well not be the friend Mark.
+  function hasSurname({ to }: Located<unknown>): boolean {
+    const { word = "", before } = written[to] ?? {};
+    return before === " " && !isName[to] && !cues[to] && SURNAME.test(word) && mayBeName(word);
+  }
+
+  function roleOf({ from, to, particle }: Located<unknown>, index: number): Role {
+    if (cues[to] === "absent" || cues[from - 1] === "honorific") return "spokenOf";
     if (WITH_PARTICLE.test(particle)) return "company";
     if (ABOUT_PARTICLE.test(particle)) return "spokenOf";
     if (OWNER_PARTICLE.test(particle)) return "owner";
@@ -56,8 +77,31 @@ function rolesOf(
     const isListed =
       (index > 0 && isJoined(from)) || (next && next.from <= to + 1 && isJoined(next.from));
     const isLowerCase = /^\p{Ll}/u.test(written[from]?.word ?? "") && to < words.length;
-    return (role === "company" || isListed) && !isLowerCase ? role : "commonWord";
+    return (role === "company" || isListed || isSetApart(from)) && !isLowerCase
+      ? role
+      : "commonWord";
+  }
+
+  return names.map((name, index) => {
+    const role = roleOf(name, index);
+    return role !== "commonWord" && hasSurname(name) ? "spokenOf" : role;
   });
+}
+
+/** Whether a word is in a remark about somebody else: "Lunch with Bo (plan Al's gift)". */
+function findAside(
+  written: Written,
+  cues: Cues,
+  isName: readonly boolean[],
+): (at: number) => boolean {
+  const from = written.findIndex(({ before }) => before.includes("("));
+  if (from <= isName.indexOf(true)) return () => false;
+  const to = written.findIndex(({ before }, at) => at > from && before.includes(")"));
+  const isInside = (at: number): boolean => at >= from && (to < 0 || at < to);
+  const saysMore = written.some(
+    ({ word }, at) => isInside(at) && !isName[at] && !JOINERS.has(cues[at]) && word !== "s",
+  );
+  return saysMore && isInside(isName.indexOf(true, from)) ? isInside : () => false;
 }
 
 /** `others` are the cues of the words that aren't names. */
@@ -67,6 +111,7 @@ function doubtOf(others: Cues, roles: readonly Role[], hasGuests: boolean): Doub
   if (others.includes("errand") || others[0] === "task") return "errand";
   if (others.includes("work")) return "unsure";
   if (roles.includes("company")) return null;
+  if (others.includes("shopping")) return "errand";
   const isNamed = roles.includes("named");
   if (others.includes("gathering") && (hasGuests || isNamed || roles.includes("owner")))
     return null;
@@ -95,9 +140,13 @@ export function readTitle<Person>(
   hasGuests: boolean,
 ): TitleReading<Person> {
   const [cues, isName] = [cuesOf(words), markNames(words, names)];
-  const roles = rolesOf(title, words, cues, names, isName);
+  const written = writtenWordsOf(title);
+  const isAside = findAside(written, cues, isName);
+  const roles = rolesOf(written, words, cues, names, isName).map((role, at) =>
+    isAside(names[at]?.from ?? 0) ? "spokenOf" : role,
+  );
   const there = names.filter((_, at) => roles[at] !== "spokenOf" && roles[at] !== "commonWord");
-  const others = cues.filter((_, at) => !isName[at]);
+  const others = cues.filter((cue, at) => !isName[at] && !(cue === "errand" && isAside(at)));
   return {
     people: (there.length > 0 || hasGuests ? there : names).map(({ value }) => value),
     doubt: doubtOf(others, roles, hasGuests),

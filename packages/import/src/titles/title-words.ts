@@ -10,11 +10,17 @@ export const CUES = [
   "about",
   // It ends a list of names.
   "at",
+  // The name before it wasn't there.
+  "absent",
+  // The name after it is a surname.
+  "honorific",
   "gathering",
   "call",
   // It makes an errand as a title's first word.
   "task",
   "errand",
+  // It is an errand, unless it is done with somebody.
+  "shopping",
   "work",
   "cancelled",
   "birthday",
@@ -25,14 +31,18 @@ export type Cue = (typeof CUES)[number];
 
 const english: Record<Cue, string> = {
   with: "with, w, meet, meeting, met, see, seeing, saw, visit, visiting, hosting",
-  and: "and, my, plus",
+  and: "and, my, plus, also, too",
   about: "for, to, about, re, from, without, w o",
   at: "at, in, on, of, by, until",
+  absent: "can t, cant, cannot, couldn t, won t, isn t, not coming",
+  honorific: "dr, doctor, mr, mrs, ms, prof",
   gathering:
     "breakfast, brunch, lunch, dinner, supper, meal, restaurant, pizza, sushi, ramen, curry, bbq, barbecue, picnic, coffee, tea, cafe, drink, drinks, beer, beers, pint, pints, wine, pub, bar, party, wedding, housewarming, reunion, sleepover, playdate, meetup, catch up, catchup, hang out, get together, date night, visits, staying, coming over, comes over, cinema, movie, movies, film, theatre, theater, concert, gig, museum, festival, karaoke, quiz, games, game night, book club, walk, hike, hiking, climbing, swim, tennis, football, golf, bowling, gym, yoga, ☕, 🍻, 🍺, 🍷, 🍽",
   call: "call, calls, phone, zoom, skype, facetime, webex, whatsapp, discord, webinar, online, virtual, video chat, google meet, microsoft teams, ms teams, on teams, teams meeting",
-  task: "buy, pay, order, book, reserve, send, post, text, email, message, write, reply, ask, tell, invite, thank, ring, return, collect, feed, water, plan, organise, organize, arrange, confirm, cancel, remember, pick up, drop off",
-  errand: "present, presents, gift, gifts, remind, reminder, todo, owe, owes",
+  task: "buy, pay, order, book, reserve, send, post, text, email, message, write, reply, ask, tell, invite, thank, ring, return, collect, feed, water, plan, organise, organize, arrange, confirm, cancel, move, remember, pick up, drop off",
+  errand:
+    "present, presents, gift, gifts, remind, reminder, todo, owe, owes, reschedule, rearrange, rebook, postpone",
+  shopping: "gift shopping, present shopping",
   work: "1 1, 1on1, standup, sync, interview, appraisal",
   cancelled: "cancelled, canceled, postponed, called off",
   birthday: "birthday, birthdays, bday, b day, 🎂",
@@ -46,12 +56,15 @@ const korean: Record<Cue, string> = {
   and: "및, 그리고",
   about: "",
   at: "",
+  absent: "못, 못옴, 불참, 빼고, 없이",
+  honorific: "",
   gathering:
     "만나, 만남, 만난, 만날, 약속, 모임, 점심, 저녁, 브런치, 식사, 밥, 커피, 카페, 술, 술자리, 한잔, 맥주, 치맥, 와인, 회식, 파티, 집들이, 결혼식, 잔치, 송년회, 동창회, 데이트, 영화, 공연, 전시, 콘서트, 노래방, 산책, 등산, 클라이밍, 놀러, 놀기, 방문",
   call: "전화, 통화, 화상, 영통, 줌, 온라인, 페이스타임",
   task: "",
   errand:
-    "선물, 사기, 구매, 주문, 송금, 입금, 이체, 갚기, 보내기, 돌려주, 예약, 예매, 문자, 카톡, 연락, 택배, 축의금",
+    "선물, 사기, 구매, 주문, 송금, 입금, 이체, 갚기, 보내기, 돌려주, 예약, 예매, 문자, 카톡, 연락, 택배, 축의금, 변경, 미루기",
+  shopping: "선물 쇼핑",
   work: "회의, 면접, 면담",
   cancelled: "취소, 연기됨",
   birthday: "생일, 생신",
@@ -64,11 +77,14 @@ const spanish: Record<Cue, string> = {
   and: "y, e, mi",
   about: "para, sobre, sin",
   at: "en, de, del",
+  absent: "no puede, no viene",
+  honorific: "dra, doctora, sr, sra",
   gathering:
     "desayuno, desayunar, almuerzo, almorzar, comida, comer, merienda, cena, cenar, tapas, asado, barbacoa, restaurante, copa, copas, cañas, cerveza, cervezas, vermut, fiesta, boda, quedada, quedar, cine, teatro, concierto, museo, paseo, excursión, senderismo, escalada, pádel, fútbol, en casa",
   call: "llamar, llamada, videollamada, teléfono, en línea, por teams",
-  task: "comprar, pagar, pedir, reservar, enviar, mandar, escribir, responder, preguntar, avisar, invitar, felicitar, devolver, recoger, organizar, confirmar, cancelar, recordar",
-  errand: "regalo, regalos, recordatorio, bizum, transferencia",
+  task: "comprar, pagar, pedir, reservar, enviar, mandar, escribir, responder, preguntar, avisar, invitar, felicitar, devolver, recoger, organizar, confirmar, cancelar, cambiar, mover, recordar",
+  errand: "regalo, regalos, recordatorio, bizum, transferencia, aplazar, posponer, reprogramar",
+  shopping: "mirar regalos, buscar regalos",
   work: "entrevista",
   cancelled: "cancelado, cancelada, anulado, anulada, aplazado, aplazada",
   birthday: "cumpleaños, cumple",

@@ -9,6 +9,15 @@ const BULLET = /^\s*(?:(?:[-–*•◦☐☑✓]|\d+[.)]|\[[ x]?\])(?:\s+|$))+/;
 const SURNAMES_FIRST = /^[^,;"()]+,[^,;"()]+(?:;[^,;"()]+,[^,;"()]+)+;?$/;
 /** Nothing between quotes or brackets separates names. */
 const ENCLOSED = /"[^"]*"|“[^“”"]*”|[([（][^()[\]（）]*[)\]）]/;
+/** Every 28th Korean syllable ends in a vowel. */
+const OPEN_SYLLABLES = String.fromCharCode(
+  ...Array.from({ length: 399 }, (_, at) => 0xac00 + at * 28),
+);
+const AFTER_CONSONANT = `(?<=[가-힣])(?<![${OPEN_SYLLABLES}])`;
+/** The ending for "and" or "with", which suits the name's last sound. 수학과 is a department. */
+export const KOREAN_AND = new RegExp(
+  `(?=[이과랑와하])(?:${AFTER_CONSONANT}(?:이랑|이와|이?하고|(?<![학공문])과)|(?<=\\S[${OPEN_SYLLABLES}])(?:랑|와|하고)|(?<=[a-z])(?:이?랑|와|과|하고))`,
+);
 const SEPARATORS = [
   /[,;|&\t、，；]/,
   // Not that of "N/A", "c/o" or "</3".
@@ -18,6 +27,10 @@ const SEPARATORS = [
   /(?<=^|[\s,])and(?=\s)/,
   /(?<=\s)(?:y|\+|및|그리고)(?= +[^\s,;&(])/,
   /(?<=\s)e(?= h?[ií])/,
+  // Not the end of the name in "김사랑 언니".
+  new RegExp(
+    `${KOREAN_AND.source}(?= +[^\\s,;&(])(?!(?<=[사하]랑) (?:언니|누나|선배|선생님|씨|님))`,
+  ),
 ];
 const ENCLOSED_OR_SEPARATOR = new RegExp(
   `(${ENCLOSED.source})|${SEPARATORS.map(({ source }) => source).join("|")}`,

@@ -1,43 +1,37 @@
-import { checkCharacter, nameKey, TEXT_LIMITS, type Problem } from "@meetup/model";
+import { nameKey, readNames } from "@meetup/model";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/controls/Button";
-import { TextField } from "../../components/form/TextField";
 import { useText } from "../../text/catalogue";
-import { problemMessage } from "../../text/wording";
+import { NamesField } from "../friends/quick-add/NamesField";
 import { withTicks, type ChangeChoices } from "./choices";
 
-/** Somebody to look for in a calendar's titles. */
+/** People to look for in a calendar's titles. */
 export function AddName({ onChange }: { onChange: ChangeChoices }): ReactNode {
   const text = useText();
   const [typed, setTyped] = useState("");
-  const [problem, setProblem] = useState<Problem>();
+  const [isMissing, setIsMissing] = useState(false);
 
-  function add(): void {
-    const checked = checkCharacter({ name: typed, colorIndex: 0, faceIndex: 0 });
-    setProblem(checked.ok ? undefined : checked.problems.name);
-    if (!checked.ok) return;
-    const { name } = checked.value;
+  function add(list: string): void {
+    const { names, rest } = readNames(list);
+    setIsMissing(names.length === 0);
+    setTyped(rest);
+    if (names.length === 0) return;
     onChange((choices) =>
-      withTicks({ ...choices, added: [...choices.added, name] }, [nameKey(name)], true),
+      withTicks({ ...choices, added: [...choices.added, ...names] }, names.map(nameKey), true),
     );
-    setTyped("");
   }
 
   return (
     <View>
-      <TextField
-        label={text.importing.name}
+      <NamesField
         value={typed}
-        limit={TEXT_LIMITS.name}
-        error={problemMessage(text.problems.name, problem)}
-        autoCapitalize="words"
-        submitBehavior="submit"
-        onChangeText={setTyped}
-        onSubmitEditing={add}
+        error={isMissing && typed === "" ? text.problems.name.required : undefined}
+        onChange={setTyped}
+        onEnter={add}
       />
       <View style={styles.action}>
-        <Button label={text.importing.addName} icon="plus" onPress={add} />
+        <Button label={text.importing.addName} icon="plus" onPress={() => add(typed)} />
       </View>
     </View>
   );

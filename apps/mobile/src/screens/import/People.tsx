@@ -17,22 +17,21 @@ export function People({ file, people, onChange }: Props): ReactNode {
   const names = likelyNamesAmong(
     file.kind === "daylio" ? people.map(({ written }) => written) : [],
   );
-  const isName = ({ written }: Person): boolean => names.has(written);
+  const isName = ({ written, isOnlyInTitles }: Person): boolean =>
+    isOnlyInTitles || names.has(written);
+  const likely = file.kind === "calendar" ? importing.namesInTitles : importing.likelyNames;
   const isUndivided =
     file.kind === "daylio" &&
     names.size === 0 &&
     people.every((each) => !each.group && !each.isTickedByDefault);
   const others = isUndivided ? importing.activities : importing.others[file.kind];
   const groups = groupBy(
-    [...people].sort((a, b) => Number(isName(b)) - Number(isName(a))),
+    [...people].sort((a, b) => Number(names.has(b.written)) - Number(names.has(a.written))),
     (each) =>
-      each.group ??
-      (each.isTickedByDefault ? importing.people : isName(each) ? importing.likelyNames : others),
+      each.group ?? (each.isTickedByDefault ? importing.people : isName(each) ? likely : others),
   );
 
-  return [
-    ...new Set([importing.people, importing.likelyNames, ...file.groups.values(), others]),
-  ].map((title) => {
+  return [...new Set([importing.people, likely, ...file.groups.values(), others])].map((title) => {
     const members = groups.get(title);
     return (
       members && (

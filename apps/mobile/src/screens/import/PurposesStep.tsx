@@ -16,9 +16,14 @@ export function PurposesStep({ file, plan, onChange }: StepProps): ReactNode {
   const text = useText();
   const { importing } = text;
   const [asked, setAsked] = useState<PurposeWord | null>(null);
-  const { purposeWords: words, meetups } = plan;
+  const { purposeWords: words, meetups, matches } = plan;
   if (words.length === 0) return null;
-  const others = meetups.filter(({ purpose }) => purpose.id === OTHER_PURPOSE_ID).length;
+  // The rows count the meetups that the diary already has, too.
+  const purposeIds = [
+    ...meetups.map(({ purpose }) => purpose.id),
+    ...matches.map(({ gains: { purpose, meetup } }) => (purpose ? purpose.id : meetup.purposeId)),
+  ];
+  const others = purposeIds.filter((id) => id === OTHER_PURPOSE_ID).length;
 
   function choose({ key }: PurposeWord, purpose: PlannedPurpose | null): void {
     onChange((choices) => ({
@@ -36,7 +41,7 @@ export function PurposesStep({ file, plan, onChange }: StepProps): ReactNode {
       </SomeOf>
       {others > 0 && (
         <Text kind="caption" style={styles.others}>
-          {importing.otherCount(meetups.length, others, purposeName(text, OTHER_PURPOSE_ID, ""))}
+          {importing.otherCount(purposeIds.length, others, purposeName(text, OTHER_PURPOSE_ID, ""))}
         </Text>
       )}
       {asked && (

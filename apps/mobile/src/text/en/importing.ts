@@ -112,6 +112,7 @@ export const importing = {
   },
   people: "People",
   others: { spreadsheet: "Others", daylio: "Other activities", calendar: "Guests" },
+  namesInTitles: "Names in titles",
   likelyNames: "Likely names",
   showAll: (count: number): string => `Show all ${figure(count)}`,
   activities: "Activities",

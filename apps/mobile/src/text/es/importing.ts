@@ -89,6 +89,7 @@ export const importing: Catalogue["importing"] = {
   },
   people: "Personas",
   others: { spreadsheet: "Otros", daylio: "Otras actividades", calendar: "Invitados" },
+  namesInTitles: "Nombres en los títulos",
   likelyNames: "Posibles nombres",
   showAll: (count) => `Ver todo (${figure(count)})`,
   activities: "Actividades",

@@ -81,6 +81,7 @@ export const importing: Catalogue["importing"] = {
   },
   people: "사람",
   others: { spreadsheet: "그 외", daylio: "다른 활동", calendar: "참석자" },
+  namesInTitles: "제목에 나온 이름",
   likelyNames: "이름으로 보이는 활동",
   showAll: (count) => `${figure(count)}개 모두 보기`,
   activities: "활동",
