@@ -10,7 +10,8 @@ export {
   type ZippedFile,
 } from "./formats.ts";
 export { distinctNames, originKeyOf, spellingOf } from "./namesakes.ts";
-export { collect, createIdentifier, type CollectedEntry, type ImportFile } from "./plan/collect.ts";
+export { collect, type CollectedEntry, type ImportFile } from "./plan/collect.ts";
+export { createEntryMatcher } from "./plan/same-entries.ts";
 export type { DiaryFacts } from "./plan/facts.ts";
 export { eventsMatching, latestFirst, listEvents, type ListedEvent } from "./plan/list-events.ts";
 export type { Pair } from "./plan/pairs.ts";

@@ -139,7 +139,7 @@ export {
   spellingKey,
   type SortedNames,
 } from "./known/names.ts";
-export { indexOrigins, recallAmong, type OriginIndex } from "./known/origins.ts";
+export { indexOrigins, recallAmong, saltOf, type OriginIndex } from "./known/origins.ts";
 export { pairMeetups, type Likeness } from "./known/pairs.ts";
 export { COLOR_COUNT, FACE_COUNT, PHOTO_LIMIT, REMINDER_DELAYS, TEXT_LIMITS } from "./limits.ts";
 export {

@@ -99,6 +99,7 @@ export const originTable = defineTable<Origin>({
     recordId: "value",
     friendIds: "value",
     roughAsOf: "value",
+    gist: "value",
   },
 });
 

@@ -9,6 +9,7 @@ import {
 import { fillFriendGaps } from "./after-repair.ts";
 import { byId, offerVersions, type Match, type Picks } from "./differences.ts";
 import { differ } from "./differing-fields.ts";
+import { createDetailFiller } from "./never-edited.ts";
 import { findSamePeople } from "./same-people.ts";
 
 /** Follows merges until it reaches somebody who is in `friends`. */
@@ -58,6 +59,7 @@ export function matchFriends(
     same.id === theirs.id ||
     (!compared.has(same.id) && (isSameName(same.name, theirs.name) || !mergeTargets.has(same.id)));
 
+  const fillUnchosen = createDetailFiller(diary);
   const match: Match<Friend> = {
     added: [],
     resolved: new Map(),
@@ -80,7 +82,7 @@ export function matchFriends(
     } else if (isVersionOf(same, theirs) && differ(same, theirs)) {
       compared.add(same.id);
       const version = namesake ? { ...theirs, id: same.id, createdAt: same.createdAt } : theirs;
-      const preferred = fillFriendGaps(same, version, diary.wasRepaired);
+      const preferred = fillFriendGaps(fillUnchosen(same, version), version, diary.wasRepaired);
       match.differences.push({
         kind: "friend",
         key: `friend ${same.id} ${same.updatedAt}`,

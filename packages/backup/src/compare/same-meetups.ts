@@ -1,6 +1,6 @@
 // Which of the backup's meetups the diary has, under any id.
 
-import { createIdentifier } from "@meetup/import";
+import { createEntryMatcher, distinctNames } from "@meetup/import";
 import {
   groupBy,
   pairMeetups,
@@ -9,7 +9,7 @@ import {
   type Origin,
   type OriginIndex,
 } from "@meetup/model";
-import type { WholeMeetup } from "./differences.ts";
+import { byId, type WholeMeetup } from "./differences.ts";
 import { recallIds } from "./match-origins.ts";
 
 const PAIR_RULES = { friends: "all", withinHours: 3 } as const;
@@ -23,32 +23,48 @@ function likenessOf(whole: WholeMeetup): Likeness & { whole: WholeMeetup } {
   return { ...whole.meetup, friendIds: whole.friends.map(({ id }) => id), whole };
 }
 
+/** What the backup's table says of each meetup. */
+function rowsOf({ records, meetups }: Meetups) {
+  const names = distinctNames(records.friends);
+  const links = groupBy(records.meetupFriends, ({ meetupId }) => meetupId);
+  const [written, purposes] = [byId(records.meetups), byId(records.purposes)];
+  return meetups.map((whole) => {
+    const { id, startAt, place, memo, purposeId } = written.get(whole.meetup.id) ?? whole.meetup;
+    const { label } = purposes.get(purposeId) ?? whole.purpose;
+    const cast = (links.get(id) ?? []).flatMap(({ friendId }) => names.get(friendId) ?? []);
+    return { startAt, place, memo, labels: [label], names: cast, whole };
+  });
+}
+
 /** What the diary's imports made of the entry that a meetup came from, or of its row in the table. */
 function createEntryFinder(
   diary: DiaryRecords,
-  backup: DiaryRecords,
+  backup: Meetups,
   origins: OriginIndex,
 ): (theirs: WholeMeetup) => Origin[] {
   const entries = diary.origins.filter(({ kind }) => kind === "meetup");
   if (entries.length === 0) return () => [];
-  const byDigest = new Map(entries.map((origin) => [origin.digest, origin]));
-  const theirOrigins = groupBy(backup.origins, ({ recordId }) => recordId);
-  const identify = createIdentifier("spreadsheet");
-  const rowKeys = new Map(
-    backup.meetups.map(({ id, startAt }) => [id, identify({ startAt, idInFile: null })]),
-  );
+  // Two copies of a diary can each have given the same digest to another entry.
+  const entryOf = ({ digest, gist }: Origin): string => digest + gist;
+  const ours = new Map(entries.map((origin) => [entryOf(origin), origin]));
+  const theirOrigins = groupBy(backup.records.origins, ({ recordId }) => recordId);
   const merges = new Map(diary.friendMerges.map(({ friendId, intoId }) => [friendId, intoId]));
   const castOf = (ids: readonly string[]): string =>
     [...new Set(ids.map((id) => merges.get(id) ?? id))].sort().join();
 
-  return ({ meetup, friends }) => [
-    ...(theirOrigins.get(meetup.id) ?? []).flatMap(({ digest }) => byDigest.get(digest) ?? []),
-    // Another sheet can have a row at the same time, with other people.
-    ...origins
-      .recall("meetup", rowKeys.get(meetup.id) ?? "")
-      .filter(
-        ({ friendIds }) => castOf(friendIds.split(",")) === castOf(friends.map(({ id }) => id)),
-      ),
+  const rows = rowsOf(backup);
+  const remembered = { origins, meetups: byId(diary.meetups) };
+  // Another sheet can have a row at the same time, with other people.
+  const hasItsPeople = ({ whole }: { whole: WholeMeetup }, { friendIds }: Origin): boolean =>
+    castOf(friendIds.split(",")) === castOf(whole.friends.map(({ id }) => id));
+  const asRows = new Map<WholeMeetup, Origin[]>();
+  for (const [row, origin] of createEntryMatcher("spreadsheet", rows, remembered)(hasItsPeople)) {
+    if (hasItsPeople(row, origin)) asRows.set(row.whole, [origin]);
+  }
+
+  return (theirs) => [
+    ...(theirOrigins.get(theirs.meetup.id) ?? []).flatMap((each) => ours.get(entryOf(each)) ?? []),
+    ...(asRows.get(theirs) ?? []),
   ];
 }
 
@@ -72,8 +88,9 @@ export function findSameMeetups(
   const recalled = recallIds(origins, "meetup", strangers, free);
   for (const theirs of unfound()) take(theirs, recalled.get(theirs.meetup.id));
 
-  const entriesOf = createEntryFinder(diary.records, backup.records, origins);
+  let entriesOf: ReturnType<typeof createEntryFinder> | undefined;
   for (const theirs of unfound()) {
+    entriesOf ??= createEntryFinder(diary.records, backup, origins);
     for (const { recordId } of entriesOf(theirs)) take(theirs, free.get(recordId));
   }
 

@@ -150,3 +150,62 @@ test.each(CASES)("no word or photo of a %s is lost unlisted (seed %i)", async (f
     memosOf(meetups).includes(note) && (format !== "daylio" || pictures.includes(number));
   expect(life.filter((row) => !cameIn(row) && !listed.includes(row.note))).toEqual([]);
 });
+
+const SEEDS = Array.from({ length: 8 }, (_, seed) => seed);
+const WITHOUT_IDS = CASES.filter(([format]) => format !== "calendar");
+
+const shuffled = (random, rows) =>
+  rows
+    .map((row) => [random.below(1e9), row])
+    .sort(([a], [b]) => a - b)
+    .map(([, row]) => row);
+
+async function phoneAfter(...files) {
+  const phone = await openTestDiary();
+  for (const file of files) await importInto(phone.diary, file, choosing(NAMES));
+  return phone;
+}
+
+test.each(WITHOUT_IDS)(
+  "entries put anywhere into a %s give what one import gives (seed %i)",
+  async (format, seed) => {
+    const random = createRandom(seed);
+    // Whether another activity is offered as a purpose depends on how many entries have it.
+    const life = lifeOf(random).map((row) => ({
+      ...row,
+      activity: random.pick(["dinner", "coffee"]),
+    }));
+    const [part, whole] = [life.slice(0, ROWS / 2), shuffled(random, life)].map(FORMATS[format]);
+    expect(await linesOf(await phoneAfter(part, whole))).toEqual(
+      await linesOf(await phoneAfter(whole)),
+    );
+  },
+);
+
+test.each(SEEDS)(
+  "two sheets about other places give the meetups of both (seed %i)",
+  async (seed) => {
+    const random = createRandom(seed);
+    const [one, another] = ["Park", "Pub"].map((place, at) =>
+      FORMATS.sheet(lifeOf(random, at * 100).map((row) => ({ ...row, place }))),
+    );
+    const apart = [await linesOf(await phoneAfter(one)), await linesOf(await phoneAfter(another))];
+    expect(await linesOf(await phoneAfter(one, another, one, another))).toEqual(
+      apart.flat().sort(),
+    );
+  },
+);
+
+test.each(WITHOUT_IDS)(
+  "a %s that was sorted, and had its notes edited, adds nothing (seed %i)",
+  async (format, seed) => {
+    const random = createRandom(seed);
+    const life = lifeOf(random);
+    const phone = await phoneAfter(FORMATS[format](life));
+    await tidy(phone, random);
+    const { files: _, ...before } = await stateOf(phone);
+    const edited = life.map((row) => ({ ...row, note: row.note + random.pick(["", " So good"]) }));
+    await importInto(phone.diary, FORMATS[format](shuffled(random, edited)), choosing(NAMES));
+    expect(await stateOf(phone)).toMatchObject(before);
+  },
+);

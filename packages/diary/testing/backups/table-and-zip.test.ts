@@ -6,7 +6,7 @@ import { stateOf } from "../backup-helpers.ts";
 import { editMeetup, linesOf } from "../edits.ts";
 import { importInto } from "../imports.ts";
 import { backupOf, openTestDiary, restoreInto } from "../index.ts";
-import { fillSmallDiary, fixedId, LUNCH, MINA } from "../small-diary.ts";
+import { fillSmallDiary, fixedId, JOON, LUNCH, MINA } from "../small-diary.ts";
 
 const RUNS = { seed: 23, numRuns: Number(process.env.PROPERTY_RUNS ?? 12) };
 
@@ -111,6 +111,44 @@ test("a row of another sheet, at the same time with other people, hides no meetu
   const [{ zip }, next] = [await backedUpAfter([]), await newPhone()];
   await importInto(next.diary, "Date,Time,Who\n2026-12-24,12:30,Ava");
   expect(await restoreInto(next.diary, zip)).toMatchObject({ meetups: 3 });
+});
+
+test("nor does one with the same people that says something else", async () => {
+  const [mine, next] = [await openTestDiary(), await newPhone()];
+  await fillSmallDiary(mine);
+  const sheet = `Date,Time,Who,Where,Notes\n2026-12-24,12:30,${MINA.name} & ${JOON.name},Noma,oysters`;
+  await importInto(next.diary, sheet);
+  expect(await restoreInto(next.diary, await backupOf(mine.diary))).toMatchObject({ meetups: 2 });
+});
+
+test("the ZIP gives friends the details that they lack, and changes nothing that the user chose", async () => {
+  const [old, next] = [await openTestDiary(), await newPhone()];
+  const details = { birthday: "02-03", note: "No nuts" };
+  const [look, chosen] = [
+    { colorIndex: 7, faceIndex: 5 },
+    { colorIndex: 1, faceIndex: 1 },
+  ];
+  for (const name of ["Edited", "Imported", "Typed"]) {
+    await old.addMeetup("2026-12-24T12:30", [await old.addFriend(name, { ...details, ...look })]);
+  }
+  const zip = await backupOf(old.diary);
+  const friends = async () =>
+    (await stateOf(next)).friends.toSorted((a, b) => a.name.localeCompare(b.name));
+  await next.addFriend("Typed", chosen);
+  next.clock.advanceMinutes(1);
+  await importInto(next.diary, unzipSync(zip)["meetups.csv"]);
+  next.clock.advanceMinutes(1);
+  await next.diary.friends.save({ ...(await friends())[0], ...chosen });
+
+  await restoreInto(next.diary, zip);
+  const after = await friends();
+  expect(after).toMatchObject([
+    { ...chosen, birthday: null, note: "" },
+    { ...look, ...details },
+    { ...chosen, ...details },
+  ]);
+  await restoreInto(next.diary, zip);
+  expect(await friends()).toEqual(after);
 });
 
 test("what was imported is still known on the next phone, however it was edited", async () => {

@@ -8,10 +8,7 @@ import { titleWordsOf } from "../words.ts";
 import { createFitter } from "./fit.ts";
 
 export interface CollectedEntry extends Entry {
-  /**
-   * Unique in the file, and the same in a later export: its calendar UID and occurrence, or else its
-   * source, day and time, and its place among those that share them.
-   */
+  /** Unique in the file. That of an event with a UID is the same in a later export. */
   identity: string;
   titleWords: readonly string[];
   /** An event whose place or link shows that it is a call. */
@@ -34,7 +31,7 @@ export interface ImportFile {
 const ENTRIES_PER_PAUSE = 500;
 
 /** Gives each entry its `identity`, when called in the file's order. */
-export function createIdentifier(
+function createIdentifier(
   kind: ImportKind,
 ): (entry: Pick<Entry, "idInFile" | "startAt">) => string {
   const counts = new Map<string, number>();

@@ -12,6 +12,7 @@ import {
 import { joinLines } from "../entry.ts";
 import { cuesOf } from "../titles/cues.ts";
 import { createPhraseLocator, wordsOf } from "../words.ts";
+import { labelOf, readGist } from "./gist.ts";
 import type { Person } from "./people.ts";
 import type { PlannedMeetup } from "./planned-meetup.ts";
 import type { PlannedPurpose } from "./purposes.ts";
@@ -92,16 +93,39 @@ export function gainsOfPair(
   };
 }
 
+/** What the meetup lacks of the parts that the entry left blank when it came in. */
+function newlySaid(
+  { kind, origin: { gist } }: Arrival,
+  meetup: KnownMeetup,
+  planned: PlannedMeetup,
+): Pick<Gains, "fields" | "purpose"> {
+  if (!gist) return { fields: {} };
+  const [then, { entry }] = [readGist(gist), planned];
+  const [place, memo] = [then.place ? "" : entry.place, then.memo ? "" : entry.memo];
+  const hasNewLabel = !then.label && labelOf(kind, entry) !== "";
+  if (!place && !memo && !hasNewLabel) return { fields: {} };
+  const news = { ...planned, entry: { ...entry, place, memo, photos: [] } };
+  const gains = gainsOfPair(meetup, news, { isRough: false, offersTime: false });
+  return { fields: gains?.fields ?? {}, purpose: hasNewLabel ? gains?.purpose : undefined };
+}
+
 /** For the meetup that the entry became. Whoever the user has taken off it stays off. */
 export function gainsSince(
-  { people, newPhotos }: Arrival,
+  arrival: Arrival,
   meetup: KnownMeetup,
-  { friends }: PlannedMeetup,
+  planned: PlannedMeetup,
   staysRough: boolean,
 ): Gains {
-  const newlyTicked = friends.filter(
+  const { people, newPhotos } = arrival;
+  const newlyTicked = planned.friends.filter(
     ({ identity }) => !people.some((each) => each.identity === identity),
   );
   const photos = meetup.photoCount + newPhotos.length > PHOTO_LIMIT ? [] : newPhotos;
-  return { meetup, fields: {}, friends: absentFrom(meetup, newlyTicked), photos, staysRough };
+  return {
+    meetup,
+    ...newlySaid(arrival, meetup, planned),
+    friends: absentFrom(meetup, newlyTicked),
+    photos,
+    staysRough,
+  };
 }

@@ -1,19 +1,43 @@
 // What an import leaves for the next one to remember.
 
-import type { Meetup, Origin, OriginIndex, Revision } from "@meetup/model";
+import { saltOf, type Meetup, type Origin, type OriginIndex, type Revision } from "@meetup/model";
+import type { ImportKind } from "../entry.ts";
 import { originKeyOf } from "../namesakes.ts";
 import { firstWordKeysOf } from "./former-names.ts";
+import { writeGist } from "./gist.ts";
 import type { Person } from "./people.ts";
 import type { ImportPlan } from "./plan.ts";
 import type { PlannedMeetup } from "./planned-meetup.ts";
 import type { PlannedPurpose } from "./purposes.ts";
-import { photosKeyOf } from "./recall.ts";
+import { broughtPhotos, photosKeyOf } from "./recall.ts";
+import { arrivalKeyOf, arrivalsAt } from "./same-entries.ts";
 
 interface Written {
   added: ReadonlyMap<PlannedMeetup, Meetup>;
   changed: readonly Revision<Meetup>[];
   friendIdOf(this: void, person: Person): string;
   purposeIdOf(this: void, purpose: PlannedPurpose): string;
+}
+
+/** An edited entry is remembered beside its earlier version, so that either file is known again. */
+function createEntryNoter(
+  kind: ImportKind,
+  known: OriginIndex,
+): (planned: PlannedMeetup, recordId: string) => Origin[] {
+  const counts = new Map<string, number>();
+  return ({ entry, earlier }, recordId) => {
+    const { idInFile, identity, startAt } = entry;
+    if (idInFile !== null) return known.note("meetup", identity, recordId);
+    const gistFor = (origin: Origin): string => writeGist(kind, entry, saltOf(origin));
+    if (earlier && earlier.origin.gist === gistFor(earlier.origin)) {
+      return [{ ...earlier.origin, recordId }];
+    }
+    const number = counts.get(startAt) ?? arrivalsAt(known, kind, startAt).length;
+    counts.set(startAt, number + 1);
+    return known
+      .note("meetup", arrivalKeyOf(kind, startAt, number), recordId)
+      .map((origin) => ({ ...origin, gist: gistFor(origin) }));
+  };
 }
 
 export function originsOf(
@@ -36,20 +60,18 @@ export function originsOf(
     }
   }
 
-  function noteEntry(
-    { originKey, entry, friends }: PlannedMeetup,
-    id: string,
-    roughAsOf: string | null,
-  ): void {
+  const originsFor = createEntryNoter(plan.kind, known);
+  function noteEntry(planned: PlannedMeetup, id: string, roughAsOf: string | null): void {
+    const { entry, friends, earlier } = planned;
+    const before = earlier?.origin.recordId === id ? earlier.origin : undefined;
     const ids = new Set(friends.map(friendIdOf));
-    for (const { recordId, friendIds } of known.recall("meetup", originKey)) {
-      if (recordId === id && friendIds)
-        for (const friendId of friendIds.split(",")) ids.add(friendId);
-    }
+    if (before?.friendIds) for (const friendId of before.friendIds.split(",")) ids.add(friendId);
     const friendIds = [...ids].sort().join();
-    for (const origin of known.note("meetup", originKey, id))
+    const hasPhotos = entry.photos.length > 0 || (before && broughtPhotos(known, before));
+    for (const origin of originsFor(planned, id)) {
       origins.push({ ...origin, friendIds, roughAsOf });
-    if (entry.photos.length > 0) origins.push(...known.note("meetup", photosKeyOf(originKey), id));
+      if (hasPhotos) origins.push(...known.note("meetup", photosKeyOf(origin), id));
+    }
   }
   for (const [planned, { id, updatedAt }] of added) {
     noteEntry(planned, id, planned.entry.hasExactTime ? null : updatedAt);

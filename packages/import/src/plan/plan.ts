@@ -1,4 +1,4 @@
-import type { Change, Mention, Omission } from "../entry.ts";
+import type { Change, ImportKind, Mention, Omission } from "../entry.ts";
 import type { Doubt } from "../titles/read-title.ts";
 import { suggestedNamesIn } from "../titles/suggested-names.ts";
 import type { ImportFile } from "./collect.ts";
@@ -24,6 +24,7 @@ export type Remark = Omission | Change;
 
 /** What an import will add and change, and what it won't. */
 export interface ImportPlan {
+  kind: ImportKind;
   /** Everybody who can be ticked. */
   people: Person[];
   /** In the file's order, without the deleted. */
@@ -108,6 +109,7 @@ export function createPlanner(
       if (!remarks.get(remark)?.push(mention)) remarks.set(remark, [mention]);
     }
 
+    const arrivals = recall(casts);
     const candidates: Candidate[] = [];
     file.entries.forEach((entry, index) => {
       const cast = new Set<Person>();
@@ -115,11 +117,11 @@ export function createPlanner(
       for (const person of named) if (person.isTicked) cast.add(asOne(person));
       if (cast.size === 0 && !entry.friendsRemoved) return note("nobody", entry);
       const key = entry.series ?? entry.identity;
-      const { originKey, earlier } = recall(entry, named);
+      const earlier = arrivals[index] ?? null;
       const isTicked = wasDeleted({ earlier })
         ? (choices.returns.get(entry.identity) ?? false)
         : (choices.entryTicks.get(key) ?? (doubt === null || earlier !== null));
-      candidates.push({ key, entry, friends: [...cast], doubt, isTicked, originKey, earlier });
+      candidates.push({ key, entry, friends: [...cast], doubt, isTicked, earlier });
     });
 
     const wanted = candidates.filter(({ isTicked }) => isTicked);
@@ -133,10 +135,9 @@ export function createPlanner(
       chosen: choices.purposeChoices,
     });
     const { added, repeats, pairs } = sortMeetups(
-      wanted.map(({ entry, friends, originKey, earlier }) => ({
+      wanted.map(({ entry, friends, earlier }) => ({
         entry,
         friends,
-        originKey,
         earlier,
         purpose: purposeOf(entry),
       })),
@@ -156,6 +157,7 @@ export function createPlanner(
     const matches = [...repeats, ...paired];
     const updates = updatesOf(matches);
     return {
+      kind: file.kind,
       people,
       candidates: candidates.filter((candidate) => !wasDeleted(candidate)),
       deleted: candidates.filter(wasDeleted),

@@ -1,19 +1,22 @@
 // What earlier imports made of a file's entries.
 
-import type { KnownMeetup } from "@meetup/model";
+import type { KnownMeetup, Origin, OriginIndex } from "@meetup/model";
+import type { ImportKind } from "../entry.ts";
+import type { Cast } from "./casts.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
 import type { DiaryFacts } from "./facts.ts";
 import type { Person } from "./people.ts";
+import { createEntryMatcher } from "./same-entries.ts";
 
 /** How an entry stands with the diary. */
 export interface Recalled {
-  /** What it is, or will be, remembered by. */
-  originKey: string;
   /** Null unless it came in before. */
   earlier: Arrival | null;
 }
 
 export interface Arrival {
+  kind: ImportKind;
+  origin: Origin;
   /** The one that the entry became, unless that was deleted. */
   meetup: KnownMeetup | undefined;
   /** Those of the entry's people who came in with it. */
@@ -22,40 +25,58 @@ export interface Arrival {
   newPhotos: readonly string[];
 }
 
-export const photosKeyOf = (originKey: string): string => `${originKey}\nphotos`;
+export const photosKeyOf = ({ digest }: Origin): string => `photos\n${digest}`;
 
-/** `named` are all of an entry's people, ticked or not. */
+export const broughtPhotos = (origins: OriginIndex, origin: Origin): boolean =>
+  origins.recall("meetup", photosKeyOf(origin)).length > 0;
+
+/** `casts` has all of each entry's people, ticked or not. The result is in the same order. */
 export function createEntryRecaller(
-  { kind }: ImportFile,
+  { kind, entries }: ImportFile,
   { origins, ...diary }: DiaryFacts,
-): (entry: CollectedEntry, named: readonly Person[]) => Recalled {
+): (casts: readonly Cast<Person>[]) => (Arrival | null)[] {
   const meetups = new Map(diary.meetups.map((meetup) => [meetup.id, meetup]));
   const merges = new Map(diary.friendMerges.map(({ friendId, intoId }) => [friendId, intoId]));
   const present = new Set(diary.friends.map(({ id }) => id));
+  const withoutIds = entries.filter(({ idInFile }) => idInFile === null);
+  const matchEntries = createEntryMatcher(kind, withoutIds, { origins, meetups });
+  const positions = new Map<CollectedEntry, number>();
+  entries.forEach((entry, at) => entry.idInFile === null && positions.set(entry, at));
 
-  function recall(
-    entry: CollectedEntry,
-    named: readonly Person[],
-    originKey = entry.identity,
-  ): Recalled {
-    const found = origins.recall("meetup", originKey);
-    const origin = found.find(({ recordId }) => meetups.has(recordId)) ?? found[0];
-    if (!origin) return { originKey, earlier: null };
-    const ids = origin.friendIds.split(",").map((id) => merges.get(id) ?? id);
-    const people = named.filter(({ friendId, formerId }) =>
-      ids.some((id) => id === friendId || id === formerId),
-    );
-    // Two sheets can each have a row at this time. One with wholly other people is another entry.
-    if (kind === "spreadsheet" && people.length === 0 && ids.every((id) => present.has(id))) {
-      return recall(entry, named, `${originKey}+`);
-    }
-    const { photos } = entry;
-    const hadPhotos =
-      photos.length > 0 && origins.recall("meetup", photosKeyOf(originKey)).length > 0;
-    return {
-      originKey,
-      earlier: { meetup: meetups.get(origin.recordId), people, newPhotos: hadPhotos ? [] : photos },
-    };
+  const idsOf = ({ friendIds }: Origin): string[] =>
+    friendIds.split(",").map((id) => merges.get(id) ?? id);
+
+  function recallById({ identity }: CollectedEntry): Origin | undefined {
+    const found = origins.recall("meetup", identity);
+    return found.find(({ recordId }) => meetups.has(recordId)) ?? found[0];
   }
-  return recall;
+
+  return (casts) => {
+    function cameWith(origin: Origin, at = -1): Person[] {
+      const ids = idsOf(origin);
+      return (casts[at]?.people ?? []).filter(({ friendId, formerId }) =>
+        ids.some((id) => id === friendId || id === formerId),
+      );
+    }
+    // A row with wholly other people is another entry. Daylio renames an activity in all its entries.
+    const matched = matchEntries(
+      (entry, origin) =>
+        kind !== "spreadsheet" ||
+        cameWith(origin, positions.get(entry)).length > 0 ||
+        !idsOf(origin).every((id) => present.has(id)),
+    );
+    return entries.map((entry, at) => {
+      const origin = entry.idInFile === null ? matched.get(entry) : recallById(entry);
+      if (!origin) return null;
+      const { photos } = entry;
+      const hadPhotos = photos.length > 0 && broughtPhotos(origins, origin);
+      return {
+        kind,
+        origin,
+        meetup: meetups.get(origin.recordId),
+        people: cameWith(origin, at),
+        newPhotos: hadPhotos ? [] : photos,
+      };
+    });
+  };
 }

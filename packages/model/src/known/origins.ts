@@ -11,6 +11,8 @@ const DIGEST_BYTES = 8;
 // Each salt costs a digest at every look-up, and a damaged file could hold thousands.
 const MOST_SALTS = 8;
 
+export const saltOf = ({ digest }: Origin): string => digest.slice(0, SALT_LENGTH);
+
 export interface OriginIndex {
   all: readonly Origin[];
   /** One for each salt under which it is remembered. */
@@ -25,7 +27,7 @@ export interface OriginIndex {
  */
 export function indexOrigins(all: readonly Origin[]): OriginIndex {
   const byDigest = new Map(all.map((origin) => [origin.digest, origin]));
-  const salts = [...groupBy(all, ({ digest }) => digest.slice(0, SALT_LENGTH))]
+  const salts = [...groupBy(all, saltOf)]
     .sort(([, a], [, b]) => b.length - a.length)
     .slice(0, MOST_SALTS)
     .map(([salt]) => salt);
@@ -56,6 +58,7 @@ export function indexOrigins(all: readonly Origin[]): OriginIndex {
         recordId,
         friendIds: "",
         roughAsOf: null,
+        gist: "",
       })),
   };
 }

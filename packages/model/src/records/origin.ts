@@ -12,6 +12,8 @@ export const originSchema = z.object({
   friendIds: z.string(),
   /** The meetup's time is only a stand-in for as long as this is its `updatedAt`. */
   roughAsOf: z.nullable(z.string()),
+  /** For an entry with no id: salted checksums of its names, place, label and memo, with commas. */
+  gist: z.string(),
 });
 
 export type Origin = z.infer<typeof originSchema>;

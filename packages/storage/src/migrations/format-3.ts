@@ -16,7 +16,8 @@ const CHANGES = `
     kind TEXT NOT NULL,
     recordId TEXT NOT NULL,
     friendIds TEXT NOT NULL,
-    roughAsOf TEXT
+    roughAsOf TEXT,
+    gist TEXT NOT NULL
   ) STRICT, WITHOUT ROWID;
 
   -- No foreign key, so that a meetup whose deletion is undone is listed again.

@@ -40,7 +40,7 @@ export const SHAPES = {
   photos: [/^R...nnn$/, "id meetupId fileUri width height order"],
   drafts: [/^R.\{.?$/, "id form kind"],
   milestones: [/^Rss$/, "name at"],
-  origins: [/^Kssi..$/, "digest kind recordId friendIds roughAsOf"],
+  origins: [/^Kssi...$/, "digest kind recordId friendIds roughAsOf gist"],
   lastImport: [/^Kis$/, "- -"],
 
   // Indexes, which hold copies of some columns.

@@ -35,7 +35,7 @@ const remarks: Record<Remark, (count: number) => string> = {
   nobody: (n) => `${entriesHave(n)} nobody in ${plural(n, "it", "them")} ${andLeftOut(n)}`,
   alreadyHere: (n) => `${entries(n)} ${plural(n, "is", "are")} already in your diary`,
   extended: (n) =>
-    `${entries(n)} came in before, and ${plural(n, "gains", "gain")} people or photos`,
+    `${entries(n)} came in before, and ${plural(n, "gains", "gain")} people, photos or details`,
   noDate: (n) => `${entriesHave(n)} no date that can be read ${andLeftOut(n)}`,
   noYear: (n) => `${entriesHave(n)} a date with no year ${andLeftOut(n)}`,
   birthday: (n) =>

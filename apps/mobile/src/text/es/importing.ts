@@ -194,7 +194,7 @@ export const importing: Catalogue["importing"] = {
     nobody: (n) => `${leftOut(n)} sin ninguna persona`,
     alreadyHere: (n) => `${entries(n)} ya ${plural(n, "está", "están")} en tu diario`,
     extended: (n) =>
-      `${entries(n)} ya se ${plural(n, "importó, y recibe", "importaron, y reciben")} más personas o fotos`,
+      `${entries(n)} ya se ${plural(n, "importó, y recibe", "importaron, y reciben")} más personas, fotos o detalles`,
     noDate: (n) => `${leftOut(n)} sin una fecha legible`,
     noYear: (n) => `${leftOut(n)} con una fecha sin año`,
     birthday: (n) =>

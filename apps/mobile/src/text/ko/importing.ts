@@ -175,7 +175,7 @@ export const importing: Catalogue["importing"] = {
   remarks: {
     nobody: (n) => `${entries(n)}는 함께한 사람이 없어서 제외해요`,
     alreadyHere: (n) => `${entries(n)}는 이미 다이어리에 있어요`,
-    extended: (n) => `${entries(n)}는 전에 가져온 만남에 사람이나 사진을 더해요`,
+    extended: (n) => `${entries(n)}는 전에 가져온 만남에 사람, 사진이나 내용을 더해요`,
     noDate: (n) => `${entries(n)}는 날짜를 읽을 수 없어서 제외해요`,
     noYear: (n) => `${entries(n)}는 날짜에 연도가 없어서 제외해요`,
     birthday: (n) => `${entries(n)}는 만남이 아니라 생일이에요`,
