@@ -48,6 +48,7 @@ describe("a search", () => {
     "か",
     "' OR 1=1 --",
     "lumiereit",
+    Array.from({ length: 66 }, (_, i) => (i + 360).toString(36)).join(" "),
     Array.from({ length: 100 }, (_, i) => String.fromCharCode(0x4e00 + i)).join(" "),
   ])("finds nothing unless every word matches (%#)", async (search) => {
     expect(await find(search)).toEqual([]);

@@ -200,6 +200,7 @@ export { foldText } from "./search/fold.ts";
 export { markMatches } from "./search/marks.ts";
 export { matchesSearch, searchable, searchPhrase } from "./search/search.ts";
 export { searchTerms, searchWords, wordsToMark, type SearchTerm } from "./search/terms.ts";
+export { WORD_EDGE } from "./search/word-edges.ts";
 export {
   countByWeek,
   countByYear,

@@ -1,12 +1,11 @@
 import {
   BUILT_IN_PURPOSES,
-  matchesSearch,
   MOST_UNFOLDED_PLANS,
-  OTHER_PURPOSE_ID,
+  searchable,
   searchTerms,
   type MeetupFilter,
-  type SearchTerm,
 } from "@meetup/model";
+import { matchesTerm } from "./search-term.ts";
 import type { SqlValue } from "./sql.ts";
 
 /** The parts of a query over the `meetups m` that pass a filter. */
@@ -24,42 +23,9 @@ export interface Selection {
 /** What the built-in purposes are shown as, in their order. A search finds them by these. */
 export type BuiltInNames = () => readonly string[];
 
-function builtInIdsWith(word: string, names: readonly string[]): string {
-  return BUILT_IN_PURPOSES.filter(({ label }, index) =>
-    matchesSearch(names[index] ?? label, [word]),
-  )
-    .map(({ id }) => id)
-    .join();
-}
-
-// The first EXISTS runs once, and spares a look-up per meetup when no friend passes the test.
-function hasFriend(test: string): string {
-  const friendIds = `SELECT id FROM friends WHERE ${test}`;
-  return `(EXISTS (${friendIds}) AND EXISTS (
-    SELECT 1 FROM meetupFriends WHERE meetupId = m.id AND +friendId IN (${friendIds})))`;
-}
-
-const hasWholeWord = (column: string, word: string): string =>
-  `instr(' ' || replace(${column}, char(10), ' ') || ' ', ' ' || ${word} || ' ')`;
-
-function matchesTerm(term: SearchTerm, names: readonly string[], bind: Selection["bind"]): string {
-  const word = bind(term.word);
-  const builtInIds = bind(builtInIdsWith(term.word, names));
-  const stem = term.shortStem && bind(term.shortStem);
-  const meanings = [
-    term.isFiller && `NOT EXISTS (SELECT 1 FROM friends WHERE foldedName = ${word})`,
-    term.year && `substr(m.startAt, 1, 4) = ${bind(term.year)}`,
-    term.month && `substr(m.startAt, 6, 2) = ${bind(term.month)}`,
-    term.meansUntitled && `(m.place = '' AND +m.purposeId = ${bind(OTHER_PURPOSE_ID)})`,
-    `instr(m.foldedPlace, ${word})`,
-    `instr(m.foldedMemo, ${word})`,
-    `+m.purposeId IN (
-      SELECT id FROM purposes WHERE iif(builtIn, instr(${builtInIds}, id), instr(foldedLabel, ${word})))`,
-    hasFriend(`instr(foldedName, ${word})`),
-    stem && hasWholeWord("m.foldedPlace", stem),
-    stem && hasFriend(hasWholeWord("foldedName", stem)),
-  ];
-  return `(${meanings.filter(Boolean).join(" OR ")})`;
+function labelsById(names: readonly string[]): string {
+  const labels = BUILT_IN_PURPOSES.map(({ id, label }, at) => [id, searchable(names[at] ?? label)]);
+  return JSON.stringify(Object.fromEntries(labels));
 }
 
 export function selectMeetups(
@@ -76,12 +42,13 @@ export function selectMeetups(
       ? ["meetups m", "m.startAt"]
       : ["meetupFriends own CROSS JOIN meetups m ON m.id = own.meetupId", "own.startAt"];
 
+  const scope = { search, builtInLabels: search && labelsById(builtInNames()), bind };
   const terms = searchTerms(search).map((term) => ({
     ...term,
-    condition: matchesTerm(term, builtInNames(), bind),
+    condition: matchesTerm(term, scope),
   }));
   // A date rules out most meetups, so it is tested first.
-  const datesFirst = new Set([...terms.filter(({ year, month }) => year ?? month), ...terms]);
+  const datesFirst = new Set([...terms.filter(({ dates }) => dates.length > 0), ...terms]);
   const conditions = ["true", ...Array.from(datesFirst, ({ condition }) => condition)];
   if (friendId !== undefined) conditions.push(`own.friendId = ${bind(friendId)}`);
   if (purposeId !== undefined) conditions.push(`m.purposeId = ${bind(purposeId)}`);

@@ -2,6 +2,7 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 import type { MeetupSummary } from "../views.ts";
 import { markMatches } from "./marks.ts";
 import { searchable } from "./search.ts";
+import { findWord } from "./word-edges.ts";
 
 /** How many characters lead up to a match: few enough to leave it on a small phone's first line. */
 const LEAD = 18;
@@ -11,7 +12,7 @@ const LENGTH = 200;
 
 function wordsIn(text: string, words: readonly string[]): string[] {
   const copy = searchable(text);
-  return words.filter((word) => copy.includes(word));
+  return words.filter((word) => findWord(copy, word, words) >= 0);
 }
 
 /** A few lines that have all the words between them, starting from the one that has most. */

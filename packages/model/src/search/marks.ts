@@ -1,6 +1,7 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { foldText } from "./fold.ts";
 import { asKeys, initialsOf } from "./hangul.ts";
+import { findWord } from "./word-edges.ts";
 
 /** A stretch of a text, which a search word either matched or did not. */
 export interface TextRun {
@@ -20,7 +21,11 @@ function markWords(
     for (let unit = 0; unit < length; unit += 1) owners.push(index);
   });
   for (const word of words) {
-    for (let at = copy.indexOf(word); at >= 0; at = copy.indexOf(word, at + word.length)) {
+    for (
+      let at = findWord(copy, word, words);
+      at >= 0;
+      at = findWord(copy, word, words, at + word.length)
+    ) {
       isMatched.fill(true, owners[at], (owners[at + word.length - 1] ?? 0) + 1);
     }
   }
@@ -32,7 +37,12 @@ export function markMatches(text: string, words: readonly string[]): TextRun[] {
   const folds = new Map([...new Set(characters)].map((one) => [one, foldText(one)]));
   const folded = characters.map((one) => folds.get(one) ?? "");
   const isMatched = characters.map(() => false);
-  markWords(folded.map(asKeys), words, isMatched);
+  const keys = folded.map(asKeys);
+  markWords(keys, words, isMatched);
+  if (keys.includes("'")) {
+    const withoutApostrophes = keys.map((one) => one.replace("'", ""));
+    markWords(withoutApostrophes, words, isMatched);
+  }
   markWords(
     folded.map((one) => initialsOf(one) || (one && " ")),
     words,

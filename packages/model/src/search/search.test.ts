@@ -49,6 +49,8 @@ test.each([
 
 test.each([
   ["strasse cafe", "Große Straße, Cafe\u0301s", "Große [Straße], [Cafe\u0301]s"],
+  ["tom h", "Tom H, the (hut)", "[Tom] [H], the ([h]ut)"],
+  ["joes", "Joe’s Pizza", "[Joe’s] Pizza"],
   ["박짛", "어제 박지훈과", "어제 [박지훈]과"],
   ["ㅈㅎ", "어제 박지훈과", "어제 박[지훈]과"],
   ["mina", "🎉 Mi\u00adna 👨‍👩‍👧", "🎉 [Mi\u00adna] 👨‍👩‍👧"],

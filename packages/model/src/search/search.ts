@@ -1,6 +1,7 @@
 import { cleanLine } from "../text.ts";
 import { foldText } from "./fold.ts";
 import { asKeys, asTyped, initialsOf } from "./hangul.ts";
+import { findWord } from "./word-edges.ts";
 
 /**
  * The copy of a text that a search looks in.
@@ -17,5 +18,6 @@ export const searchPhrase = (query: string): string => asTyped(foldText(cleanLin
 
 export function matchesSearch(text: string, words: readonly string[]): boolean {
   const copy = searchable(text);
-  return words.every((word) => copy.includes(word));
+  const copies = [copy, copy.replaceAll("'", "")];
+  return words.every((word) => copies.some((each) => findWord(each, word, words) >= 0));
 }

@@ -1,51 +1,42 @@
+import { datesIn, isSpareWeekday } from "./dates.ts";
 import { foldText } from "./fold.ts";
 import { asTyped } from "./hangul.ts";
-import {
-  FILLER_WORDS,
-  MEETUP_WORDS,
-  MONTH_NAMES,
-  MONTH_UNIT,
-  TITLE_PADDING,
-  WORD_ENDING,
-  YEAR_UNIT,
-} from "./vocabulary.ts";
+import { FILLER_WORDS, MEETUP_WORDS, TITLE_PADDING, WORD_ENDING } from "./vocabulary.ts";
+import { hasEdges, mustStartWord } from "./word-edges.ts";
 
 /** One word of a search, with everything that it may mean. Any one meaning makes a match. */
 export interface SearchTerm {
   typed: string;
-  /** To be found anywhere in a searchable copy. */
+  /** To be found in a searchable copy. */
   word: string;
+  /** How it has to lie in a word of that copy. */
+  fit: "anywhere" | "start" | "whole";
+  /** If it is part of a friend's name that the search spells out, only that name matches it. */
+  mayBeName: boolean;
   /** The "Bo" of "Bo's". It is too short to look for inside words, so it has to be a whole one. */
   shortStem: string | undefined;
-  /** Four digits. */
-  year: string | undefined;
-  /** Two digits. */
-  month: string | undefined;
+  /** Pieces of a meetup's `startAt`, such as "-12-" for December. */
+  dates: string[];
   meansUntitled: boolean;
   /** It need not match, unless it is a friend's name. */
   isFiller: boolean;
 }
 
-const SEPARATORS = /[\s,;·、，]+|(?<=\d년)(?=\d)/;
+const SEPARATORS = /[\s,;·、，]+|(?<=\d[년월])(?=\d)/;
 // Not % or _, which people look for, and nothing inside a word.
 const OUTER_PUNCTUATION =
   /^[.:!?¿¡"'“”„‘’«»「」()[\]…。！？–—-]+|[.:!?"'“”‘’«»「」()[\]…。！？–—-]+$/g;
 /** In letters, or in the keys of two Korean syllables. */
 const SHORTEST_STEM = 4;
 
-function yearIn(word: string): string | undefined {
-  const [, year, unit = ""] = /^(\d{4})(.*)$/.exec(word) ?? [];
-  return YEAR_UNIT.startsWith(unit) ? year : undefined;
-}
-
-/** "Mar" is a month only beside a year. Alone, it is more likely the start of "Maria". */
-function monthIn(word: string, hasYear: boolean): string | undefined {
-  const [, number, unit] = /^(\d\d?)(\D+)$/.exec(word) ?? [];
-  if (unit && MONTH_UNIT.startsWith(unit)) return number?.padStart(2, "0");
-  const isNamed = (name: string): boolean =>
-    hasYear && word.length >= 3 ? name.startsWith(word) : name === word;
-  const month = Math.max(...MONTH_NAMES.map((names) => names.findIndex(isNamed))) + 1;
-  return month > 0 ? String(month).padStart(2, "0") : undefined;
+function fitOf(
+  word: string,
+  words: readonly string[],
+  dates: readonly string[],
+): SearchTerm["fit"] {
+  // The 2 of "Dec 2" is not the one in "2024".
+  if (dates.length > 0 && /^\d\d?$/.test(word)) return "whole";
+  return mustStartWord(word, words) ? "start" : "anywhere";
 }
 
 function splitQuery(query: string): { typed: string; word: string; isPunctuation: boolean }[] {
@@ -72,20 +63,28 @@ export function searchTerms(query: string): SearchTerm[] {
         typed,
         word: sought,
         shortStem: stem === sought || stem === "" ? undefined : stem,
-        year: yearIn(sought),
+        mayBeName: hasEdges(sought),
         meansUntitled: MEETUP_WORDS.includes(sought),
         isFiller: isPunctuation || FILLER_WORDS.has(sought),
       };
     },
   );
-  const hasYear = terms.some(({ year }) => year);
-  // A search has to look for something, so with nothing but filler it takes the first.
+  const words = terms.flatMap(({ word, isFiller }) => (isFiller ? [] : word));
+  const datesByWord = datesIn(words);
+  // A search has to look for something, so of nothing but filler it keeps "meetup", or else the last
+  // word, which may be a name: "with Al".
   const isAllFiller = terms.every(({ isFiller }) => isFiller);
-  return terms.map((term, index) => ({
-    ...term,
-    month: monthIn(term.word, hasYear),
-    isFiller: isAllFiller ? index > 0 : term.isFiller,
-  }));
+  const kept = terms.find(({ meansUntitled }) => meansUntitled) ?? terms.at(-1);
+  return terms.map((term) => {
+    const dates = datesByWord.get(term.word) ?? [];
+    const isFiller = term.isFiller || isSpareWeekday(term.word, datesByWord);
+    return {
+      ...term,
+      dates,
+      fit: fitOf(term.word, words, dates),
+      isFiller: isAllFiller ? term !== kept : isFiller,
+    };
+  });
 }
 
 /** What to highlight in the meetups that a search finds. */
