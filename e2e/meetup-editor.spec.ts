@@ -109,7 +109,7 @@ test.describe("travelling", () => {
   });
 });
 
-test.describe("with 200 friends", () => {
+test.describe("with many friends", () => {
   test.use({ edition: "demo" });
   test("the recent ones come first, and a filter finds the rest", async ({ page }) => {
     await openApp(page, { size: 20, friendCount: 200 });
@@ -122,5 +122,37 @@ test.describe("with 200 friends", () => {
     await expect(control(page, "Tomás E.", "checkbox")).toBeChecked();
     await control(page, "Add photo").scrollIntoViewIfNeeded();
     await expect(page.getByText("1 friend · Tomás E.")).toBeInViewport({ ratio: 1 });
+  });
+
+  test("on a small phone, offering a circle moves nothing, and Move opens at the date", async ({
+    page,
+  }) => {
+    const friends = Array.from({ length: 20 }, (_, at) => `Singer ${10 + at}`);
+    const meetups = [
+      { startAt: "2027-01-05T19:00", friends },
+      { startAt: "2027-01-12T19:00", friends, isPlan: true },
+    ];
+    await page.setViewportSize({ width: 375, height: 667 });
+    await openApp(page, { diary: { meetups } });
+    await tap(page, "Add meetup");
+    const places = () =>
+      Promise.all(
+        [control(page, "Meal", "radio"), control(page, /^Show more/)].map((one) =>
+          one.boundingBox(),
+        ),
+      );
+    await control(page, "Meal", "radio").tap({ trial: true });
+    const before = await places();
+    for (const group of ["Friends", "Often with them"])
+      await control(page, group, "group").getByRole("checkbox").first().tap();
+    await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(2);
+    expect(await places()).toEqual(before);
+    await expectAccessible(page);
+    await tap(page, "Meal", "radio");
+    await save(page);
+
+    await tap(page, "Meetups", "tab");
+    await tap(page, "Move");
+    await expect(control(page, "Date", "textbox")).toBeInViewport({ ratio: 1 });
   });
 });

@@ -86,7 +86,9 @@ test("a friend who is only planned is pale, and a passed plan's day asks", async
     ],
   });
   expect([0, 1].map((index) => strengthsOf(COLORS[index].hex))).toEqual([[1], [0.6]]);
-  expect(screen.getByHintText("Did it happen?")).toHaveAccessibleName(/January 15/);
+  expect(screen.getByRole("button", { name: /Did it happen\?$/ })).toHaveAccessibleName(
+    /January 15/,
+  );
   const accent = processColor(PALETTES.light.accent);
   expect(page().queryAll(({ props }) => props.stroke?.payload === accent)).toHaveLength(1);
 });

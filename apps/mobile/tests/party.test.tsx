@@ -63,6 +63,15 @@ test("Return ticks a lone match and unticks nobody, and Show more opens everyone
   expect(buttonNames(/^Show more/)).toEqual([]);
 });
 
+test("an exact name comes first and Return ticks it, unless two friends share it", async () => {
+  await launchWith({ meetups, friends: ["Aidan", "Dani", "Dan", "Léa", "Lea"] });
+  await press("Add meetup");
+  await fillIn("Search", "dan ");
+  expect(tiles()).toEqual(["Dan", expect.any(String), expect.any(String)]);
+  for (const typed of ["dan ", "lea", ""]) await searchAndReturn(typed);
+  expect(ticked()).toEqual(["Dan"]);
+});
+
 test("Same again names its people, leaves out Other, and a second tap puts back what was there", async () => {
   await launchWith({
     friends: ["Zoe"],

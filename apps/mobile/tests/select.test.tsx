@@ -66,6 +66,35 @@ test("three spellings of a place become one in eight taps, loaded or not", async
   expect(screen.getByText("21 meetups match")).toBeVisible();
 });
 
+test("the present places are counted, and an unticked one is left as it is", async () => {
+  const unplaced = { startAt: "2027-01-11T19:00", friends: ["Mina"], memo: "Painted a wall" };
+  await launchWith({ meetups: [...CLIMBS, DINNER, unplaced] });
+  await press("Meetups", "tab");
+  await fillIn("Search", "wall");
+  for (const name of ["Select", "All", "Place"]) await press(name);
+  expect(screen.getByRole("checkbox", { name: "the wall, 21 meetups" })).toBeChecked();
+  await press("Hole in the Wall, 1 meetup", "checkbox");
+  await press("Place not set, 1 meetup", "checkbox");
+  expect(screen.getByRole("heading", { name: "63 meetups" })).toBeVisible();
+  await press("The Wall gym", "radio");
+  await press("Save");
+  expect(buttonNames(/Hole in the Wall|Place not set/)).toHaveLength(2);
+  await fillIn("Search", "gym");
+  expect(screen.getByText("63 meetups match")).toBeVisible();
+});
+
+test("All and None leave alone the ticks that a search hides", async () => {
+  await launchWith({ meetups: [...CLIMBS, DINNER, PICNIC] });
+  await press("Meetups", "tab");
+  await longPress(/Park/);
+  await fillIn("Search", "wall");
+  await press("All");
+  await fillIn("Search", "hole");
+  await press("None");
+  await press("Clear search");
+  expect(title()).toBe("64 selected");
+});
+
 test("Delete names the count and asks, owns up to a failure, and spares what a search hides", async () => {
   await selectBoth();
   await press("Delete");
@@ -113,7 +142,7 @@ test("friends are added and removed, but never a meetup's last", async () => {
   await press("Mina", "checkbox");
   await press("Save");
   expect(buttonNames(/Wall, Mina$|Park, Joon$/)).toHaveLength(2);
-  expect(screen.getByText(/left with nobody weren't changed/)).toBeVisible();
+  expect(screen.getByText(/^1 meetup wasn't changed/)).toBeVisible();
 
   await longPress(/Park/);
   await press("All");
@@ -189,4 +218,6 @@ test("Last import keeps what was added apart from what was changed", async () =>
   expect(screen.getByRole("radio", { name: "0 added" })).toBeChecked();
   await press("1 changed", "radio");
   expect(buttonNames(/Coffee, /)).toEqual([expect.stringMatching(/Park, .*Windy$/)]);
+  for (const name of ["Select", "All", "Delete"]) await press(name);
+  expect(alerts.current().message).toMatch(/^It was in your diary before the import\. Its memo/);
 });

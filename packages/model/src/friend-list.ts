@@ -1,3 +1,4 @@
+import { isSameName } from "./known/names.ts";
 import { compareKeys } from "./names.ts";
 import { matchesSearch } from "./search/search.ts";
 import { searchWords } from "./search/terms.ts";
@@ -20,7 +21,7 @@ export function orderFriends<Friend extends FriendOverview>(
   );
 }
 
-/** Null if nothing is being searched for. Those who need `noteOf` to match come last. */
+/** Null if nothing is being searched for. An exact name comes first, and those who need `noteOf` last. */
 export function findFriends<Friend extends FriendFace>(
   friends: readonly Friend[],
   search: string,
@@ -29,11 +30,11 @@ export function findFriends<Friend extends FriendFace>(
   const words = searchWords(search);
   if (words.length === 0) return null;
   const named = friends.filter(({ name }) => matchesSearch(name, words));
-  if (!noteOf) return named;
-  const noted = friends.filter((friend) =>
-    matchesSearch(`${friend.name}\n${noteOf(friend)}`, words),
+  const exact = named.filter(({ name }) => isSameName(name, search));
+  const noted = friends.filter(
+    (friend) => noteOf && matchesSearch(`${friend.name}\n${noteOf(friend)}`, words),
   );
-  return [...new Set([...named, ...noted])];
+  return [...new Set([...exact, ...named, ...noted])];
 }
 
 export const isArchived = ({ archivedAt }: Pick<FriendOverview, "archivedAt">): boolean =>

@@ -14,11 +14,9 @@ export interface SelectingReads {
   countLastImport(): Promise<LastImportCounts>;
 }
 
-const MOST_PLACES = 6;
-
 const PLACES = `
-  SELECT place AS value FROM meetups WHERE id IN ${LISTED} AND place <> ''
-  GROUP BY place ORDER BY count(*) DESC, max(startAt) DESC LIMIT ${MOST_PLACES}`;
+  SELECT place, json_group_array(id) AS ids FROM meetups WHERE id IN ${LISTED}
+  GROUP BY place ORDER BY count(*) DESC, max(startAt) DESC`;
 const FRIEND_IDS = `SELECT DISTINCT friendId AS value FROM meetupFriends WHERE meetupId IN ${LISTED}`;
 
 const LAST_IMPORT = `
@@ -43,8 +41,9 @@ export function createSelectingReads(db: Database, builtInNames: BuiltInNames): 
     countLastImport: () => db.read((sql) => onlyRow(sql, LAST_IMPORT)),
     contentsOf: async (ids) => {
       const listed = [JSON.stringify(ids)];
+      const rows = await db.read((sql) => sql.all<{ place: string; ids: string }>(PLACES, listed));
       return {
-        places: await valuesOf(PLACES, listed),
+        places: rows.map((row) => ({ ...row, ids: JSON.parse(row.ids) })),
         friendIds: await valuesOf(FRIEND_IDS, listed),
       };
     },

@@ -11,9 +11,9 @@ import { RADIUS, SPACE, TOUCH } from "../theme/tokens";
 const SHOWN_MS = 6000;
 
 function wordsOf(text: Catalogue, message: NoticeMessage): string {
-  return typeof message === "string"
-    ? text.notices[message]
-    : text.photos.problems(message.photoProblems).join("\n");
+  if (typeof message === "string") return text.notices[message];
+  if ("sparedCount" in message) return text.selecting.lastFriendKept(message.sparedCount);
+  return text.photos.problems(message.photoProblems).join("\n");
 }
 
 /** Just under the header, where no keyboard can cover it. */

@@ -31,7 +31,7 @@ export type StackRoutes = {
     meetupId: string;
     newOn?: DateKey;
     preset?: MeetupPreset;
-    focus?: "memo" | "photos";
+    focus?: "date" | "memo" | "photos";
     /** To be ticked once they are saved, in the editor that a launch reopened above this one. */
     newFriendId?: string;
   };

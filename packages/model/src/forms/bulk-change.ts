@@ -31,8 +31,8 @@ export interface BulkDraft {
 
 /** What some meetups have between them. */
 export interface SelectionContents {
-  /** The few most used. Two spellings are two places. */
-  places: string[];
+  /** Each with its meetups, the most used first. Two spellings are two places, and one may be blank. */
+  places: { place: string; ids: string[] }[];
   friendIds: string[];
 }
 

@@ -14,6 +14,8 @@ export interface CountChipProps extends Pick<PressProps, "onPress" | "accessibil
   count?: number | string;
   /** Makes it a toggle. */
   isOn?: boolean;
+  /** Makes the toggle a checkbox. */
+  role?: "checkbox";
   isDashed?: boolean;
 }
 
@@ -22,13 +24,11 @@ export function CountChip(props: CountChipProps & { children: ReactNode }): Reac
   const { count, isOn, isDashed, children, ...touch } = props;
   const styles = useStyles();
   const text = useText();
+  const state = touch.role
+    ? { "aria-checked": isOn }
+    : { "aria-pressed": isOn, accessibilityState: { selected: isOn } };
   return (
-    <Touch
-      {...touch}
-      aria-pressed={isOn}
-      accessibilityState={{ selected: isOn }}
-      style={styles.target}
-    >
+    <Touch {...touch} {...state} style={styles.target}>
       <View style={[styles.chip, isDashed && styles.dashed, isOn && styles.on]}>
         {children}
         {count !== undefined && (

@@ -4,8 +4,10 @@ import { SPACE } from "../../theme/tokens";
 import { Announcement } from "../controls/Announcement";
 import { Text } from "../controls/Text";
 
-/** How a field with an error asks its form to scroll to it. */
-export const RevealContext = createContext<((field: ViewInstance) => void) | null>(null);
+export type Reveal = (field: ViewInstance, reason: "error" | "wanted") => void;
+
+/** How a field asks its form to scroll to it. */
+export const RevealContext = createContext<Reveal | null>(null);
 
 interface Props {
   label: string;
@@ -14,15 +16,21 @@ interface Props {
   error?: string;
   /** Across from the error, so that the two are seen together. */
   counter?: ReactNode;
+  /** Its form opens with it in view. */
+  isWanted?: boolean;
   children: ReactNode;
 }
 
-export function Field({ label, aside, error, counter, children }: Props): ReactNode {
+export function Field({ label, aside, error, counter, isWanted, children }: Props): ReactNode {
   const view = useRef<ViewInstance>(null);
   const reveal = use(RevealContext);
   useEffect(() => {
-    if (error !== undefined && view.current) reveal?.(view.current);
+    if (error !== undefined && view.current) reveal?.(view.current, "error");
   }, [error, reveal]);
+
+  function show(): void {
+    if (view.current) reveal?.(view.current, "wanted");
+  }
 
   const name = (
     <Text kind="label" tone={error ? "danger" : "secondary"}>
@@ -30,7 +38,7 @@ export function Field({ label, aside, error, counter, children }: Props): ReactN
     </Text>
   );
   return (
-    <View ref={view} style={styles.field}>
+    <View ref={view} onLayout={isWanted ? show : undefined} style={styles.field}>
       {aside === undefined ? (
         name
       ) : (

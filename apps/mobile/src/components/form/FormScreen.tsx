@@ -8,7 +8,7 @@ import { Banner } from "../controls/Banner";
 import { Header, HeaderAction } from "../screen/Header";
 import { Page } from "../screen/Page";
 import { Screen } from "../screen/Screen";
-import { RevealContext } from "./Field";
+import { RevealContext, type Reveal } from "./Field";
 
 interface Props {
   title: string;
@@ -52,13 +52,15 @@ export function FormScreen({
     page.current?.scrollToEnd({ animated: false });
   }
 
-  function reveal(field: ViewInstance): void {
-    if (revealed.current === refusals || !fields.current) return;
+  const reveal: Reveal = (field, reason) => {
+    const isError = reason === "error";
+    if (!fields.current || (isError ? revealed.current === refusals : hasOpened.current)) return;
+    if (!isError) hasOpened.current = true;
     revealed.current = refusals;
     field.measureLayout(fields.current, (_x, y, _width, height) =>
-      page.current?.scrollTo({ y: Math.max(0, SPACE.l + y + height - room) }),
+      page.current?.scrollTo({ y: Math.max(0, SPACE.l + y + height - room), animated: isError }),
     );
-  }
+  };
 
   const header = (
     <Header

@@ -27,6 +27,7 @@ export function LastImportScreen(): ReactNode {
   return (
     <SelectableScreen
       filter={{ lastImport: outcome }}
+      deleteWarning={outcome === "changed" ? words.deleteWarning : undefined}
       header={<Header title={words.shortTitle} leading={<BackButton />} trailing={select} />}
     >
       <View style={styles.choice}>

@@ -30,7 +30,7 @@ export function changeMeetups(ids: readonly string[], change: BulkChange): Write
         dispatch(stopSelecting());
         dispatch(offerUndo({ offer, changed: ["meetups"], message }));
         if (changedCount === 0) dispatch(endUndo());
-        if (sparedCount > 0) dispatch(showNotice("lastFriendKept"));
+        if (sparedCount > 0) dispatch(showNotice({ sparedCount }));
         else if (changedCount === 0) dispatch(showNotice("nothingToChange"));
       }),
     );

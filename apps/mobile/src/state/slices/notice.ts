@@ -3,7 +3,10 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Catalogue } from "../../text/catalogue";
 
 /** A key of `text.notices`, or what it takes to word a longer one. */
-export type NoticeMessage = keyof Catalogue["notices"] | { photoProblems: TrayProblems };
+export type NoticeMessage =
+  | keyof Catalogue["notices"]
+  | { photoProblems: TrayProblems }
+  | { sparedCount: number };
 
 interface NoticeState {
   message: NoticeMessage | null;

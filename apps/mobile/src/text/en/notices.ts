@@ -6,7 +6,6 @@ export const notices = {
   farTooLong: "That text is far too long, so it wasn't added.",
   meetupAdded: "The new meetup is in your diary",
   meetupGone: "This meetup was deleted.",
-  lastFriendKept: "Meetups that would have been left with nobody weren't changed.",
   nothingToChange: "There was nothing to change.",
   archived: "Archived. They're at the end of Friends.",
   erased: "All data was deleted",

@@ -16,11 +16,14 @@ export const selecting = {
     ),
   title: meetupCount,
   presentPlaces: "Used in these meetups",
+  replacedPlaces: "Places to change",
   clearPlace: "Remove the place",
   addOrRemove: "Add or remove friends",
   addFriends: "Add",
   removeFriends: "Remove",
   nobodyLeft: "A meetup that would be left with nobody stays as it is.",
+  lastFriendKept: (count: number): string =>
+    `${meetupCount(count)} ${plural(count, "wasn't", "weren't")} changed, because nobody would have been left.`,
   outcomes: {
     meetupsDeleted: "Meetups deleted",
     meetupChanged: "Meetup changed",
@@ -33,6 +36,8 @@ export const selecting = {
     added: (count: number): string => `${figure(count)} added`,
     changed: (count: number): string => `${figure(count)} changed`,
     changedNote: "These were in your diary before. The import only filled them in.",
+    deleteWarning: (count: number): string =>
+      `${plural(count, "It was", "They were")} in your diary before the import.`,
     empty: "No meetups here",
   },
 };

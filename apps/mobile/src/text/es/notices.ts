@@ -7,7 +7,6 @@ export const notices: Catalogue["notices"] = {
   farTooLong: "Ese texto es demasiado largo, así que no se añadió.",
   meetupAdded: "El nuevo encuentro ya está en tu diario",
   meetupGone: "Este encuentro se eliminó.",
-  lastFriendKept: "No se cambiaron los encuentros que se habrían quedado sin nadie.",
   nothingToChange: "No había nada que cambiar.",
   archived: "Ahora está en Archivados, al final de Amigos.",
   erased: "Se eliminaron todos los datos",

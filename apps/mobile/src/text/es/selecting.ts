@@ -1,6 +1,6 @@
 import type { Catalogue } from "../en";
 import { common, question } from "./common";
-import { counted, meetupCount } from "./grammar";
+import { counted, meetupCount, plural } from "./grammar";
 
 export const selecting: Catalogue["selecting"] = {
   start: "Marcar",
@@ -16,11 +16,14 @@ export const selecting: Catalogue["selecting"] = {
     ),
   title: meetupCount,
   presentPlaces: "Usados en estos encuentros",
+  replacedPlaces: "Lugares que se cambiarán",
   clearPlace: "Quitar el lugar",
   addOrRemove: "Añadir o quitar amigos",
   addFriends: "Añadir",
   removeFriends: "Quitar",
   nobodyLeft: "Si un encuentro fuera a quedarse sin nadie, se deja como está.",
+  lastFriendKept: (count) =>
+    `No se ${plural(count, "cambió", "cambiaron")} ${meetupCount(count)}, porque no habría quedado nadie.`,
   outcomes: {
     meetupsDeleted: "Encuentros eliminados",
     meetupChanged: "Encuentro modificado",
@@ -32,6 +35,8 @@ export const selecting: Catalogue["selecting"] = {
     added: (count) => counted(count, "añadido"),
     changed: (count) => counted(count, "modificado"),
     changedNote: "Ya estaban en tu diario. La importación solo los completó.",
+    deleteWarning: (count) =>
+      `Ya ${plural(count, "estaba", "estaban")} en tu diario antes de la importación.`,
     empty: "Aquí no hay encuentros",
   },
 };

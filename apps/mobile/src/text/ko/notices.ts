@@ -7,7 +7,6 @@ export const notices: Catalogue["notices"] = {
   farTooLong: "글이 너무 길어서 넣지 않았어요.",
   meetupAdded: "새 만남을 다이어리에 저장했어요",
   meetupGone: "삭제된 만남이에요.",
-  lastFriendKept: "아무도 남지 않게 되는 만남은 그대로 뒀어요.",
   nothingToChange: "바꿀 내용이 없었어요.",
   archived: "보관했어요. 친구 목록 맨 아래에 있어요.",
   erased: "모든 데이터를 삭제했어요",

@@ -38,14 +38,9 @@ function notesOn(
   isToday: boolean,
   isSelected: boolean,
   isPlanned: boolean,
-  hasPassedPlan: boolean,
 ): PressableProps | null {
-  if (!isToday && !isSelected && !isPlanned && !hasPassedPlan) return null;
-  const hints = [
-    isToday && text.calendar.today,
-    isPlanned && text.meetups.planned,
-    hasPassedPlan && text.meetups.passed.question,
-  ];
+  if (!isToday && !isSelected && !isPlanned) return null;
+  const hints = [isToday && text.calendar.today, isPlanned && text.meetups.planned];
   const aria = { "aria-current": isToday && "date", "aria-pressed": isSelected || undefined };
   return {
     ...aria,
@@ -69,11 +64,16 @@ const DayButton = memo(function DayButton({
   const text = useText();
   const { fullDate } = useFormats();
   const birthdays = celebrated.map(({ name }) => text.calendar.birthdayOf(name));
+  const asked = hasPassedPlan ? [text.meetups.passed.question] : [];
   return (
     <Press
       role="button"
-      aria-label={text.writing.series([text.calendar.day(fullDate(day), met), ...birthdays])}
-      {...notesOn(text, isToday, isSelected, met?.isPlanned ?? false, hasPassedPlan)}
+      aria-label={text.writing.series([
+        text.calendar.day(fullDate(day), met),
+        ...birthdays,
+        ...asked,
+      ])}
+      {...notesOn(text, isToday, isSelected, met?.isPlanned ?? false)}
       onPressIn={() => onPressIn(day)}
       onPress={() => onPress(day)}
       onLongPress={() => onLongPress(day)}

@@ -1,7 +1,6 @@
 import type { MeetupDraft, RecentFriend } from "@meetup/model";
 import { useRef, type ReactNode } from "react";
 import { View, type TextInputInstance } from "react-native";
-import { Button } from "../../../components/controls/Button";
 import { Icon } from "../../../components/controls/Icon";
 import { Text } from "../../../components/controls/Text";
 import { Character } from "../../../components/diary/Character";
@@ -12,6 +11,7 @@ import { themedStyles } from "../../../theme/theme";
 import { RADIUS } from "../../../theme/tokens";
 import { FriendTile } from "../FriendTile";
 import { FRIEND_TILE_GAP, useFriendColumns } from "../use-friend-columns";
+import { MoreFriends } from "./MoreFriends";
 import { useFriendChoices } from "./use-friend-choices";
 
 type Ticks = Pick<MeetupDraft, "friendIds">;
@@ -47,7 +47,7 @@ export function FriendPicker(props: FriendPickerProps): ReactNode {
         ? friendIds.filter((other) => other !== id)
         : [...friendIds, id],
     }));
-    choices.noteTick();
+    choices.noteTick(id);
     // A browser gives the focus to the tile, which would put the keyboard away.
     if (filter !== "") search.current?.focus();
   }
@@ -57,18 +57,6 @@ export function FriendPicker(props: FriendPickerProps): ReactNode {
     if (chosenIds.includes(loneMatch.id)) setFilter("");
     else toggle(loneMatch.id);
   }
-
-  const tileOf = (friend: RecentFriend): ReactNode => (
-    <FriendTile
-      key={friend.id}
-      name={friend.name}
-      width={width}
-      isChecked={chosenIds.includes(friend.id)}
-      onPress={() => toggle(friend.id)}
-    >
-      <Character look={friend} size={FACE_SIZE} />
-    </FriendTile>
-  );
 
   return (
     <Field
@@ -90,7 +78,17 @@ export function FriendPicker(props: FriendPickerProps): ReactNode {
         </Text>
       )}
       <View role="group" aria-label={text.editor.friends} style={styles.tiles}>
-        {shown.map(tileOf)}
+        {shown.map((friend) => (
+          <FriendTile
+            key={friend.id}
+            name={friend.name}
+            width={width}
+            isChecked={chosenIds.includes(friend.id)}
+            onPress={() => toggle(friend.id)}
+          >
+            <Character look={friend} size={FACE_SIZE} />
+          </FriendTile>
+        ))}
         {onNew && (
           <FriendTile name={text.editor.newFriend} tone="accent" width={width} onPress={makeFriend}>
             <View style={styles.plus}>
@@ -99,15 +97,14 @@ export function FriendPicker(props: FriendPickerProps): ReactNode {
           </FriendTile>
         )}
       </View>
-      {circle.length > 0 && (
-        <Field label={text.editor.circle}>
-          <View role="group" aria-label={text.editor.circle} style={styles.tiles}>
-            {circle.map(tileOf)}
-          </View>
-        </Field>
-      )}
       {moreCount > 0 && (
-        <Button label={text.common.showMore(moreCount)} onPress={choices.showAll} />
+        <MoreFriends
+          count={moreCount}
+          circle={circle}
+          chosenIds={chosenIds}
+          onToggle={toggle}
+          onShowAll={choices.showAll}
+        />
       )}
     </Field>
   );

@@ -56,6 +56,7 @@ export function MeetupFields(props: Props): ReactNode {
         time={draft.time}
         dateProblem={problems.date}
         timeProblem={problems.time}
+        isWanted={focus === "date"}
         change={change}
       />
       <PlaceField place={draft.place} problem={problems.place} change={change} />

@@ -13,11 +13,13 @@ interface Props {
   time: string;
   dateProblem: Problem | undefined;
   timeProblem: Problem | undefined;
+  isWanted: boolean;
   change: Change;
 }
 
 /** Side by side, or one above the other once large text needs the width. */
-export function WhenFields({ date, time, dateProblem, timeProblem, change }: Props): ReactNode {
+export function WhenFields(props: Props): ReactNode {
+  const { date, time, dateProblem, timeProblem, isWanted, change } = props;
   const text = useText();
   const { fontScale } = useWindowDimensions();
   const parts = [
@@ -28,7 +30,11 @@ export function WhenFields({ date, time, dateProblem, timeProblem, change }: Pro
     <View style={styles.pair}>
       {parts.map(({ mode, value, problem, least }) => (
         <View key={mode} style={{ flexGrow: least, flexShrink: 1, flexBasis: least * fontScale }}>
-          <Field label={text.editor[mode]} error={problemMessage(text.problems[mode], problem)}>
+          <Field
+            label={text.editor[mode]}
+            error={problemMessage(text.problems[mode], problem)}
+            isWanted={isWanted && mode === "date"}
+          >
             <DateTimeInput
               mode={mode}
               label={text.editor[mode]}

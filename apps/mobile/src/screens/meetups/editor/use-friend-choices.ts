@@ -1,4 +1,4 @@
-import { byName, findFriends, isArchived, type RecentFriend } from "@meetup/model";
+import { byName, findFriends, isArchived, isSameName, type RecentFriend } from "@meetup/model";
 import { useState } from "react";
 import { useCircleQuery } from "../../../state/queries/suggestions";
 
@@ -8,7 +8,7 @@ export interface FriendChoices {
   shown: RecentFriend[];
   /** Those often met with the chosen ones, apart from any in `shown`. */
   circle: RecentFriend[];
-  /** The only friend that the filter finds. */
+  /** The only friend that the filter finds, or the only one with exactly that name. */
   loneMatch: RecentFriend | undefined;
   /** How many `showAll` would add. */
   moreCount: number;
@@ -18,7 +18,7 @@ export interface FriendChoices {
   setFilter(filter: string): void;
   showAll(): void;
   /** After a tick: clears the filter, and starts offering the circle. */
-  noteTick(): void;
+  noteTick(id: string): void;
 }
 
 /** Whether there are too many to show them all. The last tile is "New friend". */
@@ -61,22 +61,29 @@ export function useFriendChoices(
     .flatMap(({ id }) => (offeredIds?.includes(id) ? [] : id));
   if (offeredIds && unoffered.length > 0) setOfferedIds([...offeredIds, ...unoffered]);
 
-  const found = findFriends(friends, filter);
+  const inOrder = (some: readonly RecentFriend[]): RecentFriend[] =>
+    showsAll ? [...some].sort(byName) : [...some];
+  const found = findFriends(inOrder(friends), filter);
+  const [first, second] = found ?? [];
+  const isExact = (friend?: RecentFriend): boolean => !!friend && isSameName(friend.name, filter);
   const circle = found || skip ? [] : friendsWithIds(friends, offeredIds);
-  const shown = found?.slice(0, room) ?? atHand.filter((friend) => !circle.includes(friend));
+  const shown =
+    found?.slice(0, room) ?? inOrder(atHand).filter((friend) => !circle.includes(friend));
   return {
-    shown: showsAll ? [...shown].sort(byName) : shown,
+    shown,
     circle,
-    loneMatch: found?.length === 1 ? found[0] : undefined,
-    moreCount: (found ?? active).filter((one) => !shown.includes(one) && !circle.includes(one))
-      .length,
+    loneMatch: !second || (isExact(first) && !isExact(second)) ? first : undefined,
+    moreCount: (found ?? active).filter((one) => !shown.includes(one)).length,
     needsFilter: isCrowd(friends, columns) || friends.some(isArchived),
     filter,
     setFilter,
     showAll: () => setShowsAll(true),
-    noteTick: () => {
+    noteTick: (id) => {
       // Leaving a search redraws the tiles anyway, so earlier offers can go.
       if (found || !offeredIds) setOfferedIds([]);
+      // Starting over with someone else: their circle would be out of sight behind the last one.
+      else if (chosenIds.length === 0 && !offeredIds.includes(id))
+        setOfferedIds(offeredIds.filter((offered) => everChosen.includes(offered)));
       setFilter("");
     },
   };

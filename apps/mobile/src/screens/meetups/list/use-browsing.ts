@@ -1,9 +1,9 @@
 import type { ListOrder, MonthKey } from "@meetup/model";
 import { useScrollToTop } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useAppDispatch, useAppSelector } from "../../../state/hooks";
 import { useMeetupPages, type Jump, type MeetupPages } from "../../../state/queries/meetup-pages";
-import { showPlans } from "../../../state/slices/browsing";
+import { setFarFromToday, showPlans } from "../../../state/slices/browsing";
 
 export interface Browsing extends MeetupPages {
   onJump(month: MonthKey): void;
@@ -20,6 +20,8 @@ export function useBrowsing(order: ListOrder, search: string): Browsing {
   const { jump } = place;
   const endJump = (): void => setPlace((before) => ({ list: before.list }));
   useScrollToTop(useRef({ scrollToTop: endJump }));
+  const isFar = jump !== undefined || order !== "newest";
+  useEffect(() => void dispatch(setFarFromToday(isFar)), [dispatch, isFar]);
 
   const canFold = order === "newest" && search === "";
   const pages = useMeetupPages({ filter: { order, search }, jump }, canFold ? fold : undefined);

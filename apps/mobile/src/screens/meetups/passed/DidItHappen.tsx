@@ -31,7 +31,9 @@ export function DidItHappen({ meetup, style, onDeleted }: Props): ReactNode {
         <Chip label={yes} isLikely onPress={() => void dispatch(confirmPlan(meetup.id))} />
         <Chip
           label={move}
-          onPress={() => navigation.navigate("MeetupEditor", { meetupId: meetup.id })}
+          onPress={() =>
+            navigation.navigate("MeetupEditor", { meetupId: meetup.id, focus: "date" })
+          }
         />
         <Chip
           label={no}

@@ -1,5 +1,5 @@
 import { checkBulkChange, type BulkChange, type BulkDraft } from "@meetup/model";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { FormScreen } from "../../../components/form/FormScreen";
 import { useForm } from "../../../components/form/use-form";
 import { useAppDispatch } from "../../../state/hooks";
@@ -22,7 +22,11 @@ export function ChangeMeetupsScreen({ route }: ScreenProps<"ChangeMeetups">): Re
   const { data: contents } = useSelectionContentsQuery(ids, { skip: kind === "purpose" });
   const isOfFriends = kind !== "purpose" && kind !== "place";
   const friends = useSuggestionsQuery({ skip: !isOfFriends }).data?.friends;
-  const save = (change: BulkChange): Promise<boolean> => dispatch(changeMeetups(ids, change));
+  const [spared, setSpared] = useState<readonly string[]>([]);
+  const changedIds =
+    contents?.places.flatMap((at) => (spared.includes(at.place) ? [] : at.ids)) ?? ids;
+  const save = (change: BulkChange): Promise<boolean> =>
+    dispatch(changeMeetups(changedIds, change));
   const form = useForm<BulkDraft, BulkChange>({
     fields: {},
     start: { kind, purposeId: "", place: "", friendIds: [] },
@@ -33,7 +37,7 @@ export function ChangeMeetupsScreen({ route }: ScreenProps<"ChangeMeetups">): Re
 
   return (
     <FormScreen
-      title={text.selecting.title(ids.length)}
+      title={text.selecting.title(changedIds.length)}
       refusals={form.refusals}
       isGone={false}
       onSave={form.submit}
@@ -51,6 +55,8 @@ export function ChangeMeetupsScreen({ route }: ScreenProps<"ChangeMeetups">): Re
         <PlaceChange
           form={form}
           places={contents.places}
+          spared={spared}
+          onSpare={setSpared}
           onClear={() => form.finish(() => save({ kind, place: "" }))}
         />
       )}

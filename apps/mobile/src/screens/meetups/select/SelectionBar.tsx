@@ -15,8 +15,17 @@ import { themedStyles } from "../../../theme/theme";
 import { BAR_TEXT_SCALE } from "../../../theme/tokens";
 import type { Selection } from "./use-selection";
 
+export interface SelectionBarProps {
+  selection: Selection;
+  /** Said first when Delete asks. */
+  deleteWarning?(this: void, count: number): string;
+}
+
 /** What can be done to the selected meetups. It stands where the tab bar does. */
-export function SelectionBar({ selection: { ids, stop } }: { selection: Selection }): ReactNode {
+export function SelectionBar({
+  selection: { ids, stop },
+  deleteWarning,
+}: SelectionBarProps): ReactNode {
   const styles = useStyles();
   const { common, editor, selecting } = useText();
   const dispatch = useAppDispatch();
@@ -27,7 +36,9 @@ export function SelectionBar({ selection: { ids, stop } }: { selection: Selectio
     navigation.navigate("ChangeMeetups", { kind, ids });
 
   async function askToDelete(): Promise<void> {
-    const isSure = await confirm(selecting.deleteQuestion(ids.length));
+    const question = selecting.deleteQuestion(ids.length);
+    const message = [deleteWarning?.(ids.length), question.message].join(" ").trim();
+    const isSure = await confirm({ ...question, message });
     if (isSure && (await dispatch(deleteMeetups(ids)))) stop();
   }
 

@@ -55,8 +55,11 @@ export function useSelection(filter: Omit<MeetupFilter, "order"> | null): Select
         if (!next.delete(id)) next.add(id);
         return { ...before, ticked: next };
       }),
-    tickAll: () => setTicks({ ticked: new Set(listed), allOf: listed }),
-    tickNone: () => setTicks({ ticked: new Set() }),
+    tickAll: () => setTicks({ ticked: new Set([...ticked, ...(listed ?? [])]), allOf: listed }),
+    tickNone: () => {
+      const shown = new Set(ids);
+      setTicks({ ticked: new Set([...ticked].filter((id) => !shown.has(id))) });
+    },
     stop: () => void dispatch(stopSelecting()),
   };
 }
