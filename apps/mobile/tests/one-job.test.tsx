@@ -7,6 +7,7 @@ import {
   appState,
   clock,
   database,
+  deleteAllData,
   disk,
   killApp,
   launchApp,
@@ -28,12 +29,6 @@ const DIARY = { meetups: [{ startAt: "2027-01-20T09:00", friends: ["Mina"], plac
 const wait = (seconds: number) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 const count = (table: string) => database.query(`SELECT 1 FROM ${table}`).length;
 const isRewriteOwed = () => count("milestones WHERE name = 'scrubDue'") === 1;
-
-async function deleteAllData() {
-  await press("Delete all data");
-  await alerts.press("Continue");
-  await alerts.press("Delete everything");
-}
 
 async function deleteMeetup() {
   await press("Meetups", "tab");

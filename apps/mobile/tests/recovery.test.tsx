@@ -6,6 +6,7 @@ import {
   alerts,
   buttonNames,
   database,
+  deleteAllData,
   disk,
   filePicker,
   launchApp,
@@ -62,12 +63,6 @@ async function launchWithout(table: string) {
   await withDiary(async () => undefined);
   zeroPage(database.query("SELECT rootpage FROM sqlite_schema WHERE name = ?", table)[0].rootpage);
   await launchApp();
-}
-
-async function deleteAllData() {
-  await press("Delete all data");
-  await alerts.press("Continue");
-  await alerts.press("Delete everything");
 }
 
 function expectFirstLaunch() {

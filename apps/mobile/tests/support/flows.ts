@@ -1,7 +1,7 @@
 // What a user does again and again, through the screens.
 
 import { screen } from "@testing-library/react-native";
-import { datePicker } from "../doubles";
+import { alerts, datePicker } from "../doubles";
 import { depthOf } from "./lists";
 import { fillIn, press } from "./user";
 
@@ -46,6 +46,13 @@ export async function logMeetup(fields: MeetupFields) {
   await press("Add meetup");
   await fillMeetup({ purpose: "Coffee", ...fields });
   await press("Save");
+}
+
+/** From Settings. */
+export async function deleteAllData() {
+  await press("Delete all data");
+  await alerts.press("Continue");
+  await alerts.press("Delete everything");
 }
 
 /** The names of the buttons that match, from top to bottom. */
