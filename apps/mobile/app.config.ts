@@ -9,7 +9,7 @@ const TEXTS = readSystemTexts(__dirname);
 const config: ExpoConfig = {
   name: "Friend Meetup Log",
   slug: "friend-meetup-log",
-  version: "2.0.0",
+  version: "3.0.0",
   platforms: ["ios", "android", "web"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",

@@ -19,12 +19,19 @@ const PICTURES: Record<string, Scene[]> = {
   overview: [
     {},
     {
+      isDark: true,
       reach: async (page) => {
-        await tap(page, "Friends", "tab");
-        await tap(page, /meetups with Mina$/);
+        await tap(page, /January 3,/);
+        await tap(page, /^\d+:\d\d/);
       },
     },
-    { isDark: true, reach: (page) => tap(page, "Meetups", "tab") },
+    {
+      reach: async (page) => {
+        await tap(page, /show the year/);
+        await tap(page, "Previous year");
+        await tap(page, "Keepsake");
+      },
+    },
   ],
   using: [
     {
@@ -35,8 +42,8 @@ const PICTURES: Record<string, Scene[]> = {
     },
     {
       reach: async (page) => {
-        await tap(page, /show the year/);
-        await tap(page, "Previous year");
+        await tap(page, "Friends", "tab");
+        await tap(page, /meetups with Mina$/);
       },
     },
     {
