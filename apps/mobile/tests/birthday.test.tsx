@@ -54,11 +54,11 @@ test("among names added in a run, only the first gets the birthday", async () =>
   expect(stored().map(({ birthday }) => birthday)).toEqual(["01-09", null, null]);
 });
 
-test("a restore's review shows a birthday that differs", async () => {
+test("a restore's review shows a birthday that was removed since", async () => {
   await launchWith({ friends: [{ name: "Mina", birthday: "02-29" }] });
   await press("Settings");
   await backUp();
-  database.query("UPDATE friends SET birthday = NULL");
+  database.query("UPDATE friends SET birthday = NULL, updatedAt = '2027-01-21T00:00:00.000Z'");
   await restartApp();
   await press("Settings");
   await chooseBackup(sharedFiles()[0]);
