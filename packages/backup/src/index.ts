@@ -1,4 +1,3 @@
-export { compareWithBackup, type Comparison } from "./compare/compare.ts";
 export {
   photosOnlyIn,
   pickedSide,
@@ -8,7 +7,6 @@ export {
   type WholeMeetup,
 } from "./compare/differences.ts";
 export { differingFields, type ComparedField } from "./compare/differing-fields.ts";
-export { planRestore } from "./compare/plan.ts";
 export type { BackupReport } from "./archive.ts";
 export type { Flaw } from "./mend/flaws.ts";
 export { BackupError, type BackupProblem } from "./problems.ts";

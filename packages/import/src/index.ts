@@ -18,7 +18,7 @@ export type { Pair } from "./plan/pairs.ts";
 export { NO_CHOICES, type Choices, type Person } from "./plan/people.ts";
 export { createPlanner, type Candidate, type ImportPlan, type Remark } from "./plan/plan.ts";
 export type { PlannedMeetup } from "./plan/planned-meetup.ts";
-export type { PlannedPurpose, PurposeWord } from "./plan/purposes.ts";
+export type { PlannedPurpose, PurposeWord } from "./plan/purpose-words.ts";
 export { recordsOf, type ImportRecords } from "./plan/records.ts";
 export { presentIn } from "./present.ts";
 export { checkSize, ImportError, type ImportProblem } from "./problems.ts";

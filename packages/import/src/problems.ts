@@ -1,5 +1,5 @@
 /** Far above real use. They keep a wrong file from filling the memory. */
-export const IMPORT_LIMITS = {
+const IMPORT_LIMITS = {
   /** Of text, unpacked, and again of the memos and places that it expands to. */
   bytes: 50_000_000,
   entries: 100_000,

@@ -142,13 +142,7 @@ export {
 export { indexOrigins, recallAmong, saltOf, type OriginIndex } from "./known/origins.ts";
 export { pairMeetups, type Likeness } from "./known/pairs.ts";
 export { COLOR_COUNT, FACE_COUNT, PHOTO_LIMIT, REMINDER_DELAYS, TEXT_LIMITS } from "./limits.ts";
-export {
-  cursorAfter,
-  cursorAtMonth,
-  MOST_UNFOLDED_PLANS,
-  otherOrder,
-  type Plans,
-} from "./meetup-list.ts";
+export { cursorAtMonth, MOST_UNFOLDED_PLANS, otherOrder, type Plans } from "./meetup-list.ts";
 export { byName, compareKeys, compareNames } from "./names.ts";
 export { createLookDealer, isSameLook, type TakenLook } from "./new-looks.ts";
 export { isPassedPlan, PASSED_PLAN_DAYS, type SavedMeetup } from "./passed-plan.ts";

@@ -1,5 +1,5 @@
 import type { FriendFace, ListOrder, MeetupCursor } from "./views.ts";
-import type { MonthKey, WallTime } from "./wall-time.ts";
+import type { MonthKey } from "./wall-time.ts";
 
 /** More plans than this fold into "Coming up". */
 export const MOST_UNFOLDED_PLANS = 3;
@@ -17,10 +17,3 @@ export const otherOrder = (order: ListOrder): ListOrder =>
 export function cursorAtMonth(month: MonthKey, order: ListOrder): MeetupCursor {
   return { startAt: order === "newest" ? `${month}-32` : month, createdAt: "", id: "" };
 }
-
-/** The gap after the last meetup at this time. As text, "~" follows every timestamp. */
-export const cursorAfter = (startAt: WallTime): MeetupCursor => ({
-  startAt,
-  createdAt: "~",
-  id: "",
-});

@@ -9,7 +9,7 @@ import type { FolderTree, Path } from "./folder-tree.ts";
 import type { Folder } from "./folder.ts";
 
 /** A folder of its own, so that `.nomedia` hides none of the user's other pictures. */
-export const COPY_FOLDER = "Friend Meetup Log";
+const COPY_FOLDER = "Friend Meetup Log";
 export const NO_MEDIA = ".nomedia";
 
 const INSTALLATION = /^device-[\da-f]{12}$/;

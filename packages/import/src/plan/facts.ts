@@ -1,5 +1,5 @@
 import type { Friend, FriendMerge, KnownMeetup, OriginIndex, TakenLook } from "@meetup/model";
-import type { KnownPurpose } from "./purposes.ts";
+import type { KnownPurpose } from "./purpose-words.ts";
 
 /** What planning needs to know of the diary. */
 export interface DiaryFacts {

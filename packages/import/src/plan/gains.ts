@@ -15,7 +15,7 @@ import { createPhraseLocator, wordsOf } from "../words.ts";
 import { labelOf, readGist } from "./gist.ts";
 import type { Person } from "./people.ts";
 import type { PlannedMeetup } from "./planned-meetup.ts";
-import type { PlannedPurpose } from "./purposes.ts";
+import type { PlannedPurpose } from "./purpose-words.ts";
 import type { Arrival } from "./recall.ts";
 
 export interface Gains {

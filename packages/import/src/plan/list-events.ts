@@ -1,7 +1,7 @@
 import { dateKeyOf, daysBetween, groupBy, remember } from "@meetup/model";
 import { wordsOf } from "../words.ts";
 import type { Candidate, ImportPlan } from "./plan.ts";
-import type { PlannedPurpose } from "./purposes.ts";
+import type { PlannedPurpose } from "./purpose-words.ts";
 
 const PACES = [
   { pace: "daily", least: 1, most: 1 },

@@ -8,7 +8,7 @@ import { writeGist } from "./gist.ts";
 import type { Person } from "./people.ts";
 import type { ImportPlan } from "./plan.ts";
 import type { PlannedMeetup } from "./planned-meetup.ts";
-import type { PlannedPurpose } from "./purposes.ts";
+import type { PlannedPurpose } from "./purpose-words.ts";
 import { broughtPhotos, photosKeyOf } from "./recall.ts";
 import { arrivalKeyOf, arrivalsAt } from "./same-entries.ts";
 

@@ -22,7 +22,7 @@ import { bareForms } from "../words.ts";
 import { findCasts, type Casts } from "./casts.ts";
 import type { CollectedEntry, ImportFile } from "./collect.ts";
 import type { DiaryFacts } from "./facts.ts";
-import type { PlannedPurpose } from "./purposes.ts";
+import type { PlannedPurpose } from "./purpose-words.ts";
 
 /** What the user has said about a file. People go by `Person.key`. */
 export interface Choices {

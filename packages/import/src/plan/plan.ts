@@ -8,7 +8,8 @@ import { gainsAnything, type Gains } from "./gains.ts";
 import { createMeetupSorter, type Match, type Pair } from "./pairs.ts";
 import { findPeople, type Choices, type Person } from "./people.ts";
 import type { PlannedMeetup } from "./planned-meetup.ts";
-import { choosePurposes, type PlannedPurpose, type PurposeWord } from "./purposes.ts";
+import type { PlannedPurpose, PurposeWord } from "./purpose-words.ts";
+import { choosePurposes } from "./purposes.ts";
 import { createEntryRecaller, type Recalled } from "./recall.ts";
 
 /** An entry with somebody ticked in it, which becomes a meetup if it is ticked itself. */

@@ -1,53 +1,20 @@
 // Which purpose each activity, title word or label stands for.
 
-import {
-  BUILT_IN_PURPOSES,
-  caseless,
-  fitted,
-  foldText,
-  nameKey,
-  OTHER_PURPOSE_ID,
-  purposeSchema,
-  recallAmong,
-  remember,
-  TEXT_LIMITS,
-  type OriginIndex,
-  type Purpose,
-} from "@meetup/model";
-import { likelyNamesAmong, meaningIn, meaningOf } from "../purposes/meanings.ts";
-import { createTopicFinder } from "../purposes/topics.ts";
-import type { Meaning } from "../purposes/usual-words.ts";
+import { caseless, foldText, OTHER_PURPOSE_ID, remember } from "@meetup/model";
+import { likelyNamesAmong } from "../purposes/meanings.ts";
 import { cuesOf } from "../titles/cues.ts";
-import { COLUMN_ROLES } from "../vocabulary.ts";
 import type { Cast } from "./casts.ts";
-import type { CollectedEntry, ImportFile } from "./collect.ts";
-
-interface Named {
-  written: string;
-  name: string;
-  isTicked: boolean;
-}
-
-export interface PlannedPurpose {
-  /** Null for one that the import adds. */
-  id: string | null;
-  label: string;
-}
-
-export type KnownPurpose = Pick<Purpose, "id" | "label">;
-
-/** An activity, a title's word or a label. */
-export interface PurposeWord {
-  /** For `Choices.purposeChoices`. */
-  key: string;
-  written: string;
-  /** How many of the ticked entries have it. */
-  meetupCount: number;
-  /** Null if it is no purpose. */
-  purpose: PlannedPurpose | null;
-  /** The new purpose that it could be, unless the diary has one of that name or it is too long. */
-  asNew: PlannedPurpose | null;
-}
+import type { CollectedEntry } from "./collect.ts";
+import { suggestPurposes, type PurposeSources } from "./default-purposes.ts";
+import {
+  comesWithPeople,
+  createWordFinder,
+  type KnownPurpose,
+  type Named,
+  type PlannedPurpose,
+  type PurposeWord,
+  type Tally,
+} from "./purpose-words.ts";
 
 export interface Purposes {
   /** Those of the ticked entries. Of a Daylio entry's activities, the first here is its purpose. */
@@ -57,22 +24,7 @@ export interface Purposes {
   purposeOf(entry: CollectedEntry): PlannedPurpose;
 }
 
-interface Tally extends PurposeWord {
-  /** In the whole file. */
-  entryCount: number;
-  /** How many of those seem to have people in them, ticked or not. */
-  companyCount: number;
-  /** A calendar's category, such as "Blue", seldom says what was done. */
-  isCategory: boolean;
-  rank: number;
-}
-
-const FREQUENT = 5;
-const NEARLY_ALWAYS = 0.8;
 const MOST_DAYS = 2 / 3;
-
-const comesWithPeople = ({ companyCount, entryCount }: Tally): boolean =>
-  companyCount >= entryCount * NEARLY_ALWAYS;
 
 /** The diary's purpose of that name, or else a new one, which is the same object each time. */
 function createPurposeFinder(known: readonly KnownPurpose[]): (label: string) => PlannedPurpose {
@@ -86,104 +38,12 @@ function createPurposeFinder(known: readonly KnownPurpose[]): (label: string) =>
   );
 }
 
-function createWordFinder(
-  { kind }: ImportFile,
-  known: readonly KnownPurpose[],
-  people: readonly Named[],
-): (entry: CollectedEntry) => Tally[] {
-  const isCalendar = kind === "calendar";
-  const blank = {
-    meetupCount: 0,
-    entryCount: 0,
-    companyCount: 0,
-    purpose: null,
-    asNew: null,
-    rank: 0,
-  };
-  const tallyOf = remember(
-    (written: string): Tally => ({ ...blank, key: caseless(written), written, isCategory: false }),
-    caseless,
-  );
-  const ticked = people.filter(({ isTicked }) => isTicked && kind !== "spreadsheet");
-  const tickedKeys = new Set(ticked.map(({ written }) => nameKey(written)));
-  const inLabel = remember((label: string): Tally[] =>
-    tickedKeys.has(nameKey(label))
-      ? []
-      : [Object.assign(tallyOf(label), { isCategory: isCalendar })],
-  );
-  if (!isCalendar) return ({ labels }) => labels.flatMap(inLabel);
-
-  const topicsOf = createTopicFinder(
-    people.flatMap(({ written, name }) => [written, name]),
-    known.filter(({ id }) => id !== OTHER_PURPOSE_ID).map(({ label }) => label),
-  );
-  const inTopic = remember(tallyOf);
-  const inTitle = remember(
-    ({ title, titleWords }: CollectedEntry) => topicsOf(title, titleWords).map(inTopic),
-    ({ title }) => title,
-  );
-  return (entry) => [...new Set([...entry.labels.flatMap(inLabel), ...inTitle(entry)])];
-}
-
-/** Gives each word its default purpose. */
-function suggest(
-  { file: { kind, sheet }, known, origins }: Sources,
-  words: readonly Tally[],
-  names: ReadonlySet<string>,
-  purposeCalled: (label: string) => PlannedPurpose,
-): void {
-  function builtIn(meaning: Meaning | undefined): KnownPurpose | null {
-    const id = BUILT_IN_PURPOSES.find(({ label }) => label === meaning)?.id;
-    return known.find((each) => each.id === id) ?? null;
-  }
-  // The columns of `meetups.csv`, whose labels were purposes in a diary.
-  const isOurTable = sheet?.columns.join() === COLUMN_ROLES.join();
-  const isOwn = ({ id }: KnownPurpose): boolean =>
-    !BUILT_IN_PURPOSES.some((each) => each.id === id);
-  const recallable = new Map(
-    (isOurTable ? known.filter(isOwn) : [...known]).reverse().map((each) => [each.id, each]),
-  );
-
-  function forLabel({ written, asNew }: Tally): PlannedPurpose | null {
-    const meaning = meaningOf(written);
-    return (!isOurTable && meaning !== "Hobby" && builtIn(meaning)) || asNew;
-  }
-  function forActivity(word: Tally): PlannedPurpose | null {
-    if (names.has(word.written)) return null;
-    if (kind === "daylio" && !comesWithPeople(word)) {
-      // The day's walk or film may well have been alone, but a meal with company in it was shared.
-      const meaning = meaningOf(word.written);
-      return meaning === "Hobby" ? null : builtIn(meaning);
-    }
-    const meaning = meaningIn(word.written);
-    const standsAlone = word.companyCount >= FREQUENT && comesWithPeople(word) && !word.isCategory;
-    return (standsAlone && (meaning ?? "Hobby") === "Hobby" && word.asNew) || builtIn(meaning);
-  }
-
-  for (const word of words) {
-    const label = sheet
-      ? word.written
-      : word.written.replace(/^./u, (first) => first.toUpperCase());
-    const fits = sheet || fitted(label, purposeSchema.shape.label, TEXT_LIMITS.label);
-    const named = fits ? purposeCalled(label) : null;
-    word.asNew = named?.id ? null : named;
-    word.purpose = named?.id
-      ? named
-      : (recallAmong(origins, "purpose", word.key, recallable) ??
-        (sheet ? forLabel(word) : forActivity(word)));
-  }
-}
-
-interface Sources {
-  file: ImportFile;
+interface Sources extends PurposeSources {
   /** The entries that are ticked. */
   entries: readonly CollectedEntry[];
   people: readonly Named[];
   /** One for each of the file's entries. */
   casts: readonly Cast<Named>[];
-  origins: OriginIndex;
-  /** A purpose may be listed again under another label, such as its translation. */
-  known: readonly KnownPurpose[];
   chosen: ReadonlyMap<string, PlannedPurpose | null>;
 }
 
@@ -222,7 +82,7 @@ export function choosePurposes(sources: Sources): Purposes {
     }
   });
   const words = inCompany.filter(({ meetupCount }) => meetupCount > 0);
-  suggest(sources, words, names, purposeCalled);
+  suggestPurposes(sources, words, names, purposeCalled);
 
   // By the defaults alone, so that a choice moves no row.
   const tierOf = (word: Tally): number => (word.purpose ? 0 : 2) + (comesWithPeople(word) ? 0 : 1);

@@ -14,7 +14,7 @@ import { originsOf } from "./origins.ts";
 import type { Person } from "./people.ts";
 import type { ImportPlan } from "./plan.ts";
 import type { PlannedMeetup } from "./planned-meetup.ts";
-import type { PlannedPurpose } from "./purposes.ts";
+import type { PlannedPurpose } from "./purpose-words.ts";
 
 /** Without photos, whose sizes are known only once they are resized. */
 export interface ImportRecords extends ImportWrite {
