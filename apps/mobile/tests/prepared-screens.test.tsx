@@ -130,3 +130,14 @@ test("a read that fails out of sight says nothing until its screen opens", async
   await press("Try again");
   expect(buttonNames(/^No. 1, Mina/)).toHaveLength(1);
 });
+
+test("an editor that was touched but never opened goes when its meetup is left", async () => {
+  await launchAndPause();
+  await press(DAY);
+  await press(CARD);
+  await touch("Edit");
+  expect(hidden("heading", "Edit meetup")).toHaveLength(1);
+  await press("Back");
+  expect(hidden("heading", "Edit meetup")).toEqual([]);
+  expect(buttonNames(CARD)).toHaveLength(1);
+});

@@ -4,7 +4,7 @@ import {
   type NavigationState,
   type Route,
 } from "@react-navigation/native";
-import { use, useRef } from "react";
+import { use, useEffect, useEffectEvent, useRef } from "react";
 import { useStore } from "react-redux";
 import type { AppState } from "../state/store";
 import type { StackRoutes } from "./routes";
@@ -29,29 +29,38 @@ export function usePreparedScreen<Name extends keyof StackRoutes>(
 ): PreparedScreen {
   const root = use(NavigationContainerRefContext);
   const store = useStore<AppState>();
-  const drawn = useRef<{ key?: string; moment?: string }>({});
+  const drawn = useRef<{ key?: string; moment?: string; params?: object }>({});
 
   const stack = (): StackState | undefined => root?.getRootState();
-  const findRoute = (): Route<string> | undefined =>
-    stack()?.preloadedRoutes?.find((route) => route.name === name);
+  const waitingKey = (): string | undefined =>
+    stack()?.preloadedRoutes?.find((route) => route.name === name)?.key;
+  const isWaiting = (): boolean => waitingKey() === (drawn.current.key ?? null);
+
+  function discard(): void {
+    const state = stack();
+    if (!state || !waitingKey()) return;
+    const preloadedRoutes = state.preloadedRoutes?.filter((route) => route.name !== name);
+    const without: StackState = { ...state, preloadedRoutes };
+    root?.resetRoot(without);
+  }
 
   function prepare(): void {
-    const [state, found, moment] = [stack(), findRoute(), momentOf(store.getState())];
-    if (state && found) {
-      if (found.key === drawn.current.key && moment === drawn.current.moment) return;
-      const preloadedRoutes = state.preloadedRoutes?.filter(({ key }) => key !== found.key);
-      const without: StackState = { ...state, preloadedRoutes };
-      root?.resetRoot(without);
-    }
-    root?.dispatch(CommonActions.preload(name, paramsOf()));
-    drawn.current = { key: findRoute()?.key, moment };
+    const moment = momentOf(store.getState());
+    if (isWaiting() && moment === drawn.current.moment) return;
+    discard();
+    const params = paramsOf();
+    root?.dispatch(CommonActions.preload(name, params));
+    drawn.current = { key: waitingKey(), moment, params };
   }
+
+  const leave = useEffectEvent(() => isWaiting() && discard());
+  useEffect(() => () => void leave(), []);
 
   return {
     onPressIn: prepare,
     onPress: () => {
       prepare();
-      root?.dispatch(CommonActions.navigate(name, findRoute()?.params));
+      root?.dispatch(CommonActions.navigate(name, drawn.current.params));
     },
   };
 }

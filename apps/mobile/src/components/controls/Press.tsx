@@ -8,17 +8,20 @@ export interface PressProps extends PressableProps {
   repeats?: boolean;
 }
 
-// A browser's Pressable would report a finger 50 ms later than a phone's.
-const AT_ONCE: object = { delayPressIn: 0 };
-
 /** The app's only `Pressable`. A double tap presses once, and a screen that was left takes none. */
-export function Press({ onPress, repeats = false, ...rest }: PressProps): ReactNode {
+export function Press({ onPress, onPressIn, repeats = false, ...rest }: PressProps): ReactNode {
   const isInFront = use(InFrontContext);
 
   function press(event: GestureResponderEvent): void {
     if (isInFront() && admitTap(event, repeats)) onPress?.(event);
   }
 
+  const touch = onPressIn && {
+    onPressIn: (event: GestureResponderEvent) => isInFront() && onPressIn(event),
+    // A browser's Pressable would report the finger 50 ms later than a phone's.
+    delayPressIn: 0,
+  };
+
   // oxlint-disable-next-line react/forbid-elements
-  return <Pressable {...rest} {...(rest.onPressIn && AT_ONCE)} onPress={press} />;
+  return <Pressable {...rest} {...touch} onPress={press} />;
 }

@@ -9,6 +9,7 @@ import { useAppDispatch } from "../../state/hooks";
 import { showNotice } from "../../state/slices/notice";
 import { useText } from "../../text/catalogue";
 import { useOnChange } from "../hooks/use-on-change";
+import { useSpareTime } from "../hooks/use-spare-time";
 import { createDraftKeeper, type DraftPlace } from "./draft-keeper";
 import { useEdit, type EditSource } from "./use-edit";
 
@@ -137,6 +138,9 @@ export function useForm<Draft extends object, Value>(rules: FormRules<Draft, Val
     if (!checked.ok) setRefusals((count) => count + 1);
     return checked;
   }
+
+  // The first check loads the validator, which Save would otherwise wait for.
+  useSpareTime(() => rules.check(draft), isChanged);
 
   const shown = refusals > 0 ? rules.check(draft) : null;
   return {

@@ -14,6 +14,7 @@ import { cardStyle } from "../../../theme/surfaces";
 import { themedStyles } from "../../../theme/theme";
 import { SPACE } from "../../../theme/tokens";
 import type { ScreenProps } from "../../routes";
+import { usePreparedScreen } from "../../use-prepared-screen";
 import { DidItHappen } from "../passed/DidItHappen";
 import { PhotoCarousel } from "../photos/PhotoCarousel";
 import { useAddMeetup } from "../use-add-meetup";
@@ -28,6 +29,7 @@ export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): Reac
   const { meetupId, photoIndex = 0 } = route.params;
   const today = useToday();
   const addMeetup = useAddMeetup();
+  const editor = usePreparedScreen("MeetupEditor", () => ({ meetupId }));
   const deleteMeetup = useDeleteMeetup();
   const { currentData: meetup } = useMeetupQuery(meetupId);
   const hasPassed = useIsPassedPlan(meetupId);
@@ -36,12 +38,7 @@ export function MeetupScreen({ navigation, route }: ScreenProps<"Meetup">): Reac
     if (meetup && (await deleteMeetup(meetup))) navigation.goBack();
   }
 
-  const edit = meetup && (
-    <HeaderAction
-      label={text.common.edit}
-      onPress={() => navigation.navigate("MeetupEditor", { meetupId })}
-    />
-  );
+  const edit = meetup && <HeaderAction label={text.common.edit} {...editor} />;
   const carousel = meetup && meetup.photos.length > 0 && (
     <PhotoCarousel
       // An edit that changes the photos starts the carousel afresh.
