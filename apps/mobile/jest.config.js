@@ -41,6 +41,8 @@ function project(platform, testMatch) {
     id: `meetup-${platform}`,
     roots: ["<rootDir>/tests"],
     testMatch,
+    // Each use of a global goes through a proxy, unless it is listed here.
+    sandboxInjectedGlobals: ["Array", "Error", "Math", "Object"],
     resolver: "react-native-reanimated/jest/resolver",
     // jest-expo would follow the path in tsconfig.json, which leads only to types.
     moduleNameMapper: {
@@ -51,14 +53,19 @@ function project(platform, testMatch) {
       `/node_modules/(?!${NEED_BABEL.join("|")})`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/support/libraries.ts"],
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "<rootDir>/tests/support/libraries.ts",
+      "<rootDir>/tests/support/no-spare-time.ts",
+    ],
     setupFilesAfterEnv: ["<rootDir>/tests/doubles/index.ts"],
   };
 }
 
 module.exports = {
   projects: [project("ios", files), project("android", androidFiles)],
-  maxWorkers: 2,
+  // On a cold cache each worker compiles the same files, and another step has the other cores.
+  maxWorkers: "50%",
   // The first test of a cold run also waits for Babel.
   testTimeout: 180_000,
   // A busy machine needs more than the usual half second to end a worker that has nothing left open.

@@ -21,6 +21,8 @@ import {
   settle,
 } from "./support";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 const HIDDEN = { includeHiddenElements: true };
 const DAY = /^\w+day,? .*\d{4}/;
 const CHIP = /^(Mina|Joon|Ava|Theo), /;

@@ -2,6 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { back, launchWithMeetups, press } from "./support";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 const button = (name) => screen.queryByRole("button", { name });
 
 test("the Day sheet closes on Android's Back or VoiceOver's escape, but not from under another screen", async () => {

@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { launchApp, press } from "./support";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 test("acceptance 1: a first launch has no friends, an empty calendar and an invitation", async () => {
   await launchApp();
 

@@ -3,6 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { launchApp, press } from "./support";
 import { imageViews, saveMeetupWith } from "./support/photos";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 test("a thumbnail is not decoded to fit inside its frame, which would blur it", async () => {
   await saveMeetupWith("a.jpg");
   const [thumbnail] = imageViews();

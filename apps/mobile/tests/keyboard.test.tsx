@@ -3,6 +3,8 @@
 import { screen } from "@testing-library/react-native";
 import { fillIn, launchWith, press, settle } from "./support";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 const mockListeners = new Set();
 jest.mock("react-native-keyboard-controller/src/bindings", () => ({
   ClippingScrollView: require("react-native").View,

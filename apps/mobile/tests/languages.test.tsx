@@ -27,6 +27,8 @@ import {
 } from "./support";
 import { sharedFiles } from "./support/backups";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 const COFFEE = { startAt: "2027-01-12T18:00", friends: ["박지훈"], purpose: "Coffee" };
 
 test.each([

@@ -19,6 +19,8 @@ import {
   settle,
 } from "./support";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 const memo = () => screen.getByLabelText("Memo").props.value;
 const isEditorOpen = () => screen.queryByRole("button", { name: "Save" }) !== null;
 const checked = (role) =>

@@ -25,6 +25,8 @@ import {
   sharedFiles,
 } from "./support/backups";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 const DIARY = { meetups: [{ startAt: "2027-01-20T09:00", friends: ["Mina"], place: "Park" }] };
 const wait = (seconds: number) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 const count = (table: string) => database.query(`SELECT 1 FROM ${table}`).length;

@@ -14,6 +14,8 @@ import {
 } from "./support";
 import { addPhotos, storedScenes, tileScenes } from "./support/photos";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 const column = (query) => database.query(query).map((row) => Object.values(row)[0]);
 const linked = () =>
   column("SELECT name FROM meetupFriends JOIN friends ON id = friendId ORDER BY name");

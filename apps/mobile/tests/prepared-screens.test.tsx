@@ -16,6 +16,8 @@ import {
   settle,
 } from "./support";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 const DAY = /^Tuesday, January 12/;
 const CARD = /^\d+:\d\d/;
 const hidden = (role, name) => screen.queryAllByRole(role, { name, includeHiddenElements: true });

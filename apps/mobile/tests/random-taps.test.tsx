@@ -5,6 +5,8 @@ import { en } from "../src/text/en";
 import { alerts, back, database, launchWithMeetups, restartApp, settle } from "./support";
 import { tapAt, wait } from "./support/finger";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 const STEPS = Number(process.env.TAP_STEPS ?? 120);
 const SEED = Number(process.env.TAP_SEED ?? 1);
 const ROLES = ["button", "checkbox", "radio", "tab"];

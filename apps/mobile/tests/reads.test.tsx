@@ -4,9 +4,6 @@ import { screen } from "@testing-library/react-native";
 import { buttonNames, clock, database, fillIn, press, scrollToEnd, settle } from "./support";
 import { launchWith, launchWithMeetups } from "./support/seed";
 
-// Each screen reads as it opens, as for a user who never pauses.
-jest.mock("../src/device/lifecycle/spare-time", () => ({ inSpareTime: () => undefined }));
-
 const FAILED = "Your diary couldn't be read.";
 const TABLES = ["profile", "friends", "purposes", "meetups"];
 const mislay = () => TABLES.forEach((it) => database.query(`ALTER TABLE ${it} RENAME TO x${it}`));

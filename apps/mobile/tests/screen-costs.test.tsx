@@ -12,9 +12,6 @@ import {
   withDiary,
 } from "./support";
 
-// Each screen reads as it opens, as for a user who never pauses.
-jest.mock("../src/device/lifecycle/spare-time", () => ({ inSpareTime: () => undefined }));
-
 const mockDraws = { friends: 0, photos: 0 };
 jest.mock("../src/screens/meetups/editor/use-friend-choices", () => ({
   ...jest.requireActual("../src/screens/meetups/editor/use-friend-choices"),

@@ -1,5 +1,7 @@
 import { fillIn, launchWith, press, screenReader } from "./support";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 const heard = () => screenReader.spoken.splice(0);
 
 test("a screen reader is told what changes away from its focus, and nothing as a screen opens", async () => {

@@ -14,6 +14,8 @@ import {
 import { chooseBackup, copyFixtureBackup } from "./support/backups";
 import { tapAt, wait } from "./support/finger";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 const button = (name) => screen.getByRole("button", { name });
 
 async function doubleTap(first, second) {

@@ -11,6 +11,8 @@ import {
   press,
 } from "./support";
 
+jest.unmock("../src/device/lifecycle/spare-time");
+
 const today = () => screen.getByHintText(/Today/).props.accessibilityLabel;
 
 // It starts as 10:00 on the 20th in Los Angeles, which is 03:00 on the 21st in Tokyo.
