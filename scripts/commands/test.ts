@@ -13,7 +13,10 @@ const [wanted, ...args] = process.argv.slice(2);
 const names = Object.keys(testSteps);
 const results: Record<string, Tally & { seconds: number }> = {};
 
-async function runInOrder(steps: string[], run: (name: string) => Promise<Tally>): Promise<void> {
+async function runInOrder(
+  steps: Iterable<string>,
+  run: (name: string) => Promise<Tally>,
+): Promise<void> {
   for (const name of steps) {
     const start = performance.now();
     const tally = await run(name).catch((error: unknown) => {
@@ -26,9 +29,9 @@ async function runInOrder(steps: string[], run: (name: string) => Promise<Tally>
 
 if (wanted === undefined) {
   console.log("Two steps run at a time, and each prints its output when it ends.");
-  // The browser spends much of its time waiting, which the other steps fill.
-  const others = names.filter((name) => name !== "web");
-  await Promise.all([runInOrder(["web"], runStepApart), runInOrder(others, runStepApart)]);
+  // Both take their next step from the one queue.
+  const queue = names.values();
+  await Promise.all([runInOrder(queue, runStepApart), runInOrder(queue, runStepApart)]);
 } else {
   const step = testSteps[wanted];
   if (!step) {

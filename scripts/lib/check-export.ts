@@ -1,4 +1,5 @@
 import { globSync, readFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { hermesCompiles } from "../phones/hermes.ts";
 import { exportApp, exportWeb, webBuildDirs } from "./expo.ts";
@@ -33,7 +34,9 @@ function holdsRightPackages(edition: Edition, dir: string): boolean {
 }
 
 export async function checkSite(edition: Edition): Promise<Tally> {
-  const dir = await exportWeb(edition, webBuildDirs[edition], ["--source-maps"]);
+  // Another step has the other cores, and each worker must warm up Babel for itself.
+  const options = ["--source-maps", "--max-workers", String(Math.ceil(availableParallelism() / 2))];
+  const dir = await exportWeb(edition, webBuildDirs[edition], options);
   return tallyCheck(holdsRightPackages(edition, dir));
 }
 

@@ -53,7 +53,7 @@ export async function exportWeb(
   const workers = String(Math.min(availableParallelism(), 8));
   // Relative addresses let the site run from any folder of a server.
   const env = { DIARY_EDITION: edition, DIARY_BASE_URL: "." };
-  await exportApp(["web"], dir, [...options, "--max-workers", workers], env);
+  await exportApp(["web"], dir, ["--max-workers", workers, ...options], env);
   await flattenSite(dir);
   await compileAhead(dir);
   await translatePage(dir);

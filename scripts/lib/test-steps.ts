@@ -25,29 +25,11 @@ async function runTests(program: string, args: string[], options?: RunOptions): 
   return tallyRun(succeeded, report && JSON.parse(report));
 }
 
-/** The steps of `npm test`. Arguments go to the step's tool. */
+/**
+ * The steps of `npm test`, in the order in which they start: the longest first, and last one that
+ * can use every core. Arguments go to the step's tool.
+ */
 export const testSteps: Record<string, TestStep> = {
-  format: (args) => check("oxfmt", ["--check", ...args]),
-
-  lint: (args) => check("oxlint", ["--deny-warnings", ...args]),
-
-  types: async () => {
-    const projects = [".", appDir, "bench/calendar/page", "bench/diary/bare"];
-    return sumTallies(await Promise.all(projects.map((project) => check("tsc", ["-p", project]))));
-  },
-
-  unit: (args) =>
-    runTests("vitest", [
-      "run",
-      "--reporter=default",
-      "--reporter=json",
-      `--outputFile=${reportFile}`,
-      ...args,
-    ]),
-
-  native: (args) =>
-    runTests("jest", ["--json", `--outputFile=${reportFile}`, ...args], { cwd: appDir }),
-
   web: async (args) =>
     sumTallies([
       await checkSite("release"),
@@ -57,5 +39,26 @@ export const testSteps: Record<string, TestStep> = {
       }),
     ]),
 
+  format: (args) => check("oxfmt", ["--check", ...args]),
+
+  lint: (args) => check("oxlint", ["--deny-warnings", ...args]),
+
+  types: async () => {
+    const projects = [".", appDir, "bench/calendar/page", "bench/diary/bare"];
+    return sumTallies(await Promise.all(projects.map((project) => check("tsc", ["-p", project]))));
+  },
+
+  native: (args) =>
+    runTests("jest", ["--json", `--outputFile=${reportFile}`, ...args], { cwd: appDir }),
+
   bundles: checkPhoneBundles,
+
+  unit: (args) =>
+    runTests("vitest", [
+      "run",
+      "--reporter=default",
+      "--reporter=json",
+      `--outputFile=${reportFile}`,
+      ...args,
+    ]),
 };
