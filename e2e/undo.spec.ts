@@ -38,11 +38,17 @@ test("the Undo bar covers no screen's controls", async ({ page }) => {
   await expectClear("Today", "Add meetup");
   await tap(page, "Today");
   await expectClear(/January 31, 2027/, "Add meetup", "Edit my character", "Next month");
+  for (const step of ["Settings", "Import"]) await tap(page, step);
+  await expectClear("Choose a file");
+  for (const step of ["Cancel", "Back"]) await tap(page, step);
 
   await tap(page, "Friends", "tab");
   await expectClear("Add friend");
   await tap(page, "1 meetup with Mina");
   await expectClear("Add meetup");
+  await tap(page, "Keepsake");
+  await expectClear("Save picture");
+  await tap(page, "Close");
   await tap(page, /^Open photo 1,/);
   await expectClear("Close", /2026, Park$/, "Next photo");
   await tap(page, "Undo");

@@ -10,6 +10,7 @@ import { useAppSelector } from "../../state/hooks";
 import { SPACE, TOUCH } from "../../theme/tokens";
 
 const TAB_BAR = 55;
+const PINNED_BUTTON = 64;
 const HEADER = 53;
 const BESIDE_MY_CHARACTER = 68;
 const BESIDE_ADD = ADD_BUTTON_CLEARANCE - SPACE.xs;
@@ -59,6 +60,9 @@ export function useUndoSpot(): ViewStyle {
       return { bottom: foot + TAB_BAR };
     case "Friend":
       return { bottom: foot, right: BESIDE_ADD };
+    case "Import":
+    case "Keepsake":
+      return { bottom: foot + PINNED_BUTTON };
     case "Photos":
     case "AlbumViewer":
       // Beside Close: the caption and the arrows fill the foot.

@@ -34,10 +34,17 @@ function keepTapsAfterSwipes(): void {
   );
 }
 
+/** A browser scrolls even a clipping view to show the focus, and nobody could scroll it back. */
+function keepClippedInPlace({ target }: Event): void {
+  if (!(target instanceof HTMLDivElement) || target.scrollTop === 0) return;
+  if (getComputedStyle(target).overflowY === "hidden") target.scrollTop = 0;
+}
+
 let versionChosen: Promise<void> | undefined;
 
 export function prepareHost(): void {
   document.addEventListener("keydown", pressOnSpace);
+  document.addEventListener("scroll", keepClippedInPlace, true);
   for (const type of ["pointerdown", "click", "keydown", "input", "wheel"])
     document.addEventListener(type, noteActivity, { capture: true, passive: true });
   keepTapsAfterSwipes();

@@ -74,10 +74,10 @@ export function KeepsakePage({ keepsake, me, friendId, photos, onPhotos }: Props
             {photos.length > 0 ? text.keepsake.hint : text.keepsake.hintWithoutPhotos}
           </Text>
         </View>
+        <UndoRoom />
       </ScrollView>
       <View style={[styles.foot, { paddingBottom: bottom + SPACE.l }]}>
         <SaveButton onSave={save} />
-        <UndoRoom />
       </View>
       {changing !== null && (
         <PhotoChooser

@@ -150,7 +150,7 @@ export const importing = {
   whatDone: "What did you do?",
   whatDoneHints: {
     spreadsheet: "Choose the purpose that each label stands for.",
-    daylio: "The first that an entry has is its purpose.",
+    daylio: "An entry with several of these gets the one listed first.",
     calendar: "The first of these in an event is its purpose.",
   },
   meetupCount,

@@ -23,7 +23,7 @@ export const backup: Catalogue["backup"] = {
   copy,
   section: "Copia de seguridad",
   backUp: "Hacer una copia",
-  lastBackup: "Última copia",
+  lastBackup: "Última copia en archivo",
   never: "Aún no hay ninguna",
   madeAt: (date, time) => `${date}, ${time}`,
   restoreFrom: "Restaurar una copia",
