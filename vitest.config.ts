@@ -5,8 +5,6 @@ export default defineConfig({
     include: ["packages/*/**/*.test.ts", "scripts/**/*.test.ts"],
     // A process for each file would load and warm up the same packages again.
     isolate: false,
-    // This step comes last, when no other needs a core.
-    maxWorkers: "100%",
     restoreMocks: true,
     // Generous, so that a busy machine fails nothing.
     testTimeout: 60_000,

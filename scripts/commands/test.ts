@@ -28,10 +28,10 @@ async function runInOrder(
 }
 
 if (wanted === undefined) {
-  console.log("Two steps run at a time, and each prints its output when it ends.");
-  // Both take their next step from the one queue.
+  console.log("Three steps run at a time, and each prints its output when it ends.");
+  // `web` and `native` each last the whole run, and the rest take turns beside them.
   const queue = names.values();
-  await Promise.all([runInOrder(queue, runStepApart), runInOrder(queue, runStepApart)]);
+  await Promise.all(Array.from({ length: 3 }, () => runInOrder(queue, runStepApart)));
 } else {
   const step = testSteps[wanted];
   if (!step) {

@@ -25,10 +25,7 @@ async function runTests(program: string, args: string[], options?: RunOptions): 
   return tallyRun(succeeded, report && JSON.parse(report));
 }
 
-/**
- * The steps of `npm test`, in the order in which they start: the longest first, and last one that
- * can use every core. Arguments go to the step's tool.
- */
+/** The steps of `npm test`, in the order in which they start. Arguments go to the step's tool. */
 export const testSteps: Record<string, TestStep> = {
   web: async (args) =>
     sumTallies([
@@ -39,6 +36,9 @@ export const testSteps: Record<string, TestStep> = {
       }),
     ]),
 
+  native: (args) =>
+    runTests("jest", ["--json", `--outputFile=${reportFile}`, ...args], { cwd: appDir }),
+
   format: (args) => check("oxfmt", ["--check", ...args]),
 
   lint: (args) => check("oxlint", ["--deny-warnings", ...args]),
@@ -47,9 +47,6 @@ export const testSteps: Record<string, TestStep> = {
     const projects = [".", appDir, "bench/calendar/page", "bench/diary/bare"];
     return sumTallies(await Promise.all(projects.map((project) => check("tsc", ["-p", project]))));
   },
-
-  native: (args) =>
-    runTests("jest", ["--json", `--outputFile=${reportFile}`, ...args], { cwd: appDir }),
 
   bundles: checkPhoneBundles,
 
